@@ -1,0 +1,52 @@
+const MAY_IMPORT = {
+  domain: [],
+  ui: [],
+  data: ['domain'],
+  device: ['domain', 'data'],
+  state: ['domain', 'data', 'device', 'ui'],
+  parts: ['domain', 'data', 'device', 'ui', 'state'],
+  features: ['domain', 'data', 'device', 'ui', 'state', 'parts'],
+};
+
+const layerRules = Object.entries(MAY_IMPORT).map(([layer, lower]) => ({
+  name: `${layer}-imports-only-lower-layers`,
+  severity: 'error',
+  from: { path: `^src/${layer}/` },
+  to: { path: '^src/', pathNot: `^src/(${[layer, ...lower].join('|')})/` },
+}));
+
+module.exports = {
+  forbidden: [
+    ...layerRules,
+    {
+      name: 'features-never-import-each-other',
+      severity: 'error',
+      from: { path: '^src/features/([^/]+)/' },
+      to: { path: '^src/features/', pathNot: '^src/features/$1/' },
+    },
+    {
+      name: 'domain-and-data-run-in-node',
+      severity: 'error',
+      from: { path: '^src/(domain|data)/' },
+      to: { path: 'node_modules/(react|expo|@expo)' },
+    },
+    { name: 'no-cycles', severity: 'error', from: {}, to: { circular: true } },
+    { name: 'no-utils-drawer', severity: 'error', from: {}, to: { path: '^src/.*/utils?[/.]' } },
+    {
+      name: 'own-imports-resolve',
+      severity: 'error',
+      from: {},
+      to: { couldNotResolve: true, path: '^(@/|\\.)' },
+    },
+  ],
+  options: {
+    doNotFollow: { path: 'node_modules' },
+    tsPreCompilationDeps: true,
+    tsConfig: { fileName: 'tsconfig.json' },
+    enhancedResolveOptions: {
+      exportsFields: ['exports'],
+      conditionNames: ['import', 'require', 'default'],
+      extensions: ['.ts', '.tsx', '.native.ts', '.native.tsx', '.web.ts', '.web.tsx', '.js'],
+    },
+  },
+};

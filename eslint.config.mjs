@@ -1,0 +1,99 @@
+import js from '@eslint/js';
+import reactHooks from 'eslint-plugin-react-hooks';
+import { defineConfig, globalIgnores } from 'eslint/config';
+import tseslint from 'typescript-eslint';
+
+const NO_NETWORK = 'The app makes no network calls.';
+const NETWORK_GLOBALS = [
+  'fetch',
+  'XMLHttpRequest',
+  'WebSocket',
+  'WebTransport',
+  'EventSource',
+  'RTCPeerConnection',
+];
+const NETWORK_METHODS = [
+  ...NETWORK_GLOBALS,
+  'sendBeacon',
+  'downloadFileAsync',
+  'createDownloadTask',
+  'createUploadTask',
+  'upload',
+  'verifyPurchaseWithProvider',
+  'kitApi',
+];
+const MISSING_ON_HERMES = [
+  'toSorted',
+  'fromAsync',
+  'PluralRules',
+  'Segmenter',
+  'RelativeTimeFormat',
+];
+
+export default defineConfig(
+  globalIgnores(['dist', '.cache', '.expo', 'android', 'ios', 'test-results', 'expo-env.d.ts']),
+  js.configs.recommended,
+  {
+    files: ['**/*.js', '**/*.cjs', '**/*.mjs'],
+    languageOptions: {
+      globals: Object.fromEntries(
+        ['module', 'require', '__dirname', 'process', 'console', 'URL'].map((name) => [
+          name,
+          'readonly',
+        ]),
+      ),
+    },
+  },
+  {
+    files: ['**/*.ts', '**/*.tsx'],
+    extends: [tseslint.configs.recommendedTypeChecked],
+    languageOptions: { parserOptions: { project: ['tsconfig.json', 'tsconfig.native.json'] } },
+    rules: {
+      eqeqeq: 'error',
+      '@typescript-eslint/switch-exhaustiveness-check': [
+        'error',
+        { considerDefaultExhaustiveForUnions: true },
+      ],
+    },
+  },
+  {
+    files: ['src/**/*.ts', 'src/**/*.tsx'],
+    extends: [reactHooks.configs.flat.recommended],
+    rules: {
+      '@typescript-eslint/explicit-module-boundary-types': 'error',
+      'no-restricted-globals': [
+        'error',
+        ...NETWORK_GLOBALS.map((name) => ({ name, message: NO_NETWORK })),
+      ],
+      'no-restricted-properties': [
+        'error',
+        ...NETWORK_METHODS.map((property) => ({ property, message: NO_NETWORK })),
+        ...MISSING_ON_HERMES.map((property) => ({ property, message: 'Hermes lacks this.' })),
+      ],
+      'no-restricted-imports': [
+        'error',
+        { name: 'expo/fetch', message: NO_NETWORK },
+        { name: 'expo-file-system/legacy', message: NO_NETWORK },
+        {
+          name: 'expo-iap',
+          importNames: ['verifyPurchaseWithProvider', 'kitApi'],
+          message: NO_NETWORK,
+        },
+        {
+          name: 'lucide-react-native',
+          allowTypeImports: true,
+          message: 'Import lucide-react-native/icons/<name>, or every icon is bundled.',
+        },
+        { name: 'date-fns', message: 'Import date-fns/<function>, or all of it is bundled.' },
+      ],
+    },
+  },
+  {
+    files: ['tests/**', 'e2e/**'],
+    rules: {
+      '@typescript-eslint/require-await': 'off',
+      '@typescript-eslint/unbound-method': 'off',
+      '@typescript-eslint/no-unsafe-assignment': 'off',
+    },
+  },
+);

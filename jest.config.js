@@ -1,0 +1,32 @@
+const alias = { '^@/(.*)$': '<rootDir>/src/$1' };
+const esmOnly = 'arktype|@ark|immer|d3-.*|unzipit|@noble';
+
+module.exports = {
+  testTimeout: 30_000,
+  projects: [
+    {
+      displayName: 'core',
+      testEnvironment: 'node',
+      testMatch: ['<rootDir>/tests/**/*.test.ts'],
+      testPathIgnorePatterns: ['\\.native\\.test\\.'],
+      moduleNameMapper: alias,
+      transform: { '\\.m?[jt]s$': '@swc/jest' },
+      transformIgnorePatterns: [`/node_modules/(?!(${esmOnly})/)`],
+      setupFiles: ['<rootDir>/tests/support/seedProperties.ts'],
+    },
+    {
+      displayName: 'phone',
+      preset: 'jest-expo/ios',
+      testMatch: ['<rootDir>/tests/**/*.native.test.ts?(x)'],
+      moduleNameMapper: {
+        ...alias,
+        '^lucide-react-native/icons/(.*)$':
+          '<rootDir>/node_modules/lucide-react-native/dist/cjs/icons/$1.js',
+      },
+      transformIgnorePatterns: [
+        `/node_modules/(?!(${esmOnly}|react-native.*|@react-native.*|expo.*|@expo.*|@shopify|standard-navigation)/)`,
+      ],
+      setupFiles: ['<rootDir>/tests/support/seedProperties.ts'],
+    },
+  ],
+};

@@ -1,0 +1,158 @@
+import { InvalidInput, UserError } from '@/domain/errors';
+import type { ArchiveReason, ItemFields } from '@/domain/item';
+import { checkItem, type ItemInput } from '@/domain/itemInput';
+import type { PreparedPhoto } from '@/domain/photo';
+
+import { requireRoom } from '../limits';
+import { insertRows, LIST, list, updateRows, type Row } from '../sql';
+import { stagePhotos, type Store, type Transaction } from '../store';
+import { readItem } from './reads';
+
+export const PHOTO_REQUIRED = 'Add a photo of the item.';
+
+/** An item to insert whose photo is stored or staged. */
+export interface NewItem {
+  id: string;
+  input: ItemInput;
+  photoId: string;
+  photoFingerprint: string | null;
+  /** Identifies the spreadsheet row it came from. */
+  importKey?: string | null;
+  isSample?: boolean;
+  createdAt?: number;
+}
+
+function fieldColumns(fields: ItemFields): Row {
+  return {
+    name: fields.name,
+    category: fields.category,
+    color: fields.color,
+    brand: fields.brand,
+    size: fields.size,
+    price_cents: fields.priceCents,
+    currency: fields.currency,
+    purchase_date: fields.purchaseDate,
+    earlier_wears: fields.earlierWears,
+    favorite: fields.favorite,
+  };
+}
+
+/** Takes `[itemId, tagId]` pairs. A tag or item deleted in the meantime is skipped. */
+export async function linkTags(
+  tx: Transaction,
+  pairs: (readonly [string, string])[],
+): Promise<void> {
+  if (pairs.length === 0) return;
+  await tx.run(
+    `INSERT OR IGNORE INTO item_tags SELECT items.id, tags.id FROM json_each(?)
+     CROSS JOIN items ON items.id = value ->> 0 CROSS JOIN tags ON tags.id = value ->> 1`,
+    [list(pairs)],
+  );
+}
+
+/** The one way in for new items: it checks their fields and the plan's limit. */
+export async function insertItems(tx: Transaction, items: readonly NewItem[]): Promise<void> {
+  const rows = items.map((item) => ({
+    id: item.id,
+    ...fieldColumns(checkItem(item.input, tx.today.day)),
+    photo_id: item.photoId,
+    photo_fingerprint: item.photoFingerprint,
+    import_key: item.importKey ?? null,
+    is_sample: item.isSample ?? false,
+    created_at: item.createdAt ?? tx.now,
+    updated_at: tx.now,
+  }));
+  await requireRoom(tx, 'items', items.length);
+  await insertRows(tx, 'items', rows);
+  await linkTags(
+    tx,
+    items.flatMap(({ id, input }) => input.tagIds.map((tagId) => [id, tagId] as const)),
+  );
+}
+
+/**
+ * Adds the item with this id, or changes it. The form chooses the id when it opens, so saving
+ * twice gives one item. A null photo keeps the present one.
+ */
+export function saveItem(
+  store: Store,
+  id: string,
+  input: ItemInput,
+  photo: PreparedPhoto | null,
+): Promise<void> {
+  const photoId = store.newId();
+  return store.write(
+    async (tx) => {
+      const before = await readItem(tx, id);
+      if (before === null) {
+        if (photo === null) throw new InvalidInput({ photo: PHOTO_REQUIRED });
+        return insertItems(tx, [{ id, input, photoId, photoFingerprint: photo.fingerprint }]);
+      }
+      // After travel westward, a date that was valid when saved can lie in the future.
+      const stored = before.purchaseDate ?? '';
+      const fields = checkItem(input, stored > tx.today.day ? stored : tx.today.day);
+      await changeItems(tx, [id], {
+        ...fieldColumns(fields),
+        // A sample that gets the user's own photo is theirs from then on.
+        ...(photo && {
+          photo_id: photoId,
+          original_photo_id: null,
+          photo_fingerprint: photo.fingerprint,
+          is_sample: false,
+        }),
+      });
+      await tx.run('DELETE FROM item_tags WHERE item_id = ?', [id]);
+      await linkTags(
+        tx,
+        fields.tagIds.map((tagId) => [id, tagId] as const),
+      );
+    },
+    photo ? { photos: stagePhotos(new Map([[photoId, photo]])) } : {},
+  );
+}
+
+export async function changeItems(
+  tx: Transaction,
+  ids: readonly string[],
+  columns: Row,
+): Promise<void> {
+  const changed = await updateRows(tx, 'items', ids, { ...columns, updated_at: tx.now });
+  if (changed === 0 && ids.length > 0) throw new UserError('That item has been deleted.');
+}
+
+export function setFavorite(
+  store: Store,
+  ids: readonly string[],
+  favorite: boolean,
+): Promise<void> {
+  return store.write((tx) => changeItems(tx, ids, { favorite }));
+}
+
+export function archiveItems(
+  store: Store,
+  ids: readonly string[],
+  reason: ArchiveReason,
+): Promise<void> {
+  return store.write((tx) =>
+    changeItems(tx, ids, { status: 'archived', archive_reason: reason, archived_on: tx.today.day }),
+  );
+}
+
+export function returnToWardrobe(store: Store, ids: readonly string[]): Promise<void> {
+  return store.write((tx) =>
+    changeItems(tx, ids, { status: 'active', archive_reason: null, archived_on: null }),
+  );
+}
+
+/** Takes the items out of every outfit and collection. An outfit or look left empty goes too. */
+export async function removeItems(tx: Transaction, ids: readonly string[]): Promise<void> {
+  await tx.run(`DELETE FROM items WHERE id IN ${LIST}`, [list(ids)]);
+  await tx.exec(`
+    DELETE FROM outfits WHERE NOT EXISTS (SELECT 1 FROM outfit_items WHERE outfit_id = outfits.id);
+    DELETE FROM collections WHERE kind <> 'packing'
+      AND NOT EXISTS (SELECT 1 FROM collection_items WHERE collection_id = collections.id)`);
+}
+
+export function deleteItems(store: Store, ids: readonly string[]): Promise<void> {
+  return store.write((tx) => removeItems(tx, ids));
+}

@@ -1,0 +1,39 @@
+import { UserError } from '@/domain/errors';
+
+import type { Sql } from './ports/database';
+import { COLLECTION_TABLES } from './schema/collections';
+import { DECLUTTER_TABLES } from './schema/declutter';
+import { DESCRIPTOR_TABLES } from './schema/descriptors';
+import { WAITING_TABLES } from './schema/waiting';
+import { WARDROBE_TABLES } from './schema/wardrobe';
+import { inTransaction, scalar } from './sql';
+
+/** Forward only. The migration at index N takes a database from version N to N + 1. */
+export const MIGRATIONS: readonly string[] = [
+  WARDROBE_TABLES + COLLECTION_TABLES + DECLUTTER_TABLES + WAITING_TABLES + DESCRIPTOR_TABLES,
+];
+
+export const SCHEMA_VERSION = MIGRATIONS.length;
+
+export class NewerSchemaError extends UserError {
+  constructor(found: number, supported: number) {
+    super(
+      `This data comes from a newer version of the app (format ${found}; this version reads up to ${supported}). Update the app to open it.`,
+    );
+  }
+}
+
+export async function migrate(db: Sql, migrations: readonly string[] = MIGRATIONS): Promise<void> {
+  const version = (await scalar<number>(db, 'PRAGMA user_version')) ?? 0;
+  if (version > migrations.length) throw new NewerSchemaError(version, migrations.length);
+  if (version === migrations.length) return;
+
+  // With foreign keys on, rebuilding a table would delete every row that points at it.
+  await db.exec('PRAGMA foreign_keys = OFF');
+  await inTransaction(db, async () => {
+    for (const migration of migrations.slice(version)) await db.exec(migration);
+    const orphans = await db.all('PRAGMA foreign_key_check');
+    if (orphans.length > 0) throw new Error('The migration left rows that point at nothing.');
+    await db.exec(`PRAGMA user_version = ${migrations.length}`);
+  });
+}

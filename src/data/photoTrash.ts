@@ -1,0 +1,54 @@
+import type { Sql } from './ports/database';
+import type { PhotoStore } from './ports/photoStore';
+import { inTransaction, list } from './sql';
+
+/** Every column that holds a photo's id. Rows may share a photo, since photos never change. */
+const PHOTO_COLUMNS = [
+  ['items', 'photo_id'],
+  ['items', 'original_photo_id'],
+  ['waiting_items', 'photo_id'],
+] as const;
+
+/** A query for the id of each photo in use, once. */
+export const PHOTOS_IN_USE = PHOTO_COLUMNS.map(
+  ([table, column]) => `SELECT ${column} AS photo_id FROM ${table} WHERE ${column} IS NOT NULL`,
+).join(' UNION ');
+
+/** Lists a photo as trash whenever a row lets go of it, so no command can forget to. */
+export const TRASH_TRIGGERS = PHOTO_COLUMNS.map(([table, column]) => {
+  const discard = `BEGIN INSERT OR IGNORE INTO photo_trash VALUES (old.${column}); END;`;
+  return `
+    CREATE TEMP TRIGGER ${table}_${column}_deleted AFTER DELETE ON main.${table}
+      WHEN old.${column} IS NOT NULL ${discard}
+    CREATE TEMP TRIGGER ${table}_${column}_replaced AFTER UPDATE OF ${column} ON main.${table}
+      WHEN old.${column} IS NOT NULL AND old.${column} IS NOT new.${column} ${discard}`;
+}).join('');
+
+/** Commits the ids of files about to be written, so that a crash cannot strand them. */
+export async function listAsTrash(db: Sql, photoIds: readonly string[]): Promise<void> {
+  await inTransaction(db, () =>
+    db.run('INSERT OR IGNORE INTO photo_trash SELECT value FROM json_each(?)', [list(photoIds)]),
+  );
+}
+
+const IS_IN_USE = PHOTO_COLUMNS.map(
+  ([table, column]) =>
+    `photo_id IN (SELECT ${column} FROM ${table} WHERE ${column} IN photo_trash)`,
+).join(' OR ');
+
+/** Removes the listed photos that no row uses. It never scans the photo folder. */
+export async function emptyTrash(db: Sql, photos: PhotoStore): Promise<void> {
+  const listed = await db.all<{ photo_id: string; in_use: number }>(
+    `SELECT photo_id, ${IS_IN_USE} AS in_use FROM photo_trash`,
+  );
+  if (listed.length === 0) return;
+  const unused = listed.filter((row) => !row.in_use).map((row) => row.photo_id);
+  if (unused.length > 0) await photos.remove(unused);
+  await inTransaction(db, async () => {
+    await db.run(
+      'DELETE FROM photo_descriptors WHERE photo_id IN (SELECT value FROM json_each(?))',
+      [list(unused)],
+    );
+    await db.run('DELETE FROM photo_trash');
+  });
+}

@@ -1,0 +1,7 @@
+export const TAG_NAME_LENGTH = 24;
+
+export interface Tag {
+  id: string;
+  name: string;
+  itemCount: number;
+}

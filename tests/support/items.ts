@@ -1,0 +1,32 @@
+import type { Item } from '@/domain/item';
+
+/** An item for pure rules, without a database. */
+export function anItem(fields: Partial<Item> = {}): Item {
+  const id = fields.id ?? fields.name ?? 'item';
+  return {
+    id,
+    name: '',
+    photoId: `photo-${id}`,
+    originalPhotoId: null,
+    category: 'top',
+    color: null,
+    brand: '',
+    size: '',
+    priceCents: null,
+    currency: 'USD',
+    purchaseDate: null,
+    earlierWears: 0,
+    favorite: false,
+    tagIds: [],
+    status: 'active',
+    archiveReason: null,
+    archivedOn: null,
+    isSample: false,
+    createdAt: 0,
+    updatedAt: 0,
+    loggedWears: 0,
+    wearCount: (fields.earlierWears ?? 0) + (fields.loggedWears ?? 0),
+    lastWorn: null,
+    ...fields,
+  };
+}

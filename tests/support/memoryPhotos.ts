@@ -1,0 +1,18 @@
+import type { PhotoStore } from '@/data/ports/photoStore';
+
+export type MemoryPhotos = PhotoStore & { files: Map<string, Uint8Array> };
+
+/** `files` is keyed by `id/variant`. */
+export function memoryPhotos(files = new Map<string, Uint8Array>()): MemoryPhotos {
+  return {
+    files,
+    write: async (id, variant, bytes) => void files.set(`${id}/${variant}`, bytes),
+    read: async (id, variant) => files.get(`${id}/${variant}`) ?? null,
+    remove: async (ids) => {
+      for (const id of ids) {
+        files.delete(`${id}/full`);
+        files.delete(`${id}/thumb`);
+      }
+    },
+  };
+}

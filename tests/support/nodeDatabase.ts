@@ -1,0 +1,18 @@
+import BetterSqlite from 'better-sqlite3';
+
+import type { Database, SqlValue } from '@/data/ports/database';
+
+/** Real SQLite for Node: in memory, at a path, or a copy of a database file's bytes. */
+export function openNodeDatabase(source: string | Uint8Array = ':memory:'): Database {
+  const db = new BetterSqlite(typeof source === 'string' ? source : Buffer.from(source));
+  // expo-sqlite starts with foreign keys off, and tests must meet the same default.
+  db.pragma('foreign_keys = OFF');
+  return {
+    run: async (sql, params = []) => db.prepare(sql).run(...params).changes,
+    all: async <Row>(sql: string, params: SqlValue[] = []) =>
+      db.prepare(sql).all(...params) as Row[],
+    exec: async (sql) => void db.exec(sql),
+    serialize: async () => new Uint8Array(db.serialize()),
+    close: async () => void db.close(),
+  };
+}

@@ -1,0 +1,58 @@
+import { randomUUID } from 'node:crypto';
+
+import { saveItem } from '@/data/items/commands';
+import { openStore, type Store } from '@/data/store';
+import type { ItemInput } from '@/domain/itemInput';
+import type { PreparedPhoto } from '@/domain/photo';
+
+import { memoryPhotos } from './memoryPhotos';
+import { openNodeDatabase } from './nodeDatabase';
+
+export const TODAY = '2026-06-15';
+export const NOW = Date.parse(`${TODAY}T12:00:00Z`);
+
+/** A store on real SQLite. Change `world` to move the clock, travel or change plan. */
+export async function testStore(
+  start: { now?: number; timeZone?: string; isPremium?: boolean } = {},
+) {
+  const world = { now: NOW, timeZone: 'UTC', isPremium: true, ...start };
+  const database = openNodeDatabase();
+  const photos = memoryPhotos();
+  const store = await openStore({
+    database,
+    photos,
+    clock: { now: () => world.now, timeZone: () => world.timeZone },
+    newId: randomUUID,
+    isPremium: () => world.isPremium,
+  });
+  return { store, database, photos, world };
+}
+
+/** Stands in for a photo where nothing decodes it. */
+export function fakePhoto(label: string = randomUUID()): PreparedPhoto {
+  const bytes = (variant: string) => new TextEncoder().encode(`${variant} of ${label}`);
+  return { full: bytes('full'), thumb: bytes('thumb'), fingerprint: label };
+}
+
+export function itemInput(fields: Partial<ItemInput> = {}): ItemInput {
+  return {
+    name: '',
+    category: 'top',
+    color: null,
+    brand: '',
+    size: '',
+    priceCents: null,
+    currency: 'USD',
+    purchaseDate: null,
+    earlierWears: 0,
+    favorite: false,
+    tagIds: [],
+    ...fields,
+  };
+}
+
+export async function addItem(store: Store, fields: Partial<ItemInput> = {}, photo = fakePhoto()) {
+  const id = store.newId();
+  await saveItem(store, id, itemInput(fields), photo);
+  return id;
+}

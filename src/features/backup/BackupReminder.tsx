@@ -1,0 +1,3 @@
+export function BackupReminder(): null {
+  return null;
+}

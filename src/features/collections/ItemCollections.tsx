@@ -1,0 +1,5 @@
+import type { Item } from '@/domain/item';
+
+export function ItemCollections(_: { item: Item }): null {
+  return null;
+}

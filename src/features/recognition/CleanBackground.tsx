@@ -1,0 +1,5 @@
+import type { Item } from '@/domain/item';
+
+export function CleanBackground(_: { item: Item }): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function DescriptorIndexer(): null {
+  return null;
+}

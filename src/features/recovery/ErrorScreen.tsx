@@ -1,0 +1,3 @@
+export function ErrorScreen(_: { error: Error; retry: () => Promise<void> }): null {
+  return null;
+}

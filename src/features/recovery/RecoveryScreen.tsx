@@ -1,0 +1,3 @@
+export function RecoveryScreen(_: { error: unknown; onRetry: () => void }): null {
+  return null;
+}

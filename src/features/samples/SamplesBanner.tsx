@@ -1,0 +1,3 @@
+export function SamplesBanner(): null {
+  return null;
+}

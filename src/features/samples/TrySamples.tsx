@@ -1,0 +1,3 @@
+export function TrySamples(): null {
+  return null;
+}

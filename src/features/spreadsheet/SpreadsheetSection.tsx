@@ -1,0 +1,3 @@
+export function SpreadsheetSection(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function WaitingBanner(): null {
+  return null;
+}

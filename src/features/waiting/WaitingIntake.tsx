@@ -1,0 +1,3 @@
+export function WaitingIntake(): null {
+  return null;
+}

@@ -1,0 +1,20 @@
+import type { Sql } from '../ports/database';
+import { selectJson } from '../sql';
+
+/** How much of the plan's room the samples take. */
+export interface SampleCounts {
+  items: number;
+  /** The sample tags that clearing would remove: those on none of the user's own items. */
+  tags: number;
+}
+
+export function readSampleCounts(db: Sql): Promise<SampleCounts> {
+  return selectJson(
+    db,
+    `SELECT json_object(
+       'items', (SELECT count(*) FROM items WHERE is_sample),
+       'tags', (SELECT count(*) FROM tags WHERE is_sample AND NOT EXISTS (
+         SELECT 1 FROM item_tags JOIN items ON items.id = item_id
+         WHERE tag_id = tags.id AND NOT items.is_sample)))`,
+  );
+}

@@ -1,33 +1,87 @@
-import { type } from 'arktype';
-
-import { COLLECTION_NAME_LENGTH, type Collection } from '@/domain/collection';
-import { accepted, boundedText } from '@/domain/validate';
+import type { Collection, CollectionKind } from '@/domain/collection';
+import { checkCollectionName } from '@/domain/collectionInput';
+import { InvalidInput, UserError } from '@/domain/errors';
 
 import { requirePremium } from '../limits';
-import { insertRows, LIST, list } from '../sql';
-import type { Store } from '../store';
+import { insertRows, LIST, list, scalar, updateRows } from '../sql';
+import type { Store, Transaction } from '../store';
 
-const named = type({ name: boundedText('A name', COLLECTION_NAME_LENGTH, 'Type a name.') });
+function writeCollections<T>(store: Store, work: (tx: Transaction) => Promise<T>): Promise<T> {
+  return store.write(work, { touches: ['collections'] });
+}
 
-/** Gives the new collection's id. */
+async function requireCollection(tx: Transaction, id: string): Promise<CollectionKind> {
+  const kind = await scalar<CollectionKind>(tx, 'SELECT kind FROM collections WHERE id = ?', [id]);
+  if (kind === undefined) throw new UserError('That has been deleted.');
+  return kind;
+}
+
+/** Items that stay keep their ticks. An archived item may stay, but cannot join. */
+async function putMembers(tx: Transaction, id: string, itemIds: readonly string[]): Promise<void> {
+  const kind = await requireCollection(tx, id);
+  const params = [id, list(itemIds)];
+  await tx.run(
+    `DELETE FROM collection_items WHERE collection_id = ? AND item_id NOT IN ${LIST}`,
+    params,
+  );
+  await tx.run(
+    `INSERT OR IGNORE INTO collection_items (collection_id, item_id)
+     SELECT ?, id FROM items WHERE id IN ${LIST} AND status = 'active'`,
+    params,
+  );
+  const hasItems = await scalar(tx, 'SELECT 1 FROM collection_items WHERE collection_id = ?', [id]);
+  if (!hasItems && kind !== 'packing') {
+    throw new InvalidInput({ itemIds: 'Pick at least one item that is in your wardrobe.' });
+  }
+}
+
+/** Gives the new collection's id. Only a packing list may start empty. */
 export function createCollection(
   store: Store,
   { kind, name, itemIds }: Pick<Collection, 'kind' | 'name' | 'itemIds'>,
 ): Promise<string> {
-  return store.write(
-    async (tx) => {
-      if (kind === 'capsule') requirePremium(tx, 'capsule');
-      const id = tx.newId();
-      await insertRows(tx, 'collections', [
-        { id, kind, ...accepted(named({ name })), created_at: tx.now },
-      ]);
-      await tx.run(
-        `INSERT INTO collection_items (collection_id, item_id)
-         SELECT ?, id FROM items WHERE id IN ${LIST}`,
-        [id, list(itemIds)],
-      );
-      return id;
-    },
-    { touches: ['collections'] },
-  );
+  return writeCollections(store, async (tx) => {
+    if (kind === 'capsule') requirePremium(tx, 'capsule');
+    const id = tx.newId();
+    await insertRows(tx, 'collections', [
+      { id, kind, name: checkCollectionName(name), created_at: tx.now },
+    ]);
+    await putMembers(tx, id, itemIds);
+    return id;
+  });
+}
+
+export function renameCollection(store: Store, id: string, name: string): Promise<void> {
+  return writeCollections(store, async (tx) => {
+    await requireCollection(tx, id);
+    await updateRows(tx, 'collections', [id], { name: checkCollectionName(name) });
+  });
+}
+
+export function setCollectionItems(
+  store: Store,
+  id: string,
+  itemIds: readonly string[],
+): Promise<void> {
+  return writeCollections(store, (tx) => putMembers(tx, id, itemIds));
+}
+
+export function setPacked(
+  store: Store,
+  id: string,
+  itemIds: readonly string[],
+  packed: boolean,
+): Promise<void> {
+  return writeCollections(store, async (tx) => {
+    await tx.run(
+      `UPDATE collection_items SET packed = ? WHERE collection_id = ? AND item_id IN ${LIST}`,
+      [Number(packed), id, list(itemIds)],
+    );
+  });
+}
+
+export function deleteCollection(store: Store, id: string): Promise<void> {
+  return writeCollections(store, async (tx) => {
+    await tx.run('DELETE FROM collections WHERE id = ?', [id]);
+  });
 }

@@ -1,0 +1,52 @@
+import type { EditPhoto } from '@/data/ports/photoPicker';
+import { UserError } from '@/domain/errors';
+import type { PreparedPhoto } from '@/domain/photo';
+
+import type { ImagingJob, ImagingReply } from './photo/imagingWorker.web';
+
+// Each job holds one decoded photo, so this also bounds memory.
+const MAX_WORKERS = 3;
+
+const idle: Worker[] = [];
+const waiting: (() => void)[] = [];
+let running = 0;
+
+function startWorker(): Worker {
+  return new Worker(new URL('./photo/imagingWorker.web', window.location.href));
+}
+
+function ask(worker: Worker, job: ImagingJob): Promise<ImagingReply> {
+  return new Promise((resolve) => {
+    worker.onmessage = ({ data }: MessageEvent<ImagingReply>) => {
+      idle.push(worker);
+      resolve(data);
+    };
+    worker.onerror = () => {
+      worker.terminate();
+      resolve({ failure: 'The photo tools did not load. Reload the app and try again.' });
+    };
+    worker.postMessage(job);
+  });
+}
+
+async function run(job: ImagingJob, name: string): Promise<PreparedPhoto> {
+  while (running >= MAX_WORKERS) await new Promise<void>((resume) => waiting.push(resume));
+  running += 1;
+  try {
+    const reply = await ask(idle.pop() ?? startWorker(), job);
+    if ('photo' in reply) return reply.photo;
+    throw new UserError(
+      'refusal' in reply ? reply.refusal : `${name} could not be read. ${reply.failure}`,
+    );
+  } finally {
+    running -= 1;
+    waiting.shift()?.();
+  }
+}
+
+/** Throws a `UserError` naming the file if it is no readable photo. */
+export function preparePhoto(file: File): Promise<PreparedPhoto> {
+  return run({ file }, `“${file.name}”`);
+}
+
+export const editPhoto: EditPhoto = (photo, edit) => run({ photo, edit }, 'The photo');

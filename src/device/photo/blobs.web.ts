@@ -1,0 +1,25 @@
+import { openDB, type DBSchema, type IDBPDatabase } from 'idb';
+
+import type { PhotoVariant } from '@/domain/photo';
+
+interface Schema extends DBSchema {
+  files: { key: string; value: Blob };
+}
+
+let opening: Promise<IDBPDatabase<Schema>> | undefined;
+
+export function openBlobs(): Promise<IDBPDatabase<Schema>> {
+  const forget = (): void => (opening = undefined);
+  opening ??= openDB<Schema>('photos', 1, {
+    upgrade: (db) => db.createObjectStore('files'),
+    terminated: forget,
+  }).catch((error: unknown) => {
+    forget();
+    throw error;
+  });
+  return opening;
+}
+
+export function blobKey(id: string, variant: PhotoVariant): string {
+  return `${id}/${variant}`;
+}

@@ -1,0 +1,37 @@
+import type { PhotoStore } from '@/data/ports/photoStore';
+
+import { blobKey, openBlobs } from './photo/blobs.web';
+import { forgetPhotoUri } from './photoUri.web';
+
+let askedToPersist = false;
+
+/** Browsers evict storage that is not persistent. Some prompt for it, so ask at the first save. */
+function askToPersist(): void {
+  if (askedToPersist) return;
+  askedToPersist = true;
+  void navigator.storage.persist();
+}
+
+export const photoStore: PhotoStore = {
+  async write(id, variant, bytes) {
+    askToPersist();
+    const blob = new Blob([bytes as Uint8Array<ArrayBuffer>], { type: 'image/jpeg' });
+    await (await openBlobs()).put('files', blob, blobKey(id, variant));
+  },
+
+  async read(id, variant) {
+    const blob = await (await openBlobs()).get('files', blobKey(id, variant));
+    return blob ? new Uint8Array(await blob.arrayBuffer()) : null;
+  },
+
+  async remove(ids) {
+    const tx = (await openBlobs()).transaction('files', 'readwrite');
+    const deletions = ids.flatMap((id) =>
+      (['full', 'thumb'] as const).map((variant) => {
+        forgetPhotoUri(id, variant);
+        return tx.store.delete(blobKey(id, variant));
+      }),
+    );
+    await Promise.all([...deletions, tx.done]);
+  },
+};

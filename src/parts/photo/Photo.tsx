@@ -1,0 +1,56 @@
+import ImageOff from 'lucide-react-native/icons/image-off';
+import { useEffect, useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { knownPhotoUri, loadPhotoUri } from '@/device/photoUri';
+
+import type { PhotoProps } from './photoProps';
+import { Picture } from './Picture';
+
+/** What was found for one photo. It names the photo, since lists reuse this component. */
+interface Found {
+  key: string;
+  uri: string | null;
+}
+
+/** A stored photo, or a placeholder if its file is missing. */
+export function Photo({
+  photoId,
+  variant,
+  style,
+  fit = 'cover',
+  label,
+}: PhotoProps & { photoId: string }): ReactElement {
+  const key = `${photoId}/${variant}`;
+  const [found, setFound] = useState<Found>();
+  const known = knownPhotoUri(photoId, variant);
+  const isMissing = found?.key === key && found.uri === null;
+  const uri = known ?? (found?.key === key ? found.uri : undefined);
+
+  useEffect(() => {
+    if (known) return;
+    let isCurrent = true;
+    void loadPhotoUri(photoId, variant)
+      .catch(() => null)
+      .then((loaded) => isCurrent && setFound({ key, uri: loaded }));
+    return () => void (isCurrent = false);
+  }, [photoId, variant, key, known]);
+
+  return (
+    <View style={[styles.frame, style]}>
+      {isMissing ? (
+        <View role="img" aria-label="Photo missing" testID="photo-missing">
+          <ImageOff color="gray" size={24} />
+        </View>
+      ) : (
+        uri && (
+          <Picture uri={uri} fit={fit} label={label} onError={() => setFound({ key, uri: null })} />
+        )
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: { overflow: 'hidden', alignItems: 'center', justifyContent: 'center' },
+});

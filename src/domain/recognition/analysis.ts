@@ -1,0 +1,58 @@
+import type { Category, Color } from '../item';
+import { describe, type Descriptor } from './descriptor';
+import { closeUp, maskOverPhoto, viewOf, wholePhoto, type Framing } from './framing';
+import { readOutput, type Odds, type Reading, type RunNetwork } from './network';
+import { shrink, type Pixels, type Plane } from './pixels';
+
+/** The long edge at which training held its photos. */
+const WORKING_EDGE = 176;
+
+export interface Analysis {
+  categories: Odds<Category>;
+  colors: Odds<Color>;
+  descriptor: Descriptor;
+}
+
+export interface Inspection {
+  /** The photo at the size that the masks have. */
+  photo: Pixels;
+  readings: Reading[];
+  /** One for each reading, laid over the photo when asked for. */
+  masks: () => Plane[];
+}
+
+/** Looks at the whole photo to find the garment and its way up, then twice more, close and upright. */
+export async function inspect(original: Pixels, run: RunNetwork): Promise<Inspection> {
+  const photo = shrink(original, WORKING_EDGE);
+  const read = async (framing: Framing) => ({
+    framing,
+    ...readOutput(await run(viewOf(photo, framing))),
+  });
+  const whole = await read(wholePhoto(photo));
+  const found = maskOverPhoto(whole.mask, whole.framing, photo);
+  const readings = [
+    whole,
+    await read({ ...closeUp(found, 1.05), turns: whole.turns, mirrored: true }),
+    await read({ ...closeUp(found, 1.18), turns: whole.turns }),
+  ];
+  const masks = () => readings.map(({ mask, framing }) => maskOverPhoto(mask, framing, photo));
+  return { photo, readings, masks };
+}
+
+export async function analyze(photo: Pixels, run: RunNetwork): Promise<Analysis> {
+  const { readings } = await inspect(photo, run);
+  const upright = readings[0]?.turns === 0 ? readings : readings.slice(1);
+  return {
+    categories: meanOdds(upright.map((reading) => reading.categories)),
+    colors: meanOdds(readings.map((reading) => reading.colors)),
+    descriptor: describe(upright),
+  };
+}
+
+function meanOdds<Name extends string>(all: Odds<Name>[]): Odds<Name> {
+  const mean: Odds<Name> = {};
+  for (const odds of all) {
+    for (const name in odds) mean[name] = (mean[name] ?? 0) + (odds[name] ?? 0) / all.length;
+  }
+  return mean;
+}

@@ -1,0 +1,157 @@
+"""Trains the network from scratch for a fixed time. Rerun the command to resume."""
+
+import argparse
+import copy
+import time
+from collections import Counter
+from pathlib import Path
+
+import torch
+import torch.nn.functional as F
+
+from dataset import CATEGORIES, KINDS, Photos, read_labels
+from network import INPUT_SIZE, Network
+
+PHOTOS_PER_STEP = 48
+# Input size until each share of the time. Small inputs teach shapes at a quarter of the cost.
+SIZES = [(0.15, 64), (0.62, 96), (1, INPUT_SIZE)]
+# Hats stay out at first. The snapshot taken then measures how well the app learns a new kind.
+HELD_OUT_KIND, HELD_OUT_UNTIL = "hat", 0.3
+KIND_TO_CATEGORY = F.one_hot(torch.tensor([CATEGORIES.index(c) for c in KINDS.values()])).float()
+
+
+class Muon(torch.optim.Optimizer):
+    """Momentum whose update is orthogonalized by Newton-Schulz steps."""
+
+    def __init__(self, parameters, lr, weight_decay):
+        super().__init__(parameters, {"lr": lr, "weight_decay": weight_decay})
+
+    @torch.no_grad()
+    def step(self):
+        for group in self.param_groups:
+            for weight in group["params"]:
+                momentum = self.state[weight].setdefault("momentum", torch.zeros_like(weight))
+                momentum.lerp_(weight.grad, 0.1)
+                x = weight.grad.lerp(momentum, 0.9).reshape(len(weight), -1)
+                x = x / (x.norm() + 1e-7)
+                for _ in range(4):
+                    gram = x @ x.T
+                    x = torch.addmm(x, torch.addmm(gram, gram, gram, beta=-4.775, alpha=2.0315), x, beta=3.4445)
+                weight.mul_(1 - group["lr"] * group["weight_decay"]).sub_(x.view(weight.shape), alpha=group["lr"])
+
+
+class LookLoss:
+    """Contrasts each view with its twin, against this batch and the last few."""
+
+    def __init__(self):
+        self.looks, self.photos = torch.zeros(0, 128), torch.zeros(0, dtype=torch.long)
+
+    def __call__(self, look, photos):
+        look = F.normalize(look)
+        twins = torch.arange(len(look)).roll(len(look) // 2)
+        others, other_photos = torch.cat([look, self.looks]), torch.cat([photos, self.photos])
+        ignored = photos[:, None] == other_photos
+        ignored[torch.arange(len(look)), twins] = False
+        self.looks, self.photos = others.detach()[:480], other_photos[:480]
+        return F.cross_entropy((look @ others.T / 0.1).masked_fill(ignored, -1e4), twins)
+
+
+def loss_of(network, photos, index, look_loss):
+    image, mask, turns = photos.views(index)
+    index = index.repeat(2)
+    out = network(image.contiguous(memory_format=torch.channels_last))
+    kinds = photos.kinds[index]
+    categories = (out["kind"].softmax(1) @ KIND_TO_CATEGORY + 1e-6).log()
+    mask_error = F.binary_cross_entropy_with_logits(out["mask"], F.avg_pool2d(mask, 2), reduction="none")
+    return torch.stack([
+        F.cross_entropy(out["kind"], kinds, label_smoothing=0.1),
+        0.5 * F.nll_loss(categories, KIND_TO_CATEGORY[kinds].argmax(1)),
+        0.3 * F.cross_entropy(out["turn"], turns, label_smoothing=0.05),
+        4 * (mask_error.mean((1, 2, 3)) * torch.where(photos.trusted[index], 1, 0.05)).mean(),
+        0.3 * look_loss(out["look"], index),
+    ])
+
+
+def sampling_weights(rows):
+    """Leans toward rare kinds and away from prolific photographers."""
+    kinds = Counter(row["kind"] for row in rows)
+    return torch.tensor([max(row["photo_count"], 20) ** -0.3 * max(kinds[row["kind"]], 100) ** -0.25 for row in rows])
+
+
+@torch.no_grad()
+def score(network, photos):
+    image, mask = photos.plain(slice(None))
+    out = network(image)
+    ranked = (out["kind"].softmax(1) @ KIND_TO_CATEGORY).topk(2).indices
+    hits = (ranked == KIND_TO_CATEGORY[photos.kinds].argmax(1, keepdim=True)).float()
+    found, wanted = out["mask"] > 0, F.avg_pool2d(mask, 2) > 0.5
+    overlap = ((found & wanted).sum((1, 2, 3)) / (found | wanted).sum((1, 2, 3)))[photos.trusted]
+    return f"first {hits[:, 0].mean():.3f} top two {hits.sum(1).mean():.3f} overlap {overlap.mean():.3f}"
+
+
+def train(data, out, minutes):
+    torch.manual_seed(0)
+    torch.set_flush_denormal(True)
+    rows = read_labels(data)
+    train_rows, tune_rows = ([row for row in rows if row["split"] == split] for split in ("train", "tune"))
+    weights = sampling_weights(train_rows)
+    not_held_out = torch.tensor([row["kind"] != HELD_OUT_KIND for row in train_rows])
+
+    network = Network().to(memory_format=torch.channels_last)
+    average = copy.deepcopy(network).eval()
+    filters = [p for p in network.parameters() if p.dim() == 4 and p.shape[0] >= 16 and p.shape[1] >= 16]
+    rest = [p for p in network.parameters() if all(p is not f for f in filters)]
+    optimizers = [(Muon(filters, 0, 0.06), 0.02), (torch.optim.AdamW(rest, 0, weight_decay=0.02), 0.003)]
+    parts = {"network": network, "average": average, "muon": optimizers[0][0], "adam": optimizers[1][0]}
+    elapsed = steps = 0
+    if (out / "last.pt").exists():
+        saved = torch.load(out / "last.pt")
+        elapsed, steps = saved["elapsed"], saved["steps"]
+        for name, part in parts.items():
+            part.load_state_dict(saved[name])
+
+    def save(name):
+        state = {name: part.state_dict() for name, part in parts.items()}
+        torch.save({**state, "elapsed": time.time() - started, "steps": steps}, out / "partial.pt")
+        (out / "partial.pt").replace(out / name)
+
+    started, reported = time.time() - elapsed, time.time() - 90
+    photos, look_loss, losses = None, LookLoss(), []
+    while (progress := (time.time() - started) / (minutes * 60)) < 1:
+        size = next(size for until, size in SIZES if progress < until)
+        if photos is None or photos.size != size:
+            photos, tune = Photos(data, train_rows, size), Photos(data, tune_rows, size)
+        holding_out = progress < HELD_OUT_UNTIL
+        if not holding_out and not (out / "held-out.pt").exists():
+            save("held-out.pt")
+
+        index = torch.multinomial(weights * not_held_out if holding_out else weights, PHOTOS_PER_STEP)
+        loss = loss_of(network, photos, index, look_loss)
+        network.zero_grad()
+        loss.sum().backward()
+        steps += 1
+        for optimizer, peak in optimizers:
+            optimizer.param_groups[0]["lr"] = peak * min(steps / 100, 1, 0.01 + (1 - progress) / 0.8)
+            optimizer.step()
+        for mean, value in zip(average.state_dict().values(), network.state_dict().values()):
+            if mean.is_floating_point():
+                mean.lerp_(value, max(0.01, 1 / steps))
+
+        losses.append(loss.detach())
+        if time.time() - reported > 150:
+            recent = " ".join(f"{value:.3f}" for value in torch.stack(losses).mean(0))
+            print(f"{progress:.0%} step {steps} at {size} px, losses {recent}, {score(average, tune)}", flush=True)
+            save("last.pt")
+            reported, losses = time.time(), []
+    save("last.pt")
+    print(f"done after {steps} steps, {score(average, tune)}")
+
+
+if __name__ == "__main__":
+    parser = argparse.ArgumentParser(description=__doc__)
+    parser.add_argument("--data", type=Path, required=True, help="holds labels.csv, photos/ and masks/")
+    parser.add_argument("--out", type=Path, required=True, help="folder for checkpoints")
+    parser.add_argument("--minutes", type=float, default=90)
+    arguments = parser.parse_args()
+    arguments.out.mkdir(parents=True, exist_ok=True)
+    train(arguments.data, arguments.out, arguments.minutes)

@@ -1,12 +1,49 @@
+import { useSyncExternalStore } from 'react';
+import { AppState } from 'react-native';
+
+import { createEntitlementCache } from '@/data/billing/entitlementCache';
+import type { EntitlementService } from '@/data/ports/entitlementService';
+import { clock } from '@/device/clock';
+import { openEntitlementService } from '@/device/entitlementService';
+import { keyValueStore } from '@/device/keyValueStore';
+import type { Entitlement } from '@/domain/entitlement';
+
+const TICK_MS = 60_000;
+
+const cache = createEntitlementCache({
+  storage: keyValueStore,
+  clock,
+  openService: openEntitlementService,
+});
+let starting: Promise<void> | undefined;
+
+async function start(): Promise<void> {
+  await cache.load();
+  // Refunds and expiry send no event, so the store is asked whenever the app comes to the front.
+  AppState.addEventListener('change', (state) => {
+    void (state === 'active' ? cache.recheck() : cache.tick());
+  });
+  setInterval(() => void cache.tick(), TICK_MS);
+  void cache.recheck();
+}
+
 /** Resolves once the cached entitlement is known. It never waits for the store. */
 export function startEntitlement(): Promise<void> {
-  return Promise.resolve();
+  return (starting ??= start());
+}
+
+export function entitlementService(): Promise<EntitlementService> {
+  return cache.service();
 }
 
 export function isPremiumNow(): boolean {
-  return false;
+  return cache.current().isPremium;
 }
 
 export function useIsPremium(): boolean {
-  return false;
+  return useSyncExternalStore(cache.onChange, isPremiumNow);
+}
+
+export function useEntitlement(): Entitlement {
+  return useSyncExternalStore(cache.onChange, cache.current);
 }

@@ -1,0 +1,5 @@
+import { Storage } from 'expo-sqlite/kv-store';
+
+import type { KeyValueStore } from '@/data/ports/keyValueStore';
+
+export const keyValueStore: KeyValueStore = Storage;

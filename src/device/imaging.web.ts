@@ -1,3 +1,5 @@
+import pLimit from 'p-limit';
+
 import type { EditPhoto } from '@/data/ports/photoPicker';
 import { UserError } from '@/domain/errors';
 import type { PreparedPhoto } from '@/domain/photo';
@@ -5,11 +7,8 @@ import type { PreparedPhoto } from '@/domain/photo';
 import type { ImagingJob, ImagingReply } from './photo/imagingWorker.web';
 
 // Each job holds one decoded photo, so this also bounds memory.
-const MAX_WORKERS = 3;
-
+const fewAtOnce = pLimit(3);
 const idle: Worker[] = [];
-const waiting: (() => void)[] = [];
-let running = 0;
 
 function startWorker(): Worker {
   return new Worker(new URL('./photo/imagingWorker.web', window.location.href));
@@ -30,18 +29,11 @@ function ask(worker: Worker, job: ImagingJob): Promise<ImagingReply> {
 }
 
 async function run(job: ImagingJob, name: string): Promise<PreparedPhoto> {
-  while (running >= MAX_WORKERS) await new Promise<void>((resume) => waiting.push(resume));
-  running += 1;
-  try {
-    const reply = await ask(idle.pop() ?? startWorker(), job);
-    if ('photo' in reply) return reply.photo;
-    throw new UserError(
-      'refusal' in reply ? reply.refusal : `${name} could not be read. ${reply.failure}`,
-    );
-  } finally {
-    running -= 1;
-    waiting.shift()?.();
-  }
+  const reply = await fewAtOnce(() => ask(idle.pop() ?? startWorker(), job));
+  if ('photo' in reply) return reply.photo;
+  throw new UserError(
+    'refusal' in reply ? reply.refusal : `${name} could not be read. ${reply.failure}`,
+  );
 }
 
 /** Throws a `UserError` naming the file if it is no readable photo. */

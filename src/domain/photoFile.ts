@@ -1,6 +1,7 @@
 import { imageDimensionsFromData, type ImageType } from 'image-dimensions';
 
 import { UserError } from './errors';
+import { readJpegHeader } from './jpeg';
 import { MAX_PHOTO_BYTES, MAX_PHOTO_PIXELS } from './photo';
 
 /** Refuses a file by its length alone, before any of it is read. */
@@ -25,7 +26,7 @@ export function checkPhotoFile(name: string, bytes: Uint8Array): ImageType {
       `“${name}” has more than ${MAX_PHOTO_PIXELS / 1e6} megapixels. Choose a smaller photo.`,
     );
   }
-  if (!IS_WHOLE[header.type](bytes)) {
+  if (!isWholeImage(header.type, bytes)) {
     throw new UserError(`“${name}” is not a readable photo: part of the file is missing.`);
   }
   return header.type;
@@ -40,10 +41,14 @@ export function undecodablePhoto(name: string, type: ImageType, cause: unknown):
   return new UserError(message, { cause });
 }
 
+export function isWholeImage(type: ImageType, bytes: Uint8Array): boolean {
+  return IS_WHOLE[type](bytes);
+}
+
 // Phone decoders fill the missing part of a cut-off file with gray and report success. Motion
 // photos carry a video after the picture, so the end of the picture need not end the file.
 const IS_WHOLE: Record<ImageType, (bytes: Uint8Array) => boolean> = {
-  jpeg: (bytes) => lastIndexOf(bytes, JPEG_END) > startOfJpegScan(bytes),
+  jpeg: (bytes) => lastIndexOf(bytes, JPEG_END) > readJpegHeader(bytes).scanStart,
   png: (bytes) => lastIndexOf(bytes, PNG_END) > 0,
   gif: (bytes) => lastIndexOf(bytes, GIF_END) > 0,
   webp: (bytes) => viewOf(bytes).getUint32(4, true) + 8 <= bytes.length,
@@ -52,7 +57,6 @@ const IS_WHOLE: Record<ImageType, (bytes: Uint8Array) => boolean> = {
 };
 
 const JPEG_END = [0xff, 0xd9];
-const JPEG_SCAN = 0xda;
 const PNG_END = [0x49, 0x45, 0x4e, 0x44, 0xae, 0x42, 0x60, 0x82];
 const GIF_END = [0x00, 0x3b];
 const MEDIA_BOX = 0x6d646174;
@@ -68,18 +72,6 @@ function lastIndexOf(bytes: Uint8Array, pattern: number[]): number {
     if (at >= 0 && pattern.every((byte, index) => bytes[at + index] === byte)) return at;
   }
   return -1;
-}
-
-/** Steps over the segments, since EXIF holds a preview JPEG with markers of its own. */
-function startOfJpegScan(bytes: Uint8Array): number {
-  const view = viewOf(bytes);
-  let at = 2;
-  while (at + 4 <= bytes.length) {
-    if (bytes[at] !== 0xff || bytes[at + 1] === 0xff) at += 1;
-    else if (bytes[at + 1] === JPEG_SCAN) return at;
-    else at += 2 + view.getUint16(at + 2);
-  }
-  return bytes.length;
 }
 
 function hasWholeMediaBox(bytes: Uint8Array): boolean {

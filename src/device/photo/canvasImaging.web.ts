@@ -1,8 +1,7 @@
+import { withoutMetadata } from '@/domain/jpeg';
 import { JPEG_QUALITY, type PhotoEdit, type PreparedPhoto } from '@/domain/photo';
 import { checkPhotoFile, checkPhotoLength, undecodablePhoto } from '@/domain/photoFile';
 import { cropInPixels, fullSize, thumbSize, turnedSize, type Size } from '@/domain/photoSize';
-
-import { fingerprintOf } from './fingerprint';
 
 function whiteCanvas({ width, height }: Size): OffscreenCanvasRenderingContext2D {
   // `willReadFrequently` keeps the pixels off the GPU, from which the encoder would fetch them back.
@@ -24,7 +23,7 @@ function resize(source: ImageBitmap | OffscreenCanvas, size: Size): OffscreenCan
 
 async function encode(canvas: OffscreenCanvas): Promise<Uint8Array> {
   const blob = await canvas.convertToBlob({ type: 'image/jpeg', quality: JPEG_QUALITY });
-  return new Uint8Array(await blob.arrayBuffer());
+  return withoutMetadata(new Uint8Array(await blob.arrayBuffer()));
 }
 
 async function finish(canvas: OffscreenCanvas, fingerprint: string): Promise<PreparedPhoto> {
@@ -33,6 +32,10 @@ async function finish(canvas: OffscreenCanvas, fingerprint: string): Promise<Pre
     encode(resize(canvas, thumbSize(canvas))),
   ]);
   return { full, thumb, fingerprint };
+}
+
+function toHex(digest: ArrayBuffer): string {
+  return Array.from(new Uint8Array(digest), (byte) => byte.toString(16).padStart(2, '0')).join('');
 }
 
 export async function prepareOnCanvas(file: File): Promise<PreparedPhoto> {
@@ -46,7 +49,7 @@ export async function prepareOnCanvas(file: File): Promise<PreparedPhoto> {
     crypto.subtle.digest('SHA-256', bytes),
   ]);
   try {
-    return await finish(resize(bitmap, fullSize(bitmap)), fingerprintOf(digest));
+    return await finish(resize(bitmap, fullSize(bitmap)), toHex(digest));
   } finally {
     bitmap.close();
   }

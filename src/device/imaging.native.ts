@@ -1,0 +1,117 @@
+import { File } from 'expo-file-system';
+import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
+import type { ImageType } from 'image-dimensions';
+import pLimit from 'p-limit';
+import { Images, type Image } from 'react-native-nitro-image';
+
+import type { EditPhoto } from '@/data/ports/photoPicker';
+import { UserError } from '@/domain/errors';
+import { withoutMetadata } from '@/domain/jpeg';
+import { JPEG_QUALITY, PHOTO_LONG_EDGE, type PreparedPhoto } from '@/domain/photo';
+import {
+  checkPhotoFile,
+  checkPhotoLength,
+  isWholeImage,
+  undecodablePhoto,
+} from '@/domain/photoFile';
+import { cropInPixels, thumbSize } from '@/domain/photoSize';
+
+/** Awaits a bitmap and frees it when the job ends, which the garbage collector does too late. */
+type Own = (image: Promise<Image>) => Promise<Image>;
+
+const WHITE = { r: 1, g: 1, b: 1 };
+const fewAtOnce = pLimit(2);
+
+function withBitmaps(job: (own: Own) => Promise<PreparedPhoto>): Promise<PreparedPhoto> {
+  return fewAtOnce(async () => {
+    const owned: Image[] = [];
+    try {
+      return await job(async (pending) => {
+        const image = await pending;
+        owned.push(image);
+        return image;
+      });
+    } finally {
+      for (const image of owned) image.dispose();
+    }
+  });
+}
+
+/**
+ * Writes an upright copy of the stored size. nitro-image cannot: it decodes every pixel, and on
+ * Android ignores the orientation. The manipulator, in turn, cannot paint a background.
+ */
+async function saveDownsampled(source: File, type: 'jpeg' | 'png'): Promise<File> {
+  const context = ImageManipulator.manipulate(source.uri, {
+    maxWidth: PHOTO_LONG_EDGE,
+    maxHeight: PHOTO_LONG_EDGE,
+  });
+  try {
+    const image = await context.renderAsync();
+    try {
+      const format = type === 'jpeg' ? SaveFormat.JPEG : SaveFormat.PNG;
+      return new File((await image.saveAsync({ format, compress: 1 })).uri);
+    } finally {
+      image.release();
+    }
+  } finally {
+    context.release();
+  }
+}
+
+async function readDownsampled(source: File, name: string, type: ImageType): Promise<Uint8Array> {
+  // Any other format may be transparent.
+  const copyType = type === 'jpeg' ? 'jpeg' : 'png';
+  const copy = await saveDownsampled(source, copyType).catch((cause: unknown) => {
+    throw undecodablePhoto(name, type, cause);
+  });
+  const bytes = await copy.bytes().finally(() => copy.delete());
+  // On a full disk Android cuts the copy short without an error.
+  if (isWholeImage(copyType, bytes)) return bytes;
+  throw new UserError(`Storage is full, so “${name}” could not be read. Free up some space.`);
+}
+
+function decode(bytes: Uint8Array): Promise<Image> {
+  // Both platforms read the size and format from the bytes, and ignore the fields here.
+  const { buffer } = bytes.slice();
+  return Images.loadFromEncodedImageDataAsync({ buffer, width: 0, height: 0, imageFormat: 'jpg' });
+}
+
+async function encode(image: Image): Promise<Uint8Array> {
+  const { buffer } = await image.toEncodedImageDataAsync('jpg', JPEG_QUALITY * 100);
+  return withoutMetadata(new Uint8Array(buffer));
+}
+
+async function finish(image: Image, fingerprint: string, own: Own): Promise<PreparedPhoto> {
+  const size = thumbSize(image);
+  // Android samples four pixels, so shrinking by more than half at once makes stripes shimmer.
+  let small = image;
+  while (small.width > 2 * size.width) {
+    small = await own(small.resizeAsync(Math.ceil(small.width / 2), Math.ceil(small.height / 2)));
+  }
+  small = await own(small.resizeAsync(size.width, size.height));
+  return { full: await encode(image), thumb: await encode(small), fingerprint };
+}
+
+/** Throws a `UserError` naming the file if it is no readable photo. */
+export function preparePhoto(file: File, name: string): Promise<PreparedPhoto> {
+  return withBitmaps(async (own) => {
+    checkPhotoLength(name, file.size);
+    const type = checkPhotoFile(name, await file.bytes());
+    const image = await own(decode(await readDownsampled(file, name, type)));
+    const { width, height } = image;
+    // Without an alpha channel, Android's blank bitmap has only 16 bits of color.
+    const white = await own(Images.createBlankImageAsync(width, height, true, WHITE));
+    const opaque = await own(white.renderIntoAsync(image, 0, 0, width, height));
+    return finish(opaque, await file.digest('SHA-256'), own);
+  });
+}
+
+export const editPhoto: EditPhoto = (photo, edit) =>
+  withBitmaps(async (own) => {
+    const image = await own(decode(photo.full));
+    const { x, y, width, height } = cropInPixels(image, edit);
+    const turned = await own(image.rotateAsync(edit.quarterTurns * 90));
+    const cropped = await own(turned.cropAsync(x, y, x + width, y + height));
+    return finish(cropped, photo.fingerprint, own);
+  });

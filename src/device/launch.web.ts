@@ -1,0 +1,2 @@
+/** The browser's picker leaves no copies, so there is nothing to tidy. */
+export function tidyAtLaunch(): void {}

@@ -1,0 +1,38 @@
+import type { Day } from '@/domain/day';
+import { rankByCount, type CountedItem } from '@/domain/insights/rankings';
+
+import { readItems } from '../items/reads';
+import type { Sql } from '../ports/database';
+import { countRows, selectJson } from '../sql';
+
+export function readLoggedDayCount(db: Sql): Promise<number> {
+  return countRows(db, 'outfits');
+}
+
+/** Oldest first. */
+export function readDaysWorn(db: Sql, itemId: string): Promise<Day[]> {
+  return selectJson(
+    db,
+    `SELECT json_group_array(date) FROM (SELECT date FROM outfit_items
+       JOIN outfits ON outfits.id = outfit_id WHERE item_id = ? ORDER BY date LIMIT -1)`,
+    [itemId],
+  );
+}
+
+/** The active items that share the most outfits with this one. */
+export async function readCompanions(
+  db: Sql,
+  itemId: string,
+  limit: number,
+): Promise<CountedItem[]> {
+  const rows = await db.all<{ id: string; count: number }>(
+    `SELECT items.id, count(*) AS count FROM outfit_items AS own
+     JOIN outfit_items AS other ON other.outfit_id = own.outfit_id AND other.item_id <> own.item_id
+     JOIN items ON items.id = other.item_id
+     WHERE own.item_id = ? AND status = 'active'
+     GROUP BY items.id ORDER BY count DESC, items.created_at DESC, items.rowid DESC LIMIT ?`,
+    [itemId, limit],
+  );
+  const counts = new Map(rows.map(({ id, count }) => [id, count]));
+  return rankByCount(await readItems(db, [...counts.keys()]), counts);
+}

@@ -1,0 +1,40 @@
+import { monthOfYear } from '../declutter/seasons';
+import { isActive, type Item } from '../item';
+import type { Outfit } from '../outfit';
+
+/** Parts of the year by their months (0 is January), which mean the same in both hemispheres. */
+export const YEAR_PARTS = [
+  [11, 0, 1],
+  [2, 3, 4],
+  [5, 6, 7],
+  [8, 9, 10],
+] as const;
+
+export interface CapsuleScope {
+  tagId: string | null;
+  months: readonly number[] | null;
+}
+
+/** What a capsule may be made of, and the days that it is measured against. */
+export interface CapsuleMaterial {
+  pool: Item[];
+  /** For each day that counts, the ids of the pool's items worn on it. */
+  days: string[][];
+  /** Days left out because they need an archived item. */
+  daysWithArchived: number;
+}
+
+export function gatherMaterial(
+  catalog: readonly Item[],
+  outfits: readonly Outfit[],
+  { tagId, months }: CapsuleScope,
+): CapsuleMaterial {
+  const inScope = tagId === null ? catalog : catalog.filter((item) => item.tagIds.includes(tagId));
+  const isOwned = new Map(inScope.map((item) => [item.id, isActive(item)]));
+  const worn = outfits
+    .filter(({ date }) => months === null || months.includes(monthOfYear(date)))
+    .map(({ itemIds }) => itemIds.filter((id) => isOwned.has(id)))
+    .filter((ids) => ids.length > 0);
+  const days = worn.filter((ids) => ids.every((id) => isOwned.get(id)));
+  return { pool: inScope.filter(isActive), days, daysWithArchived: worn.length - days.length };
+}

@@ -1,0 +1,40 @@
+import { addDays, dayNumber, MS_PER_DAY, startOfDay, type Today } from '../day';
+import { newSince, unwornState, type Item } from '../item';
+
+export const IDLE_DAYS = 90;
+
+/** Tests for a last wear `days` or more days ago or, with none logged, an item that old. */
+export function unwornFor(days: number, today: Today): (item: Item) => boolean {
+  const lastDay = addDays(today.day, -days);
+  const createdBefore = startOfDay(addDays(lastDay, 1), today.timeZone);
+  return (item) =>
+    item.lastWorn === null ? item.createdAt < createdBefore : item.lastWorn <= lastDay;
+}
+
+export function longestUnwornFirst(items: readonly Item[]): Item[] {
+  return items
+    .map((item) => ({
+      item,
+      since: item.lastWorn === null ? item.createdAt : dayNumber(item.lastWorn) * MS_PER_DAY,
+    }))
+    .sort((a, b) => a.since - b.since)
+    .map(({ item }) => item);
+}
+
+export function idleItems(items: readonly Item[], today: Today): Item[] {
+  return longestUnwornFirst(items.filter(unwornFor(IDLE_DAYS, today)));
+}
+
+export function recentlyWornItems(items: readonly Item[], today: Today): Item[] {
+  const lastIdleDay = addDays(today.day, -IDLE_DAYS);
+  return items.filter((item) => item.lastWorn !== null && item.lastWorn > lastIdleDay);
+}
+
+export function unwornItems(
+  items: readonly Item[],
+  state: 'new' | 'never-worn',
+  today: Today,
+): Item[] {
+  const since = newSince(today);
+  return items.filter((item) => unwornState(item, since) === state);
+}

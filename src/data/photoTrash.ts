@@ -3,7 +3,7 @@ import type { PhotoStore } from './ports/photoStore';
 import { inTransaction, list } from './sql';
 
 /** Every column that holds a photo's id. Rows may share a photo, since photos never change. */
-const PHOTO_COLUMNS = [
+export const PHOTO_COLUMNS = [
   ['items', 'photo_id'],
   ['items', 'original_photo_id'],
   ['waiting_items', 'photo_id'],

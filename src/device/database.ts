@@ -37,7 +37,12 @@ export async function openDatabase(): Promise<Database> {
   return adapt(await openDatabaseAsync(DATABASE_NAME));
 }
 
-/** Opens a copy of a database file in memory. */
-export async function openDatabaseCopy(bytes: Uint8Array): Promise<Database> {
-  return adapt(await deserializeDatabaseAsync(bytes, { useNewConnection: true }));
+/** Opens a database in memory: an empty one, or a copy of a database file. */
+export async function openScratchDatabase(bytes?: Uint8Array): Promise<Database> {
+  const options = { useNewConnection: true };
+  return adapt(
+    await (bytes
+      ? deserializeDatabaseAsync(bytes, options)
+      : openDatabaseAsync(':memory:', options)),
+  );
 }

@@ -1,0 +1,94 @@
+import { type } from 'arktype';
+import { buf as crc32 } from 'crc-32';
+import { strFromU8 } from 'fflate';
+
+import { NewerSchemaError, SCHEMA_VERSION } from '../migrations';
+import type { BackupTools } from '../ports/backupTools';
+import type { ReadableFile } from '../ports/files';
+import {
+  checksumOf,
+  DATABASE_FILE,
+  LIMITS,
+  MANIFEST_FILE,
+  manifestHead,
+  manifestRule,
+  MEGABYTE,
+  type Manifest,
+} from './format';
+import { DamagedBackup, NotABackup, OversizedBackup } from './refusals';
+import { listZip, readZipEntry, type ZipEntry } from './zipReader';
+
+/** A backup's files by their names in the manifest. A name is only ever a key, never a path. */
+export interface Archive {
+  manifest: Manifest;
+  /** Gives the file only if it matches its checksum. */
+  read(name: string): Promise<Uint8Array>;
+}
+
+function requireWithin(limit: number, entry: ZipEntry, name: string): void {
+  if (Math.max(entry.size, entry.packedSize) <= limit) return;
+  throw new OversizedBackup(`${name} is larger than ${limit / MEGABYTE} MB`);
+}
+
+/** Zipping an unzipped backup again may put it inside a folder and add __MACOSX. */
+function findManifest(entries: readonly ZipEntry[]): ZipEntry {
+  const [first, second] = entries.filter(
+    ({ name }) => `/${name}`.endsWith(`/${MANIFEST_FILE}`) && !name.includes('__MACOSX/'),
+  );
+  if (first === undefined || second !== undefined) throw new NotABackup();
+  return first;
+}
+
+async function readManifest(file: ReadableFile, entry: ZipEntry): Promise<Manifest> {
+  requireWithin(LIMITS.manifestBytes, entry, MANIFEST_FILE);
+  const bytes = await readZipEntry(file, entry);
+  if (bytes === null || crc32(bytes) !== entry.crc) {
+    throw new DamagedBackup(`${MANIFEST_FILE} does not match its checksum`);
+  }
+  let json: unknown;
+  try {
+    json = JSON.parse(strFromU8(bytes));
+  } catch (error) {
+    throw new DamagedBackup(`${MANIFEST_FILE} cannot be read`, error);
+  }
+  if (!manifestHead.allows(json)) throw new NotABackup();
+  if (json.schemaVersion > SCHEMA_VERSION) {
+    throw new NewerSchemaError(json.schemaVersion, SCHEMA_VERSION);
+  }
+  const manifest = manifestRule(json);
+  if (manifest instanceof type.errors) throw new DamagedBackup(`${MANIFEST_FILE} is incomplete`);
+  return manifest;
+}
+
+export async function openArchive(tools: BackupTools, file: ReadableFile): Promise<Archive> {
+  const entries = await listZip(file);
+  const manifestEntry = findManifest(entries);
+  const folder = manifestEntry.name.slice(0, -MANIFEST_FILE.length);
+  const manifest = await readManifest(file, manifestEntry);
+
+  const entriesByName = new Map<string, ZipEntry>();
+  let unpackedBytes = 0;
+  for (const entry of entries) {
+    const name = entry.name.slice(folder.length);
+    if (!entry.name.startsWith(folder) || typeof manifest.files[name] !== 'string') continue;
+    requireWithin(name === DATABASE_FILE ? LIMITS.databaseBytes : LIMITS.photoBytes, entry, name);
+    entriesByName.set(name, entry);
+    unpackedBytes += Math.max(entry.size, entry.packedSize);
+  }
+  if (unpackedBytes > LIMITS.expansion * Math.max(file.size, MEGABYTE)) {
+    throw new OversizedBackup(`it unpacks to more than ${LIMITS.expansion} times its size`);
+  }
+
+  return {
+    manifest,
+    async read(name) {
+      const entry = entriesByName.get(name);
+      if (entry === undefined) throw new DamagedBackup(`${name} is missing`);
+      const bytes = await readZipEntry(file, entry);
+      if (bytes === null || (await checksumOf(tools, bytes)) !== manifest.files[name]) {
+        throw new DamagedBackup(`${name} does not match its checksum`);
+      }
+      return bytes;
+    },
+  };
+}

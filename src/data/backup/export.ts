@@ -1,0 +1,71 @@
+import { strToU8 } from 'fflate';
+
+import { SCHEMA_VERSION } from '../migrations';
+import type { BackupTools } from '../ports/backupTools';
+import type { Database } from '../ports/database';
+import type { WriteBytes } from '../ports/files';
+import type { Store } from '../store';
+import {
+  checksumOf,
+  DATABASE_FILE,
+  FORMAT,
+  MANIFEST_FILE,
+  photoFiles,
+  withScratch,
+  type Manifest,
+} from './format';
+import { pipeline, type Job } from './job';
+import { readPhotoIds } from './rows';
+import { CLEAR_DEVICE_DATA } from './tables';
+import { createZipWriter } from './zipWriter';
+
+async function snapshot(db: Database, tools: BackupTools): Promise<Uint8Array> {
+  return withScratch(tools, await db.serialize(), async (copy) => {
+    // VACUUM drops the free pages, and with them any trace of deleted rows.
+    await copy.exec(`${CLEAR_DEVICE_DATA}; VACUUM`);
+    return copy.serialize();
+  });
+}
+
+/**
+ * Streams the wardrobe as a zip, and says how many photos were missing from storage.
+ * It holds the store's queue, so no photo can be deleted between the snapshot and its turn.
+ */
+export function exportBackup(
+  store: Store,
+  tools: BackupTools,
+  write: WriteBytes,
+  job: Job = {},
+): Promise<{ missingPhotos: number }> {
+  return store.read(async (db) => {
+    const manifest: Manifest = {
+      format: FORMAT,
+      schemaVersion: SCHEMA_VERSION,
+      exportedAt: store.clock.now(),
+      files: {},
+    };
+    const zip = createZipWriter(write, manifest.exportedAt);
+    const database = await snapshot(db, tools);
+    manifest.files[DATABASE_FILE] = await checksumOf(tools, database);
+    await zip.add(DATABASE_FILE, database);
+
+    const missing = new Set<string>();
+    await pipeline(
+      photoFiles(await readPhotoIds(db)),
+      job,
+      async (file) => {
+        const bytes = await store.photos.read(file.photoId, file.variant);
+        return { ...file, bytes, checksum: bytes && (await checksumOf(tools, bytes)) };
+      },
+      async ({ photoId, name, bytes, checksum }) => {
+        manifest.files[name] = checksum;
+        if (bytes === null) missing.add(photoId);
+        else await zip.add(name, bytes);
+      },
+    );
+
+    await zip.add(MANIFEST_FILE, strToU8(JSON.stringify(manifest, null, 1)));
+    await zip.finish();
+    return { missingPhotos: missing.size };
+  });
+}

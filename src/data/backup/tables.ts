@@ -1,0 +1,83 @@
+import { type } from 'arktype';
+
+import { COLLECTION_KINDS, COLLECTION_NAME_LENGTH } from '@/domain/collection';
+import { ARCHIVE_REASONS } from '@/domain/item';
+import { itemRules } from '@/domain/itemInput';
+import { noteRule } from '@/domain/outfitInput';
+import { tagNameRule } from '@/domain/tagInput';
+import { boundedText, calendarDay } from '@/domain/validate';
+
+import { CURRENCY } from '../preferences';
+import { timestamp } from './format';
+
+const id = type(/^[A-Za-z0-9][\w-]{0,63}$/);
+const flag = type('0 | 1');
+const text = type('string <= 100000');
+const json = text.pipe(type('string.json.parse'));
+
+/** Text that holds JSON of a given shape. The column keeps the text. */
+const jsonOf = (shape: type.Any) =>
+  text.narrow((stored, ctx) => shape.allows(json(stored)) || ctx.mustBe(shape.description));
+
+const garmentColumns = {
+  photo_fingerprint: text.or('null'),
+  import_key: text.or('null'),
+  name: itemRules.name,
+  color: itemRules.color,
+  brand: itemRules.brand,
+  size: itemRules.size,
+  price_cents: itemRules.priceCents,
+  currency: itemRules.currency,
+  purchase_date: itemRules.purchaseDate,
+  earlier_wears: itemRules.earlierWears,
+  favorite: flag,
+  archive_reason: type.enumerated(...ARCHIVE_REASONS, null),
+  archived_on: calendarDay.or('null'),
+  created_at: timestamp,
+};
+
+/** The rule for each column of each table that a backup holds. Parents come before children. */
+export const BACKUP_TABLES = {
+  items: {
+    id,
+    ...garmentColumns,
+    photo_id: id,
+    original_photo_id: id.or('null'),
+    category: itemRules.category,
+    status: type("'active' | 'archived'"),
+    is_sample: flag,
+    updated_at: timestamp,
+  },
+  tags: { id, name: tagNameRule, folded_name: text, is_sample: flag, created_at: timestamp },
+  item_tags: { item_id: id, tag_id: id },
+  outfits: { id, date: calendarDay, note: noteRule, created_at: timestamp },
+  outfit_items: { outfit_id: id, item_id: id },
+  collections: {
+    id,
+    kind: type.enumerated(...COLLECTION_KINDS),
+    name: boundedText('A name', COLLECTION_NAME_LENGTH),
+    created_at: timestamp,
+  },
+  collection_items: { collection_id: id, item_id: id, packed: flag },
+  kept_items: { item_id: id, kept_on: calendarDay },
+  waiting_items: {
+    id,
+    ...garmentColumns,
+    file_name: text,
+    photo_id: id.or('null'),
+    category: itemRules.category.or('null'),
+    color_chosen: flag,
+    tag_names: jsonOf(type('string[]')),
+  },
+  settings: { key: type.unit(CURRENCY.key), value: jsonOf(itemRules.currency.or('null')) },
+};
+
+export type BackupTable = keyof typeof BACKUP_TABLES;
+export const BACKUP_TABLE_NAMES = Object.keys(BACKUP_TABLES) as BackupTable[];
+
+/** Empties what belongs to the device or is derived from photos. */
+export const CLEAR_DEVICE_DATA = `
+  DELETE FROM device_state;
+  DELETE FROM photo_trash;
+  DELETE FROM photo_descriptors;
+  UPDATE waiting_items SET guesses = NULL`;

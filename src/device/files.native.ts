@@ -1,0 +1,88 @@
+import { Directory, File, FileMode, Paths } from 'expo-file-system';
+import { shareAsync } from 'expo-sharing';
+import { Platform } from 'react-native';
+
+import { MIME_TYPES, type FileKind, type OutgoingFile, type PickedFile } from '@/data/ports/files';
+
+const APPLE_TYPES: Readonly<Record<FileKind, string>> = {
+  backup: 'public.zip-archive',
+  spreadsheet: 'public.comma-separated-values-text',
+};
+
+// Android's providers give zip and CSV files many different types.
+const ACCEPTED: Readonly<Record<FileKind, string[]>> = {
+  backup: ['application/zip', 'application/x-zip-compressed', 'application/octet-stream'],
+  spreadsheet: [
+    'text/*',
+    'application/csv',
+    'application/vnd.ms-excel',
+    'application/octet-stream',
+  ],
+};
+
+const exportsFolder = (): Directory => new Directory(Paths.cache, 'exports');
+
+/** Null when the user cancels. */
+export async function pickFile(kind: FileKind): Promise<PickedFile | null> {
+  const { result: file } = await File.pickFileAsync({ mimeTypes: ACCEPTED[kind] });
+  if (file === null) return null;
+  const handle = file.open(FileMode.ReadOnly);
+  // The handle has one position, so reads take turns.
+  let lastRead: Promise<unknown> = Promise.resolve();
+  return {
+    name: file.name,
+    size: handle.size ?? file.size,
+    read(offset, length) {
+      const bytes = lastRead.then(() => {
+        handle.offset = offset;
+        return handle.readBytes(length);
+      });
+      lastRead = bytes.catch(() => undefined);
+      return bytes;
+    },
+    async release() {
+      await lastRead;
+      handle.close();
+      // iOS hands over a copy. Android hands over the user's own document.
+      if (Platform.OS === 'ios') file.delete();
+    },
+  };
+}
+
+/** Deletes the copies made for the share sheet. */
+export function sweepExports(): Promise<void> {
+  return Promise.resolve().then(() => {
+    const folder = exportsFolder();
+    if (folder.exists) folder.delete();
+  });
+}
+
+async function fill(target: File, file: OutgoingFile): Promise<void> {
+  try {
+    const handle = target.open(FileMode.WriteOnly);
+    await file.writeTo((bytes) => handle.writeBytes(bytes)).finally(() => handle.close());
+  } catch (error) {
+    target.delete();
+    throw error;
+  }
+}
+
+/** Opens the share sheet. The copy stays until the next sweep, as the receiver may read it late. */
+export async function shareFile(file: OutgoingFile): Promise<void> {
+  const target = new File(exportsFolder(), file.name);
+  target.create({ intermediates: true, overwrite: true });
+  await fill(target, file);
+  await shareAsync(target.uri, { mimeType: MIME_TYPES[file.kind], UTI: APPLE_TYPES[file.kind] });
+}
+
+async function saveToChosenFolder(file: OutgoingFile): Promise<boolean> {
+  // The picker rejects when the user cancels.
+  const folder = await Directory.pickDirectoryAsync().catch(() => null);
+  if (folder === null) return false;
+  await fill(folder.createFile(file.name, MIME_TYPES[file.kind]), file);
+  return true;
+}
+
+/** Android's share sheet may have no way to save to the device. Gives false if the user cancels. */
+export const saveToFolder: ((file: OutgoingFile) => Promise<boolean>) | null =
+  Platform.OS === 'android' ? saveToChosenFolder : null;

@@ -1,0 +1,66 @@
+import { MIME_TYPES, type FileKind, type OutgoingFile, type PickedFile } from '@/data/ports/files';
+
+const EXPORTS_FOLDER = 'exports';
+const ACCEPTED: Readonly<Record<FileKind, string>> = {
+  backup: '.zip,application/zip',
+  spreadsheet: '.csv,.tsv,.txt,text/csv,text/tab-separated-values,text/plain',
+};
+
+function asPickedFile(file: File): PickedFile {
+  return {
+    name: file.name,
+    size: file.size,
+    read: async (offset, length) =>
+      new Uint8Array(await file.slice(offset, offset + length).arrayBuffer()),
+    release: () => Promise.resolve(),
+  };
+}
+
+/** Null when the user cancels. Browsers open the chooser only straight after a tap. */
+export function pickFile(kind: FileKind): Promise<PickedFile | null> {
+  const input = document.createElement('input');
+  Object.assign(input, { type: 'file', accept: ACCEPTED[kind], hidden: true });
+  document.body.append(input);
+  return new Promise((resolve) => {
+    input.onchange = input.oncancel = () => {
+      const file = input.files?.[0];
+      input.remove();
+      resolve(file ? asPickedFile(file) : null);
+    };
+    input.click();
+  });
+}
+
+/** Deletes the copies kept for downloads. */
+export async function sweepExports(): Promise<void> {
+  const root = await navigator.storage.getDirectory();
+  await root.getDirectoryHandle(EXPORTS_FOLDER, { create: true });
+  await root.removeEntry(EXPORTS_FOLDER, { recursive: true });
+}
+
+/** Starts a download. The file is built in the origin's storage, since a Blob would fill memory. */
+export async function shareFile(file: OutgoingFile): Promise<void> {
+  const root = await navigator.storage.getDirectory();
+  const folder = await root.getDirectoryHandle(EXPORTS_FOLDER, { create: true });
+  // One copy of each kind, so that exports do not pile up until the next sweep.
+  await folder.removeEntry(file.kind).catch(() => undefined);
+  const handle = await folder.getFileHandle(file.kind, { create: true });
+  const stream = await handle.createWritable();
+  try {
+    await file.writeTo((bytes) => stream.write(bytes as Uint8Array<ArrayBuffer>));
+    await stream.close();
+  } catch (error) {
+    await stream.abort();
+    throw error;
+  }
+  const link = document.createElement('a');
+  link.href = URL.createObjectURL(
+    new Blob([await handle.getFile()], { type: MIME_TYPES[file.kind] }),
+  );
+  link.download = file.name;
+  link.click();
+  URL.revokeObjectURL(link.href);
+}
+
+/** A download already lets the user choose where it goes. */
+export const saveToFolder: ((file: OutgoingFile) => Promise<boolean>) | null = null;

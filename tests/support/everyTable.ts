@@ -1,0 +1,83 @@
+import { createCollection } from '@/data/collections/commands';
+import { archiveItems } from '@/data/items/commands';
+import { logOutfit } from '@/data/outfits/commands';
+import { CURRENCY, ONBOARDED, setPreference } from '@/data/preferences';
+import { insertRows } from '@/data/sql';
+import { stagePhotos, type Store } from '@/data/store';
+import { createTag } from '@/data/tags/commands';
+
+import { addItem, fakePhoto, TODAY } from './testStore';
+
+/** A small wardrobe with a row in every table that holds data. */
+export async function fillEveryTable(store: Store, photo = fakePhoto) {
+  const summer = await createTag(store, 'Été');
+  const work = await createTag(store, 'Work');
+  const shirt = await addItem(
+    store,
+    {
+      name: 'Linen shirt 👕',
+      color: 'blue',
+      brand: 'O’Neill',
+      size: 'M',
+      priceCents: 6000,
+      currency: 'EUR',
+      purchaseDate: '2020-10-07',
+      earlierWears: 3,
+      favorite: true,
+      tagIds: [summer, work],
+    },
+    photo('shirt'),
+  );
+  const jeans = await addItem(store, { name: 'Jeans', category: 'bottom' }, photo('jeans'));
+  const coat = await addItem(store, { name: 'Coat', category: 'outerwear' }, photo('coat'));
+  await logOutfit(store, { date: '2026-06-01', note: '', itemIds: [coat, jeans] }, 'ask');
+  await logOutfit(store, { date: TODAY, note: 'Dinner "out"', itemIds: [shirt] }, 'ask');
+  await archiveItems(store, [coat], 'sold');
+  const trip = await createCollection(store, {
+    kind: 'packing',
+    name: 'Lisbon',
+    itemIds: [shirt, jeans],
+  });
+  await setPreference(store, CURRENCY, 'JPY');
+  await setPreference(store, ONBOARDED, true);
+
+  const [waiting, scarfPhoto, cutOut] = [store.newId(), store.newId(), store.newId()];
+  await store.write(
+    async (tx) => {
+      await tx.run('UPDATE items SET original_photo_id = photo_id, photo_id = ? WHERE id = ?', [
+        cutOut,
+        jeans,
+      ]);
+      await tx.run('UPDATE collection_items SET packed = 1 WHERE item_id = ?', [shirt]);
+      await insertRows(tx, 'kept_items', [{ item_id: jeans, kept_on: TODAY }]);
+      await tx.run("INSERT INTO photo_descriptors VALUES (?, 'test', x'00')", [cutOut]);
+      await insertRows(tx, 'waiting_items', [
+        {
+          id: waiting,
+          file_name: 'scarf.jpg',
+          photo_id: scarfPhoto,
+          name: 'Scarf',
+          category: 'accessory',
+          brand: '',
+          size: '',
+          currency: 'USD',
+          earlier_wears: 0,
+          favorite: false,
+          tag_names: '["Wool"]',
+          created_at: tx.now,
+        },
+      ]);
+    },
+    {
+      photos: stagePhotos(
+        new Map([
+          [scarfPhoto, photo('scarf')],
+          [cutOut, photo('jeans, cut out')],
+        ]),
+      ),
+    },
+  );
+  return { summer, work, shirt, jeans, coat, trip, waiting };
+}
+
+export type FilledIds = Awaited<ReturnType<typeof fillEveryTable>>;

@@ -1,8 +1,9 @@
 import type { Day } from '@/domain/day';
 import { InvalidInput, UserError } from '@/domain/errors';
 import { isActive, itemName } from '@/domain/item';
-import type { Outfit } from '@/domain/outfit';
+import { NOTE_LENGTH, type Outfit } from '@/domain/outfit';
 import { checkOutfit } from '@/domain/outfitInput';
+import { characterCount } from '@/domain/text';
 
 import { readItems } from '../items/reads';
 import { requireOpenDay } from '../limits';
@@ -20,11 +21,13 @@ export class DayTaken extends UserError {
 }
 
 function joined(first: Outfit, second: Outfit): Outfit {
-  return {
-    date: first.date,
-    note: [...new Set([first.note, second.note])].filter((note) => note !== '').join(' · '),
-    itemIds: [...first.itemIds, ...second.itemIds],
-  };
+  const note = [...new Set([first.note, second.note])].filter((text) => text !== '').join(' · ');
+  if (characterCount(note) > NOTE_LENGTH) {
+    throw new InvalidInput({
+      note: `Together the two notes are over ${NOTE_LENGTH} characters. Shorten one first.`,
+    });
+  }
+  return { date: first.date, note, itemIds: [...first.itemIds, ...second.itemIds] };
 }
 
 /** Archived items may stay in the outfit that has them, or move with it, but join no other. */
@@ -57,7 +60,7 @@ async function putOutfit(
   await dropOutfit(tx, wanted.date);
   if (before && whenTaken === 'ask') throw new DayTaken(before);
 
-  const outfit = before && whenTaken === 'add' ? checkOutfit(joined(before, wanted)) : wanted;
+  const outfit = before && whenTaken === 'add' ? joined(before, wanted) : wanted;
   const itemIds = [...new Set(outfit.itemIds)];
   await requireWearable(tx, itemIds, [...(before?.itemIds ?? []), ...movedIds]);
   const id = tx.newId();

@@ -94,13 +94,16 @@ class Photos:
         return pixels[:, :3], pixels[:, 3:4]
 
     def views(self, index):
-        """Two views of each photo. Both get the same dye, so they show the same garment."""
+        """Two views of each photo. Both get the same fabric and dye, so they show the same garment."""
         dyes = random_dyes(len(index)).repeat(2, 1, 1)
+        sources = self.with_other_fabrics(index).repeat(2, 1, 1, 1)
         index = index.repeat(2)
         count = len(index)
         turns = torch.randint(1, 4, (count,)) * chance(0.22, count)
         grid = F.affine_grid(self.framings(index, turns), (count, 5, self.size, self.size), False)
-        pixels = F.grid_sample(self.pixels[index].float(), grid, "bilinear", "border", False) / 255
+        warp = torch.randn(count, 2, 4, 4) * per_image(uniform(0, 0.06, count))
+        grid += F.interpolate(warp, self.size, mode="bilinear", align_corners=True).permute(0, 2, 3, 1)
+        pixels = F.grid_sample(sources, grid, "bilinear", "border", False) / 255
         inside = pixels[:, 4:] * (grid.abs().amax(-1) <= 1).unsqueeze(1)
         mask = pixels[:, 3:4] * inside
         image = torch.bmm(dyes, pixels[:, :3].flatten(2)).view(count, 3, self.size, self.size)
@@ -111,6 +114,27 @@ class Photos:
         inside[moved & chance(0.5, count)] = 1
         image = occlude(relight(image))
         return (image - 0.5) * inside + 0.5, mask, turns
+
+    def with_other_fabrics(self, index):
+        """Prints other garments' fabric on some, so that a print cannot give the kind away."""
+        sources = self.pixels[index].float()
+        chosen = chance(0.4, len(index)) & self.trusted[index]
+        count, side = int(chosen.sum()), sources.shape[-1]
+        if count == 0:
+            return sources
+        reach = side // 7
+        middle = slice(side // 2 - reach, side // 2 + reach)
+        fabric = self.pixels[torch.randint(len(self.pixels), (count,)), :3, middle, middle].float()
+        fabric = torch.cat([fabric, fabric.flip(2)], 2)
+        fabric = torch.cat([fabric, fabric.flip(3)], 3).repeat(1, 1, 2, 2)
+        span = int(side * random.uniform(0.55, 1))
+        fabric = F.interpolate(fabric[..., :span, :span], side, mode="bilinear")
+        own, mask = sources[chosen, :3], sources[chosen, 3:4] / 255
+        brightness = own.mean(1, keepdim=True) + 25
+        typical = (brightness * mask).sum((2, 3), keepdim=True) / mask.sum((2, 3), keepdim=True)
+        folds = (brightness / typical).clamp(0.4, 1.6)
+        sources[chosen, :3] = torch.lerp(own, fabric * folds, mask * per_image(uniform(0.5, 1, count)))
+        return sources
 
     def framings(self, index, turns):
         count = len(index)

@@ -60,10 +60,11 @@ class Layers(Graph):
         area = self.apply("ADD", [self.pool(weight), self.constant([0.01], np.float32)], [1, 1, 1, 1])
         return self.apply("DIV", [total, area], self.shape(total))
 
-    def double(self, x):
-        _, side, _, channels = self.shape(x)
-        size = self.constant([side * 2, side * 2], np.int32)
-        return self.apply("RESIZE_BILINEAR", [x, size], [1, side * 2, side * 2, channels], {3: ("Bool", True)})
+    def resize(self, x, side):
+        if side == self.shape(x)[1]:
+            return x
+        size = self.constant([side, side], np.int32)
+        return self.apply("RESIZE_BILINEAR", [x, size], [1, side, side, self.shape(x)[3]], {3: ("Bool", True)})
 
     def join(self, vectors):
         length = sum(self.shape(vector)[3] for vector in vectors)
@@ -80,9 +81,10 @@ def name_color(g, namer, pixels, garment):
 
 
 @torch.no_grad()
-def export(network, namer):
+def export(network, namer, size):
     g = Layers()
-    image = g.tensor([1, INPUT_SIZE, INPUT_SIZE, 3])
+    view = g.tensor([1, INPUT_SIZE, INPUT_SIZE, 3])
+    image = g.resize(view, size)
     x = g.conv(image, network.stem, stride=2, relu=True)
     maps = []
     for stage in network.stages:
@@ -94,8 +96,8 @@ def export(network, namer):
 
     x = g.conv(x, network.top)
     for lateral, merge, skip in zip(network.laterals, network.merges, maps[2::-1]):
-        x = g.conv(g.add_relu(g.double(x), g.conv(skip, lateral)), merge, relu=True)
-    side = INPUT_SIZE // 2
+        x = g.conv(g.add_relu(g.resize(x, g.shape(skip)[1]), g.conv(skip, lateral)), merge, relu=True)
+    side = size // 2
     mask = g.apply("DEPTH_TO_SPACE", [g.conv(x, network.mask)], [1, side, side, 1], {0: ("Int32", 2)})
 
     garment = g.apply("LOGISTIC", [mask], g.shape(mask))
@@ -104,10 +106,10 @@ def export(network, namer):
 
     color = name_color(g, namer, g.pool(image, 2), garment)
 
-    flat = [1, 1, 1, side * side]
-    flat_mask = g.apply("RESHAPE", [mask, g.constant(flat, np.int32)], flat)
+    flat = [1, 1, 1, (INPUT_SIZE // 2) ** 2]
+    flat_mask = g.apply("RESHAPE", [g.resize(mask, INPUT_SIZE // 2), g.constant(flat, np.int32)], flat)
     output = g.join([g.conv(shape, network.kind), g.conv(shape, network.turn), color, look, shape, flat_mask])
-    return g.serialize(image, output)
+    return g.serialize(view, output)
 
 
 if __name__ == "__main__":
@@ -115,9 +117,10 @@ if __name__ == "__main__":
     parser.add_argument("checkpoint", type=Path)
     parser.add_argument("colors", type=Path, help="what train_colors.py wrote")
     parser.add_argument("model", type=Path)
+    parser.add_argument("--size", type=int, default=INPUT_SIZE, help="the size that a snapshot was trained at")
     arguments = parser.parse_args()
     network = Network().eval()
     network.load_state_dict(torch.load(arguments.checkpoint)["average"])
     namer = ColorNamer()
     namer.load_state_dict(torch.load(arguments.colors))
-    arguments.model.write_bytes(export(network, namer))
+    arguments.model.write_bytes(export(network, namer, arguments.size))

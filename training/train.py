@@ -17,6 +17,8 @@ PHOTOS_PER_STEP = 48
 SIZES = [(0.15, 64), (0.62, 96), (1, INPUT_SIZE)]
 # Hats stay out at first. The snapshot taken then measures how well the app learns a new kind.
 HELD_OUT_KIND, HELD_OUT_UNTIL = "hat", 0.3
+# The tuning photographers join once a snapshot has been taken to choose the app's thresholds on.
+TUNING_UNTIL = 0.5
 KIND_TO_CATEGORY = F.one_hot(torch.tensor([CATEGORIES.index(c) for c in KINDS.values()])).float()
 
 
@@ -94,8 +96,13 @@ def train(data, out, minutes):
     torch.set_flush_denormal(True)
     rows = read_labels(data)
     train_rows, tune_rows = ([row for row in rows if row["split"] == split] for split in ("train", "tune"))
-    weights = sampling_weights(train_rows)
-    not_held_out = torch.tensor([row["kind"] != HELD_OUT_KIND for row in train_rows])
+    rows = train_rows + tune_rows
+    weights = sampling_weights(rows)
+    # Which photos wait, until what share of the time, and the snapshot to take before they join.
+    waits = [
+        (torch.tensor([row["kind"] == HELD_OUT_KIND for row in rows]), HELD_OUT_UNTIL, "held-out.pt"),
+        (torch.tensor([row["split"] == "tune" for row in rows]), TUNING_UNTIL, "tuning.pt"),
+    ]
 
     network = Network().to(memory_format=torch.channels_last)
     average = copy.deepcopy(network).eval()
@@ -120,12 +127,15 @@ def train(data, out, minutes):
     while (progress := (time.time() - started) / (minutes * 60)) < 1:
         size = next(size for until, size in SIZES if progress < until)
         if photos is None or photos.size != size:
-            photos, tune = Photos(data, train_rows, size), Photos(data, tune_rows, size)
-        holding_out = progress < HELD_OUT_UNTIL
-        if not holding_out and not (out / "held-out.pt").exists():
-            save("held-out.pt")
+            photos, tune = Photos(data, rows, size), Photos(data, tune_rows, size)
+        allowed = weights.clone()
+        for waiting, until, snapshot in waits:
+            if progress < until:
+                allowed[waiting] = 0
+            elif not (out / snapshot).exists():
+                save(snapshot)
 
-        index = torch.multinomial(weights * not_held_out if holding_out else weights, PHOTOS_PER_STEP)
+        index = torch.multinomial(allowed, PHOTOS_PER_STEP)
         loss = loss_of(network, photos, index, look_loss)
         network.zero_grad()
         loss.sum().backward()

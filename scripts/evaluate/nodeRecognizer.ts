@@ -22,16 +22,15 @@ export function loadNodeNetwork(modelFile: string): Promise<RunNetwork> {
   const script = compileFunction(source, ['require', '__dirname']) as (
     ...given: unknown[]
   ) => unknown;
-  // LiteRT looks for a worker's global scope and asks for a GPU, which it does not need.
-  Object.defineProperties(globalThis, {
-    self: { value: globalThis, configurable: true },
-    navigator: { value: { gpu: { requestAdapter: () => null } }, configurable: true },
-  });
+  Object.assign(globalThis, { self: globalThis });
+  // LiteRT warns at length that Node has no WebGPU, which it does not need.
+  const warn = console.warn;
+  console.warn = () => undefined;
   return loadWasmNetwork({
     moduleFactory: script(createRequire(RUNTIME), path.dirname(RUNTIME)),
     wasmLocation: `${RUNTIME}.wasm`,
     model: new Uint8Array(readFileSync(modelFile)),
-  });
+  }).finally(() => (console.warn = warn));
 }
 
 export async function decode(jpeg: Uint8Array, longEdge: number): Promise<Pixels> {

@@ -1,3 +1,5 @@
+import pLimit from 'p-limit';
+
 import { analyze } from '@/domain/recognition/analysis';
 import { cutOut, findOutline } from '@/domain/recognition/cutOut';
 import type { RunNetwork } from '@/domain/recognition/network';
@@ -26,18 +28,16 @@ export function createRecognizer({
   pause,
 }: RecognizerParts): Recognizer {
   let network: RunNetwork | undefined;
-  let queue: Promise<unknown> = Promise.resolve();
+  // The interpreter has one input buffer.
+  const inTurn = pLimit(1);
 
-  /** The interpreter has one input buffer, so photos take turns. A failed load is tried again. */
   function withPhoto<T>(thumb: Uint8Array, work: (photo: Pixels, run: RunNetwork) => Promise<T>) {
-    const result = queue.then(async () => {
+    return inTurn(async () => {
       const photo = await decode(thumb, CUT_OUT_EDGE).catch(() => null);
       if (photo === null) return null;
       network ??= await loadNetwork();
       return work(photo, network);
     });
-    queue = result.catch(() => undefined);
-    return result;
   }
 
   return {

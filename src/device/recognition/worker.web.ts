@@ -4,7 +4,8 @@ import wasmLocation from '@litertjs/core/wasm/litert_wasm_compat_internal.wasm';
 import { expose } from 'comlink';
 
 import { createRecognizer } from '@/data/recognition/createRecognizer';
-import { fitWithin, type Size } from '@/domain/recognition/pixels';
+import type { Size } from '@/domain/photoSize';
+import { fitWithin } from '@/domain/recognition/pixels';
 
 import model from '../../../assets/model/garments.tflite';
 import { loadWasmNetwork } from './liteRtWasm';

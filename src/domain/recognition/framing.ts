@@ -1,5 +1,6 @@
+import type { Size } from '../photoSize';
 import { MASK_SIDE, VIEW_SIDE } from './network';
-import { sample, type Pixels, type Plane, type Size } from './pixels';
+import { sample, type Pixels, type Plane } from './pixels';
 
 /** A square window on a photo, in its pixels. It may reach past the edges. */
 export interface Framing {

@@ -1,7 +1,4 @@
-export interface Size {
-  width: number;
-  height: number;
-}
+import type { Size } from '../photoSize';
 
 /** An opaque image: red, green, blue and one unused byte for each pixel, row by row. */
 export interface Pixels extends Size {

@@ -1,7 +1,7 @@
-import { createHash } from 'node:crypto';
 import { parseArgs } from 'node:util';
 
 import { closest } from '@/domain/recognition/descriptor';
+import { seededRandom } from '@/domain/seededRandom';
 
 import { writeCutOutSheet } from './evaluate/cutOutSheet';
 import { inSplit, readLabelledPhotos, SPLITS } from './evaluate/labelledPhotos';
@@ -24,11 +24,6 @@ const USAGE = `Usage: npm run evaluate -- --data DIR [options]
   --model FILE      Another .tflite file than the app's
   --new-kind KIND   Only measure learning a kind that this model was trained without
   --cut-outs FILE   Also draw the first 100 cut-outs into this PNG`;
-
-function seededRandom(): () => number {
-  let count = 0;
-  return () => createHash('sha256').update(String(count++)).digest().readUint32BE() / 2 ** 32;
-}
 
 function printRow(name: string, result: string, cases: string, target: string): void {
   console.log(
@@ -77,12 +72,12 @@ async function main(): Promise<void> {
   console.log(`${seen.length} photos by ${photographers} photographers, split "${split}"\n`);
   printRow('Measure', 'Result', 'Cases', 'Target');
   printRow('---', '---:', '---:', '---');
-  if (values['new-kind']) return print(newKindMeasures(seen, values['new-kind'], seededRandom()));
+  if (values['new-kind']) return print(newKindMeasures(seen, values['new-kind'], seededRandom(1)));
 
   print(categoryMeasures(seen));
   print([await sidewaysMeasure(recognizer, seen)]);
   print(colorMeasures(seen));
-  print(await lookAlikeMeasures(recognizer, seen, seededRandom()));
+  print(await lookAlikeMeasures(recognizer, seen, seededRandom(1)));
   print([await cutOutMeasure(recognizer, seen)]);
   await printTime('Analysis of one photo, in Node', () => recognizer.analyze(first.thumb));
   const wardrobe = Array.from({ length: 5000 }, (_, index) => seen[index % seen.length] ?? first);

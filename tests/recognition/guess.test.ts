@@ -8,7 +8,7 @@ import { guess } from '@/domain/recognition/guess';
 import { aDescriptor } from '../support/fakeNetwork';
 
 const analysis = (fields: Partial<Analysis>): Analysis => ({
-  categories: { top: 0.95, dress: 0.03, outerwear: 0.02 },
+  categories: { top: 0.95, dress: 0.03, outerwear: 0.019, bottom: 0.001 },
   colors: { blue: 0.8, black: 0.15, gray: 0.05 },
   descriptor: aDescriptor(1),
   ...fields,

@@ -35,7 +35,7 @@ export function guess(analysis: Analysis, examples: readonly Example[]): Guess {
   const odds: Odds<Category> = {};
   for (const category of CATEGORIES) {
     const filed = examples.filter((example) => example.category === category);
-    const prior = analysis.categories[category] ?? (filed.length > 0 ? LEAST_ODDS : 0);
+    const prior = analysis.categories[category] ?? 0;
     odds[category] =
       (prior + LEAST_ODDS) * Math.exp(WARDROBE_WEIGHT * support(analysis.descriptor, filed));
   }

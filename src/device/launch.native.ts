@@ -1,7 +1,12 @@
 import { sweepDecoderCopies, sweepPickerCopies } from './photo/pickerCopies.native';
 
-/** The device's housekeeping. Call it once, as the app starts. */
-export function tidyAtLaunch(): void {
+/** An installed app has all of its files already. */
+export function readyOffline(): Promise<void> {
+  return Promise.resolve();
+}
+
+/** Deletes the temporary files that a crash or a share left behind. */
+export async function sweepLeftovers(): Promise<void> {
   sweepPickerCopies();
   sweepDecoderCopies();
 }

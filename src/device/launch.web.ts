@@ -1,2 +1,43 @@
-/** The browser's picker leaves no copies, so there is nothing to tidy. */
-export function tidyAtLaunch(): void {}
+// On a slow connection the app starts anyway, and the copy finishes behind it.
+const PATIENCE_MS = 3000;
+
+function untilSettled(worker: ServiceWorker): Promise<void> {
+  return new Promise((resolve) => {
+    setTimeout(resolve, PATIENCE_MS);
+    worker.addEventListener('statechange', () => {
+      if (worker.state === 'activated' || worker.state === 'redundant') resolve();
+    });
+  });
+}
+
+/** The update takes over, or answers that it will not, because another tab is open. */
+function switchToUpdate(update: ServiceWorker): Promise<void> {
+  return new Promise((stay) => {
+    navigator.serviceWorker.onmessage = () => stay();
+    navigator.serviceWorker.oncontrollerchange = () => location.reload();
+    setTimeout(() => {
+      navigator.serviceWorker.oncontrollerchange = null;
+      stay();
+    }, PATIENCE_MS);
+    update.postMessage('take over');
+  });
+}
+
+async function keepOfflineCopy(): Promise<void> {
+  const existing = await navigator.serviceWorker.getRegistration();
+  if (existing?.active) return existing.waiting ? switchToUpdate(existing.waiting) : undefined;
+  const { installing } = await navigator.serviceWorker.register('/sw.js');
+  if (installing) await untilSettled(installing);
+}
+
+/**
+ * On the first visit, waits until the app is copied for offline use. Later it returns at once,
+ * unless an update has been downloaded: the page then reloads into it, before any work is begun.
+ */
+export async function readyOffline(): Promise<void> {
+  // A browser that refuses the worker, as some private windows do, still runs the app online.
+  if (!__DEV__) await keepOfflineCopy().catch(() => undefined);
+}
+
+/** Deletes the temporary files that a crash or a download left behind. */
+export async function sweepLeftovers(): Promise<void> {}

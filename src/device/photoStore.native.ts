@@ -3,7 +3,7 @@ import { Image } from 'expo-image';
 
 import type { PhotoStore } from '@/data/ports/photoStore';
 
-import { photoFileName, photoFolder } from './photo/photoFiles.native';
+import { photoFileName, photoFolder, photoIdOf } from './photo/photoFiles.native';
 
 // Deleting is synchronous, so a long run pauses now and then to let the screen answer.
 const REMOVALS_PER_TURN = 50;
@@ -18,6 +18,12 @@ export const photoStore: PhotoStore = {
     const file = new File(photoFolder, photoFileName(id, variant));
     return file.exists ? await file.bytes() : null;
   },
+
+  list: () =>
+    Promise.resolve().then(() => {
+      const files = photoFolder.exists ? photoFolder.list() : [];
+      return [...new Set(files.map((file) => photoIdOf(file.name)))];
+    }),
 
   async remove(ids) {
     for (const [index, id] of ids.entries()) {

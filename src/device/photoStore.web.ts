@@ -1,6 +1,6 @@
 import type { PhotoStore } from '@/data/ports/photoStore';
 
-import { blobKey, openBlobs } from './photo/blobs.web';
+import { blobKey, openBlobs, photoIdOf } from './photo/blobs.web';
 import { forgetPhotoUri } from './photoUri.web';
 
 let askedToPersist = false;
@@ -22,6 +22,10 @@ export const photoStore: PhotoStore = {
   async read(id, variant) {
     const blob = await (await openBlobs()).get('files', blobKey(id, variant));
     return blob ? new Uint8Array(await blob.arrayBuffer()) : null;
+  },
+
+  async list() {
+    return [...new Set((await (await openBlobs()).getAllKeys('files')).map(photoIdOf))];
   },
 
   async remove(ids) {

@@ -8,6 +8,7 @@ export function memoryPhotos(files = new Map<string, Uint8Array>()): MemoryPhoto
     files,
     write: async (id, variant, bytes) => void files.set(`${id}/${variant}`, bytes),
     read: async (id, variant) => files.get(`${id}/${variant}`) ?? null,
+    list: async () => [...new Set([...files.keys()].map((key) => key.split('/')[0]!))],
     remove: async (ids) => {
       for (const id of ids) {
         files.delete(`${id}/full`);

@@ -5,6 +5,8 @@ export interface PhotoStore {
   write(id: string, variant: PhotoVariant, bytes: Uint8Array): Promise<void>;
   /** Null when the file is missing. */
   read(id: string, variant: PhotoVariant): Promise<Uint8Array | null>;
+  /** The id of every photo that has a file. Only "Delete all data" may act on it. */
+  list(): Promise<string[]>;
   /** Removes both variants of each photo. A missing file is no error. */
   remove(ids: readonly string[]): Promise<void>;
 }

@@ -23,3 +23,7 @@ export function openBlobs(): Promise<IDBPDatabase<Schema>> {
 export function blobKey(id: string, variant: PhotoVariant): string {
   return `${id}/${variant}`;
 }
+
+export function photoIdOf(key: string): string {
+  return key.slice(0, key.lastIndexOf('/'));
+}

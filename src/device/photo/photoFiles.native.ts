@@ -8,3 +8,7 @@ export const photoFolder = new Directory(Paths.document, 'photos');
 export function photoFileName(id: string, variant: PhotoVariant): string {
   return variant === 'full' ? `${id}.jpg` : `${id}.thumb.jpg`;
 }
+
+export function photoIdOf(fileName: string): string {
+  return fileName.replace(/(\.thumb)?\.jpg$/, '');
+}

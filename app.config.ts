@@ -1,0 +1,128 @@
+import { mkdir, writeFile } from 'node:fs/promises';
+import { join } from 'node:path';
+
+import type { ExpoConfig } from 'expo/config';
+import {
+  AndroidConfig,
+  withAndroidManifest,
+  withDangerousMod,
+  type ConfigPlugin,
+} from 'expo/config-plugins';
+
+import { version } from './package.json';
+
+const APP_ID = 'app.wardrobeinventory';
+const BACKGROUND = { light: '#FAF8F5', dark: '#151412' };
+
+const EXCLUDE_EVERYTHING = ['root', 'file', 'database', 'sharedpref', 'external']
+  .map((domain) => `    <exclude domain="${domain}" path="." />`)
+  .join('\n');
+const DATA_EXTRACTION_RULES = `<?xml version="1.0" encoding="utf-8"?>
+<data-extraction-rules>
+  <cloud-backup>
+${EXCLUDE_EVERYTHING}
+  </cloud-backup>
+  <device-transfer>
+${EXCLUDE_EVERYTHING}
+  </device-transfer>
+</data-extraction-rules>
+`;
+
+/** Since Android 12, `allowBackup` alone no longer stops the system from copying an app's data. */
+const withoutDataExtraction: ConfigPlugin = (config) =>
+  withDangerousMod(
+    withAndroidManifest(config, (mod) => {
+      Object.assign(AndroidConfig.Manifest.getMainApplicationOrThrow(mod.modResults).$, {
+        'android:fullBackupContent': 'false',
+        'android:dataExtractionRules': '@xml/data_extraction_rules',
+      });
+      return mod;
+    }),
+    [
+      'android',
+      async (mod) => {
+        const folder = join(mod.modRequest.platformProjectRoot, 'app/src/main/res/xml');
+        await mkdir(folder, { recursive: true });
+        await writeFile(join(folder, 'data_extraction_rules.xml'), DATA_EXTRACTION_RULES);
+        return mod;
+      },
+    ],
+  );
+
+/** Without this, asking for the camera would hide the app from devices that have none. */
+const withOptionalCamera: ConfigPlugin = (config) =>
+  withAndroidManifest(config, (mod) => {
+    mod.modResults.manifest['uses-feature'] = ['camera', 'camera.autofocus'].map((feature) => ({
+      $: { 'android:name': `android.hardware.${feature}`, 'android:required': 'false' },
+    }));
+    return mod;
+  });
+
+const API_REASONS = {
+  FileTimestamp: 'C617.1',
+  DiskSpace: 'E174.1',
+  UserDefaults: 'CA92.1',
+  SystemBootTime: '35F9.1',
+};
+
+const config: ExpoConfig = {
+  name: 'Wardrobe Inventory',
+  slug: 'wardrobe-inventory',
+  scheme: 'wardrobe-inventory',
+  version,
+  userInterfaceStyle: 'automatic',
+  backgroundColor: BACKGROUND.light,
+  updates: { enabled: false },
+  ios: {
+    bundleIdentifier: APP_ID,
+    supportsTablet: true,
+    config: { usesNonExemptEncryption: false },
+    infoPlist: {
+      CFBundleDisplayName: 'Wardrobe',
+      NSCameraUsageDescription:
+        'The camera is used to photograph your clothes. The photos stay on this device.',
+      // Never shown, since the system's picker needs no permission. App Review asks for it anyway.
+      NSPhotoLibraryUsageDescription:
+        'The photos you choose are copied into your wardrobe. They stay on this device.',
+    },
+    privacyManifests: {
+      NSPrivacyTracking: false,
+      NSPrivacyTrackingDomains: [],
+      NSPrivacyCollectedDataTypes: [],
+      NSPrivacyAccessedAPITypes: Object.entries(API_REASONS).map(([category, reason]) => ({
+        NSPrivacyAccessedAPIType: `NSPrivacyAccessedAPICategory${category}`,
+        NSPrivacyAccessedAPITypeReasons: [reason],
+      })),
+    },
+  },
+  android: {
+    package: APP_ID,
+    allowBackup: false,
+    permissions: ['android.permission.CAMERA'],
+    // The template and libraries ask for these. The system's pickers need none of them.
+    blockedPermissions: [
+      'android.permission.READ_EXTERNAL_STORAGE',
+      'android.permission.WRITE_EXTERNAL_STORAGE',
+      'android.permission.RECORD_AUDIO',
+      'android.permission.SYSTEM_ALERT_WINDOW',
+    ],
+  },
+  web: { output: 'single' },
+  experiments: { chunking: { mode: 'granular' } },
+  plugins: [
+    ['expo-router', { sitemap: false }],
+    ['react-native-permissions', { iosPermissions: ['Camera'] }],
+    '@react-native-community/datetimepicker',
+    'expo-asset',
+    'expo-font',
+    'expo-iap',
+    'expo-image',
+    'expo-localization',
+    'expo-sharing',
+    'expo-sqlite',
+    'expo-status-bar',
+    'react-native-fast-tflite',
+  ],
+};
+
+export default withOptionalCamera(withoutDataExtraction(config));

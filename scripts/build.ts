@@ -1,0 +1,3 @@
+import { build, buildIfNeeded } from './web/webBuild';
+
+void (process.argv.includes('--if-needed') ? buildIfNeeded() : build());

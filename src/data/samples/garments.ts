@@ -41,7 +41,7 @@ const GARMENTS = {
   puffer: { name: 'Puffer jacket', category: 'outerwear', color: 'orange', brand: 'Port Sel', size: 'M', price: 165, tags: ['weekend'] },
   blazer: { name: 'Check blazer', category: 'outerwear', color: 'gray', brand: 'Alder Row', size: 'M', price: 185, tags: ['work'] },
   tee: { name: 'Pocket tee', category: 'top', color: 'white', brand: 'Loom Nine', size: 'M', price: 24, tags: ['weekend'] },
-  pumps: { name: 'Suede pumps', category: 'shoes', color: 'red', brand: 'Tanner Lane', size: '8', price: 140, tags: ['evening'] },
+  pumps: { name: 'Leather pumps', category: 'shoes', color: 'red', brand: 'Tanner Lane', size: '8', price: 140, tags: ['evening'] },
   hat: { name: 'Straw hat', category: 'accessory', color: 'beige', brand: 'Port Sel', size: '', price: 38, tags: ['weekend'] },
   turtleneck: { name: 'Merino turtleneck', category: 'top', color: 'black', brand: 'Fell & Fold', size: 'M', price: 75, tags: ['work', 'evening'] },
   shorts: { name: 'Linen shorts', category: 'bottom', color: 'beige', brand: 'Port Sel', size: 'M', price: 52, tags: ['weekend'] },

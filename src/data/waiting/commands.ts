@@ -1,0 +1,89 @@
+import { checkItem } from '@/domain/itemInput';
+import type { Guess } from '@/domain/recognition/guess';
+import { checkTagName } from '@/domain/tagInput';
+import { blankArrival, distinctTags, type WaitingFields } from '@/domain/waiting';
+
+import { LIST, list, updateRows } from '../sql';
+import type { Store, Transaction } from '../store';
+import { WAITING_ONLY } from './arrivals';
+
+const COLUMNS = {
+  name: 'name',
+  category: 'category',
+  color: 'color',
+  brand: 'brand',
+  size: 'size',
+  priceCents: 'price_cents',
+  currency: 'currency',
+  purchaseDate: 'purchase_date',
+  earlierWears: 'earlier_wears',
+  favorite: 'favorite',
+} as const;
+
+/** Fields to set. Tags are added and removed, so that each entry keeps its others. */
+export type WaitingChanges = Partial<Omit<WaitingFields, 'tagNames'>> & {
+  addTags?: readonly string[];
+  removeTags?: readonly string[];
+};
+
+async function changeTags(
+  tx: Transaction,
+  ids: readonly string[],
+  added: readonly string[],
+  removed: readonly string[],
+): Promise<void> {
+  // Few entries differ in their tags, so each distinct list is changed once.
+  const groups = await tx.all<{ tag_names: string; ids: string }>(
+    `SELECT tag_names, json_group_array(id) AS ids FROM waiting_items WHERE id IN ${LIST} GROUP BY 1`,
+    [list(ids)],
+  );
+  for (const group of groups) {
+    const names = distinctTags([...(JSON.parse(group.tag_names) as string[]), ...added], removed);
+    await updateRows(tx, 'waiting_items', JSON.parse(group.ids) as string[], {
+      tag_names: JSON.stringify(names),
+    });
+  }
+}
+
+/** Sets the given fields on each entry, under the rules of an item. */
+export function changeWaiting(
+  store: Store,
+  ids: readonly string[],
+  { addTags = [], removeTags = [], ...changes }: WaitingChanges,
+): Promise<void> {
+  return store.write(async (tx) => {
+    const input = { ...blankArrival('USD'), category: 'other' as const, tagIds: [], ...changes };
+    const fields = checkItem(input, tx.today.day);
+    const keys = Object.keys(changes) as (keyof typeof COLUMNS)[];
+    if (keys.length > 0) {
+      await updateRows(tx, 'waiting_items', ids, {
+        ...Object.fromEntries(keys.map((key) => [COLUMNS[key], fields[key]])),
+        ...(keys.includes('color') && { color_chosen: true }),
+      });
+    }
+    if (addTags.length + removeTags.length > 0) {
+      await changeTags(tx, ids, addTags.map(checkTagName), removeTags);
+    }
+  }, WAITING_ONLY);
+}
+
+/** Takes guesses by photo id. A field that is chosen already is never counted as unsure. */
+export function storeGuesses(store: Store, guesses: ReadonlyMap<string, Guess>): Promise<void> {
+  return store.write(async (tx) => {
+    await tx.run(
+      `UPDATE waiting_items SET guesses = json_set(guess.value,
+         '$.category.sure', json(iif(category IS NULL, guess.value -> '$.category.sure', 'true')),
+         '$.color.sure', json(iif(color_chosen, 'true', guess.value -> '$.color.sure')))
+       FROM json_each(?) AS guess WHERE photo_id = guess.key`,
+      [JSON.stringify(Object.fromEntries(guesses))],
+    );
+  }, WAITING_ONLY);
+}
+
+export async function dropWaiting(tx: Transaction, ids: readonly string[]): Promise<void> {
+  await tx.run(`DELETE FROM waiting_items WHERE id IN ${LIST}`, [list(ids)]);
+}
+
+export function removeWaiting(store: Store, ids: readonly string[]): Promise<void> {
+  return store.write((tx) => dropWaiting(tx, ids), WAITING_ONLY);
+}

@@ -1,0 +1,63 @@
+import { planSave, type SavePlan } from '@/domain/savePlan';
+import { foldCase } from '@/domain/text';
+import { lacking, standing } from '@/domain/waiting';
+
+import { insertItems } from '../items/commands';
+import { roomLeft } from '../limits';
+import { LIST, list } from '../sql';
+import type { Store } from '../store';
+import { insertTag } from '../tags/commands';
+import { readTags } from '../tags/reads';
+import { dropWaiting } from './commands';
+import { readWaiting } from './reads';
+
+export interface SaveOutcome extends Omit<SavePlan, 'saved' | 'newTags'> {
+  saved: number;
+  /** Entries still waiting, for whatever reason. */
+  left: number;
+}
+
+/** Turns every complete entry that the plan has room for into an item. The rest keep waiting. */
+export function saveWaiting(
+  store: Store,
+  extraTags: 'wait' | 'leave-off' = 'wait',
+): Promise<SaveOutcome> {
+  return store.write(async (tx) => {
+    const entries = await readWaiting(tx);
+    const tags = await readTags(tx);
+    const room = {
+      items: await roomLeft(tx, 'items'),
+      tags: await roomLeft(tx, 'tags'),
+      existingTags: tags.map((tag) => tag.name),
+    };
+    const complete = entries.filter((entry) => lacking(entry, tx.today.day) === null);
+    const { saved, newTags, ...held } = planSave(complete, room, extraTags);
+
+    const tagIds = new Map(tags.map((tag) => [foldCase(tag.name), tag.id]));
+    for (const name of newTags) tagIds.set(foldCase(name), await insertTag(tx, name));
+    await insertItems(
+      tx,
+      saved.map((entry) => ({
+        id: entry.id,
+        photoId: entry.photoId ?? '',
+        photoFingerprint: null,
+        input: {
+          ...entry,
+          ...standing(entry),
+          tagIds: entry.tagNames.flatMap((name) => tagIds.get(foldCase(name)) ?? []),
+        },
+      })),
+    );
+    const ids = saved.map((entry) => entry.id);
+    await tx.run(
+      `UPDATE items SET photo_fingerprint = entry.photo_fingerprint, import_key = entry.import_key,
+         status = iif(entry.archive_reason IS NULL, 'active', 'archived'),
+         archive_reason = entry.archive_reason,
+         archived_on = iif(entry.archive_reason IS NULL, NULL, coalesce(entry.archived_on, ?))
+       FROM waiting_items AS entry WHERE entry.id = items.id AND items.id IN ${LIST}`,
+      [tx.today.day, list(ids)],
+    );
+    await dropWaiting(tx, ids);
+    return { ...held, saved: saved.length, left: entries.length - saved.length };
+  });
+}

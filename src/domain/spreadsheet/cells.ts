@@ -1,0 +1,134 @@
+import type { Type } from 'arktype';
+
+import type { Day } from '../day';
+import { ARCHIVE_REASONS, ITEM_LENGTHS, type ArchiveReason } from '../item';
+import { itemRules } from '../itemInput';
+import { parsePrice } from '../money';
+import { tagNameRule } from '../tagInput';
+import { foldForSearch } from '../text';
+import { problemsIn } from '../validate';
+import { FILE_NAME_LENGTH, type Arrival } from '../waiting';
+import { splitList } from './csv';
+import { parseDay, type DateOrder } from './dates';
+import type { SheetField } from './fields';
+import { currencyIn, type DecimalMark } from './prices';
+import { categoryIn, colorIn } from './words';
+
+/** What a cell is read with: the facts of its column and of the user's device. */
+export interface CellContext {
+  today: Day;
+  currency: string;
+  dateOrder: DateOrder;
+  decimalMark: DecimalMark;
+}
+
+/** What a cell gives, and what was wrong with it. A cell can do both. */
+export interface CellReading {
+  values?: Partial<Arrival>;
+  problem?: string;
+}
+
+type CellReader = (cell: string, context: CellContext) => CellReading;
+
+const NOTHING = /^(?:[-–—?]*|n\/a|none|null|nan|unknown|#n\/a)$/i;
+const YES = /^(?:yes|y|true|1|x|oui|ja|si|wahr|vrai|fav\w*|[★⭐♥❤✓✔✅]\ufe0f?)$/;
+const NO = /^(?:no|n|false|0|non|nein|falsch|faux)$/;
+const IN_WARDROBE = /^(?:active|owned|keep|kept|current|in use)$/;
+const REASON_WORDS: Readonly<Record<ArchiveReason, RegExp>> = {
+  donated: /^(?:donated|given away|gave away)$/,
+  sold: /^sold$/,
+  discarded: /^(?:discarded|trashed|thrown (?:away|out)|worn out)$/,
+};
+
+function ruleBroken(rule: Type<unknown>, value: unknown): string | undefined {
+  return rule.allows(value) ? undefined : Object.values(problemsIn(rule(value)))[0];
+}
+
+function checked<Key extends keyof Arrival & keyof typeof itemRules>(
+  key: Key,
+  value: Arrival[Key] | null,
+  whenUnread: string,
+): CellReading {
+  const problem = value === null ? whenUnread : ruleBroken(itemRules[key], value);
+  return problem === undefined ? { values: { [key]: value } } : { problem };
+}
+
+function textReader(key: keyof typeof ITEM_LENGTHS): CellReader {
+  return (cell) => {
+    const text = cell.replace(/ *[\n\t\u00a0]\s*/g, ' ');
+    const [problem] = Object.values(problemsIn(itemRules[key](text)));
+    if (problem === undefined) return { values: { [key]: text } };
+    // The start of a name still names the garment. The start of a size is another size.
+    if (key === 'size') return { problem };
+    const start = [...text.normalize('NFC')].slice(0, ITEM_LENGTHS[key]).join('').trim();
+    return { values: { [key]: start }, problem: `${problem} The start is kept.` };
+  };
+}
+
+function dayReader(key: 'purchaseDate' | 'archivedOn'): CellReader {
+  return (cell, { dateOrder, today }) => {
+    const day = parseDay(cell, dateOrder, today);
+    if (day === null) return { problem: 'Not a date with a day, month and year.' };
+    return day > today ? { problem: 'This date is in the future.' } : { values: { [key]: day } };
+  };
+}
+
+function parseCount(cell: string): number | null {
+  const [, digits] =
+    /^(\d{1,3}(?:[.,\s]\d{3})+|\d+)(?:[.,]0{1,2})?\s*(?:x|times?|wears?)?$/i.exec(cell) ?? [];
+  return digits === undefined ? null : Number(digits.replace(/\D/g, ''));
+}
+
+const READERS: Readonly<Record<SheetField, CellReader>> = {
+  name: textReader('name'),
+  brand: textReader('brand'),
+  size: textReader('size'),
+  category: (cell) => checked('category', categoryIn(cell), 'Not a category the app knows.'),
+  color: (cell) => checked('color', colorIn(cell), 'Not a color the app knows.'),
+  price: (cell, { decimalMark, currency }) => {
+    const cents = /^free$/i.test(cell) ? 0 : parsePrice(cell, decimalMark);
+    const { values, problem } = checked('priceCents', cents, 'Not a price.');
+    if (values === undefined) return { problem };
+    return { values: { ...values, currency: currencyIn(cell, currency) ?? currency } };
+  },
+  currency: (cell, { currency }) =>
+    checked('currency', currencyIn(cell, currency) ?? cell.toUpperCase(), ''),
+  purchaseDate: dayReader('purchaseDate'),
+  removedOn: dayReader('archivedOn'),
+  wears: (cell) => checked('earlierWears', parseCount(cell), 'Not a count.'),
+  favorite: (cell) => {
+    const word = foldForSearch(cell);
+    const favorite = YES.test(word) || (NO.test(word) ? false : null);
+    return checked('favorite', favorite, 'Not a yes or a no.');
+  },
+  tags: (cell) => {
+    const names = splitList(cell);
+    const problems = names.map((name) => Object.values(problemsIn(tagNameRule(name)))[0]);
+    return {
+      values: { tagNames: names.filter((_, index) => problems[index] === undefined) },
+      problem: problems.find((problem) => problem !== undefined),
+    };
+  },
+  status: (cell) => {
+    const word = foldForSearch(cell);
+    const archiveReason = ARCHIVE_REASONS.find((reason) => REASON_WORDS[reason].test(word));
+    if (archiveReason) return { values: { archiveReason } };
+    return IN_WARDROBE.test(word)
+      ? { values: {} }
+      : { problem: 'Not active, donated, sold or discarded.' };
+  },
+  photo: (cell) =>
+    cell.length > FILE_NAME_LENGTH
+      ? { problem: 'Not a file name.' }
+      : { values: { fileName: cell } },
+};
+
+/** Fields that take any text, so a cell's look says nothing about them. */
+export const TEXT_FIELDS: ReadonlySet<SheetField> = new Set(['name', 'brand', 'size', 'tags']);
+
+/** An empty cell, or one that says it is empty, gives neither values nor a problem. */
+export function readCell(field: SheetField, cell: string, context: CellContext): CellReading {
+  if (TEXT_FIELDS.has(field)) return cell === '' ? {} : READERS[field](cell, context);
+  // Normalizing turns full-width digits and signs into plain ones.
+  return NOTHING.test(cell) ? {} : READERS[field](cell.normalize('NFKC'), context);
+}

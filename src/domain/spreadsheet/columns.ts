@@ -1,0 +1,111 @@
+import type { Day } from '../day';
+import { readCell, TEXT_FIELDS, type CellContext } from './cells';
+import { EXACT_HEADING, headingScores, isLookalike, SHEET_FIELDS, type SheetField } from './fields';
+import { columnCells, type Table } from './table';
+
+/** The field of each column, or null for one that is not imported. */
+export type ColumnFields = readonly (SheetField | null)[];
+
+const SAMPLE_SIZE = 100;
+const PHOTO_FILE = /\.(?:jpe?g|png|webp|hei[cf]|avif|gif)$/i;
+const LETTER_SIZE = /^(?:X{0,3}[SL]|M|[2-5]XL?|one size)$/i;
+const WORDS = /[^\d\s.,/-]{2}/;
+
+function share(cells: readonly string[], test: (cell: string) => boolean): number {
+  return cells.filter(test).length / Math.max(1, cells.length);
+}
+
+/** The share of cells that can be read as a field. Null if none says anything. */
+function fit(field: SheetField, cells: readonly string[], context: CellContext): number | null {
+  const readings = cells.map((cell) => readCell(field, cell, context));
+  const said = readings.filter(({ values, problem }) => values ?? problem);
+  return said.length === 0 ? null : said.filter(({ values }) => values).length / said.length;
+}
+
+/** How much a column whose heading names nothing looks like a field, from 0 to 1. */
+function likeness(
+  field: SheetField,
+  cells: readonly string[],
+  context: CellContext,
+  hasMeaning: boolean,
+): number {
+  const readable = (): number => fit(field, cells, context) ?? 0;
+  const brief = (): number => 1 - 0.25 * share(cells, (cell) => cell.includes(' '));
+  switch (field) {
+    case 'category':
+    case 'color':
+      // Names such as "Blue shirt" read as both, so the column of single words wins.
+      return readable() * brief();
+    case 'photo':
+      return share(cells, (cell) => PHOTO_FILE.test(cell));
+    case 'size':
+      return share(cells, (cell) => LETTER_SIZE.test(cell)) >= 0.5 ? 0.8 : 0;
+    // Any heading can stand over dates or money ("Repaired", "Tailoring"), and is believed.
+    case 'purchaseDate':
+      return hasMeaning || cells.some((cell) => /^\d+$/.test(cell)) ? 0 : readable();
+    case 'price':
+      return hasMeaning || !cells.some((cell) => /\D/.test(cell)) ? 0 : readable();
+    default:
+      return 0;
+  }
+}
+
+/** Guesses each column from its heading and its values. */
+export function guessColumns(table: Table, today: Day): ColumnFields {
+  const context: CellContext = { today, currency: 'USD', dateOrder: 'day-first', decimalMark: '.' };
+  const columns = table.headings.map((heading, index) => ({
+    index,
+    heading,
+    scores: headingScores(heading),
+    cells: columnCells(table, index, SAMPLE_SIZE),
+  }));
+  const fields: (SheetField | null)[] = columns.map(() => null);
+  const assignBest = (score: (column: (typeof columns)[number], field: SheetField) => number) => {
+    const open = SHEET_FIELDS.filter((field) => !fields.includes(field));
+    const candidates = columns
+      .filter(({ index, heading }) => fields[index] === null && !isLookalike(heading))
+      .flatMap((column) => open.map((field) => ({ ...column, field, score: score(column, field) })))
+      .filter((candidate) => candidate.score > 0)
+      .sort((a, b) => b.score - a.score);
+    for (const { index, field } of candidates) {
+      if (fields[index] === null && !fields.includes(field)) fields[index] = field;
+    }
+  };
+
+  assignBest(({ scores, cells }, field) => {
+    const named = scores[field];
+    if (named === undefined || cells.length === 0) return 0;
+    if (field === 'name') return named + 3 * share(cells, (cell) => WORDS.test(cell));
+    const readable = TEXT_FIELDS.has(field) ? 1 : (fit(field, cells, context) ?? 0);
+    // Unknown words under "Color" are still colors. Words under "Cost" are no prices.
+    const isKnown = named >= EXACT_HEADING;
+    const least = isKnown ? (field === 'color' || field === 'category' ? 0 : 0.01) : 0.5;
+    return readable >= least ? named + 3 * readable : 0;
+  });
+
+  const knowsHeadings = fields.some((field) => field !== null);
+  assignBest(({ heading, cells, scores }, field) => {
+    if (cells.length === 0 || Object.keys(scores).length > 0) return 0;
+    const score = likeness(field, cells, context, knowsHeadings && heading !== '');
+    return score > 0.75 ? score : 0;
+  });
+
+  // Failing a heading, the names are the first column of words, unless others have headings.
+  assignBest(({ index, heading, cells }, field) => {
+    const isFree = index === 0 || heading === '' || !knowsHeadings;
+    return Number(field === 'name' && isFree && share(cells, (cell) => WORDS.test(cell)) > 0.5);
+  });
+  return fields;
+}
+
+/** Only tags can come from several columns. Any other field leaves the column that had it. */
+export function withField(
+  fields: ColumnFields,
+  column: number,
+  field: SheetField | null,
+): ColumnFields {
+  return fields.map((present, index) => {
+    if (index === column) return field;
+    return present === field && field !== 'tags' ? null : present;
+  });
+}

@@ -1,0 +1,132 @@
+import type { Day } from '../day';
+import { blankArrival, distinctTags, type Arrival } from '../waiting';
+import { readCell, type CellContext, type CellReading } from './cells';
+import type { ColumnFields } from './columns';
+import { dateEvidence, type DateOrder } from './dates';
+import { SHEET_FIELDS, type SheetField } from './fields';
+import { currencyIn, decimalEvidence, type DecimalMark } from './prices';
+import { columnCells, type Table, type TableRow } from './table';
+import { categoryIn } from './words';
+
+/** What the user has chosen in the preview, and what their device says. */
+export interface SheetChoices {
+  fields: ColumnFields;
+  /** Null until the user has been asked. */
+  dateOrder: DateOrder | null;
+  /** Settles prices such as 1,299 where their column does not. */
+  decimalMark: DecimalMark;
+  currency: string;
+  today: Day;
+}
+
+export interface SheetRow extends TableRow {
+  item: Arrival;
+}
+
+export interface CellProblem {
+  row: number;
+  column: number;
+  cell: string;
+  message: string;
+}
+
+export interface SheetReading {
+  rows: SheetRow[];
+  /** Rows that are no items: those that the table skips, and those that say nothing. */
+  skipped: TableRow[];
+  problems: CellProblem[];
+  /** A date that depends on `dateOrder`, which must then be chosen before importing. */
+  ambiguousDate: string | null;
+  /** A price that depends on `decimalMark`. */
+  ambiguousPrice: string | null;
+  /** How many rows gave no category but have one in their name. */
+  categoriesFromNames: number;
+}
+
+interface ColumnReader {
+  column: number;
+  read(cell: string): CellReading;
+  ambiguousDate: string | null;
+  ambiguousPrice: string | null;
+}
+
+function columnReader(
+  table: Table,
+  column: number,
+  field: SheetField,
+  choices: SheetChoices,
+): ColumnReader {
+  const cells = [...new Set(columnCells(table, column))];
+  const dates = dateEvidence(field === 'purchaseDate' || field === 'removedOn' ? cells : []);
+  const prices = field === 'price' ? cells : [];
+  const decimals = decimalEvidence(prices);
+  const usual = currencyIn(table.headings[column] ?? '', choices.currency) ?? choices.currency;
+  const marked = new Set(prices.map((cell) => currencyIn(cell, usual)));
+  // A bare amount among euros is in euros. Among several currencies it is in the usual one.
+  const [only, another] = [...marked].filter((currency) => currency !== null);
+  const context: CellContext = {
+    today: choices.today,
+    currency: another === undefined ? (only ?? usual) : usual,
+    dateOrder: dates.order ?? choices.dateOrder ?? 'month-first',
+    decimalMark: decimals.mark ?? choices.decimalMark,
+  };
+  const readings = new Map(cells.map((cell) => [cell, readCell(field, cell, context)]));
+  return {
+    column,
+    read: (cell) => readings.get(cell) ?? {},
+    ambiguousDate: dates.order === null ? dates.example : null,
+    ambiguousPrice: decimals.mark === null ? decimals.example : null,
+  };
+}
+
+/** Reads every row under the user's choices. No cell of a chosen column is lost without a word. */
+export function readSheet(table: Table, choices: SheetChoices): SheetReading {
+  // In the order of the fields, so that a currency column overrides a price's sign.
+  const readers = SHEET_FIELDS.flatMap((field) =>
+    choices.fields.flatMap((chosen, column) =>
+      chosen === field ? [columnReader(table, column, field, choices)] : [],
+    ),
+  );
+  const problems: CellProblem[] = [];
+  let categoriesFromNames = 0;
+  const rows: SheetRow[] = [];
+  const skipped = [...table.skipped];
+
+  for (const row of table.rows) {
+    const item = blankArrival(choices.currency);
+    let saysSomething = false;
+    for (const reader of readers) {
+      const cell = row.cells[reader.column] ?? '';
+      const { values, problem } = reader.read(cell);
+      const tagNames = values?.tagNames && distinctTags([...item.tagNames, ...values.tagNames]);
+      saysSomething ||= values !== undefined;
+      Object.assign(item, values, tagNames && { tagNames });
+      if (problem)
+        problems.push({ row: row.number, column: reader.column, cell, message: problem });
+    }
+    const last = row.cells.length - 1;
+    if (table.headingCount > 0 && last >= table.headingCount && choices.fields[last] === null) {
+      problems.push({
+        row: row.number,
+        column: last,
+        cell: row.cells[last] ?? '',
+        message: 'Past the last heading. Check that this row’s cells line up.',
+      });
+    }
+    if (item.category === null) {
+      item.category = categoryIn(item.name);
+      if (item.category !== null) categoriesFromNames++;
+    }
+    if (saysSomething) rows.push({ ...row, item });
+    else skipped.push(row);
+  }
+
+  return {
+    rows,
+    skipped: skipped.sort((a, b) => a.number - b.number),
+    problems,
+    ambiguousDate: readers.find((reader) => reader.ambiguousDate)?.ambiguousDate ?? null,
+    ambiguousPrice: readers.find((reader) => reader.ambiguousPrice)?.ambiguousPrice ?? null,
+    categoriesFromNames,
+  };
+}

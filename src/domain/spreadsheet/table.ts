@@ -1,0 +1,164 @@
+import Papa from 'papaparse';
+
+import { UserError } from '../errors';
+import { unguarded } from './csv';
+import { EXACT_HEADING, headingScores } from './fields';
+import { categoryIn, colorIn } from './words';
+
+const MAX_BYTES = 20 * 1024 * 1024;
+const MAX_ROWS = 50_000;
+const MAX_COLUMNS = 2000;
+/** How far down the headings are looked for. */
+const TOP_ROWS = 30;
+const DELIMITERS = [',', ';', '\t', '|'];
+const RULE = /^[-=_*`~#]*$/;
+const SUMMARY = /^(?:(?:grand |sub)?totals?|sum|average):?$/i;
+
+export interface TableRow {
+  /** As a spreadsheet program numbers it. */
+  number: number;
+  cells: string[];
+}
+
+export interface Table {
+  /** One for each column, empty where it has none. */
+  headings: string[];
+  /** How many columns the row of headings spans. 0 if there is no such row. */
+  headingCount: number;
+  rows: TableRow[];
+  /** Titles, ruled lines, totals and repeated headings. */
+  skipped: TableRow[];
+}
+
+function tooLarge(fileName: string, limit: string): UserError {
+  return new UserError(`“${fileName}” has more than ${limit}. Split it into smaller files.`);
+}
+
+/** Takes the size alone, so that a huge file is refused before it is read. */
+export function checkSheetSize(fileName: string, size: number): void {
+  if (size > MAX_BYTES) throw tooLarge(fileName, '20 MB');
+}
+
+function decode(fileName: string, bytes: Uint8Array): string {
+  try {
+    const text = new TextDecoder('utf-8', { fatal: true }).decode(bytes);
+    if (!text.includes('\0')) return text.replace(/\r\n?/g, '\n');
+  } catch {
+    // Falls through to the same advice as any other file that is not text.
+  }
+  throw new UserError(
+    `“${fileName}” is not UTF-8 text. In Excel, choose Save As and then “CSV UTF-8”. In Google Sheets or Numbers, download or export it as CSV.`,
+  );
+}
+
+/** At most `limit` rows that hold something, and the number of the row where a quote goes wrong. */
+function splitRows(
+  text: string,
+  delimiter: string,
+  limit: number,
+): { rows: TableRow[]; badQuote: number | null } {
+  const rows: TableRow[] = [];
+  let number = 0;
+  let badQuote: number | null = null;
+  Papa.parse<string[]>(text, {
+    delimiter,
+    newline: '\n',
+    // Fast mode splits the whole text before the first row, however few are wanted.
+    fastMode: false,
+    step: ({ data, errors }, parser) => {
+      number++;
+      if (errors.length > 0) badQuote = number;
+      const cells = data.map((cell) => unguarded(cell.trim()));
+      while (cells.at(-1) === '') cells.pop();
+      if (cells.length > 0) rows.push({ number, cells });
+      if (badQuote !== null || rows.length >= limit) parser.abort();
+    },
+  });
+  return { rows, badQuote };
+}
+
+/** Counts the fields that a row names. A known heading counts for more than one within a phrase. */
+function headingWeight({ cells }: TableRow): number {
+  const weights = new Map<string, number>();
+  for (const cell of cells.slice(0, 100).filter(({ length }) => length <= 40)) {
+    const [best] = Object.entries(headingScores(cell)).sort(([, a], [, b]) => b - a);
+    if (best) weights.set(best[0], Math.max(weights.get(best[0]) ?? 0, Math.floor(best[1]) || 0.7));
+  }
+  return [...weights.values()].reduce((sum, weight) => sum + weight, 0);
+}
+
+function bestBy<T>(candidates: readonly T[], score: (candidate: T) => number): T | undefined {
+  const scores = candidates.map(score);
+  return candidates[scores.indexOf(Math.max(...scores))];
+}
+
+/** Papa Parse's own guess counts cells in the first lines, which a title misleads. */
+function findDelimiter(text: string): string {
+  const score = (delimiter: string): number => {
+    const { rows } = splitRows(text, delimiter, TOP_ROWS);
+    const split = rows.filter((row) => row.cells.length > 1);
+    const cellCount = split.reduce((sum, row) => sum + row.cells.length, 0);
+    return Math.max(0, ...split.map(headingWeight)) * 10_000 + split.length * 100 + cellCount / 100;
+  };
+  return bestBy(DELIMITERS, score) ?? ',';
+}
+
+/** Where the items start, and the row of headings above them if there is one. */
+function findStart(rows: readonly TableRow[]): { headings: string[]; start: number } {
+  const top = rows.slice(0, TOP_ROWS);
+  const filled = (row: TableRow): number => row.cells.filter((cell) => cell !== '').length;
+  const isTitle = (row: TableRow): boolean => filled(row) === 1 && top.some((r) => filled(r) > 1);
+  const named = bestBy(top, (row) => headingWeight(row) - (isTitle(row) ? 1 : 0));
+  if (named && headingWeight(named) >= EXACT_HEADING) {
+    return { headings: named.cells, start: top.indexOf(named) + 1 };
+  }
+  // No heading is known. The first full row is an item if it reads like one.
+  const first = top.findIndex((row) => !isTitle(row));
+  const cells = top[first]?.cells ?? [];
+  const isItem = cells.some((cell) => /^\W?\d/.test(cell) || (categoryIn(cell) ?? colorIn(cell)));
+  return isItem ? { headings: [], start: first } : { headings: cells, start: first + 1 };
+}
+
+/** Finds the table in a CSV file. Throws a `UserError` that says how to mend the file. */
+export function readTable(fileName: string, bytes: Uint8Array): Table {
+  checkSheetSize(fileName, bytes.length);
+  const text = decode(fileName, bytes);
+  const limit = MAX_ROWS + TOP_ROWS + 1;
+  const { rows: all, badQuote } = splitRows(text, findDelimiter(text), limit);
+  if (badQuote !== null) {
+    throw new UserError(
+      `Row ${badQuote} of “${fileName}” has a quotation mark (") that is not closed, so the rows after it cannot be told apart. Close or remove it.`,
+    );
+  }
+  const width = all.reduce((widest, row) => Math.max(widest, row.cells.length), 0);
+  if (width > MAX_COLUMNS) throw tooLarge(fileName, '2,000 columns');
+
+  const { headings, start } = findStart(all);
+  if (all.length - start > MAX_ROWS) throw tooLarge(fileName, '50,000 rows');
+  const isItem = ({ cells }: TableRow): boolean =>
+    !(cells.length === headings.length && cells.every((cell, at) => cell === headings[at])) &&
+    !cells.every((cell) => RULE.test(cell)) &&
+    !(SUMMARY.test(cells.find((cell) => cell !== '') ?? '') && !cells.some(categoryIn));
+  const body = all.slice(start);
+  const rows = body.filter(isItem);
+  if (rows.length === 0) throw new UserError(`“${fileName}” has no rows of items.`);
+  return {
+    headings: Array.from({ length: width }, (_, index) => headings[index] ?? ''),
+    headingCount: headings.length,
+    rows,
+    skipped: [
+      ...all.slice(0, headings.length > 0 ? start - 1 : start),
+      ...body.filter((row) => !isItem(row)),
+    ],
+  };
+}
+
+/** The cells of a column that hold something, from the top. */
+export function columnCells(table: Table, column: number, limit = Infinity): string[] {
+  const cells: string[] = [];
+  for (const row of table.rows) {
+    const cell = row.cells[column];
+    if (cell && cells.push(cell) >= limit) break;
+  }
+  return cells;
+}

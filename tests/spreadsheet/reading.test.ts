@@ -1,0 +1,163 @@
+import { withField } from '@/domain/spreadsheet/columns';
+import { parseDay } from '@/domain/spreadsheet/dates';
+import { categoryIn, colorIn } from '@/domain/spreadsheet/words';
+
+import { readCsv } from '../support/sheets';
+import { TODAY } from '../support/testStore';
+
+describe('columns', () => {
+  test.each([
+    [
+      'words under a heading of money or dates',
+      'Item,Cost,Bought,Price\nTee,cheap,New,\nCoat,pricy,Thrifted,80',
+      ['name', null, null, 'price'],
+    ],
+    [
+      'a type broader than the category',
+      'Name,Type,Category,Counter,Photo\nA,Clothing,Jeans,3,img/a.jpg\nB,Shoes,Boots,0,img/b.jpg',
+      ['name', null, 'category', 'wears', 'photo'],
+    ],
+    [
+      'lookalikes',
+      'Item ID,Item name,Last worn,Cost per wear,Brand name,purchaseDate\n7,Tee,2024-01-02,$1.50,Acme,2020-01-02',
+      [null, 'name', null, null, 'brand', 'purchaseDate'],
+    ],
+    [
+      'no headings',
+      'Blue shirt,Tops,navy,M,$20,2024-01-02\nRed skirt,Skirts,wine,S,$35,2024-03-04',
+      ['name', 'category', 'color', 'size', 'price', 'purchaseDate'],
+    ],
+    [
+      'unknown headings',
+      'What,Drawer,Hue,Snap\nOld faithful,Tops,navy,1.jpg\nThe good one,Skirts,wine,2.jpg',
+      ['name', 'category', 'color', 'photo'],
+    ],
+  ])('are guessed with %s', (_, text, fields) => {
+    expect(readCsv(text).fields).toEqual(fields);
+  });
+
+  test('a field moves to the chosen column, except tags, which add up', () => {
+    expect(withField(['name', null], 1, 'name')).toEqual([null, 'name']);
+    const fields = withField(['name', 'tags', null], 2, 'tags');
+    expect(readCsv('Name,Tags,Season\nTee,"Work; Été",été', { fields }).items).toMatchObject([
+      { tagNames: ['Work', 'Été'] },
+    ]);
+  });
+});
+
+test.each([
+  ['Full Body', 'dress'],
+  ['coat/jacket', 'outerwear'],
+  ['dress shirt', 'top'],
+  ['Shirt dresses', 'dress'],
+  ['T-Shirts', 'top'],
+  ['short sleeve', null],
+  ['High-tops', 'shoes'],
+  ['ACCESSORIES', 'accessory'],
+  ['constructor', null],
+])('the category %j is %s', (cell, category) => expect(categoryIn(cell)).toBe(category));
+
+test.each([
+  ['Tan, White', 'beige'],
+  ['grey and green', 'gray'],
+  ['washed black', 'black'],
+  ['black denim', 'black'],
+  ['slate blue', 'blue'],
+  ['Dark olive', 'green'],
+  ['off-white', 'white'],
+  ['multi', null],
+])('the color %j is %s', (cell, color) => expect(colorIn(cell)).toBe(color));
+
+describe('dates', () => {
+  test.each([
+    '2020/8/9',
+    '20200809',
+    '8/9/20',
+    '08.09.2020',
+    '9-Aug-20',
+    'Sunday, August 9th, 2020',
+    '2020-08-09T23:30:00-07:00',
+    '8/9/2020 12:00:00 AM',
+    '44052',
+  ])('%j is one day', (cell) => expect(parseDay(cell, 'month-first', TODAY)).toBe('2020-08-09'));
+
+  test.each(['2020', 'May 2020', '2/30/2020', '13/13/2020', 'soon'])('%j is no day', (cell) => {
+    expect(parseDay(cell, 'month-first', TODAY)).toBeNull();
+  });
+
+  const dated = (...cells: string[]) =>
+    `Name,Date\n${cells.map((cell) => `Tee,${cell}\n`).join('')}`;
+
+  test.each([
+    ['23/04/2024', '2023-11-02'],
+    ['04/23/2024', '2023-02-11'],
+  ])('%s settles the order of its column', (proof, day) => {
+    expect(readCsv(dated('02/11/2023', proof))).toMatchObject({
+      ambiguousDate: null,
+      items: [{ purchaseDate: day }, { purchaseDate: '2024-04-23' }],
+    });
+  });
+
+  test('a column that settles nothing, or contradicts itself, is asked about', () => {
+    expect(readCsv(dated('05/05/2023')).ambiguousDate).toBeNull();
+    expect(readCsv(dated('02/11/2023', '23/04/2024', '04/23/2024')).ambiguousDate).toBe(
+      '02/11/2023',
+    );
+    expect(readCsv(dated('05/05/2023', '02/11/2023'), { dateOrder: 'day-first' })).toMatchObject({
+      ambiguousDate: '02/11/2023',
+      items: [{}, { purchaseDate: '2023-11-02' }],
+    });
+  });
+});
+
+describe('prices', () => {
+  test('the column settles 1.299, and otherwise the choice does', () => {
+    expect(readCsv('Name;Price\nA;1.299\nB;4,50')).toMatchObject({
+      ambiguousPrice: null,
+      items: [{ priceCents: 129_900 }, { priceCents: 450 }],
+    });
+    expect(readCsv('Name;Price\nA;1.299', { decimalMark: ',' })).toMatchObject({
+      ambiguousPrice: '1.299',
+      items: [{ priceCents: 129_900 }],
+    });
+  });
+
+  test.each([
+    ['Price\n€45\n12', 'USD', ['EUR', 'EUR']],
+    ['Price\n$45\n£3\n12', 'CAD', ['CAD', 'GBP', 'CAD']],
+    ['Price (GBP)\n45', 'USD', ['GBP']],
+    ['PRICE TAG\n45', 'SEK', ['SEK']],
+    ['Price,Currency\n$45,aud', 'EUR', ['AUD']],
+  ])('%j keeps its currency for a user with %s', (text, currency, currencies) => {
+    const fields = ['price', 'currency'] as const;
+    const { items } = readCsv(text, { currency, fields });
+    expect(items.map((item) => item.currency)).toEqual(currencies);
+  });
+});
+
+test('every cell that cannot be read is reported, and the rest of its row is kept', () => {
+  const { items, problems } = readCsv(
+    `Name,Category,Color,Size,Price,Date,Wears,Tags
+     Tee,Top,navy,M,0,2020-01-02,3,
+     Scarf,,n/a,,,-,,
+     ${'x'.repeat(61)},Thing,multi,Extra extra large,2000000,2099-01-01,STORAGE,ok;${'y'.repeat(25)}`,
+  );
+  expect(items).toMatchObject([
+    { priceCents: 0, earlierWears: 3 },
+    { category: 'accessory', color: null, priceCents: null },
+    { name: 'x'.repeat(60), category: null, size: '', priceCents: null, tagNames: ['ok'] },
+  ]);
+  expect(problems.every((problem) => problem.row === 4)).toBe(true);
+  expect(problems.map((problem) => problem.message)).toEqual(
+    [
+      'at most 60',
+      'category',
+      'color',
+      'at most 10',
+      '1,000,000',
+      'future',
+      'at most 24',
+      'Not a count',
+    ].map((words) => expect.stringContaining(words) as string),
+  );
+});

@@ -1,0 +1,108 @@
+import { checkSheetSize, readTable } from '@/domain/spreadsheet/table';
+
+import { readCsv } from '../support/sheets';
+
+const ROWS = [
+  ['Item', 'Type', 'Colour', 'Cost', 'Date bought', 'Tags'],
+  ['Gilet côtelé', 'Knitwear', 'oatmeal', '45.90', '2024-04-23', 'winter, work'],
+  ['Chelsea boots', 'Boots', 'oxblood', '1299.00', '2023-11-02', ''],
+];
+const csv = (rows: string[][], delimiter = ',', newline = '\n') =>
+  rows
+    .map((row) => row.map((cell) => (cell.includes(delimiter) ? `"${cell}"` : cell)))
+    .map((row) => row.join(delimiter))
+    .join(newline);
+const CLEAN = csv(ROWS);
+const [HEADINGS = [], FIRST = [], SECOND = []] = ROWS;
+
+test('a clean file gives its values', () => {
+  expect(readCsv(CLEAN)).toMatchObject({
+    problems: [],
+    skipped: [],
+    items: [
+      {
+        name: 'Gilet côtelé',
+        category: 'top',
+        color: 'beige',
+        priceCents: 4590,
+        purchaseDate: '2024-04-23',
+        tagNames: ['winter', 'work'],
+      },
+      { category: 'shoes', color: 'red', priceCents: 129_900, purchaseDate: '2023-11-02' },
+    ],
+  });
+});
+
+test.each([
+  ['semicolons', csv(ROWS, ';')],
+  ['tabs', csv(ROWS, '\t')],
+  ['bars', csv(ROWS, '|')],
+  ['a byte-order mark and Windows line ends', `\ufeff${csv(ROWS, ',', '\r\n')}\r\n`],
+  ['mixed line ends', CLEAN.replace('\n', '\r')],
+  ['Excel’s separator hint', `sep=;\n${csv(ROWS, ';')}`],
+  [
+    'a title with other separators in it',
+    `Clothes, shoes, bags\nBy size, 2024\n\n${csv(ROWS, ';')}`,
+  ],
+  ['a title that is a heading', `Clothes,,,\n${CLEAN}`],
+  ['empty rows', csv([[], HEADINGS, ['', ' ', ''], FIRST, [], SECOND, ['', '']])],
+  [
+    'repeated headings, a rule and a total',
+    csv([HEADINGS, FIRST, HEADINGS, SECOND, ['---'], ['Total', '', '', '1344.90']]),
+  ],
+  [
+    'capitals',
+    csv([HEADINGS.map((cell) => cell.toUpperCase()), FIRST, SECOND]).replace('Boots', 'BOOTS'),
+  ],
+  ['an unnamed column of row numbers', csv(ROWS.map((row, at) => [at ? String(at) : '', ...row]))],
+  ['an unnamed column of names', CLEAN.replace('Item', '')],
+  ['columns in another order', csv(ROWS.map((row) => [...row].reverse()))],
+  ['decimal commas', csv(ROWS, ';').replace('45.90', '45,90').replace('1299.00', '1.299,00')],
+  [
+    'other date spellings',
+    CLEAN.replace('2024-04-23', '23 Apr 2024').replace('2023-11-02', '45232'),
+  ],
+  [
+    'no-break spaces and full-width digits',
+    CLEAN.replace('Chelsea ', 'Chelsea\u00a0').replace('45.', '４５.'),
+  ],
+])('%s give the same items as a clean file', (_, text) => {
+  expect(readCsv(text)).toMatchObject({ items: readCsv(CLEAN).items, problems: [] });
+});
+
+test('rows that are no items are listed under their own numbers', () => {
+  const { skipped, rows } = readCsv('My closet\n\nName,Shelf\nTee,1\n,2\nTotal,3');
+  expect(skipped.map((row) => row.number)).toEqual([1, 5, 6]);
+  expect(rows.map((row) => row.number)).toEqual([4]);
+});
+
+test('a row with more cells than headings is flagged', () => {
+  expect(readCsv('Name,Brand,Size\nTee,Acme,M\nShirt, striped,Acme,L').problems).toMatchObject([
+    { row: 3, cell: 'L' },
+  ]);
+});
+
+test.each([
+  ['a workbook', Uint8Array.from([0x50, 0x4b, 3, 4, 20, 0, 6, 0])],
+  ['Windows text', Buffer.from(CLEAN, 'latin1')],
+  ['UTF-16', Buffer.from('Name\nTee', 'utf16le')],
+])('%s is refused with how to save it', (_, bytes) => {
+  expect(() => readTable('closet.xlsx', bytes)).toThrow(/closet\.xlsx.*Save As.*CSV UTF-8/);
+});
+
+test('an unclosed quotation mark is refused instead of swallowing rows', () => {
+  expect(() => readCsv('Name,Size\nTee,M\n"Jeans,32\nCoat,L')).toThrow(/Row 3 .* not closed/);
+  expect(readCsv('Name,Size\nJeans,32"\nCoat,L').items).toMatchObject([{ size: '32"' }, {}]);
+});
+
+test.each(['', '\n,,\n', 'Name,Color\n'])('%j has no rows', (text) => {
+  expect(() => readCsv(text)).toThrow('no rows');
+});
+
+test('the limits are 20 MB and 50,000 rows', () => {
+  const sheet = (count: number) => Buffer.from(`Name\n${'Tee\n'.repeat(count)}`);
+  expect(readTable('a.csv', sheet(50_000)).rows).toHaveLength(50_000);
+  expect(() => readTable('a.csv', sheet(50_001))).toThrow('50,000 rows');
+  expect(() => checkSheetSize('a.csv', 20 * 2 ** 20)).not.toThrow();
+  expect(() => checkSheetSize('a.csv', 20 * 2 ** 20 + 1)).toThrow('20 MB');
+});

@@ -97,7 +97,7 @@ async function finish(image: Image, fingerprint: string, own: Own): Promise<Prep
 export function preparePhoto(file: File, name: string): Promise<PreparedPhoto> {
   return withBitmaps(async (own) => {
     checkPhotoLength(name, file.size);
-    const type = checkPhotoFile(name, await file.bytes());
+    const { type } = checkPhotoFile(name, await file.bytes());
     const image = await own(decode(await readDownsampled(file, name, type)));
     const { width, height } = image;
     // Without an alpha channel, Android's blank bitmap has only 16 bits of color.

@@ -3,6 +3,7 @@ import { imageDimensionsFromData, type ImageType } from 'image-dimensions';
 import { UserError } from './errors';
 import { readJpegHeader } from './jpeg';
 import { MAX_PHOTO_BYTES, MAX_PHOTO_PIXELS } from './photo';
+import type { Size } from './photoSize';
 
 /** Refuses a file by its length alone, before any of it is read. */
 export function checkPhotoLength(name: string, byteLength: number): void {
@@ -13,8 +14,13 @@ export function checkPhotoLength(name: string, byteLength: number): void {
   }
 }
 
-/** Refuses what should never reach a decoder, and names the format of the rest. */
-export function checkPhotoFile(name: string, bytes: Uint8Array): ImageType {
+/** A file's format, and its size before any orientation is applied. */
+export interface PhotoHeader extends Size {
+  type: ImageType;
+}
+
+/** Refuses what should never reach a decoder. */
+export function checkPhotoFile(name: string, bytes: Uint8Array): PhotoHeader {
   const header = imageDimensionsFromData(bytes);
   if (!header) {
     throw new UserError(
@@ -29,7 +35,7 @@ export function checkPhotoFile(name: string, bytes: Uint8Array): ImageType {
   if (!isWholeImage(header.type, bytes)) {
     throw new UserError(`“${name}” is not a readable photo: part of the file is missing.`);
   }
-  return header.type;
+  return header;
 }
 
 /** Explains why a file that passed the checks could not be decoded. */

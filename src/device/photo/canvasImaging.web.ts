@@ -1,4 +1,4 @@
-import { withoutMetadata } from '@/domain/jpeg';
+import { jpegOrientation, withoutMetadata } from '@/domain/jpeg';
 import { JPEG_QUALITY, type PhotoEdit, type PreparedPhoto } from '@/domain/photo';
 import { checkPhotoFile, checkPhotoLength, undecodablePhoto } from '@/domain/photoFile';
 import { cropInPixels, fullSize, thumbSize, turnedSize, type Size } from '@/domain/photoSize';
@@ -38,21 +38,59 @@ function toHex(digest: ArrayBuffer): string {
   return Array.from(new Uint8Array(digest), (byte) => byte.toString(16).padStart(2, '0')).join('');
 }
 
+async function decodeAnyFormat(file: File): Promise<OffscreenCanvas> {
+  const bitmap = await createImageBitmap(file);
+  const canvas = resize(bitmap, fullSize(bitmap));
+  bitmap.close();
+  return canvas;
+}
+
+/** How to stand each EXIF orientation upright: turn clockwise, then mirror. */
+const UPRIGHT_TURNS = [0, 0, 2, 2, 1, 1, 3, 3];
+const MIRRORED = [2, 4, 5, 7];
+
+/** JPEG can be decoded in eighths of its size, which saves most of the time and memory. */
+async function decodeLargeJpeg(bytes: Uint8Array, stored: Size): Promise<OffscreenCanvas> {
+  const size = fullSize(stored);
+  const scale = Math.ceil((8 * size.width) / stored.width) / 8;
+  // Browsers differ on whether this decoder applies the orientation, so it is not shown one.
+  const decoder = new ImageDecoder({
+    data: withoutMetadata(bytes),
+    type: 'image/jpeg',
+    desiredWidth: Math.floor(stored.width * scale) + 1,
+    desiredHeight: Math.floor(stored.height * scale) + 1,
+  });
+  try {
+    const { image } = await decoder.decode();
+    const orientation = jpegOrientation(bytes);
+    const turns = UPRIGHT_TURNS[orientation - 1]!;
+    const context = whiteCanvas(turnedSize(size, turns));
+    context.translate(context.canvas.width / 2, context.canvas.height / 2);
+    context.scale(MIRRORED.includes(orientation) ? -1 : 1, 1);
+    context.rotate((turns * Math.PI) / 2);
+    context.drawImage(image, -size.width / 2, -size.height / 2, size.width, size.height);
+    image.close();
+    return context.canvas;
+  } finally {
+    decoder.close();
+  }
+}
+
 export async function prepareOnCanvas(file: File): Promise<PreparedPhoto> {
   checkPhotoLength(file.name, file.size);
   const bytes = new Uint8Array(await file.arrayBuffer());
-  const type = checkPhotoFile(file.name, bytes);
-  const [bitmap, digest] = await Promise.all([
-    createImageBitmap(file).catch((cause: unknown) => {
-      throw undecodablePhoto(file.name, type, cause);
+  const header = checkPhotoFile(file.name, bytes);
+  const isLargeJpeg = header.type === 'jpeg' && fullSize(header).width < header.width * (7 / 8);
+  // Safari has no `ImageDecoder`.
+  const decoding =
+    isLargeJpeg && 'ImageDecoder' in self ? decodeLargeJpeg(bytes, header) : decodeAnyFormat(file);
+  const [canvas, digest] = await Promise.all([
+    decoding.catch((cause: unknown) => {
+      throw undecodablePhoto(file.name, header.type, cause);
     }),
     crypto.subtle.digest('SHA-256', bytes),
   ]);
-  try {
-    return await finish(resize(bitmap, fullSize(bitmap)), toHex(digest));
-  } finally {
-    bitmap.close();
-  }
+  return finish(canvas, toHex(digest));
 }
 
 export async function editOnCanvas(photo: PreparedPhoto, edit: PhotoEdit): Promise<PreparedPhoto> {

@@ -1,4 +1,4 @@
-import sharp from 'sharp';
+import sharp, { type Sharp } from 'sharp';
 
 import type { SampleKey } from '@/data/samples/garments';
 
@@ -55,12 +55,7 @@ export function drawGarment(key: SampleKey, color = DRAWINGS[key][1]): Svg {
     <g filter="url(#cast)">${placed('translate(0 250) scale(1.05) translate(0 -250)', DRAWINGS[key][0](color))}</g>`;
 }
 
-export function rasterize(
-  picture: Svg,
-  viewBox: string,
-  width: number,
-  height: number,
-): sharp.Sharp {
+export function rasterize(picture: Svg, viewBox: string, width: number, height: number): Sharp {
   return sharp(
     Buffer.from(
       `<svg xmlns="http://www.w3.org/2000/svg" viewBox="${viewBox}" width="${width}" height="${height}">${picture}</svg>`,
@@ -69,6 +64,6 @@ export function rasterize(
 }
 
 /** The garment on the lookbook's ground, at 4:5. */
-export function photograph(key: SampleKey, width: number, color?: string): sharp.Sharp {
+export function photograph(key: SampleKey, width: number, color?: string): Sharp {
   return rasterize(GROUND + drawGarment(key, color), '-200 0 400 500', width, width * 1.25);
 }

@@ -18,6 +18,7 @@ import {
   type SampleTag,
 } from './garments';
 import { HISTORY_DAYS, SAMPLE_LOOKS, sampleOutfits } from './history';
+import { insertPastOutfits } from './pastOutfits';
 import { readSampleCounts } from './reads';
 
 interface Sample {
@@ -64,13 +65,11 @@ async function insertGarments(tx: Transaction, samples: Sample[], currency: stri
   await insertItems(tx, items);
 }
 
-/** Writes rows itself, since the history reaches back past the days that the free plan can log. */
 async function insertHistory(tx: Transaction, samples: Sample[]): Promise<void> {
   const withItems = <T extends { keys: readonly SampleKey[] }>(sets: readonly T[]) =>
     sets
       .map((set) => ({
         ...set,
-        id: tx.newId(),
         itemIds: samples.filter(({ key }) => set.keys.includes(key)).map(({ id }) => id),
       }))
       .filter(({ itemIds }) => itemIds.length > 0);
@@ -78,18 +77,9 @@ async function insertHistory(tx: Transaction, samples: Sample[]): Promise<void> 
   const logged = await readOutfits(tx, addDays(tx.today.day, -HISTORY_DAYS));
   const taken = new Set(logged.map(({ date }) => date));
   const outfits = withItems(sampleOutfits(tx.today.day).filter(({ date }) => !taken.has(date)));
-  await insertRows(
-    tx,
-    'outfits',
-    outfits.map(({ id, date, note }) => ({ id, date, note, created_at: tx.now })),
-  );
-  await insertRows(
-    tx,
-    'outfit_items',
-    outfits.flatMap(({ id, itemIds }) => itemIds.map((item_id) => ({ outfit_id: id, item_id }))),
-  );
+  await insertPastOutfits(tx, outfits);
 
-  const looks = withItems(SAMPLE_LOOKS);
+  const looks = withItems(SAMPLE_LOOKS).map((look) => ({ ...look, id: tx.newId() }));
   await insertRows(
     tx,
     'collections',

@@ -1,0 +1,19 @@
+import type { Outfit } from '@/domain/outfit';
+
+import { insertRows } from '../sql';
+import type { Transaction } from '../store';
+
+/** For made-up history only: it skips the rules of logging, such as the free plan's 30 days. */
+export async function insertPastOutfits(tx: Transaction, history: Outfit[]): Promise<void> {
+  const outfits = history.map((outfit) => ({ ...outfit, id: tx.newId() }));
+  await insertRows(
+    tx,
+    'outfits',
+    outfits.map(({ id, date, note }) => ({ id, date, note, created_at: tx.now })),
+  );
+  await insertRows(
+    tx,
+    'outfit_items',
+    outfits.flatMap(({ id, itemIds }) => itemIds.map((item_id) => ({ outfit_id: id, item_id }))),
+  );
+}

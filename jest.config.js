@@ -1,5 +1,5 @@
 const alias = { '^@/(.*)$': '<rootDir>/src/$1' };
-const esmOnly = 'arktype|@ark|immer|d3-.*|unzipit|@noble';
+const esmOnly = 'arktype|@ark|immer|d3-.*|unzipit|@noble|image-dimensions|p-limit|yocto-queue';
 
 module.exports = {
   testTimeout: 30_000,

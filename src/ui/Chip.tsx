@@ -1,0 +1,90 @@
+import type { LucideIcon } from 'lucide-react-native';
+import Check from 'lucide-react-native/icons/check';
+import type { ReactElement, ReactNode } from 'react';
+import { ScrollView, View, type ViewProps } from 'react-native';
+
+import { Icon } from './Icon';
+import { Text } from './Text';
+import { space, themedStyles, TOUCH_TARGET } from './theme';
+import { Touchable, type TouchableProps } from './Touchable';
+
+interface ChipProps extends Omit<TouchableProps, 'children'> {
+  role?: 'button' | 'radio' | 'checkbox';
+  selected?: boolean;
+  icon?: LucideIcon;
+  trailingIcon?: LucideIcon;
+  /** A garment color to show as a dot. */
+  swatch?: string;
+}
+
+export function Chip({
+  role = 'button',
+  selected = false,
+  icon,
+  trailingIcon,
+  swatch,
+  ...props
+}: ChipProps): ReactElement {
+  const styles = useStyles();
+  const tone = selected ? 'onAccent' : 'ink';
+  const trailing = trailingIcon ?? (selected ? Check : undefined);
+  return (
+    <Touchable
+      role={role}
+      aria-checked={role === 'button' ? undefined : selected}
+      style={styles.target}
+      {...props}
+    >
+      <View style={[styles.chip, selected && styles.selected]}>
+        {swatch !== undefined && <View style={[styles.swatch, { backgroundColor: swatch }]} />}
+        {icon && <Icon icon={icon} tone={tone} size={16} />}
+        <Text variant="detail" tone={tone} style={styles.label}>
+          {props.label}
+        </Text>
+        {trailing && <Icon icon={trailing} tone={tone} size={16} />}
+      </View>
+    </Touchable>
+  );
+}
+
+/** Chips that wrap onto more lines. */
+export function ChipGroup(props: ViewProps): ReactElement {
+  return <View style={useStyles().group} {...props} />;
+}
+
+/** One line of chips that scrolls sideways, out to the edges of a padded parent. */
+export function ChipStrip({ children }: { children: ReactNode }): ReactElement {
+  const styles = useStyles();
+  return (
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      style={styles.strip}
+      contentContainerStyle={styles.stripContent}
+    >
+      {children}
+    </ScrollView>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  target: { minHeight: TOUCH_TARGET, maxWidth: '100%', justifyContent: 'center', borderRadius: 24 },
+  chip: {
+    minHeight: 38,
+    minWidth: TOUCH_TARGET,
+    paddingHorizontal: space.md,
+    borderRadius: 19,
+    backgroundColor: colors.tile,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 6,
+  },
+  selected: { backgroundColor: colors.accent },
+  label: { flexShrink: 1 },
+  swatch: { width: 16, height: 16, borderRadius: 8, borderWidth: 1, borderColor: colors.outline },
+  group: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.sm },
+  strip: { flexGrow: 0, flexShrink: 0, marginHorizontal: -space.lg },
+  stripContent: { paddingHorizontal: space.lg, gap: space.sm, alignItems: 'center' },
+}));

@@ -1,0 +1,116 @@
+import { useIsFocused } from 'expo-router';
+import X from 'lucide-react-native/icons/x';
+import type { ReactElement, ReactNode } from 'react';
+import {
+  KeyboardAvoidingView,
+  Modal,
+  Platform,
+  ScrollView,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+} from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { IconButton } from './Button';
+import { Row } from './layout';
+import { useReducedMotion } from './reducedMotion';
+import { Text } from './Text';
+import { MAX_WIDTH, space, themedStyles } from './theme';
+import { ToastHost } from './toast';
+
+interface SheetProps {
+  title: string;
+  onClose: () => void;
+  /** Stays at the bottom, above the keyboard. */
+  footer?: ReactNode;
+  /** False when the content is a list that scrolls itself; the sheet is then tall. */
+  scroll?: boolean;
+  children: ReactNode;
+}
+
+/**
+ * A panel over the screen, open while it is mounted. It steps aside while another screen, such as
+ * the paywall, is on top, so keep what was typed in the component that renders it.
+ */
+export function Sheet({
+  title,
+  onClose,
+  footer,
+  scroll = true,
+  children,
+}: SheetProps): ReactElement {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const floats = useWindowDimensions().width > MAX_WIDTH.reading;
+  const animates = !useReducedMotion() && Platform.OS !== 'web';
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      visible={useIsFocused()}
+      animationType={animates ? 'fade' : 'none'}
+      aria-label={title}
+      onRequestClose={onClose}
+    >
+      <KeyboardAvoidingView
+        behavior="padding"
+        style={[styles.scrim, floats && styles.centered, { paddingTop: insets.top + space.xl }]}
+      >
+        <View
+          style={StyleSheet.absoluteFill}
+          onStartShouldSetResponder={() => true}
+          onResponderRelease={onClose}
+        />
+        <View
+          onAccessibilityEscape={onClose}
+          style={[
+            styles.panel,
+            floats ? styles.floating : { paddingBottom: insets.bottom },
+            !scroll && styles.tall,
+          ]}
+        >
+          <Row style={styles.header}>
+            <Text variant="title" level={2} style={styles.fill}>
+              {title}
+            </Text>
+            <IconButton label="Close" icon={X} tone="muted" onPress={onClose} />
+          </Row>
+          {scroll ? (
+            <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+              {children}
+            </ScrollView>
+          ) : (
+            <View style={styles.fill}>{children}</View>
+          )}
+          {footer && <View style={styles.footer}>{footer}</View>}
+        </View>
+        <ToastHost />
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  scrim: { flex: 1, justifyContent: 'flex-end', backgroundColor: colors.scrim },
+  centered: { justifyContent: 'center', alignItems: 'center' },
+  panel: {
+    flexShrink: 1,
+    borderTopLeftRadius: 20,
+    borderTopRightRadius: 20,
+    backgroundColor: colors.background,
+  },
+  floating: { width: 560, borderRadius: 20, marginBottom: space.xl },
+  tall: { flexGrow: 1 },
+  header: { paddingLeft: space.lg, paddingRight: space.xs, paddingVertical: space.sm },
+  fill: { flex: 1 },
+  content: { paddingHorizontal: space.lg, paddingBottom: space.lg, gap: space.lg },
+  footer: {
+    paddingHorizontal: space.lg,
+    paddingVertical: space.md,
+    gap: space.sm,
+    borderTopWidth: 1,
+    borderColor: colors.hairline,
+  },
+}));

@@ -1,0 +1,29 @@
+import { Platform, StyleSheet, type TextStyle } from 'react-native';
+
+export const SERIF = 'Fraunces_600SemiBold';
+
+/** Phones scale text by themselves. Browsers only scale sizes given in rem. */
+function scalable(points: number): number {
+  return Platform.OS === 'web' ? (`${points / 16}rem` as unknown as number) : points;
+}
+
+function sized(fontSize: number, lineHeight: number, style?: TextStyle): TextStyle {
+  return { fontSize: scalable(fontSize), lineHeight: scalable(lineHeight), ...style };
+}
+
+const serif = Platform.OS === 'web' ? `${SERIF}, Georgia, serif` : SERIF;
+
+export const typography = StyleSheet.create({
+  /** Tab titles and big numbers. */
+  display: sized(32, 40, { fontFamily: serif, letterSpacing: -0.5 }),
+  /** Screen and section titles, and a chart's finding. */
+  title: sized(22, 28, { fontFamily: serif, letterSpacing: -0.2 }),
+  heading: sized(17, 22, { fontWeight: '600' }),
+  body: sized(17, 24),
+  label: sized(15, 20, { fontWeight: '600' }),
+  detail: sized(15, 21),
+  caption: sized(13, 18),
+  captionStrong: sized(13, 18, { fontWeight: '600' }),
+});
+
+export const INPUT_FONT_SIZE = scalable(17);

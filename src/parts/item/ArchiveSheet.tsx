@@ -1,0 +1,38 @@
+import Gift from 'lucide-react-native/icons/gift';
+import HandCoins from 'lucide-react-native/icons/hand-coins';
+import Recycle from 'lucide-react-native/icons/recycle';
+import type { ReactElement } from 'react';
+
+import { ARCHIVE_REASONS, type ArchiveReason } from '@/domain/item';
+import { capitalize } from '@/domain/text';
+import { List, ListRow } from '@/ui/Card';
+import { Sheet } from '@/ui/Sheet';
+import { Text } from '@/ui/Text';
+
+export const ARCHIVE_ICONS = { donated: Gift, sold: HandCoins, discarded: Recycle };
+
+interface ArchiveSheetProps {
+  onChoose: (reason: ArchiveReason) => unknown;
+  onClose: () => void;
+}
+
+export function ArchiveSheet({ onChoose, onClose }: ArchiveSheetProps): ReactElement {
+  return (
+    <Sheet title="Remove from wardrobe" onClose={onClose}>
+      <Text variant="detail" tone="muted">
+        Archived clothes stay in your past outfits, and you can bring them back at any time.
+      </Text>
+      <List>
+        {ARCHIVE_REASONS.map((reason) => (
+          <ListRow
+            key={reason}
+            title={capitalize(reason)}
+            icon={ARCHIVE_ICONS[reason]}
+            trailing={null}
+            onPress={() => onChoose(reason)}
+          />
+        ))}
+      </List>
+    </Sheet>
+  );
+}

@@ -1,0 +1,38 @@
+import type { ReactElement } from 'react';
+
+import { itemName, type Item } from '@/domain/item';
+import { ListRow, type ListRowProps } from '@/ui/Card';
+import { themedStyles, TILE_ASPECT } from '@/ui/theme';
+
+import { Photo } from '../photo/Photo';
+import { openItem } from './ItemGrid';
+
+const THUMBNAIL_WIDTH = 44;
+
+/** An item in a `List`, with its thumbnail. It opens the item by default. */
+export function ItemRow({
+  item,
+  ...row
+}: { item: Item } & Omit<ListRowProps, 'title' | 'leading'>): ReactElement {
+  const styles = useStyles();
+  const name = itemName(item);
+  return (
+    <ListRow
+      title={name}
+      label={[name, row.detail, row.value].filter(Boolean).join(', ')}
+      leading={<Photo photoId={item.photoId} variant="thumb" fit="cover" style={styles.photo} />}
+      onPress={() => openItem(item)}
+      {...row}
+    />
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  photo: {
+    width: THUMBNAIL_WIDTH,
+    height: THUMBNAIL_WIDTH / TILE_ASPECT,
+    borderRadius: 8,
+    overflow: 'hidden',
+    backgroundColor: colors.tile,
+  },
+}));

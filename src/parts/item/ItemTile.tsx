@@ -1,0 +1,114 @@
+import Check from 'lucide-react-native/icons/check';
+import Heart from 'lucide-react-native/icons/heart';
+import { memo, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { itemName, type Item } from '@/domain/item';
+import { Badge } from '@/ui/Badge';
+import { Icon } from '@/ui/Icon';
+import { Text } from '@/ui/Text';
+import { RADIUS, space, themedStyles, TILE_ASPECT } from '@/ui/theme';
+import { Touchable } from '@/ui/Touchable';
+
+import { Photo } from '../photo/Photo';
+
+interface ItemTileProps {
+  item: Item;
+  onPress: (item: Item) => void;
+  onLongPress?: (item: Item) => void;
+  /** True or false makes the tile a checkbox. */
+  selected?: boolean;
+  badge?: string;
+  /** A second line under the name. */
+  note?: string;
+  testID?: string;
+}
+
+/** The ring and tick over a selected photo. */
+export function SelectionMark(): ReactElement {
+  const styles = useStyles();
+  return (
+    <View style={[StyleSheet.absoluteFill, styles.ring]}>
+      <View style={styles.tick}>
+        <Icon icon={Check} tone="onAccent" size={16} />
+      </View>
+    </View>
+  );
+}
+
+/** Fills the width that it is given. */
+export const ItemTile = memo(function ItemTile({
+  item,
+  onPress,
+  onLongPress,
+  selected,
+  badge,
+  note,
+  testID,
+}: ItemTileProps): ReactElement {
+  const styles = useStyles();
+  const name = itemName(item);
+  return (
+    <Touchable
+      testID={testID}
+      role={selected === undefined ? 'button' : 'checkbox'}
+      aria-checked={selected}
+      label={[name, note, badge, item.favorite && 'favorite'].filter(Boolean).join(', ')}
+      onPress={() => onPress(item)}
+      onLongPress={onLongPress && (() => onLongPress(item))}
+      style={styles.tile}
+    >
+      <View style={styles.frame}>
+        <Photo photoId={item.photoId} variant="thumb" fit="cover" style={StyleSheet.absoluteFill} />
+        {badge !== undefined && (
+          <View style={styles.badge}>
+            <Badge text={badge} />
+          </View>
+        )}
+        {item.favorite && (
+          <View style={styles.heart}>
+            <Icon icon={Heart} tone="accent" size={14} filled />
+          </View>
+        )}
+        {selected && <SelectionMark />}
+      </View>
+      <Text variant="caption" numberOfLines={1}>
+        {name}
+      </Text>
+      {note !== undefined && (
+        <Text variant="caption" tone="muted" numberOfLines={1}>
+          {note}
+        </Text>
+      )}
+    </Touchable>
+  );
+});
+
+const useStyles = themedStyles((colors) => ({
+  tile: { borderRadius: RADIUS },
+  frame: {
+    aspectRatio: TILE_ASPECT,
+    marginBottom: space.xs,
+    borderRadius: RADIUS,
+    overflow: 'hidden',
+    backgroundColor: colors.tile,
+  },
+  badge: { position: 'absolute', left: 6, right: 6, top: 6 },
+  heart: {
+    position: 'absolute',
+    right: 6,
+    bottom: 6,
+    padding: 5,
+    borderRadius: 12,
+    backgroundColor: colors.surface,
+  },
+  ring: { borderRadius: RADIUS, borderWidth: 3, borderColor: colors.accent },
+  tick: {
+    position: 'absolute',
+    right: 3,
+    top: 3,
+    padding: space.xs,
+    borderRadius: 12,
+    backgroundColor: colors.accent,
+  },
+}));

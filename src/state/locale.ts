@@ -1,0 +1,25 @@
+import { AppState } from 'react-native';
+
+import { readLocale } from '@/device/locale';
+import { createFormat, type Format } from '@/domain/format';
+import type { Locale } from '@/domain/locale';
+import { createSignal, useSignal } from '@/ui/signal';
+
+const withFormat = (locale: Locale) => ({ locale, format: createFormat(locale.tag) });
+const current = createSignal(withFormat(readLocale()));
+
+// Android keeps the app running while its language or region changes.
+AppState.addEventListener('change', () => {
+  const locale = readLocale();
+  if (JSON.stringify(locale) !== JSON.stringify(current.get().locale)) {
+    current.set(withFormat(locale));
+  }
+});
+
+export function useLocale(): Locale {
+  return useSignal(current).locale;
+}
+
+export function useFormat(): Format {
+  return useSignal(current).format;
+}

@@ -1,0 +1,28 @@
+import { notifyManager, QueryClient } from '@tanstack/react-query';
+
+import type { Area, Store } from '@/data/store';
+
+notifyManager.setScheduler((notify) => queueMicrotask(notify));
+
+/** Reads come from the device and go stale only through a commit. */
+export const queryClient = new QueryClient({
+  defaultOptions: {
+    queries: {
+      networkMode: 'always',
+      staleTime: Infinity,
+      gcTime: Infinity,
+      retry: false,
+      structuralSharing: false,
+      throwOnError: true,
+    },
+  },
+});
+
+export function followCommits(store: Store): void {
+  store.onCommit((touched) => {
+    void queryClient.invalidateQueries({
+      predicate: ({ meta }) =>
+        touched === undefined || touched.some((area) => (meta?.areas as Area[])?.includes(area)),
+    });
+  });
+}

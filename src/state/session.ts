@@ -1,0 +1,49 @@
+import { randomUUID } from 'expo-crypto';
+
+import { ONBOARDED, readPreference } from '@/data/preferences';
+import { openStore, type Store } from '@/data/store';
+import { clock } from '@/device/clock';
+import { openDatabase } from '@/device/database';
+import { photoStore } from '@/device/photoStore';
+import { becomeSoleInstance } from '@/device/soleInstance';
+import { createSignal } from '@/ui/signal';
+
+import { isPremiumNow, startEntitlement } from './entitlement';
+import { followCommits } from './queryClient';
+
+export type Session =
+  | { state: 'opening' }
+  | { state: 'open-elsewhere' }
+  | { state: 'failed'; error: unknown }
+  | { state: 'ready'; store: Store; onboarded: boolean };
+
+export const session = createSignal<Session>({ state: 'opening' });
+
+/** Joins the device to the data. Call it again to retry after a failure. */
+export async function openSession(): Promise<void> {
+  let database;
+  try {
+    database = await openDatabase();
+    const store = await openStore({
+      database,
+      photos: photoStore,
+      clock,
+      newId: randomUUID,
+      isPremium: isPremiumNow,
+    });
+    const onboarded = await store.read((db) => readPreference(db, ONBOARDED));
+    followCommits(store);
+    session.set({ state: 'ready', store, onboarded });
+  } catch (error) {
+    await database?.close().catch(() => undefined);
+    session.set({ state: 'failed', error });
+  }
+}
+
+export async function startSession(): Promise<void> {
+  await Promise.all([
+    becomeSoleInstance(() => session.set({ state: 'open-elsewhere' })),
+    startEntitlement(),
+  ]);
+  await openSession();
+}

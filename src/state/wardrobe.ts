@@ -1,0 +1,38 @@
+import { readCollections } from '@/data/collections/reads';
+import { readCatalog, readItem, readItems } from '@/data/items/reads';
+import { readOutfits } from '@/data/outfits/reads';
+import { readTags } from '@/data/tags/reads';
+import type { Collection } from '@/domain/collection';
+import type { Day } from '@/domain/day';
+import type { Item } from '@/domain/item';
+import type { Outfit } from '@/domain/outfit';
+import type { Tag } from '@/domain/tag';
+
+import { useRead, type ReadOptions } from './useRead';
+
+/** Every item, archived ones too, newest first. For a few known items, `useItems` is quicker. */
+export function useCatalog(options?: ReadOptions): Item[] | undefined {
+  return useRead(['catalog'], readCatalog, options);
+}
+
+export function useItems(ids: readonly string[]): Item[] | undefined {
+  return useRead(['items', ids], (db) => readItems(db, ids));
+}
+
+/** Null when there is no such item. */
+export function useItem(id: string, options?: ReadOptions): Item | null | undefined {
+  return useRead(['item', id], (db) => readItem(db, id), options);
+}
+
+export function useTags(): Tag[] | undefined {
+  return useRead(['tags'], readTags);
+}
+
+/** Oldest first. Without days, the whole history. */
+export function useOutfits(from?: Day, to?: Day, options?: ReadOptions): Outfit[] | undefined {
+  return useRead(['outfits', from, to], (db) => readOutfits(db, from, to), options);
+}
+
+export function useCollections(): Collection[] | undefined {
+  return useRead(['collections'], readCollections, { areas: ['wardrobe', 'collections'] });
+}

@@ -24,11 +24,10 @@ export const TRASH_TRIGGERS = PHOTO_COLUMNS.map(([table, column]) => {
       WHEN old.${column} IS NOT NULL AND old.${column} IS NOT new.${column} ${discard}`;
 }).join('');
 
-/** Commits the ids of files about to be written, so that a crash cannot strand them. */
-export async function listAsTrash(db: Sql, photoIds: readonly string[]): Promise<void> {
-  await inTransaction(db, () =>
-    db.run('INSERT OR IGNORE INTO photo_trash SELECT value FROM json_each(?)', [list(photoIds)]),
-  );
+export async function listAsTrash(tx: Sql, photoIds: readonly string[]): Promise<void> {
+  await tx.run('INSERT OR IGNORE INTO photo_trash SELECT value FROM json_each(?)', [
+    list(photoIds),
+  ]);
 }
 
 const IS_IN_USE = PHOTO_COLUMNS.map(
@@ -43,8 +42,9 @@ export async function emptyTrash(db: Sql, photos: PhotoStore): Promise<void> {
   );
   if (listed.length === 0) return;
   const unused = listed.filter((row) => !row.in_use).map((row) => row.photo_id);
-  if (unused.length > 0) await photos.remove(unused);
+  // BEGIN fails if a write could not roll back, whose uncommitted rows must not decide what goes.
   await inTransaction(db, async () => {
+    if (unused.length > 0) await photos.remove(unused);
     await db.run(
       'DELETE FROM photo_descriptors WHERE photo_id IN (SELECT value FROM json_each(?))',
       [list(unused)],

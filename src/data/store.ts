@@ -7,7 +7,7 @@ import { todayOn, type Clock } from './ports/clock';
 import type { Database, Sql } from './ports/database';
 import type { PhotoStore } from './ports/photoStore';
 import { inTransaction } from './sql';
-import { explainFailedWrite } from './storageError';
+import { explainFailedWrite, isDamage } from './storageError';
 
 /** A part of the data that a read depends on. `wardrobe` is items, tags and outfits. */
 export type Area = 'wardrobe' | 'collections' | 'waiting' | 'descriptors' | 'settings';
@@ -45,6 +45,8 @@ export interface Store extends Omit<StorePorts, 'database'> {
   read<T>(work: (db: Database) => Promise<T>): Promise<T>;
   write<T>(work: (tx: Transaction) => Promise<T>, options?: WriteOptions): Promise<T>;
   onCommit(listener: (touched?: readonly Area[]) => void): () => void;
+  /** Damage mostly shows after a successful open, once a read or write reaches it. */
+  onDamage(listener: (error: unknown) => void): () => void;
 }
 
 export function stagePhotos(photosById: ReadonlyMap<string, PreparedPhoto>): StagedPhotos {
@@ -59,22 +61,37 @@ export function stagePhotos(photosById: ReadonlyMap<string, PreparedPhoto>): Sta
   };
 }
 
-export async function openStore({ database: db, ...ports }: StorePorts): Promise<Store> {
-  await migrate(db);
-  await db.exec(`
-    PRAGMA foreign_keys = ON;
-    PRAGMA secure_delete = ON;
-    PRAGMA temp_store = MEMORY;
-    PRAGMA cache_size = -32000;
-    ${TRASH_TRIGGERS}`);
+async function prepare(db: Database): Promise<void> {
+  try {
+    await db.exec(`
+      PRAGMA secure_delete = ON;
+      PRAGMA temp_store = MEMORY;
+      PRAGMA cache_size = -32000`);
+    await migrate(db);
+    await db.exec(`PRAGMA foreign_keys = ON; ${TRASH_TRIGGERS}`);
+  } catch (error) {
+    // expo-sqlite would hand the next attempt this same half-prepared connection.
+    await db.close();
+    throw error;
+  }
+}
 
+export async function openStore({ database: db, ...ports }: StorePorts): Promise<Store> {
+  await prepare(db);
+
+  const damageListeners = new Set<(error: unknown) => void>();
   const listeners = new Set<(touched?: readonly Area[]) => void>();
   // What cannot be removed now stays listed, and goes after the next write or launch.
   const tidy = (): Promise<void> => emptyTrash(db, ports.photos).catch(() => undefined);
   let queue: Promise<unknown> = tidy();
   const enqueue = <T>(job: () => Promise<T>): Promise<T> => {
     const result = queue.then(job);
-    queue = result.catch(() => undefined);
+    queue = result.catch(async (error: unknown) => {
+      if (!isDamage(error)) return;
+      // Writing on could spread the damage.
+      await db.close().catch(() => undefined);
+      for (const listener of damageListeners) listener(error);
+    });
     return result;
   };
 
@@ -96,7 +113,8 @@ export async function openStore({ database: db, ...ports }: StorePorts): Promise
         let result;
         try {
           if (photos && photos.ids.length > 0) {
-            await listAsTrash(db, photos.ids);
+            // Committed before the files are written, so that a crash cannot strand them.
+            await inTransaction(db, () => listAsTrash(db, photos.ids));
             await photos.writeTo(ports.photos);
           }
           result = await inTransaction(db, () => work(transaction()));
@@ -111,6 +129,10 @@ export async function openStore({ database: db, ...ports }: StorePorts): Promise
     onCommit(listener) {
       listeners.add(listener);
       return () => listeners.delete(listener);
+    },
+    onDamage(listener) {
+      damageListeners.add(listener);
+      return () => damageListeners.delete(listener);
     },
   };
 }

@@ -1,4 +1,5 @@
 import {
+  deleteDatabaseAsync,
   deserializeDatabaseAsync,
   openDatabaseAsync,
   type SQLiteDatabase,
@@ -7,7 +8,12 @@ import {
 
 import type { Database, SqlValue } from '@/data/ports/database';
 
-export const DATABASE_NAME = 'wardrobe.db';
+import { countSetAside, markSetAside } from './setAside';
+
+// A browser's SQLite cannot rename a file, so the replacement of a damaged one gets the next name.
+function fileName(setAside: number): string {
+  return setAside === 0 ? 'wardrobe.db' : `wardrobe-${setAside + 1}.db`;
+}
 
 function adapt(db: SQLiteDatabase): Database {
   async function execute<Row, T>(
@@ -34,7 +40,27 @@ function adapt(db: SQLiteDatabase): Database {
 }
 
 export async function openDatabase(): Promise<Database> {
-  return adapt(await openDatabaseAsync(DATABASE_NAME));
+  return adapt(await openDatabaseAsync(fileName(countSetAside())));
+}
+
+/** Sets the present database aside, untouched, once `fill` has made a new one ready. */
+export async function replaceDatabase(fill: (db: Database) => Promise<void>): Promise<void> {
+  const db = adapt(await openDatabaseAsync(fileName(countSetAside() + 1)));
+  try {
+    await fill(db);
+  } finally {
+    // A store that fails to open has closed it already.
+    await db.close().catch(() => undefined);
+  }
+  markSetAside();
+}
+
+export async function deleteSetAsideDatabases(): Promise<void> {
+  for (let index = 0; index < countSetAside(); index++) {
+    // On phones, deleting a database fails unless it exists.
+    await (await openDatabaseAsync(fileName(index))).closeAsync();
+    await deleteDatabaseAsync(fileName(index));
+  }
 }
 
 /** Opens a database in memory: an empty one, or a copy of a database file. */

@@ -1,4 +1,4 @@
-import { webcrypto } from 'node:crypto';
+import { createHash } from 'node:crypto';
 import { open } from 'node:fs/promises';
 
 import { exportBackup } from '@/data/backup/export';
@@ -12,7 +12,7 @@ import { openNodeDatabase } from './nodeDatabase';
 
 export const nodeBackupTools: BackupTools = {
   openScratch: async (bytes) => openNodeDatabase(bytes),
-  sha256: (bytes) => webcrypto.subtle.digest('SHA-256', bytes),
+  sha256: async (bytes) => new Uint8Array(createHash('sha256').update(bytes).digest()).buffer,
 };
 
 export function fileOf(bytes: Uint8Array): ReadableFile {

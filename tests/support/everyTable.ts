@@ -1,5 +1,6 @@
 import { createCollection } from '@/data/collections/commands';
 import { archiveItems } from '@/data/items/commands';
+import { readItem } from '@/data/items/reads';
 import { logOutfit } from '@/data/outfits/commands';
 import { CURRENCY, ONBOARDED, setPreference } from '@/data/preferences';
 import { insertRows } from '@/data/sql';
@@ -77,7 +78,8 @@ export async function fillEveryTable(store: Store, photo = fakePhoto) {
       ),
     },
   );
-  return { summer, work, shirt, jeans, coat, trip, waiting };
+  const shirtPhoto = (await store.read((db) => readItem(db, shirt)))!.photoId;
+  return { summer, work, shirt, shirtPhoto, jeans, coat, trip, waiting, scarfPhoto };
 }
 
 export type FilledIds = Awaited<ReturnType<typeof fillEveryTable>>;

@@ -12,8 +12,8 @@ import { timestamp } from './format';
 
 const id = type(/^[A-Za-z0-9][\w-]{0,63}$/);
 const flag = type('0 | 1');
-const text = type('string <= 100000');
-const json = text.pipe(type('string.json.parse'));
+const text = type('string');
+const json = type('string.json.parse');
 
 /** Text that holds JSON of a given shape. The column keeps the text. */
 const jsonOf = (shape: type.Any) =>

@@ -1,0 +1,44 @@
+import {
+  CHANGES_BEFORE_REMINDER,
+  dismissReminder,
+  isReminderDue,
+  LAST_EXPORT,
+  recordExport,
+} from '@/data/backup/reminder';
+import { setFavorite } from '@/data/items/commands';
+import { logOutfit } from '@/data/outfits/commands';
+import { readPreference } from '@/data/preferences';
+import { addSamples } from '@/data/samples/commands';
+import type { Store } from '@/data/store';
+
+import { exportBytes, restoreBytes } from '../support/backups';
+import { addItem, fakePhoto, NOW, testStore, TODAY } from '../support/testStore';
+
+async function addItems(store: Store, count: number): Promise<string[]> {
+  return Promise.all(Array.from({ length: count }, () => addItem(store)));
+}
+
+test('items and outfits count toward the reminder, and samples do not', async () => {
+  const { store } = await testStore();
+  await addSamples(store, 'USD', async (key) => fakePhoto(key));
+  const itemIds = await addItems(store, CHANGES_BEFORE_REMINDER - 1);
+  expect(await store.read(isReminderDue)).toBe(false);
+  await logOutfit(store, { date: TODAY, note: '', itemIds }, 'replace');
+  expect(await store.read(isReminderDue)).toBe(true);
+});
+
+test.each([
+  ['an export', recordExport, NOW],
+  ['a dismissal', dismissReminder, null],
+  ['a restore', async (store: Store) => restoreBytes(store, await exportBytes(store)), null],
+])('%s quiets it until as much has changed again', async (_, quiet, lastExport) => {
+  const { store, world } = await testStore();
+  const ids = await addItems(store, CHANGES_BEFORE_REMINDER);
+  await quiet(store);
+  expect(await store.read(isReminderDue)).toBe(false);
+  expect(await store.read((db) => readPreference(db, LAST_EXPORT))).toBe(lastExport);
+
+  world.now += 1000;
+  await setFavorite(store, ids, true);
+  expect(await store.read(isReminderDue)).toBe(true);
+});

@@ -1,0 +1,116 @@
+import { mkdtempSync, readdirSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+
+import { deleteAllData } from '@/data/deleteAllData';
+import { deleteItems } from '@/data/items/commands';
+import { readCatalog } from '@/data/items/reads';
+import { logOutfit } from '@/data/outfits/commands';
+import { isDamage } from '@/data/storageError';
+import { openStore } from '@/data/store';
+import { createTag } from '@/data/tags/commands';
+import { addDays } from '@/domain/day';
+
+import { exportBytes, restoreBytes } from '../support/backups';
+import { fillEveryTable } from '../support/everyTable';
+import { openNodeDatabase } from '../support/nodeDatabase';
+import { storedState } from '../support/storedState';
+import { addItem, fakePhoto, testStore, TODAY } from '../support/testStore';
+
+let folder: string;
+let path: string;
+beforeEach(() => {
+  folder = mkdtempSync(join(tmpdir(), 'wardrobe-'));
+  path = join(folder, 'wardrobe.db');
+});
+afterEach(() => rmSync(folder, { recursive: true }));
+
+async function openOnDisk({ store, photos }: Awaited<ReturnType<typeof testStore>>) {
+  const database = openNodeDatabase(path);
+  return { database, store: await openStore({ ...store, photos, database }) };
+}
+
+test('Leftovers: "Delete all data" leaves no file and nothing readable in the database', async () => {
+  const world = await testStore();
+  await fillEveryTable(world.store, (label) => fakePhoto(`secret ${label}`));
+  const ids: string[] = [];
+  for (let n = 0; n < 300; n++) {
+    ids.push(await addItem(world.store, { name: `secret ${'x'.repeat(n % 50)}` }));
+    const outfit = { date: addDays(TODAY, -n), note: 'secret '.repeat(n % 28), itemIds: [ids[n]!] };
+    await logOutfit(world.store, outfit, 'replace');
+  }
+  const { store, database } = await openOnDisk(world);
+  await restoreBytes(store, await exportBytes(world.store));
+  await deleteItems(store, ids.slice(50, 150));
+  await world.photos.write('left-by-a-damaged-database', 'full', new Uint8Array(1));
+  expect(readFileSync(path).includes('secret')).toBe(true);
+
+  await deleteAllData(store);
+
+  const traces = /secret|Linen|Lisbon|Wool|JPY|2026-|[\da-f]{8}-[\da-f]{4}-/;
+  expect(traces.exec(readFileSync(path, 'latin1'))?.[0]).toBeUndefined();
+  expect(readdirSync(folder)).toEqual(['wardrobe.db']);
+  expect(world.photos.files.size).toBe(0);
+  await database.close();
+});
+
+test('on a full disk a save says so, writes nothing, and works once there is room', async () => {
+  const { store, database, photos } = await testStore();
+  await database.exec('PRAGMA max_page_count = 1');
+  let before;
+  const fill = async (): Promise<void> => {
+    before = await storedState(database, photos);
+    await addItem(store);
+    return fill();
+  };
+  await expect(fill()).rejects.toThrow('Storage is full, so nothing was saved.');
+  expect(await storedState(database, photos)).toEqual(before);
+
+  await database.exec('PRAGMA max_page_count = 10000');
+  const id = await addItem(store);
+  expect((await store.read(readCatalog))[0]?.id).toBe(id);
+});
+
+describe('a database that cannot be used', () => {
+  async function spoiled(spoil: (file: Buffer) => unknown) {
+    const world = await testStore();
+    await fillEveryTable(world.store);
+    const file = Buffer.from(await world.database.serialize());
+    spoil(file);
+    writeFileSync(path, file);
+    const expectUntouched = () => {
+      expect(readFileSync(path).equals(file)).toBe(true);
+      expect(world.photos.files.size).toBe(10);
+    };
+    return { world, expectUntouched };
+  }
+
+  test.each([
+    ['a broken header', (file: Buffer) => file.fill(7, 0, 100), /not a database/],
+    ['a broken schema', (file: Buffer) => file.fill(7, 100, 4096), /malformed/],
+    ['a newer version', (file: Buffer) => file.writeUInt32BE(99, 60), /newer version/],
+  ])('with %s does not open, and loses nothing', async (_, spoil, message) => {
+    const { world, expectUntouched } = await spoiled(spoil);
+    const error = await openOnDisk(world).catch((thrown: unknown) => thrown);
+    expect(String(error)).toMatch(message);
+    expectUntouched();
+  });
+
+  test('reports damage that a read finds later, and is written to no more', async () => {
+    const { world, expectUntouched } = await spoiled((file) => file.fill(7, 4096, 8192));
+    const { store } = await openOnDisk(world);
+    const listener = jest.fn();
+    store.onDamage(listener);
+    expect(isDamage(await store.read(readCatalog).catch((error: unknown) => error))).toBe(true);
+    await expect(createTag(store, 'Wool')).rejects.toThrow('Nothing was saved');
+    expect(listener).toHaveBeenCalledTimes(1);
+    expectUntouched();
+  });
+
+  test('is not inferred from the user’s own words', async () => {
+    const { store } = await testStore();
+    await createTag(store, 'not a database');
+    await expect(createTag(store, 'not a database')).rejects.toThrow('already have');
+    await expect(createTag(store, 'Wool')).resolves.toEqual(expect.any(String));
+  });
+});

@@ -1,0 +1,95 @@
+import { dismissReminder, recordExport } from '@/data/backup/reminder';
+import * as collections from '@/data/collections/commands';
+import { keepItem, undoKeep } from '@/data/declutter/commands';
+import { deleteAllData } from '@/data/deleteAllData';
+import { recategorizeItems, retagItems } from '@/data/items/bulkCommands';
+import * as items from '@/data/items/commands';
+import { deleteOutfit, logOutfit, moveOutfit } from '@/data/outfits/commands';
+import { CURRENCY, setPreference } from '@/data/preferences';
+import { restoreOriginalPhoto, saveCutOut } from '@/data/recognition/commands';
+import { describeSomePhotos } from '@/data/recognition/describePhotos';
+import { addSamples, clearSamples } from '@/data/samples/commands';
+import { importRows } from '@/data/spreadsheet/commands';
+import type { Store } from '@/data/store';
+import { createTag, deleteTag, renameTag } from '@/data/tags/commands';
+import { addWaitingPhoto } from '@/data/waiting/arrivals';
+import { changeWaiting, removeWaiting, storeGuesses } from '@/data/waiting/commands';
+import { saveWaiting } from '@/data/waiting/save';
+import type { Guess } from '@/domain/recognition/guess';
+
+import { restoreBytes } from '../support/backups';
+import type { FilledIds } from '../support/everyTable';
+import { readCsv } from '../support/sheets';
+import { fakePhoto, itemInput, TODAY } from '../support/testStore';
+
+type Step = (store: Store, given: FilledIds & { backup: Uint8Array }) => Promise<unknown>;
+
+/** A command to run on the wardrobe of `fillEveryTable`, with an optional step before it. */
+export type SweptCommand = Step | { before: Step; run: Step };
+
+const withSamples: Step = (store) => addSamples(store, 'USD', async (key) => fakePhoto(key));
+const photo = fakePhoto('new');
+const incoming = { fileName: 'tee.jpg', photo, currency: 'USD' };
+const guess: Guess = {
+  category: { choices: ['top'], sure: true },
+  color: { choices: ['red'], sure: true },
+};
+
+/** Each key starts with the command's exported name. */
+// prettier-ignore
+export const SWEPT_COMMANDS: Record<string, SweptCommand> = {
+  'saveItem (new)': (store, { summer }) => items.saveItem(store, 'hat', itemInput({ tagIds: [summer] }), photo),
+  'saveItem (new photo)': (store, { jeans }) => items.saveItem(store, jeans, itemInput(), photo),
+  'saveItem (fields)': (store, { shirt, work }) => items.saveItem(store, shirt, itemInput({ tagIds: [work] }), null),
+  setFavorite: (store, { jeans, coat }) => items.setFavorite(store, [jeans, coat], true),
+  archiveItems: (store, { shirt, jeans }) => items.archiveItems(store, [shirt, jeans], 'donated'),
+  returnToWardrobe: (store, { coat }) => items.returnToWardrobe(store, [coat]),
+  deleteItems: (store, { shirt, jeans }) => items.deleteItems(store, [shirt, jeans]),
+  recategorizeItems: (store, { shirt, jeans }) => recategorizeItems(store, [shirt, jeans], 'bag'),
+  retagItems: (store, { shirt, jeans, summer, work }) => retagItems(store, [shirt, jeans], { add: [summer], remove: [work] }),
+
+  'addWaitingPhoto (new)': (store) => addWaitingPhoto(store, incoming),
+  'addWaitingPhoto (replace)': (store, { waiting }) => addWaitingPhoto(store, { ...incoming, entryId: waiting }),
+  changeWaiting: (store, { waiting }) => changeWaiting(store, [waiting], { color: 'red', addTags: ['Silk'] }),
+  storeGuesses: (store, { scarfPhoto }) => storeGuesses(store, new Map([[scarfPhoto, guess]])),
+  removeWaiting: (store, { waiting }) => removeWaiting(store, [waiting]),
+  saveWaiting: (store) => saveWaiting(store),
+  importRows: {
+    before: (store) => addWaitingPhoto(store, incoming),
+    run: (store) => importRows(store, readCsv('Name,Photo\nTee,tee.jpg\nCap,').rows),
+  },
+
+  createTag: (store) => createTag(store, 'Wool'),
+  renameTag: (store, { work }) => renameTag(store, work, 'Office'),
+  deleteTag: (store, { summer }) => deleteTag(store, summer),
+
+  'logOutfit (replace)': (store, { jeans }) => logOutfit(store, { date: TODAY, note: '', itemIds: [jeans] }, 'replace'),
+  'logOutfit (add)': (store, { jeans }) => logOutfit(store, { date: TODAY, note: '', itemIds: [jeans] }, 'add'),
+  moveOutfit: (store) => moveOutfit(store, '2026-06-01', TODAY, 'replace'),
+  deleteOutfit: (store) => deleteOutfit(store, TODAY),
+
+  createCollection: (store, { shirt }) => collections.createCollection(store, { kind: 'look', name: 'Friday', itemIds: [shirt] }),
+  renameCollection: (store, { trip }) => collections.renameCollection(store, trip, 'Porto'),
+  setCollectionItems: (store, { trip, shirt }) => collections.setCollectionItems(store, trip, [shirt]),
+  setPacked: (store, { trip, jeans }) => collections.setPacked(store, trip, [jeans], true),
+  deleteCollection: (store, { trip }) => collections.deleteCollection(store, trip),
+
+  keepItem: (store, { shirt }) => keepItem(store, shirt),
+  undoKeep: (store, { jeans }) => undoKeep(store, jeans),
+
+  saveCutOut: (store, { shirt, shirtPhoto }) => saveCutOut(store, { id: shirt, photoId: shirtPhoto }, photo),
+  restoreOriginalPhoto: (store, { jeans }) => restoreOriginalPhoto(store, jeans),
+  describeSomePhotos: (store) => describeSomePhotos(store, { analyze: async () => null }),
+
+  addSamples: withSamples,
+  clearSamples: { before: withSamples, run: clearSamples },
+
+  setPreference: (store) => setPreference(store, CURRENCY, 'CHF'),
+  dismissReminder,
+  recordExport,
+  restoreBackup: (store, { backup }) => restoreBytes(store, backup),
+  deleteAllData,
+};
+
+/** These take the store and leave it as it was. */
+export const READ_ONLY = ['exportBackup'];

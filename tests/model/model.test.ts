@@ -1,0 +1,266 @@
+import fc from 'fast-check';
+
+import { createCollection } from '@/data/collections/commands';
+import { readCollections } from '@/data/collections/reads';
+import { deleteAllData } from '@/data/deleteAllData';
+import * as items from '@/data/items/commands';
+import { readCatalog } from '@/data/items/reads';
+import { deleteOutfit, logOutfit, moveOutfit } from '@/data/outfits/commands';
+import { readOutfits } from '@/data/outfits/reads';
+import { openStore, type Store } from '@/data/store';
+import { createTag, deleteTag } from '@/data/tags/commands';
+import { readTags } from '@/data/tags/reads';
+import { UserError } from '@/domain/errors';
+
+import { exportBytes, restoreBytes } from '../support/backups';
+import { openNodeDatabase } from '../support/nodeDatabase';
+import { fakePhoto, itemInput, testStore, TODAY } from '../support/testStore';
+import * as naive from './naiveWardrobe';
+
+interface Model {
+  wardrobe: naive.NaiveWardrobe;
+  isPremium: boolean;
+  exported: naive.NaiveWardrobe | null;
+}
+
+type App = Awaited<ReturnType<typeof testStore>> & { exported: Uint8Array };
+
+interface Command {
+  label: string;
+  onModel(model: Model): unknown;
+  onApp(app: App): unknown;
+}
+
+function command<Args extends unknown[]>(
+  name: string,
+  args: { [Index in keyof Args]: fc.Arbitrary<Args[Index]> },
+  onModel: (model: Model, ...args: Args) => unknown,
+  onApp: (app: App, ...args: Args) => unknown,
+  weight = 2,
+) {
+  const arbitrary = fc.tuple<Args>(...args).map((values): Command => ({
+    label: `${name}(${JSON.stringify(values)})`,
+    onModel: (model) => onModel(model, ...values),
+    onApp: (app) => onApp(app, ...values),
+  }));
+  return { arbitrary, weight };
+}
+
+const [FREE_TAGS, LAST_LOCKED_DAY] = [5, '2026-05-16'];
+const id = fc.constantFrom('a', 'b', 'c', 'd');
+const ids = fc.uniqueArray(id, { maxLength: 3 });
+const text = fc.string({ unit: 'grapheme', maxLength: 6 });
+const tagName = fc.constantFrom('Été', ' été ', 'Work', 'WORK', 'Wool', '%', "O'Neill", 'Gym', '');
+const pastDay = fc.constantFrom(TODAY, '2026-06-14', '2026-05-17', LAST_LOCKED_DAY);
+const day = fc.oneof({ arbitrary: pastDay, weight: 9 }, fc.constant('2026-06-16'));
+const whenTaken = fc.constantFrom('ask', 'replace', 'add');
+
+function requireOpen(model: Model, date: string) {
+  naive.refuseIf(date > TODAY || (!model.isPremium && date <= LAST_LOCKED_DAY));
+}
+
+async function tagIds(store: Store, names: string[]) {
+  return (await store.read(readTags)).filter(({ name }) => names.includes(name)).map((t) => t.id);
+}
+
+const COMMANDS = [
+  command(
+    'save',
+    [id, text, fc.option(fc.uuid(), { freq: 4 }), fc.uniqueArray(tagName)],
+    ({ wardrobe }, id, name, photo, tags) => {
+      if (photo !== null && !wardrobe.items.some((item) => item.id === id)) {
+        wardrobe.items.unshift({ id, name, photo, favorite: false, archived: false, tags });
+      }
+      const item = naive.itemIn(wardrobe, id);
+      item.name = name.trim();
+      item.photo = photo ?? item.photo;
+      item.favorite = false;
+      item.tags = tags.filter((tag) => wardrobe.tags.includes(tag));
+    },
+    async ({ store }, id, name, photo, tags) => {
+      const input = itemInput({ name, tagIds: await tagIds(store, tags) });
+      await items.saveItem(store, id, input, photo === null ? null : fakePhoto(photo));
+    },
+    10,
+  ),
+  command(
+    'favorite',
+    [id],
+    ({ wardrobe }, id) => (naive.itemIn(wardrobe, id).favorite = true),
+    ({ store }, id) => items.setFavorite(store, [id], true),
+  ),
+  command(
+    'archive',
+    [id, fc.boolean()],
+    ({ wardrobe }, id, archived) => (naive.itemIn(wardrobe, id).archived = archived),
+    ({ store }, id, archived) =>
+      archived ? items.archiveItems(store, [id], 'sold') : items.returnToWardrobe(store, [id]),
+    4,
+  ),
+  command(
+    'delete',
+    [id],
+    ({ wardrobe }, id) => naive.dropItem(wardrobe, id),
+    ({ store }, id) => items.deleteItems(store, [id]),
+  ),
+  command(
+    'createTag',
+    [tagName],
+    ({ wardrobe: { tags }, isPremium }, typed) => {
+      const name = typed.trim();
+      naive.refuseIf(name === '' || tags.some((tag) => tag.toLowerCase() === name.toLowerCase()));
+      naive.refuseIf(!isPremium && tags.length >= FREE_TAGS);
+      tags.push(name);
+    },
+    ({ store }, name) => createTag(store, name),
+    8,
+  ),
+  command(
+    'deleteTag',
+    [tagName],
+    ({ wardrobe }, name) => {
+      for (const owner of [wardrobe, ...wardrobe.items]) {
+        owner.tags = owner.tags.filter((tag) => tag !== name);
+      }
+    },
+    async ({ store }, name) => deleteTag(store, (await tagIds(store, [name]))[0] ?? 'gone'),
+  ),
+  command(
+    'log',
+    [day, ids, whenTaken],
+    (model, date, itemIds, whenTaken) => {
+      requireOpen(model, date);
+      naive.putOutfit(model.wardrobe, date, itemIds, whenTaken);
+    },
+    ({ store }, date, itemIds, whenTaken) =>
+      logOutfit(store, { date, note: '', itemIds }, whenTaken),
+    10,
+  ),
+  command(
+    'move',
+    [pastDay, day, whenTaken],
+    (model, from, to, whenTaken) => {
+      const { wardrobe } = model;
+      const itemIds = wardrobe.outfits.find(({ date }) => date === from)?.itemIds ?? [];
+      naive.refuseIf(itemIds.length === 0);
+      if (from === to) return;
+      for (const date of [from, to]) requireOpen(model, date);
+      naive.putOutfit(wardrobe, to, itemIds, whenTaken, itemIds);
+      wardrobe.outfits = wardrobe.outfits.filter(({ date }) => date !== from);
+    },
+    ({ store }, from, to, whenTaken) => moveOutfit(store, from, to, whenTaken),
+    4,
+  ),
+  command(
+    'deleteOutfit',
+    [pastDay],
+    (model, day) => {
+      requireOpen(model, day);
+      model.wardrobe.outfits = model.wardrobe.outfits.filter(({ date }) => date !== day);
+    },
+    ({ store }, day) => deleteOutfit(store, day),
+  ),
+  command(
+    'saveLook',
+    [fc.constantFrom('Friday', 'Beach'), ids],
+    ({ wardrobe }, name, wanted) => {
+      const itemIds = wanted.filter((id) => wardrobe.items.some((i) => i.id === id && !i.archived));
+      naive.refuseIf(itemIds.length === 0);
+      wardrobe.looks.push({ name, itemIds });
+    },
+    ({ store }, name, itemIds) => createCollection(store, { kind: 'look', name, itemIds }),
+  ),
+  command(
+    'changePlan',
+    [fc.boolean()],
+    (model, isPremium) => (model.isPremium = isPremium),
+    ({ world }, isPremium) => (world.isPremium = isPremium),
+  ),
+  command(
+    'export',
+    [],
+    (model) => (model.exported = structuredClone(model.wardrobe)),
+    async (app) => (app.exported = await exportBytes(app.store)),
+    3,
+  ),
+  command(
+    'import',
+    [],
+    (model) => {
+      naive.refuseIf(model.exported === null);
+      model.wardrobe = structuredClone(model.exported!);
+    },
+    ({ store, exported }) => restoreBytes(store, exported),
+  ),
+  command(
+    'restart',
+    [],
+    () => undefined,
+    async (app) => {
+      app.database = openNodeDatabase(await app.database.serialize());
+      app.store = await openStore({ ...app.store, database: app.database });
+    },
+  ),
+  command(
+    'deleteAll',
+    [],
+    (model) => (model.wardrobe = naive.emptyWardrobe()),
+    ({ store }) => deleteAllData(store),
+    1,
+  ),
+];
+
+async function summaryOf({ database, photos }: App): Promise<ReturnType<typeof naive.summary>> {
+  const tags = await readTags(database);
+  const catalog = await readCatalog(database);
+  const { outfits, looks } = naive.summary({
+    ...naive.emptyWardrobe(),
+    outfits: await readOutfits(database),
+    looks: await readCollections(database),
+  });
+  return {
+    items: catalog.map((item) => ({
+      id: item.id,
+      name: item.name,
+      photo: Buffer.from(photos.files.get(`${item.photoId}/full`) ?? [])
+        .toString()
+        .replace('full of ', ''),
+      favorite: item.favorite,
+      archived: item.status === 'archived',
+      tags: item.tagIds.map((tagId) => tags.find((tag) => tag.id === tagId)!.name).sort(),
+      wearCount: item.wearCount,
+      lastWorn: item.lastWorn,
+    })),
+    tags: tags.map(({ name }) => name).sort(),
+    outfits,
+    looks,
+    photoFiles: photos.files.size,
+  };
+}
+
+async function outcome(run: () => unknown, refusal: new () => Error): Promise<string> {
+  try {
+    await run();
+    return 'done';
+  } catch (error) {
+    if (error instanceof refusal) return 'refused';
+    throw error;
+  }
+}
+
+test('random commands, exports and imports agree with a naive model at every step', async () => {
+  const runs = fc.array(fc.oneof(...COMMANDS), { maxLength: 80, size: 'max' });
+  await fc.assert(
+    fc.asyncProperty(runs, async (commands) => {
+      const model: Model = { wardrobe: naive.emptyWardrobe(), isPremium: true, exported: null };
+      const app: App = { ...(await testStore()), exported: new Uint8Array() };
+      for (const step of commands) {
+        const expected = await outcome(() => step.onModel(model), naive.Refused);
+        const actual = await outcome(() => step.onApp(app), UserError);
+        expect([step.label, actual]).toEqual([step.label, expected]);
+        expect(await summaryOf(app)).toEqual(naive.summary(model.wardrobe));
+      }
+    }),
+    { numRuns: 150 },
+  );
+});

@@ -70,6 +70,7 @@ const config: ExpoConfig = {
   slug: 'wardrobe-inventory',
   scheme: 'wardrobe-inventory',
   version,
+  icon: './assets/icon.png',
   userInterfaceStyle: 'automatic',
   backgroundColor: BACKGROUND.light,
   updates: { enabled: false },
@@ -97,6 +98,11 @@ const config: ExpoConfig = {
   },
   android: {
     package: APP_ID,
+    adaptiveIcon: {
+      foregroundImage: './assets/adaptive-icon.png',
+      monochromeImage: './assets/monochrome-icon.png',
+      backgroundColor: '#2F5D50',
+    },
     allowBackup: false,
     permissions: ['android.permission.CAMERA'],
     // The template and libraries ask for these. The system's pickers need none of them.
@@ -111,6 +117,15 @@ const config: ExpoConfig = {
   experiments: { chunking: { mode: 'granular' } },
   plugins: [
     ['expo-router', { sitemap: false }],
+    [
+      'expo-splash-screen',
+      {
+        image: './assets/splash-icon.png',
+        imageWidth: 160,
+        backgroundColor: BACKGROUND.light,
+        dark: { image: './assets/splash-icon-dark.png', backgroundColor: BACKGROUND.dark },
+      },
+    ],
     ['react-native-permissions', { iosPermissions: ['Camera'] }],
     '@react-native-community/datetimepicker',
     'expo-asset',

@@ -5,7 +5,7 @@ import { join } from 'node:path';
 import { build as bundle } from 'esbuild';
 
 import { DIST, filesIn, ROOT, runExpo } from '../project';
-import { finishPage } from './page';
+import { finishPage, writeIcons } from './page';
 
 const SOURCES = [
   'src',
@@ -63,6 +63,7 @@ export async function build(): Promise<void> {
   runExpo(['export', '--platform', 'web', '--output-dir', DIST]);
   rmSync(join(DIST, 'metadata.json'));
   await finishPage();
+  await writeIcons();
   await writeServiceWorker();
   await writeCommand();
   writeFileSync(STAMP, sources);

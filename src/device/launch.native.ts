@@ -1,4 +1,9 @@
-import { sweepDecoderCopies, sweepPickerCopies } from './photo/pickerCopies.native';
+import { sweepExports } from './files';
+import {
+  sweepDecoderCopies,
+  sweepDocumentCopies,
+  sweepPickerCopies,
+} from './photo/pickerCopies.native';
 
 /** An installed app has all of its files already. */
 export function readyOffline(): Promise<void> {
@@ -9,4 +14,6 @@ export function readyOffline(): Promise<void> {
 export async function sweepLeftovers(): Promise<void> {
   sweepPickerCopies();
   sweepDecoderCopies();
+  sweepDocumentCopies();
+  await sweepExports();
 }

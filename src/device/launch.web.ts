@@ -1,3 +1,5 @@
+import { sweepExports } from './files';
+
 // On a slow connection the app starts anyway, and the copy finishes behind it.
 const PATIENCE_MS = 3000;
 
@@ -40,4 +42,6 @@ export async function readyOffline(): Promise<void> {
 }
 
 /** Deletes the temporary files that a crash or a download left behind. */
-export async function sweepLeftovers(): Promise<void> {}
+export function sweepLeftovers(): Promise<void> {
+  return sweepExports();
+}

@@ -46,8 +46,14 @@ function toPicked({ uri, fileName }: Asset, fallbackName: string): PickedPhoto {
   };
 }
 
+let isOpen = false;
+
 export async function pickPhotos(source: PhotoSource, { many = false } = {}): Promise<PickResult> {
-  const response = await (source === 'camera' ? openCamera() : openGallery(many));
+  // The library keeps one callback, so a double tap would lose the first answer.
+  if (isOpen) return { outcome: 'cancelled' };
+  isOpen = true;
+  const opening = source === 'camera' ? openCamera() : openGallery(many);
+  const response = await opening.finally(() => (isOpen = false));
   const photos = (response.assets ?? []).map((asset, index, all) =>
     toPicked(asset, all.length > 1 ? `Photo ${index + 1}` : 'Photo'),
   );

@@ -35,3 +35,9 @@ export function cropInPixels(source: Size, { quarterTurns, crop }: PhotoEdit): R
   const [y, height] = span(crop.y, crop.height, turned.height);
   return { x, y, width, height };
 }
+
+/** The largest size of the same shape that fits the space. */
+export function fitInside({ width, height }: Size, space: Size): Size {
+  const scale = Math.min(space.width / width, space.height / height);
+  return { width: width * scale, height: height * scale };
+}

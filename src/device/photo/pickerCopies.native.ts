@@ -1,11 +1,15 @@
 import { Directory, File, Paths } from 'expo-file-system';
 import { Platform } from 'react-native';
 
+function appleTemporaryFolder(): Directory {
+  return new Directory(Paths.document.parentDirectory, 'tmp');
+}
+
 /** Where react-native-image-picker leaves its copies, which still hold their location data. */
 function pickerFolder(): { folder: Directory; names: RegExp } {
   return Platform.OS === 'ios'
     ? {
-        folder: new Directory(Paths.document.parentDirectory, 'tmp'),
+        folder: appleTemporaryFolder(),
         names: /^[0-9A-F-]{36}\.(jpg|png|gif)$/,
       }
     : { folder: Paths.cache, names: /^rn_image_picker_lib_temp_/ };
@@ -35,4 +39,11 @@ export function sweepPickerCopies(): void {
 export function sweepDecoderCopies(): void {
   const folder = new Directory(Paths.cache, 'ImageManipulator');
   if (folder.exists) folder.delete();
+}
+
+/** Deletes the copies of backups and spreadsheets that iOS's document picker made. */
+export function sweepDocumentCopies(): void {
+  const folder = appleTemporaryFolder();
+  if (Platform.OS !== 'ios' || !folder.exists) return;
+  for (const entry of folder.list()) if (entry.name.endsWith('-Inbox')) entry.delete();
 }

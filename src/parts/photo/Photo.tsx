@@ -3,6 +3,7 @@ import { useEffect, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { knownPhotoUri, loadPhotoUri } from '@/device/photoUri';
+import { Icon } from '@/ui/Icon';
 
 import type { PhotoProps } from './photoProps';
 import { Picture } from './Picture';
@@ -40,7 +41,7 @@ export function Photo({
     <View style={[styles.frame, style]}>
       {isMissing ? (
         <View role="img" aria-label="Photo missing" testID="photo-missing">
-          <ImageOff color="gray" size={24} />
+          <Icon icon={ImageOff} tone="muted" size={24} />
         </View>
       ) : (
         uri && (

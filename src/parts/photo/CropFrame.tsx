@@ -1,0 +1,105 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { moveCorner, moveCrop, type Corner } from '@/domain/photoEdit';
+import type { Rect, Size } from '@/domain/photoSize';
+import { themedStyles, TOUCH_TARGET } from '@/ui/theme';
+
+import { arrowKeys, DRAGGABLE, useDrag } from './gestures';
+
+interface CropFrameProps {
+  /** The photo's size on screen. */
+  size: Size;
+  crop: Rect;
+  onChange: (crop: Rect) => void;
+}
+
+const CORNERS: Corner[] = [
+  { end: 'top', side: 'left' },
+  { end: 'top', side: 'right' },
+  { end: 'bottom', side: 'left' },
+  { end: 'bottom', side: 'right' },
+];
+const KEY_STEP = 0.025;
+const KNOB = 20;
+
+function CornerHandle({
+  corner,
+  size,
+  crop,
+  onChange,
+}: CropFrameProps & { corner: Corner }): ReactElement {
+  const styles = useStyles();
+  const move = (dx: number, dy: number): void => onChange(moveCorner(crop, corner, dx, dy));
+  const drag = useDrag(() => (by) => move(by.x / size.width, by.y / size.height));
+  const inward = { x: corner.side === 'left' ? 1 : -1, y: corner.end === 'top' ? 1 : -1 };
+  const x = crop.x + (corner.side === 'left' ? 0 : crop.width);
+  const y = crop.y + (corner.end === 'top' ? 0 : crop.height);
+  return (
+    <View
+      accessible
+      role="slider"
+      aria-label={`Crop ${corner.end} ${corner.side} corner`}
+      aria-valuemin={0}
+      aria-valuemax={100}
+      aria-valuenow={Math.round(x * 100)}
+      aria-valuetext={`${Math.round(x * 100)}% across, ${Math.round(y * 100)}% down`}
+      accessibilityActions={[{ name: 'increment' }, { name: 'decrement' }]}
+      onAccessibilityAction={({ nativeEvent }) => {
+        const step = nativeEvent.actionName === 'increment' ? KEY_STEP : -KEY_STEP;
+        move(inward.x * step, inward.y * step);
+      }}
+      style={[styles.handle, DRAGGABLE, { left: x * size.width, top: y * size.height }]}
+      {...drag}
+      {...arrowKeys((by) => move(by.x * KEY_STEP, by.y * KEY_STEP))}
+    >
+      <View style={styles.knob} />
+    </View>
+  );
+}
+
+/** Lies over the photo and reaches half a touch target past it, so every corner takes a thumb. */
+export function CropFrame(props: CropFrameProps): ReactElement {
+  const { size, crop, onChange } = props;
+  const styles = useStyles();
+  const drag = useDrag(
+    () => (by) => onChange(moveCrop(crop, by.x / size.width, by.y / size.height)),
+  );
+  const shade = {
+    borderLeftWidth: crop.x * size.width,
+    borderTopWidth: crop.y * size.height,
+    borderRightWidth: Math.max(0, 1 - crop.x - crop.width) * size.width,
+    borderBottomWidth: Math.max(0, 1 - crop.y - crop.height) * size.height,
+  };
+  return (
+    <View style={StyleSheet.absoluteFill}>
+      <View style={[styles.shade, size, shade]}>
+        <View style={[styles.kept, DRAGGABLE]} {...drag} />
+      </View>
+      {CORNERS.map((corner) => (
+        <CornerHandle key={corner.end + corner.side} corner={corner} {...props} />
+      ))}
+    </View>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  shade: { margin: TOUCH_TARGET / 2, borderColor: colors.scrim },
+  kept: { flex: 1, borderWidth: 2, borderColor: colors.surface },
+  handle: {
+    position: 'absolute',
+    width: TOUCH_TARGET,
+    height: TOUCH_TARGET,
+    borderRadius: TOUCH_TARGET / 2,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+  knob: {
+    width: KNOB,
+    height: KNOB,
+    borderRadius: KNOB / 2,
+    borderWidth: 3,
+    borderColor: colors.surface,
+    backgroundColor: colors.accent,
+  },
+}));

@@ -1,0 +1,71 @@
+import X from 'lucide-react-native/icons/x';
+import type { ReactElement, ReactNode } from 'react';
+import { Modal, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { IconButton } from '@/ui/Button';
+import { Column, Row } from '@/ui/layout';
+import { Text } from '@/ui/Text';
+import { MAX_WIDTH, space, themedStyles } from '@/ui/theme';
+
+interface FullScreenProps {
+  title: string;
+  closeLabel?: string;
+  onClose: () => void;
+  footer: ReactNode;
+  children: ReactNode;
+}
+
+/** Gives a photo the whole screen, between a title and its controls. Open while it is mounted. */
+export function FullScreen({
+  title,
+  closeLabel = 'Close',
+  onClose,
+  footer,
+  children,
+}: FullScreenProps): ReactElement {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const safeArea = {
+    paddingTop: insets.top,
+    paddingRight: insets.right,
+    paddingBottom: insets.bottom,
+    paddingLeft: insets.left,
+  };
+  return (
+    <Modal
+      statusBarTranslucent
+      navigationBarTranslucent
+      supportedOrientations={['portrait', 'landscape']}
+      aria-label={title}
+      onRequestClose={onClose}
+    >
+      <View style={[styles.screen, safeArea]} onAccessibilityEscape={onClose}>
+        <Row style={styles.header}>
+          <Text variant="title" level={2} numberOfLines={1} style={styles.title}>
+            {title}
+          </Text>
+          <IconButton label={closeLabel} icon={X} onPress={onClose} />
+        </Row>
+        <View style={styles.stage}>{children}</View>
+        <Column gap="sm" style={styles.footer}>
+          {footer}
+        </Column>
+      </View>
+    </Modal>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  screen: { flex: 1, backgroundColor: colors.background },
+  header: { paddingLeft: space.lg, paddingRight: space.xs, paddingVertical: space.sm },
+  title: { flex: 1 },
+  stage: { flex: 1, overflow: 'hidden', backgroundColor: colors.tile },
+  footer: {
+    width: '100%',
+    maxWidth: MAX_WIDTH.reading,
+    alignSelf: 'center',
+    paddingHorizontal: space.lg,
+    paddingVertical: space.md,
+  },
+}));

@@ -1,0 +1,90 @@
+import CameraIcon from 'lucide-react-native/icons/camera';
+import Images from 'lucide-react-native/icons/images';
+import { useRef, useState, type ReactElement } from 'react';
+
+import type { PhotoSource, PickedPhoto } from '@/data/ports/photoPicker';
+import { pickPhotos } from '@/device/photoPicker';
+import { describeFailure } from '@/domain/errors';
+import { Button } from '@/ui/Button';
+import { Column, Row } from '@/ui/layout';
+import { Notice } from '@/ui/Notice';
+
+import { CameraSettingsLink } from './CameraSettingsLink';
+import { useCamera } from './useCamera';
+
+const DENIED: Record<PhotoSource, string> = {
+  camera:
+    'Camera permission is off. The app needs it only to photograph your clothes, and the photos stay on this device. You can still pick one from your gallery.',
+  gallery:
+    'Photo permission is off. The app needs it only to copy the photos you choose. You can still use the camera.',
+};
+
+interface PhotoSourceButtonsProps {
+  /** Picks several from the gallery, and shoots one after another with the camera. */
+  many?: boolean;
+  onPicked: (photos: PickedPhoto[]) => void;
+  /** Android may restart the app while the camera is open, so save what was typed here. */
+  beforeCamera?: () => Promise<void>;
+  afterCamera?: () => void;
+}
+
+export function PhotoSourceButtons({
+  many = false,
+  onPicked,
+  beforeCamera,
+  afterCamera,
+}: PhotoSourceButtonsProps): ReactElement {
+  const [problem, setProblem] = useState<{ message: string; hasSettings: boolean }>();
+  const isShooting = useRef(false);
+  const { shoot, viewfinder } = useCamera({ many, onPicked });
+
+  async function takePhoto(): Promise<void> {
+    if (isShooting.current) return;
+    isShooting.current = true;
+    setProblem(undefined);
+    try {
+      await beforeCamera?.();
+      if ((await shoot()) === 'denied') setProblem({ message: DENIED.camera, hasSettings: true });
+    } catch (error) {
+      // A camera that the system has turned off looks like no camera at all.
+      setProblem({ message: describeFailure(error), hasSettings: true });
+    } finally {
+      isShooting.current = false;
+      afterCamera?.();
+    }
+  }
+
+  async function choosePhoto(): Promise<void> {
+    try {
+      const result = await pickPhotos('gallery', { many });
+      if (result.outcome === 'cancelled') return;
+      if (result.outcome === 'denied')
+        return setProblem({ message: DENIED.gallery, hasSettings: true });
+      setProblem(undefined);
+      onPicked(result.photos);
+    } catch (error) {
+      setProblem({ message: describeFailure(error), hasSettings: false });
+    }
+  }
+
+  return (
+    <Column gap="sm">
+      <Row wrap>
+        <Button label="Take photo" variant="secondary" icon={CameraIcon} grow onPress={takePhoto} />
+        <Button
+          label="Choose from gallery"
+          variant="secondary"
+          icon={Images}
+          grow
+          onPress={choosePhoto}
+        />
+      </Row>
+      {problem && (
+        <Notice error message={problem.message}>
+          {problem.hasSettings && <CameraSettingsLink />}
+        </Notice>
+      )}
+      {viewfinder}
+    </Column>
+  );
+}

@@ -1,0 +1,16 @@
+import type { ReactNode } from 'react';
+
+import type { PickedPhoto } from '@/data/ports/photoPicker';
+
+export interface CameraOptions {
+  /** Keeps shooting until the user stops, and reports each shot. */
+  many: boolean;
+  onPicked: (photos: PickedPhoto[]) => void;
+}
+
+export interface Camera {
+  /** Resolves when the camera has closed. */
+  shoot: () => Promise<'closed' | 'denied'>;
+  /** Must be rendered. Phones have none, since they open the system's camera. */
+  viewfinder: ReactNode;
+}

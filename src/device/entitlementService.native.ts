@@ -1,7 +1,9 @@
-import { StoreUnreachable } from '@/data/ports/entitlementService';
 import type { EntitlementContext, EntitlementService } from '@/data/ports/entitlementService';
 
-export function openEntitlementService(context: EntitlementContext): Promise<EntitlementService> {
-  void context;
-  return Promise.reject(new StoreUnreachable());
+export async function openEntitlementService(
+  context: EntitlementContext,
+): Promise<EntitlementService> {
+  // expo-iap is large, and the first screen needs only the cached entitlement.
+  const { openPhoneStore } = await import('./billing/phoneStore');
+  return openPhoneStore(context);
 }

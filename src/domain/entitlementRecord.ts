@@ -1,4 +1,5 @@
-import { addPeriods, FREE, holdsAt, type Entitlement } from './entitlement';
+import { MS_PER_DAY } from './day';
+import { addPeriods, FREE, holdsAt, PLANS, type Entitlement } from './entitlement';
 
 /** The store's last answer, with a reckoning of time that turning the clock back does not undo. */
 export interface EntitlementRecord extends Entitlement {
@@ -26,15 +27,17 @@ export function withClockAt(record: EntitlementRecord, clockTime: number): Entit
 }
 
 /**
- * A clock that once ran ahead leaves the reckoning ahead too. So it starts afresh when the store
- * reports a new period, or vouches for a plan that the reckoning has ended.
+ * A clock that once ran ahead leaves the reckoning ahead too. So it starts afresh with a new
+ * subscription, and when the store vouches for a plan that the reckoning has ended.
  */
 function trustedTimeAfter(record: EntitlementRecord, answer: Entitlement): number {
-  const { clockTime, trustedTime } = record;
-  if (answer.plan === 'none' || answer.expiresAt === null) return clockTime;
-  if (answer.expiresAt === record.expiresAt && holdsAt(answer, trustedTime)) return trustedTime;
-  const periodStart = addPeriods(answer.expiresAt, answer.plan, -1);
-  return Math.max(clockTime, Math.min(trustedTime, periodStart));
+  const { plan, expiresAt, trialActive } = answer;
+  if (plan === 'none' || expiresAt === null) return record.clockTime;
+  if (record.isPremium && holdsAt(answer, record.trustedTime)) return record.trustedTime;
+  const periodStart = trialActive
+    ? expiresAt - PLANS[plan].trialDays * MS_PER_DAY
+    : addPeriods(expiresAt, plan, -1);
+  return Math.max(record.clockTime, periodStart);
 }
 
 export function withAnswer(record: EntitlementRecord, answer: Entitlement): EntitlementRecord {

@@ -7,7 +7,7 @@ import { importRows } from '@/data/spreadsheet/commands';
 import type { Store } from '@/data/store';
 import { createTag } from '@/data/tags/commands';
 import { readTags } from '@/data/tags/reads';
-import { addWaitingPhoto } from '@/data/waiting/arrivals';
+import { addWaitingPhotos } from '@/data/waiting/arrivals';
 import { readWaiting } from '@/data/waiting/reads';
 import { saveWaiting } from '@/data/waiting/save';
 import { CATEGORIES, COLORS } from '@/domain/item';
@@ -83,7 +83,7 @@ const exported = async (store: Store) =>
     withCostPerWear: false,
   });
 const givePhoto = (store: Store, fileName: string) =>
-  addWaitingPhoto(store, { fileName, photo: fakePhoto(), currency: 'USD' });
+  addWaitingPhotos(store, [{ fileName, photo: fakePhoto() }], 'USD');
 
 test('an export and its photos give the same item in another wardrobe, and nothing in its own', async () => {
   const [{ store: from }, { store: to }] = await Promise.all([testStore(), testStore()]);

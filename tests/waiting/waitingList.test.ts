@@ -3,7 +3,7 @@ import { importRows } from '@/data/spreadsheet/commands';
 import type { Store } from '@/data/store';
 import { createTag } from '@/data/tags/commands';
 import { readTags } from '@/data/tags/reads';
-import { addWaitingPhoto } from '@/data/waiting/arrivals';
+import { addWaitingPhotos } from '@/data/waiting/arrivals';
 import { changeWaiting, removeWaiting, storeGuesses } from '@/data/waiting/commands';
 import { readWaiting } from '@/data/waiting/reads';
 import { saveWaiting } from '@/data/waiting/save';
@@ -17,7 +17,7 @@ const list = (store: Store) => store.read(readWaiting);
 
 async function addPhotos(store: Store, ...fileNames: string[]) {
   for (const fileName of fileNames) {
-    await addWaitingPhoto(store, { fileName, photo: fakePhoto(fileName), currency: 'EUR' });
+    await addWaitingPhotos(store, [{ fileName, photo: fakePhoto(fileName) }], 'EUR');
   }
   return (await list(store)).map((entry) => entry.id);
 }
@@ -172,7 +172,7 @@ describe('rows and photos', () => {
     await importRows(store, readCsv(CSV).rows);
     const [, id] = await addPhotos(store);
     for (const entryId of [id, 'gone']) {
-      await addWaitingPhoto(store, { fileName: 'x', photo: fakePhoto(), currency: 'USD', entryId });
+      await addWaitingPhotos(store, [{ fileName: 'x', photo: fakePhoto(), entryId }], 'USD');
     }
     const withPhotos = (await list(store)).filter((entry) => entry.photoId !== null);
     expect(withPhotos.map((entry) => entry.name)).toEqual(['Suit jacket', '']);

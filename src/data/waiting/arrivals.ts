@@ -2,6 +2,7 @@ import type { PreparedPhoto } from '@/domain/photo';
 import { photoMatcher } from '@/domain/photoMatch';
 import { blankArrival, FILE_NAME_LENGTH, type Arrival } from '@/domain/waiting';
 
+import { CURRENCY, readPreference } from '../preferences';
 import { insertRows, selectJson, updateRows, type Row } from '../sql';
 import { stagePhotos, type Store, type Transaction } from '../store';
 
@@ -44,37 +45,45 @@ export function arrivalRow(
   };
 }
 
-async function rowsNaming(tx: Transaction, fileName: string): Promise<string[]> {
-  const rows = await selectJson<{ id: string; fileName: string }[]>(
-    tx,
-    `SELECT json_group_array(json_object('id', id, 'fileName', file_name))
-     FROM waiting_items WHERE photo_id IS NULL AND file_name <> ''`,
-  );
-  return photoMatcher(rows)(fileName).map((row) => row.id);
-}
-
 export interface IncomingPhoto {
   fileName: string;
   photo: PreparedPhoto;
-  /** The currency of a new entry. */
-  currency: string;
   /** The entry that the photo was taken for. */
   entryId?: string;
 }
 
-/** Gives the photo to its entry, or to the rows that name its file, or else to a new entry. */
-export function addWaitingPhoto(store: Store, incoming: IncomingPhoto): Promise<void> {
-  const { photo, currency, entryId } = incoming;
-  const fileName = incoming.fileName.slice(0, FILE_NAME_LENGTH);
-  const stored = { photo_id: store.newId(), photo_fingerprint: photo.fingerprint };
+/** Gives each photo to its entry, or to the rows that name its file, or else to a new entry. */
+export function addWaitingPhotos(
+  store: Store,
+  incoming: readonly IncomingPhoto[],
+  deviceCurrency: string,
+): Promise<void> {
+  const byPhotoId = new Map(incoming.map((one) => [store.newId(), one]));
+  const photos = stagePhotos(new Map([...byPhotoId].map(([id, { photo }]) => [id, photo])));
   return store.write(
     async (tx) => {
-      const ids = entryId === undefined ? await rowsNaming(tx, fileName) : [entryId];
-      const changes = { ...stored, guesses: null };
-      if (ids.length > 0 && (await updateRows(tx, 'waiting_items', ids, changes)) > 0) return;
-      const arrival = { ...blankArrival(currency), fileName };
-      await insertRows(tx, 'waiting_items', [arrivalRow(tx, arrival, stored, null)]);
+      const blank = blankArrival((await readPreference(tx, CURRENCY)) ?? deviceCurrency);
+      const rowsNaming = photoMatcher(
+        await selectJson<{ id: string; fileName: string }[]>(
+          tx,
+          `SELECT json_group_array(json_object('id', id, 'fileName', file_name))
+           FROM waiting_items WHERE photo_id IS NULL AND file_name <> ''`,
+        ),
+      );
+      const served = new Set<string>();
+      const added: Row[] = [];
+      for (const [photoId, { fileName, photo, entryId }] of byPhotoId) {
+        const stored = { photo_id: photoId, photo_fingerprint: photo.fingerprint };
+        const wanted = entryId === undefined ? rowsNaming(fileName).map(({ id }) => id) : [entryId];
+        const ids = wanted.filter((id) => !served.has(id));
+        for (const id of ids) served.add(id);
+        const changes = { ...stored, guesses: null };
+        if (ids.length > 0 && (await updateRows(tx, 'waiting_items', ids, changes)) > 0) continue;
+        const arrival = { ...blank, fileName: fileName.slice(0, FILE_NAME_LENGTH) };
+        added.push(arrivalRow(tx, arrival, stored, null));
+      }
+      await insertRows(tx, 'waiting_items', added);
     },
-    { ...WAITING_ONLY, photos: stagePhotos(new Map([[stored.photo_id, photo]])) },
+    { ...WAITING_ONLY, photos },
   );
 }

@@ -1,0 +1,124 @@
+import { describeFailure } from '@/domain/errors';
+import type { PreparedPhoto } from '@/domain/photo';
+
+import type { PickedPhoto } from '../ports/photoPicker';
+import type { IncomingPhoto } from './arrivals';
+
+/** Enough to keep every decoder busy during a write, and few enough to keep memory flat. */
+const READ_AHEAD = 6;
+
+/** A picked file that has not reached the waiting list yet. */
+export interface PendingPhoto {
+  id: string;
+  fileName: string;
+  entryId?: string;
+}
+
+export interface IntakeState {
+  pending: readonly PendingPhoto[];
+  /** How many were picked since the queue was last empty. */
+  total: number;
+  /** One message for each file that was skipped. */
+  failures: readonly string[];
+}
+
+export const IDLE_INTAKE: IntakeState = { pending: [], total: 0, failures: [] };
+
+export interface Intake {
+  /** Resolves when the queue is empty. Failures go to the state, so it never rejects. */
+  add(photos: readonly PickedPhoto[], entryId?: string): Promise<void>;
+  /** Drops the files that are not stored yet. */
+  cancel(): void;
+  dismissFailures(): void;
+}
+
+interface Job extends PendingPhoto {
+  picked: PickedPhoto;
+  reading?: Promise<void>;
+  result?: { photo: PreparedPhoto } | { failure: string };
+}
+
+function read(job: Job): Promise<void> {
+  return (job.reading ??= job.picked.prepare().then(
+    (photo) => void (job.result = { photo }),
+    (error) => void (job.result = { failure: describeFailure(error) }),
+  ));
+}
+
+/** Deletes the picker's copy, once nothing reads it. What stays is swept at the next launch. */
+function release({ reading, picked }: Job): void {
+  Promise.resolve(reading)
+    .then(() => picked.release())
+    .catch(() => undefined);
+}
+
+/** Reads picked files a few at a time and stores them in the order that they were picked. */
+export function createIntake(
+  save: (photos: IncomingPhoto[]) => Promise<void>,
+  onChange: (state: IntakeState) => void,
+): Intake {
+  let queue: Job[] = [];
+  let saving: Job[] = [];
+  let { total, failures } = IDLE_INTAKE;
+  let lastId = 0;
+  let running: Promise<void> | undefined;
+
+  function publish(): void {
+    const pending = [...saving, ...queue];
+    if (pending.length === 0) total = 0;
+    onChange({ pending, total, failures });
+  }
+
+  function cancel(): void {
+    queue.forEach(release);
+    total -= queue.length;
+    queue = [];
+    publish();
+  }
+
+  /** Everything that is ready goes in one write, so slow storage makes for fewer writes. */
+  async function saveReady(): Promise<void> {
+    const unread = queue.findIndex((job) => job.result === undefined);
+    saving = queue.splice(0, unread === -1 ? queue.length : unread);
+    for (const job of queue.slice(0, READ_AHEAD)) void read(job);
+    const photos: IncomingPhoto[] = [];
+    for (const { result, fileName, entryId } of saving) {
+      if (result && 'photo' in result) photos.push({ fileName, entryId, photo: result.photo });
+      else if (result) failures = [...failures, result.failure];
+    }
+    try {
+      if (photos.length > 0) await save(photos);
+    } catch (error) {
+      // Storage that refused these would refuse the rest.
+      const stop = `Adding stopped at “${photos[0]?.fileName}”. ${describeFailure(error)}`;
+      failures = [...failures, stop];
+      cancel();
+    }
+    saving.splice(0).forEach(release);
+    publish();
+  }
+
+  async function drain(): Promise<void> {
+    do {
+      await queue.slice(0, READ_AHEAD).map(read)[0];
+      await saveReady();
+    } while (queue.length > 0);
+    running = undefined;
+  }
+
+  return {
+    add(photos, entryId) {
+      for (const picked of photos) {
+        queue.push({ id: `pending-${++lastId}`, fileName: picked.name, entryId, picked });
+      }
+      total += photos.length;
+      publish();
+      return (running ??= drain());
+    },
+    cancel,
+    dismissFailures() {
+      failures = [];
+      publish();
+    },
+  };
+}

@@ -1,0 +1,68 @@
+import type { PickedPhoto } from '@/data/ports/photoPicker';
+import { addWaitingPhotos } from '@/data/waiting/arrivals';
+import { createIntake, IDLE_INTAKE } from '@/data/waiting/intake';
+import { readWaiting } from '@/data/waiting/reads';
+import { UserError } from '@/domain/errors';
+
+import { fakePhoto, testStore } from '../support/testStore';
+
+const turn = () => new Promise((resolve) => setImmediate(resolve));
+
+async function setUp(count: number) {
+  const { store, photos } = await testStore();
+  const seen = { state: IDLE_INTAKE, read: 0, released: 0, mostHeld: 0 };
+  const files = Array.from({ length: count }, (_, at): PickedPhoto => ({
+    name: `${at}.jpg`,
+    async prepare() {
+      seen.mostHeld = Math.max(seen.mostHeld, ++seen.read - seen.released);
+      // Later files often finish first.
+      for (let turns = 3 - (at % 3); turns > 0; turns--) await turn();
+      if (at === 1) throw new UserError('“1.jpg” is not a photo.');
+      return fakePhoto();
+    },
+    release: async () => void seen.released++,
+  }));
+  const intake = createIntake(
+    (incoming) => addWaitingPhotos(store, incoming, 'USD'),
+    (state) => (seen.state = state),
+  );
+  const waiting = async () => (await store.read(readWaiting)).map((entry) => entry.fileName);
+  return { intake, files, seen, photos, waiting };
+}
+
+test('files arrive in order, a few at a time, and an unreadable one is named and skipped', async () => {
+  const { intake, files, seen, waiting } = await setUp(100);
+  void intake.add(files.slice(0, 60));
+  const done = intake.add(files.slice(60));
+  expect(seen.state.total).toBe(100);
+  await done;
+  await turn();
+  expect(await waiting()).toEqual(files.map(({ name }) => name).filter((name) => name !== '1.jpg'));
+  expect(seen.state).toEqual({ pending: [], total: 0, failures: ['“1.jpg” is not a photo.'] });
+  expect(seen.released).toBe(100);
+  expect(seen.mostHeld).toBeLessThan(20);
+});
+
+test('Cancel keeps what has arrived, reads no further and releases every file', async () => {
+  const { intake, files, seen, waiting } = await setUp(100);
+  const done = intake.add(files);
+  while (seen.state.pending.length > 90) await turn();
+  const arrived = await waiting();
+  intake.cancel();
+  await done;
+  while (seen.released < 100) await turn();
+  expect((await waiting()).slice(0, arrived.length)).toEqual(arrived);
+  expect(seen.read).toBeLessThan(30);
+
+  await intake.add(files.slice(-1));
+  expect((await waiting()).at(-1)).toBe('99.jpg');
+});
+
+test('full storage stops the queue and says where', async () => {
+  const { intake, files, seen, photos, waiting } = await setUp(50);
+  photos.write = () => Promise.reject(new Error('ENOSPC'));
+  await intake.add(files.slice(2));
+  expect(seen.state.pending).toEqual([]);
+  expect(seen.state.failures).toEqual([expect.stringMatching(/stopped at “2.jpg”.*full/)]);
+  expect(await waiting()).toEqual([]);
+});

@@ -61,23 +61,13 @@ export function stagePhotos(photosById: ReadonlyMap<string, PreparedPhoto>): Sta
   };
 }
 
-async function prepare(db: Database): Promise<void> {
-  try {
-    await db.exec(`
-      PRAGMA secure_delete = ON;
-      PRAGMA temp_store = MEMORY;
-      PRAGMA cache_size = -32000`);
-    await migrate(db);
-    await db.exec(`PRAGMA foreign_keys = ON; ${TRASH_TRIGGERS}`);
-  } catch (error) {
-    // expo-sqlite would hand the next attempt this same half-prepared connection.
-    await db.close();
-    throw error;
-  }
-}
-
 export async function openStore({ database: db, ...ports }: StorePorts): Promise<Store> {
-  await prepare(db);
+  await db.exec(`
+    PRAGMA secure_delete = ON;
+    PRAGMA temp_store = MEMORY;
+    PRAGMA cache_size = -32000`);
+  await migrate(db);
+  await db.exec(`PRAGMA foreign_keys = ON; ${TRASH_TRIGGERS}`);
 
   const damageListeners = new Set<(error: unknown) => void>();
   const listeners = new Set<(touched?: readonly Area[]) => void>();

@@ -49,8 +49,7 @@ export async function replaceDatabase(fill: (db: Database) => Promise<void>): Pr
   try {
     await fill(db);
   } finally {
-    // A store that fails to open has closed it already.
-    await db.close().catch(() => undefined);
+    await db.close();
   }
   markSetAside();
 }

@@ -1,3 +1,26 @@
-export function BackupReminder(): null {
-  return null;
+import { router } from 'expo-router';
+import X from 'lucide-react-native/icons/x';
+import type { ReactElement } from 'react';
+
+import { dismissReminder, isReminderDue } from '@/data/backup/reminder';
+import { useCommand } from '@/state/useCommand';
+import { useRead } from '@/state/useRead';
+import { Button, IconButton } from '@/ui/Button';
+import { Notice } from '@/ui/Notice';
+
+export function BackupReminder(): ReactElement | null {
+  const { run } = useCommand();
+  const isDue = useRead(['backup-reminder'], isReminderDue, { areas: ['wardrobe', 'settings'] });
+  if (!isDue) return null;
+  return (
+    <Notice message="Your latest changes are only on this device.">
+      <Button label="Back up" variant="quiet" onPress={() => router.push('/settings')} />
+      <IconButton
+        label="Hide reminder"
+        icon={X}
+        tone="muted"
+        onPress={() => run(dismissReminder)}
+      />
+    </Notice>
+  );
 }

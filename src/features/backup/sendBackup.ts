@@ -1,0 +1,51 @@
+import { recordExport } from '@/data/backup/reminder';
+import { todayOn } from '@/data/ports/clock';
+import type { OutgoingFile } from '@/data/ports/files';
+import { isOutOfSpace } from '@/data/storageError';
+import type { Store } from '@/data/store';
+import { backupTools } from '@/device/backupTools';
+import { saveToFolder, shareFile } from '@/device/files';
+import { UserError } from '@/domain/errors';
+import { countOf } from '@/domain/text';
+import type { Steps } from '@/parts/backup/useJob';
+import { ask } from '@/ui/dialog/ask';
+
+/** False if the user backs out. */
+async function handOver(file: OutgoingFile): Promise<boolean> {
+  if (saveToFolder) {
+    const choice = await ask({ title: 'Export backup', choices: ['Save to a folder', 'Share'] });
+    if (choice === null) return false;
+    if (choice === 'Save to a folder') return saveToFolder(file);
+  }
+  await shareFile(file);
+  return true;
+}
+
+function explainFailure(error: unknown): never {
+  if (!isOutOfSpace(error)) throw error;
+  throw new UserError(
+    'Storage is full, so no backup was made. It needs about as much free space as your photos take.',
+  );
+}
+
+/** Gives the message to show, or null if the user backs out. */
+export async function sendBackup(store: Store, steps: Steps): Promise<string | null> {
+  let missingPhotos = 0;
+  const sent = await handOver({
+    name: `wardrobe-backup-${todayOn(store.clock).day}.zip`,
+    kind: 'backup',
+    async writeTo(write) {
+      const job = steps.begin('Exporting');
+      const { exportBackup } = await import('@/data/backup/export');
+      ({ missingPhotos } = await exportBackup(store, backupTools, write, job));
+      // The share sheet may never report back.
+      steps.pause();
+    },
+  }).catch(explainFailure);
+  if (!sent) return null;
+  // The backup is out, even if there is no room left to note its date.
+  await recordExport(store).catch(() => undefined);
+  return missingPhotos > 0
+    ? `Backup exported, without ${countOf(missingPhotos, 'photo')} that could not be found.`
+    : 'Backup exported. Keep a copy away from this device.';
+}

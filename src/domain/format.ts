@@ -31,6 +31,8 @@ export interface Format {
   /** 0 is Sunday. */
   weekday(weekday: number, style?: 'long' | 'short' | 'narrow'): string;
   money(cents: number, currency: string): string;
+  /** "Japanese yen" */
+  currencyName(currency: string): string;
   number(value: number): string;
   /** Takes a share from 0 to 1. */
   percent(share: number): string;
@@ -65,6 +67,11 @@ export function createFormat(locale: string): Format {
     month: (month, style = 'full') => date(dayNumber(`${month}-01`), MONTH_STYLES[style]),
     weekday: (weekday, style = 'long') => date(A_SUNDAY + weekday, { weekday: style }),
     money: (cents, currency) => number(cents / 100, { style: 'currency', currency }),
+    // Hermes has no `Intl.DisplayNames`, so this takes the name out of an amount.
+    currencyName: (currency) =>
+      number(2, { style: 'currency', currency, currencyDisplay: 'name' })
+        .replace(/2([.,]0+)?/, '')
+        .trim(),
     number: (value) => number(value, {}),
     percent: (share) => number(share, { style: 'percent' }),
   };

@@ -44,6 +44,11 @@ export const itemRules = {
 
 const itemFields = type(itemRules);
 
+/** Today, unless travel westward has put an item's stored date in the future. */
+export function latestPurchaseDay(stored: ItemFields | undefined, today: Day): Day {
+  return stored?.purchaseDate && stored.purchaseDate > today ? stored.purchaseDate : today;
+}
+
 /** What is wrong with each bad field. `latestDay` is the last allowed purchase date. */
 export function itemProblems(input: ItemInput, latestDay: Day): FieldMessages {
   const inFuture = input.purchaseDate !== null && input.purchaseDate > latestDay;

@@ -1,6 +1,6 @@
 import { randomUUID } from 'expo-crypto';
 
-import { ONBOARDED, readPreference } from '@/data/preferences';
+import { ONBOARDED, readPreference, setPreference } from '@/data/preferences';
 import { openStore, type Store } from '@/data/store';
 import { clock } from '@/device/clock';
 import { openDatabase } from '@/device/database';
@@ -46,4 +46,10 @@ export async function startSession(): Promise<void> {
     startEntitlement(),
   ]);
   await openSession();
+}
+
+/** If this cannot be stored, the slides show again at the next launch and no harm is done. */
+export async function finishOnboarding(store: Store): Promise<void> {
+  await setPreference(store, ONBOARDED, true).catch(() => undefined);
+  session.set({ state: 'ready', store, onboarded: true });
 }

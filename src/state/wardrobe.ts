@@ -1,6 +1,7 @@
 import { readCollections } from '@/data/collections/reads';
 import { readCatalog, readItem, readItems } from '@/data/items/reads';
 import { readOutfits } from '@/data/outfits/reads';
+import { countRows } from '@/data/sql';
 import { readTags } from '@/data/tags/reads';
 import type { Collection } from '@/domain/collection';
 import type { Day } from '@/domain/day';
@@ -13,6 +14,11 @@ import { useRead, type ReadOptions } from './useRead';
 /** Every item, archived ones too, newest first. For a few known items, `useItems` is quicker. */
 export function useCatalog(options?: ReadOptions): Item[] | undefined {
   return useRead(['catalog'], readCatalog, options);
+}
+
+/** Active and archived, as the free plan counts them. */
+export function useItemCount(options?: ReadOptions): number | undefined {
+  return useRead(['item-count'], (db) => countRows(db, 'items'), options);
 }
 
 export function useItems(ids: readonly string[]): Item[] | undefined {
@@ -33,6 +39,6 @@ export function useOutfits(from?: Day, to?: Day, options?: ReadOptions): Outfit[
   return useRead(['outfits', from, to], (db) => readOutfits(db, from, to), options);
 }
 
-export function useCollections(): Collection[] | undefined {
-  return useRead(['collections'], readCollections, { areas: ['wardrobe', 'collections'] });
+export function useCollections(enabled = true): Collection[] | undefined {
+  return useRead(['collections'], readCollections, { areas: ['wardrobe', 'collections'], enabled });
 }

@@ -1,6 +1,6 @@
 import { InvalidInput, UserError } from '@/domain/errors';
 import type { ArchiveReason, ItemFields } from '@/domain/item';
-import { checkItem, type ItemInput } from '@/domain/itemInput';
+import { checkItem, latestPurchaseDay, type ItemInput } from '@/domain/itemInput';
 import type { PreparedPhoto } from '@/domain/photo';
 
 import { requireRoom } from '../limits';
@@ -88,9 +88,7 @@ export function saveItem(
         if (photo === null) throw new InvalidInput({ photo: PHOTO_REQUIRED });
         return insertItems(tx, [{ id, input, photoId, photoFingerprint: photo.fingerprint }]);
       }
-      // After travel westward, a date that was valid when saved can lie in the future.
-      const stored = before.purchaseDate ?? '';
-      const fields = checkItem(input, stored > tx.today.day ? stored : tx.today.day);
+      const fields = checkItem(input, latestPurchaseDay(before, tx.today.day));
       await changeItems(tx, [id], {
         ...fieldColumns(fields),
         // A sample that gets the user's own photo is theirs from then on.

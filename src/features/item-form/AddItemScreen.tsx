@@ -1,0 +1,73 @@
+import { router, useLocalSearchParams } from 'expo-router';
+import { useEffect, useState, type ReactElement } from 'react';
+
+import { countRows } from '@/data/sql';
+import { roomFor } from '@/domain/plan';
+import { useLocale } from '@/state/locale';
+import { useCurrency } from '@/state/preferences';
+import { requestUnlock } from '@/state/unlock';
+import { useStore } from '@/state/useStore';
+import { useItem } from '@/state/wardrobe';
+import { goBack, Screen } from '@/ui/Screen';
+import { toast } from '@/ui/toast';
+
+import { blankValues, valuesOf } from './formValues';
+import { ItemForm } from './ItemForm';
+import { useResumedDraft } from './useResumedDraft';
+
+/** At the free limit the paywall opens in place of the form, and closing it leaves. */
+function useRoomForItem(): boolean {
+  const store = useStore();
+  const [hasRoom, setRoom] = useState(false);
+  useEffect(() => {
+    void store
+      .read((db) => countRows(db, 'items'))
+      .then(async (count) => {
+        if (roomFor('items', count, store.isPremium()) > 0 || (await requestUnlock('items'))) {
+          setRoom(true);
+        } else goBack();
+      });
+  }, [store]);
+  return hasRoom;
+}
+
+function NewItem({
+  copiedId,
+  onAnother,
+}: {
+  copiedId: string;
+  onAnother: () => void;
+}): ReactElement {
+  const hasRoom = useRoomForItem();
+  const resumed = useResumedDraft(null);
+  const copied = useItem(copiedId, { fresh: true });
+  const currency = useCurrency();
+  const { decimalSeparator } = useLocale();
+  if (!hasRoom || !resumed || copied === undefined || !currency) return <Screen title="Add item" />;
+
+  return (
+    <ItemForm
+      copied={copied ?? undefined}
+      initial={
+        copied
+          ? { ...valuesOf(copied, currency, decimalSeparator), earlierWears: '' }
+          : blankValues(currency)
+      }
+      resumed={resumed.values}
+      onSaved={(id, then) => {
+        if (then === 'open') return router.replace(`/item/${id}`);
+        toast('Added to your wardrobe');
+        onAnother();
+      }}
+    />
+  );
+}
+
+/** `?from=` starts with a copy of that item. */
+export function AddItemScreen(): ReactElement {
+  const { from = '' } = useLocalSearchParams<{ from?: string }>();
+  const [added, setAdded] = useState(0);
+  return (
+    <NewItem key={added} copiedId={added === 0 ? from : ''} onAnother={() => setAdded(added + 1)} />
+  );
+}

@@ -1,0 +1,31 @@
+import { router, useLocalSearchParams } from 'expo-router';
+import type { ReactElement } from 'react';
+
+import { MissingItem } from '@/parts/item/MissingItem';
+import { useLocale } from '@/state/locale';
+import { useCurrency } from '@/state/preferences';
+import { useItem } from '@/state/wardrobe';
+import { Screen } from '@/ui/Screen';
+
+import { valuesOf } from './formValues';
+import { ItemForm } from './ItemForm';
+import { useResumedDraft } from './useResumedDraft';
+
+export function EditItemScreen(): ReactElement {
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const item = useItem(id, { fresh: true });
+  const resumed = useResumedDraft(id);
+  const currency = useCurrency();
+  const { decimalSeparator } = useLocale();
+  if (item === null) return <MissingItem />;
+  if (!item || !resumed || !currency) return <Screen title="Edit item" />;
+
+  return (
+    <ItemForm
+      edited={item}
+      initial={valuesOf(item, currency, decimalSeparator)}
+      resumed={resumed.values}
+      onSaved={() => router.dismissTo(`/item/${id}`)}
+    />
+  );
+}

@@ -1,0 +1,129 @@
+import { produce } from 'immer';
+import { useState, type ReactElement } from 'react';
+
+import { PHOTO_REQUIRED, saveItem } from '@/data/items/commands';
+import { readStoredPhoto } from '@/data/items/photos';
+import { setPreference } from '@/data/preferences';
+import type { Item } from '@/domain/item';
+import { latestPurchaseDay } from '@/domain/itemInput';
+import { CategoryField, ColorField } from '@/parts/fields/choices';
+import { useLocale } from '@/state/locale';
+import { useToday } from '@/state/today';
+import { useCommand } from '@/state/useCommand';
+import { useLeaveGuard } from '@/state/useLeaveGuard';
+import { useStore } from '@/state/useStore';
+import { Button } from '@/ui/Button';
+import { haptics } from '@/ui/haptics';
+import { Row } from '@/ui/layout';
+import { Screen } from '@/ui/Screen';
+
+import { DetailFields, type ChangeValues } from './DetailFields';
+import { DRAFT } from './draft';
+import { readValues, type FormValues } from './formValues';
+import { PhotoField } from './PhotoField';
+import { useFieldAnchors } from './useFieldAnchors';
+import { usePhotoChoice } from './usePhotoChoice';
+
+interface ItemFormProps {
+  /** The item to change. Without it the form adds one. */
+  edited?: Item;
+  /** The item whose photo a new one starts with. */
+  copied?: Item;
+  /** What counts as unchanged. */
+  initial: FormValues;
+  /** What was typed before a restart. */
+  resumed?: FormValues;
+  onSaved: (id: string, then: 'open' | 'add-another') => void;
+}
+
+export function ItemForm({ edited, copied, resumed, ...props }: ItemFormProps): ReactElement {
+  const store = useStore();
+  const { decimalSeparator } = useLocale();
+  const latestDay = latestPurchaseDay(edited, useToday().day);
+  const [id] = useState(() => edited?.id ?? store.newId());
+  const [initial] = useState(props.initial);
+  const [values, setValues] = useState(resumed ?? initial);
+  const [hasTried, setTried] = useState(false);
+  const choice = usePhotoChoice();
+  const command = useCommand();
+  const { anchor, scrollToFirst, setScrollView } = useFieldAnchors();
+  const storedId = (edited ?? copied)?.photoId;
+  const allowLeaving = useLeaveGuard(
+    choice.photo !== null || JSON.stringify(values) !== JSON.stringify(initial),
+  );
+
+  const change: ChangeValues = (recipe) =>
+    setValues((before) => produce(before, (draft) => void recipe(draft)));
+  const check = (hasPhoto: boolean) => {
+    const { input, problems } = readValues(values, decimalSeparator, latestDay);
+    return { input, problems: hasPhoto ? problems : { photo: PHOTO_REQUIRED, ...problems } };
+  };
+  const hasPhoto = choice.photo !== null || choice.isPreparing || storedId !== undefined;
+  const problems = hasTried ? check(hasPhoto).problems : {};
+
+  async function save(then: 'open' | 'add-another'): Promise<void> {
+    const saved = await command.run(async () => {
+      const photo = await choice.settled();
+      const checked = check(photo !== 'failed' && (photo !== null || storedId !== undefined));
+      if (photo === 'failed' || Object.keys(checked.problems).length > 0) {
+        setTried(true);
+        scrollToFirst(Object.keys(checked.problems));
+        return false;
+      }
+      const copy = photo ?? (copied ? await readStoredPhoto(store, copied.photoId) : null);
+      await saveItem(store, id, checked.input, copy);
+      return true;
+    });
+    if (!saved.ok || !saved.value) return;
+    haptics.success();
+    allowLeaving();
+    props.onSaved(id, then);
+  }
+
+  // A draft that cannot be stored must not keep the camera from opening.
+  const keepDraft = (draft: typeof DRAFT.initial): Promise<void> =>
+    setPreference(store, DRAFT, draft).catch(() => undefined);
+
+  return (
+    <Screen
+      title={edited ? 'Edit item' : 'Add item'}
+      scrollRef={setScrollView}
+      footer={
+        <Row wrap>
+          {!edited && (
+            <Button
+              label="Save and add another"
+              variant="quiet"
+              onPress={() => save('add-another')}
+            />
+          )}
+          <Button label="Save" grow busy={command.busy} onPress={() => save('open')} />
+        </Row>
+      }
+    >
+      {anchor(
+        'photo',
+        <PhotoField
+          choice={choice}
+          storedId={storedId}
+          error={problems.photo}
+          beforeCamera={() => keepDraft({ editedId: edited?.id ?? null, values })}
+          afterCamera={() => void keepDraft(null)}
+        />,
+      )}
+      {anchor(
+        'category',
+        <CategoryField
+          value={values.category}
+          error={problems.category}
+          onChange={(category) => change((draft) => (draft.category = category))}
+        />,
+      )}
+      <ColorField
+        value={values.color}
+        onChange={(color) => change((draft) => (draft.color = color))}
+      />
+      <DetailFields {...{ values, problems, latestDay, change, anchor }} />
+    </Screen>
+  );
+}

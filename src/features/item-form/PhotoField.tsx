@@ -1,0 +1,92 @@
+import Crop from 'lucide-react-native/icons/crop';
+import Shirt from 'lucide-react-native/icons/shirt';
+import { useState, type ReactElement } from 'react';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
+
+import { readStoredPhoto } from '@/data/items/photos';
+import type { PreparedPhoto } from '@/domain/photo';
+import { Photo } from '@/parts/photo/Photo';
+import { PhotoEditor } from '@/parts/photo/PhotoEditor';
+import { PhotoSourceButtons } from '@/parts/photo/PhotoSourceButtons';
+import { PreparedPhotoImage } from '@/parts/photo/PreparedPhotoImage';
+import { useCommand } from '@/state/useCommand';
+import { IconButton } from '@/ui/Button';
+import { FieldError } from '@/ui/Field';
+import { Icon } from '@/ui/Icon';
+import { Column } from '@/ui/layout';
+import { RADIUS, space, themedStyles, useColors } from '@/ui/theme';
+
+import type { PhotoChoice } from './usePhotoChoice';
+
+interface PhotoFieldProps {
+  choice: PhotoChoice;
+  /** The stored photo, shown until another is chosen. */
+  storedId: string | undefined;
+  error: string | undefined;
+  beforeCamera: () => Promise<void>;
+  afterCamera: () => void;
+}
+
+export function PhotoField({ choice, storedId, error, ...camera }: PhotoFieldProps): ReactElement {
+  const styles = useStyles();
+  const colors = useColors();
+  const command = useCommand();
+  const [editing, setEditing] = useState<PreparedPhoto | null>(null);
+  const { photo } = choice;
+  const image = {
+    fit: 'contain',
+    label: 'Photo of the item',
+    style: StyleSheet.absoluteFill,
+  } as const;
+
+  const edit = async (): Promise<void> => {
+    if (photo !== null || storedId === undefined) return setEditing(photo);
+    const stored = await command.run((store) => readStoredPhoto(store, storedId));
+    if (stored.ok) setEditing(stored.value);
+  };
+  const hasPhoto = photo !== null || storedId !== undefined;
+  return (
+    <Column gap="sm">
+      <View aria-busy={choice.isPreparing} style={styles.frame}>
+        {photo && <PreparedPhotoImage photo={photo} variant="full" {...image} />}
+        {!photo && storedId && <Photo photoId={storedId} variant="full" {...image} />}
+        {choice.isPreparing ? (
+          <ActivityIndicator aria-label="Reading the photo" size="large" color={colors.accent} />
+        ) : hasPhoto ? (
+          <IconButton label="Rotate and crop" icon={Crop} style={styles.edit} onPress={edit} />
+        ) : (
+          <Icon icon={Shirt} tone="muted" size={48} />
+        )}
+      </View>
+      <FieldError message={choice.error ?? error} />
+      <PhotoSourceButtons onPicked={([picked]) => picked && choice.pick(picked)} {...camera} />
+      {editing && (
+        <PhotoEditor
+          photo={editing}
+          onCancel={() => setEditing(null)}
+          onDone={(edited) => {
+            setEditing(null);
+            choice.take(() => Promise.resolve(edited));
+          }}
+        />
+      )}
+    </Column>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  frame: {
+    height: 220,
+    borderRadius: RADIUS,
+    overflow: 'hidden',
+    alignItems: 'center',
+    justifyContent: 'center',
+    backgroundColor: colors.tile,
+  },
+  edit: {
+    position: 'absolute',
+    right: space.sm,
+    bottom: space.sm,
+    backgroundColor: colors.surface,
+  },
+}));

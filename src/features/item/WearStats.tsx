@@ -1,0 +1,79 @@
+import LockOpen from 'lucide-react-native/icons/lock-open';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { costPerWear, type Item } from '@/domain/item';
+import { useIsPremium } from '@/state/entitlement';
+import { useFormat } from '@/state/locale';
+import { useToday } from '@/state/today';
+import { requestUnlock } from '@/state/unlock';
+import { BlurredValue } from '@/ui/BlurredValue';
+import { Button } from '@/ui/Button';
+import { Card } from '@/ui/Card';
+import { Row } from '@/ui/layout';
+import { Text } from '@/ui/Text';
+
+function Stat({ label, children }: { label: string; children: ReactNode }): ReactElement {
+  return (
+    <View style={styles.stat}>
+      <Text variant="caption" tone="muted">
+        {label}
+      </Text>
+      {children}
+    </View>
+  );
+}
+
+export function WearStats({ item }: { item: Item }): ReactElement {
+  const format = useFormat();
+  const today = useToday().day;
+  const isPremium = useIsPremium();
+  const cost = costPerWear(item);
+  return (
+    <Card>
+      <Row wrap gap="lg" align="flex-start">
+        <Stat label="Wears">
+          <Text variant="title" testID="wear-count">
+            {format.number(item.wearCount)}
+          </Text>
+          {item.earlierWears > 0 && (
+            <Text variant="caption" tone="muted">
+              {format.number(item.earlierWears)} earlier
+            </Text>
+          )}
+        </Stat>
+        <Stat label="Last worn">
+          <Text variant="title">
+            {item.lastWorn === null ? 'Not logged' : format.recentDay(item.lastWorn, today)}
+          </Text>
+        </Stat>
+        {cost !== null && (
+          <Stat label="Cost per wear">
+            <View testID="cost-per-wear">
+              {isPremium ? (
+                <Text variant="title">{format.money(cost, item.currency)}</Text>
+              ) : (
+                <BlurredValue />
+              )}
+              {isPremium && item.wearCount === 0 && (
+                <Text variant="caption" tone="muted">
+                  not worn yet
+                </Text>
+              )}
+            </View>
+          </Stat>
+        )}
+      </Row>
+      {cost !== null && !isPremium && (
+        <Button
+          label="Unlock cost per wear"
+          variant="secondary"
+          icon={LockOpen}
+          onPress={() => requestUnlock('cost-per-wear')}
+        />
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({ stat: { flexGrow: 1, flexShrink: 1 } });

@@ -1,0 +1,56 @@
+import { router } from 'expo-router';
+import Coins from 'lucide-react-native/icons/coins';
+import FileText from 'lucide-react-native/icons/file-text';
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import TagIcon from 'lucide-react-native/icons/tag';
+import Trash from 'lucide-react-native/icons/trash';
+import { useState, type ReactElement, type ReactNode } from 'react';
+
+import { useCurrency } from '@/state/preferences';
+import { List, ListRow, Section } from '@/ui/Card';
+import { Screen } from '@/ui/Screen';
+
+import { CurrencySheet } from './CurrencySheet';
+import { DeleteAllSheet } from './DeleteAllSheet';
+
+interface SettingsScreenProps {
+  plan: ReactNode;
+  /** The sections for taking data out and bringing it in. */
+  transfer: ReactNode;
+}
+
+export function SettingsScreen({ plan, transfer }: SettingsScreenProps): ReactElement {
+  const currency = useCurrency();
+  const [sheet, setSheet] = useState<'currency' | 'delete' | null>(null);
+  const close = (): void => setSheet(null);
+  return (
+    <Screen title="Settings">
+      {plan}
+      <Section title="Wardrobe">
+        <List>
+          <ListRow title="Tags" icon={TagIcon} onPress={() => router.push('/tags')} />
+          <ListRow
+            title="Currency"
+            label={`Currency, ${currency ?? ''}`}
+            detail="For new prices"
+            value={currency}
+            icon={Coins}
+            onPress={() => setSheet('currency')}
+          />
+        </List>
+      </Section>
+      {transfer}
+      <Section title="About">
+        <List>
+          <ListRow title="Privacy" icon={ShieldCheck} onPress={() => router.push('/privacy')} />
+          <ListRow title="Terms" icon={FileText} onPress={() => router.push('/terms')} />
+        </List>
+      </Section>
+      <List>
+        <ListRow title="Delete all data" icon={Trash} danger onPress={() => setSheet('delete')} />
+      </List>
+      {sheet === 'currency' && currency && <CurrencySheet currency={currency} onClose={close} />}
+      {sheet === 'delete' && <DeleteAllSheet onClose={close} />}
+    </Screen>
+  );
+}

@@ -1,0 +1,44 @@
+import { Fraunces_600SemiBold } from '@expo-google-fonts/fraunces/600SemiBold';
+import { QueryClientProvider } from '@tanstack/react-query';
+import { useFonts } from 'expo-font';
+import { DarkTheme, DefaultTheme, SplashScreen, ThemeProvider } from 'expo-router';
+import { StatusBar } from 'expo-status-bar';
+import { useEffect, type ReactElement, type ReactNode } from 'react';
+import { Platform } from 'react-native';
+
+import { queryClient } from '@/state/queryClient';
+import { DialogHost } from '@/ui/dialog/ask';
+import { palettes, useScheme } from '@/ui/theme';
+import { ToastHost } from '@/ui/toast';
+import { SERIF } from '@/ui/typography';
+
+const NAVIGATION_THEMES = {
+  light: {
+    ...DefaultTheme,
+    colors: { ...DefaultTheme.colors, background: palettes.light.background },
+  },
+  dark: { ...DarkTheme, colors: { ...DarkTheme.colors, background: palettes.dark.background } },
+};
+
+void SplashScreen.preventAutoHideAsync();
+
+/** What every screen stands on. The splash screen stays until it has children to show. */
+export function AppFrame({ children }: { children: ReactNode }): ReactElement {
+  const [hasFont, fontError] = useFonts({ [SERIF]: Fraunces_600SemiBold });
+  // A browser swaps the font in when it arrives; a phone would keep the wrong one.
+  const canDraw = hasFont || fontError !== null || Platform.OS === 'web';
+  const isReady = canDraw && children !== null;
+  useEffect(() => {
+    if (isReady) SplashScreen.hide();
+  }, [isReady]);
+  return (
+    <QueryClientProvider client={queryClient}>
+      <ThemeProvider value={NAVIGATION_THEMES[useScheme()]}>
+        <StatusBar style="auto" />
+        {canDraw && children}
+        <DialogHost />
+        <ToastHost />
+      </ThemeProvider>
+    </QueryClientProvider>
+  );
+}

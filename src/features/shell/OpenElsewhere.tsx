@@ -1,0 +1,17 @@
+import AppWindow from 'lucide-react-native/icons/app-window';
+import type { ReactElement } from 'react';
+
+import { EmptyState } from '@/ui/EmptyState';
+import { Screen } from '@/ui/Screen';
+
+export function OpenElsewhere(): ReactElement {
+  return (
+    <Screen kind="alone" title="Wardrobe">
+      <EmptyState
+        icon={AppWindow}
+        title="Already open in another tab"
+        message="Your wardrobe works in one tab at a time. Close the other one and it opens here by itself."
+      />
+    </Screen>
+  );
+}

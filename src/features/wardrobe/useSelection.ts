@@ -1,0 +1,46 @@
+import { useFocusEffect } from 'expo-router';
+import { useCallback, useState } from 'react';
+import { BackHandler, Platform } from 'react-native';
+
+import type { Item } from '@/domain/item';
+import { haptics } from '@/ui/haptics';
+
+export interface Selection {
+  /** Undefined while not selecting. */
+  ids: ReadonlySet<string> | undefined;
+  set: (items: readonly Item[]) => void;
+  /** Starts selecting if need be. */
+  toggle: (item: Item) => void;
+  stop: () => void;
+}
+
+export function useSelection(): Selection {
+  const [ids, setIds] = useState<ReadonlySet<string>>();
+  const toggle = useCallback(({ id }: Item) => {
+    haptics.select();
+    setIds((before) => {
+      const after = new Set(before);
+      if (!after.delete(id)) after.add(id);
+      return after;
+    });
+  }, []);
+
+  const isSelecting = ids !== undefined;
+  useFocusEffect(
+    useCallback(() => {
+      if (!isSelecting || Platform.OS !== 'android') return;
+      const listener = BackHandler.addEventListener('hardwareBackPress', () => {
+        setIds(undefined);
+        return true;
+      });
+      return () => listener.remove();
+    }, [isSelecting]),
+  );
+
+  return {
+    ids,
+    set: (items) => setIds(new Set(items.map((item) => item.id))),
+    toggle,
+    stop: () => setIds(undefined),
+  };
+}

@@ -1,0 +1,27 @@
+import { useMemo } from 'react';
+
+import { costPerWear, type Item } from '@/domain/item';
+import type { Sort } from '@/domain/sort';
+import { countOf } from '@/domain/text';
+import { useFormat } from '@/state/locale';
+import { useToday } from '@/state/today';
+
+/** The value that the grid is sorted by, for the line under each tile. */
+export function useSortNote(sort: Sort): ((item: Item) => string) | undefined {
+  const format = useFormat();
+  const today = useToday().day;
+  return useMemo(() => {
+    const wears = (item: Item): string => countOf(item.wearCount, 'wear');
+    const amount = (cents: number | null, item: Item): string =>
+      cents === null ? 'No price' : format.money(cents, item.currency);
+    return {
+      newest: undefined,
+      'most-worn': wears,
+      'least-worn': wears,
+      'last-worn': (item: Item) =>
+        item.lastWorn === null ? 'Not logged yet' : format.recentDay(item.lastWorn, today),
+      price: (item: Item) => amount(item.priceCents, item),
+      'cost-per-wear': (item: Item) => amount(costPerWear(item), item),
+    }[sort];
+  }, [sort, format, today]);
+}

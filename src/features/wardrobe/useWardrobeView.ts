@@ -1,0 +1,107 @@
+import { useEffect, useMemo, useState } from 'react';
+
+import { readNewestItems } from '@/data/items/reads';
+import type { Collection } from '@/domain/collection';
+import { filterItems, isSameFilter, type Filter } from '@/domain/filters';
+import type { Item } from '@/domain/item';
+import { roomFor } from '@/domain/plan';
+import { searchItems } from '@/domain/search';
+import { SORT_LOCKS, sortItems, type Sort } from '@/domain/sort';
+import type { Tag } from '@/domain/tag';
+import { isPremiumNow, useIsPremium } from '@/state/entitlement';
+import { useCurrency } from '@/state/preferences';
+import { requestUnlock } from '@/state/unlock';
+import { useRead } from '@/state/useRead';
+import { useCatalog, useTags } from '@/state/wardrobe';
+
+const FIRST_PAGE = 60;
+/** Lets the first photos appear before the whole catalog is read. */
+const CATALOG_DELAY_MS = 150;
+const NO_TAGS: Tag[] = [];
+
+export interface WardrobeView {
+  /** Undefined until there is something to show. */
+  items: Item[] | undefined;
+  catalog: Item[] | undefined;
+  tags: Tag[];
+  query: string;
+  filters: Filter[];
+  sort: Sort;
+  isNarrowed: boolean;
+  setQuery: (query: string) => void;
+  toggleFilter: (filter: Filter) => Promise<void>;
+  chooseSort: (sort: Sort) => Promise<void>;
+  clear: () => void;
+}
+
+/** The catalog, or at launch its first page, which takes the same time at any size. */
+function useCatalogSoon(): { catalog?: Item[]; firstPage?: Item[] } {
+  const [isDue, setDue] = useState(false);
+  const catalog = useCatalog({ enabled: isDue });
+  const firstPage = useRead(['newest'], (db) => readNewestItems(db, FIRST_PAGE), {
+    enabled: catalog === undefined,
+  });
+  const hasStarted = (catalog ?? firstPage) !== undefined;
+  useEffect(() => {
+    if (!hasStarted) return;
+    const timer = setTimeout(() => setDue(true), CATALOG_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, [hasStarted]);
+  return { catalog, firstPage };
+}
+
+/** The grid's search, filters and sort, within what the plan allows. */
+export function useWardrobeView(collection: Collection | undefined): WardrobeView {
+  const { catalog, firstPage } = useCatalogSoon();
+  const tags = useTags() ?? NO_TAGS;
+  const currency = useCurrency() ?? '';
+  const isPremium = useIsPremium();
+  const [query, setQuery] = useState('');
+  const [chosenFilters, setFilters] = useState<Filter[]>([]);
+  const [chosenSort, setSort] = useState<Sort>('newest');
+
+  const filters = useMemo(
+    () =>
+      chosenFilters
+        .filter(({ kind, value }) => kind !== 'tag' || tags.some((tag) => tag.id === value))
+        .slice(0, roomFor('filters', 0, isPremium)),
+    [chosenFilters, tags, isPremium],
+  );
+  const sort = isPremium || !SORT_LOCKS[chosenSort] ? chosenSort : 'newest';
+  const isNarrowed = query.trim() !== '' || filters.length > 0 || collection !== undefined;
+
+  const sorted = useMemo(() => {
+    if (catalog === undefined) return undefined;
+    const members = collection && new Set(collection.itemIds);
+    const inView = members ? catalog.filter((item) => members.has(item.id)) : catalog;
+    return sortItems(filterItems(inView, filters), sort, currency);
+  }, [catalog, collection, filters, sort, currency]);
+  const found = useMemo(() => sorted && searchItems(sorted, tags, query), [sorted, tags, query]);
+
+  return {
+    items: found ?? (isNarrowed || sort !== 'newest' ? undefined : firstPage),
+    catalog,
+    tags,
+    query,
+    filters,
+    sort,
+    isNarrowed,
+    setQuery,
+    async toggleFilter(filter) {
+      const others = filters.filter((other) => !isSameFilter(other, filter));
+      if (others.length < filters.length) return setFilters(others);
+      const hasRoom = (): boolean => roomFor('filters', filters.length, isPremiumNow()) > 0;
+      if (hasRoom() || ((await requestUnlock('filters')) && hasRoom())) {
+        setFilters([...filters, filter]);
+      }
+    },
+    async chooseSort(next) {
+      const lock = SORT_LOCKS[next];
+      if (isPremium || !lock || (await requestUnlock(lock))) setSort(next);
+    },
+    clear() {
+      setQuery('');
+      setFilters([]);
+    },
+  };
+}

@@ -1,0 +1,13 @@
+import SearchX from 'lucide-react-native/icons/search-x';
+import type { ReactElement } from 'react';
+
+import { EmptyState } from '@/ui/EmptyState';
+import { Screen } from '@/ui/Screen';
+
+export function MissingItem(): ReactElement {
+  return (
+    <Screen title="Item">
+      <EmptyState icon={SearchX} title="This item is not in your wardrobe" />
+    </Screen>
+  );
+}

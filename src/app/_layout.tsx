@@ -1,7 +1,6 @@
 import { Stack } from 'expo-router';
-import { useEffect, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 
-import { tidyAtLaunch } from '@/device/launch';
 import { ResumeDraft } from '@/features/item-form/ResumeDraft';
 import { Onboarding } from '@/features/onboarding/Onboarding';
 import { DescriptorIndexer } from '@/features/recognition/DescriptorIndexer';
@@ -51,6 +50,5 @@ function screensFor(current: Session): ReactElement | null {
 }
 
 export default function RootLayout(): ReactElement {
-  useEffect(() => void tidyAtLaunch(), []);
   return <AppFrame>{screensFor(useSignal(session))}</AppFrame>;
 }

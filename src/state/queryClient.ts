@@ -19,6 +19,7 @@ export const queryClient = new QueryClient({
 });
 
 export function followCommits(store: Store): void {
+  queryClient.clear();
   store.onCommit((touched) => {
     void queryClient.invalidateQueries({
       predicate: ({ meta }) =>

@@ -1,9 +1,11 @@
 import { randomUUID } from 'expo-crypto';
 
+import type { Database } from '@/data/ports/database';
 import { ONBOARDED, readPreference, setPreference } from '@/data/preferences';
 import { openStore, type Store } from '@/data/store';
 import { clock } from '@/device/clock';
 import { openDatabase } from '@/device/database';
+import { readyOffline, sweepLeftovers } from '@/device/launch';
 import { photoStore } from '@/device/photoStore';
 import { becomeSoleInstance } from '@/device/soleInstance';
 import { createSignal } from '@/ui/signal';
@@ -19,11 +21,19 @@ export type Session =
 
 export const session = createSignal<Session>({ state: 'opening' });
 
+let connection: Database | undefined;
+
+async function fail(error: unknown): Promise<void> {
+  const broken = connection;
+  connection = undefined;
+  await broken?.close().catch(() => undefined);
+  session.set({ state: 'failed', error });
+}
+
 /** Joins the device to the data. Call it again to retry after a failure. */
-export async function openSession(): Promise<void> {
-  let database;
+export async function openSession(ready?: Promise<unknown>): Promise<void> {
   try {
-    database = await openDatabase();
+    const database = (connection = await openDatabase());
     const store = await openStore({
       database,
       photos: photoStore,
@@ -33,19 +43,18 @@ export async function openSession(): Promise<void> {
     });
     const onboarded = await store.read((db) => readPreference(db, ONBOARDED));
     followCommits(store);
+    await ready;
     session.set({ state: 'ready', store, onboarded });
+    void sweepLeftovers();
   } catch (error) {
-    await database?.close().catch(() => undefined);
-    session.set({ state: 'failed', error });
+    await fail(error);
   }
 }
 
 export async function startSession(): Promise<void> {
-  await Promise.all([
-    becomeSoleInstance(() => session.set({ state: 'open-elsewhere' })),
-    startEntitlement(),
-  ]);
-  await openSession();
+  const ready = Promise.all([readyOffline(), startEntitlement()]);
+  await becomeSoleInstance(() => session.set({ state: 'open-elsewhere' }));
+  await openSession(ready);
 }
 
 /** If this cannot be stored, the slides show again at the next launch and no harm is done. */

@@ -34,7 +34,7 @@ export function AppFrame({ children }: { children: ReactNode }): ReactElement {
   return (
     <QueryClientProvider client={queryClient}>
       <ThemeProvider value={NAVIGATION_THEMES[useScheme()]}>
-        <StatusBar style="auto" />
+        <StatusBar />
         {canDraw && children}
         <DialogHost />
         <ToastHost />

@@ -1,0 +1,89 @@
+import { test as base, expect, type Locator, type Page } from '@playwright/test';
+import sharp from 'sharp';
+
+export { expect };
+
+const LOOPBACK = ['localhost', '127.0.0.1', '[::1]'];
+
+function leavesLoopback({ protocol, hostname }: URL): boolean {
+  return /^(http|ws)/.test(protocol) && !LOOPBACK.includes(hostname);
+}
+
+/** Every browser test fails if a request leaves loopback or the page throws. */
+export const test = base.extend<{ watchdog: void }>({
+  watchdog: [
+    async ({ context }, use) => {
+      const faults: string[] = [];
+      await context.route(leavesLoopback, (route) => {
+        faults.push(`A request left loopback: ${route.request().url()}`);
+        return route.abort();
+      });
+      context.on('console', (message) => {
+        if (message.text().includes('Content Security Policy')) faults.push(message.text());
+      });
+      context.on('weberror', (thrown) => faults.push(`The page threw: ${thrown.error().stack}`));
+      await use();
+      expect(faults).toEqual([]);
+    },
+    { auto: true },
+  ],
+});
+
+type Scope = Page | Locator;
+
+export const button = (scope: Scope, name: string | RegExp) =>
+  scope.getByRole('button', { name, exact: true });
+export const radio = (scope: Scope, name: string) =>
+  scope.getByRole('radio', { name, exact: true });
+export const checkbox = (scope: Scope, name: string) =>
+  scope.getByRole('checkbox', { name, exact: true });
+export const field = (scope: Scope, name: string) =>
+  scope.getByRole('textbox', { name, exact: true });
+export const tab = (page: Page, name: string) => page.getByRole('tab', { name, exact: true });
+export const tiles = (page: Page) => page.getByTestId('item-tile').filter({ visible: true });
+export const tile = (page: Page, name: string) => tiles(page).filter({ hasText: name });
+
+/** Opens a fresh install and finishes onboarding. */
+export async function start(page: Page): Promise<void> {
+  await page.goto('/');
+  await button(page, 'Start').click();
+  await expect(page.getByText('Add your first item')).toBeVisible();
+}
+
+export interface TestFile {
+  name: string;
+  mimeType: string;
+  buffer: Buffer;
+}
+
+export async function photoFile(color = '#3c66a6', name = 'photo.jpg'): Promise<TestFile> {
+  const create = { width: 400, height: 500, channels: 3, background: color } as const;
+  return { name, mimeType: 'image/jpeg', buffer: await sharp({ create }).jpeg().toBuffer() };
+}
+
+/** Taps a button that opens the file chooser, and answers it. */
+export async function chooseFiles(
+  page: Page,
+  buttonName: string,
+  files: string | string[] | TestFile | TestFile[],
+): Promise<void> {
+  const chooser = page.waitForEvent('filechooser');
+  await button(page, buttonName).click();
+  await (await chooser).setFiles(files);
+}
+
+/** Goes from the Wardrobe through the form, and ends on the new item's detail. */
+export async function addItemByForm(
+  page: Page,
+  {
+    category = 'Top',
+    ...fields
+  }: { category?: string; Name?: string; Brand?: string; Price?: string } = {},
+): Promise<void> {
+  await button(page, 'Add item').click();
+  await chooseFiles(page, 'Choose from gallery', await photoFile());
+  await radio(page, category).click();
+  for (const [label, text] of Object.entries(fields)) await field(page, label).fill(text);
+  await button(page, 'Save').click();
+  await expect(page.getByTestId('wear-count')).toBeVisible();
+}

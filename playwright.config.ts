@@ -1,0 +1,28 @@
+import { defineConfig } from '@playwright/test';
+
+import { findBrowser } from './scripts/browser';
+
+// Not the app's own port, so that tests never meet a wardrobe or server in use.
+const port = process.env.WARDROBE_PORT ?? '4681';
+const baseURL = `http://localhost:${port}`;
+
+export default defineConfig({
+  testDir: 'e2e',
+  fullyParallel: true,
+  forbidOnly: true,
+  workers: '75%',
+  timeout: 90_000,
+  expect: { timeout: 15_000 },
+  reporter: 'list',
+  use: {
+    baseURL,
+    viewport: { width: 390, height: 844 },
+    locale: 'en-US',
+    timezoneId: 'UTC',
+    serviceWorkers: 'block',
+    actionTimeout: 20_000,
+    screenshot: 'only-on-failure',
+    launchOptions: { executablePath: findBrowser() },
+  },
+  webServer: { command: `npm start -- --port ${port}`, url: baseURL, timeout: 600_000 },
+});

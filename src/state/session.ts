@@ -42,6 +42,7 @@ export async function openSession(ready?: Promise<unknown>): Promise<void> {
       isPremium: isPremiumNow,
     });
     const onboarded = await store.read((db) => readPreference(db, ONBOARDED));
+    store.onDamage((error) => void fail(error));
     followCommits(store);
     await ready;
     session.set({ state: 'ready', store, onboarded });

@@ -23,6 +23,7 @@ CREATE TABLE items (
   updated_at INTEGER NOT NULL
 ) STRICT;
 CREATE INDEX items_by_age ON items (created_at);
+CREATE INDEX sample_items ON items (id) WHERE is_sample;
 
 CREATE TABLE tags (
   id TEXT PRIMARY KEY NOT NULL,

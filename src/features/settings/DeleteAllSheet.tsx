@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 
 import { deleteAllData } from '@/data/deleteAllData';
+import { eraseCopies } from '@/device/eraseCopies';
 import { useCommand } from '@/state/useCommand';
 import { Button } from '@/ui/Button';
 import { Field } from '@/ui/Field';
@@ -15,7 +16,8 @@ export function DeleteAllSheet({ onClose }: { onClose: () => void }): ReactEleme
   const [typed, setTyped] = useState('');
   const command = useCommand();
   const deleteAll = async (): Promise<void> => {
-    if (!(await command.run(deleteAllData)).ok) return;
+    const deleted = await command.run((store) => deleteAllData(store).then(eraseCopies));
+    if (!deleted.ok) return;
     onClose();
     router.dismissTo('/');
     toast('All data deleted');

@@ -36,6 +36,14 @@ export function entitlementService(): Promise<EntitlementService> {
   return cache.service();
 }
 
+export function recheckEntitlement(): Promise<void> {
+  return cache.recheck();
+}
+
+export function currentEntitlement(): Entitlement {
+  return cache.current();
+}
+
 export function isPremiumNow(): boolean {
   return cache.current().isPremium;
 }

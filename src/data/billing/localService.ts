@@ -10,7 +10,6 @@ import {
   type PlanId,
   type PlanStatus,
 } from '@/domain/entitlement';
-import { UserError } from '@/domain/errors';
 
 import {
   StoreUnreachable,
@@ -31,9 +30,11 @@ export interface LocalService extends EntitlementService {
   setStatus(status: PlanStatus): void;
   getCheckout(): Checkout;
   setCheckout(checkout: Checkout): void;
+  /** There is no account page to open, so whoever listens stands in for it. */
+  onManage(listener: () => void): () => void;
 }
 
-export function entitlementFor(status: PlanStatus, now: number): Entitlement {
+function entitlementFor(status: PlanStatus, now: number): Entitlement {
   return {
     free: FREE,
     trial: premiumUntil(now + PLANS.weekly.trialDays * MS_PER_DAY, 'weekly', true),
@@ -48,6 +49,7 @@ export function createLocalService(
   isOnline: () => boolean,
 ): LocalService {
   const events = createListeners<EntitlementEvent>();
+  const manageRequests = createListeners();
   let held = context.lastAnswer();
   let checkout: Checkout = 'purchased';
 
@@ -97,8 +99,8 @@ export function createLocalService(
       return held;
     },
     getEntitlement: () => ask().then(() => held),
-    manageSubscription: () =>
-      Promise.reject(new UserError('The test store has no account page. Use its switches below.')),
+    manageSubscription: () => ask().then(manageRequests.emit),
+    onManage: manageRequests.add,
     onEvent: events.add,
     setStatus: (status) => hold(entitlementFor(status, context.trustedTime())),
     getCheckout: () => checkout,

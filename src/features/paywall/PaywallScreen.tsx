@@ -1,0 +1,124 @@
+import { router, useLocalSearchParams } from 'expo-router';
+import X from 'lucide-react-native/icons/x';
+import { useState, type ReactElement } from 'react';
+
+import { PLANS, type PlanId } from '@/domain/entitlement';
+import { useEntitlement } from '@/state/entitlement';
+import { Button, IconButton } from '@/ui/Button';
+import { Column, Row } from '@/ui/layout';
+import { Notice } from '@/ui/Notice';
+import { goBack, Screen } from '@/ui/Screen';
+import { Text } from '@/ui/Text';
+
+import { Benefits } from './Benefits';
+import { CallStatus } from './CallStatus';
+import { billingSummary, offerNote } from './offerText';
+import { PlanCard } from './PlanCard';
+import { Rail } from './Rail';
+import { CHANGING_PLAN, parseLock, reasonFor } from './reasons';
+import { SamplesOffer } from './SamplesOffer';
+import { SELLER } from './seller';
+import { useCheckout } from './useCheckout';
+import { useExit } from './useExit';
+import { useSamplesInTheWay } from './useSamplesInTheWay';
+
+export function PaywallScreen(): ReactElement {
+  const lock = parseLock(useLocalSearchParams().lock);
+  // The plan at opening, so that the page does not change as it slides away after a purchase.
+  const [{ plan: heldPlan, isPremium }] = useState(useEntitlement());
+  const [planId, setPlanId] = useState<PlanId>(heldPlan === 'yearly' ? 'weekly' : 'yearly');
+  const exit = useExit();
+  const checkout = useCheckout(exit);
+  const samples = useSamplesInTheWay(isPremium ? null : lock);
+
+  const reason = isPremium ? CHANGING_PLAN : reasonFor(lock);
+  // A trial comes only with a new subscription.
+  const offers = (checkout.offers ?? []).map((offer) =>
+    isPremium ? { ...offer, trialDays: 0 } : offer,
+  );
+  const offerOf = (id: PlanId) => offers.find((offer) => offer.planId === id);
+
+  const footer = (
+    <>
+      <CallStatus state={checkout.state} onCancel={checkout.cancel} />
+      <Text variant="caption" center>
+        {billingSummary(PLANS[planId], offerOf(planId))}
+      </Text>
+      <Column gap="none">
+        <Button
+          label="Subscribe"
+          variant={samples ? 'secondary' : 'primary'}
+          busy={checkout.awaited === 'purchase'}
+          disabled={planId === heldPlan}
+          onPress={() => checkout.subscribe(planId)}
+        />
+        <Row wrap justify="center">
+          <Button
+            label="Restore"
+            variant="quiet"
+            busy={checkout.awaited === 'restore'}
+            onPress={checkout.restore}
+          />
+          <Button
+            label="Privacy"
+            role="link"
+            variant="quiet"
+            onPress={() => router.push('/privacy')}
+          />
+          <Button label="Terms" role="link" variant="quiet" onPress={() => router.push('/terms')} />
+        </Row>
+      </Column>
+    </>
+  );
+
+  return (
+    <Screen
+      testID="paywall"
+      kind="alone"
+      title="Wardrobe Premium"
+      subtitle={SELLER.warning ?? undefined}
+      actions={<IconButton label="Close" icon={X} onPress={goBack} />}
+      footer={footer}
+    >
+      {samples !== undefined && (
+        <Column gap="lg">
+          {samples === 0 && <Rail />}
+          <Column gap="xs">
+            <Text variant="display" level={2}>
+              {reason.headline}
+            </Text>
+            <Text variant="detail" tone="muted">
+              {reason.detail}
+            </Text>
+          </Column>
+          {samples > 0 && <SamplesOffer count={samples} onCleared={exit} />}
+          <Benefits />
+          <Column gap="sm" role="radiogroup" aria-label="Plan">
+            {checkout.plans.map((plan) => {
+              const offer = offerOf(plan.id);
+              const note = offer ? offerNote(offer, offers) : null;
+              return (
+                <PlanCard
+                  key={plan.id}
+                  plan={plan}
+                  price={offer?.price}
+                  note={plan.id === heldPlan ? 'Your plan' : note}
+                  selected={plan.id === planId}
+                  onPress={() => setPlanId(plan.id)}
+                />
+              );
+            })}
+          </Column>
+          {checkout.lacksPrices && (
+            <Notice message="Prices come from the store, which needs a connection.">
+              <Button label="Load prices" variant="quiet" onPress={checkout.loadPrices} />
+            </Notice>
+          )}
+          <Text variant="caption" tone="muted">
+            {SELLER.smallPrint} If Premium ends, nothing you entered is deleted.
+          </Text>
+        </Column>
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,33 @@
+import type { ReactElement } from 'react';
+
+import { useCommand } from '@/state/useCommand';
+import { Button } from '@/ui/Button';
+import { Card } from '@/ui/Card';
+import { Text } from '@/ui/Text';
+
+interface SamplesOfferProps {
+  count: number;
+  onCleared: () => void;
+}
+
+export function SamplesOffer({ count, onCleared }: SamplesOfferProps): ReactElement {
+  const { run, busy } = useCommand();
+
+  async function clear(): Promise<void> {
+    const { ok } = await run(async (store) => {
+      const { clearSamples } = await import('@/data/samples/commands');
+      await clearSamples(store);
+    });
+    if (ok) onCleared();
+  }
+
+  return (
+    <Card>
+      <Text variant="detail">
+        {count === 1 ? 'One of yours is a sample.' : `${count} of yours are samples.`} Clear the
+        sample wardrobe to carry on for free. What you added yourself stays.
+      </Text>
+      <Button label="Clear samples" busy={busy} onPress={clear} />
+    </Card>
+  );
+}

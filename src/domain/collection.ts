@@ -1,3 +1,5 @@
+import type { Item } from './item';
+
 export const COLLECTION_KINDS = ['look', 'capsule', 'packing'] as const;
 export type CollectionKind = (typeof COLLECTION_KINDS)[number];
 
@@ -12,4 +14,9 @@ export interface Collection {
   /** The items ticked off on a packing list. */
   packedIds: string[];
   createdAt: number;
+}
+
+export interface OpenCollection extends Collection {
+  /** Archived ones too: they are set aside until they return to the wardrobe. */
+  items: Item[];
 }

@@ -9,6 +9,10 @@ export interface Outfit {
   itemIds: string[];
 }
 
+export interface WornOutfit extends Outfit {
+  items: Item[];
+}
+
 /** How many different outfits some pieces make: each top with each bottom, and each dress. */
 export function outfitCount(items: readonly Pick<Item, 'category'>[]): number {
   const counts = { top: 0, bottom: 0, dress: 0 };

@@ -166,10 +166,10 @@ test(
 test(
   'a shuffle shows something new whenever there is something new to show',
   holds((world) => {
-    const passedOver = suggested(world).map(({ items }) => idsOf(items));
+    const passedOver = suggested(world).map(({ items }) => items);
     const next = suggestOutfits(world.habits, { ...NO_WISHES, round: world.round + 1, passedOver });
     if (outfitCount(world.active.filter((item) => !world.habits.needsRest(item))) <= 3) return;
-    const before = passedOver.map(String);
+    const before = passedOver.map((items) => String(idsOf(items)));
     expect(next.some(({ items }) => !before.includes(String(idsOf(items))))).toBe(true);
   }),
 );

@@ -1,5 +1,6 @@
-import type { Collection } from '@/domain/collection';
+import type { Collection, OpenCollection } from '@/domain/collection';
 
+import { readItems } from '../items/reads';
 import type { Sql } from '../ports/database';
 import { selectJson } from '../sql';
 
@@ -13,4 +14,10 @@ export function readCollections(db: Sql): Promise<Collection[]> {
        'createdAt', created_at, 'itemIds', (${MEMBERS}), 'packedIds', (${MEMBERS} AND packed)))
      FROM (SELECT * FROM collections ORDER BY created_at DESC, rowid DESC LIMIT -1) AS c`,
   );
+}
+
+/** Null when there is no such collection. */
+export async function readCollection(db: Sql, id: string): Promise<OpenCollection | null> {
+  const collection = (await readCollections(db)).find((other) => other.id === id);
+  return collection ? { ...collection, items: await readItems(db, collection.itemIds) } : null;
 }

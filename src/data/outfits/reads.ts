@@ -1,8 +1,10 @@
 import type { Day } from '@/domain/day';
-import type { Outfit } from '@/domain/outfit';
+import { indexById, itemsWithIds } from '@/domain/itemLookup';
+import type { Outfit, WornOutfit } from '@/domain/outfit';
 
+import { readItems } from '../items/reads';
 import type { Sql, SqlValue } from '../ports/database';
-import { scalar, selectJson } from '../sql';
+import { selectJson } from '../sql';
 
 function selectOutfits(db: Sql, where: string, params: SqlValue[]): Promise<Outfit[]> {
   return selectJson(
@@ -28,6 +30,10 @@ export async function readOutfit(db: Sql, day: Day): Promise<Outfit | null> {
   return (await readOutfits(db, day, day))[0] ?? null;
 }
 
-export async function readLastLoggedDay(db: Sql): Promise<Day | null> {
-  return (await scalar<Day | null>(db, 'SELECT max(date) FROM outfits')) ?? null;
+/** Like `readOutfits`, with each outfit's items. */
+export async function readWornOutfits(db: Sql, from: Day, to: Day): Promise<WornOutfit[]> {
+  const outfits = await readOutfits(db, from, to);
+  const items = await readItems(db, [...new Set(outfits.flatMap(({ itemIds }) => itemIds))]);
+  const itemsById = indexById(items);
+  return outfits.map((outfit) => ({ ...outfit, items: itemsWithIds(itemsById, outfit.itemIds) }));
 }

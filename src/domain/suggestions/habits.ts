@@ -1,5 +1,6 @@
 import { weekdayOf, type Day } from '../day';
 import { CATEGORIES, isActive, type Category, type Item } from '../item';
+import { indexById, type ItemsById } from '../itemLookup';
 import type { Outfit } from '../outfit';
 import { indexHistory, totalWeight, type History, type PastOutfit } from './history';
 import { learnRest, type Rest } from './repeats';
@@ -18,6 +19,7 @@ const WEEKDAY_DOUBT = 4;
 export interface Habits extends History, Rest {
   day: Day;
   weekday: number;
+  itemsById: ItemsById;
   /** Active items only. */
   closet: Readonly<Record<Category, readonly Item[]>>;
   /** What this user's outfits hold beside a top and bottom or a dress, at this time of year. */
@@ -55,11 +57,8 @@ export function learnHabits(
   const closet = Object.fromEntries(
     CATEGORIES.map((category) => [category, [] as Item[]]),
   ) as Record<Category, Item[]>;
-  const itemsById = new Map<string, Item>();
-  for (const item of catalog) {
-    itemsById.set(item.id, item);
-    if (isActive(item)) closet[item.category].push(item);
-  }
+  for (const item of catalog) if (isActive(item)) closet[item.category].push(item);
+  const itemsById = indexById(catalog);
   const history = indexHistory(itemsById, earlierOutfits, day);
   const rest = learnRest(history);
 
@@ -94,5 +93,5 @@ export function learnHabits(
   };
 
   const extras = usualExtras(history.outfits);
-  return { ...history, ...rest, day, weekday, closet, extras, chance, chanceToday };
+  return { ...history, ...rest, day, weekday, itemsById, closet, extras, chance, chanceToday };
 }

@@ -1,5 +1,6 @@
 import { dayNumber, weekdayOf, type Day } from '../day';
 import type { Item } from '../item';
+import type { ItemsById } from '../itemLookup';
 import type { Outfit } from '../outfit';
 
 /** Two years of daily logging. Older outfits would weigh next to nothing. */
@@ -39,7 +40,7 @@ export function totalWeight(outfits: readonly PastOutfit[]): number {
 
 /** `earlierOutfits` are those before `day`, newest first. */
 export function indexHistory(
-  itemsById: ReadonlyMap<string, Item>,
+  itemsById: ItemsById,
   earlierOutfits: readonly Outfit[],
   day: Day,
 ): History {

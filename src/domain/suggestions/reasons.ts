@@ -12,6 +12,10 @@ const SAME_SEASON_DAYS = 30;
 /** Past this, the name of a month alone could mean either of two years. */
 const MONTH_NAME_DAYS = 300;
 
+export interface ExplainedSuggestion extends Suggestion {
+  reason: string;
+}
+
 function neglectReason(habits: Habits, { lastWorn, wearCount }: Item, format: Format): string {
   if (lastWorn === null) return wearCount === 0 ? 'Not worn yet' : 'Not logged yet';
   const days = daysBetween(lastWorn, habits.day);
@@ -58,7 +62,7 @@ export function explain(
   habits: Habits,
   suggestions: readonly Suggestion[],
   format: Format,
-): (Suggestion & { reason: string })[] {
+): ExplainedSuggestion[] {
   const given = new Set<string>();
   return suggestions.map((suggestion) => {
     const reasons = suggestion.revived

@@ -1,5 +1,6 @@
 import { dayNumber } from '../day';
 import { isActive, type Category, type Item } from '../item';
+import { idsOf } from '../itemLookup';
 import { seededRandom } from '../seededRandom';
 import type { Habits } from './habits';
 import { neglectedPieces } from './neglect';
@@ -25,14 +26,13 @@ export interface SuggestionRequest extends Wishes {
   /** How many times the user has shuffled. */
   round: number;
   /** The outfits on screen before the shuffle, which come back only if there is no other. */
-  passedOver: readonly (readonly string[])[];
+  passedOver: readonly (readonly Item[])[];
 }
 
-export function outfitKey(itemIds: readonly string[]): string {
-  return [...itemIds].sort().join();
+/** The same for the same pieces, in any order. */
+export function outfitKey(items: readonly Item[]): string {
+  return idsOf(items).sort().join();
 }
-
-const keyOf = (items: readonly Item[]): string => outfitKey(items.map((item) => item.id));
 
 /** Scores pieces and builds outfits from them, steering away from the pieces already offered. */
 function createStylist(habits: Habits, rail: Rail, whim: () => number) {
@@ -101,15 +101,15 @@ export function suggestOutfits(habits: Habits, request: SuggestionRequest): Sugg
         ),
       );
       for (const items of options) {
-        if (taken.has(keyOf(items))) continue;
-        if (!passedOver.has(keyOf(items))) return { items, start };
+        if (taken.has(outfitKey(items))) continue;
+        if (!passedOver.has(outfitKey(items))) return { items, start };
         fallback ??= { items, start };
       }
     }
     return fallback;
   };
   const take = (items: readonly Item[]): void => {
-    taken.add(keyOf(items));
+    taken.add(outfitKey(items));
     for (const item of items) stylist.offered.add(item);
   };
 
@@ -119,7 +119,7 @@ export function suggestOutfits(habits: Habits, request: SuggestionRequest): Sugg
   const revival = buildAround(neglectedPieces(habits, openPieces, SUGGESTED_OUTFITS, random));
   // Its other pieces stay free, so that the first suggestion can be the user's usual outfit.
   if (revival) {
-    taken.add(keyOf(revival.items));
+    taken.add(outfitKey(revival.items));
     stylist.offered.add(revival.start);
   }
 

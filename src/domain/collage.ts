@@ -1,0 +1,73 @@
+import type { Category, Item } from './item';
+
+/** Left, top, width and height, in percent of the collage. */
+export type Frame = readonly [number, number, number, number];
+
+export interface CollagePiece {
+  item: Item;
+  frame: Frame;
+}
+
+/** `spread` lays pieces out as on a bed. `mosaic` leaves no gaps, for a thumbnail. */
+export type CollageStyle = 'spread' | 'mosaic';
+
+const DRESSING_ORDER: readonly Category[] = [
+  'dress',
+  'top',
+  'bottom',
+  'outerwear',
+  'shoes',
+  'bag',
+  'accessory',
+  'other',
+];
+
+const WHOLE: Frame[] = [[0, 0, 100, 100]];
+
+// A template for each number of pieces, in dressing order.
+// prettier-ignore
+const SEPARATES: readonly Frame[][] = [
+  WHOLE,
+  [[3, 3, 62, 62], [39, 39, 58, 58]],
+  [[3, 3, 58, 58], [42, 42, 55, 55], [3, 62, 37, 35]],
+  [[3, 3, 56, 56], [43, 43, 54, 54], [60, 3, 37, 39], [3, 60, 39, 37]],
+  [[3, 3, 52, 47], [3, 50, 52, 47], [55, 3, 42, 36], [55, 39, 42, 29], [55, 68, 42, 29]],
+  [[3, 3, 52, 36], [3, 39, 52, 36], [55, 3, 42, 36], [55, 39, 42, 29], [55, 68, 42, 29], [3, 75, 52, 22]],
+];
+// prettier-ignore
+const WITH_DRESS: readonly Frame[][] = [
+  WHOLE,
+  [[3, 3, 72, 76], [55, 57, 42, 40]],
+  [[3, 12, 64, 72], [60, 3, 37, 39], [60, 60, 37, 37]],
+  [[3, 14, 60, 72], [63, 3, 34, 34], [63, 37, 34, 30], [63, 67, 34, 30]],
+  ...SEPARATES.slice(4),
+];
+// prettier-ignore
+const MOSAIC: readonly Frame[][] = [
+  WHOLE,
+  [[0, 0, 100, 56], [0, 56, 100, 44]],
+  [[0, 0, 100, 60], [0, 60, 50, 40], [50, 60, 50, 40]],
+];
+
+/** The main pieces first, then what goes over and with them. */
+export function inDressingOrder(items: readonly Item[]): Item[] {
+  return DRESSING_ORDER.flatMap((category) => items.filter((item) => item.category === category));
+}
+
+/** When there is not room for all, each category gets a place before any gets a second. */
+function choose(items: readonly Item[], room: number): Item[] {
+  const ordered = inDressingOrder(items);
+  const firsts = ordered.filter((item, index) => item.category !== ordered[index - 1]?.category);
+  return inDressingOrder([...new Set([...firsts, ...ordered])].slice(0, room));
+}
+
+export function layOutCollage(items: readonly Item[], style: CollageStyle): CollagePiece[] {
+  const hasDress = items.some((item) => item.category === 'dress');
+  const templates = style === 'mosaic' ? MOSAIC : hasDress ? WITH_DRESS : SEPARATES;
+  const shown = choose(items, templates.length);
+  const frames = templates[shown.length - 1] ?? [];
+  return frames.flatMap((frame, index) => {
+    const item = shown[index];
+    return item ? { item, frame } : [];
+  });
+}

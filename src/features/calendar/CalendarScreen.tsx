@@ -1,0 +1,66 @@
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { isDay, monthOf, type Day, type Month } from '@/domain/day';
+import { MonthView } from '@/parts/outfit/MonthView';
+import { useToday } from '@/state/today';
+import { useArrival } from '@/state/useArrival';
+import { useChosenDay } from '@/state/useChosenDay';
+import { Button } from '@/ui/Button';
+import { Column } from '@/ui/layout';
+import { Screen } from '@/ui/Screen';
+import { space } from '@/ui/theme';
+
+import { DayPanel } from './DayPanel';
+import { YesterdayOffer } from './YesterdayOffer';
+
+const SIDE_BY_SIDE_WIDTH = 860;
+
+export function CalendarScreen(): ReactElement {
+  const today = useToday().day;
+  const [day, chooseDay] = useChosenDay();
+  const [browsing, setBrowsing] = useState<{ month: Month; from: Day }>();
+  const month = browsing?.from === day ? browsing.month : monthOf(day);
+  const isWide = useWindowDimensions().width >= SIDE_BY_SIDE_WIDTH;
+
+  const show = (next: Day): void => {
+    chooseDay(next);
+    setBrowsing(undefined);
+  };
+  useArrival('date', (date) => isDay(date) && show(date));
+
+  return (
+    <Screen
+      kind="tab"
+      title="Calendar"
+      width={isWide ? 'wide' : 'reading'}
+      actions={
+        (day !== today || month !== monthOf(today)) && (
+          <Button label="Today" variant="quiet" onPress={() => show(today)} />
+        )
+      }
+    >
+      <View style={[styles.panes, isWide && styles.sideBySide]}>
+        <View style={isWide && styles.month}>
+          <MonthView
+            dayTestPrefix="day-"
+            month={month}
+            onChangeMonth={(next) => setBrowsing({ month: next, from: day })}
+            selected={day}
+            onSelect={show}
+          />
+        </View>
+        <Column gap="lg" grow={isWide}>
+          {month === monthOf(day) && <DayPanel key={day} day={day} onShowDay={show} />}
+          <YesterdayOffer />
+        </Column>
+      </View>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  panes: { marginTop: -space.sm, gap: space.sm },
+  sideBySide: { flexDirection: 'row', gap: space.xxl },
+  month: { flex: 1.3 },
+});

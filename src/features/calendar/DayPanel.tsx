@@ -1,0 +1,85 @@
+import { router } from 'expo-router';
+import Lock from 'lucide-react-native/icons/lock';
+import Pencil from 'lucide-react-native/icons/pencil';
+import Plus from 'lucide-react-native/icons/plus';
+import Trash from 'lucide-react-native/icons/trash';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import type { Day } from '@/domain/day';
+import { isDayLocked } from '@/domain/plan';
+import { capitalize } from '@/domain/text';
+import { useIsPremium } from '@/state/entitlement';
+import { useFormat } from '@/state/locale';
+import { useOutfitCommands, useWornOutfits } from '@/state/outfits';
+import { useToday } from '@/state/today';
+import { requestUnlock } from '@/state/unlock';
+import { Button, IconButton } from '@/ui/Button';
+import { ask } from '@/ui/dialog/ask';
+import { Column, Row } from '@/ui/layout';
+import { Text } from '@/ui/Text';
+import { space, TOUCH_TARGET } from '@/ui/theme';
+
+import { WornOutfitView } from './WornOutfitView';
+
+interface DayPanelProps {
+  day: Day;
+  /** Follows an outfit that was moved or worn again. */
+  onShowDay: (day: Day) => void;
+}
+
+export function DayPanel({ day, onShowDay }: DayPanelProps): ReactElement {
+  const format = useFormat();
+  const today = useToday().day;
+  const isLocked = isDayLocked(day, today, useIsPremium());
+  const outfits = useWornOutfits(day, day);
+  const outfit = outfits?.[0];
+  const commands = useOutfitCommands();
+
+  const remove = async (): Promise<void> => {
+    const choice = await ask({
+      title: 'Delete this outfit?',
+      message: `${format.day(day, 'long')} will be empty. The clothes stay in your wardrobe.`,
+      choices: ['Delete'],
+      destructive: 'Delete',
+    });
+    if (choice) await commands.remove(day);
+  };
+
+  return (
+    <Column gap="xs">
+      <Row gap="none" style={styles.heading}>
+        <Text variant="heading" level={3} aria-live="polite" style={styles.title}>
+          {capitalize(format.day(day, 'long'))}
+        </Text>
+        {outfit && (
+          <>
+            <IconButton label="Edit" icon={Pencil} onPress={() => router.push(`/outfit/${day}`)} />
+            <IconButton label="Delete" icon={Trash} onPress={remove} />
+          </>
+        )}
+      </Row>
+      {outfit && <WornOutfitView outfit={outfit} onShowDay={onShowDay} />}
+      {isLocked && (
+        <Button
+          label="Unlock older days"
+          icon={Lock}
+          variant="secondary"
+          onPress={() => requestUnlock('history')}
+        />
+      )}
+      {outfits?.length === 0 && !isLocked && day <= today && (
+        <Button
+          label={day === today ? 'Log today’s outfit' : 'Log this day'}
+          icon={Plus}
+          onPress={() => router.navigate({ pathname: '/log', params: { date: day } })}
+        />
+      )}
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  heading: { minHeight: TOUCH_TARGET, marginRight: -space.md },
+  title: { flex: 1 },
+});

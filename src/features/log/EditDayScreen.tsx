@@ -1,0 +1,83 @@
+import { router } from 'expo-router';
+import CalendarX from 'lucide-react-native/icons/calendar-x';
+import { useMemo, type ReactElement } from 'react';
+
+import type { Day } from '@/domain/day';
+import { isActive, type Item } from '@/domain/item';
+import { idsOf } from '@/domain/itemLookup';
+import type { Outfit } from '@/domain/outfit';
+import { outfitKey } from '@/domain/suggestions/suggest';
+import { inDressingOrder } from '@/domain/collage';
+import { ItemGrid } from '@/parts/item/ItemGrid';
+import { useItemFinder } from '@/parts/outfit/useItemFinder';
+import { useFormat } from '@/state/locale';
+import { useOutfitCommands, useWornOutfits } from '@/state/outfits';
+import { useLeaveGuard } from '@/state/useLeaveGuard';
+import { useCatalog } from '@/state/wardrobe';
+import { Button } from '@/ui/Button';
+import { EmptyState } from '@/ui/EmptyState';
+import { goBack, Screen } from '@/ui/Screen';
+
+import { SAVE_BAR_FIELDS, SaveBar } from './SaveBar';
+import { Tray } from './Tray';
+import { useDraft } from './useDraft';
+import { useHabits } from './useHabits';
+
+const TITLE = 'Edit outfit';
+
+function Editor({ outfit, catalog }: { outfit: Outfit; catalog: Item[] }): ReactElement {
+  const format = useFormat();
+  // What was worn comes first, archived or not.
+  const [worn, onOffer] = useMemo(() => {
+    const ids = new Set(outfit.itemIds);
+    const worn = inDressingOrder(catalog.filter(({ id }) => ids.has(id)));
+    return [worn, [...worn, ...catalog.filter((item) => isActive(item) && !ids.has(item.id))]];
+  }, [outfit, catalog]);
+  const finder = useItemFinder(onOffer);
+  const draft = useDraft(onOffer, outfit);
+  const habits = useHabits(catalog, outfit.date);
+  const commands = useOutfitCommands(SAVE_BAR_FIELDS);
+  const allowLeaving = useLeaveGuard(
+    draft.note !== outfit.note || outfitKey(draft.items) !== outfitKey(worn),
+  );
+
+  const save = async (): Promise<void> => {
+    const { date } = outfit;
+    if (!(await commands.edit({ date, note: draft.note, itemIds: idsOf(draft.items) }))) return;
+    allowLeaving();
+    goBack();
+  };
+  return (
+    <Screen
+      title={TITLE}
+      subtitle={format.day(outfit.date, 'full')}
+      width="wide"
+      scroll={false}
+      toolbar={finder.controls}
+      footer={
+        <>
+          <Tray draft={draft} habits={habits} />
+          <SaveBar draft={draft} problems={commands.fields} busy={commands.busy} onSave={save} />
+        </>
+      }
+    >
+      <ItemGrid {...finder.grid} selectedIds={draft.selectedIds} onPress={draft.toggle} />
+    </Screen>
+  );
+}
+
+export function EditDayScreen({ day }: { day: Day }): ReactElement {
+  const outfits = useWornOutfits(day, day, { fresh: true });
+  const catalog = useCatalog();
+  const outfit = outfits?.[0];
+  if (outfit && catalog) return <Editor outfit={outfit} catalog={catalog} />;
+  return (
+    <Screen title={TITLE}>
+      {outfits?.length === 0 && (
+        <EmptyState icon={CalendarX} title="No outfit to edit on that day">
+          <Button label="Open the calendar" onPress={() => router.dismissTo('/calendar')} />
+        </EmptyState>
+      )}
+    </Screen>
+  );
+}

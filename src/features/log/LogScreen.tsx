@@ -1,0 +1,112 @@
+import { router } from 'expo-router';
+import Shirt from 'lucide-react-native/icons/shirt';
+import { useMemo, type ReactElement } from 'react';
+
+import { isDay, weekdayOf } from '@/domain/day';
+import { isActive } from '@/domain/item';
+import { idsOf } from '@/domain/itemLookup';
+import { outfitCount } from '@/domain/outfit';
+import { outfitKey } from '@/domain/suggestions/suggest';
+import { ItemGrid } from '@/parts/item/ItemGrid';
+import { useItemFinder } from '@/parts/outfit/useItemFinder';
+import { useFormat } from '@/state/locale';
+import { useOutfitCommands, useWornOutfits } from '@/state/outfits';
+import { todayNow, useToday } from '@/state/today';
+import { useArrival } from '@/state/useArrival';
+import { useChosenDay } from '@/state/useChosenDay';
+import { useCatalog } from '@/state/wardrobe';
+import { Button } from '@/ui/Button';
+import { EmptyState } from '@/ui/EmptyState';
+import { Screen } from '@/ui/Screen';
+
+import { DaySelector } from './DaySelector';
+import { SAVE_BAR_FIELDS, SaveBar } from './SaveBar';
+import { NoSuggestions, SuggestionPanel } from './SuggestionPanel';
+import { Tray } from './Tray';
+import { NOTHING_PICKED, useDraft } from './useDraft';
+import { useHabits } from './useHabits';
+import { useSuggestions } from './useSuggestions';
+
+export function LogScreen(): ReactElement {
+  const format = useFormat();
+  const today = useToday().day;
+  const [day, chooseDay] = useChosenDay();
+  const catalog = useCatalog();
+  const wearable = useMemo(() => catalog?.filter(isActive) ?? [], [catalog]);
+  const canSuggest = useMemo(() => outfitCount(wearable) > 0, [wearable]);
+  const isLogged = useWornOutfits(day, day)?.length === 1;
+  const finder = useItemFinder(wearable);
+  const draft = useDraft(wearable, NOTHING_PICKED);
+  const habits = useHabits(catalog, day);
+  const suggestions = useSuggestions(habits, wearable);
+  const commands = useOutfitCommands(SAVE_BAR_FIELDS);
+  const selected = suggestions.outfits?.find(
+    ({ items }) => outfitKey(items) === outfitKey(draft.items),
+  );
+
+  useArrival('date', (date) => isDay(date) && date <= today && chooseDay(date));
+  useArrival('style', (itemId) => {
+    finder.clear();
+    suggestions.buildAround([itemId]);
+    draft.change({ itemIds: [itemId] });
+  });
+
+  const save = async (): Promise<void> => {
+    const date = day === today ? todayNow().day : day;
+    if (!(await commands.log({ date, note: draft.note, itemIds: idsOf(draft.items) }))) return;
+    router.navigate({ pathname: '/calendar', params: { date } });
+    draft.change(NOTHING_PICKED);
+    suggestions.reset();
+    finder.clear();
+    chooseDay(todayNow().day);
+  };
+
+  const header = canSuggest ? (
+    <SuggestionPanel
+      suggestions={suggestions}
+      selected={selected}
+      draft={draft}
+      wearable={wearable}
+    />
+  ) : (
+    <NoSuggestions />
+  );
+  const hasClothes = wearable.length > 0;
+  return (
+    <Screen
+      kind="tab"
+      title="Log"
+      subtitle={isLogged ? 'Already logged' : format.weekday(weekdayOf(day))}
+      width="wide"
+      scroll={false}
+      actions={<DaySelector day={day} onChange={chooseDay} />}
+      toolbar={hasClothes && finder.controls}
+      footer={
+        hasClothes && (
+          <>
+            <Tray draft={draft} habits={habits} locks={selected && suggestions} />
+            <SaveBar draft={draft} problems={commands.fields} busy={commands.busy} onSave={save} />
+          </>
+        )
+      }
+    >
+      {hasClothes && (
+        <ItemGrid
+          {...finder.grid}
+          header={finder.isNarrowed ? undefined : header}
+          selectedIds={draft.selectedIds}
+          onPress={draft.toggle}
+        />
+      )}
+      {catalog && !hasClothes && (
+        <EmptyState
+          icon={Shirt}
+          title="Nothing to wear yet"
+          message="Add a few clothes, and logging a day takes two taps."
+        >
+          <Button label="Go to your clothes" onPress={() => router.navigate('/')} />
+        </EmptyState>
+      )}
+    </Screen>
+  );
+}

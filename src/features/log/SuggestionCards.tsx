@@ -1,0 +1,92 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import type { ExplainedSuggestion } from '@/domain/suggestions/reasons';
+import { SUGGESTED_OUTFITS } from '@/domain/suggestions/suggest';
+import { SelectionMark } from '@/parts/item/ItemTile';
+import { Collage, describeItems } from '@/parts/outfit/Collage';
+import { Column, Row } from '@/ui/layout';
+import { Text } from '@/ui/Text';
+import { MAX_WIDTH, RADIUS, space, themedStyles } from '@/ui/theme';
+import { Touchable } from '@/ui/Touchable';
+
+interface SuggestionCardsProps {
+  outfits: readonly ExplainedSuggestion[] | undefined;
+  selected: ExplainedSuggestion | undefined;
+  onPress: (outfit: ExplainedSuggestion) => void;
+}
+
+function Card({ outfit, selected }: { outfit?: ExplainedSuggestion; selected?: boolean }) {
+  const styles = useStyles();
+  return (
+    <Column gap="xs">
+      <View>
+        <Collage items={outfit?.items ?? []} />
+        {selected && <SelectionMark />}
+      </View>
+      <View>
+        <Text aria-hidden variant="caption">
+          {'\u00a0\n\u00a0'}
+        </Text>
+        <Text variant="caption" numberOfLines={2} maxFontSizeMultiplier={1.3} style={styles.reason}>
+          {outfit?.reason}
+        </Text>
+      </View>
+    </Column>
+  );
+}
+
+/** Has one height whether it is loading, full or empty, so the tiles below never move. */
+export function SuggestionCards({
+  outfits,
+  selected,
+  onPress,
+}: SuggestionCardsProps): ReactElement {
+  const styles = useStyles();
+  return (
+    <Row align="flex-start" aria-busy={outfits === undefined} style={styles.cards}>
+      {Array.from({ length: SUGGESTED_OUTFITS }, (_, place) => {
+        const outfit = outfits?.[place];
+        return outfit ? (
+          <Touchable
+            key={place}
+            testID="suggestion"
+            role="checkbox"
+            aria-checked={outfit === selected}
+            label={`${outfit.reason}: ${describeItems(outfit.items)}`}
+            onPress={() => onPress(outfit)}
+            style={styles.card}
+          >
+            <Card outfit={outfit} selected={outfit === selected} />
+          </Touchable>
+        ) : (
+          <View key={place} style={[styles.card, outfits && styles.unused]}>
+            <Card />
+          </View>
+        );
+      })}
+      {outfits?.length === 0 && (
+        <View style={styles.none}>
+          <Text variant="detail" tone="muted" center>
+            Nothing in your wardrobe completes that outfit. Unlock a piece to see others.
+          </Text>
+        </View>
+      )}
+    </Row>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  cards: { maxWidth: MAX_WIDTH.reading },
+  card: { flex: 1, minWidth: 0, borderRadius: RADIUS },
+  unused: { opacity: 0 },
+  reason: { position: 'absolute', left: 0, right: 0 },
+  none: {
+    position: 'absolute',
+    inset: 0,
+    padding: space.xl,
+    justifyContent: 'center',
+    borderRadius: RADIUS,
+    backgroundColor: colors.tile,
+  },
+}));

@@ -1,0 +1,136 @@
+import Bookmark from 'lucide-react-native/icons/bookmark';
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import Lock from 'lucide-react-native/icons/lock';
+import Shuffle from 'lucide-react-native/icons/shuffle';
+import X from 'lucide-react-native/icons/x';
+import { useState, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { itemName, type Item } from '@/domain/item';
+import { idsOf, indexById, itemsWithIds } from '@/domain/itemLookup';
+import type { ExplainedSuggestion } from '@/domain/suggestions/reasons';
+import { outfitKey } from '@/domain/suggestions/suggest';
+import { useCollections, useTags } from '@/state/wardrobe';
+import { Chip, ChipGroup, ChipStrip } from '@/ui/Chip';
+import { haptics } from '@/ui/haptics';
+import { Column } from '@/ui/layout';
+import { Sheet } from '@/ui/Sheet';
+import { Text } from '@/ui/Text';
+import { space } from '@/ui/theme';
+
+import { SuggestionCards } from './SuggestionCards';
+import type { Draft } from './useDraft';
+import type { Suggestions } from './useSuggestions';
+
+const LOOKS_AT_HAND = 12;
+
+interface SuggestionPanelProps {
+  suggestions: Suggestions;
+  /** The suggestion that the draft matches. */
+  selected: ExplainedSuggestion | undefined;
+  draft: Draft;
+  wearable: readonly Item[];
+}
+
+/** Three outfits, the ways to steer them, and the newest saved looks. */
+export function SuggestionPanel({
+  suggestions,
+  selected,
+  draft,
+  wearable,
+}: SuggestionPanelProps): ReactElement {
+  const tags = useTags()?.filter(({ itemCount }) => itemCount > 0) ?? [];
+  const [isChoosingTag, setChoosingTag] = useState(false);
+  const looks = (useCollections() ?? [])
+    .filter(({ kind }) => kind === 'look')
+    .slice(0, LOOKS_AT_HAND)
+    .map((look) => ({ ...look, items: itemsWithIds(indexById(wearable), look.itemIds) }))
+    .filter(({ items }) => items.length > 0);
+  const { locked, tag } = suggestions;
+
+  const isPicked = (items: readonly Item[]): boolean => outfitKey(items) === outfitKey(draft.items);
+  const pick = (items: readonly Item[]): void => {
+    haptics.select();
+    draft.change({ itemIds: isPicked(items) ? [] : idsOf(items) });
+  };
+  const shuffle = (): void => {
+    haptics.select();
+    if (selected) draft.change({ itemIds: idsOf(locked) });
+    suggestions.shuffle();
+  };
+  const narrow = (tagId: string | null): void => {
+    setChoosingTag(false);
+    suggestions.narrow(tagId);
+  };
+
+  return (
+    <Column gap="xs" role="group" aria-label="Suggestions" style={styles.panel}>
+      <SuggestionCards
+        outfits={suggestions.outfits}
+        selected={selected}
+        onPress={({ items }) => pick(items)}
+      />
+      <ChipStrip>
+        <Chip label="Shuffle" icon={Shuffle} onPress={shuffle} />
+        {locked.map((item) => (
+          <Chip
+            key={item.id}
+            label={itemName(item)}
+            aria-label={`Unlock ${itemName(item)}`}
+            icon={Lock}
+            trailingIcon={X}
+            selected
+            onPress={() => suggestions.buildAround(idsOf(locked.filter((one) => one !== item)))}
+          />
+        ))}
+        {(tags.length > 0 || tag) && (
+          <Chip
+            label={tag ? `Tag: ${tag.name}` : 'Any tag'}
+            trailingIcon={ChevronDown}
+            selected={tag !== undefined}
+            onPress={() => setChoosingTag(true)}
+          />
+        )}
+        {looks.map(({ id, name, items }) => (
+          <Chip
+            key={id}
+            role="checkbox"
+            label={name}
+            icon={Bookmark}
+            selected={isPicked(items)}
+            onPress={() => pick(items)}
+          />
+        ))}
+      </ChipStrip>
+      {isChoosingTag && (
+        <Sheet title="Dress for" onClose={() => setChoosingTag(false)}>
+          <Text variant="detail" tone="muted">
+            Suggestions keep to pieces with this tag, wherever a category has one.
+          </Text>
+          <ChipGroup role="radiogroup" aria-label="Tag">
+            <Chip role="radio" label="Anything" selected={!tag} onPress={() => narrow(null)} />
+            {tags.map(({ id, name }) => (
+              <Chip
+                key={id}
+                role="radio"
+                label={name}
+                selected={id === tag?.id}
+                onPress={() => narrow(id)}
+              />
+            ))}
+          </ChipGroup>
+        </Sheet>
+      )}
+    </Column>
+  );
+}
+
+export function NoSuggestions(): ReactElement {
+  return (
+    <Text variant="caption" tone="muted" style={styles.panel}>
+      Once you have a top and a bottom, or a dress, outfits are suggested here.
+    </Text>
+  );
+}
+
+const styles = StyleSheet.create({ panel: { paddingTop: space.xs, paddingBottom: space.md } });

@@ -1,0 +1,70 @@
+import { useMemo, useState } from 'react';
+
+import type { Item } from '@/domain/item';
+import { idsOf, indexById, itemsWithIds } from '@/domain/itemLookup';
+import type { Habits } from '@/domain/suggestions/habits';
+import { competes } from '@/domain/suggestions/pairing';
+import { explain, type ExplainedSuggestion } from '@/domain/suggestions/reasons';
+import { suggestOutfits } from '@/domain/suggestions/suggest';
+import type { Tag } from '@/domain/tag';
+import { useFormat } from '@/state/locale';
+import { useTags } from '@/state/wardrobe';
+
+/** What the suggestions on screen were made from. */
+interface Deal {
+  lockedIds: readonly string[];
+  tagId: string | null;
+  round: number;
+  passedOver: Item[][];
+}
+
+const FIRST_DEAL: Deal = { lockedIds: [], tagId: null, round: 0, passedOver: [] };
+
+export interface Suggestions {
+  /** Undefined until the habits are learned. */
+  outfits: ExplainedSuggestion[] | undefined;
+  locked: Item[];
+  tag: Tag | undefined;
+  /** Leaves the outfits on screen as they are, until the next shuffle. */
+  toggleLock: (item: Item) => void;
+  shuffle: () => void;
+  narrow: (tagId: string | null) => void;
+  /** Deals again around these pieces alone. */
+  buildAround: (itemIds: readonly string[]) => void;
+  reset: () => void;
+}
+
+export function useSuggestions(habits: Habits | undefined, wearable: readonly Item[]): Suggestions {
+  const format = useFormat();
+  const [deal, setDeal] = useState(FIRST_DEAL);
+  const [lockedIds, setLockedIds] = useState(FIRST_DEAL.lockedIds);
+  const tag = useTags()?.find(({ id }) => id === deal.tagId);
+  const tagId = tag?.id ?? null;
+  const locked = lockedIds.length > 0 ? itemsWithIds(indexById(wearable), lockedIds) : [];
+
+  const outfits = useMemo(() => {
+    if (habits === undefined) return undefined;
+    const request = { ...deal, tagId, locked: itemsWithIds(habits.itemsById, deal.lockedIds) };
+    return explain(habits, suggestOutfits(habits, request), format);
+  }, [habits, deal, tagId, format]);
+
+  const dealAgain = (changes: Partial<Deal>): void => {
+    const next = { ...deal, lockedIds, passedOver: [], ...changes };
+    setDeal(next);
+    setLockedIds(next.lockedIds);
+  };
+  return {
+    outfits,
+    locked,
+    tag,
+    toggleLock(item) {
+      const others = locked.filter((one) => one !== item && !competes(one.category, item.category));
+      setLockedIds(idsOf(locked.includes(item) ? others : [...others, item]));
+    },
+    shuffle: () =>
+      dealAgain({ round: deal.round + 1, passedOver: outfits?.map(({ items }) => items) ?? [] }),
+    narrow: (next) => dealAgain({ tagId: next }),
+    buildAround: (itemIds) => dealAgain({ lockedIds: itemIds, round: 0 }),
+    reset: () => dealAgain(FIRST_DEAL),
+  };
+}

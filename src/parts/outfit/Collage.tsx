@@ -1,0 +1,56 @@
+import { memo, type ReactElement } from 'react';
+import { View, type StyleProp, type ViewStyle } from 'react-native';
+
+import { inDressingOrder, layOutCollage, type CollageStyle } from '@/domain/collage';
+import { itemName, type Item } from '@/domain/item';
+import { RADIUS, themedStyles, TILE_ASPECT } from '@/ui/theme';
+
+import { Photo } from '../photo/Photo';
+
+interface CollageProps {
+  items: readonly Item[];
+  layout?: CollageStyle;
+  /** It fills its parent's width unless this says otherwise. */
+  style?: StyleProp<ViewStyle>;
+}
+
+/** What a collage shows, for the name of the control that holds it. */
+export function describeItems(items: readonly Item[]): string {
+  return inDressingOrder(items).map(itemName).join(', ');
+}
+
+/** Several items as one picture, laid out by category. */
+export const Collage = memo(function Collage({
+  items,
+  layout = 'spread',
+  style,
+}: CollageProps): ReactElement {
+  const styles = useStyles();
+  return (
+    <View style={[styles.collage, style]}>
+      {layOutCollage(items, layout).map(({ item, frame: [left, top, width, height] }) => (
+        <Photo
+          key={item.id}
+          photoId={item.photoId}
+          variant="thumb"
+          style={[
+            styles.piece,
+            layout === 'spread' && items.length > 1 && styles.matted,
+            { left: `${left}%`, top: `${top}%`, width: `${width}%`, height: `${height}%` },
+          ]}
+        />
+      ))}
+    </View>
+  );
+});
+
+const useStyles = themedStyles((colors) => ({
+  collage: {
+    aspectRatio: TILE_ASPECT,
+    borderRadius: RADIUS,
+    overflow: 'hidden',
+    backgroundColor: colors.tile,
+  },
+  piece: { position: 'absolute' },
+  matted: { borderRadius: 10, borderWidth: 2, borderColor: colors.tile },
+}));

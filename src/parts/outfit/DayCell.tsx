@@ -1,0 +1,93 @@
+import Lock from 'lucide-react-native/icons/lock';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import type { Day } from '@/domain/day';
+import type { WornOutfit } from '@/domain/outfit';
+import { useFormat } from '@/state/locale';
+import { Icon } from '@/ui/Icon';
+import { Text } from '@/ui/Text';
+import { space, themedStyles, TILE_ASPECT } from '@/ui/theme';
+import { Touchable } from '@/ui/Touchable';
+
+import { Collage, describeItems } from './Collage';
+
+const CELL_RADIUS = 8;
+
+interface DayCellProps {
+  day: Day;
+  today: Day;
+  outfit: WornOutfit | undefined;
+  locked: boolean;
+  selected: boolean;
+  onPress: (day: Day) => unknown;
+  testID?: string;
+}
+
+export function DayCell({
+  day,
+  today,
+  outfit,
+  locked,
+  selected,
+  onPress,
+  testID,
+}: DayCellProps): ReactElement {
+  const styles = useStyles();
+  const format = useFormat();
+  const isToday = day === today;
+  // Travel westward can leave an outfit in the future, and it must stay within reach.
+  const isAhead = day > today && outfit === undefined;
+  const label = [
+    format.day(day, 'full'),
+    isToday && 'today',
+    locked && 'locked',
+    outfit && describeItems(outfit.items),
+    selected && 'selected',
+  ];
+  return (
+    <Touchable
+      testID={testID}
+      label={label.filter(Boolean).join(', ')}
+      disabled={isAhead}
+      onPress={() => onPress(day)}
+      style={[styles.cell, !isAhead && styles.past]}
+    >
+      {outfit && <Collage items={outfit.items} layout="mosaic" style={styles.collage} />}
+      <View style={[styles.number, outfit && styles.overPhoto, isToday && styles.today]}>
+        <Text
+          variant={isToday ? 'captionStrong' : 'caption'}
+          tone={isToday ? 'onAccent' : locked ? 'muted' : 'ink'}
+          maxFontSizeMultiplier={1.4}
+        >
+          {Number(day.slice(8))}
+        </Text>
+      </View>
+      {locked && (
+        <View style={styles.lock}>
+          <Icon icon={Lock} tone="muted" size={14} />
+        </View>
+      )}
+      {selected && <View style={[StyleSheet.absoluteFill, styles.ring]} />}
+    </Touchable>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  cell: { flex: 1, aspectRatio: TILE_ASPECT, borderRadius: CELL_RADIUS },
+  past: { backgroundColor: colors.tile },
+  collage: { borderRadius: CELL_RADIUS },
+  number: {
+    position: 'absolute',
+    minWidth: 22,
+    paddingHorizontal: space.xs,
+    paddingTop: 2,
+    alignItems: 'center',
+    borderTopLeftRadius: CELL_RADIUS,
+    borderBottomRightRadius: CELL_RADIUS,
+  },
+  overPhoto: { backgroundColor: colors.tile },
+  today: { backgroundColor: colors.accent },
+  lock: { flex: 1, paddingTop: space.md, alignItems: 'center', justifyContent: 'center' },
+  ring: { borderRadius: CELL_RADIUS, borderWidth: 2.5, borderColor: colors.accent },
+}));

@@ -1,0 +1,13 @@
+import { useCallback, useState } from 'react';
+
+import type { Day } from '@/domain/day';
+
+import { todayNow, useToday } from './today';
+
+/** Today, until another day is chosen. The choice lapses overnight, so mornings start afresh. */
+export function useChosenDay(): [Day, (day: Day) => void] {
+  const today = useToday().day;
+  const [choice, setChoice] = useState<{ day: Day; madeOn: Day }>();
+  const choose = useCallback((day: Day) => setChoice({ day, madeOn: todayNow().day }), []);
+  return [choice?.madeOn === today ? choice.day : today, choose];
+}

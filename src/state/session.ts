@@ -30,17 +30,22 @@ async function fail(error: unknown): Promise<void> {
   session.set({ state: 'failed', error });
 }
 
-/** Joins the device to the data. Call it again to retry after a failure. */
+/** Joins the device to the data. */
+export function openDeviceStore(database: Database): Promise<Store> {
+  return openStore({
+    database,
+    photos: photoStore,
+    clock,
+    newId: randomUUID,
+    isPremium: isPremiumNow,
+  });
+}
+
+/** Call it again to retry after a failure. */
 export async function openSession(ready?: Promise<unknown>): Promise<void> {
   try {
     const database = (connection = await openDatabase());
-    const store = await openStore({
-      database,
-      photos: photoStore,
-      clock,
-      newId: randomUUID,
-      isPremium: isPremiumNow,
-    });
+    const store = await openDeviceStore(database);
     const onboarded = await store.read((db) => readPreference(db, ONBOARDED));
     store.onDamage((error) => void fail(error));
     followCommits(store);

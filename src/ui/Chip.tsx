@@ -27,7 +27,8 @@ export function Chip({
 }: ChipProps): ReactElement {
   const styles = useStyles();
   const tone = selected ? 'onAccent' : 'ink';
-  const trailing = trailingIcon ?? (selected ? Check : undefined);
+  // The tick takes the place of the dot or icon, so that choosing a chip never moves the others.
+  const leading = selected && (swatch ?? icon) !== undefined ? Check : icon;
   return (
     <Touchable
       role={role}
@@ -36,12 +37,14 @@ export function Chip({
       {...props}
     >
       <View style={[styles.chip, selected && styles.selected]}>
-        {swatch !== undefined && <View style={[styles.swatch, { backgroundColor: swatch }]} />}
-        {icon && <Icon icon={icon} tone={tone} size={16} />}
+        {swatch !== undefined && !selected && (
+          <View style={[styles.swatch, { backgroundColor: swatch }]} />
+        )}
+        {leading && <Icon icon={leading} tone={tone} size={16} />}
         <Text variant="detail" tone={tone} style={styles.label}>
           {props.label}
         </Text>
-        {trailing && <Icon icon={trailing} tone={tone} size={16} />}
+        {trailingIcon && <Icon icon={trailingIcon} tone={tone} size={16} />}
       </View>
     </Touchable>
   );

@@ -43,7 +43,7 @@ export function ToastHost(): ReactElement | null {
 
   const { message, error, action } = current;
   return (
-    <View pointerEvents="box-none" style={[styles.host, { bottom: insets.bottom + 84 }]}>
+    <View pointerEvents="box-none" style={[styles.host, { top: insets.top + space.sm }]}>
       <View pointerEvents="box-none" style={styles.toast}>
         <View pointerEvents="none" style={styles.message}>
           <Text role={error ? 'alert' : 'status'} variant="detail" tone="background">
@@ -71,6 +71,7 @@ export function ToastHost(): ReactElement | null {
 }
 
 const useStyles = themedStyles((colors) => ({
+  // At the top, neither the keyboard nor a floating button covers it.
   host: { position: 'absolute', left: space.lg, right: space.lg, alignItems: 'center' },
   toast: {
     maxWidth: MAX_WIDTH.reading,

@@ -76,7 +76,7 @@ export function WardrobeScreen({
         <EmptyState
           icon={Shirt}
           title="Add your first item"
-          message="One photo is all it takes, and it stays on this device."
+          message="One photo is all it takes. It never leaves this device."
         >
           <AddButtons itemCount={0} />
           {whenEmpty}

@@ -1,37 +1,33 @@
+import Check from 'lucide-react-native/icons/check';
 import type { ReactElement } from 'react';
+import { View } from 'react-native';
 
 import { CATEGORIES, COLOR_SWATCHES, COLORS, type Category, type Color } from '@/domain/item';
 import { capitalize } from '@/domain/text';
+import { Button } from '@/ui/Button';
 import { Chip, ChipGroup } from '@/ui/Chip';
 import { FieldFrame, type Labelled } from '@/ui/Field';
+import { Icon } from '@/ui/Icon';
+import { Text } from '@/ui/Text';
+import { space, themedStyles, TOUCH_TARGET } from '@/ui/theme';
+import { Touchable } from '@/ui/Touchable';
 
 interface ChoiceProps<T> extends Omit<Labelled, 'label'> {
   value: T | null;
   onChange: (value: T) => void;
 }
 
-function Radios<T extends string>({
-  options,
-  swatches,
-  value,
-  onChange,
-  ...frame
-}: ChoiceProps<T> & {
-  label: string;
-  options: readonly T[];
-  swatches?: Readonly<Record<T, string>>;
-}): ReactElement {
+export function CategoryField({ value, onChange, ...frame }: ChoiceProps<Category>): ReactElement {
   return (
-    <FieldFrame {...frame}>
-      <ChipGroup role="radiogroup" aria-label={frame.label}>
-        {options.map((option) => (
+    <FieldFrame label="Category" {...frame}>
+      <ChipGroup role="radiogroup" aria-label="Category">
+        {CATEGORIES.map((category) => (
           <Chip
-            key={option}
+            key={category}
             role="radio"
-            label={capitalize(option)}
-            swatch={swatches?.[option]}
-            selected={option === value}
-            onPress={() => onChange(option)}
+            label={capitalize(category)}
+            selected={category === value}
+            onPress={() => onChange(category)}
           />
         ))}
       </ChipGroup>
@@ -39,21 +35,63 @@ function Radios<T extends string>({
   );
 }
 
-export function CategoryField(props: ChoiceProps<Category>): ReactElement {
-  return <Radios label="Category" options={CATEGORIES} {...props} />;
-}
-
-const NO_COLOR = 'none';
-const SWATCHES = { ...COLOR_SWATCHES, [NO_COLOR]: 'transparent' };
-
-export function ColorField({ onChange, ...props }: ChoiceProps<Color | null>): ReactElement {
+export function ColorField({ value, onChange, ...frame }: ChoiceProps<Color | null>): ReactElement {
+  const styles = useStyles();
   return (
-    <Radios<Color | typeof NO_COLOR>
-      label="Color"
-      options={props.value === null ? COLORS : [...COLORS, NO_COLOR]}
-      swatches={SWATCHES}
-      onChange={(choice) => onChange(choice === NO_COLOR ? null : choice)}
-      {...props}
-    />
+    <FieldFrame label="Color" {...frame}>
+      <View role="radiogroup" aria-label="Color" style={styles.palette}>
+        {COLORS.map((color) => {
+          const isChosen = color === value;
+          return (
+            <Touchable
+              key={color}
+              role="radio"
+              label={capitalize(color)}
+              aria-checked={isChosen}
+              style={styles.option}
+              onPress={() => onChange(color)}
+            >
+              <View style={[styles.ring, isChosen && styles.chosenRing]}>
+                <View style={[styles.swatch, { backgroundColor: COLOR_SWATCHES[color] }]} />
+                {isChosen && (
+                  <View style={styles.tick}>
+                    <Icon icon={Check} tone="onAccent" size={12} />
+                  </View>
+                )}
+              </View>
+              <Text variant="caption" tone={isChosen ? 'ink' : 'muted'}>
+                {capitalize(color)}
+              </Text>
+            </Touchable>
+          );
+        })}
+      </View>
+      {value !== null && (
+        <Button
+          label="Clear color"
+          variant="quiet"
+          style={styles.clear}
+          onPress={() => onChange(null)}
+        />
+      )}
+    </FieldFrame>
   );
 }
+
+const useStyles = themedStyles((colors) => ({
+  palette: { flexDirection: 'row', flexWrap: 'wrap', rowGap: space.sm, marginTop: space.sm },
+  option: { minWidth: '16.6%', minHeight: TOUCH_TARGET, alignItems: 'center', borderRadius: 8 },
+  ring: { padding: 2, borderRadius: 22, borderWidth: 2, borderColor: 'transparent' },
+  chosenRing: { borderColor: colors.accent },
+  swatch: { width: 34, height: 34, borderRadius: 17, borderWidth: 1, borderColor: colors.outline },
+  tick: {
+    position: 'absolute',
+    right: -4,
+    bottom: -2,
+    padding: 3,
+    borderRadius: 9,
+    backgroundColor: colors.accent,
+  },
+  // Level with the label, so that it moves nothing when it appears.
+  clear: { position: 'absolute', right: -space.md, top: -14 },
+}));

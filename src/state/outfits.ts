@@ -1,12 +1,11 @@
 import type { WhenTaken } from '@/data/outfits/commands';
-import { readOutfitsBefore, readWornOutfits } from '@/data/outfits/reads';
+import { readWornOutfits } from '@/data/outfits/reads';
 import type { Store } from '@/data/store';
 import type { Day } from '@/domain/day';
 import { isActive, type Item } from '@/domain/item';
 import { idsOf } from '@/domain/itemLookup';
 import type { Outfit, WornOutfit } from '@/domain/outfit';
 import { firstFreeDay, isDayLocked } from '@/domain/plan';
-import { REMEMBERED_OUTFITS } from '@/domain/suggestions/history';
 import { countOf } from '@/domain/text';
 import { ask } from '@/ui/dialog/ask';
 import { haptics } from '@/ui/haptics';
@@ -28,13 +27,6 @@ export function useWornOutfits(
   const today = useToday().day;
   const start = isDayLocked(from, today, useIsPremium()) ? firstFreeDay(today) : from;
   return useRead(['worn', start, to], (db) => readWornOutfits(db, start, to), options);
-}
-
-/** What habits are learned from. */
-export function useEarlierOutfits(day: Day, enabled = true): Outfit[] | undefined {
-  return useRead(['earlier', day], (db) => readOutfitsBefore(db, day, REMEMBERED_OUTFITS), {
-    enabled,
-  });
 }
 
 /** Gives a function that goes on to a day, by way of the paywall if the plan locks it. */

@@ -1,4 +1,5 @@
 import type { Collection, OpenCollection } from '@/domain/collection';
+import { indexById, itemsWithIds } from '@/domain/itemLookup';
 
 import { readItems } from '../items/reads';
 import type { Sql } from '../ports/database';
@@ -16,8 +17,21 @@ export function readCollections(db: Sql): Promise<Collection[]> {
   );
 }
 
-/** Null when there is no such collection. */
-export async function readCollection(db: Sql, id: string): Promise<OpenCollection | null> {
-  const collection = (await readCollections(db)).find((other) => other.id === id);
-  return collection ? { ...collection, items: await readItems(db, collection.itemIds) } : null;
+export interface CollectionFilter {
+  id?: string;
+  /** Only those that have this item. */
+  itemId?: string;
+}
+
+/** Newest first, with their items. */
+export async function readOpenCollections(
+  db: Sql,
+  { id, itemId }: CollectionFilter,
+): Promise<OpenCollection[]> {
+  const collections = (await readCollections(db)).filter(
+    (one) =>
+      (id === undefined || one.id === id) && (itemId === undefined || one.itemIds.includes(itemId)),
+  );
+  const items = await readItems(db, [...new Set(collections.flatMap(({ itemIds }) => itemIds))]);
+  return collections.map((one) => ({ ...one, items: itemsWithIds(indexById(items), one.itemIds) }));
 }

@@ -2,16 +2,17 @@ import { router } from 'expo-router';
 import CalendarX from 'lucide-react-native/icons/calendar-x';
 import { useMemo, type ReactElement } from 'react';
 
+import { inDressingOrder } from '@/domain/collage';
 import type { Day } from '@/domain/day';
 import { isActive, type Item } from '@/domain/item';
 import { idsOf } from '@/domain/itemLookup';
 import type { Outfit } from '@/domain/outfit';
 import { outfitKey } from '@/domain/suggestions/suggest';
-import { inDressingOrder } from '@/domain/collage';
 import { ItemGrid } from '@/parts/item/ItemGrid';
 import { useItemFinder } from '@/parts/outfit/useItemFinder';
 import { useFormat } from '@/state/locale';
 import { useOutfitCommands, useWornOutfits } from '@/state/outfits';
+import { useHabits } from '@/state/useHabits';
 import { useLeaveGuard } from '@/state/useLeaveGuard';
 import { useCatalog } from '@/state/wardrobe';
 import { Button } from '@/ui/Button';
@@ -21,7 +22,6 @@ import { goBack, Screen } from '@/ui/Screen';
 import { SAVE_BAR_FIELDS, SaveBar } from './SaveBar';
 import { Tray } from './Tray';
 import { useDraft } from './useDraft';
-import { useHabits } from './useHabits';
 
 const TITLE = 'Edit outfit';
 

@@ -14,6 +14,7 @@ import { useOutfitCommands, useWornOutfits } from '@/state/outfits';
 import { todayNow, useToday } from '@/state/today';
 import { useArrival } from '@/state/useArrival';
 import { useChosenDay } from '@/state/useChosenDay';
+import { useHabits } from '@/state/useHabits';
 import { useCatalog } from '@/state/wardrobe';
 import { Button } from '@/ui/Button';
 import { EmptyState } from '@/ui/EmptyState';
@@ -24,7 +25,6 @@ import { SAVE_BAR_FIELDS, SaveBar } from './SaveBar';
 import { NoSuggestions, SuggestionPanel } from './SuggestionPanel';
 import { Tray } from './Tray';
 import { NOTHING_PICKED, useDraft } from './useDraft';
-import { useHabits } from './useHabits';
 import { useSuggestions } from './useSuggestions';
 
 export function LogScreen(): ReactElement {

@@ -1,0 +1,126 @@
+import { router } from 'expo-router';
+import Pencil from 'lucide-react-native/icons/pencil';
+import SearchX from 'lucide-react-native/icons/search-x';
+import Trash from 'lucide-react-native/icons/trash';
+import { useState, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { deleteCollection, renameCollection } from '@/data/collections/commands';
+import { inDressingOrder } from '@/domain/collage';
+import type { OpenCollection } from '@/domain/collection';
+import { isActive, type Item } from '@/domain/item';
+import { capitalize } from '@/domain/text';
+import { Collage } from '@/parts/outfit/Collage';
+import { ItemList } from '@/parts/outfit/ItemList';
+import { NameSheet } from '@/parts/outfit/NameSheet';
+import { useOutfitCommands } from '@/state/outfits';
+import { useCommand } from '@/state/useCommand';
+import { Button, IconButton } from '@/ui/Button';
+import { Section } from '@/ui/Card';
+import { ask } from '@/ui/dialog/ask';
+import { EmptyState } from '@/ui/EmptyState';
+import { Row } from '@/ui/layout';
+import { goBack, Screen } from '@/ui/Screen';
+
+import { ByCategory } from './ByCategory';
+import { ChooseItemsButton } from './ChooseItemsButton';
+import { KINDS, summarize } from './kinds';
+import { PackingList } from './PackingList';
+import { useOpenCollections } from './useOpenCollections';
+
+function WearTodayButton({ items }: { items: readonly Item[] }): ReactElement {
+  const { wearToday, busy } = useOutfitCommands();
+  const wear = async (): Promise<void> => {
+    const date = await wearToday(items);
+    if (date !== null) router.dismissTo({ pathname: '/calendar', params: { date } });
+  };
+  return (
+    <Button label="Wear today" grow busy={busy} disabled={!items.some(isActive)} onPress={wear} />
+  );
+}
+
+function Actions({ collection: { id, kind, name } }: { collection: OpenCollection }): ReactElement {
+  const [isRenaming, setRenaming] = useState(false);
+  const { run } = useCommand();
+  const remove = async (): Promise<void> => {
+    const choice = await ask({
+      title: `Delete “${name}”?`,
+      message: 'The clothes stay in your wardrobe.',
+      choices: ['Delete'],
+      destructive: 'Delete',
+    });
+    if (choice && (await run((store) => deleteCollection(store, id))).ok) goBack();
+  };
+  return (
+    <>
+      <IconButton label="Rename" icon={Pencil} onPress={() => setRenaming(true)} />
+      <IconButton label="Delete" icon={Trash} onPress={remove} />
+      {isRenaming && (
+        <NameSheet
+          title={`Rename this ${KINDS[kind].one}`}
+          confirmLabel="Save"
+          initialName={name}
+          save={(store, typed) => renameCollection(store, id, typed)}
+          onClose={() => setRenaming(false)}
+        />
+      )}
+    </>
+  );
+}
+
+export function CollectionScreen({ id }: { id: string }): ReactElement {
+  const found = useOpenCollections({ id });
+  const collection = found?.[0];
+  if (collection === undefined) {
+    return (
+      <Screen title="Collections">
+        {found && (
+          <EmptyState icon={SearchX} title="This one has been deleted">
+            <Button label="See the others" onPress={() => router.dismissTo('/collections')} />
+          </EmptyState>
+        )}
+      </Screen>
+    );
+  }
+
+  const { kind, name, items } = collection;
+  const active = items.filter(isActive);
+  const archived = items.filter((item) => !isActive(item));
+  return (
+    <Screen
+      title={name}
+      subtitle={`${capitalize(KINDS[kind].one)} · ${summarize(collection)}`}
+      actions={<Actions collection={collection} />}
+      footer={
+        kind !== 'packing' && (
+          <Row wrap>
+            <ChooseItemsButton collection={collection} />
+            {kind === 'look' ? (
+              <WearTodayButton items={items} />
+            ) : (
+              <Button
+                label="Show in Wardrobe"
+                grow
+                onPress={() => router.dismissTo({ pathname: '/', params: { collection: id } })}
+              />
+            )}
+          </Row>
+        )
+      }
+    >
+      {kind !== 'packing' && active.length > 0 && <Collage items={active} style={styles.collage} />}
+      {kind === 'look' && active.length > 0 && <ItemList items={inDressingOrder(active)} />}
+      {kind === 'capsule' && (
+        <ByCategory items={active}>{(group) => <ItemList items={group} />}</ByCategory>
+      )}
+      {kind === 'packing' && <PackingList list={collection} active={active} />}
+      {archived.length > 0 && (
+        <Section title="Archived" footnote="These are left out until they return to your wardrobe.">
+          <ItemList items={archived} />
+        </Section>
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ collage: { width: '76%', maxWidth: 360, alignSelf: 'center' } });

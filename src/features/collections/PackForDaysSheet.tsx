@@ -1,0 +1,98 @@
+import Minus from 'lucide-react-native/icons/minus';
+import Plus from 'lucide-react-native/icons/plus';
+import { useMemo, useState, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { setCollectionItems } from '@/data/collections/commands';
+import { inDressingOrder } from '@/domain/collage';
+import type { Collection } from '@/domain/collection';
+import { addDays } from '@/domain/day';
+import { isActive, type Item } from '@/domain/item';
+import { idsOf, itemsWithIds } from '@/domain/itemLookup';
+import { outfitCount } from '@/domain/outfit';
+import { MAX_TRIP_DAYS, proposePacking } from '@/domain/suggestions/packing';
+import { countOf } from '@/domain/text';
+import { ItemGrid } from '@/parts/item/ItemGrid';
+import { useToday } from '@/state/today';
+import { useCommand } from '@/state/useCommand';
+import { useHabits } from '@/state/useHabits';
+import { useCatalog } from '@/state/wardrobe';
+import { Button, IconButton } from '@/ui/Button';
+import { Column, Row } from '@/ui/layout';
+import { Sheet } from '@/ui/Sheet';
+import { Text } from '@/ui/Text';
+import { MAX_WIDTH, space } from '@/ui/theme';
+
+const USUAL_TRIP_DAYS = 5;
+
+function describe(listed: readonly Item[], added: readonly Item[], days: number): string {
+  const outfits = outfitCount([...listed, ...added]);
+  const made = countOf(outfits, 'outfit');
+  if (outfits === 0)
+    return 'An outfit takes a top and a bottom, or a dress. Add some to your wardrobe.';
+  if (outfits < days) return `Your whole wardrobe makes ${made}, so some days will repeat.`;
+  if (added.length === 0) return `The list already makes ${made}.`;
+  const pieces = countOf(added.length, listed.length > 0 ? 'more piece' : 'piece');
+  return `With ${pieces} you have ${made}.`;
+}
+
+interface PackForDaysSheetProps {
+  list: Collection;
+  onClose: () => void;
+}
+
+export function PackForDaysSheet({ list, onClose }: PackForDaysSheetProps): ReactElement {
+  const [days, setDays] = useState(USUAL_TRIP_DAYS);
+  const habits = useHabits(useCatalog(), addDays(useToday().day, 1));
+  const { run, busy } = useCommand();
+  const proposal = useMemo(() => {
+    if (habits === undefined) return undefined;
+    const listed = itemsWithIds(habits.itemsById, list.itemIds).filter(isActive);
+    return { listed, added: inDressingOrder(proposePacking(habits, listed, days)) };
+  }, [habits, list.itemIds, days]);
+  const added = proposal?.added ?? [];
+
+  const add = async (): Promise<void> => {
+    const itemIds = [...list.itemIds, ...idsOf(added)];
+    if ((await run((store) => setCollectionItems(store, list.id, itemIds))).ok) onClose();
+  };
+  return (
+    <Sheet
+      title={`Pack for ${countOf(days, 'day')}`}
+      scroll={false}
+      footer={
+        <Button label="Add to the list" busy={busy} disabled={added.length === 0} onPress={add} />
+      }
+      onClose={onClose}
+    >
+      <Column gap="xs" style={styles.controls}>
+        <Row justify="center">
+          <IconButton
+            label="Fewer days"
+            icon={Minus}
+            disabled={days === 1}
+            onPress={() => setDays(days - 1)}
+          />
+          <Text variant="display" center style={styles.days}>
+            {days}
+          </Text>
+          <IconButton
+            label="More days"
+            icon={Plus}
+            disabled={days === MAX_TRIP_DAYS}
+            onPress={() => setDays(days + 1)}
+          />
+        </Row>
+        <Text variant="detail" tone="muted" center aria-live="polite">
+          {proposal && describe(proposal.listed, added, days)}
+        </Text>
+      </Column>
+      <ItemGrid items={added} maxWidth={MAX_WIDTH.reading} />
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  controls: { paddingHorizontal: space.lg, paddingBottom: space.md },
+  days: { minWidth: 64 },
+});

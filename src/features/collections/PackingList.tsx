@@ -1,0 +1,109 @@
+import Circle from 'lucide-react-native/icons/circle';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import Layers from 'lucide-react-native/icons/layers';
+import Luggage from 'lucide-react-native/icons/luggage';
+import { useState, type ReactElement } from 'react';
+
+import { setPacked } from '@/data/collections/commands';
+import type { Collection } from '@/domain/collection';
+import type { Item } from '@/domain/item';
+import { outfitCount } from '@/domain/outfit';
+import { countOf } from '@/domain/text';
+import { ItemRow } from '@/parts/item/ItemRow';
+import { useCommand } from '@/state/useCommand';
+import { Button } from '@/ui/Button';
+import { List } from '@/ui/Card';
+import { haptics } from '@/ui/haptics';
+import { Icon } from '@/ui/Icon';
+import { Column, Row } from '@/ui/layout';
+import { ProgressBar } from '@/ui/ProgressBar';
+import { Text } from '@/ui/Text';
+
+import { AddCollectionSheet } from './AddCollectionSheet';
+import { ByCategory } from './ByCategory';
+import { ChooseItemsButton } from './ChooseItemsButton';
+import { PackForDaysSheet } from './PackForDaysSheet';
+
+// Each row runs its own command, so that quick ticks on several rows all count.
+function PackingRow({ list, item }: { list: Collection; item: Item }): ReactElement {
+  const { run } = useCommand();
+  const isPacked = list.packedIds.includes(item.id);
+  const tick = (): Promise<unknown> => {
+    haptics.select();
+    return run((store) => setPacked(store, list.id, [item.id], !isPacked));
+  };
+  return (
+    <ItemRow
+      item={item}
+      role="checkbox"
+      aria-checked={isPacked}
+      trailing={
+        <Icon
+          icon={isPacked ? CircleCheck : Circle}
+          tone={isPacked ? 'accent' : 'muted'}
+          size={26}
+        />
+      }
+      onPress={tick}
+    />
+  );
+}
+
+function headline(active: readonly Item[]): string {
+  if (active.length === 0) return 'What are you taking?';
+  const verb = active.length === 1 ? 'makes' : 'make';
+  return `${countOf(active.length, 'piece')} ${verb} ${countOf(outfitCount(active), 'outfit')}`;
+}
+
+export function PackingList({ list, active }: { list: Collection; active: Item[] }): ReactElement {
+  const [sheet, setSheet] = useState<'days' | 'collection' | null>(null);
+  const { run } = useCommand();
+  const packed = active.filter(({ id }) => list.packedIds.includes(id));
+  const close = (): void => setSheet(null);
+  return (
+    <>
+      <Column>
+        <Text variant="title" level={2} aria-live="polite">
+          {headline(active)}
+        </Text>
+        {active.length > 0 && <ProgressBar label="Packed" share={packed.length / active.length} />}
+        <Column gap="sm">
+          <Button
+            label="Pack for a number of days"
+            icon={Luggage}
+            variant={active.length === 0 ? 'primary' : 'secondary'}
+            onPress={() => setSheet('days')}
+          />
+          <Row wrap>
+            <ChooseItemsButton collection={list} />
+            <Button
+              label="Looks and capsules"
+              icon={Layers}
+              variant="secondary"
+              grow
+              onPress={() => setSheet('collection')}
+            />
+          </Row>
+        </Column>
+      </Column>
+      <ByCategory items={active}>
+        {(group) => (
+          <List>
+            {group.map((item) => (
+              <PackingRow key={item.id} list={list} item={item} />
+            ))}
+          </List>
+        )}
+      </ByCategory>
+      {packed.length > 0 && (
+        <Button
+          label="Untick everything"
+          variant="quiet"
+          onPress={() => run((store) => setPacked(store, list.id, list.itemIds, false))}
+        />
+      )}
+      {sheet === 'days' && <PackForDaysSheet list={list} onClose={close} />}
+      {sheet === 'collection' && <AddCollectionSheet list={list} onClose={close} />}
+    </>
+  );
+}

@@ -7,6 +7,7 @@ import { COLOR_SWATCHES } from '@/domain/item';
 import { exportBytes } from '../../tests/support/backups';
 import { smallPhoto } from '../../tests/support/smallPhoto';
 import { addItem, testStore } from '../../tests/support/testStore';
+import { button, chooseFiles } from './app';
 
 /** The clock of the wardrobe being built. Set `now` to add an item or an outfit in the past. */
 type World = Awaited<ReturnType<typeof testStore>>['world'];
@@ -18,28 +19,23 @@ export async function seedItem(store: Store, fields: Partial<ItemInput> = {}): P
 }
 
 /** Presses "Import backup" and chooses the file. */
-export async function chooseBackup(page: Page, file: string | Buffer): Promise<void> {
-  const chooser = page.waitForEvent('filechooser');
-  await page.getByRole('button', { name: 'Import backup' }).click();
-  const files =
-    typeof file === 'string'
-      ? file
-      : { name: 'backup.zip', mimeType: 'application/zip', buffer: file };
-  await (await chooser).setFiles(files);
+export function chooseBackup(page: Page, file: string | Buffer): Promise<void> {
+  const name = { name: 'backup.zip', mimeType: 'application/zip' };
+  return chooseFiles(
+    page,
+    'Import backup',
+    typeof file === 'string' ? file : { ...name, buffer: file },
+  );
 }
 
 /** Restores a backup, given as a path or as bytes, and leaves the page on Settings. */
 export async function restore(page: Page, file: string | Buffer, timeout = 30_000): Promise<void> {
   await page.goto('/settings');
-  const start = page.getByRole('button', { name: 'Start', exact: true });
-  await start.or(page.getByRole('button', { name: 'Import backup' })).waitFor();
-  if (await start.isVisible()) {
-    await start.click();
-    await expect(start).toBeHidden();
-    await page.goto('/settings');
-  }
+  const start = button(page, 'Start');
+  await start.or(button(page, 'Import backup')).waitFor();
+  if (await start.isVisible()) await start.click();
   await chooseBackup(page, file);
-  await page.getByRole('dialog').getByRole('button', { name: 'Import' }).click({ timeout });
+  await button(page, 'Import').click({ timeout });
   await expect(page.getByText('Backup restored')).toBeVisible({ timeout });
 }
 

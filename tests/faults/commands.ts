@@ -12,7 +12,7 @@ import { addSamples, clearSamples } from '@/data/samples/commands';
 import { importRows } from '@/data/spreadsheet/commands';
 import type { Store } from '@/data/store';
 import { createTag, deleteTag, renameTag } from '@/data/tags/commands';
-import { addWaitingPhoto } from '@/data/waiting/arrivals';
+import { addWaitingPhotos } from '@/data/waiting/arrivals';
 import { changeWaiting, removeWaiting, storeGuesses } from '@/data/waiting/commands';
 import { saveWaiting } from '@/data/waiting/save';
 import type { Guess } from '@/domain/recognition/guess';
@@ -29,7 +29,7 @@ export type SweptCommand = Step | { before: Step; run: Step };
 
 const withSamples: Step = (store) => addSamples(store, 'USD', async (key) => fakePhoto(key));
 const photo = fakePhoto('new');
-const incoming = { fileName: 'tee.jpg', photo, currency: 'USD' };
+const incoming = { fileName: 'tee.jpg', photo };
 const guess: Guess = {
   category: { choices: ['top'], sure: true },
   color: { choices: ['red'], sure: true },
@@ -48,14 +48,14 @@ export const SWEPT_COMMANDS: Record<string, SweptCommand> = {
   recategorizeItems: (store, { shirt, jeans }) => recategorizeItems(store, [shirt, jeans], 'bag'),
   retagItems: (store, { shirt, jeans, summer, work }) => retagItems(store, [shirt, jeans], { add: [summer], remove: [work] }),
 
-  'addWaitingPhoto (new)': (store) => addWaitingPhoto(store, incoming),
-  'addWaitingPhoto (replace)': (store, { waiting }) => addWaitingPhoto(store, { ...incoming, entryId: waiting }),
+  'addWaitingPhotos (new)': (store) => addWaitingPhotos(store, [incoming], 'USD'),
+  'addWaitingPhotos (replace)': (store, { waiting }) => addWaitingPhotos(store, [{ ...incoming, entryId: waiting }], 'USD'),
   changeWaiting: (store, { waiting }) => changeWaiting(store, [waiting], { color: 'red', addTags: ['Silk'] }),
   storeGuesses: (store, { scarfPhoto }) => storeGuesses(store, new Map([[scarfPhoto, guess]])),
   removeWaiting: (store, { waiting }) => removeWaiting(store, [waiting]),
   saveWaiting: (store) => saveWaiting(store),
   importRows: {
-    before: (store) => addWaitingPhoto(store, incoming),
+    before: (store) => addWaitingPhotos(store, [incoming], 'USD'),
     run: (store) => importRows(store, readCsv('Name,Photo\nTee,tee.jpg\nCap,').rows),
   },
 

@@ -1,25 +1,12 @@
 import { recordExport } from '@/data/backup/reminder';
 import { todayOn } from '@/data/ports/clock';
-import type { OutgoingFile } from '@/data/ports/files';
 import { isOutOfSpace } from '@/data/storageError';
 import type { Store } from '@/data/store';
 import { backupTools } from '@/device/backupTools';
-import { saveToFolder, shareFile } from '@/device/files';
 import { UserError } from '@/domain/errors';
 import { countOf } from '@/domain/text';
 import type { Steps } from '@/parts/backup/useJob';
-import { ask } from '@/ui/dialog/ask';
-
-/** False if the user backs out. */
-async function handOver(file: OutgoingFile): Promise<boolean> {
-  if (saveToFolder) {
-    const choice = await ask({ title: 'Export backup', choices: ['Save to a folder', 'Share'] });
-    if (choice === null) return false;
-    if (choice === 'Save to a folder') return saveToFolder(file);
-  }
-  await shareFile(file);
-  return true;
-}
+import { sendFile } from '@/state/sendFile';
 
 function explainFailure(error: unknown): never {
   if (!isOutOfSpace(error)) throw error;
@@ -31,7 +18,7 @@ function explainFailure(error: unknown): never {
 /** Gives the message to show, or null if the user backs out. */
 export async function sendBackup(store: Store, steps: Steps): Promise<string | null> {
   let missingPhotos = 0;
-  const sent = await handOver({
+  const sent = await sendFile('Export backup', {
     name: `wardrobe-backup-${todayOn(store.clock).day}.zip`,
     kind: 'backup',
     async writeTo(write) {

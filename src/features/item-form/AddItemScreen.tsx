@@ -11,7 +11,7 @@ import { useItem } from '@/state/wardrobe';
 import { goBack, Screen } from '@/ui/Screen';
 import { toast } from '@/ui/toast';
 
-import { blankValues, valuesOf } from './formValues';
+import { blankValues, valuesOf } from '@/parts/fields/formValues';
 import { ItemForm } from './ItemForm';
 import { useResumedDraft } from './useResumedDraft';
 

@@ -7,7 +7,7 @@ import { useCurrency } from '@/state/preferences';
 import { useItem } from '@/state/wardrobe';
 import { Screen } from '@/ui/Screen';
 
-import { valuesOf } from './formValues';
+import { valuesOf } from '@/parts/fields/formValues';
 import { ItemForm } from './ItemForm';
 import { useResumedDraft } from './useResumedDraft';
 

@@ -17,9 +17,9 @@ import { haptics } from '@/ui/haptics';
 import { Row } from '@/ui/layout';
 import { Screen } from '@/ui/Screen';
 
-import { DetailFields, type ChangeValues } from './DetailFields';
+import { DetailFields, type ChangeValues } from '@/parts/fields/DetailFields';
 import { DRAFT } from './draft';
-import { readValues, type FormValues } from './formValues';
+import { readValues, type FormValues } from '@/parts/fields/formValues';
 import { PhotoField } from './PhotoField';
 import { useFieldAnchors } from './useFieldAnchors';
 import { usePhotoChoice } from './usePhotoChoice';

@@ -1,6 +1,5 @@
 import type { Day } from '@/domain/day';
 import type { FieldMessages } from '@/domain/errors';
-import type { Item } from '@/domain/item';
 import { itemProblems, type ItemInput } from '@/domain/itemInput';
 import { parsePrice, priceText } from '@/domain/money';
 
@@ -27,7 +26,7 @@ export function blankValues(currency: string): FormValues {
 }
 
 /** An item keeps the currency it was priced in. One without a price takes `currency`. */
-export function valuesOf(item: Item, currency: string, decimalSeparator: string): FormValues {
+export function valuesOf(item: ItemInput, currency: string, decimalSeparator: string): FormValues {
   const { name, category, color, brand, size, purchaseDate, favorite, tagIds } = item;
   return {
     ...blankValues(currency),

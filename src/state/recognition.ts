@@ -1,4 +1,7 @@
+import pLimit from 'p-limit';
+
 import type { Recognizer } from '@/data/ports/recognizer';
+import { describeSomePhotos } from '@/data/recognition/describePhotos';
 import { readExamples } from '@/data/recognition/reads';
 import type { Store } from '@/data/store';
 import type { Descriptor } from '@/domain/recognition/descriptor';
@@ -30,4 +33,19 @@ export async function recognizePhoto(store: Store, thumb: Uint8Array): Promise<R
 
 export async function guessPhoto(store: Store, thumb: Uint8Array): Promise<Guess | null> {
   return (await recognizePhoto(store, thumb))?.guess ?? null;
+}
+
+const onePassAtATime = pLimit(1);
+
+/** Describes every photo that lacks a descriptor. The runtime loads only if there is one. */
+export function describePhotos(store: Store): Promise<void> {
+  const analyze: Recognizer['analyze'] = async (thumb) => (await loadRecognizer()).analyze(thumb);
+  return onePassAtATime(async () => {
+    try {
+      while (await describeSomePhotos(store, { analyze }));
+    } catch (error) {
+      // Descriptors are derived, so nothing is lost. The next change or launch tries again.
+      console.warn('Photos could not be described.', error);
+    }
+  });
 }

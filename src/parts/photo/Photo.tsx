@@ -21,6 +21,7 @@ export function Photo({
   style,
   fit = 'cover',
   label,
+  onShape,
 }: PhotoProps & { photoId: string }): ReactElement {
   const key = `${photoId}/${variant}`;
   const [found, setFound] = useState<Found>();
@@ -45,7 +46,13 @@ export function Photo({
         </View>
       ) : (
         uri && (
-          <Picture uri={uri} fit={fit} label={label} onError={() => setFound({ key, uri: null })} />
+          <Picture
+            uri={uri}
+            fit={fit}
+            label={label}
+            onShape={onShape}
+            onError={() => setFound({ key, uri: null })}
+          />
         )
       )}
     </View>

@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 
 import type { PictureProps } from './photoProps';
 
-export function Picture({ uri, fit, label, onError }: PictureProps): ReactElement {
+export function Picture({ uri, fit, label, onShape, onError }: PictureProps): ReactElement {
   return (
     <Image
       source={{ uri }}
@@ -16,6 +16,7 @@ export function Picture({ uri, fit, label, onError }: PictureProps): ReactElemen
       accessible={label !== undefined}
       accessibilityLabel={label}
       accessibilityIgnoresInvertColors
+      onLoad={onShape && (({ source }) => onShape(source.width / source.height))}
       onError={onError}
     />
   );

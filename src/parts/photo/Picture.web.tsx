@@ -8,7 +8,7 @@ const STYLES: Record<PhotoFit, CSSProperties> = {
   contain: { ...FILL, objectFit: 'contain' },
 };
 
-export function Picture({ uri, fit, label, onError }: PictureProps): ReactElement {
+export function Picture({ uri, fit, label, onShape, onError }: PictureProps): ReactElement {
   // The key matters: a reused element shows its old picture until the new one loads.
   return (
     <img
@@ -17,6 +17,9 @@ export function Picture({ uri, fit, label, onError }: PictureProps): ReactElemen
       alt={label ?? ''}
       style={STYLES[fit]}
       draggable={false}
+      onLoad={
+        onShape && (({ currentTarget: img }) => onShape(img.naturalWidth / img.naturalHeight))
+      }
       onError={onError}
     />
   );

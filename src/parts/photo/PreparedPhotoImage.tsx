@@ -24,12 +24,13 @@ export function PreparedPhotoImage({
   style,
   fit = 'cover',
   label,
+  onShape,
 }: PhotoProps & { photo: PreparedPhoto }): ReactElement {
   const bytes = photo[variant];
   const uri = useMemo(() => jpegDataUri(bytes), [bytes]);
   return (
     <View style={[styles.frame, style]}>
-      <Picture uri={uri} fit={fit} label={label} />
+      <Picture uri={uri} fit={fit} label={label} onShape={onShape} />
     </View>
   );
 }

@@ -11,12 +11,13 @@ export interface PhotoProps {
   fit?: PhotoFit;
   /** Without it the photo is decoration, hidden from screen readers. */
   label?: string;
+  /** Called when the picture has loaded. */
+  onShape?: (widthOverHeight: number) => void;
 }
 
 /** A picture that fills its parent. */
-export interface PictureProps {
+export interface PictureProps extends Pick<PhotoProps, 'label' | 'onShape'> {
   uri: string;
   fit: PhotoFit;
-  label?: string;
   onError?: () => void;
 }

@@ -1,0 +1,108 @@
+import fc from 'fast-check';
+import sharp from 'sharp';
+
+import { UserError } from '@/domain/errors';
+import { jpegOrientation, withoutMetadata } from '@/domain/jpeg';
+import { MAX_PHOTO_BYTES } from '@/domain/photo';
+import { checkPhotoFile, checkPhotoLength } from '@/domain/photoFile';
+
+import {
+  firstHalf,
+  heicShell,
+  locatedJpeg,
+  motionPhoto,
+  orientedJpeg,
+  pngClaiming,
+  quartered,
+} from '../support/photos';
+
+const FILES = {
+  jpeg: () => quartered().jpeg().toBuffer(),
+  'progressive jpeg': () => quartered().jpeg({ progressive: true }).toBuffer(),
+  png: () => quartered().png().toBuffer(),
+  webp: () => quartered().webp().toBuffer(),
+  gif: () => quartered().gif().toBuffer(),
+  avif: () => quartered().avif({ effort: 0 }).toBuffer(),
+  heic: heicShell,
+};
+
+test.each(Object.entries(FILES))(
+  'a %s is accepted whole and refused cut short',
+  async (kind, make) => {
+    const file = await make();
+    expect(checkPhotoFile('a', file)).toEqual({
+      type: kind.split(' ').pop(),
+      width: 240,
+      height: 320,
+    });
+    for (let length = 0; length < file.length; length += 7) {
+      expect(() => checkPhotoFile('coat', file.subarray(0, length))).toThrow(
+        /“coat” is not a readable/,
+      );
+    }
+  },
+);
+
+test('not a photo: half a JPEG is refused though its EXIF preview is whole', async () => {
+  const preview = await quartered(16, 16).jpeg().toBuffer();
+  const photo = await quartered(2400, 3200).jpeg().toBuffer();
+  const exif = Buffer.concat([Buffer.from([0xff, 0xe1, 0, 0]), Buffer.from('Exif\0\0'), preview]);
+  exif.writeUInt16BE(exif.length - 2, 2);
+  const file = Buffer.concat([photo.subarray(0, 2), exif, photo.subarray(2)]);
+  expect(checkPhotoFile('a.jpg', file).width).toBe(2400);
+  expect(() => checkPhotoFile('a.jpg', firstHalf(file))).toThrow(/part of the file is missing/);
+});
+
+test('not a photo: text is refused by name', () => {
+  expect(() => checkPhotoFile('notes.jpg', Buffer.from('Buy socks'))).toThrow(/“notes.jpg” is not/);
+});
+
+test('a motion photo is accepted', async () => {
+  expect(checkPhotoFile('a.jpg', await motionPhoto()).type).toBe('jpeg');
+});
+
+test('the limits are 100 MB and 200 megapixels', async () => {
+  expect(() => checkPhotoLength('a.jpg', MAX_PHOTO_BYTES)).not.toThrow();
+  expect(() => checkPhotoLength('a.jpg', MAX_PHOTO_BYTES + 1)).toThrow(/“a.jpg” .* 100 MB/);
+  const [atLimit, past] = [await pngClaiming(20_000, 10_000), await pngClaiming(20_001, 10_000)];
+  expect(checkPhotoFile('a.png', atLimit).width).toBe(20_000);
+  expect(() => checkPhotoFile('a.png', past)).toThrow(/“a.png” .* 200 megapixels/);
+});
+
+test('a damaged file is accepted or refused, and never crashes the reader', async () => {
+  const files = await Promise.all([locatedJpeg, ...Object.values(FILES)].map((make) => make()));
+  const damage = fc.array(fc.tuple(fc.nat(300), fc.nat(255)), { maxLength: 12 });
+  fc.assert(
+    fc.property(fc.constantFrom(...files), damage, (file, changes) => {
+      const bytes = new Uint8Array(file);
+      for (const [at, value] of changes) bytes[at] = value;
+      try {
+        if (checkPhotoFile('a', bytes).type !== 'jpeg') return;
+      } catch (error) {
+        return expect(error).toBeInstanceOf(UserError);
+      }
+      expect([1, 2, 3, 4, 5, 6, 7, 8]).toContain(jpegOrientation(bytes));
+    }),
+    { numRuns: 3000 },
+  );
+});
+
+test.each([1, 2, 3, 4, 5, 6, 7, 8])('orientation %i is read', async (orientation) => {
+  expect(jpegOrientation(await orientedJpeg(orientation))).toBe(orientation);
+});
+
+test('orientation is read from big-endian EXIF too', () => {
+  const exif = '457869660000 4d4d002a00000008 0001 0112000300000001 00060000 00000000';
+  const jpeg = Buffer.from(`ffd8 ffe10022 ${exif} ffda0002`.replaceAll(' ', ''), 'hex');
+  expect(jpegOrientation(jpeg)).toBe(6);
+});
+
+test('location: metadata is removed and the pixels stay', async () => {
+  const located = await locatedJpeg();
+  const clean = withoutMetadata(located);
+  expect((await sharp(located).metadata()).exif).toBeDefined();
+  expect((await sharp(clean).metadata()).exif).toBeUndefined();
+  expect((await sharp(clean).raw().toBuffer()).equals(await sharp(located).raw().toBuffer())).toBe(
+    true,
+  );
+});

@@ -1,0 +1,36 @@
+import { Directory, File, Paths } from 'expo-file-system';
+import { Image } from 'expo-image';
+
+import { photoStore } from '@/device/photoStore';
+
+import { describePhotoStore } from './photoStoreSuite';
+
+// The file system is the in-memory one that expo-file-system ships for tests.
+jest.mock('expo-image', () => ({ Image: { clearMemoryCache: jest.fn() } }));
+
+describePhotoStore('on a phone', photoStore);
+
+test('a removed photo leaves the image cache', async () => {
+  jest.mocked(Image.clearMemoryCache).mockClear();
+  await photoStore.remove(['a']);
+  expect(Image.clearMemoryCache).toHaveBeenCalled();
+});
+
+test('moved storage: every photo loads after the documents folder gets a new path', async () => {
+  await photoStore.write('a', 'thumb', Uint8Array.of(4));
+  const moved = new Directory('file:///mock/updated/');
+  moved.create({ intermediates: true });
+  await new Directory(Paths.document, 'photos').move(moved);
+  jest.spyOn(Paths, 'document', 'get').mockReturnValue(moved);
+
+  // The next launch loads the app's modules again, over the same disk.
+  const fileSystem = jest.requireActual<object>('expo-file-system');
+  jest.resetModules();
+  jest.doMock('expo-file-system', () => fileSystem);
+  const { knownPhotoUri } =
+    jest.requireActual<typeof import('@/device/photoUri')>('@/device/photoUri');
+
+  const uri = knownPhotoUri('a', 'thumb')!;
+  expect(uri).toBe('file:///mock/updated/photos/a.thumb.jpg');
+  expect([...(await new File(uri).bytes())]).toEqual([4]);
+});

@@ -1,0 +1,40 @@
+import 'fake-indexeddb/auto';
+
+import { resolveObjectURL } from 'node:buffer';
+
+import { photoStore } from '@/device/photoStore.web';
+import { knownPhotoUri, loadPhotoUri } from '@/device/photoUri.web';
+
+import { memoryPhotos } from '../support/memoryPhotos';
+import { describePhotoStore } from './photoStoreSuite';
+
+const persist = jest.fn(async () => true);
+Object.defineProperty(globalThis, 'navigator', { value: { storage: { persist } } });
+
+describePhotoStore('in memory', memoryPhotos());
+describePhotoStore('in the browser', photoStore);
+
+test('the browser is asked once to keep its storage', async () => {
+  await photoStore.write('a', 'full', Uint8Array.of(1));
+  await photoStore.write('a', 'thumb', Uint8Array.of(1));
+  expect(persist).toHaveBeenCalledTimes(1);
+});
+
+test('a removed photo can no longer be shown', async () => {
+  await photoStore.write('b', 'thumb', Uint8Array.of(1));
+  const uri = await loadPhotoUri('b', 'thumb');
+  expect(resolveObjectURL(uri!)?.size).toBe(1);
+  await photoStore.remove(['b']);
+  expect(resolveObjectURL(uri!)).toBeUndefined();
+  expect(await loadPhotoUri('b', 'thumb')).toBeNull();
+});
+
+test('scrolling past many photos keeps only those seen last', async () => {
+  const uris = [];
+  for (let index = 0; index < 1000; index += 1) {
+    await photoStore.write(`p${index}`, 'thumb', Uint8Array.of(1));
+    uris.push(await loadPhotoUri(`p${index}`, 'thumb'));
+    knownPhotoUri('p0', 'thumb');
+  }
+  expect(uris.filter((uri) => resolveObjectURL(uri!))).toEqual([uris[0], ...uris.slice(-599)]);
+});

@@ -1,0 +1,1 @@
+export { AddManyScreen as default } from '@/features/waiting/AddManyScreen';

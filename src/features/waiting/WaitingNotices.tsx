@@ -1,0 +1,57 @@
+import Camera from 'lucide-react-native/icons/camera';
+import Copy from 'lucide-react-native/icons/copy';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { countOf } from '@/domain/text';
+import type { WaitingItem } from '@/domain/waiting';
+import { Button } from '@/ui/Button';
+import { Column } from '@/ui/layout';
+import { Notice } from '@/ui/Notice';
+import { space } from '@/ui/theme';
+
+import { IntakeFailures } from './IntakeStatus';
+
+interface WaitingNoticesProps {
+  entries: readonly WaitingItem[];
+  failures: readonly string[];
+  onStartLoop: () => void;
+  onSelect: (entries: readonly WaitingItem[]) => void;
+}
+
+/** What needs the user's attention, above the grid. */
+export function WaitingNotices({
+  entries,
+  failures,
+  onStartLoop,
+  onSelect,
+}: WaitingNoticesProps): ReactElement {
+  const bare = entries.filter((entry) => entry.photoId === null);
+  const repeats = entries.filter((entry) => entry.isRepeat);
+  const hint = bare.some((entry) => entry.fileName !== '')
+    ? ' Choose the files that your spreadsheet names, or go one by one.'
+    : '';
+  return (
+    <Column gap="sm" style={styles.notices}>
+      <IntakeFailures failures={failures} />
+      {bare.length > 0 && (
+        <Notice
+          icon={Camera}
+          message={`${countOf(bare.length, 'garment needs', 'garments need')} a photo.${hint}`}
+        >
+          <Button label="One by one" variant="quiet" onPress={onStartLoop} />
+        </Notice>
+      )}
+      {repeats.length > 0 && (
+        <Notice
+          icon={Copy}
+          message={`${countOf(repeats.length, 'photo was', 'photos were')} already added.`}
+        >
+          <Button label="Select repeats" variant="quiet" onPress={() => onSelect(repeats)} />
+        </Notice>
+      )}
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({ notices: { paddingBottom: space.sm } });

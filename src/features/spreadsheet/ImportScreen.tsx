@@ -1,0 +1,34 @@
+import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
+import { useEffect, type ReactElement } from 'react';
+
+import { useCurrency } from '@/state/preferences';
+import { Button } from '@/ui/Button';
+import { EmptyState } from '@/ui/EmptyState';
+import { Notice } from '@/ui/Notice';
+import { Screen } from '@/ui/Screen';
+import { useSignal } from '@/ui/signal';
+
+import { chosenSheet, useSheetChooser } from './chosenSheet';
+import { SheetPreview } from './SheetPreview';
+
+export function ImportScreen(): ReactElement | null {
+  const sheet = useSignal(chosenSheet);
+  const currency = useCurrency();
+  const { choose, error } = useSheetChooser();
+  useEffect(() => () => chosenSheet.set(null), []);
+
+  if (currency === undefined) return null;
+  if (sheet) return <SheetPreview sheet={sheet} currency={currency} />;
+  return (
+    <Screen title="Spreadsheet">
+      {error !== undefined && <Notice error message={error} />}
+      <EmptyState
+        icon={FileSpreadsheet}
+        title="Bring your own list"
+        message="Save it as CSV, with one garment in each row. You will see how it is read before anything is added."
+      >
+        <Button label="Choose a file" onPress={choose} />
+      </EmptyState>
+    </Screen>
+  );
+}

@@ -1,0 +1,61 @@
+import { FlashList } from '@shopify/flash-list';
+import { useState, type ReactElement } from 'react';
+
+import { useFormat } from '@/state/locale';
+import { Button } from '@/ui/Button';
+import { List, ListRow, Section, type ListRowProps } from '@/ui/Card';
+import { Sheet } from '@/ui/Sheet';
+
+interface LongListProps<T> {
+  title: string;
+  footnote?: string;
+  entries: readonly T[];
+  /** How many are shown before "See all". */
+  shown: number;
+  rowFor: (entry: T) => ListRowProps;
+}
+
+/** A section with the first few rows of a list. The rest open in a sheet, however many they are. */
+export function LongList<T>({
+  title,
+  footnote,
+  entries,
+  shown,
+  rowFor,
+}: LongListProps<T>): ReactElement | null {
+  const format = useFormat();
+  const [isOpen, setOpen] = useState(false);
+  if (entries.length === 0) return null;
+
+  const renderItem = ({ item }: { item: T }): ReactElement => {
+    const { onPress, ...row } = rowFor(item);
+    const leave = (): void => {
+      setOpen(false);
+      onPress?.();
+    };
+    return <ListRow {...row} onPress={onPress && leave} />;
+  };
+  const seeAll = `See all ${format.number(entries.length)}`;
+  return (
+    <Section
+      title={title}
+      footnote={footnote}
+      action={
+        entries.length > shown && (
+          <Button label={seeAll} variant="quiet" onPress={() => setOpen(true)} />
+        )
+      }
+    >
+      <List>
+        {entries.slice(0, shown).map((entry, index) => (
+          <ListRow key={index} {...rowFor(entry)} />
+        ))}
+      </List>
+      {isOpen && (
+        <Sheet title={title} scroll={false} onClose={() => setOpen(false)}>
+          <FlashList tabIndex={0} data={entries} renderItem={renderItem} />
+        </Sheet>
+      )}
+    </Section>
+  );
+}

@@ -1,0 +1,43 @@
+import { useState } from 'react';
+
+import { pickFile } from '@/device/files';
+import { describeFailure } from '@/domain/errors';
+import type { Table } from '@/domain/spreadsheet/table';
+import { createSignal } from '@/ui/signal';
+
+export interface ChosenSheet {
+  name: string;
+  table: Table;
+}
+
+/** Carries a file from the button that picked it to the preview. */
+export const chosenSheet = createSignal<ChosenSheet | null>(null);
+
+async function pickSheet(): Promise<ChosenSheet | null> {
+  const file = await pickFile('spreadsheet');
+  if (file === null) return null;
+  try {
+    const { checkSheetSize, readTable } = await import('@/domain/spreadsheet/table');
+    checkSheetSize(file.name, file.size);
+    return { name: file.name, table: readTable(file.name, await file.read(0, file.size)) };
+  } finally {
+    await file.release();
+  }
+}
+
+/** `choose` gives true once `chosenSheet` holds the file. `error` says why it was refused. */
+export function useSheetChooser(): { choose: () => Promise<boolean>; error: string | undefined } {
+  const [error, setError] = useState<string>();
+  async function choose(): Promise<boolean> {
+    setError(undefined);
+    try {
+      const sheet = await pickSheet();
+      if (sheet) chosenSheet.set(sheet);
+      return sheet !== null;
+    } catch (failure) {
+      setError(describeFailure(failure));
+      return false;
+    }
+  }
+  return { choose, error };
+}

@@ -1,56 +1,41 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { useCallback, useEffect, useRef, type ReactElement } from 'react';
+import { useCallback, type ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
+import type { VirtualGridProps } from '@/ui/grid/gridProps';
+import { VirtualGrid } from '@/ui/grid/VirtualGrid';
 import { MAX_WIDTH, space } from '@/ui/theme';
 
 const COMFORTABLE_TILE_WIDTH = 170;
-const NO_ANCHORING = { disabled: true };
 
-export interface TileGridProps<T> {
-  data: readonly T[];
+export interface TileGridProps<T> extends Pick<
+  VirtualGridProps<T>,
+  'data' | 'header' | 'empty' | 'viewKey'
+> {
   /** Keep it stable with `useCallback`: when it changes, every tile is drawn again. */
   renderTile: (entry: T) => ReactElement;
-  /** Scrolls with the tiles. */
-  header?: ReactElement;
-  empty?: ReactElement;
-  /** When it changes, the grid goes back to its top. */
-  viewKey?: string;
   /** The most width that the parent allows. */
   maxWidth?: number;
 }
 
-const keyOf = (entry: { id: string }): string => entry.id;
-
-/** A recycling grid: three columns on a phone, more on wider screens. */
+/** Three columns on a phone, more on wider screens. */
 export function TileGrid<T extends { id: string }>({
-  data,
   renderTile,
   header,
-  empty,
-  viewKey,
   maxWidth = MAX_WIDTH.wide,
+  ...grid
 }: TileGridProps<T>): ReactElement {
-  const list = useRef<FlashListRef<T>>(null);
   const width = Math.min(useWindowDimensions().width, maxWidth);
-  useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [viewKey]);
-  const renderItem = useCallback(
-    ({ item }: { item: T }) => <View style={styles.cell}>{renderTile(item)}</View>,
+  const renderCell = useCallback(
+    (entry: T) => <View style={styles.cell}>{renderTile(entry)}</View>,
     [renderTile],
   );
   return (
-    <FlashList
-      ref={list}
-      data={data}
-      numColumns={Math.max(3, Math.floor(width / COMFORTABLE_TILE_WIDTH))}
-      keyExtractor={keyOf}
-      renderItem={renderItem}
-      ListHeaderComponent={header}
-      ListHeaderComponentStyle={styles.header}
-      ListEmptyComponent={empty}
-      maintainVisibleContentPosition={NO_ANCHORING}
-      keyboardShouldPersistTaps="handled"
-      contentContainerStyle={styles.content}
+    <VirtualGrid
+      columns={Math.max(3, Math.floor(width / COMFORTABLE_TILE_WIDTH))}
+      renderCell={renderCell}
+      header={header && <View style={styles.header}>{header}</View>}
+      contentStyle={styles.content}
+      {...grid}
     />
   );
 }

@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import countryToCurrency from 'country-to-currency';
 import Check from 'lucide-react-native/icons/check';
 import { useState, type ReactElement } from 'react';
@@ -10,6 +9,7 @@ import { useFormat, useLocale } from '@/state/locale';
 import { useCommand } from '@/state/useCommand';
 import { ListRow } from '@/ui/Card';
 import { SearchField } from '@/ui/Field';
+import { VirtualGrid } from '@/ui/grid/VirtualGrid';
 import { Icon } from '@/ui/Icon';
 import { Sheet } from '@/ui/Sheet';
 import { space } from '@/ui/theme';
@@ -39,12 +39,11 @@ export function CurrencySheet({ currency, onClose }: CurrencySheetProps): ReactE
       <View style={{ paddingHorizontal: space.lg, paddingBottom: space.sm }}>
         <SearchField value={query} onChangeText={setQuery} />
       </View>
-      <FlashList
-        data={codes}
-        keyExtractor={(code) => code}
-        keyboardShouldPersistTaps="handled"
-        maintainVisibleContentPosition={{ disabled: true }}
-        renderItem={({ item: code }) => (
+      <VirtualGrid
+        data={codes.map((id) => ({ id }))}
+        columns={1}
+        viewKey={query}
+        renderCell={({ id: code }) => (
           <ListRow
             title={code}
             label={`${code}, ${format.currencyName(code)}`}

@@ -1,29 +1,23 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import Heart from 'lucide-react-native/icons/heart';
 import Pencil from 'lucide-react-native/icons/pencil';
-import { useState, type ComponentType, type ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import type { ComponentType, ReactElement } from 'react';
 
 import { setFavorite } from '@/data/items/commands';
-import { itemName, newSince, unwornState, type Item } from '@/domain/item';
+import { itemName, type Item } from '@/domain/item';
 import { ARCHIVE_ICONS } from '@/parts/item/ArchiveSheet';
 import { MissingItem } from '@/parts/item/MissingItem';
-import { Photo } from '@/parts/photo/Photo';
-import { PhotoViewer } from '@/parts/photo/PhotoViewer';
 import { useFormat } from '@/state/locale';
-import { useToday } from '@/state/today';
 import { useCommand } from '@/state/useCommand';
 import { useItem } from '@/state/wardrobe';
-import { Badge } from '@/ui/Badge';
 import { Button, IconButton } from '@/ui/Button';
 import { Column, Row } from '@/ui/layout';
 import { Notice } from '@/ui/Notice';
 import { Screen } from '@/ui/Screen';
-import { RADIUS, space, themedStyles } from '@/ui/theme';
-import { Touchable } from '@/ui/Touchable';
 
 import { ItemActions } from './ItemActions';
 import { ItemFacts } from './ItemFacts';
+import { ItemPhoto } from './ItemPhoto';
 import { WearButton } from './WearButton';
 import { WearStats } from './WearStats';
 
@@ -34,43 +28,6 @@ interface ItemScreenProps {
   PhotoTools: ItemPart;
   /** What other features have to say about the item. */
   Sections: ItemPart;
-}
-
-const UNWORN_BADGES = { new: 'New', 'never-worn': 'Never worn' };
-
-function ItemPhoto({ item }: { item: Item }): ReactElement {
-  const styles = useStyles();
-  const { height } = useWindowDimensions();
-  const unworn = unwornState(item, newSince(useToday()));
-  const [isViewing, setViewing] = useState(false);
-  return (
-    <>
-      <Touchable
-        label="View photo full screen"
-        style={[styles.photo, { height: Math.max(240, height * 0.44) }]}
-        onPress={() => setViewing(true)}
-      >
-        <Photo
-          photoId={item.photoId}
-          variant="full"
-          fit="contain"
-          style={StyleSheet.absoluteFill}
-        />
-        {unworn && (
-          <View style={styles.badge}>
-            <Badge text={UNWORN_BADGES[unworn]} />
-          </View>
-        )}
-      </Touchable>
-      {isViewing && (
-        <PhotoViewer
-          photoId={item.photoId}
-          label={itemName(item)}
-          onClose={() => setViewing(false)}
-        />
-      )}
-    </>
-  );
 }
 
 export function ItemScreen({ PhotoTools, Sections }: ItemScreenProps): ReactElement {
@@ -124,8 +81,3 @@ export function ItemScreen({ PhotoTools, Sections }: ItemScreenProps): ReactElem
     </Screen>
   );
 }
-
-const useStyles = themedStyles((colors) => ({
-  photo: { borderRadius: RADIUS, overflow: 'hidden', backgroundColor: colors.tile },
-  badge: { position: 'absolute', left: space.md, top: space.md },
-}));

@@ -1,0 +1,59 @@
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { itemName, newSince, unwornState, type Item } from '@/domain/item';
+import { Photo } from '@/parts/photo/Photo';
+import { PhotoViewer } from '@/parts/photo/PhotoViewer';
+import { useToday } from '@/state/today';
+import { Badge } from '@/ui/Badge';
+import { MAX_WIDTH, RADIUS, space, themedStyles, TILE_ASPECT } from '@/ui/theme';
+import { Touchable } from '@/ui/Touchable';
+
+const UNWORN_BADGES = { new: 'New', 'never-worn': 'Never worn' };
+
+/** The whole photo in a frame of its own shape. A tap shows it full screen. */
+export function ItemPhoto({ item }: { item: Item }): ReactElement {
+  const styles = useStyles();
+  const screen = useWindowDimensions();
+  const unworn = unwornState(item, newSince(useToday()));
+  const [shape, setShape] = useState(TILE_ASPECT);
+  const [isViewing, setViewing] = useState(false);
+  const widest = Math.min(screen.width, MAX_WIDTH.reading) - 2 * space.lg;
+  const height = Math.min(Math.max(240, screen.height * 0.46), widest / shape);
+  const picture = { photoId: item.photoId, style: StyleSheet.absoluteFill };
+  return (
+    <>
+      <Touchable
+        label="View photo full screen"
+        style={[styles.frame, { height, width: Math.max(120, height * shape) }]}
+        onPress={() => setViewing(true)}
+      >
+        {/* The grid has just loaded the thumbnail, so it shows until the photo has. */}
+        <Photo variant="thumb" onShape={setShape} {...picture} />
+        <Photo variant="full" {...picture} />
+        {unworn && (
+          <View style={styles.badge}>
+            <Badge text={UNWORN_BADGES[unworn]} />
+          </View>
+        )}
+      </Touchable>
+      {isViewing && (
+        <PhotoViewer
+          photoId={item.photoId}
+          label={itemName(item)}
+          onClose={() => setViewing(false)}
+        />
+      )}
+    </>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  frame: {
+    alignSelf: 'center',
+    borderRadius: RADIUS,
+    overflow: 'hidden',
+    backgroundColor: colors.tile,
+  },
+  badge: { position: 'absolute', left: space.md, top: space.md },
+}));

@@ -53,7 +53,7 @@ describe('the App Store', () => {
     const iap = new FakeIap('ios');
     const { service } = await launch(iap);
     iap.restoreFails = 'user-cancelled';
-    await expect(service.restore()).rejects.toThrow('Restore was cancelled');
+    await expect(service.restore()).rejects.toThrow('Restore was canceled');
   });
 });
 

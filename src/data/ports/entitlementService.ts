@@ -35,7 +35,7 @@ export interface EntitlementService {
   purchase(planId: PlanId): Promise<PurchaseOutcome>;
   restore(): Promise<Entitlement>;
   getEntitlement(): Promise<Entitlement>;
-  /** Opens the store's own page for changing or cancelling. */
+  /** Opens the store's own page for changing or canceling. */
   manageSubscription(): Promise<void>;
   onEvent(listener: (event: EntitlementEvent) => void): () => void;
 }

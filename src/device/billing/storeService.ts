@@ -126,7 +126,7 @@ export function createStoreService(
   async function restore(): Promise<Entitlement> {
     await iap.restorePurchases().catch((error: unknown) => {
       if (failureOf(error) !== 'cancelled') throw error;
-      throw new UserError('Restore was cancelled. Nothing has changed.');
+      throw new UserError('Restore was canceled. Nothing has changed.');
     });
     // Play answers from its cache when offline, which must not read as "nothing to restore".
     await fetchSubscriptions(iap);

@@ -24,8 +24,8 @@ export function SamplesOffer({ count, onCleared }: SamplesOfferProps): ReactElem
   return (
     <Card>
       <Text variant="detail">
-        {count === 1 ? 'One of yours is a sample.' : `${count} of yours are samples.`} Clear the
-        sample wardrobe to carry on for free. What you added yourself stays.
+        Samples take up {count} of those places. Clear the sample wardrobe to carry on for free.
+        What you added yourself stays.
       </Text>
       <Button label="Clear samples" busy={busy} onPress={clear} />
     </Card>

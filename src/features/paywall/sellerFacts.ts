@@ -1,8 +1,8 @@
 /** What the screens say about the store that this build sells through. */
 export interface SellerFacts {
-  /** How payment and cancelling work there. */
+  /** How payment and canceling work there. */
   smallPrint: string;
-  /** Shown on the paywall, above the plans. */
+  /** Shown under the paywall's title. */
   warning: string | null;
   /** False where `expiresAt` is an estimate, which must never be shown as a date. */
   knowsExpiry: boolean;

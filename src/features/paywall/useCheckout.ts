@@ -9,7 +9,7 @@ import { toast } from '@/ui/toast';
 import { useStoreCall, type CallState } from './useStoreCall';
 
 const NOT_BOUGHT = {
-  cancelled: 'Purchase cancelled. Nothing has changed.',
+  cancelled: 'Purchase canceled. Nothing has changed.',
   refused: 'The store did not complete the purchase. Nothing has changed.',
   pending: 'The store is waiting for approval or payment. Your plan starts once it has it.',
 };

@@ -1,18 +1,18 @@
-import { router, useLocalSearchParams } from 'expo-router';
+import { useLocalSearchParams } from 'expo-router';
 import X from 'lucide-react-native/icons/x';
 import { useState, type ReactElement } from 'react';
 
 import { PLANS, type PlanId } from '@/domain/entitlement';
 import { useEntitlement } from '@/state/entitlement';
 import { Button, IconButton } from '@/ui/Button';
-import { Column, Row } from '@/ui/layout';
+import { Column } from '@/ui/layout';
 import { Notice } from '@/ui/Notice';
 import { goBack, Screen } from '@/ui/Screen';
 import { Text } from '@/ui/Text';
 
 import { Benefits } from './Benefits';
-import { CallStatus } from './CallStatus';
 import { billingSummary, offerNote } from './offerText';
+import { PaywallFooter } from './PaywallFooter';
 import { PlanCard } from './PlanCard';
 import { Rail } from './Rail';
 import { CHANGING_PLAN, parseLock, reasonFor } from './reasons';
@@ -39,36 +39,15 @@ export function PaywallScreen(): ReactElement {
   const offerOf = (id: PlanId) => offers.find((offer) => offer.planId === id);
 
   const footer = (
-    <>
-      <CallStatus state={checkout.state} onCancel={checkout.cancel} />
-      <Text variant="caption" center>
-        {billingSummary(PLANS[planId], offerOf(planId))}
-      </Text>
-      <Column gap="none">
-        <Button
-          label="Subscribe"
-          variant={samples ? 'secondary' : 'primary'}
-          busy={checkout.awaited === 'purchase'}
-          disabled={planId === heldPlan}
-          onPress={() => checkout.subscribe(planId)}
-        />
-        <Row wrap justify="center">
-          <Button
-            label="Restore"
-            variant="quiet"
-            busy={checkout.awaited === 'restore'}
-            onPress={checkout.restore}
-          />
-          <Button
-            label="Privacy"
-            role="link"
-            variant="quiet"
-            onPress={() => router.push('/privacy')}
-          />
-          <Button label="Terms" role="link" variant="quiet" onPress={() => router.push('/terms')} />
-        </Row>
-      </Column>
-    </>
+    <PaywallFooter
+      checkout={checkout}
+      summary={billingSummary(PLANS[planId], offerOf(planId))}
+      subscribe={{
+        variant: samples ? 'secondary' : 'primary',
+        disabled: planId === heldPlan,
+        onPress: () => checkout.subscribe(planId),
+      }}
+    />
   );
 
   return (

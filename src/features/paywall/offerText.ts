@@ -18,5 +18,5 @@ export function offerNote(offer: Offer, offers: readonly Offer[]): string | null
   const week = offers.find(({ planId }) => planId === 'weekly')?.amount;
   if (offer.planId !== 'yearly' || !week || !offer.amount) return null;
   const percent = Math.floor(100 * (1 - offer.amount / (week * WEEKS_PER_YEAR)));
-  return percent > 0 ? `Save ${percent}% over weekly` : null;
+  return percent > 0 ? `Save ${percent}%` : null;
 }

@@ -1,0 +1,54 @@
+import { router } from 'expo-router';
+import { useEffect, useState, type ReactElement } from 'react';
+
+import { Button, type ButtonProps } from '@/ui/Button';
+import { Column, Row } from '@/ui/layout';
+import { Text } from '@/ui/Text';
+
+import { CallStatus } from './CallStatus';
+import type { Checkout } from './useCheckout';
+
+const DOUBLE_TAP_MS = 350;
+
+interface PaywallFooterProps {
+  checkout: Checkout;
+  /** What Subscribe will cost. */
+  summary: string;
+  subscribe: Pick<ButtonProps, 'onPress' | 'variant' | 'disabled'>;
+}
+
+export function PaywallFooter({ checkout, summary, subscribe }: PaywallFooterProps): ReactElement {
+  // Subscribe appears where Add item and Save were, and must not catch their second tap.
+  const [takesTaps, setTakesTaps] = useState(false);
+  useEffect(() => {
+    const timer = setTimeout(() => setTakesTaps(true), DOUBLE_TAP_MS);
+    return () => clearTimeout(timer);
+  }, []);
+
+  return (
+    <>
+      <CallStatus state={checkout.state} onCancel={checkout.cancel} />
+      <Text variant="caption" center>
+        {summary}
+      </Text>
+      <Column gap="none" pointerEvents={takesTaps ? 'auto' : 'none'}>
+        <Button label="Subscribe" busy={checkout.awaited === 'purchase'} {...subscribe} />
+        <Row wrap justify="center">
+          <Button
+            label="Restore"
+            variant="quiet"
+            busy={checkout.awaited === 'restore'}
+            onPress={checkout.restore}
+          />
+          <Button
+            label="Privacy"
+            role="link"
+            variant="quiet"
+            onPress={() => router.push('/privacy')}
+          />
+          <Button label="Terms" role="link" variant="quiet" onPress={() => router.push('/terms')} />
+        </Row>
+      </Column>
+    </>
+  );
+}

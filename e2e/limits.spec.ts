@@ -108,7 +108,6 @@ test('acceptance checks 6 and 9: cost per wear and old days unlock with a plan',
     for (const link of ['/calendar?date=', '/log?date=', '/outfit/']) {
       await page.goto(link + DAYS_AGO[45]);
       await expect(page.getByRole('heading', { level: 1 }).last()).toBeVisible();
-      await page.waitForTimeout(1000); await page.screenshot({path:`.cache/shots/${{c:0,l:1,o:2}[link[1]]}.png`}); //TMP
       expect(await page.content()).not.toContain(`Worn on ${DAYS_AGO[45]}`);
     }
   });

@@ -51,9 +51,7 @@ export function proposePacking(habits: Habits, listed: readonly Item[], days: nu
     const others = packed.filter((item) => item.category !== category && item.category !== 'dress');
     const partners = category === 'dress' ? [] : others;
     const unlisted = habits.closet[category].filter((item) => !listed.includes(item));
-    // The trip is not today, so neither the weekday nor yesterday's outfit counts.
-    const suitability = (item: Item): number =>
-      pairing.fit(item, partners) + Math.log(habits.chance(item) / habits.chanceToday(item));
+    const suitability = (item: Item): number => pairing.fitAnyDay(item, partners);
     const missing = Math.max(0, count - onList(category));
     packed.push(...best(best(unlisted, CANDIDATES, habits.chance), missing, suitability));
   };

@@ -7,6 +7,8 @@ const COLOR_ODDS: Readonly<Record<Harmony, number>> = { classic: 1.5, easy: 1, c
 /** How many outfits' worth of evidence it takes to believe in a pairing. */
 const PAIRING_DOUBT = 2;
 const SAME_PLACE_ODDS = 0.02;
+/** A pick already shows what kind of day it is, so the weekday counts for less after one. */
+const DAY_SAY_AFTER_A_PICK = 0.5;
 
 /** Whether one would take the other's place in an outfit. Accessories add up. */
 export function competes(first: Category, second: Category): boolean {
@@ -18,7 +20,9 @@ export function competes(first: Category, second: Category): boolean {
 export interface Pairing {
   /** Everything worn with the item, and the weight of those outfits. */
   partnersOf: (item: Item) => ReadonlyMap<Item, number>;
-  /** The log odds of wearing a piece today along with those already chosen. */
+  /** The log odds of wearing a piece along with those already chosen, in this season. */
+  fitAnyDay: (piece: Item, chosen: readonly Item[]) => number;
+  /** The same for the day itself, given its weekday and what was just worn. */
   fit: (piece: Item, chosen: readonly Item[]) => number;
 }
 
@@ -39,7 +43,7 @@ export function learnPairing(habits: Habits): Pairing {
     return company;
   };
 
-  const fit = (piece: Item, chosen: readonly Item[]): number => {
+  const fitAnyDay = (piece: Item, chosen: readonly Item[]): number => {
     const chance = habits.chance(piece);
     let lift = 0;
     for (const item of chosen) {
@@ -52,8 +56,13 @@ export function learnPairing(habits: Habits): Pairing {
       lift += Math.log(together / (weight + PAIRING_DOUBT) / chance);
     }
     // The chosen pieces were often worn together, so their evidence is not independent.
-    return Math.log(habits.chanceToday(piece)) + lift / Math.sqrt(Math.max(1, chosen.length));
+    return Math.log(chance) + lift / Math.sqrt(Math.max(1, chosen.length));
   };
 
-  return { partnersOf: (item) => companyOf(item).partners, fit };
+  const fit = (piece: Item, chosen: readonly Item[]): number => {
+    const dayLift = Math.log(habits.chanceToday(piece) / habits.chance(piece));
+    return fitAnyDay(piece, chosen) + dayLift * (chosen.length > 0 ? DAY_SAY_AFTER_A_PICK : 1);
+  };
+
+  return { partnersOf: (item) => companyOf(item).partners, fitAnyDay, fit };
 }

@@ -1,7 +1,7 @@
 import { colorHarmony } from '../colorHarmony';
 import { daysBetween, monthOf } from '../day';
 import type { Format } from '../format';
-import type { Item } from '../item';
+import { itemName, type Item } from '../item';
 import { capitalize } from '../text';
 import type { Habits } from './habits';
 import type { Suggestion } from './suggest';
@@ -66,7 +66,7 @@ export function explain(
   const given = new Set<string>();
   return suggestions.map((suggestion) => {
     const reasons = suggestion.revived
-      ? [neglectReason(habits, suggestion.revived, format)]
+      ? [`${neglectReason(habits, suggestion.revived, format)}: ${itemName(suggestion.revived)}`]
       : trueReasons(habits, suggestion.items, format);
     const reason = reasons.find((text) => !given.has(text)) ?? reasons[0] ?? '';
     given.add(reason);

@@ -13,7 +13,7 @@ export const SUGGESTED_OUTFITS = 3;
 const SHORTLIST = 10;
 const BEAM_WIDTH = 6;
 /** In log odds, like every score here. */
-const ALREADY_OFFERED_PENALTY = { lead: 4, other: 0.8 } as const;
+const ALREADY_OFFERED_PENALTY = { lead: 4, bottom: 1.5, other: 0.8 } as const;
 const WHIM = { first: 0.3, shuffled: 2.5 } as const;
 
 export interface Suggestion {
@@ -43,7 +43,8 @@ function createStylist(habits: Habits, rail: Rail, whim: () => number) {
 
   const score = (piece: Item, chosen: readonly Item[]): number => {
     if (!whims.has(piece)) whims.set(piece, whim());
-    const role = piece.category === 'top' || piece.category === 'dress' ? 'lead' : 'other';
+    const isLead = rail.shapes.some(([first]) => first === piece.category);
+    const role = isLead ? 'lead' : piece.category === 'bottom' ? 'bottom' : 'other';
     const penalty = offered.has(piece) ? ALREADY_OFFERED_PENALTY[role] : 0;
     return pairing.fit(piece, chosen) + (whims.get(piece) ?? 0) - penalty;
   };

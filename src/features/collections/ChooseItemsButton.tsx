@@ -1,4 +1,3 @@
-import Shirt from 'lucide-react-native/icons/shirt';
 import { useState, type ReactElement } from 'react';
 
 import { setCollectionItems } from '@/data/collections/commands';
@@ -18,13 +17,7 @@ export function ChooseItemsButton({ collection }: { collection: Collection }): R
   };
   return (
     <>
-      <Button
-        label="Choose items"
-        icon={Shirt}
-        variant="secondary"
-        grow
-        onPress={() => setOpen(true)}
-      />
+      <Button label="Choose items" variant="secondary" grow onPress={() => setOpen(true)} />
       {isOpen && (
         <ItemPickerSheet
           title={collection.name}

@@ -22,6 +22,7 @@ import { EmptyState } from '@/ui/EmptyState';
 import { Row } from '@/ui/layout';
 import { goBack, Screen } from '@/ui/Screen';
 
+import { AddCollectionButton } from './AddCollectionButton';
 import { ByCategory } from './ByCategory';
 import { ChooseItemsButton } from './ChooseItemsButton';
 import { KINDS, summarize } from './kinds';
@@ -92,23 +93,23 @@ export function CollectionScreen({ id }: { id: string }): ReactElement {
       subtitle={`${capitalize(KINDS[kind].one)} · ${summarize(collection)}`}
       actions={<Actions collection={collection} />}
       footer={
-        kind !== 'packing' && (
-          <Row wrap>
-            <ChooseItemsButton collection={collection} />
-            {kind === 'look' ? (
-              <WearTodayButton items={items} />
-            ) : (
-              <Button
-                label="Show in Wardrobe"
-                grow
-                onPress={() => router.dismissTo({ pathname: '/', params: { collection: id } })}
-              />
-            )}
-          </Row>
-        )
+        <Row wrap>
+          <ChooseItemsButton collection={collection} />
+          {kind === 'look' && <WearTodayButton items={items} />}
+          {kind === 'packing' && <AddCollectionButton list={collection} />}
+          {kind === 'capsule' && (
+            <Button
+              label="Show in Wardrobe"
+              grow
+              onPress={() => router.dismissTo({ pathname: '/', params: { collection: id } })}
+            />
+          )}
+        </Row>
       }
     >
-      {kind !== 'packing' && active.length > 0 && <Collage items={active} style={styles.collage} />}
+      {kind !== 'packing' && active.length > 0 && (
+        <Collage items={active} variant="full" style={styles.collage} />
+      )}
       {kind === 'look' && active.length > 0 && <ItemList items={inDressingOrder(active)} />}
       {kind === 'capsule' && (
         <ByCategory items={active}>{(group) => <ItemList items={group} />}</ByCategory>

@@ -1,6 +1,5 @@
 import Circle from 'lucide-react-native/icons/circle';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
-import Layers from 'lucide-react-native/icons/layers';
 import Luggage from 'lucide-react-native/icons/luggage';
 import { useState, type ReactElement } from 'react';
 
@@ -15,13 +14,11 @@ import { Button } from '@/ui/Button';
 import { List } from '@/ui/Card';
 import { haptics } from '@/ui/haptics';
 import { Icon } from '@/ui/Icon';
-import { Column, Row } from '@/ui/layout';
+import { Column } from '@/ui/layout';
 import { ProgressBar } from '@/ui/ProgressBar';
 import { Text } from '@/ui/Text';
 
-import { AddCollectionSheet } from './AddCollectionSheet';
 import { ByCategory } from './ByCategory';
-import { ChooseItemsButton } from './ChooseItemsButton';
 import { PackForDaysSheet } from './PackForDaysSheet';
 
 // Each row runs its own command, so that quick ticks on several rows all count.
@@ -56,10 +53,9 @@ function headline(active: readonly Item[]): string {
 }
 
 export function PackingList({ list, active }: { list: Collection; active: Item[] }): ReactElement {
-  const [sheet, setSheet] = useState<'days' | 'collection' | null>(null);
+  const [isProposing, setProposing] = useState(false);
   const { run } = useCommand();
   const packed = active.filter(({ id }) => list.packedIds.includes(id));
-  const close = (): void => setSheet(null);
   return (
     <>
       <Column>
@@ -67,24 +63,18 @@ export function PackingList({ list, active }: { list: Collection; active: Item[]
           {headline(active)}
         </Text>
         {active.length > 0 && <ProgressBar label="Packed" share={packed.length / active.length} />}
-        <Column gap="sm">
-          <Button
-            label="Pack for a number of days"
-            icon={Luggage}
-            variant={active.length === 0 ? 'primary' : 'secondary'}
-            onPress={() => setSheet('days')}
-          />
-          <Row wrap>
-            <ChooseItemsButton collection={list} />
-            <Button
-              label="Looks and capsules"
-              icon={Layers}
-              variant="secondary"
-              grow
-              onPress={() => setSheet('collection')}
-            />
-          </Row>
-        </Column>
+        {active.length === 0 && (
+          <Text variant="detail" tone="muted">
+            Say how long you are away and get the fewest pieces that give a different outfit each
+            day, or choose your own below.
+          </Text>
+        )}
+        <Button
+          label="Pack for a number of days"
+          icon={Luggage}
+          variant={active.length === 0 ? 'primary' : 'secondary'}
+          onPress={() => setProposing(true)}
+        />
       </Column>
       <ByCategory items={active}>
         {(group) => (
@@ -102,8 +92,7 @@ export function PackingList({ list, active }: { list: Collection; active: Item[]
           onPress={() => run((store) => setPacked(store, list.id, list.itemIds, false))}
         />
       )}
-      {sheet === 'days' && <PackForDaysSheet list={list} onClose={close} />}
-      {sheet === 'collection' && <AddCollectionSheet list={list} onClose={close} />}
+      {isProposing && <PackForDaysSheet list={list} onClose={() => setProposing(false)} />}
     </>
   );
 }

@@ -3,8 +3,8 @@ import { useState, type ReactElement } from 'react';
 import { Keyboard, StyleSheet, TextInput } from 'react-native';
 
 import type { FieldMessages } from '@/domain/errors';
-import { KeepLookSheet } from '@/parts/outfit/KeepLookSheet';
 import { isActive } from '@/domain/item';
+import { KeepLookSheet } from '@/parts/outfit/KeepLookSheet';
 import { Button, IconButton } from '@/ui/Button';
 import { FieldError, useFieldStyles } from '@/ui/Field';
 import { Row } from '@/ui/layout';

@@ -25,7 +25,8 @@ function Card({ outfit, selected }: { outfit?: ExplainedSuggestion; selected?: b
         {selected && <SelectionMark />}
       </View>
       <View>
-        <Text aria-hidden variant="caption">
+        {/* Holds two lines open at any text size. */}
+        <Text aria-hidden variant="caption" maxFontSizeMultiplier={1.3}>
           {'\u00a0\n\u00a0'}
         </Text>
         <Text variant="caption" numberOfLines={2} maxFontSizeMultiplier={1.3} style={styles.reason}>

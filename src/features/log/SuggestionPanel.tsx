@@ -64,7 +64,10 @@ export function SuggestionPanel({
   };
 
   return (
-    <Column gap="xs" role="group" aria-label="Suggestions" style={styles.panel}>
+    <Column gap="xs" style={styles.panel}>
+      <Text variant="label" level={2}>
+        Suggested outfits
+      </Text>
       <SuggestionCards
         outfits={suggestions.outfits}
         selected={selected}
@@ -79,7 +82,6 @@ export function SuggestionPanel({
             aria-label={`Unlock ${itemName(item)}`}
             icon={Lock}
             trailingIcon={X}
-            selected
             onPress={() => suggestions.buildAround(idsOf(locked.filter((one) => one !== item)))}
           />
         ))}

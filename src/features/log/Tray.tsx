@@ -1,6 +1,7 @@
 import Lock from 'lucide-react-native/icons/lock';
 import LockOpen from 'lucide-react-native/icons/lock-open';
 import Plus from 'lucide-react-native/icons/plus';
+import Shirt from 'lucide-react-native/icons/shirt';
 import { useMemo, useState, type ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
 
@@ -10,9 +11,10 @@ import { idsOf, itemsWithIds } from '@/domain/itemLookup';
 import type { Habits } from '@/domain/suggestions/habits';
 import { nextItemOffer } from '@/domain/suggestions/nextItems';
 import { Collage } from '@/parts/outfit/Collage';
+import { Icon } from '@/ui/Icon';
 import { Column, Row } from '@/ui/layout';
 import { Text } from '@/ui/Text';
-import { space, themedStyles, TOUCH_TARGET } from '@/ui/theme';
+import { space, themedStyles, TILE_ASPECT, TOUCH_TARGET } from '@/ui/theme';
 import { Touchable } from '@/ui/Touchable';
 
 import { PickedSheet } from './PickedSheet';
@@ -38,24 +40,26 @@ export function Tray({ draft, habits, locks }: TrayProps): ReactElement {
     [habits, offerFor, items],
   );
 
-  let caption = items.length > 0 ? 'Goes with it' : 'Or start from';
+  let caption = items.length > 0 ? 'Goes with it' : 'Likely first picks';
   if (locks) caption = 'Lock a piece, shuffle the rest';
   else if (offer.length === 0) caption = items.length > 0 ? 'Ready to save' : 'Tap what you wore';
 
   return (
     <Row gap="md" align="flex-end">
-      <Touchable
-        label={`${items.length} picked, review`}
-        disabled={items.length === 0}
-        onPress={() => setReviewing(true)}
-      >
-        <Collage items={items} layout="mosaic" style={styles.picked} />
-        <View style={styles.count}>
-          <Text variant="captionStrong" tone="onAccent" maxFontSizeMultiplier={1.3}>
-            {items.length}
-          </Text>
+      {items.length === 0 ? (
+        <View style={[styles.picked, styles.nothingPicked]}>
+          <Icon icon={Shirt} tone="muted" />
         </View>
-      </Touchable>
+      ) : (
+        <Touchable label={`${items.length} picked, review`} onPress={() => setReviewing(true)}>
+          <Collage items={items} layout="mosaic" style={styles.picked} />
+          <View style={styles.count}>
+            <Text variant="captionStrong" tone="onAccent" maxFontSizeMultiplier={1.3}>
+              {items.length}
+            </Text>
+          </View>
+        </Touchable>
+      )}
       <Column gap="xs" grow role="group" aria-label={caption}>
         <Text variant="caption" tone="muted" numberOfLines={1}>
           {caption}
@@ -94,7 +98,14 @@ export function Tray({ draft, habits, locks }: TrayProps): ReactElement {
 }
 
 const useStyles = themedStyles((colors) => ({
-  picked: { width: 56, borderRadius: 8 },
+  picked: { width: 56, aspectRatio: TILE_ASPECT, borderRadius: 8 },
+  nothingPicked: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderWidth: 1,
+    borderStyle: 'dashed',
+    borderColor: colors.outline,
+  },
   count: {
     position: 'absolute',
     right: -space.xs,

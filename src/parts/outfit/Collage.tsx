@@ -3,6 +3,7 @@ import { View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { inDressingOrder, layOutCollage, type CollageStyle } from '@/domain/collage';
 import { itemName, type Item } from '@/domain/item';
+import type { PhotoVariant } from '@/domain/photo';
 import { RADIUS, themedStyles, TILE_ASPECT } from '@/ui/theme';
 
 import { Photo } from '../photo/Photo';
@@ -10,6 +11,7 @@ import { Photo } from '../photo/Photo';
 interface CollageProps {
   items: readonly Item[];
   layout?: CollageStyle;
+  variant?: PhotoVariant;
   /** It fills its parent's width unless this says otherwise. */
   style?: StyleProp<ViewStyle>;
 }
@@ -23,6 +25,7 @@ export function describeItems(items: readonly Item[]): string {
 export const Collage = memo(function Collage({
   items,
   layout = 'spread',
+  variant = 'thumb',
   style,
 }: CollageProps): ReactElement {
   const styles = useStyles();
@@ -32,7 +35,7 @@ export const Collage = memo(function Collage({
         <Photo
           key={item.id}
           photoId={item.photoId}
-          variant="thumb"
+          variant={variant}
           style={[
             styles.piece,
             layout === 'spread' && items.length > 1 && styles.matted,

@@ -51,7 +51,7 @@ export function DayCell({
       label={label.filter(Boolean).join(', ')}
       disabled={isAhead}
       onPress={() => onPress(day)}
-      style={[styles.cell, !isAhead && styles.past]}
+      style={[styles.cell, isAhead ? styles.ahead : styles.past]}
     >
       {outfit && <Collage items={outfit.items} layout="mosaic" style={styles.collage} />}
       <View style={[styles.number, outfit && styles.overPhoto, isToday && styles.today]}>
@@ -74,8 +74,10 @@ export function DayCell({
 }
 
 const useStyles = themedStyles((colors) => ({
-  cell: { flex: 1, aspectRatio: TILE_ASPECT, borderRadius: CELL_RADIUS },
-  past: { backgroundColor: colors.tile },
+  cell: { flex: 1, borderRadius: CELL_RADIUS },
+  // Weeks still to come stay low, which leaves room for the chosen day's outfit.
+  ahead: { minHeight: space.xxl },
+  past: { aspectRatio: TILE_ASPECT, backgroundColor: colors.tile },
   collage: { borderRadius: CELL_RADIUS },
   number: {
     position: 'absolute',

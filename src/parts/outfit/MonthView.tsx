@@ -76,7 +76,7 @@ export function MonthView({
         ))}
       </Row>
       {weeksOf(month, firstWeekday).map((week, row) => (
-        <Row key={row} gap="xs">
+        <Row key={row} gap="xs" align="flex-start">
           {week.map((day, column) =>
             day === null ? (
               <View key={column} style={styles.fill} />

@@ -77,7 +77,7 @@ export function useItemFinder(items: Item[]): ItemFinder {
 
 const styles = StyleSheet.create({
   controls: { marginRight: -space.lg },
-  search: { width: '36%', maxWidth: 280 },
+  search: { width: '36%', minWidth: 120, maxWidth: 280 },
   searchInUse: { width: '62%', maxWidth: 280 },
   chips: { paddingLeft: space.sm, paddingRight: space.lg, gap: space.sm },
 });

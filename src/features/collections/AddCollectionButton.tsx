@@ -1,4 +1,5 @@
-import type { ReactElement } from 'react';
+import Plus from 'lucide-react-native/icons/plus';
+import { useState, type ReactElement } from 'react';
 
 import { setCollectionItems } from '@/data/collections/commands';
 import type { Collection, OpenCollection } from '@/domain/collection';
@@ -21,7 +22,7 @@ interface AddCollectionSheetProps {
 }
 
 /** Adds whole looks and capsules to a packing list. It stays open, to add several. */
-export function AddCollectionSheet({ list, onClose }: AddCollectionSheetProps): ReactElement {
+function AddCollectionSheet({ list, onClose }: AddCollectionSheetProps): ReactElement {
   const sources = useOpenCollections()?.filter(
     ({ kind, items }) => kind !== 'packing' && items.some(isActive),
   );
@@ -62,5 +63,21 @@ export function AddCollectionSheet({ list, onClose }: AddCollectionSheetProps): 
         />
       )}
     </Sheet>
+  );
+}
+
+export function AddCollectionButton({ list }: { list: Collection }): ReactElement {
+  const [isOpen, setOpen] = useState(false);
+  return (
+    <>
+      <Button
+        label="Look or capsule"
+        icon={Plus}
+        variant="secondary"
+        grow
+        onPress={() => setOpen(true)}
+      />
+      {isOpen && <AddCollectionSheet list={list} onClose={() => setOpen(false)} />}
+    </>
   );
 }

@@ -1,19 +1,17 @@
-"""Writes a checkpoint as a .tflite file with half-precision weights.
+"""Turns the network into a .tflite file with half-precision weights.
 
 Input: 1 x 128 x 128 x 3, from -1 to 1. Output: one vector holding kind (18), turn (4),
 color (12), look (128), shape (192) and mask (64 x 64).
 src/domain/recognition/network.ts reads it.
 """
 
-import argparse
 import copy
-from pathlib import Path
 
 import numpy as np
 import torch
 from torch import nn
 
-from network import INPUT_SIZE, ColorNamer, Network
+from network import INPUT_SIZE
 from tflite_writer import Graph
 
 SAME, VALID = 0, 1
@@ -81,7 +79,7 @@ def name_color(g, namer, pixels, garment):
 
 
 @torch.no_grad()
-def export(network, namer, size):
+def export(network, namer, whiten_look, whiten_shape, size):
     g = Layers()
     view = g.tensor([1, INPUT_SIZE, INPUT_SIZE, 3])
     image = g.resize(view, size)
@@ -104,23 +102,10 @@ def export(network, namer, size):
     pooled = [g.pool_under(maps[1], g.pool(garment, 4)), g.pool_under(maps[2], g.pool(garment, 8))]
     look = g.conv(g.conv(g.join([*pooled, shape]), network.hidden, relu=True), network.look)
 
+    descriptor = [g.conv(look, whiten_look), g.conv(shape, whiten_shape)]
     color = name_color(g, namer, g.pool(image, 2), garment)
 
     flat = [1, 1, 1, (INPUT_SIZE // 2) ** 2]
     flat_mask = g.apply("RESHAPE", [g.resize(mask, INPUT_SIZE // 2), g.constant(flat, np.int32)], flat)
-    output = g.join([g.conv(shape, network.kind), g.conv(shape, network.turn), color, look, shape, flat_mask])
+    output = g.join([g.conv(shape, network.kind), g.conv(shape, network.turn), color, *descriptor, flat_mask])
     return g.serialize(view, output)
-
-
-if __name__ == "__main__":
-    parser = argparse.ArgumentParser(description=__doc__)
-    parser.add_argument("checkpoint", type=Path)
-    parser.add_argument("colors", type=Path, help="what train_colors.py wrote")
-    parser.add_argument("model", type=Path)
-    parser.add_argument("--size", type=int, default=INPUT_SIZE, help="the size that a snapshot was trained at")
-    arguments = parser.parse_args()
-    network = Network().eval()
-    network.load_state_dict(torch.load(arguments.checkpoint)["average"])
-    namer = ColorNamer()
-    namer.load_state_dict(torch.load(arguments.colors))
-    arguments.model.write_bytes(export(network, namer, arguments.size))

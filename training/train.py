@@ -55,7 +55,7 @@ class LookLoss:
         ignored = photos[:, None] == other_photos
         ignored[torch.arange(len(look)), twins] = False
         self.looks, self.photos = others.detach()[:480], other_photos[:480]
-        return F.cross_entropy((look @ others.T / 0.1).masked_fill(ignored, -1e4), twins)
+        return F.cross_entropy((look @ others.T / 0.06).masked_fill(ignored, -1e4), twins)
 
 
 def loss_of(network, photos, index, look_loss):

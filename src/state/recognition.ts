@@ -4,6 +4,7 @@ import type { Recognizer } from '@/data/ports/recognizer';
 import { describeSomePhotos } from '@/data/recognition/describePhotos';
 import { readExamples } from '@/data/recognition/reads';
 import type { Store } from '@/data/store';
+import type { PreparedPhoto } from '@/domain/photo';
 import type { Descriptor } from '@/domain/recognition/descriptor';
 import { guess, type Guess } from '@/domain/recognition/guess';
 
@@ -18,7 +19,7 @@ export interface Recognition {
 }
 
 /** Null if the photo is unreadable or the model cannot run: nothing may depend on a guess. */
-export async function recognizePhoto(store: Store, thumb: Uint8Array): Promise<Recognition | null> {
+async function recognize(store: Store, thumb: Uint8Array): Promise<Recognition | null> {
   try {
     const [analysis, examples] = await Promise.all([
       loadRecognizer().then((recognizer) => recognizer.analyze(thumb)),
@@ -31,8 +32,17 @@ export async function recognizePhoto(store: Store, thumb: Uint8Array): Promise<R
   }
 }
 
+const recognized = new WeakMap<PreparedPhoto, Promise<Recognition | null>>();
+
+/** Analyzes a photo once, however many ask. */
+export function recognizePhoto(store: Store, photo: PreparedPhoto): Promise<Recognition | null> {
+  const recognition = recognized.get(photo) ?? recognize(store, photo.thumb);
+  recognized.set(photo, recognition);
+  return recognition;
+}
+
 export async function guessPhoto(store: Store, thumb: Uint8Array): Promise<Guess | null> {
-  return (await recognizePhoto(store, thumb))?.guess ?? null;
+  return (await recognize(store, thumb))?.guess ?? null;
 }
 
 const onePassAtATime = pLimit(1);

@@ -19,7 +19,7 @@ export function useRecognition(photo: PreparedPhoto | null): Recognition | null 
   useEffect(() => {
     if (photo === null) return;
     let isCurrent = true;
-    void recognizePhoto(store, photo.thumb).then((recognition) => {
+    void recognizePhoto(store, photo).then((recognition) => {
       if (isCurrent) setFound({ photo, recognition });
     });
     return () => void (isCurrent = false);

@@ -10,11 +10,11 @@ const TILE_ASPECT = 4 / 5;
 /** The garment's share of the tile's width or height. */
 const FILL = 0.88;
 /** Beyond these log odds the network's word is final. Within them, colors place the edge. */
-const CERTAIN = 5;
-const COLOR_WEIGHT = 4;
+const CERTAIN = 3.5;
+const COLOR_WEIGHT = 1.6;
 /** Moves the edge a little inward: a lost thread shows less than a rim of floor. */
-const INSET = 0.8;
-const SHARPNESS = 0.45;
+const INSET = 0.6;
+const SHARPNESS = 0.9;
 const ROWS_BETWEEN_PAUSES = 48;
 
 /** The garment's mask over the shrunken photo, in log odds. */

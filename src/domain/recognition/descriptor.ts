@@ -6,13 +6,12 @@ import { LOOK_LENGTH, SHAPE_LENGTH, type Reading } from './network';
  */
 export type Descriptor = Int8Array;
 
-export const DESCRIPTOR_LENGTH = LOOK_LENGTH + SHAPE_LENGTH;
 /** No component of these unit vectors comes near a half, so a byte need cover no more. */
 const SCALE = 254;
 
 export function describe(readings: readonly Pick<Reading, 'look' | 'shape'>[]): Descriptor {
   const look = meanDirection(readings.map((reading) => reading.look));
-  const shape = meanDirection(readings.map((reading) => centered(reading.shape)));
+  const shape = meanDirection(readings.map((reading) => reading.shape));
   return Int8Array.from([...look, ...shape], (value) =>
     Math.max(-127, Math.min(127, Math.round(value * SCALE))),
   );
@@ -20,11 +19,20 @@ export function describe(readings: readonly Pick<Reading, 'look' | 'shape'>[]): 
 
 /** The cosine between two looks: 1 for the same photo, about 0 for unrelated garments. */
 export function lookSimilarity(a: Descriptor, b: Descriptor): number {
-  return cosine(a, b, 0, LOOK_LENGTH);
+  let sum = 0;
+  for (let at = 0; at < LOOK_LENGTH; at++) sum += a[at]! * b[at]!;
+  return sum / SCALE ** 2;
 }
 
-export function shapeSimilarity(a: Descriptor, b: Descriptor): number {
-  return cosine(a, b, LOOK_LENGTH, DESCRIPTOR_LENGTH);
+/** The cosine between a garment's shape and the mean shape of a group. */
+export function shapeAffinity(garment: Descriptor, group: readonly Descriptor[]): number {
+  const total = new Float32Array(SHAPE_LENGTH);
+  for (const member of group) {
+    for (let at = 0; at < SHAPE_LENGTH; at++) total[at]! += member[LOOK_LENGTH + at]!;
+  }
+  return (
+    unit(total).reduce((sum, value, at) => sum + value * garment[LOOK_LENGTH + at]!, 0) / SCALE
+  );
 }
 
 /** The candidates that look most like `wanted`, closest first. */
@@ -41,18 +49,6 @@ export function closest<Candidate extends { descriptor: Descriptor }>(
     best.sort((a, b) => b.similarity - a.similarity).splice(count);
   }
   return best;
-}
-
-function cosine(a: Descriptor, b: Descriptor, start: number, end: number): number {
-  let sum = 0;
-  for (let at = start; at < end; at++) sum += a[at]! * b[at]!;
-  return sum / SCALE ** 2;
-}
-
-/** Shape features are never negative, which would make every pair look alike. */
-function centered(vector: Float32Array): Float32Array {
-  const mean = vector.reduce((sum, value) => sum + value) / vector.length;
-  return vector.map((value) => value - mean);
 }
 
 function meanDirection(vectors: Float32Array[]): Float32Array {

@@ -1,6 +1,6 @@
 import { CATEGORIES, COLORS, type Category, type Color } from '../item';
 import type { Analysis } from './analysis';
-import { lookSimilarity, shapeSimilarity, type Descriptor } from './descriptor';
+import { shapeAffinity, type Descriptor } from './descriptor';
 import type { Odds } from './network';
 
 export interface Ranked<Name> {
@@ -20,24 +20,25 @@ export interface Example {
   descriptor: Descriptor;
 }
 
-const SURE_OF_CATEGORY = 0.75;
-const SURE_OF_COLOR = 0.55;
+/** A guess is sure when it is this many times as likely as the runner-up. */
+const SURE_OF_CATEGORY = 4;
+const SURE_OF_COLOR = 2;
 
-/** Keeps a category within reach that the network rules out or, like bags, has never seen. */
+/** Keeps every category within the wardrobe's reach, however sure the network is. */
 const LEAST_ODDS = 0.03;
-/** Filed items speak for their category once they are more alike than this. */
-const ALIKE = 0.4;
-const WARDROBE_WEIGHT = 14;
-/** The few most alike speak, so that a category gains little from being large. */
-const SPEAKERS = 2;
+/** Unrelated garments reach this affinity by chance. */
+const CHANCE_AFFINITY = 0.1;
+/** How far the user's own items count. The network has seen no bag, and no accessory but hats. */
+const FAMILIAR = { leastOdds: LEAST_ODDS, weight: 3 };
+const UNFAMILIAR = { leastOdds: 0.2, weight: 6 };
 
 export function guess(analysis: Analysis, examples: readonly Example[]): Guess {
   const odds: Odds<Category> = {};
   for (const category of CATEGORIES) {
+    const own = (analysis.categories[category] ?? 0) + LEAST_ODDS;
     const filed = examples.filter((example) => example.category === category);
-    const prior = analysis.categories[category] ?? 0;
     odds[category] =
-      (prior + LEAST_ODDS) * Math.exp(WARDROBE_WEIGHT * support(analysis.descriptor, filed));
+      filed.length === 0 ? own : withWardrobe(own, category, analysis.descriptor, filed);
   }
   return {
     category: rank(CATEGORIES, odds, SURE_OF_CATEGORY),
@@ -45,26 +46,30 @@ export function guess(analysis: Analysis, examples: readonly Example[]): Guess {
   };
 }
 
-function support(descriptor: Descriptor, filed: readonly Example[]): number {
-  return filed
-    .map(
-      (example) =>
-        (shapeSimilarity(descriptor, example.descriptor) +
-          lookSimilarity(descriptor, example.descriptor)) /
-        2,
-    )
-    .sort((a, b) => b - a)
-    .slice(0, SPEAKERS)
-    .reduce((sum, similarity) => sum + Math.max(0, similarity - ALIKE) / SPEAKERS, 0);
+function withWardrobe(
+  odds: number,
+  category: Category,
+  descriptor: Descriptor,
+  filed: readonly Example[],
+): number {
+  const { leastOdds, weight } =
+    category === 'bag' || category === 'accessory' ? UNFAMILIAR : FAMILIAR;
+  const affinity = shapeAffinity(
+    descriptor,
+    filed.map((example) => example.descriptor),
+  );
+  if (affinity <= CHANCE_AFFINITY) return odds;
+  return Math.max(odds, leastOdds) * Math.exp(weight * (affinity - CHANCE_AFFINITY));
 }
 
 function rank<Name extends string>(
-  names: readonly [Name, ...Name[]],
+  names: readonly [Name, Name, Name, ...Name[]],
   odds: Odds<Name>,
   sureFrom: number,
 ): Ranked<Name> {
   const oddsOf = (name: Name) => odds[name] ?? 0;
-  const [best = names[0], ...others] = [...names].sort((a, b) => oddsOf(b) - oddsOf(a));
-  const total = names.reduce((sum, name) => sum + oddsOf(name), 0);
-  return { choices: [best, ...others.slice(0, 2)], sure: oddsOf(best) / total >= sureFrom };
+  const [best = names[0], second = names[1], third = names[2]] = [...names].sort(
+    (a, b) => oddsOf(b) - oddsOf(a),
+  );
+  return { choices: [best, second, third], sure: oddsOf(best) >= sureFrom * oddsOf(second) };
 }

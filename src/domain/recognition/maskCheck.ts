@@ -4,27 +4,31 @@ import type { Plane } from './pixels';
 const SPECK = 0.2;
 
 const LIMITS = {
-  smallestArea: 0.04,
+  smallestArea: 0.03,
   largestArea: 0.9,
-  /** Pixels that the network is unsure of, for each pixel of garment. */
-  doubt: 0.1,
-  /** Pixels on which the views disagree, for each pixel of garment. */
-  disagreement: 0.06,
+  /** How wide, in pixels along the outline, the band is that the network is unsure of. */
+  doubt: 4.5,
+  /** The same for the band on which the views disagree. */
+  disagreement: 1.4,
 };
 
-export function measureMask(mask: Plane, opinions: readonly Plane[]) {
+export function measureMask({ width, values }: Plane, opinions: readonly Plane[]) {
   let garment = 0;
+  let outline = 0;
   let unsure = 0;
   let disputed = 0;
-  mask.values.forEach((odds, at) => {
-    if (odds > 0) garment++;
+  values.forEach((odds, at) => {
+    const isGarment = odds > 0;
+    const differs = (other: number | undefined) => (other ?? odds) > 0 !== isGarment;
+    if (isGarment) garment++;
+    if (differs(values[at + 1]) || differs(values[at + width])) outline++;
     if (Math.abs(odds) < 2) unsure++;
-    if (opinions.some((opinion) => opinion.values[at]! > 0 !== odds > 0)) disputed++;
+    if (opinions.some((opinion) => differs(opinion.values[at]))) disputed++;
   });
   return {
-    area: garment / mask.values.length,
-    doubt: unsure / garment,
-    disagreement: disputed / garment,
+    area: garment / values.length,
+    doubt: unsure / outline,
+    disagreement: disputed / outline,
   };
 }
 

@@ -21,8 +21,10 @@ import { DetailFields, type ChangeValues } from '@/parts/fields/DetailFields';
 import { DRAFT } from './draft';
 import { readValues, type FormValues } from '@/parts/fields/formValues';
 import { PhotoField } from './PhotoField';
+import { SimilarStrip } from './SimilarStrip';
 import { useFieldAnchors } from './useFieldAnchors';
-import { usePhotoChoice } from './usePhotoChoice';
+import { useGuesses } from './useGuesses';
+import { usePhotoChoice } from '@/parts/photo/usePhotoChoice';
 
 interface ItemFormProps {
   /** The item to change. Without it the form adds one. */
@@ -45,6 +47,7 @@ export function ItemForm({ edited, copied, resumed, ...props }: ItemFormProps): 
   const [values, setValues] = useState(resumed ?? initial);
   const [hasTried, setTried] = useState(false);
   const choice = usePhotoChoice();
+  const guesses = useGuesses(values, edited ? null : choice.photo);
   const command = useCommand();
   const { anchor, scrollToFirst, setScrollView } = useFieldAnchors();
   const storedId = (edited ?? copied)?.photoId;
@@ -54,17 +57,21 @@ export function ItemForm({ edited, copied, resumed, ...props }: ItemFormProps): 
 
   const change: ChangeValues = (recipe) =>
     setValues((before) => produce(before, (draft) => void recipe(draft)));
-  const check = (hasPhoto: boolean) => {
-    const { input, problems } = readValues(values, decimalSeparator, latestDay);
+  const check = (shown: FormValues, hasPhoto: boolean) => {
+    const { input, problems } = readValues(shown, decimalSeparator, latestDay);
     return { input, problems: hasPhoto ? problems : { photo: PHOTO_REQUIRED, ...problems } };
   };
   const hasPhoto = choice.photo !== null || choice.isPreparing || storedId !== undefined;
-  const problems = hasTried ? check(hasPhoto).problems : {};
+  const problems = hasTried ? check(guesses.values, hasPhoto).problems : {};
 
   async function save(then: 'open' | 'add-another'): Promise<void> {
     const saved = await command.run(async () => {
       const photo = await choice.settled();
-      const checked = check(photo !== 'failed' && (photo !== null || storedId !== undefined));
+      const shown = await guesses.valuesToSave(photo === 'failed' || edited ? null : photo);
+      const checked = check(
+        shown,
+        photo !== 'failed' && (photo !== null || storedId !== undefined),
+      );
       if (photo === 'failed' || Object.keys(checked.problems).length > 0) {
         setTried(true);
         scrollToFirst(Object.keys(checked.problems));
@@ -114,15 +121,21 @@ export function ItemForm({ edited, copied, resumed, ...props }: ItemFormProps): 
       {anchor(
         'category',
         <CategoryField
-          value={values.category}
+          value={guesses.values.category}
+          guess={guesses.category}
           error={problems.category}
           onChange={(category) => change((draft) => (draft.category = category))}
         />,
       )}
       <ColorField
-        value={values.color}
-        onChange={(color) => change((draft) => (draft.color = color))}
+        value={guesses.values.color}
+        guess={guesses.color}
+        onChange={(color) => {
+          guesses.dismissColor();
+          change((draft) => (draft.color = color));
+        }}
       />
+      {guesses.descriptor && <SimilarStrip descriptor={guesses.descriptor} />}
       <DetailFields {...{ values, problems, latestDay, change, anchor }} />
     </Screen>
   );

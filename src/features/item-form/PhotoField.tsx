@@ -16,7 +16,7 @@ import { Icon } from '@/ui/Icon';
 import { Column } from '@/ui/layout';
 import { RADIUS, space, themedStyles, useColors } from '@/ui/theme';
 
-import type { PhotoChoice } from './usePhotoChoice';
+import type { PhotoChoice } from '@/parts/photo/usePhotoChoice';
 
 interface PhotoFieldProps {
   choice: PhotoChoice;

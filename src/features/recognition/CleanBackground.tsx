@@ -26,7 +26,11 @@ async function clean(store: Store, item: Item): Promise<void> {
   const full = await store.photos.read(item.photoId, 'full');
   const tile = thumb && full && (await (await loadRecognizer()).cutOut({ thumb, full }));
   if (!tile) throw new UserError('This photo could not be read, so it is unchanged.');
-  await saveCutOut(store, item, await editPhoto({ full: tile, thumb: tile, fingerprint: '' }, AS_IT_IS));
+  await saveCutOut(
+    store,
+    item,
+    await editPhoto({ full: tile, thumb: tile, fingerprint: '' }, AS_IT_IS),
+  );
 }
 
 /** Offered only for a photo whose mask passes the self-check. */
@@ -49,7 +53,9 @@ export function CleanBackground({ item }: { item: Item }): ReactElement | null {
       label={isCleaned ? 'Use original photo' : 'Clean background'}
       icon={isCleaned ? Undo2 : WandSparkles}
       busy={busy}
-      onPress={() => void run(() => (isCleaned ? restoreOriginalPhoto(store, item.id) : clean(store, item)))}
+      onPress={() =>
+        void run(() => (isCleaned ? restoreOriginalPhoto(store, item.id) : clean(store, item)))
+      }
     />
   );
 }

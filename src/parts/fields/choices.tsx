@@ -3,7 +3,9 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { CATEGORIES, COLOR_SWATCHES, COLORS, type Category, type Color } from '@/domain/item';
+import type { Ranked } from '@/domain/recognition/guess';
 import { capitalize } from '@/domain/text';
+import { Badge } from '@/ui/Badge';
 import { Button } from '@/ui/Button';
 import { Chip, ChipGroup } from '@/ui/Chip';
 import { FieldFrame, type Labelled } from '@/ui/Field';
@@ -15,11 +17,27 @@ import { Touchable } from '@/ui/Touchable';
 interface ChoiceProps<T> extends Omit<Labelled, 'label'> {
   value: T | null;
   onChange: (value: T) => void;
+  /** Given while the value is a guess and not the user's choice. */
+  guess?: Ranked<NonNullable<T>>;
 }
 
-export function CategoryField({ value, onChange, ...frame }: ChoiceProps<Category>): ReactElement {
+function GuessMark({ guess: { sure, choices } }: { guess: Ranked<string> }): ReactElement {
+  return (
+    <View style={useStyles().mark}>
+      <Badge text={sure ? 'Guessed' : `Unsure: or ${choices[1]}?`} />
+    </View>
+  );
+}
+
+export function CategoryField({
+  value,
+  onChange,
+  guess,
+  ...frame
+}: ChoiceProps<Category>): ReactElement {
   return (
     <FieldFrame label="Category" {...frame}>
+      {guess && <GuessMark guess={guess} />}
       <ChipGroup role="radiogroup" aria-label="Category">
         {CATEGORIES.map((category) => (
           <Chip
@@ -35,10 +53,16 @@ export function CategoryField({ value, onChange, ...frame }: ChoiceProps<Categor
   );
 }
 
-export function ColorField({ value, onChange, ...frame }: ChoiceProps<Color | null>): ReactElement {
+export function ColorField({
+  value,
+  onChange,
+  guess,
+  ...frame
+}: ChoiceProps<Color | null>): ReactElement {
   const styles = useStyles();
   return (
     <FieldFrame label="Color" {...frame}>
+      {guess && <GuessMark guess={guess} />}
       <View role="radiogroup" aria-label="Color" style={styles.palette}>
         {COLORS.map((color) => {
           const isChosen = color === value;
@@ -92,6 +116,7 @@ const useStyles = themedStyles((colors) => ({
     borderRadius: 9,
     backgroundColor: colors.accent,
   },
-  // Level with the label, so that it moves nothing when it appears.
+  // Level with the label, so that they move nothing when they appear.
+  mark: { position: 'absolute', left: 84, top: 0 },
   clear: { position: 'absolute', right: -space.md, top: -14 },
 }));

@@ -1,0 +1,1 @@
+export { SimilarScreen as default } from '@/features/recognition/SimilarScreen';

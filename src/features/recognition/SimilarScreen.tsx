@@ -1,0 +1,46 @@
+import ScanSearch from 'lucide-react-native/icons/scan-search';
+import type { ReactElement } from 'react';
+import { ActivityIndicator } from 'react-native';
+
+import { PhotoSourceButtons } from '@/parts/photo/PhotoSourceButtons';
+import { usePhotoChoice } from '@/parts/photo/usePhotoChoice';
+import { useRecognition } from '@/state/useRecognition';
+import { EmptyState } from '@/ui/EmptyState';
+import { Column } from '@/ui/layout';
+import { Notice } from '@/ui/Notice';
+import { Screen } from '@/ui/Screen';
+import { useColors } from '@/ui/theme';
+
+import { Matches } from './Matches';
+
+const NO_MODEL = 'The photo could not be compared. Try it again, or restart the app.';
+
+export function SimilarScreen(): ReactElement {
+  const colors = useColors();
+  const { photo, isPreparing, error, pick } = usePhotoChoice();
+  const recognition = useRecognition(photo);
+  const isBusy = isPreparing || (photo !== null && recognition === undefined);
+  const problem = error ?? (recognition === null ? NO_MODEL : undefined);
+
+  return (
+    <Screen
+      title="Do I already own this?"
+      footer={<PhotoSourceButtons onPicked={([picked]) => picked && pick(picked)} />}
+    >
+      {problem !== undefined && !isBusy && <Notice error message={problem} />}
+      {isBusy ? (
+        <Column grow justify="center">
+          <ActivityIndicator aria-label="Comparing the photo" size="large" color={colors.accent} />
+        </Column>
+      ) : photo && recognition ? (
+        <Matches photo={photo} descriptor={recognition.descriptor} />
+      ) : (
+        <EmptyState
+          icon={ScanSearch}
+          title="Check before you buy"
+          message="Photograph one garment, flat or on its hanger, to see the five closest things you own. The photo is not saved."
+        />
+      )}
+    </Screen>
+  );
+}

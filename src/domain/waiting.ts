@@ -1,6 +1,6 @@
 import type { Day } from './day';
 import type { ArchiveReason, Category, Color, ItemFields } from './item';
-import type { Guess } from './recognition/guess';
+import type { Guess, Ranked } from './recognition/guess';
 import { foldCase } from './text';
 
 /** What is known of a garment that is not an item yet. Its tags may not exist yet either. */
@@ -13,6 +13,8 @@ export interface WaitingFields extends Omit<ItemFields, 'category' | 'tagIds'> {
 export interface Arrival extends WaitingFields {
   /** The photo's file, or the file that a spreadsheet names for it. */
   fileName: string;
+  /** Tells "no color" from a color not given yet. */
+  colorChosen: boolean;
   archiveReason: ArchiveReason | null;
   archivedOn: Day | null;
 }
@@ -21,8 +23,6 @@ export interface Arrival extends WaitingFields {
 export interface WaitingItem extends Arrival {
   id: string;
   photoId: string | null;
-  /** Tells "no color" from a color not given yet. */
-  colorChosen: boolean;
   guess: Guess | null;
   /** An item, or an earlier entry, was made from the same photo. */
   isRepeat: boolean;
@@ -36,6 +36,7 @@ export function blankArrival(currency: string): Arrival {
     name: '',
     category: null,
     color: null,
+    colorChosen: false,
     brand: '',
     size: '',
     priceCents: null,
@@ -62,6 +63,17 @@ export function doubts(item: WaitingItem): { category: boolean; color: boolean }
   return {
     category: item.category === null && item.guess?.category.sure === false,
     color: !item.colorChosen && item.guess?.color.sure === false,
+  };
+}
+
+/** The best other choice where a guess was unsure. Once it is taken, the first guess is offered. */
+export function runnersUp(item: WaitingItem): { category?: Category; color?: Color } {
+  const other = <T>(ranked: Ranked<T> | undefined, present: T | null): T | undefined =>
+    ranked?.sure === false ? ranked.choices.find((choice) => choice !== present) : undefined;
+  const { category, color } = standing(item);
+  return {
+    category: other(item.guess?.category, category),
+    color: other(item.guess?.color, color),
   };
 }
 

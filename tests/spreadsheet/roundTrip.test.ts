@@ -28,6 +28,7 @@ const garment = fc.record({
   size: text(10),
   category: fc.constantFrom(...CATEGORIES),
   color: fc.constantFrom(null, ...COLORS),
+  colorChosen: fc.constant(true),
   priceCents: fc.option(fc.nat(100_000_000)),
   currency: fc.constantFrom('USD', 'JPY', 'KES'),
   purchaseDate: fc.constantFrom(null, '2020-10-07'),

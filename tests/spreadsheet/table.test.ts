@@ -76,6 +76,12 @@ test('rows that are no items are listed under their own numbers', () => {
   expect(rows.map((row) => row.number)).toEqual([4]);
 });
 
+test('a cell of any length is flagged without holding up the rest', () => {
+  const { items, problems } = readCsv(`Name,Price\nTee,5\nCoat,1${' '.repeat(2 ** 20)}x`);
+  expect(items).toHaveLength(2);
+  expect(problems).toMatchObject([{ row: 3, message: 'Too long to read.' }]);
+});
+
 test('a row with more cells than headings is flagged', () => {
   expect(readCsv('Name,Brand,Size\nTee,Acme,M\nShirt, striped,Acme,L').problems).toMatchObject([
     { row: 3, cell: 'L' },

@@ -8,7 +8,7 @@ import { changeWaiting, removeWaiting, storeGuesses } from '@/data/waiting/comma
 import { readWaiting } from '@/data/waiting/reads';
 import { saveWaiting } from '@/data/waiting/save';
 import type { Guess } from '@/domain/recognition/guess';
-import { doubts, inReviewOrder, standing, wantsGuess } from '@/domain/waiting';
+import { doubts, inReviewOrder, runnersUp, standing, wantsGuess } from '@/domain/waiting';
 
 import { readCsv } from '../support/sheets';
 import { addItem, fakePhoto, testStore, TODAY } from '../support/testStore';
@@ -97,6 +97,7 @@ describe('guesses', () => {
     const ordered = inReviewOrder(await list(store));
     expect(ordered.map((entry) => entry.id)).toEqual([c, a, b]);
     expect(ordered.map(standing)[0]).toEqual({ category: 'top', color: 'blue' });
+    expect(ordered.map(runnersUp)).toEqual([{ category: 'dress', color: 'black' }, {}, {}]);
     expect(ordered.map(doubts)[0]).toEqual({ category: false, color: true });
   });
 });

@@ -30,7 +30,7 @@ export function arrivalRow(
     name: arrival.name,
     category: arrival.category,
     color: arrival.color,
-    color_chosen: arrival.color !== null,
+    color_chosen: arrival.colorChosen,
     brand: arrival.brand,
     size: arrival.size,
     price_cents: arrival.priceCents,

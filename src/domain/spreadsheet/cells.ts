@@ -8,7 +8,7 @@ import { tagNameRule } from '../tagInput';
 import { foldForSearch } from '../text';
 import { problemsIn } from '../validate';
 import { FILE_NAME_LENGTH, type Arrival } from '../waiting';
-import { splitList } from './csv';
+import { LONGEST_CELL, splitList } from './csv';
 import { parseDay, type DateOrder } from './dates';
 import type { SheetField } from './fields';
 import { currencyIn, type DecimalMark } from './prices';
@@ -84,7 +84,12 @@ const READERS: Readonly<Record<SheetField, CellReader>> = {
   brand: textReader('brand'),
   size: textReader('size'),
   category: (cell) => checked('category', categoryIn(cell), 'Not a category the app knows.'),
-  color: (cell) => checked('color', colorIn(cell), 'Not a color the app knows.'),
+  color: (cell) => {
+    const color = colorIn(cell);
+    if (color !== null || /^no colou?r$/i.test(cell))
+      return { values: { color, colorChosen: true } };
+    return { problem: 'Not a color the app knows.' };
+  },
   price: (cell, { decimalMark, currency }) => {
     const cents = /^free$/i.test(cell) ? 0 : parsePrice(cell, decimalMark);
     const { values, problem } = checked('priceCents', cents, 'Not a price.');
@@ -128,6 +133,7 @@ export const TEXT_FIELDS: ReadonlySet<SheetField> = new Set(['name', 'brand', 's
 
 /** An empty cell, or one that says it is empty, gives neither values nor a problem. */
 export function readCell(field: SheetField, cell: string, context: CellContext): CellReading {
+  if (cell.length > LONGEST_CELL) return { problem: 'Too long to read.' };
   if (TEXT_FIELDS.has(field)) return cell === '' ? {} : READERS[field](cell, context);
   // Normalizing turns full-width digits and signs into plain ones.
   return NOTHING.test(cell) ? {} : READERS[field](cell.normalize('NFKC'), context);

@@ -4,9 +4,15 @@ import Papa from 'papaparse';
 // apostrophes before such a sign gets one more, so that reading can always take one off.
 const FORMULA_START = /^'*[=+\-@\t\r＝＋－＠]/;
 
+/** Only one character past this is kept of a cell, such as an embedded picture, that is longer. */
+export const LONGEST_CELL = 4000;
+
+// Quoted cells stay whole in a program that guesses another separator.
+const quotes = (cell: string): boolean => /[,;\t]/.test(cell);
+
 /** UTF-8 with the byte-order mark that Excel needs, in which no cell can become a formula. */
 export function writeCsv(rows: string[][], delimiter: string): string {
-  return `\ufeff${Papa.unparse(rows, { delimiter, escapeFormulae: FORMULA_START })}\r\n`;
+  return `\ufeff${Papa.unparse(rows, { delimiter, quotes, escapeFormulae: FORMULA_START })}\r\n`;
 }
 
 /** Undoes the guard that `writeCsv` puts before a formula. */

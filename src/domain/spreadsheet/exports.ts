@@ -24,7 +24,7 @@ export function itemsCsv(
   const columns: Record<string, (item: Item) => string> = {
     [FIELD_LABELS.name]: (item) => item.name,
     [FIELD_LABELS.category]: (item) => capitalize(item.category),
-    [FIELD_LABELS.color]: (item) => capitalize(item.color ?? ''),
+    [FIELD_LABELS.color]: (item) => capitalize(item.color ?? 'no color'),
     [FIELD_LABELS.brand]: (item) => item.brand,
     [FIELD_LABELS.size]: (item) => item.size,
     [FIELD_LABELS.price]: (item) => amount(item.priceCents),

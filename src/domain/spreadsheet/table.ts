@@ -1,7 +1,7 @@
 import Papa from 'papaparse';
 
 import { UserError } from '../errors';
-import { unguarded } from './csv';
+import { LONGEST_CELL, unguarded } from './csv';
 import { EXACT_HEADING, headingScores } from './fields';
 import { categoryIn, colorIn } from './words';
 
@@ -68,7 +68,7 @@ function splitRows(
     step: ({ data, errors }, parser) => {
       number++;
       if (errors.length > 0) badQuote = number;
-      const cells = data.map((cell) => unguarded(cell.trim()));
+      const cells = data.map((cell) => unguarded(cell.trim().slice(0, LONGEST_CELL + 1)));
       while (cells.at(-1) === '') cells.pop();
       if (cells.length > 0) rows.push({ number, cells });
       if (badQuote !== null || rows.length >= limit) parser.abort();

@@ -3,7 +3,7 @@ import { useState, type ReactElement } from 'react';
 
 import { changeWaiting, type WaitingChanges } from '@/data/waiting/commands';
 import type { Tag } from '@/domain/tag';
-import { capitalize, countOf } from '@/domain/text';
+import { countOf } from '@/domain/text';
 import { toggled } from '@/domain/toggle';
 import type { WaitingItem } from '@/domain/waiting';
 import { CategoryField, ColorField } from '@/parts/fields/choices';
@@ -98,7 +98,7 @@ export function EntrySheet({
 
   const guessed = (field: 'category' | 'color'): string | undefined => {
     const choices = only?.guess?.[field].choices;
-    return choices && `From the photo: ${choices.map(capitalize).join(', or ')}`;
+    return choices && `Likeliest from the photo: ${choices.join(', ')}`;
   };
   return (
     <Sheet

@@ -47,7 +47,7 @@ export function WaitingNotices({
           icon={Copy}
           message={`${countOf(repeats.length, 'photo was', 'photos were')} already added.`}
         >
-          <Button label="Select repeats" variant="quiet" onPress={() => onSelect(repeats)} />
+          <Button label="Select duplicates" variant="quiet" onPress={() => onSelect(repeats)} />
         </Notice>
       )}
     </Column>

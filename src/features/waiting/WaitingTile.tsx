@@ -6,7 +6,7 @@ import type { WaitingChanges } from '@/data/waiting/commands';
 import type { Day } from '@/domain/day';
 import { COLOR_SWATCHES } from '@/domain/item';
 import { capitalize } from '@/domain/text';
-import { doubts, lacking, type WaitingItem } from '@/domain/waiting';
+import { doubts, lacking, runnersUp, type WaitingItem } from '@/domain/waiting';
 import { SelectionMark } from '@/parts/item/ItemTile';
 import { Photo } from '@/parts/photo/Photo';
 import { Badge } from '@/ui/Badge';
@@ -18,7 +18,7 @@ import { Touchable } from '@/ui/Touchable';
 
 import { entryLooks, entryName } from './entryText';
 
-const NEEDS = { photo: 'Needs photo', category: 'Needs category', date: 'Check date' };
+const NEEDS = { photo: 'No photo', category: 'No category', date: 'Check date' };
 
 /** Keep these stable, so that untouched tiles skip drawing. */
 export interface TileActions {
@@ -44,7 +44,7 @@ export const WaitingTile = memo(function WaitingTile({
   actions,
 }: WaitingTileProps): ReactElement {
   const styles = useStyles();
-  const { id, photoId, guess } = entry;
+  const { id, photoId } = entry;
   const name = entryName(entry);
   const looks = entryLooks(entry).join(', ') || (isAnalyzing ? 'Looking…' : '');
   const unsure = doubts(entry);
@@ -52,10 +52,9 @@ export const WaitingTile = memo(function WaitingTile({
   const flags = [
     need && NEEDS[need],
     (unsure.category || unsure.color) && 'Unsure',
-    entry.isRepeat && 'Already added',
+    entry.isRepeat && 'Duplicate',
   ].filter((flag) => typeof flag === 'string');
-  const otherCategory = unsure.category && guess?.category.choices[1];
-  const otherColor = unsure.color && guess?.color.choices[1];
+  const { category: otherCategory, color: otherColor } = runnersUp(entry);
   const isSelecting = selected !== undefined;
 
   return (
@@ -81,9 +80,7 @@ export const WaitingTile = memo(function WaitingTile({
         <Text variant="caption" tone="muted" numberOfLines={1}>
           {name}
         </Text>
-        <Text variant="captionStrong" numberOfLines={1}>
-          {looks || ' '}
-        </Text>
+        <Text variant="captionStrong">{looks}</Text>
         <View style={styles.flags}>
           {flags.map((flag) => (
             <Badge key={flag} text={flag} />

@@ -105,11 +105,16 @@ test('acceptance checks 6 and 9: cost per wear and old days unlock with a plan',
     await day(45).click();
     await expectPaywall(page, '30 days');
     await leavePaywall(page, 'Close');
-    for (const link of ['/calendar?date=', '/log?date=', '/outfit/']) {
-      await page.goto(link + DAYS_AGO[45]);
-      await expect(page.getByRole('heading', { level: 1 }).last()).toBeVisible();
-      expect(await page.content()).not.toContain(`Worn on ${DAYS_AGO[45]}`);
-    }
+  });
+
+  await test.step('no address opens a locked day, to read or to write', async () => {
+    await page.goto(`/calendar?date=${DAYS_AGO[45]}`);
+    await expect(button(page, 'Unlock older days')).toBeVisible();
+    expect(await page.content()).not.toContain(`Worn on ${DAYS_AGO[45]}`);
+    await page.goto(`/log?date=${DAYS_AGO[45]}`);
+    await tile(page, 'Coat').click();
+    await button(page, 'Save').click();
+    await expectPaywall(page, '30 days');
   });
 
   await test.step('check 6: 60.00 worn 3 times is 20.00, for a subscriber only', async () => {

@@ -6,6 +6,7 @@ import { Column, Row } from '@/ui/layout';
 import { Text } from '@/ui/Text';
 
 import { CallStatus } from './CallStatus';
+import { SELLER } from './seller';
 import type { Checkout } from './useCheckout';
 
 const DOUBLE_TAP_MS = 350;
@@ -28,9 +29,16 @@ export function PaywallFooter({ checkout, summary, subscribe }: PaywallFooterPro
   return (
     <>
       <CallStatus state={checkout.state} onCancel={checkout.cancel} />
-      <Text variant="caption" center>
-        {summary}
-      </Text>
+      <Column gap="none">
+        {SELLER.warning !== null && (
+          <Text variant="captionStrong" center>
+            {SELLER.warning}
+          </Text>
+        )}
+        <Text variant="caption" center>
+          {summary}
+        </Text>
+      </Column>
       <Column gap="none" pointerEvents={takesTaps ? 'auto' : 'none'}>
         <Button label="Subscribe" busy={checkout.awaited === 'purchase'} {...subscribe} />
         <Row wrap justify="center">

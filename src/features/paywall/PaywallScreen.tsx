@@ -1,6 +1,7 @@
 import { useLocalSearchParams } from 'expo-router';
 import X from 'lucide-react-native/icons/x';
 import { useState, type ReactElement } from 'react';
+import { useWindowDimensions } from 'react-native';
 
 import { PLANS, type PlanId } from '@/domain/entitlement';
 import { useEntitlement } from '@/state/entitlement';
@@ -22,6 +23,9 @@ import { useCheckout } from './useCheckout';
 import { useExit } from './useExit';
 import { useSamplesInTheWay } from './useSamplesInTheWay';
 
+/** Screen heights, at the normal text size, below which these would crowd out the plans. */
+const ROOM_FOR = { rail: 740, pinnedFooter: 600 };
+
 export function PaywallScreen(): ReactElement {
   const lock = parseLock(useLocalSearchParams().lock);
   // The plan at opening, so that the page does not change as it slides away after a purchase.
@@ -30,6 +34,8 @@ export function PaywallScreen(): ReactElement {
   const exit = useExit();
   const checkout = useCheckout(exit);
   const samples = useSamplesInTheWay(isPremium ? null : lock);
+  const { height, fontScale } = useWindowDimensions();
+  const room = height / fontScale;
 
   const reason = isPremium ? CHANGING_PLAN : reasonFor(lock);
   // A trial comes only with a new subscription.
@@ -54,14 +60,13 @@ export function PaywallScreen(): ReactElement {
     <Screen
       testID="paywall"
       kind="alone"
-      title="Wardrobe Premium"
-      subtitle={SELLER.warning ?? undefined}
+      title="Premium"
       actions={<IconButton label="Close" icon={X} onPress={goBack} />}
-      footer={footer}
+      footer={room >= ROOM_FOR.pinnedFooter && footer}
     >
       {samples !== undefined && (
         <Column gap="lg">
-          {samples === 0 && <Rail />}
+          {samples === 0 && room >= ROOM_FOR.rail && <Rail />}
           <Column gap="xs">
             <Text variant="display" level={2}>
               {reason.headline}
@@ -93,6 +98,7 @@ export function PaywallScreen(): ReactElement {
               <Button label="Load prices" variant="quiet" onPress={checkout.loadPrices} />
             </Notice>
           )}
+          {room < ROOM_FOR.pinnedFooter && footer}
           <Text variant="caption" tone="muted">
             {SELLER.smallPrint} If Premium ends, nothing you entered is deleted.
           </Text>

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 
 import { readNewestItems } from '@/data/items/reads';
@@ -8,16 +8,13 @@ import { useRead } from '@/state/useRead';
 import { RADIUS, space, themedStyles, TILE_ASPECT, useColors } from '@/ui/theme';
 
 const PLACES = 5;
-/** On a shorter screen the rail would push the plans out of sight. */
-const MIN_SCREEN_HEIGHT = 740;
 const HANGER = 'M25 7a5 5 0 1 1 7.5 4.3c-1.5 1-2.5 1.7-2.5 3.7L7 27.5h46L30 15';
 
 /** The user's newest clothes on a rail, with a free hanger at the end. */
-export function Rail(): ReactElement | null {
+export function Rail(): ReactElement {
   const styles = useStyles();
   const colors = useColors();
   const items = useRead(['rail'], (db) => readNewestItems(db, PLACES - 1));
-  if (useWindowDimensions().height < MIN_SCREEN_HEIGHT) return null;
   return (
     <View aria-hidden style={styles.closet}>
       <View style={styles.rail} />

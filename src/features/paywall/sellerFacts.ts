@@ -2,7 +2,7 @@
 export interface SellerFacts {
   /** How payment and canceling work there. */
   smallPrint: string;
-  /** Shown under the paywall's title. */
+  /** Shown above Subscribe. */
   warning: string | null;
   /** False where `expiresAt` is an estimate, which must never be shown as a date. */
   knowsExpiry: boolean;

@@ -1,4 +1,3 @@
-import type * as ExpoIap from 'expo-iap';
 import type {
   DeepLinkOptions,
   ProductSubscription,
@@ -12,7 +11,7 @@ import { PLANS, type Entitlement, type Plan } from '@/domain/entitlement';
 
 /** The only calls made of expo-iap. Each goes to the device's own store and nowhere else. */
 export type Iap = Pick<
-  typeof ExpoIap,
+  typeof import('expo-iap'),
   | 'initConnection'
   | 'fetchProducts'
   | 'requestPurchase'

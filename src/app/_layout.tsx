@@ -8,13 +8,7 @@ import { RecoveryScreen } from '@/features/recovery/RecoveryScreen';
 import { AppFrame } from '@/features/shell/AppFrame';
 import { OpenElsewhere } from '@/features/shell/OpenElsewhere';
 import { WaitingIntake } from '@/features/waiting/WaitingIntake';
-import {
-  finishOnboarding,
-  openSession,
-  session,
-  startSession,
-  type Session,
-} from '@/state/session';
+import { finishOnboarding, openSession, session, type Session } from '@/state/session';
 import { StoreContext } from '@/state/useStore';
 import { useSignal } from '@/ui/signal';
 
@@ -22,8 +16,6 @@ export { ErrorScreen as ErrorBoundary } from '@/features/recovery/ErrorScreen';
 
 /** A screen opened by its address still has the tabs behind it. */
 export const unstable_settings = { anchor: '(tabs)' };
-
-void startSession();
 
 function screensFor(current: Session): ReactElement | null {
   switch (current.state) {

@@ -11,6 +11,7 @@ import { becomeSoleInstance } from '@/device/soleInstance';
 import { createSignal } from '@/ui/signal';
 
 import { isPremiumNow, startEntitlement } from './entitlement';
+import { prefetchFirstScreen } from './firstScreen';
 import { followCommits } from './queryClient';
 
 export type Session =
@@ -49,7 +50,7 @@ export async function openSession(ready?: Promise<unknown>): Promise<void> {
     const onboarded = await store.read((db) => readPreference(db, ONBOARDED));
     store.onDamage((error) => void fail(error));
     followCommits(store);
-    await ready;
+    await Promise.all([ready, prefetchFirstScreen(store)]);
     session.set({ state: 'ready', store, onboarded });
     void sweepLeftovers();
   } catch (error) {

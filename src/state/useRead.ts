@@ -2,8 +2,9 @@ import { useQuery } from '@tanstack/react-query';
 import { useIsFocused } from 'expo-router';
 
 import type { Sql } from '@/data/ports/database';
-import type { Area } from '@/data/store';
+import type { Area, Store } from '@/data/store';
 
+import { queryClient } from './queryClient';
 import { useStore } from './useStore';
 
 export interface ReadOptions {
@@ -14,6 +15,24 @@ export interface ReadOptions {
   fresh?: boolean;
 }
 
+function queryFor<T>(
+  store: Store,
+  queryKey: readonly unknown[],
+  read: (db: Sql) => Promise<T>,
+  areas: readonly Area[] = ['wardrobe'],
+) {
+  return { queryKey, queryFn: () => store.read(read), meta: { areas } };
+}
+
+/** Answers a `useRead` of the wardrobe before its screen asks. */
+export function readAhead<T>(
+  store: Store,
+  key: readonly unknown[],
+  read: (db: Sql) => Promise<T>,
+): Promise<T> {
+  return queryClient.fetchQuery(queryFor(store, key, read));
+}
+
 /**
  * A live read: undefined at first, then the latest answer. It runs again after each commit while
  * its screen is in front, or else on return to it. `key` must hold all that `read` depends on.
@@ -21,14 +40,12 @@ export interface ReadOptions {
 export function useRead<T>(
   key: readonly unknown[],
   read: (db: Sql) => Promise<T>,
-  { areas = ['wardrobe'], enabled = true, fresh = false }: ReadOptions = {},
+  { areas, enabled = true, fresh = false }: ReadOptions = {},
 ): T | undefined {
   const store = useStore();
   const isFocused = useIsFocused();
   return useQuery({
-    queryKey: fresh ? [...key, 'fresh'] : key,
-    queryFn: () => store.read(read),
-    meta: { areas },
+    ...queryFor(store, fresh ? [...key, 'fresh'] : key, read, areas),
     enabled,
     subscribed: fresh || isFocused,
     ...(fresh && { gcTime: 0 }),

@@ -1,14 +1,13 @@
 import { readCollections } from '@/data/collections/reads';
 import { readCatalog, readItem, readItems } from '@/data/items/reads';
 import { readOutfits } from '@/data/outfits/reads';
-import { countRows } from '@/data/sql';
-import { readTags } from '@/data/tags/reads';
 import type { Collection } from '@/domain/collection';
 import type { Day } from '@/domain/day';
 import type { Item } from '@/domain/item';
 import type { Outfit } from '@/domain/outfit';
 import type { Tag } from '@/domain/tag';
 
+import { ITEM_COUNT, TAGS } from './firstScreen';
 import { useRead, type ReadOptions } from './useRead';
 
 /** Every item, archived ones too, newest first. For a few known items, `useItems` is quicker. */
@@ -17,8 +16,8 @@ export function useCatalog(options?: ReadOptions): Item[] | undefined {
 }
 
 /** Active and archived, as the free plan counts them. */
-export function useItemCount(options?: ReadOptions): number | undefined {
-  return useRead(['item-count'], (db) => countRows(db, 'items'), options);
+export function useItemCount(): number | undefined {
+  return useRead(...ITEM_COUNT);
 }
 
 export function useItems(ids: readonly string[]): Item[] | undefined {
@@ -31,7 +30,7 @@ export function useItem(id: string, options?: ReadOptions): Item | null | undefi
 }
 
 export function useTags(): Tag[] | undefined {
-  return useRead(['tags'], readTags);
+  return useRead(...TAGS);
 }
 
 /** Oldest first. Without days, the whole history. */

@@ -83,10 +83,17 @@ export function ListRow({
   trailing,
   danger,
   onPress,
-  label = title,
+  label = value === undefined ? title : `${title}, ${value}`,
   ...props
 }: ListRowProps): ReactElement {
   const styles = useStyles();
+  const detailText = detail !== undefined && (
+    <Text variant="caption" tone="muted">
+      {detail}
+    </Text>
+  );
+  // Voice control needs a button's name to hold all of its text, so other detail sits outside it.
+  const isDetailApart = onPress !== undefined && detail !== undefined && !label.includes(detail);
   const content = (
     <>
       {icon && <Icon icon={icon} tone={danger ? 'danger' : 'muted'} />}
@@ -94,11 +101,7 @@ export function ListRow({
       <View style={styles.text}>
         <View style={styles.titles}>
           <Text tone={danger ? 'danger' : 'ink'}>{title}</Text>
-          {detail !== undefined && (
-            <Text variant="caption" tone="muted">
-              {detail}
-            </Text>
-          )}
+          {!isDetailApart && detailText}
         </View>
         {value !== undefined && (
           <Text variant="detail" tone="muted" style={styles.shrink}>
@@ -119,9 +122,12 @@ export function ListRow({
     );
   }
   return (
-    <Touchable label={label} onPress={onPress} style={styles.row} {...props}>
-      {content}
-    </Touchable>
+    <>
+      <Touchable label={label} onPress={onPress} style={styles.row} {...props}>
+        {content}
+      </Touchable>
+      {isDetailApart && <View style={[styles.apart, icon && styles.afterIcon]}>{detailText}</View>}
+    </>
   );
 }
 
@@ -152,5 +158,12 @@ const useStyles = themedStyles((colors) => ({
     columnGap: space.md,
   },
   titles: { flexGrow: 1, flexShrink: 1, flexBasis: '35%' },
+  apart: {
+    marginTop: -14,
+    paddingHorizontal: space.lg,
+    paddingBottom: space.md,
+    pointerEvents: 'none',
+  },
+  afterIcon: { paddingLeft: 48 },
   shrink: { flexShrink: 1, maxWidth: '100%' },
 }));

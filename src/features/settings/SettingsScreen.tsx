@@ -31,7 +31,6 @@ export function SettingsScreen({ plan, transfer }: SettingsScreenProps): ReactEl
           <ListRow title="Tags" icon={TagIcon} onPress={() => router.push('/tags')} />
           <ListRow
             title="Currency"
-            label={`Currency, ${currency ?? ''}`}
             detail="For new prices"
             value={currency}
             icon={Coins}

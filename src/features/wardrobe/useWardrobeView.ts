@@ -1,6 +1,5 @@
 import { useEffect, useMemo, useState } from 'react';
 
-import { readNewestItems } from '@/data/items/reads';
 import type { Collection } from '@/domain/collection';
 import { filterItems, isSameFilter, type Filter } from '@/domain/filters';
 import type { Item } from '@/domain/item';
@@ -9,12 +8,12 @@ import { searchItems } from '@/domain/search';
 import { SORT_LOCKS, sortItems, type Sort } from '@/domain/sort';
 import type { Tag } from '@/domain/tag';
 import { isPremiumNow, useIsPremium } from '@/state/entitlement';
+import { FIRST_PAGE } from '@/state/firstScreen';
 import { useCurrency } from '@/state/preferences';
 import { requestUnlock } from '@/state/unlock';
 import { useRead } from '@/state/useRead';
 import { useCatalog, useTags } from '@/state/wardrobe';
 
-const FIRST_PAGE = 60;
 /** Lets the first photos appear before the whole catalog is read. */
 const CATALOG_DELAY_MS = 150;
 const NO_TAGS: Tag[] = [];
@@ -38,7 +37,7 @@ export interface WardrobeView {
 function useCatalogSoon(): { catalog?: Item[]; firstPage?: Item[] } {
   const [isDue, setDue] = useState(false);
   const catalog = useCatalog({ enabled: isDue });
-  const firstPage = useRead(['newest'], (db) => readNewestItems(db, FIRST_PAGE), {
+  const firstPage = useRead(...FIRST_PAGE, {
     enabled: catalog === undefined,
   });
   const hasStarted = (catalog ?? firstPage) !== undefined;

@@ -60,11 +60,6 @@ export const ItemTile = memo(function ItemTile({
     >
       <View style={styles.frame}>
         <Photo photoId={item.photoId} variant="thumb" fit="cover" style={StyleSheet.absoluteFill} />
-        {badge !== undefined && (
-          <View style={styles.badge}>
-            <Badge text={badge} />
-          </View>
-        )}
         {item.favorite && (
           <View style={styles.heart}>
             <Icon icon={Heart} tone="accent" size={14} filled />
@@ -79,6 +74,11 @@ export const ItemTile = memo(function ItemTile({
         <Text variant="caption" tone="muted" numberOfLines={1}>
           {note}
         </Text>
+      )}
+      {badge !== undefined && (
+        <View style={styles.badge}>
+          <Badge text={badge} />
+        </View>
       )}
     </Touchable>
   );

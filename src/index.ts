@@ -1,0 +1,3 @@
+// In this order, the database opens while the router loads.
+import './state/launch';
+import 'expo-router/entry';

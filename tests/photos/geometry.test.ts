@@ -66,8 +66,8 @@ test('any series of drags and turns leaves a crop inside the photo', () => {
 
 test('zooming keeps the touched point still and the photo on the stage', () => {
   const stage = { width: 400, height: 600 };
-  const closer = zoomed(WHOLE_PHOTO, { x: 0, y: 0, scale: 2 }, { x: 100, y: -50 }, stage);
+  const closer = zoomed(WHOLE_PHOTO, { x: 0, y: 0, scale: 2 }, { x: 100, y: -50 }, stage, 1);
   expect(closer).toEqual({ x: -100, y: 50, scale: 2 });
-  const dragged = zoomed(closer, { x: -999, y: 999, scale: 1 }, WHOLE_PHOTO, stage);
-  expect(dragged).toEqual({ x: -200, y: 300, scale: 2 });
+  const dragged = zoomed(closer, { x: -999, y: 999, scale: 1 }, WHOLE_PHOTO, stage, 1);
+  expect(dragged).toEqual({ x: -200, y: 100, scale: 2 });
 });

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { moveCorner, moveCrop, type Corner } from '@/domain/photoEdit';
 import type { Rect, Size } from '@/domain/photoSize';
-import { themedStyles, TOUCH_TARGET } from '@/ui/theme';
+import { palettes, themedStyles, TOUCH_TARGET } from '@/ui/theme';
 
 import { arrowKeys, DRAGGABLE, useDrag } from './gestures';
 
@@ -22,6 +22,8 @@ const CORNERS: Corner[] = [
 ];
 const KEY_STEP = 0.025;
 const KNOB = 20;
+/** The frame lies on the shaded photo, which is dark in either theme. */
+const ON_PHOTO = palettes.light.surface;
 
 function CornerHandle({
   corner,
@@ -85,7 +87,7 @@ export function CropFrame(props: CropFrameProps): ReactElement {
 
 const useStyles = themedStyles((colors) => ({
   shade: { margin: TOUCH_TARGET / 2, borderColor: colors.scrim },
-  kept: { flex: 1, borderWidth: 2, borderColor: colors.surface },
+  kept: { flex: 1, borderWidth: 2, borderColor: ON_PHOTO },
   handle: {
     position: 'absolute',
     width: TOUCH_TARGET,
@@ -99,7 +101,7 @@ const useStyles = themedStyles((colors) => ({
     height: KNOB,
     borderRadius: KNOB / 2,
     borderWidth: 3,
-    borderColor: colors.surface,
+    borderColor: ON_PHOTO,
     backgroundColor: colors.accent,
   },
 }));

@@ -14,9 +14,9 @@ import { useCamera } from './useCamera';
 
 const DENIED: Record<PhotoSource, string> = {
   camera:
-    'Camera permission is off. The app needs it only to photograph your clothes, and the photos stay on this device. You can still pick one from your gallery.',
+    'Camera permission is off. Allow it to photograph your clothes, or pick from your gallery instead. Photos stay on this device.',
   gallery:
-    'Photo permission is off. The app needs it only to copy the photos you choose. You can still use the camera.',
+    'Photo permission is off. Allow it to pick photos of your clothes, or use the camera instead. Photos stay on this device.',
 };
 
 interface PhotoSourceButtonsProps {
@@ -79,11 +79,8 @@ export function PhotoSourceButtons({
           onPress={choosePhoto}
         />
       </Row>
-      {problem && (
-        <Notice error message={problem.message}>
-          {problem.hasSettings && <CameraSettingsLink />}
-        </Notice>
-      )}
+      {problem && <Notice error message={problem.message} />}
+      {problem?.hasSettings && <CameraSettingsLink />}
       {viewfinder}
     </Column>
   );

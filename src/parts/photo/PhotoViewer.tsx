@@ -25,6 +25,7 @@ interface PhotoViewerProps {
 /** A photo on the whole screen. Pinch, double-tap, scroll or use the buttons to zoom. */
 export function PhotoViewer({ photoId, label, onClose }: PhotoViewerProps): ReactElement {
   const [view, setView] = useState(WHOLE_PHOTO);
+  const [shape, setShape] = useState(1);
   const stage = useRef<ComponentRef<typeof View>>(null);
   const touch = useRef({ at: { x: 0, y: 0 }, hasMoved: false, lastTapTime: -Infinity });
 
@@ -34,7 +35,7 @@ export function PhotoViewer({ photoId, label, onClose }: PhotoViewerProps): Reac
     const focus = at
       ? { x: at.x - box.x - box.width / 2, y: at.y - box.y - box.height / 2 }
       : WHOLE_PHOTO;
-    setView(zoomed(view, { ...WHOLE_PHOTO, ...by }, focus, box));
+    setView(zoomed(view, { ...WHOLE_PHOTO, ...by }, focus, box, shape));
   }
 
   const drag = useDrag((at) => {
@@ -88,6 +89,7 @@ export function PhotoViewer({ photoId, label, onClose }: PhotoViewerProps): Reac
           variant="full"
           fit="contain"
           label={label}
+          onShape={setShape}
           style={[
             styles.fill,
             { transform: [{ translateX: view.x }, { translateY: view.y }, { scale: view.scale }] },

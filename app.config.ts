@@ -105,10 +105,11 @@ const config: ExpoConfig = {
     },
     allowBackup: false,
     permissions: ['android.permission.CAMERA'],
-    // The template and libraries ask for these. The system's pickers need none of them.
+    // Templates and libraries tend to add these. The system's pickers need none of them.
     blockedPermissions: [
       'android.permission.READ_EXTERNAL_STORAGE',
       'android.permission.WRITE_EXTERNAL_STORAGE',
+      'android.permission.READ_PHONE_STATE',
       'android.permission.RECORD_AUDIO',
       'android.permission.SYSTEM_ALERT_WINDOW',
     ],
@@ -116,7 +117,8 @@ const config: ExpoConfig = {
   web: { output: 'single' },
   experiments: { chunking: { mode: 'granular' } },
   plugins: [
-    ['expo-router', { sitemap: false }],
+    // React holds a lazily loaded screen back for 300 ms. Metro's inline requires defer the work.
+    ['expo-router', { sitemap: false, asyncRoutes: false }],
     [
       'expo-splash-screen',
       {

@@ -93,7 +93,7 @@ test('archived in history: a day is edited without a prompt, worn again, moved a
   await expect(page.getByText('Rainy')).toBeVisible();
   await expect(button(page, 'Jeans, Sold')).toBeVisible();
 
-  await button(page, 'Move to another day').click();
+  await button(page, 'Change date').click();
   await button(prompt(page), /June 12/).click();
   await expect(dayCell(page, '2026-06-12')).toHaveAccessibleName(/Shirt, Jeans, selected$/);
   await expect(dayCell(page, '2026-06-10').locator('img')).toHaveCount(0);

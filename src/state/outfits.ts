@@ -1,4 +1,10 @@
-import type { WhenTaken } from '@/data/outfits/commands';
+import {
+  DayTaken,
+  deleteOutfit,
+  logOutfit,
+  moveOutfit,
+  type WhenTaken,
+} from '@/data/outfits/commands';
 import { readWornOutfits } from '@/data/outfits/reads';
 import type { Store } from '@/data/store';
 import type { Day } from '@/domain/day';
@@ -38,15 +44,6 @@ export function useOpenDay(open: (day: Day) => void): (day: Day) => Promise<void
   };
 }
 
-// Loaded on first use, which keeps validation out of the way of the grid.
-const loadCommands = () => import('@/data/outfits/commands');
-
-type Write = (
-  commands: Awaited<ReturnType<typeof loadCommands>>,
-  store: Store,
-  whenTaken: WhenTaken,
-) => Promise<void>;
-
 /** Each gives true once it is saved, and has shown any failure. */
 interface OutfitCommands extends Omit<Command, 'run'> {
   /** Asks before it touches a day that has an outfit. */
@@ -67,7 +64,7 @@ export function useOutfitCommands(shownFields?: readonly string[]): OutfitComman
     try {
       await write('ask');
     } catch (error) {
-      if (!(error instanceof (await loadCommands()).DayTaken)) throw error;
+      if (!(error instanceof DayTaken)) throw error;
       const { date, itemIds } = error.outfit;
       const choice = await ask({
         title: `${format.recentDay(date, today)} already has an outfit`,
@@ -81,16 +78,15 @@ export function useOutfitCommands(shownFields?: readonly string[]): OutfitComman
     return true;
   }
 
-  async function save(write: Write): Promise<boolean> {
-    const outcome = await run(async (store) => {
-      const commands = await loadCommands();
-      return askingIfTaken((whenTaken) => write(commands, store, whenTaken));
-    });
+  async function save(
+    write: (store: Store, whenTaken: WhenTaken) => Promise<void>,
+  ): Promise<boolean> {
+    const outcome = await run((store) => askingIfTaken((whenTaken) => write(store, whenTaken)));
     return outcome.ok && outcome.value;
   }
 
   const log = (outfit: Outfit): Promise<boolean> =>
-    save(({ logOutfit }, store, whenTaken) => logOutfit(store, outfit, whenTaken));
+    save((store, whenTaken) => logOutfit(store, outfit, whenTaken));
 
   async function wearToday(items: readonly Item[]): Promise<Day | null> {
     const date = todayNow().day;
@@ -106,9 +102,8 @@ export function useOutfitCommands(shownFields?: readonly string[]): OutfitComman
     fields,
     log,
     wearToday,
-    edit: (outfit) => save(({ logOutfit }, store) => logOutfit(store, outfit, 'replace')),
-    move: (from, to) =>
-      save(({ moveOutfit }, store, whenTaken) => moveOutfit(store, from, to, whenTaken)),
-    remove: (day) => save(({ deleteOutfit }, store) => deleteOutfit(store, day)),
+    edit: (outfit) => save((store) => logOutfit(store, outfit, 'replace')),
+    move: (from, to) => save((store, whenTaken) => moveOutfit(store, from, to, whenTaken)),
+    remove: (day) => save((store) => deleteOutfit(store, day)),
   };
 }

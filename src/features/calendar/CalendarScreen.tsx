@@ -35,7 +35,9 @@ export function CalendarScreen(): ReactElement {
       title="Calendar"
       width={isWide ? 'wide' : 'reading'}
       actions={
-        (day !== today || month !== monthOf(today)) && (
+        day === today && month === monthOf(today) ? (
+          <YesterdayOffer />
+        ) : (
           <Button label="Today" variant="quiet" onPress={() => show(today)} />
         )
       }
@@ -50,9 +52,8 @@ export function CalendarScreen(): ReactElement {
             onSelect={show}
           />
         </View>
-        <Column gap="lg" grow={isWide}>
+        <Column grow={isWide}>
           {month === monthOf(day) && <DayPanel key={day} day={day} onShowDay={show} />}
-          <YesterdayOffer />
         </Column>
       </View>
     </Screen>

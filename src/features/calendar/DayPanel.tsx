@@ -1,19 +1,19 @@
 import { router } from 'expo-router';
-import Lock from 'lucide-react-native/icons/lock';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Plus from 'lucide-react-native/icons/plus';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import type { Day } from '@/domain/day';
+import { monthOf, type Day } from '@/domain/day';
+import { daysOfMonth } from '@/domain/monthGrid';
 import { isDayLocked } from '@/domain/plan';
 import { capitalize } from '@/domain/text';
+import { UnlockHistoryButton } from '@/parts/outfit/UnlockHistoryButton';
 import { useIsPremium } from '@/state/entitlement';
 import { useFormat } from '@/state/locale';
 import { useOutfitCommands, useWornOutfits } from '@/state/outfits';
 import { useToday } from '@/state/today';
-import { requestUnlock } from '@/state/unlock';
 import { Button, IconButton } from '@/ui/Button';
 import { ask } from '@/ui/dialog/ask';
 import { Column, Row } from '@/ui/layout';
@@ -32,8 +32,10 @@ export function DayPanel({ day, onShowDay }: DayPanelProps): ReactElement {
   const format = useFormat();
   const today = useToday().day;
   const isLocked = isDayLocked(day, today, useIsPremium());
-  const outfits = useWornOutfits(day, day);
-  const outfit = outfits?.[0];
+  // The month is read already, so a tap on a day needs no read of its own.
+  const { first, last } = daysOfMonth(monthOf(day));
+  const outfits = useWornOutfits(first, last);
+  const outfit = outfits?.find(({ date }) => date === day);
   const commands = useOutfitCommands();
 
   const remove = async (): Promise<void> => {
@@ -60,15 +62,8 @@ export function DayPanel({ day, onShowDay }: DayPanelProps): ReactElement {
         )}
       </Row>
       {outfit && <WornOutfitView outfit={outfit} onShowDay={onShowDay} />}
-      {isLocked && (
-        <Button
-          label="Unlock older days"
-          icon={Lock}
-          variant="secondary"
-          onPress={() => requestUnlock('history')}
-        />
-      )}
-      {outfits?.length === 0 && !isLocked && day <= today && (
+      {isLocked && <UnlockHistoryButton />}
+      {outfits && !outfit && !isLocked && day <= today && (
         <Button
           label={day === today ? 'Log today’s outfit' : 'Log this day'}
           icon={Plus}

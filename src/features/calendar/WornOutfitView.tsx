@@ -61,7 +61,7 @@ export function WornOutfitView({ outfit, onShowDay }: WornOutfitViewProps): Reac
             />
           )}
           <Button
-            label="Move to another day"
+            label="Change date"
             icon={CalendarSync}
             variant="quiet"
             onPress={() => setSheet('move')}
@@ -83,4 +83,4 @@ export function WornOutfitView({ outfit, onShowDay }: WornOutfitViewProps): Reac
   );
 }
 
-const styles = StyleSheet.create({ collage: { width: '36%' } });
+const styles = StyleSheet.create({ collage: { width: '32%' } });

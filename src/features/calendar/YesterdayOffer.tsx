@@ -7,7 +7,6 @@ import { addDays } from '@/domain/day';
 import { useToday } from '@/state/today';
 import { useRead } from '@/state/useRead';
 import { Button } from '@/ui/Button';
-import { Notice } from '@/ui/Notice';
 
 /** Shows while yesterday is not logged and there are clothes to log. */
 export function YesterdayOffer(): ReactElement | null {
@@ -19,12 +18,10 @@ export function YesterdayOffer(): ReactElement | null {
   );
   if (!isOpen) return null;
   return (
-    <Notice message="Remember what you wore?">
-      <Button
-        label="Log yesterday"
-        variant="quiet"
-        onPress={() => router.navigate({ pathname: '/log', params: { date } })}
-      />
-    </Notice>
+    <Button
+      label="Log yesterday"
+      variant="quiet"
+      onPress={() => router.navigate({ pathname: '/log', params: { date } })}
+    />
   );
 }

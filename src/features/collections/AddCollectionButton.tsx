@@ -1,4 +1,3 @@
-import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactElement } from 'react';
 
 import { setCollectionItems } from '@/data/collections/commands';
@@ -70,13 +69,7 @@ export function AddCollectionButton({ list }: { list: Collection }): ReactElemen
   const [isOpen, setOpen] = useState(false);
   return (
     <>
-      <Button
-        label="Look or capsule"
-        icon={Plus}
-        variant="secondary"
-        grow
-        onPress={() => setOpen(true)}
-      />
+      <Button label="Look or capsule" variant="secondary" grow onPress={() => setOpen(true)} />
       {isOpen && <AddCollectionSheet list={list} onClose={() => setOpen(false)} />}
     </>
   );

@@ -7,11 +7,15 @@ import type { Day } from '@/domain/day';
 import { isActive, type Item } from '@/domain/item';
 import { idsOf } from '@/domain/itemLookup';
 import type { Outfit } from '@/domain/outfit';
+import { FREE_LIMITS, isDayLocked } from '@/domain/plan';
 import { outfitKey } from '@/domain/suggestions/suggest';
 import { ItemGrid } from '@/parts/item/ItemGrid';
+import { UnlockHistoryButton } from '@/parts/outfit/UnlockHistoryButton';
 import { useItemFinder } from '@/parts/outfit/useItemFinder';
+import { useIsPremium } from '@/state/entitlement';
 import { useFormat } from '@/state/locale';
 import { useOutfitCommands, useWornOutfits } from '@/state/outfits';
+import { useToday } from '@/state/today';
 import { useHabits } from '@/state/useHabits';
 import { useLeaveGuard } from '@/state/useLeaveGuard';
 import { useCatalog } from '@/state/wardrobe';
@@ -69,11 +73,17 @@ function Editor({ outfit, catalog }: { outfit: Outfit; catalog: Item[] }): React
 export function EditDayScreen({ day }: { day: Day }): ReactElement {
   const outfits = useWornOutfits(day, day, { fresh: true });
   const catalog = useCatalog();
+  const isLocked = isDayLocked(day, useToday().day, useIsPremium());
   const outfit = outfits?.[0];
   if (outfit && catalog) return <Editor outfit={outfit} catalog={catalog} />;
   return (
     <Screen title={TITLE}>
-      {outfits?.length === 0 && (
+      {isLocked && (
+        <EmptyState icon={CalendarX} title={`The free plan keeps ${FREE_LIMITS.history} days open`}>
+          <UnlockHistoryButton />
+        </EmptyState>
+      )}
+      {!isLocked && outfits?.length === 0 && (
         <EmptyState icon={CalendarX} title="No outfit to edit on that day">
           <Button label="Open the calendar" onPress={() => router.dismissTo('/calendar')} />
         </EmptyState>

@@ -7,7 +7,7 @@ import { SelectionMark } from '@/parts/item/ItemTile';
 import { Collage, describeItems } from '@/parts/outfit/Collage';
 import { Column, Row } from '@/ui/layout';
 import { Text } from '@/ui/Text';
-import { MAX_WIDTH, RADIUS, space, themedStyles } from '@/ui/theme';
+import { RADIUS, space, themedStyles } from '@/ui/theme';
 import { Touchable } from '@/ui/Touchable';
 
 interface SuggestionCardsProps {
@@ -78,7 +78,7 @@ export function SuggestionCards({
 }
 
 const useStyles = themedStyles((colors) => ({
-  cards: { maxWidth: MAX_WIDTH.reading },
+  cards: { maxWidth: 520 },
   card: { flex: 1, minWidth: 0, borderRadius: RADIUS },
   unused: { opacity: 0 },
   reason: { position: 'absolute', left: 0, right: 0 },

@@ -54,10 +54,17 @@ export function DayCell({
       style={[styles.cell, isAhead ? styles.ahead : styles.past]}
     >
       {outfit && <Collage items={outfit.items} layout="mosaic" style={styles.collage} />}
-      <View style={[styles.number, outfit && styles.overPhoto, isToday && styles.today]}>
+      <View
+        style={[
+          styles.number,
+          outfit && styles.overPhoto,
+          isToday && styles.today,
+          selected && styles.selected,
+        ]}
+      >
         <Text
-          variant={isToday ? 'captionStrong' : 'caption'}
-          tone={isToday ? 'onAccent' : locked ? 'muted' : 'ink'}
+          variant={isToday || selected ? 'captionStrong' : 'caption'}
+          tone={selected ? 'onAccent' : isToday ? 'accent' : 'ink'}
           maxFontSizeMultiplier={1.4}
         >
           {Number(day.slice(8))}
@@ -89,7 +96,8 @@ const useStyles = themedStyles((colors) => ({
     borderBottomRightRadius: CELL_RADIUS,
   },
   overPhoto: { backgroundColor: colors.tile },
-  today: { backgroundColor: colors.accent },
+  today: { backgroundColor: colors.accentWash },
+  selected: { backgroundColor: colors.accent },
   lock: { flex: 1, paddingTop: space.md, alignItems: 'center', justifyContent: 'center' },
-  ring: { borderRadius: CELL_RADIUS, borderWidth: 2.5, borderColor: colors.accent },
+  ring: { borderRadius: CELL_RADIUS, borderWidth: 3, borderColor: colors.accent },
 }));

@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { createCollection } from '@/data/collections/commands';
 import { isActive, type Item } from '@/domain/item';
 import { idsOf } from '@/domain/itemLookup';
 import { toast } from '@/ui/toast';
@@ -21,10 +22,9 @@ export function KeepLookSheet({ items, onClose }: KeepLookSheetProps): ReactElem
       title="Keep as a look"
       confirmLabel="Keep"
       placeholder="Office Monday"
-      save={async (store, name) => {
-        const { createCollection } = await import('@/data/collections/commands');
-        return createCollection(store, { kind: 'look', name, itemIds: idsOf(wearable) });
-      }}
+      save={(store, name) =>
+        createCollection(store, { kind: 'look', name, itemIds: idsOf(wearable) })
+      }
       onSaved={(id) =>
         toast('Kept with your looks', {
           action: { label: 'View', onPress: () => router.push(`/collections/${id}`) },

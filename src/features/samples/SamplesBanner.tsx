@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 
+import { clearSamples } from '@/data/samples/commands';
 import { readSampleCounts } from '@/data/samples/reads';
 import { useCommand } from '@/state/useCommand';
 import { useRead } from '@/state/useRead';
@@ -13,9 +14,7 @@ export function SamplesBanner(): ReactElement | null {
   if (!counts?.items) return null;
 
   async function clear(): Promise<void> {
-    const { ok } = await run(async (store) =>
-      (await import('@/data/samples/commands')).clearSamples(store),
-    );
+    const { ok } = await run(clearSamples);
     if (ok) toast('Samples cleared. Anything you added is still here.');
   }
 

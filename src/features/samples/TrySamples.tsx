@@ -1,8 +1,13 @@
 import type { ReactElement } from 'react';
 
+import { addSamples } from '@/data/samples/commands';
+import { openSamplePhotos } from '@/data/samples/photos';
+import { readBundledFile } from '@/device/bundledFile';
 import { useCurrency } from '@/state/preferences';
 import { useCommand } from '@/state/useCommand';
 import { Button } from '@/ui/Button';
+
+import archive from '../../../assets/samples.zip';
 
 export function TrySamples(): ReactElement | null {
   const currency = useCurrency();
@@ -10,6 +15,8 @@ export function TrySamples(): ReactElement | null {
   if (currency === undefined) return null;
 
   const add = (): Promise<unknown> =>
-    run(async (store) => (await import('./addBundledSamples')).addBundledSamples(store, currency));
+    run(async (store) =>
+      addSamples(store, currency, openSamplePhotos(await readBundledFile(archive))),
+    );
   return <Button variant="quiet" label="Try a sample wardrobe" busy={busy} onPress={add} />;
 }

@@ -1,0 +1,88 @@
+// Takes the README's pictures of the sample wardrobe. Run it with `npm run screenshots`.
+import { mkdir } from 'node:fs/promises';
+import type { AddressInfo } from 'node:net';
+import { join } from 'node:path';
+
+import { chromium, type Page } from '@playwright/test';
+import sharp from 'sharp';
+
+import { button, tab, tile } from '../e2e/support/app';
+import { setPlan } from '../e2e/support/plan';
+import { settled, trySamples } from '../e2e/support/samples';
+import { findOrInstallBrowser } from './browser';
+import { DIST, ROOT } from './project';
+import { LOOPBACK, serve } from './web/server';
+import { buildIfNeeded } from './web/webBuild';
+
+const FOLDER = join(ROOT, 'docs/screenshots');
+const PHONE = { width: 390, height: 844 };
+const SCALE = 1.5;
+/** Late in a month, so that the calendar is full. A fixed day keeps the pictures the same. */
+const MORNING = new Date('2026-10-29T08:00:00Z');
+
+const outline = (paint: string): Buffer =>
+  Buffer.from(
+    `<svg width="${PHONE.width * SCALE}" height="${PHONE.height * SCALE}"><rect width="100%" height="100%" rx="36" ${paint}/></svg>`,
+  );
+
+async function capture(page: Page, name: string): Promise<void> {
+  await page.mouse.move(0, 0);
+  await settled(page);
+  await sharp(await page.screenshot())
+    .composite([
+      { input: outline('fill="none" stroke="#8A837A" stroke-opacity=".5" stroke-width="4"') },
+      { input: outline(''), blend: 'dest-in' },
+    ])
+    .png({ palette: true, dither: 0.6 })
+    .toFile(join(FOLDER, `${name}.png`));
+  console.log(`docs/screenshots/${name}.png`);
+}
+
+async function tour(page: Page): Promise<void> {
+  await page.clock.setFixedTime(MORNING);
+  await setPlan(page, 'subscribed');
+  await trySamples(page);
+  await capture(page, 'wardrobe');
+  await page.emulateMedia({ colorScheme: 'dark' });
+  await capture(page, 'wardrobe-dark');
+  await page.emulateMedia({ colorScheme: 'light' });
+
+  await tile(page, 'Trench coat').click();
+  await page.getByTestId('cost-per-wear').waitFor();
+  await capture(page, 'item');
+  await button(page, 'Back').click();
+
+  await tab(page, 'Log').click();
+  await page.getByTestId('suggestion').first().click();
+  await capture(page, 'log');
+  await button(page, 'Save').click();
+  await page.getByTestId('day-2026-10-01').waitFor();
+  await capture(page, 'calendar');
+
+  await tab(page, 'Insights').click();
+  await page.getByTestId('never-worn').waitFor();
+  await capture(page, 'insights');
+}
+
+async function main(): Promise<void> {
+  await buildIfNeeded();
+  await mkdir(FOLDER, { recursive: true });
+  const browser = await chromium.launch({ executablePath: findOrInstallBrowser() });
+  const server = await serve(DIST, 0);
+  try {
+    const page = await browser.newPage({
+      baseURL: `http://${LOOPBACK}:${(server.address() as AddressInfo).port}`,
+      viewport: PHONE,
+      deviceScaleFactor: SCALE,
+      locale: 'en-US',
+      timezoneId: 'UTC',
+      reducedMotion: 'reduce',
+    });
+    await tour(page);
+  } finally {
+    await browser.close();
+    server.close();
+  }
+}
+
+void main();

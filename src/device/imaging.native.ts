@@ -19,7 +19,6 @@ import { cropInPixels, thumbSize } from '@/domain/photoSize';
 /** Awaits a bitmap and frees it when the job ends, which the garbage collector does too late. */
 type Own = (image: Promise<Image>) => Promise<Image>;
 
-const WHITE = { r: 1, g: 1, b: 1 };
 const fewAtOnce = pLimit(2);
 
 function withBitmaps(job: (own: Own) => Promise<PreparedPhoto>): Promise<PreparedPhoto> {
@@ -77,6 +76,16 @@ function decode(bytes: Uint8Array): Promise<Image> {
   return Images.loadFromEncodedImageDataAsync({ buffer, width: 0, height: 0, imageFormat: 'jpg' });
 }
 
+/** Stretches one white pixel, since the library's own fill color needs Android 8. */
+async function onWhite(image: Image, own: Own): Promise<Image> {
+  const { buffer } = Uint8Array.of(255, 255, 255, 255);
+  const pixel = await own(
+    Images.loadFromRawPixelDataAsync({ buffer, width: 1, height: 1, pixelFormat: 'RGBA' }),
+  );
+  const white = await own(pixel.resizeAsync(image.width, image.height));
+  return own(white.renderIntoAsync(image, 0, 0, image.width, image.height));
+}
+
 async function encode(image: Image): Promise<Uint8Array> {
   const { buffer } = await image.toEncodedImageDataAsync('jpg', JPEG_QUALITY * 100);
   return withoutMetadata(new Uint8Array(buffer));
@@ -99,11 +108,7 @@ export function preparePhoto(file: File, name: string): Promise<PreparedPhoto> {
     checkPhotoLength(name, file.size);
     const { type } = checkPhotoFile(name, await file.bytes());
     const image = await own(decode(await readDownsampled(file, name, type)));
-    const { width, height } = image;
-    // Without an alpha channel, Android's blank bitmap has only 16 bits of color.
-    const white = await own(Images.createBlankImageAsync(width, height, true, WHITE));
-    const opaque = await own(white.renderIntoAsync(image, 0, 0, width, height));
-    return finish(opaque, await file.digest('SHA-256'), own);
+    return finish(await onWhite(image, own), await file.digest('SHA-256'), own);
   });
 }
 

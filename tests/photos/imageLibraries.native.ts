@@ -2,6 +2,7 @@
 // libraries' sources: nitro-image ignores orientation, turns transparency black in a JPEG and, on
 // iOS, writes EXIF; the manipulator rights and shrinks a picture and saves it in the cache.
 import { File, Paths } from 'expo-file-system';
+import type { RawPixelData } from 'react-native-nitro-image';
 import sharp, { type Sharp } from 'sharp';
 
 export const device = { liveBitmaps: 0, isDiskFull: false };
@@ -35,15 +36,8 @@ async function bitmap(pipeline: Sharp): Promise<object> {
 export const Images = {
   loadFromEncodedImageDataAsync: ({ buffer }: { buffer: ArrayBuffer }) =>
     bitmap(sharp(Buffer.from(buffer))),
-  createBlankImageAsync(
-    width: number,
-    height: number,
-    _alpha: true,
-    fill: Record<'r' | 'g' | 'b', number>,
-  ) {
-    const background = { r: fill.r * 255, g: fill.g * 255, b: fill.b * 255 };
-    return bitmap(sharp({ create: { width, height, channels: 4, background } }));
-  },
+  loadFromRawPixelDataAsync: ({ buffer, width, height }: RawPixelData) =>
+    bitmap(sharp(Buffer.from(buffer), { raw: { width, height, channels: 4 } })),
 };
 
 export const SaveFormat = { JPEG: 'jpeg', PNG: 'png' };

@@ -9,11 +9,13 @@ const OUTPUT = join(ROOT, '.cache/phone-bundles');
 const PLATFORMS = ['ios', 'android'];
 const STORE_SERVICE = 'src/device/billing/storeService.ts';
 const LOCAL_SERVICE = 'src/data/billing/localService.ts';
+// The Hermes compiler ships no build for Linux on Arm. There the bundles stay JavaScript.
+const HAS_HERMES = process.platform !== 'linux' || process.arch === 'x64';
 
 function checkBundle(platform: string): void {
   const folder = join(OUTPUT, '_expo/static/js', platform);
-  const map = filesIn(folder).find((file) => file.endsWith('.hbc.map'));
-  assert(map, `The ${platform} export has no Hermes bytecode.`);
+  const map = filesIn(folder).find((file) => file.endsWith(HAS_HERMES ? '.hbc.map' : '.js.map'));
+  assert(map, `The ${platform} export has no compiled bundle.`);
   const { sources } = JSON.parse(readFileSync(join(folder, map), 'utf8')) as { sources: string[] };
   const holds = (path: string): boolean => sources.some((source) => source.endsWith(path));
 
@@ -26,5 +28,6 @@ function checkBundle(platform: string): void {
 
 assert(existsSync(join(ROOT, LOCAL_SERVICE)), `${LOCAL_SERVICE} has moved. Update this check.`);
 const targets = PLATFORMS.flatMap((platform) => ['--platform', platform]);
-runExpo(['export', ...targets, '--source-maps', '--output-dir', OUTPUT]);
+const format = HAS_HERMES ? [] : ['--no-bytecode'];
+runExpo(['export', ...targets, ...format, '--source-maps', '--output-dir', OUTPUT]);
 PLATFORMS.forEach(checkBundle);

@@ -7,6 +7,9 @@ import type { Look, Piece } from './selection';
 /** With fewer logged days than this, a capsule would only repeat last week. */
 export const MIN_CAPSULE_DAYS = 10;
 
+export const CAPSULE_SIZES = [4, 6, 8, 10, 12, 15, 18, 21, 24, 28, 33, 40, 50] as const;
+const USUAL_SIZE = 24;
+
 export interface CapsuleWishes {
   size: number;
   pinnedIds: readonly string[];
@@ -19,6 +22,12 @@ export interface Proposal {
 }
 
 type ItemPiece = Piece & { item: Item; wears: number };
+
+/** The usual size, unless that is more than half of the wardrobe. */
+export function startingSize(itemCount: number): number {
+  const fitting = CAPSULE_SIZES.filter((size) => size <= Math.min(USUAL_SIZE, itemCount / 2));
+  return fitting.at(-1) ?? CAPSULE_SIZES[0];
+}
 
 export function hasEnoughHistory(material: CapsuleMaterial): boolean {
   return material.days.length >= MIN_CAPSULE_DAYS;

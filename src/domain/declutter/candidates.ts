@@ -1,5 +1,5 @@
-import { addDays, dayAt, type Day, type Today } from '../day';
-import { IDLE_DAYS, longestUnwornFirst, unwornFor } from '../insights/idle';
+import { addDays, type Day, type Today } from '../day';
+import { IDLE_DAYS, longestUnwornFirst, unwornFor, unwornSince } from '../insights/idle';
 import { rankByCount, type CountedItem } from '../insights/rankings';
 import { tallyWears } from '../insights/tally';
 import { isActive, newSince, unwornState, type Item } from '../item';
@@ -44,11 +44,6 @@ export function planDeclutter(
     else (item.favorite ? favorites : ordinary).push(item);
   }
   return { candidates: [...ordinary, ...favorites], outOfSeason };
-}
-
-/** The day of the last logged wear, or else the day the item was added. */
-export function unwornSince(item: Item, today: Today): Day {
-  return item.lastWorn ?? dayAt(item.createdAt, today.timeZone);
 }
 
 /** Items of the same category with their wears while this one lay unworn, most alike first. */

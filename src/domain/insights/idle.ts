@@ -1,4 +1,4 @@
-import { addDays, dayNumber, MS_PER_DAY, startOfDay, type Today } from '../day';
+import { addDays, dayAt, dayNumber, MS_PER_DAY, startOfDay, type Day, type Today } from '../day';
 import { newSince, unwornState, type Item } from '../item';
 
 export const IDLE_DAYS = 90;
@@ -9,6 +9,11 @@ export function unwornFor(days: number, today: Today): (item: Item) => boolean {
   const createdBefore = startOfDay(addDays(lastDay, 1), today.timeZone);
   return (item) =>
     item.lastWorn === null ? item.createdAt < createdBefore : item.lastWorn <= lastDay;
+}
+
+/** The day of the last logged wear, or else the day the item was added. */
+export function unwornSince(item: Item, today: Today): Day {
+  return item.lastWorn ?? dayAt(item.createdAt, today.timeZone);
 }
 
 export function longestUnwornFirst(items: readonly Item[]): Item[] {

@@ -1,0 +1,1 @@
+export { CapsuleScreen as default } from '@/features/capsule/CapsuleScreen';

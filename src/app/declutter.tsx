@@ -1,0 +1,1 @@
+export { DeclutterScreen as default } from '@/features/declutter/DeclutterScreen';

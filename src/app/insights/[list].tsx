@@ -1,0 +1,1 @@
+export { InsightListScreen as default } from '@/features/insights/lists/InsightListScreen';

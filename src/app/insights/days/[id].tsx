@@ -1,0 +1,1 @@
+export { DaysWornScreen as default } from '@/features/insights/history/DaysWorn';

@@ -1,0 +1,118 @@
+import { router } from 'expo-router';
+import Layers from 'lucide-react-native/icons/layers';
+import Plus from 'lucide-react-native/icons/plus';
+import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
+import { useState, type ReactElement } from 'react';
+
+import { isActive, type Item } from '@/domain/item';
+import type { Outfit } from '@/domain/outfit';
+import type { Tag } from '@/domain/tag';
+import { capitalize } from '@/domain/text';
+import { PremiumScreen } from '@/parts/PremiumScreen';
+import { useFormat } from '@/state/locale';
+import { useCatalog, useOutfits, useTags } from '@/state/wardrobe';
+import { Button, IconButton } from '@/ui/Button';
+import { EmptyState } from '@/ui/EmptyState';
+import { Column } from '@/ui/layout';
+import { Notice } from '@/ui/Notice';
+import { Screen } from '@/ui/Screen';
+import { Text } from '@/ui/Text';
+
+import { Choices, monthsName } from './Choices';
+import { Figures } from './Figures';
+import { PiecePicker } from './PiecePicker';
+import { Pieces } from './Pieces';
+import { PieceSheet } from './PieceSheet';
+import { SaveCapsule } from './SaveCapsule';
+import { useCapsule } from './useCapsule';
+
+const TITLE = 'Capsule builder';
+
+interface BuilderProps {
+  catalog: Item[];
+  outfits: Outfit[];
+  tags: Tag[];
+}
+
+function Builder({ catalog, outfits, tags }: BuilderProps): ReactElement {
+  const format = useFormat();
+  const capsule = useCapsule(catalog, outfits);
+  const [openId, setOpenId] = useState<string | null>(null);
+  const [isAdding, setAdding] = useState(false);
+  const { request, draft, pieces } = capsule;
+  const open = pieces.find((item) => item.id === openId);
+  const tagName = tags.find((tag) => tag.id === request.tagId)?.name;
+  const theme = tagName ?? (request.months ? monthsName(request.months, format) : 'Everyday');
+  const isChanged = draft.pinnedIds.length + draft.droppedIds.length > 0;
+
+  return (
+    <Screen
+      title={TITLE}
+      actions={
+        <>
+          {isChanged && (
+            <IconButton
+              label="Start over"
+              icon={RotateCcw}
+              onPress={() => capsule.propose({ pinnedIds: [], droppedIds: [] })}
+            />
+          )}
+          <IconButton label="Add a piece" icon={Plus} onPress={() => setAdding(true)} />
+        </>
+      }
+      toolbar={<Choices capsule={capsule} tags={tags} />}
+      footer={
+        <SaveCapsule
+          pieces={pieces}
+          suggestedName={`${capitalize(theme)} capsule`}
+          isChanged={isChanged}
+        />
+      }
+    >
+      <Column>
+        <Figures capsule={capsule} tagName={tagName} />
+        {capsule.isEdited ? (
+          <Notice message={`Find the best ${request.size} around your changes.`}>
+            <Button label="Propose again" variant="quiet" onPress={() => capsule.propose()} />
+          </Notice>
+        ) : (
+          <Text variant="caption" tone="muted">
+            Tap a piece to pin, swap or drop it.
+          </Text>
+        )}
+      </Column>
+      <Pieces capsule={capsule} onPress={(item) => setOpenId(item.id)} />
+      {open && (
+        <PieceSheet capsule={capsule} tags={tags} item={open} onClose={() => setOpenId(null)} />
+      )}
+      {isAdding && <PiecePicker capsule={capsule} tags={tags} onClose={() => setAdding(false)} />}
+    </Screen>
+  );
+}
+
+function OpenBuilder(): ReactElement {
+  const catalog = useCatalog();
+  const outfits = useOutfits();
+  const tags = useTags();
+  if (!catalog || !outfits || !tags) return <Screen title={TITLE} />;
+  if (catalog.some(isActive)) return <Builder catalog={catalog} outfits={outfits} tags={tags} />;
+  return (
+    <Screen title={TITLE}>
+      <EmptyState icon={Layers} title="A capsule starts with your clothes">
+        <Button label="Go to your clothes" onPress={() => router.navigate('/')} />
+      </EmptyState>
+    </Screen>
+  );
+}
+
+export function CapsuleScreen(): ReactElement {
+  return (
+    <PremiumScreen
+      feature="capsule"
+      title={TITLE}
+      pitch="Find the few pieces that make most of the outfits you really wear."
+    >
+      <OpenBuilder />
+    </PremiumScreen>
+  );
+}

@@ -1,0 +1,95 @@
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import { useState, type ReactElement } from 'react';
+
+import { CAPSULE_SIZES } from '@/domain/capsule/propose';
+import { YEAR_PARTS } from '@/domain/capsule/scope';
+import type { Format } from '@/domain/format';
+import type { Tag } from '@/domain/tag';
+import { useFormat } from '@/state/locale';
+import { Chip, ChipGroup, ChipStrip } from '@/ui/Chip';
+import { Sheet } from '@/ui/Sheet';
+
+import type { Capsule } from './useCapsule';
+
+interface ChoiceProps<T> {
+  title: string;
+  options: { value: T; label: string }[];
+  value: T;
+  onChange: (value: T) => void;
+}
+
+/** A chip that shows the present choice and opens the others. */
+function Choice<T>({ title, options, value, onChange }: ChoiceProps<T>): ReactElement {
+  const [isOpen, setOpen] = useState(false);
+  const label = options.find((option) => option.value === value)?.label ?? title;
+  return (
+    <>
+      <Chip
+        label={label}
+        aria-label={`${title}: ${label}`}
+        trailingIcon={ChevronDown}
+        onPress={() => setOpen(true)}
+      />
+      {isOpen && (
+        <Sheet title={title} onClose={() => setOpen(false)}>
+          <ChipGroup role="radiogroup" aria-label={title}>
+            {options.map((option) => (
+              <Chip
+                key={String(option.value)}
+                role="radio"
+                label={option.label}
+                selected={option.value === value}
+                onPress={() => {
+                  setOpen(false);
+                  onChange(option.value);
+                }}
+              />
+            ))}
+          </ChipGroup>
+        </Sheet>
+      )}
+    </>
+  );
+}
+
+export function monthsName(months: readonly number[], format: Format): string {
+  return [months[0], months.at(-1)]
+    .map((month = 0) => format.month(`2000-${String(month + 1).padStart(2, '0')}`, 'short'))
+    .join(' to ');
+}
+
+export function Choices({ capsule, tags }: { capsule: Capsule; tags: Tag[] }): ReactElement {
+  const format = useFormat();
+  const { request, propose } = capsule;
+  const usedTags = tags.filter((tag) => tag.itemCount > 0);
+  return (
+    <ChipStrip>
+      <Choice
+        title="Size"
+        options={CAPSULE_SIZES.map((size) => ({ value: size, label: `${size} pieces` }))}
+        value={request.size}
+        onChange={(size) => propose({ size })}
+      />
+      <Choice
+        title="Part of the year"
+        options={[
+          { value: null, label: 'All year' },
+          ...YEAR_PARTS.map((months) => ({ value: months, label: monthsName(months, format) })),
+        ]}
+        value={request.months}
+        onChange={(months) => propose({ months })}
+      />
+      {usedTags.length > 0 && (
+        <Choice
+          title="Tag"
+          options={[
+            { value: null, label: 'Any tag' },
+            ...usedTags.map(({ id, name }) => ({ value: id, label: name })),
+          ]}
+          value={request.tagId}
+          onChange={(tagId) => propose({ tagId })}
+        />
+      )}
+    </ChipStrip>
+  );
+}

@@ -1,0 +1,67 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { hasEnoughHistory } from '@/domain/capsule/propose';
+import { CATEGORY_GROUPS } from '@/domain/insights/findings';
+import { CATEGORIES, type Item } from '@/domain/item';
+import { countOf } from '@/domain/text';
+import { ItemTile } from '@/parts/item/ItemTile';
+import { Column } from '@/ui/layout';
+import { Text } from '@/ui/Text';
+import { MAX_WIDTH, space } from '@/ui/theme';
+
+import type { Capsule } from './useCapsule';
+
+const LEAST_TILE_WIDTH = 96;
+
+/** The capsule laid out by category. Each piece says how many covered days it is in. */
+export function Pieces({
+  capsule,
+  onPress,
+}: {
+  capsule: Capsule;
+  onPress: (item: Item) => void;
+}): ReactElement {
+  const { pieces, draft, coverage, material } = capsule;
+  const width = Math.min(useWindowDimensions().width, MAX_WIDTH.reading);
+  const columns = Math.max(3, Math.floor(width / LEAST_TILE_WIDTH));
+  const noteFor = (item: Item): string | undefined =>
+    hasEnoughHistory(material) ? countOf(coverage.daysByItem.get(item.id) ?? 0, 'day') : undefined;
+  return (
+    <Column gap="sm" aria-busy={capsule.isBusy} style={capsule.isBusy && styles.busy}>
+      {CATEGORIES.map((category) => {
+        const members = pieces.filter((item) => item.category === category);
+        if (members.length === 0) return null;
+        return (
+          <Column key={category} gap="sm">
+            <Text variant="label" level={2}>
+              {CATEGORY_GROUPS[category]} · {members.length}
+            </Text>
+            <View style={styles.grid}>
+              {members.map((item) => (
+                <View
+                  key={item.id}
+                  style={[styles.cell, { width: `${Math.floor(1000 / columns) / 10}%` }]}
+                >
+                  <ItemTile
+                    testID="capsule-piece"
+                    item={item}
+                    note={noteFor(item)}
+                    badge={draft.pinnedIds.includes(item.id) ? 'Pinned' : undefined}
+                    onPress={onPress}
+                  />
+                </View>
+              ))}
+            </View>
+          </Column>
+        );
+      })}
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  busy: { opacity: 0.6 },
+  grid: { flexDirection: 'row', flexWrap: 'wrap', marginHorizontal: -space.xs },
+  cell: { paddingHorizontal: space.xs, paddingBottom: space.md },
+});

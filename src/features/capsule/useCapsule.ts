@@ -1,0 +1,70 @@
+import { useMemo, useState, useTransition } from 'react';
+
+import { measureCoverage, type Coverage } from '@/domain/capsule/coverage';
+import type { CapsuleDraft } from '@/domain/capsule/draft';
+import { proposeCapsule, startingSize, type CapsuleWishes } from '@/domain/capsule/propose';
+import { gatherMaterial, type CapsuleMaterial, type CapsuleScope } from '@/domain/capsule/scope';
+import { isActive, type Item } from '@/domain/item';
+import type { Outfit } from '@/domain/outfit';
+
+export type CapsuleRequest = CapsuleScope & CapsuleWishes;
+
+export interface Capsule {
+  request: CapsuleRequest;
+  material: CapsuleMaterial;
+  draft: CapsuleDraft;
+  pieces: Item[];
+  coverage: Coverage;
+  /** True while a new proposal is being worked out. */
+  isBusy: boolean;
+  /** True when the draft has been changed since it was proposed. */
+  isEdited: boolean;
+  edit: (draft: CapsuleDraft) => void;
+  /** Proposes afresh, around the pins and without the dropped pieces. */
+  propose: (changes?: Partial<CapsuleRequest>) => void;
+}
+
+export function useCapsule(catalog: Item[], outfits: Outfit[]): Capsule {
+  const [request, setRequest] = useState<CapsuleRequest>(() => ({
+    size: startingSize(catalog.filter(isActive).length),
+    tagId: null,
+    months: null,
+    pinnedIds: [],
+    droppedIds: [],
+  }));
+  const [edited, edit] = useState<CapsuleDraft | null>(null);
+  const [isBusy, startTransition] = useTransition();
+  const material = useMemo(
+    () => gatherMaterial(catalog, outfits, request),
+    [catalog, outfits, request],
+  );
+  const draft = useMemo(
+    () => edited ?? { ...request, itemIds: proposeCapsule(material, request).itemIds },
+    [edited, material, request],
+  );
+  const poolById = useMemo(() => new Map(material.pool.map((item) => [item.id, item])), [material]);
+  // An item archived or deleted meanwhile has left the pool.
+  const pieces = draft.itemIds.flatMap((id) => poolById.get(id) ?? []);
+  const coverage = useMemo(() => measureCoverage(material, draft.itemIds), [material, draft]);
+  const propose: Capsule['propose'] = (changes) =>
+    startTransition(() => {
+      setRequest({
+        ...request,
+        pinnedIds: draft.pinnedIds,
+        droppedIds: draft.droppedIds,
+        ...changes,
+      });
+      edit(null);
+    });
+  return {
+    request,
+    material,
+    draft,
+    pieces,
+    coverage,
+    isBusy,
+    isEdited: edited !== null,
+    edit,
+    propose,
+  };
+}

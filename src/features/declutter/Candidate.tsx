@@ -1,0 +1,94 @@
+import { useMemo, type ReactElement } from 'react';
+import { useWindowDimensions } from 'react-native';
+
+import type { DeclutterReview } from '@/data/declutter/reads';
+import { daysBetween } from '@/domain/day';
+import { wornInstead } from '@/domain/declutter/candidates';
+import { unwornSince } from '@/domain/insights/idle';
+import { costPerWearText, spanText, wearsText } from '@/domain/insights/wording';
+import { itemName, type Item } from '@/domain/item';
+import { ItemStrip } from '@/parts/item/ItemStrip';
+import { Photo } from '@/parts/photo/Photo';
+import { useFormat } from '@/state/locale';
+import { useToday } from '@/state/today';
+import { Badge } from '@/ui/Badge';
+import { Column, Row } from '@/ui/layout';
+import { Stats } from '@/ui/Stats';
+import { Text } from '@/ui/Text';
+import { MAX_WIDTH, RADIUS, themedStyles, TILE_ASPECT } from '@/ui/theme';
+
+const ALTERNATIVES = 6;
+const PHOTO_SHARE_OF_WIDTH = 0.46;
+
+function reasonFor(item: Item, unwornDays: number): string {
+  const span = spanText(unwornDays);
+  if (item.lastWorn !== null) return `Not worn for ${span}.`;
+  if (item.wearCount > 0) return `No wear logged in the ${span} since you added it.`;
+  return `Never worn in the ${span} since you added it.`;
+}
+
+/** One item and the evidence about it. */
+export function Candidate({ item, review }: { item: Item; review: DeclutterReview }): ReactElement {
+  const styles = useStyles();
+  const format = useFormat();
+  const today = useToday();
+  const photoWidth =
+    Math.min(useWindowDimensions().width, MAX_WIDTH.reading) * PHOTO_SHARE_OF_WIDTH;
+  const instead = useMemo(
+    () => wornInstead(item, review.catalog, review.outfits, today).slice(0, ALTERNATIVES),
+    [item, review, today],
+  );
+  const neverLogged = item.wearCount === 0 ? 'Never' : 'Not logged';
+  return (
+    <Column gap="lg">
+      <Row gap="lg" wrap>
+        <Photo
+          photoId={item.photoId}
+          variant="full"
+          label={itemName(item)}
+          fit="contain"
+          style={[styles.photo, { width: photoWidth }]}
+        />
+        <Column gap="sm" aria-live="polite" style={styles.words}>
+          {item.favorite && <Badge text="Favorite" />}
+          <Text variant="title" level={2}>
+            {itemName(item)}
+          </Text>
+          {item.brand !== '' && <Text variant="label">{item.brand}</Text>}
+          <Text variant="detail" tone="muted">
+            {reasonFor(item, daysBetween(unwornSince(item, today), today.day))}
+          </Text>
+        </Column>
+      </Row>
+      <Stats
+        stats={[
+          { label: 'Last worn', value: item.lastWorn ? format.day(item.lastWorn) : neverLogged },
+          { label: 'Wears', value: format.number(item.wearCount) },
+          { label: 'Cost per wear', value: costPerWearText(item, format) ?? 'No price' },
+        ]}
+      />
+      <Column gap="sm">
+        <Text variant="label" level={3}>
+          Worn instead
+        </Text>
+        {instead.length === 0 ? (
+          <Text variant="detail" tone="muted">
+            You have worn nothing else from its category in that time.
+          </Text>
+        ) : (
+          <ItemStrip
+            entries={instead.map((other) => ({
+              item: other.item,
+              note: `${wearsText(other.count, format)} since`,
+            }))}
+          />
+        )}
+      </Column>
+    </Column>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  photo: { aspectRatio: TILE_ASPECT, borderRadius: RADIUS, backgroundColor: colors.tile },
+  words: { flexGrow: 1, flexShrink: 1, flexBasis: 120 },
+}));

@@ -1,0 +1,102 @@
+import Sparkles from 'lucide-react-native/icons/sparkles';
+import Undo2 from 'lucide-react-native/icons/undo-2';
+import { useEffect, useRef, useState, type ReactElement } from 'react';
+
+import type { DeclutterReview } from '@/data/declutter/reads';
+import { IDLE_DAYS } from '@/domain/insights/idle';
+import { PremiumScreen } from '@/parts/PremiumScreen';
+import { useCommand } from '@/state/useCommand';
+import { Button, IconButton } from '@/ui/Button';
+import { EmptyState } from '@/ui/EmptyState';
+import { haptics } from '@/ui/haptics';
+import { ProgressBar } from '@/ui/ProgressBar';
+import { goBack, Screen, type ScrollHandle } from '@/ui/Screen';
+
+import { Candidate } from './Candidate';
+import { applyDecision, undoDecision, type Decision, type Verdict } from './decisions';
+import { OutOfSeason } from './OutOfSeason';
+import { Summary } from './Summary';
+import { useDeclutterReview } from './useDeclutterReview';
+import { Verdicts } from './Verdicts';
+
+const TITLE = 'Declutter';
+
+function Review({ review }: { review: DeclutterReview }): ReactElement {
+  const command = useCommand();
+  const scroll = useRef<ScrollHandle>(null);
+  const [decisions, setDecisions] = useState<Decision[]>([]);
+  const [isFinished, setFinished] = useState(false);
+  const total = review.candidates.length;
+  const item = isFinished ? undefined : review.candidates[decisions.length];
+  const last = decisions.at(-1);
+  useEffect(() => scroll.current?.scrollTo({ y: 0, animated: false }), [item]);
+
+  async function decide(decision: Decision): Promise<void> {
+    if (!(await command.run((store) => applyDecision(store, decision))).ok) return;
+    haptics.select();
+    setDecisions([...decisions, decision]);
+  }
+
+  async function undo(decision: Decision): Promise<void> {
+    if (!(await command.run((store) => undoDecision(store, decision))).ok) return;
+    setDecisions(decisions.slice(0, -1));
+    setFinished(false);
+  }
+
+  return (
+    <Screen
+      title={TITLE}
+      subtitle={item && `${decisions.length + 1} of ${total}`}
+      scrollRef={scroll}
+      actions={
+        last && (
+          <>
+            <IconButton label="Undo" icon={Undo2} onPress={() => undo(last)} />
+            {item && <Button label="Finish" variant="quiet" onPress={() => setFinished(true)} />}
+          </>
+        )
+      }
+      toolbar={item && <ProgressBar label="Reviewed" share={decisions.length / total} />}
+      footer={
+        item ? (
+          <Verdicts onDecide={(verdict: Verdict) => decide({ item, verdict })} />
+        ) : (
+          <Button label="Done" onPress={goBack} />
+        )
+      }
+    >
+      {item ? <Candidate item={item} review={review} /> : <Summary decisions={decisions} />}
+      {(!item || !last) && <OutOfSeason items={review.outOfSeason} />}
+    </Screen>
+  );
+}
+
+function OpenReview(): ReactElement {
+  const review = useDeclutterReview();
+  if (review === undefined) return <Screen title={TITLE} />;
+  if (review.candidates.length > 0) return <Review review={review} />;
+  return (
+    <Screen title={TITLE}>
+      <EmptyState
+        icon={Sparkles}
+        title="Nothing to review"
+        message={`Items come up here when they were never worn, or have sat for ${IDLE_DAYS} days in their own season.`}
+      >
+        <Button label="Done" onPress={goBack} />
+      </EmptyState>
+      <OutOfSeason items={review.outOfSeason} />
+    </Screen>
+  );
+}
+
+export function DeclutterScreen(): ReactElement {
+  return (
+    <PremiumScreen
+      feature="declutter"
+      title={TITLE}
+      pitch="Go through what you no longer wear, one item at a time, with the facts at hand."
+    >
+      <OpenReview />
+    </PremiumScreen>
+  );
+}

@@ -1,0 +1,80 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { Bars, type Bar } from '@/ui/charts/Bars';
+import type { Slice } from '@/ui/charts/Donut';
+import { Column, Row } from '@/ui/layout';
+import { Text } from '@/ui/Text';
+import { space, themedStyles, TOUCH_TARGET } from '@/ui/theme';
+import { Touchable } from '@/ui/Touchable';
+
+export type Paint = Pick<Slice, 'fill' | 'fillOpacity'>;
+
+interface BarRowProps {
+  name: string;
+  /** The row in words. */
+  label: string;
+  /** Ties the row to its slice. */
+  paint?: Paint;
+  bars: Bar[];
+  /** One figure for each bar. The last is the one that matters. */
+  figures: string[];
+  onPress: () => void;
+}
+
+export const FIGURE_WIDTH = 52;
+
+/** A line of a chart that opens its items. */
+export function BarRow({ name, label, paint, bars, figures, onPress }: BarRowProps): ReactElement {
+  const styles = useStyles();
+  return (
+    <Touchable label={label} onPress={onPress} style={styles.row}>
+      {paint && (
+        <View style={styles.swatch}>
+          <View
+            style={[styles.fill, { backgroundColor: paint.fill, opacity: paint.fillOpacity }]}
+          />
+        </View>
+      )}
+      <Column gap="xs" grow>
+        <Row gap="none" wrap>
+          <Text variant="detail" style={styles.name}>
+            {name}
+          </Text>
+          {figures.map((figure, index) => (
+            <Text
+              key={index}
+              variant={index === figures.length - 1 ? 'label' : 'detail'}
+              tone={index === figures.length - 1 ? 'ink' : 'muted'}
+              style={styles.figure}
+            >
+              {figure}
+            </Text>
+          ))}
+        </Row>
+        <Bars bars={bars} />
+      </Column>
+    </Touchable>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  row: {
+    minHeight: TOUCH_TARGET,
+    paddingVertical: space.sm,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+  },
+  swatch: {
+    width: 22,
+    height: 22,
+    borderRadius: 11,
+    borderWidth: 1,
+    borderColor: colors.outline,
+    overflow: 'hidden',
+  },
+  fill: { flex: 1 },
+  name: { flexGrow: 1, flexShrink: 1 },
+  figure: { minWidth: FIGURE_WIDTH, textAlign: 'right' },
+}));

@@ -1,0 +1,39 @@
+import type { ReactElement, ReactNode } from 'react';
+
+import { Card } from '@/ui/Card';
+import { Column } from '@/ui/layout';
+import { Text } from '@/ui/Text';
+
+interface ChartCardProps {
+  title: string;
+  /** What the chart shows, in one sentence. */
+  finding?: string;
+  footnote?: string;
+  level?: 2 | 3;
+  children?: ReactNode;
+}
+
+export function ChartCard({
+  title,
+  finding,
+  footnote,
+  level = 2,
+  children,
+}: ChartCardProps): ReactElement {
+  return (
+    <Card role="group" aria-label={title}>
+      <Column gap="xs">
+        <Text variant="captionStrong" tone="accent" level={level}>
+          {title}
+        </Text>
+        {finding !== undefined && <Text variant="title">{finding}</Text>}
+      </Column>
+      {children}
+      {footnote !== undefined && (
+        <Text variant="caption" tone="muted">
+          {footnote}
+        </Text>
+      )}
+    </Card>
+  );
+}

@@ -1,0 +1,76 @@
+import { FlashList } from '@shopify/flash-list';
+import { Redirect, useLocalSearchParams } from 'expo-router';
+import Shirt from 'lucide-react-native/icons/shirt';
+import { useMemo, type ReactElement } from 'react';
+
+import { isActive } from '@/domain/item';
+import { countOf } from '@/domain/text';
+import { ItemGrid } from '@/parts/item/ItemGrid';
+import { ItemRow } from '@/parts/item/ItemRow';
+import { PremiumScreen } from '@/parts/PremiumScreen';
+import { useFormat } from '@/state/locale';
+import { useToday } from '@/state/today';
+import { useCatalog, useOutfits } from '@/state/wardrobe';
+import { Button } from '@/ui/Button';
+import { EmptyState } from '@/ui/EmptyState';
+import { goBack, Screen } from '@/ui/Screen';
+
+import { findList, type InsightList, type ListContent } from './definitions';
+
+function Entries({ items, detail, value }: ListContent): ReactElement {
+  if (items.length === 0) {
+    return (
+      <EmptyState icon={Shirt} title="No items here">
+        <Button label="Go back" variant="secondary" onPress={goBack} />
+      </EmptyState>
+    );
+  }
+  if (value === undefined) return <ItemGrid items={items} noteFor={detail} />;
+  return (
+    <FlashList
+      data={items}
+      keyExtractor={(item) => item.id}
+      renderItem={({ item }) => <ItemRow item={item} detail={detail?.(item)} value={value(item)} />}
+    />
+  );
+}
+
+function OpenList({ list }: { list: InsightList }): ReactElement {
+  const today = useToday();
+  const catalog = useCatalog();
+  const needsOutfits = list.needsOutfits ?? false;
+  const history = useOutfits(undefined, undefined, { enabled: needsOutfits });
+  const content = useMemo(() => {
+    const outfits = needsOutfits ? history : [];
+    return catalog && outfits && list.content({ active: catalog.filter(isActive), outfits, today });
+  }, [list, catalog, needsOutfits, history, today]);
+  return (
+    <Screen
+      title={list.title}
+      subtitle={content && countOf(content.items.length, 'item')}
+      scroll={false}
+      width={content?.value ? 'reading' : 'wide'}
+    >
+      {content && <Entries {...content} />}
+    </Screen>
+  );
+}
+
+/** The items behind a slice, a bar or a "See all". */
+export function InsightListScreen(): ReactElement {
+  const params = useLocalSearchParams<{ list: string; of?: string }>();
+  const [name, of] = [params.list, String(params.of)];
+  const format = useFormat();
+  const list = useMemo(() => findList(name, of, format), [name, of, format]);
+  if (list === undefined) return <Redirect href="/insights" />;
+  if (list.isFree) return <OpenList list={list} />;
+  return (
+    <PremiumScreen
+      feature="insights"
+      title={list.title}
+      pitch="See what you really wear, what it costs you, and what sits unworn."
+    >
+      <OpenList list={list} />
+    </PremiumScreen>
+  );
+}

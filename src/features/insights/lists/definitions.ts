@@ -1,0 +1,157 @@
+import type { Today } from '@/domain/day';
+import type { Format } from '@/domain/format';
+import { CATEGORY_GROUPS, colorGroup } from '@/domain/insights/findings';
+import {
+  idleItems,
+  longestUnwornFirst,
+  recentlyWornItems,
+  unwornItems,
+} from '@/domain/insights/idle';
+import { costRanking, wearRanking } from '@/domain/insights/rankings';
+import { colorKey } from '@/domain/insights/shares';
+import { classifyUse, USE_NAMES, USES } from '@/domain/insights/spending';
+import { wornOnWeekday } from '@/domain/insights/weekdays';
+import { costPerWearText, wearsText } from '@/domain/insights/wording';
+import { CATEGORIES, COLORS, type Item } from '@/domain/item';
+import type { Outfit } from '@/domain/outfit';
+
+import { unwornNote, wearsNote } from '../notes';
+
+export interface ListSource {
+  active: Item[];
+  /** Empty unless the list `needsOutfits`. */
+  outfits: Outfit[];
+  today: Today;
+}
+
+export interface ListContent {
+  items: Item[];
+  detail?: (item: Item) => string;
+  /** Makes the list a ranking: rows, not tiles. */
+  value?: (item: Item) => string;
+}
+
+export interface InsightList {
+  title: string;
+  isFree?: boolean;
+  needsOutfits?: boolean;
+  content: (source: ListSource) => ListContent;
+}
+
+/** Takes the `of` in the address, and gives undefined when it names nothing. */
+type Definition = (of: string, format: Format) => InsightList | undefined;
+
+function byAge(items: Item[], today: Today): ListContent {
+  return { items, detail: (item) => unwornNote(item, today) };
+}
+
+function byWears(items: Item[], format: Format): ListContent {
+  return { items, value: (item) => wearsNote(item, format) };
+}
+
+function byCost(items: Item[], format: Format): ListContent {
+  return {
+    items,
+    detail: (item) => wearsNote(item, format),
+    value: (item) => costPerWearText(item, format) ?? '',
+  };
+}
+
+const LISTS = {
+  'never-worn': () => ({
+    title: 'Never worn',
+    isFree: true,
+    content: ({ active, today }) =>
+      byAge(longestUnwornFirst(unwornItems(active, 'never-worn', today)), today),
+  }),
+  new: () => ({
+    title: 'Just added',
+    isFree: true,
+    content: ({ active, today }) => ({ items: unwornItems(active, 'new', today) }),
+  }),
+  category: (of) => {
+    const category = CATEGORIES.find((key) => key === of);
+    return (
+      category && {
+        title: CATEGORY_GROUPS[category],
+        isFree: true,
+        content: ({ active }) => ({ items: active.filter((item) => item.category === category) }),
+      }
+    );
+  },
+  color: (of) => {
+    const color = [...COLORS, 'none' as const].find((key) => key === of);
+    return (
+      color && {
+        title: colorGroup(color),
+        content: ({ active }) => ({ items: active.filter((item) => colorKey(item) === color) }),
+      }
+    );
+  },
+  'most-worn': (_, format) => ({
+    title: 'Most worn',
+    content: ({ active }) => byWears(wearRanking(active), format),
+  }),
+  'least-worn': (_, format) => ({
+    title: 'Least worn',
+    content: ({ active }) => byWears(wearRanking(active).reverse(), format),
+  }),
+  'best-value': (currency, format) => ({
+    title: 'Lowest cost per wear',
+    content: ({ active }) => byCost(costRanking(active, currency), format),
+  }),
+  'highest-cost': (currency, format) => ({
+    title: 'Highest cost per wear',
+    content: ({ active }) => byCost(costRanking(active, currency).reverse(), format),
+  }),
+  spending: (of, format) => {
+    const [currency, name] = of.split('.');
+    const use = USES.find((key) => key === name);
+    return (
+      use && {
+        title: USE_NAMES[use],
+        content: ({ active, today }) => {
+          const classify = classifyUse(today);
+          const items = active
+            .filter((item) => item.priceCents !== null && item.currency === currency)
+            .filter((item) => classify(item) === use)
+            .sort((a, b) => (b.priceCents ?? 0) - (a.priceCents ?? 0));
+          return {
+            items,
+            detail: (item) => wearsNote(item, format),
+            value: (item) => format.money(item.priceCents ?? 0, item.currency),
+          };
+        },
+      }
+    );
+  },
+  weekday: (of, format) => {
+    if (!/^[0-6]$/.test(of)) return undefined;
+    return {
+      title: `Worn on ${format.weekday(+of)}`,
+      needsOutfits: true,
+      content: ({ active, outfits }) => {
+        const worn = wornOnWeekday(active, outfits, +of);
+        const counts = new Map(worn.map(({ item, count }) => [item, count]));
+        return {
+          items: [...counts.keys()],
+          value: (item) => wearsText(counts.get(item) ?? 0, format),
+        };
+      },
+    };
+  },
+  idle: () => ({
+    title: 'Not worn in 90+ days',
+    content: ({ active, today }) => byAge(idleItems(active, today), today),
+  }),
+  recent: () => ({
+    title: 'Worn in the last 90 days',
+    content: ({ active, today }) => ({ items: recentlyWornItems(active, today) }),
+  }),
+} satisfies Record<string, Definition>;
+
+export type ListName = keyof typeof LISTS;
+
+export function findList(name: string, of: string, format: Format): InsightList | undefined {
+  return new Map<string, Definition>(Object.entries(LISTS)).get(name)?.(of, format);
+}

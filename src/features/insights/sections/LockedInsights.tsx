@@ -1,0 +1,62 @@
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import ChartPie from 'lucide-react-native/icons/chart-pie';
+import Hourglass from 'lucide-react-native/icons/hourglass';
+import Lock from 'lucide-react-native/icons/lock';
+import Trophy from 'lucide-react-native/icons/trophy';
+import Wallet from 'lucide-react-native/icons/wallet';
+import type { ReactElement } from 'react';
+
+import { requestUnlock } from '@/state/unlock';
+import { Button } from '@/ui/Button';
+import { Donut } from '@/ui/charts/Donut';
+import { Icon } from '@/ui/Icon';
+import { Column, Row } from '@/ui/layout';
+import { Text } from '@/ui/Text';
+import { useColors } from '@/ui/theme';
+
+import { ChartCard } from '../ChartCard';
+
+const LOCKED = [
+  { icon: ChartPie, text: 'Colors and categories, owned beside worn' },
+  { icon: Trophy, text: 'Your most and least worn items' },
+  { icon: Wallet, text: 'Cost per wear, and the money that sits unworn' },
+  { icon: CalendarDays, text: 'Your habits for each day of the week' },
+  { icon: Hourglass, text: 'What you have not worn in 90+ days' },
+];
+
+/** Fixed shapes that owe nothing to the user's data. */
+const SKETCHES = { own: [5, 4, 3, 3, 2], wear: [9, 4, 2, 1, 1] };
+
+export function LockedInsights(): ReactElement {
+  const colors = useColors();
+  return (
+    <ChartCard title="With Premium" finding="See how what you own differs from what you wear.">
+      <Row aria-hidden gap="lg" justify="center">
+        {Object.entries(SKETCHES).map(([verb, values]) => (
+          <Donut
+            key={verb}
+            label=""
+            size={116}
+            figure="?"
+            caption={`You ${verb}`}
+            band={0.3}
+            slices={values.map((value, rank) => ({
+              key: String(rank),
+              value,
+              fill: rank === 0 ? colors.accentWash : colors.tile,
+            }))}
+          />
+        ))}
+      </Row>
+      {LOCKED.map(({ icon, text }) => (
+        <Row key={text} gap="md">
+          <Icon icon={icon} tone="accent" />
+          <Column grow>
+            <Text variant="detail">{text}</Text>
+          </Column>
+        </Row>
+      ))}
+      <Button label="Unlock all insights" icon={Lock} onPress={() => requestUnlock('insights')} />
+    </ChartCard>
+  );
+}

@@ -1,0 +1,112 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { costFinding, mostWornFinding } from '@/domain/insights/findings';
+import { bothEnds } from '@/domain/insights/rankings';
+import { costPerWearText } from '@/domain/insights/wording';
+import type { Item } from '@/domain/item';
+import { openItem } from '@/parts/item/ItemGrid';
+import { ItemRow } from '@/parts/item/ItemRow';
+import { ItemTile } from '@/parts/item/ItemTile';
+import { useFormat } from '@/state/locale';
+import { Column, Row } from '@/ui/layout';
+import { Text } from '@/ui/Text';
+import { space } from '@/ui/theme';
+
+import { ChartCard } from '../ChartCard';
+import { openList } from '../lists/openList';
+import { wearsNote } from '../notes';
+import { SeeAll } from '../SeeAll';
+
+const PODIUM = 3;
+
+interface EndProps {
+  title: string;
+  items: Item[];
+  onSeeAll: () => void;
+  draw: (items: Item[]) => ReactElement;
+}
+
+/** One end of a ranking. */
+function End({ title, items, onSeeAll, draw }: EndProps): ReactElement | null {
+  if (items.length === 0) return null;
+  return (
+    <Column gap="sm" role="group" aria-label={title}>
+      <Row justify="space-between" wrap>
+        <Text variant="label" level={3}>
+          {title}
+        </Text>
+        <SeeAll what={title} onPress={onSeeAll} />
+      </Row>
+      {draw(items)}
+    </Column>
+  );
+}
+
+export function WearRanking({ ranking }: { ranking: Item[] }): ReactElement | null {
+  const format = useFormat();
+  const { first, last } = bothEnds(ranking, PODIUM);
+  if (first[0] === undefined) return null;
+  const tiles = (items: Item[]): ReactElement => (
+    <Row align="flex-start">
+      {Array.from({ length: PODIUM }, (_, place) => items[place]).map((item, place) => (
+        <Column key={item?.id ?? place} grow>
+          {item && <ItemTile item={item} note={wearsNote(item, format)} onPress={openItem} />}
+        </Column>
+      ))}
+    </Row>
+  );
+  return (
+    <ChartCard
+      title="Wears"
+      finding={mostWornFinding(first[0], format)}
+      footnote="Among the items you have worn at least once."
+    >
+      <End title="Most worn" items={first} draw={tiles} onSeeAll={() => openList('most-worn')} />
+      <End title="Least worn" items={last} draw={tiles} onSeeAll={() => openList('least-worn')} />
+    </ChartCard>
+  );
+}
+
+export function CostRanking({
+  ranking,
+  currency,
+}: {
+  ranking: Item[];
+  currency: string;
+}): ReactElement {
+  const format = useFormat();
+  const { first, last } = bothEnds(ranking, PODIUM);
+  const rows = (items: Item[]): ReactElement => (
+    <View style={styles.rows}>
+      {items.map((item) => (
+        <ItemRow
+          key={item.id}
+          item={item}
+          detail={wearsNote(item, format)}
+          value={costPerWearText(item, format) ?? ''}
+          trailing={null}
+        />
+      ))}
+    </View>
+  );
+  return (
+    <ChartCard title="Cost per wear" finding={costFinding(ranking, format)}>
+      <End
+        title="Lowest"
+        items={first}
+        draw={rows}
+        onSeeAll={() => openList('best-value', currency)}
+      />
+      <End
+        title="Highest"
+        items={last}
+        draw={rows}
+        onSeeAll={() => openList('highest-cost', currency)}
+      />
+    </ChartCard>
+  );
+}
+
+// Rows bring their own padding.
+const styles = StyleSheet.create({ rows: { marginHorizontal: -space.lg } });

@@ -1,0 +1,121 @@
+import { useState, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { standout, type Share } from '@/domain/insights/shares';
+import { shareText } from '@/domain/insights/wording';
+import { countOf } from '@/domain/text';
+import { useFormat } from '@/state/locale';
+import { Button } from '@/ui/Button';
+import { Donut } from '@/ui/charts/Donut';
+import { Column, Row } from '@/ui/layout';
+import { Text } from '@/ui/Text';
+import { useColors } from '@/ui/theme';
+
+import { BarRow, FIGURE_WIDTH, type Paint } from '../BarRow';
+
+interface ShareChartProps<Key extends string> {
+  shares: Share<Key>[];
+  nameOf: (key: Key) => string;
+  paintOf: (key: Key, rank: number) => Paint;
+  /** Adds each group's number of items to its name. */
+  counted?: boolean;
+  /** Hides the groups past the first few behind a button with this label. */
+  moreLabel?: string;
+  onOpen: (key: Key) => void;
+}
+
+const MEASURES = [
+  { field: 'itemShare', title: 'What you own', heading: 'Own', tone: 'muted' },
+  { field: 'wearShare', title: 'What you wear', heading: 'Wear', tone: 'accent' },
+] as const;
+const FIRST_ROWS = 5;
+
+/** Owned beside worn, as two pies and as paired bars. */
+export function ShareChart<Key extends string>({
+  shares,
+  nameOf,
+  paintOf,
+  counted,
+  moreLabel,
+  onOpen,
+}: ShareChartProps<Key>): ReactElement {
+  const colors = useColors();
+  const format = useFormat();
+  const [isExpanded, setExpanded] = useState(moreLabel === undefined);
+  const lead = standout(shares);
+  const hasWears = shares.some((share) => share.wears > 0);
+  const measures = MEASURES.slice(0, hasWears ? 2 : 1);
+  const longest = Math.max(...shares.flatMap((share) => [share.itemShare, share.wearShare]));
+  const groups = shares.map((share, rank) => ({
+    share,
+    name: nameOf(share.key),
+    paint: paintOf(share.key, rank),
+    onPress: () => onOpen(share.key),
+  }));
+  const rows = groups.filter(
+    ({ share }, rank) => isExpanded || rank < FIRST_ROWS || share === lead,
+  );
+
+  return (
+    <>
+      <Row gap="lg" align="flex-start">
+        {measures.map(({ field, title, tone }) => (
+          <Column key={field} gap="sm" align="center" grow>
+            <Donut
+              size={168}
+              label={`${title}: ${groups.map(({ share, name }) => `${name} ${shareText(share[field], format)}`).join(', ')}`}
+              figure={shareText(lead?.[field] ?? 0, format)}
+              caption={lead && nameOf(lead.key)}
+              slices={groups.map(({ share, paint, onPress }) => ({
+                key: share.key,
+                value: share[field],
+                outlined: true,
+                onPress,
+                ...paint,
+              }))}
+            />
+            <Text variant="captionStrong" tone={tone} center>
+              {title}
+            </Text>
+          </Column>
+        ))}
+      </Row>
+      <Column gap="none">
+        <Row aria-hidden gap="none" justify="flex-end">
+          {measures.map(({ heading, tone }) => (
+            <Text key={heading} variant="captionStrong" tone={tone} style={styles.heading}>
+              {heading}
+            </Text>
+          ))}
+        </Row>
+        {rows.map(({ share, name, paint, onPress }) => (
+          <BarRow
+            key={share.key}
+            name={counted ? `${name} · ${format.number(share.items)}` : name}
+            label={[
+              `${name}: ${countOf(share.items, 'item')}`,
+              ...measures.map(
+                ({ field, title }) =>
+                  `${shareText(share[field], format)} of ${title.toLowerCase()}`,
+              ),
+            ].join(', ')}
+            paint={paint}
+            figures={measures.map(({ field }) => shareText(share[field], format))}
+            bars={measures.map(({ field, tone }) => ({
+              length: share[field] / longest,
+              fill: tone === 'accent' ? colors.accent : colors.outline,
+            }))}
+            onPress={onPress}
+          />
+        ))}
+        {moreLabel !== undefined && rows.length < groups.length && (
+          <Button label={moreLabel} variant="quiet" onPress={() => setExpanded(true)} />
+        )}
+      </Column>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  heading: { minWidth: FIGURE_WIDTH, textAlign: 'right' },
+});

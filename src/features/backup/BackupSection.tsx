@@ -1,3 +1,4 @@
+import Clock from 'lucide-react-native/icons/clock';
 import Download from 'lucide-react-native/icons/download';
 import Share from 'lucide-react-native/icons/share';
 import type { ReactElement } from 'react';
@@ -16,13 +17,13 @@ import { List, ListRow, Section } from '@/ui/Card';
 
 import { sendBackup } from './sendBackup';
 
-function useLastExport(): string {
+function useLastExport(): string | undefined {
   const format = useFormat();
   const today = useToday();
   const instant = usePreference(LAST_EXPORT);
-  if (instant === undefined) return ' ';
-  if (instant === null) return 'Not exported yet';
-  return `Last export: ${format.recentDay(dayAt(instant, today.timeZone), today.day)}`;
+  if (instant === undefined) return undefined;
+  if (instant === null) return 'Never';
+  return format.recentDay(dayAt(instant, today.timeZone), today.day);
 }
 
 export function BackupSection(): ReactElement {
@@ -51,17 +52,15 @@ export function BackupSection(): ReactElement {
       footnote="Your wardrobe is only on this device, and is left out of iCloud and Google backups. The file is not encrypted: anyone who has it can see your photos."
     >
       <List>
+        <ListRow title="Last export" value={lastExport} icon={Clock} />
         <ListRow
           title="Export backup"
-          detail={lastExport}
-          accessibilityHint={lastExport}
           icon={Share}
           aria-busy={busy}
           onPress={() => job.run((steps) => sendBackup(store, steps))}
         />
         <ListRow
           title="Import backup"
-          detail="Swaps your wardrobe for the one in the file"
           icon={Download}
           aria-busy={busy}
           onPress={() => job.run(restore)}

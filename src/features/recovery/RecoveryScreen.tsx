@@ -61,7 +61,11 @@ export function RecoveryScreen({ error, onRetry }: RecoveryScreenProps): ReactEl
 
   return (
     <Screen title="Wardrobe Inventory" kind="alone">
-      <Notice error message={causeOf(error)} />
+      {job.status.state === 'idle' ? (
+        <Notice error message={causeOf(error)} />
+      ) : (
+        <JobStatusView job={job} />
+      )}
       <EmptyState
         icon={LifeBuoy}
         title="Your wardrobe could not be opened"
@@ -88,7 +92,6 @@ export function RecoveryScreen({ error, onRetry }: RecoveryScreenProps): ReactEl
           />
         )}
       </EmptyState>
-      <JobStatusView job={job} />
     </Screen>
   );
 }

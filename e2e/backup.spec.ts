@@ -21,7 +21,7 @@ import {
   stateOf,
 } from './support/storage';
 
-const PAGE_SIZE = 8192;
+const PAGE_SIZE = 4096;
 
 async function fullBackup(): Promise<Buffer> {
   const { store } = await testStore();

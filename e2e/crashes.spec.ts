@@ -1,4 +1,5 @@
 import { randomBytes } from 'node:crypto';
+import { writeFile } from 'node:fs/promises';
 
 import type { Page } from '@playwright/test';
 
@@ -115,7 +116,9 @@ test('with the quota full, a restore and a save say so and lose nothing', async 
     devTools.send('Storage.overrideQuotaForOrigin', { origin, quotaSize });
 
   await limitTo(12 * 2 ** 20);
-  await chooseBackup(page, await backupOf(13, 2 ** 20));
+  const tooLarge = test.info().outputPath('backup.zip');
+  await writeFile(tooLarge, await backupOf(13, 2 ** 20));
+  await chooseBackup(page, tooLarge);
   await button(page, 'Import').click();
   await expect(page.getByRole('alert')).toContainText('Storage is full');
   expect(await countPhotoFiles(page)).toBe(2);

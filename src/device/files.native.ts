@@ -22,6 +22,12 @@ const ACCEPTED: Readonly<Record<FileKind, string[]>> = {
 
 const exportsFolder = (): Directory => new Directory(Paths.cache, 'exports');
 
+/** Android gives a document id, such as `primary:Download/closet.csv` or just `msf:123`. */
+function nameOf(file: File): string {
+  if (Platform.OS === 'ios') return file.name;
+  return /[^/:]+\.\w+$/.exec(decodeURIComponent(file.uri))?.[0] ?? 'The file';
+}
+
 /** Null when the user cancels. */
 export async function pickFile(kind: FileKind): Promise<PickedFile | null> {
   const { result: file } = await File.pickFileAsync({ mimeTypes: ACCEPTED[kind] });
@@ -30,7 +36,7 @@ export async function pickFile(kind: FileKind): Promise<PickedFile | null> {
   // The handle has one position, so reads take turns.
   let lastRead: Promise<unknown> = Promise.resolve();
   return {
-    name: file.name,
+    name: nameOf(file),
     size: handle.size ?? file.size,
     read(offset, length) {
       const bytes = lastRead.then(() => {

@@ -1,3 +1,4 @@
+import { exportBackup } from '@/data/backup/export';
 import { recordExport } from '@/data/backup/reminder';
 import { todayOn } from '@/data/ports/clock';
 import { isOutOfSpace } from '@/data/storageError';
@@ -23,7 +24,6 @@ export async function sendBackup(store: Store, steps: Steps): Promise<string | n
     kind: 'backup',
     async writeTo(write) {
       const job = steps.begin('Exporting');
-      const { exportBackup } = await import('@/data/backup/export');
       ({ missingPhotos } = await exportBackup(store, backupTools, write, job));
       // The share sheet may never report back.
       steps.pause();

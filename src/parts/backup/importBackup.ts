@@ -1,6 +1,7 @@
 import type { Contents } from '@/data/backup/contents';
-import type { CheckedBackup } from '@/data/backup/restore';
+import { checkBackup, restoreBackup, type CheckedBackup } from '@/data/backup/restore';
 import type { Store } from '@/data/store';
+import { backupTools } from '@/device/backupTools';
 import { clock } from '@/device/clock';
 import { pickFile } from '@/device/files';
 import { dayAt } from '@/domain/day';
@@ -50,12 +51,7 @@ export async function importBackup(
   const file = await pickFile('backup');
   if (file === null) return false;
   try {
-    const checking = steps.begin('Checking the file');
-    const [{ checkBackup, restoreBackup }, { backupTools }] = await Promise.all([
-      import('@/data/backup/restore'),
-      import('@/device/backupTools'),
-    ]);
-    const backup = await checkBackup(backupTools, file, checking);
+    const backup = await checkBackup(backupTools, file, steps.begin('Checking the file'));
     const message = `${describeBackup(backup, format)}\n\n${await target.consequence()}`;
     steps.pause();
     const title = 'Import this backup?';

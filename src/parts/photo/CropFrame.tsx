@@ -5,7 +5,7 @@ import { moveCorner, moveCrop, type Corner } from '@/domain/photoEdit';
 import type { Rect, Size } from '@/domain/photoSize';
 import { palettes, themedStyles, TOUCH_TARGET } from '@/ui/theme';
 
-import { arrowKeys, DRAGGABLE, useDrag } from './gestures';
+import { DRAGGABLE, useArrowKeys, useDrag } from './gestures';
 
 interface CropFrameProps {
   /** The photo's size on screen. */
@@ -34,6 +34,7 @@ function CornerHandle({
   const styles = useStyles();
   const move = (dx: number, dy: number): void => onChange(moveCorner(crop, corner, dx, dy));
   const drag = useDrag(() => (by) => move(by.x / size.width, by.y / size.height));
+  const keys = useArrowKeys((by) => move(by.x * KEY_STEP, by.y * KEY_STEP));
   const inward = { x: corner.side === 'left' ? 1 : -1, y: corner.end === 'top' ? 1 : -1 };
   const x = crop.x + (corner.side === 'left' ? 0 : crop.width);
   const y = crop.y + (corner.end === 'top' ? 0 : crop.height);
@@ -53,7 +54,7 @@ function CornerHandle({
       }}
       style={[styles.handle, DRAGGABLE, { left: x * size.width, top: y * size.height }]}
       {...drag}
-      {...arrowKeys((by) => move(by.x * KEY_STEP, by.y * KEY_STEP))}
+      {...keys}
     >
       <View style={styles.knob} />
     </View>

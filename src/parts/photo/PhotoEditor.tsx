@@ -25,8 +25,9 @@ interface PreviewProps {
 }
 
 function Preview({ photo, edit, stage, onChange }: PreviewProps): ReactElement {
+  const header = useMemo(() => imageDimensionsFromData(photo.full), [photo]);
   // A damaged stored photo has no size. Saving the edit then reports it.
-  const source = useMemo(() => imageDimensionsFromData(photo.full), [photo]) ?? stage;
+  const source = header ?? stage;
   const room = { width: stage.width - TOUCH_TARGET, height: stage.height - TOUCH_TARGET };
   const shown = fitInside(turnedSize(source, edit.quarterTurns), room);
   const withHandles = { width: shown.width + TOUCH_TARGET, height: shown.height + TOUCH_TARGET };

@@ -8,7 +8,7 @@ import { Row } from '@/ui/layout';
 import { Text } from '@/ui/Text';
 
 import { FullScreen } from './FullScreen';
-import { arrowKeys, DRAGGABLE, useDrag, type Movement, type Point } from './gestures';
+import { DRAGGABLE, useArrowKeys, useDrag, type Movement, type Point } from './gestures';
 import { Photo } from './Photo';
 import { WHOLE_PHOTO, zoomed } from './zoom';
 
@@ -57,6 +57,7 @@ export function PhotoViewer({ photoId, label, onClose }: PhotoViewerProps): Reac
     if (isDoubleTap) change({ scale: view.scale > 1 ? 0 : DOUBLE_TAP.scale }, at);
   }
 
+  const keys = useArrowKeys(({ x, y }) => change({ x: -x * KEY_STEP, y: -y * KEY_STEP }));
   const wheel = Platform.OS === 'web' && {
     onWheel: ({ deltaY, pageX, pageY }: WheelEvent) =>
       change({ scale: Math.exp(-deltaY / 400) }, { x: pageX, y: pageY }),
@@ -82,7 +83,7 @@ export function PhotoViewer({ photoId, label, onClose }: PhotoViewerProps): Reac
         {...drag}
         onResponderRelease={release}
         {...wheel}
-        {...arrowKeys(({ x, y }) => change({ x: -x * KEY_STEP, y: -y * KEY_STEP }))}
+        {...keys}
       >
         <Photo
           photoId={photoId}

@@ -61,7 +61,7 @@ const ARROWS: Record<string, Point> = {
 };
 
 /** Props that give a view the focus and the arrow keys in a browser. */
-export function arrowKeys(onArrow: (direction: Point) => void): object {
+export function useArrowKeys(onArrow: (direction: Point) => void): object {
   if (Platform.OS !== 'web') return {};
   return {
     tabIndex: 0,

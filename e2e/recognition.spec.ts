@@ -29,7 +29,7 @@ test('an item is added with only a photo and Save, and its background cleaned', 
   await button(page, 'Save').click();
   await expect(heading(page, 'Red top')).toBeVisible();
 
-  const photo = page.locator('img').filter({ visible: true }).first();
+  const photo = page.locator('img').filter({ visible: true }).last();
   await expect(photo).toHaveJSProperty('naturalWidth', 500);
   await button(page, 'Clean background').click();
   await expect(button(page, 'Use original photo')).toBeVisible();

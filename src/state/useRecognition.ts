@@ -1,6 +1,6 @@
 import { useEffect, useMemo, useState } from 'react';
 
-import { readDescribedItems } from '@/data/recognition/reads';
+import { readDescribedItems, type DescribedItem } from '@/data/recognition/reads';
 import type { Item } from '@/domain/item';
 import type { PreparedPhoto } from '@/domain/photo';
 import { closest, type Descriptor } from '@/domain/recognition/descriptor';
@@ -27,13 +27,16 @@ export function useRecognition(photo: PreparedPhoto | null): Recognition | null 
   return found?.photo === photo ? found.recognition : undefined;
 }
 
-/** The active items that look most like a garment, closest first. */
-export function useSimilarItems(descriptor: Descriptor, leastSimilarity = -1): Item[] | undefined {
+/** What a search looks through. Photos that still lack a descriptor get theirs at once. */
+export function useDescribedItems(): DescribedItem[] | undefined {
   const store = useStore();
   useEffect(() => void describePhotos(store), [store]);
-  const described = useRead(['described-items'], readDescribedItems, {
-    areas: ['wardrobe', 'descriptors'],
-  });
+  return useRead(['described-items'], readDescribedItems, { areas: ['wardrobe', 'descriptors'] });
+}
+
+/** The active items that look most like a garment, closest first. */
+export function useSimilarItems(descriptor: Descriptor, leastSimilarity = -1): Item[] | undefined {
+  const described = useDescribedItems();
   const ids = useMemo(
     () =>
       closest(descriptor, described ?? [], SIMILAR_COUNT)

@@ -1,5 +1,6 @@
 import { useEffect } from 'react';
 
+import { describePhotos } from '@/state/recognition';
 import { useStore } from '@/state/useStore';
 
 /** Long enough to stay out of the way of a launch, or of a run of saves. */
@@ -12,11 +13,7 @@ export function DescriptorIndexer(): null {
     let timer: ReturnType<typeof setTimeout> | undefined;
     const describeWhenQuiet = (): void => {
       clearTimeout(timer);
-      timer = setTimeout(() => {
-        import('@/state/recognition')
-          .then(({ describePhotos }) => describePhotos(store))
-          .catch(console.warn);
-      }, QUIET_MS);
+      timer = setTimeout(() => void describePhotos(store), QUIET_MS);
     };
     describeWhenQuiet();
     const stopListening = store.onCommit((touched) => {

@@ -4,7 +4,7 @@ import { ActivityIndicator } from 'react-native';
 
 import { PhotoSourceButtons } from '@/parts/photo/PhotoSourceButtons';
 import { usePhotoChoice } from '@/parts/photo/usePhotoChoice';
-import { useRecognition } from '@/state/useRecognition';
+import { useDescribedItems, useRecognition } from '@/state/useRecognition';
 import { EmptyState } from '@/ui/EmptyState';
 import { Column } from '@/ui/layout';
 import { Notice } from '@/ui/Notice';
@@ -19,6 +19,8 @@ export function SimilarScreen(): ReactElement {
   const colors = useColors();
   const { photo, isPreparing, error, pick } = usePhotoChoice();
   const recognition = useRecognition(photo);
+  // Read while the user is still taking the photo.
+  useDescribedItems();
   const isBusy = isPreparing || (photo !== null && recognition === undefined);
   const problem = error ?? (recognition === null ? NO_MODEL : undefined);
 

@@ -4,6 +4,7 @@ import { countByCategory, type Balance } from '@/domain/capsule/balance';
 import { measureCoverage, rankAdditions } from '@/domain/capsule/coverage';
 import { MIN_CAPSULE_DAYS, proposeCapsule } from '@/domain/capsule/propose';
 import { CATEGORIES, type Item } from '@/domain/item';
+import { idsOf } from '@/domain/itemLookup';
 
 import { anItem } from '../support/items';
 
@@ -32,7 +33,6 @@ const smallWardrobe = fc.integer({ min: 8, max: 15 }).chain((count) => {
 });
 
 const NO_WISHES = { pinnedIds: [], droppedIds: [] };
-const idsOf = (items: Item[]) => items.map((item) => item.id);
 const covered = (days: string[][], ids: string[]) =>
   days.filter((day) => day.every((id) => ids.includes(id))).length;
 

@@ -1,5 +1,6 @@
 import { addDays, addMonths, monthOf, type Day, type Month } from '../day';
 import type { Item } from '../item';
+import { indexById } from '../itemLookup';
 import type { Outfit } from '../outfit';
 
 /** Logged wears from which an item has a season of its own. */
@@ -34,7 +35,7 @@ function restingGroups(
   const recent = year.filter((outfit) => outfit.date > recentStart);
   if (recent.length < MIN_RECENT_OUTFITS) return new Set();
 
-  const itemsById = new Map(catalog.map((item) => [item.id, item]));
+  const itemsById = indexById(catalog);
   const wearsByGroup = (span: readonly Outfit[]): Map<string, number> => {
     const wears = new Map<string, number>();
     for (const id of span.flatMap((outfit) => outfit.itemIds)) {

@@ -7,7 +7,7 @@ import type { MonthWears } from './wearHistory';
 import type { WeekdayHabit } from './weekdays';
 import { costPerWearText, shareText, timesText } from './wording';
 
-// The sentence that each chart leads with.
+// The sentence that each chart leads with. No verb follows an item's name, which may be plural.
 
 export const CATEGORY_GROUPS: Readonly<Record<Category, string>> = {
   top: 'Tops',
@@ -60,13 +60,13 @@ export function categoryCountFinding(shares: readonly Share<Category>[], format:
 }
 
 export function mostWornFinding(item: Item, format: Format): string {
-  return `${itemName(item)} leads, worn ${timesText(item.wearCount, format)}.`;
+  return `Your go-to: ${itemName(item)}, worn ${timesText(item.wearCount, format)}.`;
 }
 
 export function costFinding(ranking: readonly Item[], format: Format): string {
   const best = ranking.find((item) => item.wearCount > 0);
   if (best === undefined) return 'Each item costs its full price until you wear it.';
-  return `${itemName(best)} is your best value, at ${costPerWearText(best, format)} a wear.`;
+  return `Your best value: ${itemName(best)}, at ${costPerWearText(best, format)} a wear.`;
 }
 
 export function spendingFinding({ total, byUse, currency }: Spending, format: Format): string {
@@ -86,7 +86,7 @@ export function weekdayFinding(habits: readonly WeekdayHabit[], format: Format):
   if (strongest?.signature && strongest.signature.surplus >= HABIT_SURPLUS) {
     const { item, count } = strongest.signature;
     const weekday = format.weekday(strongest.weekday);
-    return `${itemName(item)} is your ${weekday} habit: ${count} of ${countOf(strongest.days, 'day')}.`;
+    return `Your ${weekday} habit: ${itemName(item)}, on ${count} of ${countOf(strongest.days, 'day')}.`;
   }
   const most = Math.max(...habits.map((habit) => habit.days));
   const busiest = habits.filter((habit) => habit.days === most);

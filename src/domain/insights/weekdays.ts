@@ -1,5 +1,6 @@
 import { weekdayOf } from '../day';
 import type { Item } from '../item';
+import { indexById } from '../itemLookup';
 import type { Outfit } from '../outfit';
 import { rankByCount, type CountedItem } from './rankings';
 import { tallyWears } from './tally';
@@ -18,7 +19,7 @@ export function weekdayHabits(
   outfits: readonly Outfit[],
   firstWeekday: number,
 ): WeekdayHabit[] {
-  const itemsById = new Map(items.map((item) => [item.id, item]));
+  const itemsById = indexById(items);
   const byWeekday = Array.from({ length: 7 }, (): Outfit[] => []);
   for (const outfit of outfits) byWeekday[weekdayOf(outfit.date)]?.push(outfit);
 

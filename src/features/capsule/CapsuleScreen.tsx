@@ -42,7 +42,7 @@ function Builder({ catalog, outfits, tags }: BuilderProps): ReactElement {
   const { request, draft, pieces } = capsule;
   const open = pieces.find((item) => item.id === openId);
   const tagName = tags.find((tag) => tag.id === request.tagId)?.name;
-  const theme = tagName ?? (request.months ? monthsName(request.months, format) : 'Everyday');
+  const occasion = tagName ?? (request.months ? monthsName(request.months, format) : 'Everyday');
   const isChanged = draft.pinnedIds.length + draft.droppedIds.length > 0;
 
   return (
@@ -64,7 +64,7 @@ function Builder({ catalog, outfits, tags }: BuilderProps): ReactElement {
       footer={
         <SaveCapsule
           pieces={pieces}
-          suggestedName={`${capitalize(theme)} capsule`}
+          suggestedName={`${capitalize(occasion)} capsule`}
           isChanged={isChanged}
         />
       }
@@ -82,10 +82,8 @@ function Builder({ catalog, outfits, tags }: BuilderProps): ReactElement {
         )}
       </Column>
       <Pieces capsule={capsule} onPress={(item) => setOpenId(item.id)} />
-      {open && (
-        <PieceSheet capsule={capsule} tags={tags} item={open} onClose={() => setOpenId(null)} />
-      )}
-      {isAdding && <PiecePicker capsule={capsule} tags={tags} onClose={() => setAdding(false)} />}
+      {open && <PieceSheet capsule={capsule} item={open} onClose={() => setOpenId(null)} />}
+      {isAdding && <PiecePicker capsule={capsule} onClose={() => setAdding(false)} />}
     </Screen>
   );
 }

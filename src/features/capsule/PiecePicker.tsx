@@ -1,19 +1,16 @@
 import SearchX from 'lucide-react-native/icons/search-x';
-import { useCallback, useMemo, useState, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { useCallback, useMemo, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { rankAdditions } from '@/domain/capsule/coverage';
 import { addPiece, swapPiece } from '@/domain/capsule/draft';
 import { hasEnoughHistory } from '@/domain/capsule/propose';
 import { shareText } from '@/domain/insights/wording';
 import { itemName, type Item } from '@/domain/item';
-import { searchItems } from '@/domain/search';
-import type { Tag } from '@/domain/tag';
 import { ItemGrid } from '@/parts/item/ItemGrid';
+import { useItemFinder } from '@/parts/outfit/useItemFinder';
 import { useFormat } from '@/state/locale';
 import { EmptyState } from '@/ui/EmptyState';
-import { SearchField } from '@/ui/Field';
-import { Row } from '@/ui/layout';
 import { Sheet } from '@/ui/Sheet';
 import { MAX_WIDTH, space } from '@/ui/theme';
 
@@ -21,17 +18,15 @@ import type { Capsule } from './useCapsule';
 
 interface PiecePickerProps {
   capsule: Capsule;
-  tags: Tag[];
   /** The piece to swap for another of its category. Without it, any piece can be added. */
   outgoing?: Item;
   onClose: () => void;
 }
 
 /** The items that could join, best first, each with what the capsule would then cover. */
-export function PiecePicker({ capsule, tags, outgoing, onClose }: PiecePickerProps): ReactElement {
+export function PiecePicker({ capsule, outgoing, onClose }: PiecePickerProps): ReactElement {
   const format = useFormat();
   const { material, draft } = capsule;
-  const [query, setQuery] = useState('');
   const daysWith = useMemo(() => {
     const staying = draft.itemIds.filter((id) => id !== outgoing?.id);
     const options = rankAdditions(material, staying).filter(
@@ -39,10 +34,7 @@ export function PiecePicker({ capsule, tags, outgoing, onClose }: PiecePickerPro
     );
     return new Map(options.map(({ item, count }) => [item, count]));
   }, [material, draft, outgoing]);
-  const items = useMemo(
-    () => searchItems([...daysWith.keys()], tags, query),
-    [daysWith, tags, query],
-  );
+  const finder = useItemFinder(useMemo(() => [...daysWith.keys()], [daysWith]));
   const noteFor = useCallback(
     (item: Item) => `Covers ${shareText((daysWith.get(item) ?? 0) / material.days.length, format)}`,
     [daysWith, material, format],
@@ -59,20 +51,14 @@ export function PiecePicker({ capsule, tags, outgoing, onClose }: PiecePickerPro
       scroll={false}
       onClose={onClose}
     >
-      <Row style={styles.search}>
-        <SearchField value={query} onChangeText={setQuery} />
-      </Row>
+      <View style={styles.search}>{finder.controls}</View>
       <ItemGrid
-        items={items}
-        viewKey={query}
+        {...finder.grid}
         maxWidth={MAX_WIDTH.reading}
         noteFor={hasEnoughHistory(material) ? noteFor : undefined}
         onPress={choose}
         empty={
-          <EmptyState
-            icon={SearchX}
-            title={daysWith.size === 0 ? 'Nothing else to choose from' : 'No matches'}
-          />
+          finder.grid.empty ?? <EmptyState icon={SearchX} title="Nothing else to choose from" />
         }
       />
     </Sheet>

@@ -8,7 +8,6 @@ import { dropPiece, togglePin, type CapsuleDraft } from '@/domain/capsule/draft'
 import { hasEnoughHistory } from '@/domain/capsule/propose';
 import { shareText, wearsText } from '@/domain/insights/wording';
 import { itemName, type Item } from '@/domain/item';
-import type { Tag } from '@/domain/tag';
 import { ItemRow } from '@/parts/item/ItemRow';
 import { useFormat } from '@/state/locale';
 import { List, ListRow } from '@/ui/Card';
@@ -19,17 +18,15 @@ import type { Capsule } from './useCapsule';
 
 interface PieceSheetProps {
   capsule: Capsule;
-  tags: Tag[];
   item: Item;
   onClose: () => void;
 }
 
 /** Pin, swap or drop one piece. */
-export function PieceSheet({ capsule, tags, item, onClose }: PieceSheetProps): ReactElement {
+export function PieceSheet({ capsule, item, onClose }: PieceSheetProps): ReactElement {
   const format = useFormat();
   const [isSwapping, setSwapping] = useState(false);
-  if (isSwapping)
-    return <PiecePicker capsule={capsule} tags={tags} outgoing={item} onClose={onClose} />;
+  if (isSwapping) return <PiecePicker capsule={capsule} outgoing={item} onClose={onClose} />;
 
   const { draft, coverage, material } = capsule;
   const isPinned = draft.pinnedIds.includes(item.id);

@@ -5,6 +5,7 @@ import type { CapsuleDraft } from '@/domain/capsule/draft';
 import { proposeCapsule, startingSize, type CapsuleWishes } from '@/domain/capsule/propose';
 import { gatherMaterial, type CapsuleMaterial, type CapsuleScope } from '@/domain/capsule/scope';
 import { isActive, type Item } from '@/domain/item';
+import { indexById, itemsWithIds } from '@/domain/itemLookup';
 import type { Outfit } from '@/domain/outfit';
 
 export type CapsuleRequest = CapsuleScope & CapsuleWishes;
@@ -42,9 +43,8 @@ export function useCapsule(catalog: Item[], outfits: Outfit[]): Capsule {
     () => edited ?? { ...request, itemIds: proposeCapsule(material, request).itemIds },
     [edited, material, request],
   );
-  const poolById = useMemo(() => new Map(material.pool.map((item) => [item.id, item])), [material]);
   // An item archived or deleted meanwhile has left the pool.
-  const pieces = draft.itemIds.flatMap((id) => poolById.get(id) ?? []);
+  const pieces = itemsWithIds(indexById(material.pool), draft.itemIds);
   const coverage = useMemo(() => measureCoverage(material, draft.itemIds), [material, draft]);
   const propose: Capsule['propose'] = (changes) =>
     startTransition(() => {

@@ -23,8 +23,8 @@ const PHOTO_SHARE_OF_WIDTH = 0.46;
 function reasonFor(item: Item, unwornDays: number): string {
   const span = spanText(unwornDays);
   if (item.lastWorn !== null) return `Not worn for ${span}.`;
-  if (item.wearCount > 0) return `No wear logged in the ${span} since you added it.`;
-  return `Never worn in the ${span} since you added it.`;
+  if (item.wearCount > 0) return `No wear logged in ${span}.`;
+  return `Added ${span} ago, and never worn.`;
 }
 
 /** One item and the evidence about it. */
@@ -38,6 +38,7 @@ export function Candidate({ item, review }: { item: Item; review: DeclutterRevie
     () => wornInstead(item, review.catalog, review.outfits, today).slice(0, ALTERNATIVES),
     [item, review, today],
   );
+  const cost = costPerWearText(item, format);
   const neverLogged = item.wearCount === 0 ? 'Never' : 'Not logged';
   return (
     <Column gap="lg">
@@ -64,7 +65,10 @@ export function Candidate({ item, review }: { item: Item; review: DeclutterRevie
         stats={[
           { label: 'Last worn', value: item.lastWorn ? format.day(item.lastWorn) : neverLogged },
           { label: 'Wears', value: format.number(item.wearCount) },
-          { label: 'Cost per wear', value: costPerWearText(item, format) ?? 'No price' },
+          {
+            label: cost !== null && item.wearCount === 0 ? 'Price, not worn yet' : 'Cost per wear',
+            value: cost ?? 'No price',
+          },
         ]}
       />
       <Column gap="sm">

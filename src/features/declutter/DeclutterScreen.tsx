@@ -13,7 +13,7 @@ import { ProgressBar } from '@/ui/ProgressBar';
 import { goBack, Screen, type ScrollHandle } from '@/ui/Screen';
 
 import { Candidate } from './Candidate';
-import { applyDecision, undoDecision, type Decision, type Verdict } from './decisions';
+import { applyDecision, undoDecision, type Decision } from './decisions';
 import { OutOfSeason } from './OutOfSeason';
 import { Summary } from './Summary';
 import { useDeclutterReview } from './useDeclutterReview';
@@ -59,7 +59,7 @@ function Review({ review }: { review: DeclutterReview }): ReactElement {
       toolbar={item && <ProgressBar label="Reviewed" share={decisions.length / total} />}
       footer={
         item ? (
-          <Verdicts onDecide={(verdict: Verdict) => decide({ item, verdict })} />
+          <Verdicts onDecide={(verdict) => decide({ item, verdict })} />
         ) : (
           <Button label="Done" onPress={goBack} />
         )

@@ -13,7 +13,6 @@ import { requestUnlock } from '@/state/unlock';
 import { useRead } from '@/state/useRead';
 import { List, ListRow, Section } from '@/ui/Card';
 import { Icon } from '@/ui/Icon';
-import { Column } from '@/ui/layout';
 
 import { ChartCard } from './ChartCard';
 import { CostOverTime } from './history/CostOverTime';
@@ -46,12 +45,12 @@ function OpenHistory({ item }: { item: Item }): ReactElement | null {
   const days = useDaysWorn(item.id);
   if (days === undefined || days.length === 0) return null;
   return (
-    <Column>
+    <Section title="Wear history">
       <WearsByMonth key={item.id} days={days} />
       <CostOverTime item={item} days={days} />
       <Companions itemId={item.id} />
       <LatestDays itemId={item.id} days={days} />
-    </Column>
+    </Section>
   );
 }
 
@@ -73,9 +72,5 @@ export function WearHistory({ item }: { item: Item }): ReactElement | null {
       </List>
     );
   }
-  return (
-    <Section title="Wear history">
-      <OpenHistory item={item} />
-    </Section>
-  );
+  return <OpenHistory item={item} />;
 }

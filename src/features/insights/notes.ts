@@ -7,8 +7,7 @@ import type { Item } from '@/domain/item';
 // The line under an item's name, the same in a preview and in its full list.
 
 export function unwornNote(item: Item, today: Today): string {
-  const span = spanText(daysBetween(unwornSince(item, today), today.day));
-  return item.lastWorn === null ? `Owned ${span}` : `${span} ago`;
+  return `For ${spanText(daysBetween(unwornSince(item, today), today.day))}`;
 }
 
 export function wearsNote(item: Item, format: Format): string {

@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useMemo, type ReactElement } from 'react';
 
@@ -12,6 +11,7 @@ import { useFormat } from '@/state/locale';
 import { useRead } from '@/state/useRead';
 import { useItem } from '@/state/wardrobe';
 import { List, ListRow } from '@/ui/Card';
+import { VirtualGrid } from '@/ui/grid/VirtualGrid';
 import { Screen } from '@/ui/Screen';
 
 export const HISTORY_PITCH = 'Every day worn, the falling cost, and what it goes with.';
@@ -46,10 +46,12 @@ export function LatestDays({ itemId, days }: { itemId: string; days: Day[] }): R
   );
 }
 
+const renderDay = ({ id }: { id: Day }): ReactElement => <DayRow day={id} />;
+
 function AllDays({ itemId }: { itemId: string }): ReactElement {
   const item = useItem(itemId);
   const days = useDaysWorn(itemId);
-  const newestFirst = useMemo(() => [...(days ?? [])].reverse(), [days]);
+  const newestFirst = useMemo(() => (days ?? []).map((id) => ({ id })).reverse(), [days]);
   if (item === null) return <MissingItem />;
   return (
     <Screen
@@ -57,11 +59,7 @@ function AllDays({ itemId }: { itemId: string }): ReactElement {
       subtitle={item && days && `${itemName(item)} · ${countOf(days.length, 'day')}`}
       scroll={false}
     >
-      <FlashList
-        data={newestFirst}
-        keyExtractor={(day) => day}
-        renderItem={({ item: day }) => <DayRow day={day} />}
-      />
+      <VirtualGrid data={newestFirst} columns={1} renderCell={renderDay} />
     </Screen>
   );
 }

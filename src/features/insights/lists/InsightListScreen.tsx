@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { Redirect, useLocalSearchParams } from 'expo-router';
 import Shirt from 'lucide-react-native/icons/shirt';
 import { useMemo, type ReactElement } from 'react';
@@ -13,6 +12,7 @@ import { useToday } from '@/state/today';
 import { useCatalog, useOutfits } from '@/state/wardrobe';
 import { Button } from '@/ui/Button';
 import { EmptyState } from '@/ui/EmptyState';
+import { VirtualGrid } from '@/ui/grid/VirtualGrid';
 import { goBack, Screen } from '@/ui/Screen';
 
 import { findList, type InsightList, type ListContent } from './definitions';
@@ -27,10 +27,10 @@ function Entries({ items, detail, value }: ListContent): ReactElement {
   }
   if (value === undefined) return <ItemGrid items={items} noteFor={detail} />;
   return (
-    <FlashList
+    <VirtualGrid
       data={items}
-      keyExtractor={(item) => item.id}
-      renderItem={({ item }) => <ItemRow item={item} detail={detail?.(item)} value={value(item)} />}
+      columns={1}
+      renderCell={(item) => <ItemRow item={item} detail={detail?.(item)} value={value(item)} />}
     />
   );
 }

@@ -7,7 +7,7 @@ import {
   colorFinding,
   colorGroup,
 } from '@/domain/insights/findings';
-import type { ColorKey, Share } from '@/domain/insights/shares';
+import { standout, type ColorKey, type Share } from '@/domain/insights/shares';
 import { COLOR_SWATCHES, type Category } from '@/domain/item';
 import { countOf } from '@/domain/text';
 import { useFormat } from '@/state/locale';
@@ -19,8 +19,8 @@ import { ChartCard } from '../ChartCard';
 import { openList } from '../lists/openList';
 import { ShareChart } from './ShareChart';
 
-/** Categories are tints of one color, so that only real garment colors are colorful. */
-const TINT_STEP = 0.68;
+/** The leading category gets the accent and the rest fade by size, so only clothes have colors. */
+const TINT_STEP = 0.72;
 
 export function ColorShares({ shares }: { shares: Share<ColorKey>[] }): ReactElement {
   const colors = useColors();
@@ -39,12 +39,17 @@ export function ColorShares({ shares }: { shares: Share<ColorKey>[] }): ReactEle
 
 export function CategoryShares({ shares }: { shares: Share<Category>[] }): ReactElement {
   const colors = useColors();
+  const lead = standout(shares)?.key;
   return (
     <ChartCard title="Categories" finding={categoryFinding(shares, useFormat())}>
       <ShareChart
         shares={shares}
         nameOf={(key) => CATEGORY_GROUPS[key]}
-        paintOf={(_, rank) => ({ fill: colors.accent, fillOpacity: TINT_STEP ** rank })}
+        paintOf={(key, rank) =>
+          key === lead
+            ? { fill: colors.accent }
+            : { fill: colors.outline, fillOpacity: TINT_STEP ** rank }
+        }
         counted
         onOpen={(key) => openList('category', key)}
       />

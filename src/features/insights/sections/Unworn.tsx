@@ -5,6 +5,7 @@ import { countOf } from '@/domain/text';
 import { ItemStrip } from '@/parts/item/ItemStrip';
 import { useToday } from '@/state/today';
 import { Section } from '@/ui/Card';
+import { Column } from '@/ui/layout';
 import { Text } from '@/ui/Text';
 
 import type { ListName } from '../lists/definitions';
@@ -33,15 +34,16 @@ function Shelf({ title, list, items, summary, badge, testID }: ShelfProps): Reac
   return (
     <Section
       title={title}
-      testID={testID}
       action={
         items.length > VISIBLE_TILES && <SeeAll what={title} onPress={() => openList(list)} />
       }
     >
-      <Text variant="detail" tone="muted">
-        {summary}
-      </Text>
-      {items.length > 0 && <ItemStrip entries={entries} />}
+      <Column gap="sm" testID={testID}>
+        <Text variant="detail" tone="muted">
+          {summary}
+        </Text>
+        {items.length > 0 && <ItemStrip entries={entries} />}
+      </Column>
     </Section>
   );
 }

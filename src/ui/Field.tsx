@@ -82,7 +82,7 @@ export function SearchField({ placeholder = 'Search', ...props }: SearchFieldPro
         enterKeyHint="search"
         placeholder={placeholder}
         placeholderTextColor={colors.muted}
-        style={[styles.input, styles.searchInput]}
+        style={[styles.input, styles.searchInput, props.value !== '' && styles.besideClear]}
         {...props}
       />
       <View style={styles.searchIcon}>
@@ -115,7 +115,8 @@ export const useFieldStyles = themedStyles((colors) => ({
   },
   invalid: { borderColor: colors.danger, borderWidth: 2 },
   search: { justifyContent: 'center', flexGrow: 1, flexShrink: 1, minWidth: 0 },
-  searchInput: { paddingLeft: 40, paddingRight: TOUCH_TARGET, borderColor: colors.hairline },
+  searchInput: { paddingLeft: 40, borderColor: colors.hairline },
+  besideClear: { paddingRight: TOUCH_TARGET },
   searchIcon: { position: 'absolute', left: 14, pointerEvents: 'none' },
   clear: { position: 'absolute', right: 0 },
 }));

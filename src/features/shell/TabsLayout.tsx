@@ -1,16 +1,25 @@
+import { useIsFocused } from 'expo-router';
 import { Tabs } from 'expo-router/js-tabs';
-import type { ReactElement } from 'react';
-import { useWindowDimensions } from 'react-native';
+import type { ReactElement, ReactNode } from 'react';
+import { Platform, useWindowDimensions, View, type ViewStyle } from 'react-native';
 
 import { TabBar, TABS } from './TabBar';
 
 const RAIL_FROM_WIDTH = 840;
+
+const HIDDEN = Platform.OS === 'web' && ({ visibility: 'hidden' } as ViewStyle);
+
+/** A browser only covers the tab that was left. Hiding it this way keeps its layout and place. */
+function Scene({ children }: { children: ReactNode }): ReactElement {
+  return <View style={[{ flex: 1 }, !useIsFocused() && HIDDEN]}>{children}</View>;
+}
 
 export function TabsLayout(): ReactElement {
   const isRail = useWindowDimensions().width >= RAIL_FROM_WIDTH;
   return (
     <Tabs
       tabBar={(props) => <TabBar {...props} isRail={isRail} />}
+      screenLayout={({ children }) => <Scene>{children}</Scene>}
       screenOptions={{ headerShown: false, tabBarPosition: isRail ? 'left' : 'bottom' }}
     >
       {TABS.map(({ name, title }) => (

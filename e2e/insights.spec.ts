@@ -29,7 +29,14 @@ const text = (page: Page, words: string | RegExp) =>
   page.getByText(words).filter({ visible: true });
 
 async function expectAccessible(page: Page): Promise<void> {
-  expect((await new AxeBuilder({ page }).analyze()).violations).toEqual([]);
+  // Some of axe's rules skip what is scrolled out of view.
+  const viewport = page.viewportSize()!;
+  await page.setViewportSize({ ...viewport, height: 5000 });
+  const { violations } = await new AxeBuilder({ page }).analyze();
+  expect(violations.flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html}`))).toEqual(
+    [],
+  );
+  await page.setViewportSize(viewport);
 }
 
 /**
@@ -115,9 +122,9 @@ test('the free plan renders no locked value, also through a link', async ({ page
     expect(await page.content()).not.toMatch(/Black tee|Red blouse|July/);
   }
   await page.goto(`/item/${tee}`);
-  await expect(button(page, 'Wear history, locked')).toBeVisible();
+  await expect(button(page, /^Wear history.*Locked/)).toBeVisible();
   expect(await page.content()).not.toMatch(/\$2\.00|Jeans/);
-  await button(page, 'Wear history, locked').click();
+  await button(page, /^Wear history.*Locked/).click();
   await expect(page.getByTestId('paywall')).toBeVisible();
 });
 
@@ -159,7 +166,7 @@ test.describe('a subscriber', () => {
     page,
   }) => {
     await page.goto('/insights');
-    await button(page, 'Declutter review').click();
+    await button(page, /^Declutter review/).click();
     await expect(text(page, '1 of 2')).toBeVisible();
     await expect(text(page, '1 unworn item left out for the time of year.')).toBeVisible();
     await button(page, 'Discard').dblclick();
@@ -175,7 +182,7 @@ test.describe('a subscriber', () => {
     await expect(text(page, 'You let go of 1 item.')).toBeVisible();
     await button(page, 'Done').click();
     await expect(text(page, '3 of 5 items')).toBeVisible();
-    await button(page, 'Declutter review').click();
+    await button(page, /^Declutter review/).click();
     await expect(text(page, 'Nothing to review')).toBeVisible();
   });
 

@@ -1,7 +1,7 @@
 import { arc, pie, type PieArcDatum } from 'd3-shape';
-import type { ReactElement } from 'react';
+import type { ComponentProps, ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Svg, { Path, type PathProps } from 'react-native-svg';
+import Svg, { Path } from 'react-native-svg';
 
 import { Text } from '../Text';
 import { useColors } from '../theme';
@@ -59,7 +59,7 @@ export function Donut({
             fillOpacity={wedge.data.fillOpacity}
             stroke={wedge.data.outlined ? colors.outline : 'none'}
             // The library's type asks for a return value that it never reads.
-            onPress={wedge.data.onPress as PathProps['onPress']}
+            onPress={wedge.data.onPress as ComponentProps<typeof Path>['onPress']}
           />
         ))}
       </Svg>

@@ -40,7 +40,7 @@ export function Decisions(): ReactElement {
       {TOOLS.map(({ feature, icon, title, detail }) => (
         <Touchable
           key={feature}
-          label={isPremium ? title : `${title}, locked`}
+          label={`${title}. ${detail}${isPremium ? '' : ' Locked.'}`}
           onPress={() => open(feature)}
           style={styles.tool}
         >

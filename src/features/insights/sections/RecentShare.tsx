@@ -21,7 +21,7 @@ export function RecentShare({ share, worn, owned }: RecentShareProps): ReactElem
   const finding = `You wore ${figure} of your clothes in the last ${IDLE_DAYS} days.`;
   const detail = `${worn} of ${countOf(owned, 'item')}`;
   return (
-    <Touchable label={`${finding} ${detail}`} onPress={() => openList('recent')}>
+    <Touchable label={`${finding} ${detail}: ${figure}`} onPress={() => openList('recent')}>
       <Card>
         <ShareRing share={share} figure={figure} finding={finding} detail={detail} />
       </Card>

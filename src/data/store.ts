@@ -74,12 +74,13 @@ export async function openStore({ database: db, ...ports }: StorePorts): Promise
   // What cannot be removed now stays listed, and goes after the next write or launch.
   const tidy = (): Promise<void> => emptyTrash(db, ports.photos).catch(() => undefined);
   let queue: Promise<unknown> = tidy();
+  let damage: Error | undefined;
   const enqueue = <T>(job: () => Promise<T>): Promise<T> => {
-    const result = queue.then(job);
-    queue = result.catch(async (error: unknown) => {
+    // Once damage has shown, nothing more runs: writing on could spread it.
+    const result = queue.then(() => (damage ? Promise.reject(damage) : job()));
+    queue = result.catch((error: Error) => {
       if (!isDamage(error)) return;
-      // Writing on could spread the damage.
-      await db.close().catch(() => undefined);
+      damage = error;
       for (const listener of damageListeners) listener(error);
     });
     return result;

@@ -92,4 +92,4 @@ export const SWEPT_COMMANDS: Record<string, SweptCommand> = {
 };
 
 /** These take the store and leave it as it was. */
-export const READ_ONLY = ['exportBackup', 'exportSheet'];
+export const READ_ONLY = ['exportBackup', 'exportSheet', 'readStoredPhoto'];

@@ -13,7 +13,7 @@ export function BackupReminder(): ReactElement | null {
   const isDue = useRead(['backup-reminder'], isReminderDue, { areas: ['wardrobe', 'settings'] });
   if (!isDue) return null;
   return (
-    <Notice message="Your latest changes are only on this device.">
+    <Notice message="Recent changes have no backup.">
       <Button label="Back up" variant="quiet" onPress={() => router.push('/settings')} />
       <IconButton
         label="Hide reminder"

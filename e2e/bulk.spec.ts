@@ -15,6 +15,7 @@ import {
   tiles,
   type TestFile,
 } from './support/app';
+import { leavePaywall } from './support/paywall';
 
 const waiting = (page: Page) => page.getByTestId('waiting-item');
 const textFile = (name: string, text: string | Buffer): TestFile => ({
@@ -67,24 +68,42 @@ test('many photos wait through a restart, are saved together and edited together
   await button(page, 'Save all').click();
   await expect(tiles(page)).toHaveText([/Weekender/, /Green bag/]);
 
-  await button(page, 'Select').click();
-  for (const tile of await tiles(page).all()) await tile.click();
-  await button(page, 'Move').click();
+  const withAll = async (action: string) => {
+    await button(page, 'Select').click();
+    await button(page, 'Select all').click();
+    await button(page, action).click();
+  };
+  await withAll('Move');
   await radio(page, 'Dress').click();
   await expect(tiles(page)).toHaveText([/Weekender/, /Green dress/]);
+  await withAll('Tag');
+  await button(page, 'New tag').click();
+  await field(page, 'Tag name').fill('travel');
+  await button(page, 'Add tag').click();
+  await expect(field(page, 'Tag name')).toBeHidden();
+  await button(page, 'Apply').click();
+  await withAll('Tag');
+  await expect(page.getByRole('checkbox', { name: 'Remove travel' })).toBeVisible();
+  await button(page, 'Close').click();
+  await button(page, 'Delete').click();
+  await button(page.getByRole('dialog'), 'Delete').click();
+  await expect(page.getByText('Add your first item')).toBeVisible();
 });
 
-test('dropped photos are saved up to the free limit, and the rest keep waiting', async ({
+test('dropped and pasted photos are saved up to the free limit, and the rest keep waiting', async ({
   page,
 }) => {
   await start(page);
   const { buffer } = await photoFile();
   await page.evaluate(
     (bytes) => {
-      const dataTransfer = new DataTransfer();
+      const [dataTransfer, clipboardData] = [new DataTransfer(), new DataTransfer()];
       for (let at = 0; at < 32; at++) {
-        dataTransfer.items.add(new File([new Uint8Array(bytes)], `${at}.jpg`));
+        (at ? dataTransfer : clipboardData).items.add(
+          new File([new Uint8Array(bytes)], `${at}.jpg`),
+        );
       }
+      document.body.dispatchEvent(new ClipboardEvent('paste', { clipboardData, bubbles: true }));
       document.body.dispatchEvent(new DragEvent('drop', { dataTransfer, bubbles: true }));
     },
     [...buffer],
@@ -94,8 +113,12 @@ test('dropped photos are saved up to the free limit, and the rest keep waiting',
   await editAll(page, 'Top');
   await button(page, 'Done').click();
   await button(page, 'Save all').click();
-  await button(page.getByTestId('paywall'), 'Close').click();
+  await leavePaywall(page, 'Close');
   await expect(waiting(page)).toHaveCount(2);
+  await button(page, 'Save all').click();
+  await leavePaywall(page, 'Subscribe');
+  await expect(tiles(page).first()).toBeVisible();
+  await expect(page.getByText('waiting to be saved')).toBeHidden();
 });
 
 test('a spreadsheet is previewed, given photos, saved, exported and not imported twice', async ({
@@ -103,7 +126,7 @@ test('a spreadsheet is previewed, given photos, saved, exported and not imported
 }) => {
   const sheet = textFile(
     'closet.csv',
-    'My list\n\nItem;Kind;Shade;Bought;Wears;Shop;Photo\n=Sac;Purse;tan;02.11.2023;lots;Acme;sac.jpg\nBottes;Boots;wine;;7;;\n',
+    'My list\n\nItem;Kind;Shade;Bought;Wears;Shop;Photo;Tags\n=Sac;Purse;tan;02.11.2023;lots;Acme;sac.jpg\nBottes;Boots;wine;;7;;;a,b,c,d,e,f\n',
   );
   await start(page);
   await button(page, 'Settings').click();
@@ -112,7 +135,7 @@ test('a spreadsheet is previewed, given photos, saved, exported and not imported
 
   await chooseFiles(page, 'Import spreadsheet', sheet);
   await expect(page.getByText('Row 4, Wears. Not a count.')).toBeVisible();
-  await button(page, 'Shop, Acme, Left out').click();
+  await button(page, 'Shop, Left out').click();
   await radio(page, 'Brand').click();
   await button(page, 'Import').click();
   await expect(page.getByRole('alert')).toContainText('day or the month');
@@ -130,6 +153,8 @@ test('a spreadsheet is previewed, given photos, saved, exported and not imported
   await button(page, 'Done').click();
   await expect(page.getByText('2 of 2 ready')).toBeVisible();
   await button(page, 'Save all').click();
+  await expect(page.getByRole('dialog')).toContainText('no room for “f”');
+  await button(page, 'Save without them').click();
   await expect(tiles(page)).toHaveCount(2);
 
   await button(page, 'Settings').click();
@@ -137,7 +162,7 @@ test('a spreadsheet is previewed, given photos, saved, exported and not imported
   await button(page, 'Export spreadsheet').click();
   const csv = await readFile(await (await download).path(), 'utf8');
   expect(csv).toContain(`"'=Sac",Bag,Beige,Acme,,,USD,2023-11-02,,No,0,`);
-  expect(csv).toContain('Bottes,Shoes,Red,,,,USD,,,No,7,');
+  expect(csv).toContain('Bottes,Shoes,Red,,,,USD,,"a, b, c, d, e",No,7,');
 
   await chooseFiles(page, 'Import spreadsheet', sheet);
   await expect(page.getByText('2 rows are already in your wardrobe')).toBeVisible();

@@ -1,4 +1,6 @@
-import type { OnPhotosDropped } from '@/data/ports/droppedPhotos';
+import type { PickedPhoto } from '@/data/ports/photoPicker';
 
 /** Photos reach a phone's app only through its pickers. */
-export const onPhotosDropped: OnPhotosDropped = () => () => undefined;
+export const onPhotosDropped: (listener: (photos: PickedPhoto[]) => void) => () => void =
+  () => () =>
+    undefined;

@@ -1,11 +1,14 @@
-import type { OnPhotosDropped } from '@/data/ports/droppedPhotos';
+import type { PickedPhoto } from '@/data/ports/photoPicker';
 
-export const onPhotosDropped: OnPhotosDropped = (listener) => {
+import { photosFromFiles } from './photoPicker.web';
+
+/** Listens for files dropped or pasted on the page, until the result is called. */
+export function onPhotosDropped(listener: (photos: PickedPhoto[]) => void): () => void {
   const take = (event: Event, transfer: DataTransfer | null): void => {
     const files = [...(transfer?.files ?? [])];
     if (files.length === 0 || event.defaultPrevented) return;
     event.preventDefault();
-    listener(import('./photoPicker.web').then(({ photosFromFiles }) => photosFromFiles(files)));
+    listener(photosFromFiles(files));
   };
   const stop = new AbortController();
   const options = { signal: stop.signal };
@@ -28,4 +31,4 @@ export const onPhotosDropped: OnPhotosDropped = (listener) => {
     options,
   );
   return () => stop.abort();
-};
+}

@@ -1,4 +1,5 @@
-import { checkItem } from '@/domain/itemInput';
+import type { ItemFields } from '@/domain/item';
+import { checkItem, itemRules } from '@/domain/itemInput';
 import type { Guess } from '@/domain/recognition/guess';
 import { checkTagName } from '@/domain/tagInput';
 import { blankArrival, distinctTags, type WaitingFields } from '@/domain/waiting';
@@ -7,18 +8,7 @@ import { LIST, list, updateRows } from '../sql';
 import type { Store, Transaction } from '../store';
 import { WAITING_ONLY } from './arrivals';
 
-const COLUMNS = {
-  name: 'name',
-  category: 'category',
-  color: 'color',
-  brand: 'brand',
-  size: 'size',
-  priceCents: 'price_cents',
-  currency: 'currency',
-  purchaseDate: 'purchase_date',
-  earlierWears: 'earlier_wears',
-  favorite: 'favorite',
-} as const;
+const columnOf = (field: string): string => field.replace(/[A-Z]/g, '_$&').toLowerCase();
 
 /** Fields to set. Tags are added and removed, so that each entry keeps its others. */
 export type WaitingChanges = Partial<Omit<WaitingFields, 'tagNames'>> & {
@@ -54,10 +44,12 @@ export function changeWaiting(
   return store.write(async (tx) => {
     const input = { ...blankArrival('USD'), category: 'other' as const, tagIds: [], ...changes };
     const fields = checkItem(input, tx.today.day);
-    const keys = Object.keys(changes) as (keyof typeof COLUMNS)[];
+    const keys = (Object.keys(itemRules) as Exclude<keyof ItemFields, 'tagIds'>[]).filter(
+      (key) => key in changes,
+    );
     if (keys.length > 0) {
       await updateRows(tx, 'waiting_items', ids, {
-        ...Object.fromEntries(keys.map((key) => [COLUMNS[key], fields[key]])),
+        ...Object.fromEntries(keys.map((key) => [columnOf(key), fields[key]])),
         ...(keys.includes('color') && { color_chosen: true }),
       });
     }

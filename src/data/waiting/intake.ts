@@ -5,7 +5,9 @@ import type { PickedPhoto } from '../ports/photoPicker';
 import type { IncomingPhoto } from './arrivals';
 
 /** Enough to keep every decoder busy during a write, and few enough to keep memory flat. */
-const READ_AHEAD = 6;
+const READ_AHEAD = 8;
+/** A write and the redraw after it cost about the same for one photo as for a row of them. */
+const LEAST_PER_WRITE = 3;
 
 /** A picked file that has not reached the waiting list yet. */
 export interface PendingPhoto {
@@ -100,7 +102,7 @@ export function createIntake(
 
   async function drain(): Promise<void> {
     do {
-      await queue.slice(0, READ_AHEAD).map(read)[0];
+      await Promise.all(queue.slice(0, READ_AHEAD).map(read).slice(0, LEAST_PER_WRITE));
       await saveReady();
     } while (queue.length > 0);
     running = undefined;

@@ -29,13 +29,12 @@ export function ColumnList({ table, fields, onChange }: ColumnListProps): ReactE
         footnote="Tap a column to change what it is read as."
         entries={fields.map((field, column) => ({ field, column }))}
         shown={20}
-        rowFor={({ field, column }) => {
-          const title = columnName(table, column);
-          const detail = columnSample(table, column, field, 2).join(' · ') || 'Empty';
-          const value = labelOf(field);
-          const label = [title, detail, value].join(', ');
-          return { title, detail, value, label, onPress: () => setOpen(column) };
-        }}
+        rowFor={({ field, column }) => ({
+          title: columnName(table, column),
+          detail: columnSample(table, column, field, 2).join(' · ') || 'Empty',
+          value: labelOf(field),
+          onPress: () => setOpen(column),
+        })}
       />
       {open !== null && (
         <Sheet title={columnName(table, open)} onClose={() => setOpen(null)}>

@@ -1,9 +1,10 @@
-import { FlashList } from '@shopify/flash-list';
 import { useState, type ReactElement } from 'react';
+import { View } from 'react-native';
 
 import { useFormat } from '@/state/locale';
 import { Button } from '@/ui/Button';
 import { List, ListRow, Section, type ListRowProps } from '@/ui/Card';
+import { VirtualGrid } from '@/ui/grid/VirtualGrid';
 import { Sheet } from '@/ui/Sheet';
 
 interface LongListProps<T> {
@@ -27,13 +28,18 @@ export function LongList<T>({
   const [isOpen, setOpen] = useState(false);
   if (entries.length === 0) return null;
 
-  const renderItem = ({ item }: { item: T }): ReactElement => {
-    const { onPress, ...row } = rowFor(item);
+  const renderCell = ({ entry }: { entry: T }): ReactElement => {
+    const { onPress, ...row } = rowFor(entry);
     const leave = (): void => {
       setOpen(false);
       onPress?.();
     };
-    return <ListRow {...row} onPress={onPress && leave} />;
+    // A row that is no button takes the focus by itself, so that the keyboard can scroll the list.
+    return (
+      <View tabIndex={onPress ? undefined : 0}>
+        <ListRow {...row} onPress={onPress && leave} />
+      </View>
+    );
   };
   const seeAll = `See all ${format.number(entries.length)}`;
   return (
@@ -53,7 +59,11 @@ export function LongList<T>({
       </List>
       {isOpen && (
         <Sheet title={title} scroll={false} onClose={() => setOpen(false)}>
-          <FlashList tabIndex={0} data={entries} renderItem={renderItem} />
+          <VirtualGrid
+            columns={1}
+            data={entries.map((entry, index) => ({ id: String(index), entry }))}
+            renderCell={renderCell}
+          />
         </Sheet>
       )}
     </Section>

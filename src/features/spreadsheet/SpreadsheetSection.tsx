@@ -4,7 +4,7 @@ import FileInput from 'lucide-react-native/icons/file-input';
 import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
 import type { ReactElement } from 'react';
 
-import type { SheetKind } from '@/data/spreadsheet/exports';
+import { exportSheet, type SheetKind } from '@/data/spreadsheet/exports';
 import { useLocale } from '@/state/locale';
 import { sendFile } from '@/state/sendFile';
 import { useCommand } from '@/state/useCommand';
@@ -19,7 +19,6 @@ export function SpreadsheetSection(): ReactElement {
   const { choose, error } = useSheetChooser();
   const share = (kind: SheetKind) =>
     command.run(async (store) => {
-      const { exportSheet } = await import('@/data/spreadsheet/exports');
       await sendFile('Export as CSV', await exportSheet(store, kind, decimalSeparator));
     });
 

@@ -2,7 +2,7 @@ import { useState } from 'react';
 
 import { pickFile } from '@/device/files';
 import { describeFailure } from '@/domain/errors';
-import type { Table } from '@/domain/spreadsheet/table';
+import { checkSheetSize, readTable, type Table } from '@/domain/spreadsheet/table';
 import { createSignal } from '@/ui/signal';
 
 export interface ChosenSheet {
@@ -17,7 +17,6 @@ async function pickSheet(): Promise<ChosenSheet | null> {
   const file = await pickFile('spreadsheet');
   if (file === null) return null;
   try {
-    const { checkSheetSize, readTable } = await import('@/domain/spreadsheet/table');
     checkSheetSize(file.name, file.size);
     return { name: file.name, table: readTable(file.name, await file.read(0, file.size)) };
   } finally {

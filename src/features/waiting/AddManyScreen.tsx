@@ -4,16 +4,14 @@ import { useCallback, useMemo, useState, type ReactElement } from 'react';
 
 import { changeWaiting, removeWaiting } from '@/data/waiting/commands';
 import type { PendingPhoto } from '@/data/waiting/intake';
-import { readWaiting } from '@/data/waiting/reads';
 import { describeFailure } from '@/domain/errors';
 import { countOf } from '@/domain/text';
 import { toggled } from '@/domain/toggle';
-import { inReviewOrder, lacking, wantsGuess, type WaitingItem } from '@/domain/waiting';
+import { lacking, wantsGuess, type WaitingItem } from '@/domain/waiting';
 import { PhotoSourceButtons } from '@/parts/photo/PhotoSourceButtons';
 import { TileGrid } from '@/parts/TileGrid';
 import { useToday } from '@/state/today';
 import { useCommand } from '@/state/useCommand';
-import { useRead } from '@/state/useRead';
 import { useStore } from '@/state/useStore';
 import { useTags } from '@/state/wardrobe';
 import { Button } from '@/ui/Button';
@@ -30,6 +28,7 @@ import { intakeState, takeIn } from './photoIntake';
 import { PhotoLoop } from './PhotoLoop';
 import { useGuessing } from './useGuessing';
 import { useSaveAll } from './useSaveAll';
+import { useWaiting } from './useWaiting';
 import { WaitingNotices } from './WaitingNotices';
 import { PendingTile, WaitingTile, type TileActions } from './WaitingTile';
 
@@ -44,8 +43,7 @@ export function AddManyScreen(): ReactElement {
   const { saveAll, busy } = useSaveAll();
   const tags = useTags();
   const intake = useSignal(intakeState);
-  const stored = useRead(['waiting'], readWaiting, { areas: ['waiting'] });
-  const entries = useMemo(() => inReviewOrder(stored ?? []), [stored]);
+  const { entries, isLoaded } = useWaiting();
   const isReading = intake.pending.length > 0;
   // Reading comes first: until then a photo would not survive a restart.
   const tried = useGuessing(entries, isReading);
@@ -143,7 +141,7 @@ export function AddManyScreen(): ReactElement {
             onSelect={(chosen) => setSelectedIds(idsOf(chosen))}
           />
         }
-        empty={stored && <NothingWaiting />}
+        empty={isLoaded ? <NothingWaiting /> : undefined}
       />
       {edited.length > 0 && tags && (
         <EntrySheet

@@ -2,9 +2,9 @@ import { router } from 'expo-router';
 import { useEffect } from 'react';
 
 import { onPhotosDropped } from '@/device/droppedPhotos';
-import { describeFailure } from '@/domain/errors';
 import { useStore } from '@/state/useStore';
-import { toast } from '@/ui/toast';
+
+import { takeIn } from './photoIntake';
 
 /** Sends photos that are dropped or pasted on any screen to the waiting list. */
 export function WaitingIntake(): null {
@@ -12,11 +12,8 @@ export function WaitingIntake(): null {
   useEffect(
     () =>
       onPhotosDropped((photos) => {
+        takeIn(store, photos);
         router.navigate('/add-many');
-        Promise.all([import('./photoIntake'), photos]).then(
-          ([{ takeIn }, picked]) => takeIn(store, picked),
-          (error) => toast(describeFailure(error), { error: true }),
-        );
       }),
     [store],
   );

@@ -1,6 +1,7 @@
 import Camera from 'lucide-react-native/icons/camera';
+import Hourglass from 'lucide-react-native/icons/hourglass';
 import { memo, type ReactElement } from 'react';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import type { WaitingChanges } from '@/data/waiting/commands';
 import type { Day } from '@/domain/day';
@@ -13,7 +14,7 @@ import { Badge } from '@/ui/Badge';
 import { Chip } from '@/ui/Chip';
 import { Icon } from '@/ui/Icon';
 import { Text } from '@/ui/Text';
-import { RADIUS, space, themedStyles, TILE_ASPECT, TOUCH_TARGET, useColors } from '@/ui/theme';
+import { RADIUS, space, themedStyles, TILE_ASPECT, TOUCH_TARGET } from '@/ui/theme';
 import { Touchable } from '@/ui/Touchable';
 
 import { entryLooks, entryName } from './entryText';
@@ -119,7 +120,8 @@ export const PendingTile = memo(function PendingTile({
   return (
     <View accessible testID="waiting-item" role="group" aria-busy aria-label={fileName}>
       <View style={styles.frame}>
-        <ActivityIndicator aria-hidden color={useColors().muted} />
+        {/* A screenful of spinners would take processor time from the decoders. */}
+        <Icon icon={Hourglass} tone="muted" size={24} />
       </View>
       <Text variant="caption" tone="muted" numberOfLines={1}>
         {fileName}

@@ -6,6 +6,8 @@ import { best } from './ranking';
 
 /** A month unworn is neglect. In a wardrobe that is all in use, a week counts. */
 const NEGLECTED_AFTER_DAYS = [30, 7] as const;
+/** About how many are weighed, which is plenty to find one in season. */
+const SAMPLE_SIZE = 200;
 const SEASON_DOUBT = 2;
 const SEASON_STRENGTH = 3;
 
@@ -58,8 +60,9 @@ export function neglectedPieces(
     const unworn = candidates.filter(({ lastWorn }) => lastWorn === null || lastWorn <= lastDay);
     if (unworn.length === 0) continue;
     const seasonFit = learnSeasons(habits);
+    const sample = unworn.filter(() => random() * unworn.length < SAMPLE_SIZE);
     return best(
-      unworn,
+      sample,
       count,
       (item) => SEASON_STRENGTH * Math.log(seasonFit(item)) + 2 * random(),
     );

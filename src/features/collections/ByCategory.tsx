@@ -1,19 +1,9 @@
 import type { ReactElement, ReactNode } from 'react';
 
-import { CATEGORIES, type Category, type Item } from '@/domain/item';
+import { CATEGORY_GROUPS } from '@/domain/insights/findings';
+import { CATEGORIES, type Item } from '@/domain/item';
 import { Column } from '@/ui/layout';
 import { Text } from '@/ui/Text';
-
-const HEADINGS: Readonly<Record<Category, string>> = {
-  top: 'Tops',
-  bottom: 'Bottoms',
-  dress: 'Dresses',
-  outerwear: 'Outerwear',
-  shoes: 'Shoes',
-  bag: 'Bags',
-  accessory: 'Accessories',
-  other: 'Other',
-};
 
 interface ByCategoryProps {
   items: readonly Item[];
@@ -27,7 +17,7 @@ export function ByCategory({ items, children }: ByCategoryProps): ReactNode {
     return (
       <Column key={category} gap="sm">
         <Text variant="heading" level={2}>
-          {HEADINGS[category]}
+          {CATEGORY_GROUPS[category]}
         </Text>
         {children(group)}
       </Column>

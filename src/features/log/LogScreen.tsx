@@ -10,12 +10,12 @@ import { outfitKey } from '@/domain/suggestions/suggest';
 import { ItemGrid } from '@/parts/item/ItemGrid';
 import { useItemFinder } from '@/parts/outfit/useItemFinder';
 import { useFormat } from '@/state/locale';
-import { useOutfitCommands, useWornOutfits } from '@/state/outfits';
+import { useOpenDay, useOutfitCommands } from '@/state/outfits';
 import { todayNow, useToday } from '@/state/today';
 import { useArrival } from '@/state/useArrival';
 import { useChosenDay } from '@/state/useChosenDay';
 import { useHabits } from '@/state/useHabits';
-import { useCatalog } from '@/state/wardrobe';
+import { useCatalog, useOutfits } from '@/state/wardrobe';
 import { Button } from '@/ui/Button';
 import { EmptyState } from '@/ui/EmptyState';
 import { Screen } from '@/ui/Screen';
@@ -34,7 +34,7 @@ export function LogScreen(): ReactElement {
   const catalog = useCatalog();
   const wearable = useMemo(() => catalog?.filter(isActive) ?? [], [catalog]);
   const canSuggest = useMemo(() => outfitCount(wearable) > 0, [wearable]);
-  const isLogged = useWornOutfits(day, day)?.length === 1;
+  const isLogged = useOutfits(day, day)?.length === 1;
   const finder = useItemFinder(wearable);
   const draft = useDraft(wearable, NOTHING_PICKED);
   const habits = useHabits(catalog, day);
@@ -44,7 +44,10 @@ export function LogScreen(): ReactElement {
     ({ items }) => outfitKey(items) === outfitKey(draft.items),
   );
 
-  useArrival('date', (date) => isDay(date) && date <= today && chooseDay(date));
+  const openDay = useOpenDay(chooseDay);
+  useArrival('date', (date) => {
+    if (isDay(date) && date <= today) void openDay(date);
+  });
   useArrival('style', (itemId) => {
     finder.clear();
     suggestions.buildAround([itemId]);

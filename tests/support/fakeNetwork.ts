@@ -42,5 +42,5 @@ export function aDescriptor(family: number, variation = 0): Descriptor {
     Float32Array.from({ length }, (_, at) =>
       Math.sin((2 * Math.PI * family * at) / length + variation),
     );
-  return describe([{ look: wave(LOOK_LENGTH), shape: wave(SHAPE_LENGTH) }]);
+  return describe([{ look: wave(LOOK_LENGTH), shape: wave(SHAPE_LENGTH) }], {}, {});
 }

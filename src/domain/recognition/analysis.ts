@@ -42,11 +42,9 @@ export async function inspect(original: Pixels, run: RunNetwork): Promise<Inspec
 export async function analyze(photo: Pixels, run: RunNetwork): Promise<Analysis> {
   const { readings } = await inspect(photo, run);
   const upright = readings[0]?.turns === 0 ? readings : readings.slice(1);
-  return {
-    categories: meanOdds(upright.map((reading) => reading.categories)),
-    colors: meanOdds(readings.map((reading) => reading.colors)),
-    descriptor: describe(upright),
-  };
+  const categories = meanOdds(upright.map((reading) => reading.categories));
+  const colors = meanOdds(readings.map((reading) => reading.colors));
+  return { categories, colors, descriptor: describe(upright, categories, colors) };
 }
 
 function meanOdds<Name extends string>(all: Odds<Name>[]): Odds<Name> {

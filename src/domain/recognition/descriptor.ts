@@ -1,26 +1,39 @@
-import { LOOK_LENGTH, SHAPE_LENGTH, type Reading } from './network';
+import { CATEGORIES, COLORS, type Category, type Color } from '../item';
+import { LOOK_LENGTH, SHAPE_LENGTH, type Odds, type Reading } from './network';
 
 /**
- * A garment as two unit vectors in signed bytes: its look (color, print and cut), which finds
- * look-alikes, then its shape, which ignores color and tells what kind of thing it is.
+ * A garment as two unit vectors in signed bytes: its likeness, which finds look-alikes, then its
+ * shape, which tells what kind of thing it is.
  */
 export type Descriptor = Int8Array;
 
-/** No component of these unit vectors comes near a half, so a byte need cover no more. */
+/** The network's look alone finds the same garment, but ranks gray pants next to a gray shirt. */
+const LIKENESS_SHARES = { look: 0.62, category: 0.25, color: 0.13 };
+const LIKENESS_LENGTH = LOOK_LENGTH + CATEGORIES.length + COLORS.length;
+/** No component of these unit vectors exceeds a half, so a byte need cover no more. */
 const SCALE = 254;
 
-export function describe(readings: readonly Pick<Reading, 'look' | 'shape'>[]): Descriptor {
+export function describe(
+  readings: readonly Pick<Reading, 'look' | 'shape'>[],
+  categories: Odds<Category>,
+  colors: Odds<Color>,
+): Descriptor {
   const look = meanDirection(readings.map((reading) => reading.look));
-  const shape = meanDirection(readings.map((reading) => reading.shape));
-  return Int8Array.from([...look, ...shape], (value) =>
+  const components = [
+    ...look.map((value) => value * Math.sqrt(LIKENESS_SHARES.look)),
+    ...CATEGORIES.map((name) => Math.sqrt((categories[name] ?? 0) * LIKENESS_SHARES.category)),
+    ...COLORS.map((name) => Math.sqrt((colors[name] ?? 0) * LIKENESS_SHARES.color)),
+    ...meanDirection(readings.map((reading) => reading.shape)),
+  ];
+  return Int8Array.from(components, (value) =>
     Math.max(-127, Math.min(127, Math.round(value * SCALE))),
   );
 }
 
-/** The cosine between two looks: 1 for the same photo, about 0 for unrelated garments. */
+/** A cosine: 1 for the same photo, about 0.2 for unrelated garments. */
 export function lookSimilarity(a: Descriptor, b: Descriptor): number {
   let sum = 0;
-  for (let at = 0; at < LOOK_LENGTH; at++) sum += a[at]! * b[at]!;
+  for (let at = 0; at < LIKENESS_LENGTH; at++) sum += a[at]! * b[at]!;
   return sum / SCALE ** 2;
 }
 
@@ -28,10 +41,10 @@ export function lookSimilarity(a: Descriptor, b: Descriptor): number {
 export function shapeAffinity(garment: Descriptor, group: readonly Descriptor[]): number {
   const total = new Float32Array(SHAPE_LENGTH);
   for (const member of group) {
-    for (let at = 0; at < SHAPE_LENGTH; at++) total[at]! += member[LOOK_LENGTH + at]!;
+    for (let at = 0; at < SHAPE_LENGTH; at++) total[at]! += member[LIKENESS_LENGTH + at]!;
   }
   return (
-    unit(total).reduce((sum, value, at) => sum + value * garment[LOOK_LENGTH + at]!, 0) / SCALE
+    unit(total).reduce((sum, value, at) => sum + value * garment[LIKENESS_LENGTH + at]!, 0) / SCALE
   );
 }
 

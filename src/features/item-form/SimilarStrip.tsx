@@ -8,7 +8,7 @@ import { ChipStrip } from '@/ui/Chip';
 import { FieldFrame } from '@/ui/Field';
 
 /** Nobody asked for these, so a closest item that is nothing alike stays out. */
-const LEAST_SIMILARITY = 0.3;
+const LEAST_SIMILARITY = 0.4;
 
 export function SimilarStrip({ descriptor }: { descriptor: Descriptor }): ReactElement | null {
   const items = useSimilarItems(descriptor, LEAST_SIMILARITY);

@@ -119,12 +119,12 @@ test('the free plan renders no locked value, also through a link', async ({ page
   for (const route of ['/insights/most-worn', `/insights/days/${tee}`, '/declutter', '/capsule']) {
     await page.goto(route);
     await expect(button(page, 'Unlock')).toBeVisible();
-    expect(await page.content()).not.toMatch(/Black tee|Red blouse|July/);
+    expect(await page.content()).not.toMatch(/Black tee|Red blouse|Jul \d/);
   }
   await page.goto(`/item/${tee}`);
-  await expect(button(page, /^Wear history.*Locked/)).toBeVisible();
+  await expect(button(page, 'Wear history, locked')).toBeVisible();
   expect(await page.content()).not.toMatch(/\$2\.00|Jeans/);
-  await button(page, /^Wear history.*Locked/).click();
+  await button(page, 'Wear history, locked').click();
   await expect(page.getByTestId('paywall')).toBeVisible();
 });
 
@@ -143,7 +143,7 @@ test.describe('a subscriber', () => {
     ).toBeVisible();
     await expect(button(group(page, 'Lowest'), 'Black tee, 12 wears, $2.00')).toBeVisible();
     await expect(group(page, 'Weekdays').getByRole('button').first()).toHaveAccessibleName(
-      /^Sunday: 2 days/,
+      /^Sun: 2 days/,
     );
     await expectAccessible(page);
 
@@ -159,7 +159,7 @@ test.describe('a subscriber', () => {
     await expect(text(page, 'Paired with Jeans 12 times.')).toBeVisible();
     await expectAccessible(page);
     await button(page, 'See all 12 days').click();
-    await expect(button(page, 'Saturday, July 4, 2026')).toBeVisible();
+    await expect(button(page, 'Jul 4, 2026, Saturday')).toBeVisible();
   });
 
   test('declutters with evidence, undo and a summary, and is not offered a coat in July', async ({
@@ -195,6 +195,7 @@ test.describe('a subscriber', () => {
     await expectAccessible(page);
 
     await piece('White shirt').click();
+    await expectAccessible(page);
     await button(page, 'Swap').click();
     await button(page, 'Red blouse, Covers 85%').click();
     await covers('4 pieces cover 85%');
@@ -227,7 +228,7 @@ test.describe('in Italy', () => {
     );
     await page.goto('/insights');
     await expect(group(page, 'Weekdays').getByRole('button').last()).toHaveAccessibleName(
-      /^domenica: 1 day/,
+      /^dom: 1 day/,
     );
   });
 });

@@ -38,5 +38,5 @@ const useStyles = themedStyles((colors) => ({
     borderBottomWidth: 1,
     borderColor: colors.hairline,
   },
-  stat: { flexGrow: 1, minWidth: 64, maxWidth: '100%' },
+  stat: { flexGrow: 1, minWidth: 48, maxWidth: '100%' },
 }));

@@ -1,8 +1,10 @@
 import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { Card } from '@/ui/Card';
 import { Column } from '@/ui/layout';
 import { Text } from '@/ui/Text';
+import { space } from '@/ui/theme';
 
 interface ChartCardProps {
   title: string;
@@ -37,3 +39,10 @@ export function ChartCard({
     </Card>
   );
 }
+
+/** List rows bring their own padding, so they run out to the card's edges. */
+export function CardRows({ children }: { children: ReactNode }): ReactElement {
+  return <View style={styles.rows}>{children}</View>;
+}
+
+const styles = StyleSheet.create({ rows: { marginHorizontal: -space.lg } });

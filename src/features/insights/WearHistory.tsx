@@ -63,7 +63,7 @@ export function WearHistory({ item }: { item: Item }): ReactElement | null {
       <List>
         <ListRow
           title="Wear history"
-          label={`Wear history. ${HISTORY_PITCH} Locked.`}
+          label="Wear history, locked"
           detail={HISTORY_PITCH}
           icon={History}
           trailing={<Icon icon={Lock} tone="muted" size={18} />}

@@ -21,8 +21,8 @@ export function Pillar({ value, most, name }: PillarProps): ReactElement {
   const height = Math.max(STUB, (TALLEST * value) / Math.max(1, most));
   return (
     <View aria-hidden style={styles.pillar}>
-      <Text variant="caption" tone="muted" center maxFontSizeMultiplier={1.2}>
-        {value > 0 ? value : ''}
+      <Text variant="caption" center numberOfLines={1} maxFontSizeMultiplier={1.2}>
+        {name}
       </Text>
       <Svg width="100%" height={height}>
         <Rect
@@ -34,11 +34,12 @@ export function Pillar({ value, most, name }: PillarProps): ReactElement {
           fillOpacity={value > 0 && value < most ? 0.6 : 1}
         />
       </Svg>
-      <Text variant="caption" center numberOfLines={1} maxFontSizeMultiplier={1.2}>
-        {name}
+      <Text variant="caption" tone="muted" center maxFontSizeMultiplier={1.2}>
+        {value > 0 ? value : ''}
       </Text>
     </View>
   );
 }
 
-const styles = StyleSheet.create({ pillar: { justifyContent: 'flex-end', gap: space.xs } });
+// Reversed, so that the name is read before the value.
+const styles = StyleSheet.create({ pillar: { flexDirection: 'column-reverse', gap: space.xs } });

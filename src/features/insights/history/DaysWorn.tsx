@@ -2,7 +2,7 @@ import { router, useLocalSearchParams } from 'expo-router';
 import { useMemo, type ReactElement } from 'react';
 
 import { readDaysWorn } from '@/data/insights/reads';
-import type { Day } from '@/domain/day';
+import { weekdayOf, type Day } from '@/domain/day';
 import { itemName } from '@/domain/item';
 import { countOf } from '@/domain/text';
 import { MissingItem } from '@/parts/item/MissingItem';
@@ -10,9 +10,12 @@ import { PremiumScreen } from '@/parts/PremiumScreen';
 import { useFormat } from '@/state/locale';
 import { useRead } from '@/state/useRead';
 import { useItem } from '@/state/wardrobe';
-import { List, ListRow } from '@/ui/Card';
+import { Button } from '@/ui/Button';
+import { ListRow } from '@/ui/Card';
 import { VirtualGrid } from '@/ui/grid/VirtualGrid';
 import { Screen } from '@/ui/Screen';
+
+import { CardRows, ChartCard } from '../ChartCard';
 
 export const HISTORY_PITCH = 'Every day worn, the falling cost, and what it goes with.';
 const LATEST = 3;
@@ -23,26 +26,41 @@ export function useDaysWorn(itemId: string): Day[] | undefined {
 }
 
 function DayRow({ day }: { day: Day }): ReactElement {
-  const title = useFormat().day(day, 'full');
-  return <ListRow title={title} onPress={() => router.navigate(`/calendar?date=${day}`)} />;
+  const format = useFormat();
+  return (
+    <ListRow
+      title={format.day(day)}
+      value={format.weekday(weekdayOf(day))}
+      onPress={() => router.navigate(`/calendar?date=${day}`)}
+    />
+  );
 }
 
 export function LatestDays({ itemId, days }: { itemId: string; days: Day[] }): ReactElement {
+  const format = useFormat();
+  const first = days[0];
   return (
-    <List role="group" aria-label="Days worn">
-      {days
-        .slice(-LATEST)
-        .reverse()
-        .map((day) => (
-          <DayRow key={day} day={day} />
-        ))}
+    <ChartCard
+      level={3}
+      title="Days worn"
+      finding={first && `First logged on ${format.day(first)}.`}
+    >
+      <CardRows>
+        {days
+          .slice(-LATEST)
+          .reverse()
+          .map((day) => (
+            <DayRow key={day} day={day} />
+          ))}
+      </CardRows>
       {days.length > LATEST && (
-        <ListRow
-          title={`See all ${days.length} days`}
+        <Button
+          label={`See all ${days.length} days`}
+          variant="secondary"
           onPress={() => router.navigate(`/insights/days/${itemId}`)}
         />
       )}
-    </List>
+    </ChartCard>
   );
 }
 

@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
 
 import { costFinding, mostWornFinding } from '@/domain/insights/findings';
 import { bothEnds } from '@/domain/insights/rankings';
@@ -11,9 +10,8 @@ import { ItemTile } from '@/parts/item/ItemTile';
 import { useFormat } from '@/state/locale';
 import { Column, Row } from '@/ui/layout';
 import { Text } from '@/ui/Text';
-import { space } from '@/ui/theme';
 
-import { ChartCard } from '../ChartCard';
+import { CardRows, ChartCard } from '../ChartCard';
 import { openList } from '../lists/openList';
 import { wearsNote } from '../notes';
 import { SeeAll } from '../SeeAll';
@@ -78,7 +76,7 @@ export function CostRanking({
   const format = useFormat();
   const { first, last } = bothEnds(ranking, PODIUM);
   const rows = (items: Item[]): ReactElement => (
-    <View style={styles.rows}>
+    <CardRows>
       {items.map((item) => (
         <ItemRow
           key={item.id}
@@ -88,7 +86,7 @@ export function CostRanking({
           trailing={null}
         />
       ))}
-    </View>
+    </CardRows>
   );
   return (
     <ChartCard title="Cost per wear" finding={costFinding(ranking, format)}>
@@ -107,6 +105,3 @@ export function CostRanking({
     </ChartCard>
   );
 }
-
-// Rows bring their own padding.
-const styles = StyleSheet.create({ rows: { marginHorizontal: -space.lg } });

@@ -3,7 +3,6 @@ import { StyleSheet } from 'react-native';
 
 import { standout, type Share } from '@/domain/insights/shares';
 import { shareText } from '@/domain/insights/wording';
-import { countOf } from '@/domain/text';
 import { useFormat } from '@/state/locale';
 import { Button } from '@/ui/Button';
 import { Donut } from '@/ui/charts/Donut';
@@ -45,6 +44,7 @@ export function ShareChart<Key extends string>({
   const lead = standout(shares);
   const hasWears = shares.some((share) => share.wears > 0);
   const measures = MEASURES.slice(0, hasWears ? 2 : 1);
+  const meaning = measures.map(({ title }) => title.toLowerCase()).join(' and ');
   const longest = Math.max(...shares.flatMap((share) => [share.itemShare, share.wearShare]));
   const groups = shares.map((share, rank) => ({
     share,
@@ -88,26 +88,24 @@ export function ShareChart<Key extends string>({
             </Text>
           ))}
         </Row>
-        {rows.map(({ share, name, paint, onPress }) => (
-          <BarRow
-            key={share.key}
-            name={counted ? `${name} · ${format.number(share.items)}` : name}
-            label={[
-              `${name}: ${countOf(share.items, 'item')}`,
-              ...measures.map(
-                ({ field, title }) =>
-                  `${shareText(share[field], format)} of ${title.toLowerCase()}`,
-              ),
-            ].join(', ')}
-            paint={paint}
-            figures={measures.map(({ field }) => shareText(share[field], format))}
-            bars={measures.map(({ field, tone }) => ({
-              length: share[field] / longest,
-              fill: tone === 'accent' ? colors.accent : colors.outline,
-            }))}
-            onPress={onPress}
-          />
-        ))}
+        {rows.map(({ share, name, paint, onPress }) => {
+          const heading = counted ? `${name} (${format.number(share.items)})` : name;
+          const figures = measures.map(({ field }) => shareText(share[field], format));
+          return (
+            <BarRow
+              key={share.key}
+              name={heading}
+              label={`${heading}: ${figures.join(', ')} of ${meaning}`}
+              paint={paint}
+              figures={figures}
+              bars={measures.map(({ field, tone }) => ({
+                length: share[field] / longest,
+                fill: tone === 'accent' ? colors.accent : colors.outline,
+              }))}
+              onPress={onPress}
+            />
+          );
+        })}
         {moreLabel !== undefined && rows.length < groups.length && (
           <Button label={moreLabel} variant="quiet" onPress={() => setExpanded(true)} />
         )}

@@ -37,7 +37,7 @@ export function Weekdays({ items }: { items: Item[] }): ReactElement | null {
         {habits.map(({ weekday, days, signature }) => (
           <Touchable
             key={weekday}
-            label={`${format.weekday(weekday)}: ${countOf(days, 'day')} logged${signature ? `, typically ${itemName(signature.item)}` : ''}`}
+            label={`${format.weekday(weekday, 'short')}: ${countOf(days, 'day')} logged${signature ? `, typically ${itemName(signature.item)}` : ''}`}
             onPress={() => openList('weekday', weekday)}
             style={styles.day}
           >

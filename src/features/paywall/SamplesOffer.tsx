@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 
+import { clearSamples } from '@/data/samples/commands';
 import { useCommand } from '@/state/useCommand';
 import { Button } from '@/ui/Button';
 import { Card } from '@/ui/Card';
@@ -14,10 +15,7 @@ export function SamplesOffer({ count, onCleared }: SamplesOfferProps): ReactElem
   const { run, busy } = useCommand();
 
   async function clear(): Promise<void> {
-    const { ok } = await run(async (store) => {
-      const { clearSamples } = await import('@/data/samples/commands');
-      await clearSamples(store);
-    });
+    const { ok } = await run(clearSamples);
     if (ok) onCleared();
   }
 

@@ -107,6 +107,11 @@ test.describe('installed', () => {
     await expect(text(page, 'Day logged')).toBeVisible();
     await expect(button(page, 'Outerwear: 1 item')).toBeVisible();
     await expect(page.getByRole('alert')).toHaveCount(0);
+
+    await setPlan(page, 'subscribed');
+    await page.goto('/capsule');
+    await expect(text(page, /^Too little history/)).toBeVisible();
+    await expect(page.getByTestId('capsule-piece')).toHaveText('Raincoat');
   });
 });
 

@@ -52,7 +52,7 @@ function Builder({ catalog, outfits, tags }: BuilderProps): ReactElement {
         <>
           {isChanged && (
             <IconButton
-              label="Start over"
+              label="Clear my changes"
               icon={RotateCcw}
               onPress={() => capsule.propose({ pinnedIds: [], droppedIds: [] })}
             />

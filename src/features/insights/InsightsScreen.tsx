@@ -117,11 +117,7 @@ function Overview({
       />
       {loggedDays === 0 && (
         <Notice icon={ChartPie} message={NEEDS_OUTFITS}>
-          <Button
-            label="Start with today"
-            variant="quiet"
-            onPress={() => router.navigate('/log')}
-          />
+          <Button label="Log today" variant="quiet" onPress={() => router.navigate('/log')} />
         </Notice>
       )}
       <Sections basic={basic} hasOutfits={loggedDays > 0} />

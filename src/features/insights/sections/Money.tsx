@@ -3,7 +3,6 @@ import { useState, type ReactElement } from 'react';
 import { spendingFinding } from '@/domain/insights/findings';
 import type { PremiumInsights } from '@/domain/insights/overview';
 import { USE_NAMES, USES } from '@/domain/insights/spending';
-import { countOf } from '@/domain/text';
 import { useFormat } from '@/state/locale';
 import { Chip, ChipGroup } from '@/ui/Chip';
 import { Column } from '@/ui/layout';
@@ -37,7 +36,7 @@ export function Money({ money, itemCount }: MoneyProps): ReactElement {
       <ChartCard
         title="Cost"
         finding={spendingFinding(spending, format)}
-        footnote={`From the ${countOf(items, 'item')} of ${itemCount} priced in ${currency}.${others}`}
+        footnote={`Items with a price in ${currency}: ${format.number(items)} of ${format.number(itemCount)}.${others}`}
       >
         {money.length > 1 && (
           <ChipGroup role="radiogroup" aria-label="Currency">

@@ -42,7 +42,7 @@ export function FullScreen({
     >
       <View style={[styles.screen, safeArea]} onAccessibilityEscape={onClose}>
         <Row style={styles.header}>
-          <Text variant="title" level={2} numberOfLines={1} style={styles.title}>
+          <Text variant="title" level={2} maxFontSizeMultiplier={1.4} style={styles.title}>
             {title}
           </Text>
           <IconButton label={closeLabel} icon={X} onPress={onClose} />

@@ -168,6 +168,12 @@ describe('rows and photos', () => {
     expect(entries.map((entry) => entry.isRepeat)).toEqual(Array(6).fill(false));
   });
 
+  test('a name that the picker made up matches no row', async () => {
+    const { store } = await testStore();
+    await importRows(store, readCsv('Name,Photo\nTee,Photo 1.jpg').rows);
+    expect(await addPhotos(store, 'Photo 1')).toHaveLength(2);
+  });
+
   test('a photo taken for a row goes to it, or waits alone if the row is gone', async () => {
     const { store } = await testStore();
     await importRows(store, readCsv(CSV).rows);

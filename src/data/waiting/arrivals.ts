@@ -6,8 +6,6 @@ import { CURRENCY, readPreference } from '../preferences';
 import { insertRows, selectJson, updateRows, type Row } from '../sql';
 import { stagePhotos, type Store, type Transaction } from '../store';
 
-// Taking photos in checks no typed field, so this file stays free of the validators.
-
 export const WAITING_ONLY = { touches: ['waiting'] } as const;
 
 export interface StoredPhoto {

@@ -3,14 +3,17 @@ import Copy from 'lucide-react-native/icons/copy';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { pickNamedPhotos } from '@/device/namedPhotos';
 import { countOf } from '@/domain/text';
 import type { WaitingItem } from '@/domain/waiting';
+import { useCommand } from '@/state/useCommand';
 import { Button } from '@/ui/Button';
 import { Column } from '@/ui/layout';
 import { Notice } from '@/ui/Notice';
 import { space } from '@/ui/theme';
 
 import { IntakeFailures } from './IntakeStatus';
+import { takeIn } from './photoIntake';
 
 interface WaitingNoticesProps {
   entries: readonly WaitingItem[];
@@ -28,9 +31,11 @@ export function WaitingNotices({
 }: WaitingNoticesProps): ReactElement {
   const bare = entries.filter((entry) => entry.photoId === null);
   const repeats = entries.filter((entry) => entry.isRepeat);
-  const hint = bare.some((entry) => entry.fileName !== '')
-    ? ' Choose the files that your spreadsheet names, or go one by one.'
-    : '';
+  const namesFiles = bare.some((entry) => entry.fileName !== '');
+  const command = useCommand();
+  const openFiles = () =>
+    command.run(async (store) => takeIn(store, (await pickNamedPhotos?.()) ?? []));
+  const hint = namesFiles ? ' Choose the files that your spreadsheet names, or go one by one.' : '';
   return (
     <Column gap="sm" style={styles.notices}>
       <IntakeFailures failures={failures} />
@@ -39,6 +44,9 @@ export function WaitingNotices({
           icon={Camera}
           message={`${countOf(bare.length, 'garment needs', 'garments need')} a photo.${hint}`}
         >
+          {namesFiles && pickNamedPhotos && (
+            <Button label="Open Files" variant="quiet" onPress={openFiles} />
+          )}
           <Button label="One by one" variant="quiet" onPress={onStartLoop} />
         </Notice>
       )}

@@ -12,7 +12,10 @@ const LIMITS = {
   disagreement: 1.4,
 };
 
-export function measureMask({ width, values }: Plane, opinions: readonly Plane[]) {
+export function measureMask(
+  { width, values }: Plane,
+  opinions: readonly Plane[],
+): Record<'area' | 'doubt' | 'disagreement', number> {
   let garment = 0;
   let outline = 0;
   let unsure = 0;

@@ -14,7 +14,7 @@ import { IconButton } from '@/ui/Button';
 import { FieldError } from '@/ui/Field';
 import { Icon } from '@/ui/Icon';
 import { Column } from '@/ui/layout';
-import { RADIUS, space, themedStyles, useColors } from '@/ui/theme';
+import { RADIUS, space, themedStyles, TILE_ASPECT, useColors } from '@/ui/theme';
 
 import type { PhotoChoice } from '@/parts/photo/usePhotoChoice';
 
@@ -47,7 +47,7 @@ export function PhotoField({ choice, storedId, error, ...camera }: PhotoFieldPro
   const hasPhoto = photo !== null || storedId !== undefined;
   return (
     <Column gap="sm">
-      <View aria-busy={choice.isPreparing} style={styles.frame}>
+      <View aria-busy={choice.isPreparing} style={[styles.frame, hasPhoto && styles.tile]}>
         {photo && <PreparedPhotoImage photo={photo} variant="full" {...image} />}
         {!photo && storedId && <Photo photoId={storedId} variant="full" {...image} />}
         {choice.isPreparing ? (
@@ -83,6 +83,7 @@ const useStyles = themedStyles((colors) => ({
     justifyContent: 'center',
     backgroundColor: colors.tile,
   },
+  tile: { alignSelf: 'center', aspectRatio: TILE_ASPECT },
   edit: {
     position: 'absolute',
     right: space.sm,

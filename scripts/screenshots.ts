@@ -9,6 +9,7 @@ import sharp from 'sharp';
 import { button, tab, tile } from '../e2e/support/app';
 import { setPlan } from '../e2e/support/plan';
 import { settled, trySamples } from '../e2e/support/samples';
+import { TOUR_TIME } from '../e2e/support/screens';
 import { findOrInstallBrowser } from './browser';
 import { DIST, ROOT } from './project';
 import { LOOPBACK, serve } from './web/server';
@@ -17,8 +18,6 @@ import { buildIfNeeded } from './web/webBuild';
 const FOLDER = join(ROOT, 'docs/screenshots');
 const PHONE = { width: 390, height: 844 };
 const SCALE = 1.5;
-/** Late in a month, so that the calendar is full. A fixed day keeps the pictures the same. */
-const MORNING = new Date('2026-10-29T08:00:00Z');
 
 const outline = (paint: string): Buffer =>
   Buffer.from(
@@ -39,7 +38,7 @@ async function capture(page: Page, name: string): Promise<void> {
 }
 
 async function tour(page: Page): Promise<void> {
-  await page.clock.setFixedTime(MORNING);
+  await page.clock.setFixedTime(TOUR_TIME);
   await setPlan(page, 'subscribed');
   await trySamples(page);
   await capture(page, 'wardrobe');

@@ -5,10 +5,11 @@ import type { SampleKey } from '@/data/samples/garments';
 import { crossbody, hat, scarf, tote } from './garments/accessories';
 import { jeans, shorts, skirt, trousers } from './garments/bottoms';
 import { slipDress, wrapDress } from './garments/dresses';
+import { denimJacket, puffer } from './garments/jackets';
 import { breton, cardigan, sweater, tee, turtleneck } from './garments/knits';
-import { blazer, denimJacket, puffer, trench } from './garments/outerwear';
 import { blouse, oxford } from './garments/shirts';
 import { boots, pumps, sneakers } from './garments/shoes';
+import { blazer, trench } from './garments/tailoring';
 import { placed, type Drawing, type Svg } from './pen';
 
 /** Each garment's drawing, and its color in the sample wardrobe. */

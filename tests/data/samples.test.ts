@@ -28,14 +28,13 @@ test('the samples fit the free plan, give every screen something to show and lea
   const since = newSince({ day: TODAY, timeZone: 'UTC' });
   const unworn = (state: string) => items.filter((item) => unwornState(item, since) === state);
   expect(unworn('new')).toHaveLength(1);
-  expect(unworn('never-worn')).toHaveLength(2);
-  expect(items.filter(({ lastWorn }) => lastWorn && lastWorn < addDays(TODAY, -90))).toHaveLength(
-    3,
-  );
+  expect(unworn('never-worn')).toHaveLength(3);
+  const neglected = items.filter(({ lastWorn }) => lastWorn && lastWorn < addDays(TODAY, -90));
+  expect(neglected).toHaveLength(2);
   const outfits = await store.read(readOutfits);
   expect(outfits.length).toBeGreaterThan(120);
   expect(outfits.at(-1)?.date).toBe(YESTERDAY);
-  expect(await store.read(readCollections)).toHaveLength(2);
+  expect(await store.read(readCollections)).toHaveLength(3);
 });
 
 test('prices are of a believable size in the currency of new items', async () => {

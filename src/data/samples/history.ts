@@ -42,12 +42,13 @@ const OCCASIONS: Readonly<Record<number, Omit<SampleOutfit, 'date'>>> = {
   17: { note: 'Gallery opening', keys: ['turtleneck', 'skirt', 'boots', 'crossbody'] },
   24: { note: 'Walk along the river', keys: ['sweater', 'jeans', 'scarf', 'sneakers'] },
   104: { note: 'Anna’s wedding', keys: ['slipDress', 'trench', 'crossbody'] },
-  121: { note: 'At the coast', keys: ['breton', 'shorts', 'hat', 'sneakers'] },
-  122: { note: 'At the coast', keys: ['tee', 'shorts', 'hat', 'sneakers'] },
+  121: { note: 'At the coast', keys: ['breton', 'shorts', 'sneakers'] },
+  122: { note: 'At the coast', keys: ['tee', 'shorts', 'sneakers'] },
 };
 
 export const SAMPLE_LOOKS: readonly { name: string; keys: Look }[] = [
   { name: 'Monday meeting', keys: ['oxford', 'trousers', 'blazer', 'boots', 'tote'] },
+  { name: 'Dinner out', keys: ['wrapDress', 'denimJacket', 'pumps', 'crossbody'] },
   { name: 'Saturday market', keys: ['breton', 'jeans', 'trench', 'sneakers'] },
 ];
 

@@ -1,0 +1,87 @@
+import type { Page } from '@playwright/test';
+
+import { button, chooseFiles, photoFile, tile, tiles } from './app';
+
+type Step = (page: Page) => Promise<unknown>;
+
+/** Steps that lead to a screen. Those that begin with no `visit` go on from the one before. */
+export type Tour = Readonly<Record<string, readonly Step[]>>;
+
+/** Late in a month, so that the calendar is full. */
+export const TOUR_TIME = '2026-10-29T08:00:00Z';
+
+const visit =
+  (route: string): Step =>
+  async (page) => {
+    await page.goto(route);
+    await page.getByRole('heading').first().waitFor();
+  };
+const press =
+  (name: string | RegExp): Step =>
+  (page) =>
+    button(page, name).click();
+const closeSheet: Step = (page) => page.keyboard.press('Escape');
+const pickPhoto: Step = async (page) => chooseFiles(page, 'Choose from gallery', await photoFile());
+const openCoat: Step = (page) => tile(page, 'Trench coat').click();
+
+const SHEET =
+  'Name,Category,Color,Price\nLinen shirt,top,white,40\nRain coat,outerwear,green,abc\n';
+const pickSheet: Step = (page) =>
+  chooseFiles(page, 'Choose a file', {
+    name: 'closet.csv',
+    mimeType: 'text/csv',
+    buffer: Buffer.from(SHEET),
+  });
+
+export const FIRST_LAUNCH: Tour = {
+  onboarding: [visit('/')],
+  'empty wardrobe': [press('Start')],
+  'empty log': [visit('/log')],
+  'empty calendar': [visit('/calendar')],
+  'empty insights': [visit('/insights')],
+  'no tags': [visit('/tags')],
+  'not found': [visit('/nowhere')],
+  privacy: [visit('/privacy')],
+  terms: [visit('/terms')],
+};
+
+/** With the samples, on the free plan. */
+export const CATALOGING: Tour = {
+  wardrobe: [visit('/')],
+  'color filter': [press('Color')],
+  sort: [closeSheet, press('Sort')],
+  selecting: [closeSheet, press('Select'), (page) => tiles(page).first().click()],
+  'free item': [press('Done'), openCoat],
+  'delete prompt': [press('Delete')],
+  'edit item': [closeSheet, press('Edit')],
+  'add item with errors': [visit('/item/new'), press('Save')],
+  'photo editor': [pickPhoto, press('Rotate and crop')],
+  'free insights': [visit('/insights')],
+  paywall: [visit('/paywall')],
+  settings: [visit('/settings')],
+  'delete all data': [press('Delete all data')],
+  tags: [visit('/tags')],
+  similar: [visit('/similar')],
+  spreadsheet: [visit('/import'), pickSheet],
+  'waiting list': [
+    visit('/add-many'),
+    pickPhoto,
+    (page) => page.locator('[data-testid="waiting-item"]:not([aria-busy="true"])').waitFor(),
+  ],
+};
+
+/** With the samples, subscribed. */
+export const DRESSING: Tour = {
+  log: [visit('/log')],
+  'log with an outfit': [(page) => page.getByTestId('suggestion').first().click()],
+  calendar: [visit('/calendar?date=2026-10-27')],
+  'edit a day': [press('Edit')],
+  collections: [visit('/collections')],
+  look: [press(/Monday meeting/)],
+  item: [visit('/'), openCoat],
+  'days worn': [press(/^See all .* days/)],
+  insights: [visit('/insights')],
+  ranking: [visit('/insights/most-worn')],
+  declutter: [visit('/declutter')],
+  capsule: [visit('/capsule')],
+};

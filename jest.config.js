@@ -1,5 +1,6 @@
 const alias = { '^@/(.*)$': '<rootDir>/src/$1' };
-const esmOnly = 'arktype|@ark|immer|d3-.*|unzipit|@noble|image-dimensions|p-limit|yocto-queue';
+const esmOnly =
+  'arktype|@ark|immer|d3-.*|unzipit|@noble|image-dimensions|p-limit|yocto-queue|country-to-currency';
 
 module.exports = {
   testTimeout: 30_000,
@@ -17,6 +18,7 @@ module.exports = {
     {
       displayName: 'phone',
       preset: 'jest-expo/ios',
+      transform: { '\\.mjs$': '@swc/jest' },
       testMatch: ['<rootDir>/tests/**/*.native.test.ts?(x)'],
       moduleNameMapper: {
         ...alias,

@@ -3,9 +3,12 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import type { VirtualGridProps } from '@/ui/grid/gridProps';
 import { VirtualGrid } from '@/ui/grid/VirtualGrid';
+import { useTextScale } from '@/ui/textScale';
 import { MAX_WIDTH, space } from '@/ui/theme';
 
 const COMFORTABLE_TILE_WIDTH = 170;
+/** Past this, three columns leave no room for a name. */
+const LARGE_TEXT_SCALE = 1.4;
 
 export interface TileGridProps<T> extends Pick<
   VirtualGridProps<T>,
@@ -25,13 +28,14 @@ export function TileGrid<T extends { id: string }>({
   ...grid
 }: TileGridProps<T>): ReactElement {
   const width = Math.min(useWindowDimensions().width, maxWidth);
+  const fewestColumns = useTextScale() > LARGE_TEXT_SCALE ? 2 : 3;
   const renderCell = useCallback(
     (entry: T) => <View style={styles.cell}>{renderTile(entry)}</View>,
     [renderTile],
   );
   return (
     <VirtualGrid
-      columns={Math.max(3, Math.floor(width / COMFORTABLE_TILE_WIDTH))}
+      columns={Math.max(fewestColumns, Math.floor(width / COMFORTABLE_TILE_WIDTH))}
       renderCell={renderCell}
       header={header && <View style={styles.header}>{header}</View>}
       contentStyle={styles.content}

@@ -51,6 +51,7 @@ export async function openSession(ready?: Promise<unknown>): Promise<void> {
     store.onDamage((error) => void fail(error));
     followCommits(store);
     await Promise.all([ready, prefetchFirstScreen(store)]);
+    if (connection !== database) return; // Those first reads found damage.
     session.set({ state: 'ready', store, onboarded });
     void sweepLeftovers();
   } catch (error) {

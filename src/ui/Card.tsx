@@ -143,7 +143,7 @@ const useStyles = themedStyles((colors) => ({
   row: {
     minHeight: 52,
     paddingHorizontal: space.lg,
-    paddingVertical: space.sm,
+    paddingVertical: 10,
     borderRadius: RADIUS,
     flexDirection: 'row',
     alignItems: 'center',

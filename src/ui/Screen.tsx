@@ -61,14 +61,17 @@ export function Screen({
   return (
     <View role="main" testID={testID} style={[styles.screen, safeArea]}>
       <KeyboardAvoidingView behavior="padding" style={styles.fill}>
-        <Row gap="none" style={[column, styles.header, kind === 'pushed' && styles.pushedHeader]}>
+        <Row
+          gap="none"
+          style={[
+            column,
+            styles.header,
+            kind === 'pushed' ? styles.pushedHeader : styles.tabHeader,
+          ]}
+        >
           {kind === 'pushed' && <IconButton label="Back" icon={ChevronLeft} onPress={goBack} />}
           <View style={styles.titles}>
-            <Text
-              variant={kind === 'tab' ? 'display' : 'title'}
-              level={1}
-              maxFontSizeMultiplier={1.4}
-            >
+            <Text variant={kind === 'tab' ? 'display' : 'title'} level={1}>
               {title}
             </Text>
             {subtitle !== undefined && (
@@ -113,9 +116,10 @@ const useStyles = themedStyles((colors) => ({
     paddingLeft: space.lg,
     paddingRight: space.xs,
     paddingVertical: 6,
-    flexWrap: 'wrap',
   },
-  pushedHeader: { paddingLeft: space.xs, flexWrap: 'nowrap' },
+  // The title stands at one height on every tab, with or without a subtitle or actions.
+  tabHeader: { minHeight: 68, paddingTop: space.md, alignItems: 'flex-start', flexWrap: 'wrap' },
+  pushedHeader: { paddingLeft: space.xs },
   titles: { flexGrow: 1, flexShrink: 1, minWidth: 0 },
   actions: { marginLeft: 'auto' },
   toolbar: { paddingHorizontal: space.lg, paddingBottom: space.xs, gap: space.xs },

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 
 import { themedStyles, type ColorRole } from './theme';
-import { typography } from './typography';
+import { MOST_DISPLAY_SCALE, typography } from './typography';
 
 export type Tone = Extract<
   ColorRole,
@@ -29,6 +29,7 @@ export function Text({
   return (
     <NativeText
       {...(level && { role: 'heading', 'aria-level': level })}
+      maxFontSizeMultiplier={variant === 'display' ? MOST_DISPLAY_SCALE : undefined}
       style={[typography[variant], styles[tone], center && styles.center, style]}
       {...props}
     />

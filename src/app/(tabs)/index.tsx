@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 
 import { BackupReminder } from '@/features/backup/BackupReminder';
 import { BulkActions } from '@/features/bulk/BulkActions';
+import { HabitsAhead } from '@/features/log/HabitsAhead';
 import { SamplesBanner } from '@/features/samples/SamplesBanner';
 import { TrySamples } from '@/features/samples/TrySamples';
 import { WaitingBanner } from '@/features/waiting/WaitingBanner';
@@ -15,6 +16,7 @@ export default function WardrobeRoute(): ReactElement {
           <WaitingBanner />
           <SamplesBanner />
           <BackupReminder />
+          <HabitsAhead />
         </>
       }
       whenEmpty={<TrySamples />}

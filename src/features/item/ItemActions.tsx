@@ -21,7 +21,7 @@ export function ItemActions({ item }: { item: Item }): ReactElement {
   async function confirmDelete(): Promise<void> {
     const history =
       item.loggedWears > 0
-        ? `It also leaves ${countOf(item.loggedWears, 'outfit')}. To keep that history, archive it instead. `
+        ? `It will be taken out of ${countOf(item.loggedWears, 'outfit')}. To keep that history, archive it instead. `
         : '';
     const choice = await ask({
       title: `Delete ${itemName(item)}?`,
@@ -44,7 +44,12 @@ export function ItemActions({ item }: { item: Item }): ReactElement {
           onPress={() => router.push({ pathname: '/item/new', params: { from: item.id } })}
         />
         {isActive(item) && (
-          <ListRow title="Archive" icon={Archive} onPress={() => setArchiving(true)} />
+          <ListRow
+            title="Archive"
+            icon={Archive}
+            trailing={null}
+            onPress={() => setArchiving(true)}
+          />
         )}
         <ListRow title="Delete" icon={Trash} danger trailing={null} onPress={confirmDelete} />
       </List>

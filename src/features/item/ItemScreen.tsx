@@ -58,6 +58,7 @@ export function ItemScreen({ PhotoTools, Sections }: ItemScreenProps): ReactElem
             label="Edit"
             variant="secondary"
             icon={Pencil}
+            grow
             onPress={() => router.navigate(`/item/${id}/edit`)}
           />
           <WearButton item={item} />

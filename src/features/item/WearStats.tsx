@@ -38,7 +38,7 @@ export function WearStats({ item }: { item: Item }): ReactElement {
           </Text>
           {item.earlierWears > 0 && (
             <Text variant="caption" tone="muted">
-              {format.number(item.earlierWears)} earlier
+              with {format.number(item.earlierWears)} earlier
             </Text>
           )}
         </Stat>

@@ -13,7 +13,6 @@ import { useCommand } from '@/state/useCommand';
 import { useTags } from '@/state/wardrobe';
 import { Button, IconButton } from '@/ui/Button';
 import { List, ListRow } from '@/ui/Card';
-import { ChipGroup } from '@/ui/Chip';
 import { ask } from '@/ui/dialog/ask';
 import { EmptyState } from '@/ui/EmptyState';
 import { Field } from '@/ui/Field';
@@ -64,10 +63,8 @@ export function TagsScreen(): ReactElement {
     <Screen
       title="Tags"
       subtitle={isPremium ? countOf(tags.length, 'tag') : `${tags.length}/${FREE_LIMITS.tags} tags`}
+      footer={<NewTag Opener={Button} />}
     >
-      <ChipGroup>
-        <NewTag />
-      </ChipGroup>
       {tags.length === 0 ? (
         <EmptyState
           icon={TagIcon}

@@ -53,12 +53,12 @@ export function FilterChips({ view }: { view: WardrobeView }): ReactElement {
       <ChipStrip>
         {opener('category')}
         {opener('color')}
+        {opener('brand')}
+        {opener('size')}
         {toggle(FAVORITES, 'Favorites', Heart)}
         {tags.length > TAGS_IN_STRIP
           ? opener('tag')
           : tags.map((tag) => toggle({ kind: 'tag', value: tag.id }, tag.name, TagIcon))}
-        {opener('brand')}
-        {opener('size')}
         {toggle(ARCHIVED, 'Archived', Archive)}
       </ChipStrip>
       {openKind && <FilterSheet kind={openKind} view={view} onClose={() => setOpenKind(null)} />}

@@ -4,15 +4,20 @@ import { useState, type ReactElement } from 'react';
 import { createTag } from '@/data/tags/commands';
 import { useCommand } from '@/state/useCommand';
 import { Button } from '@/ui/Button';
-import { Chip } from '@/ui/Chip';
+import type { Chip } from '@/ui/Chip';
 import { Field } from '@/ui/Field';
 import { Column, Row } from '@/ui/layout';
 
-/** A "New tag" chip that turns into a field for its name. */
-export function NewTag({ onCreated }: { onCreated?: (id: string) => void }): ReactElement {
+interface NewTagProps {
+  Opener: typeof Chip | typeof Button;
+  onCreated?: (id: string) => void;
+}
+
+/** A "New tag" chip or button that turns into a field for its name. */
+export function NewTag({ Opener, onCreated }: NewTagProps): ReactElement {
   const [name, setName] = useState<string | null>(null);
   const command = useCommand(['name']);
-  if (name === null) return <Chip label="New tag" icon={Plus} onPress={() => setName('')} />;
+  if (name === null) return <Opener label="New tag" icon={Plus} onPress={() => setName('')} />;
 
   const add = async (): Promise<void> => {
     const created = await command.run((store) => createTag(store, name));

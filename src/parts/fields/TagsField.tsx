@@ -26,7 +26,7 @@ export function TagsField({ tagIds, onToggle }: TagsFieldProps): ReactElement {
             onPress={() => onToggle(tag.id)}
           />
         ))}
-        <NewTag onCreated={onToggle} />
+        <NewTag Opener={Chip} onCreated={onToggle} />
       </ChipGroup>
     </FieldFrame>
   );

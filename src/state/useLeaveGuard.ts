@@ -1,16 +1,28 @@
 import { usePreventRemove } from 'expo-router';
+import { useState } from 'react';
 
 import { ask } from '@/ui/dialog/ask';
 
 /** Asks before a changed form is left. Call the result to leave without asking, after a save. */
 export function useLeaveGuard(isChanged: boolean): () => void {
-  return usePreventRemove(isChanged, ({ repeat }) => {
+  const [isReleased, setReleased] = useState(false);
+  if (isReleased && !isChanged) setReleased(false);
+
+  const stopPreventing = usePreventRemove(isChanged && !isReleased, ({ repeat }) => {
     void ask({
       title: 'Discard your changes?',
       message: 'What you entered here has not been saved.',
       choices: ['Discard'],
       destructive: 'Discard',
       cancelLabel: 'Keep editing',
-    }).then((choice) => choice && repeat());
+    }).then((choice) => {
+      if (choice === null) return;
+      setReleased(true);
+      repeat();
+    });
   });
+  return () => {
+    setReleased(true);
+    stopPreventing();
+  };
 }

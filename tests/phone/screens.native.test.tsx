@@ -36,7 +36,10 @@ jest.mock('@/device/launch', () => ({
 }));
 jest.mock('@/device/imaging', () => ({}));
 jest.mock('@/device/photoPicker', () => ({}));
-jest.mock('@/features/recognition/DescriptorIndexer', () => ({ DescriptorIndexer: () => null }));
+jest.mock('@/state/recognition', () => ({
+  ...jest.requireActual<object>('@/state/recognition'),
+  describePhotos: async () => {},
+}));
 jest.mock('@/device/keyValueStore', () => {
   const values = new Map<string, string>();
   return {
@@ -61,6 +64,7 @@ const press = async (name: string | RegExp, role = 'button') =>
 
 test('every screen draws on the phone’s components, and the phone’s own controls work', async () => {
   const complaints = jest.spyOn(console, 'error');
+  jest.useFakeTimers();
   await startSession();
   const opened = session.get();
   if (opened.state !== 'ready') throw new Error('The wardrobe did not open.', { cause: opened });

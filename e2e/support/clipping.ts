@@ -25,7 +25,8 @@ function findClipped(): string[] {
 
   const front = [...document.querySelectorAll('[aria-modal="true"]')].at(-1) ?? document.body;
   const isShown = (element: Element): boolean =>
-    element.checkVisibility() && !element.closest('[inert], [aria-hidden="true"]');
+    element.checkVisibility({ visibilityProperty: true }) &&
+    !element.closest('[inert], [aria-hidden="true"]');
   return [...front.querySelectorAll('[dir="auto"], [role="button"], input')]
     .filter(isShown)
     .filter((element) => {

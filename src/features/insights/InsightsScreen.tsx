@@ -88,6 +88,7 @@ function Overview({
   const format = useFormat();
   const Sections = useIsPremium() ? PremiumSections : FreeSections;
   const owned = basic.active.length;
+  const wears = basic.categories.reduce((sum, share) => sum + share.wears, 0);
   if (owned === 0) {
     return (
       <EmptyState
@@ -109,10 +110,7 @@ function Overview({
             label: loggedDays === 1 ? 'Day logged' : 'Days logged',
             value: format.number(loggedDays),
           },
-          {
-            label: 'Not worn yet',
-            value: format.number(basic.neverWorn.length + basic.newItems.length),
-          },
+          { label: wears === 1 ? 'Wear logged' : 'Wears logged', value: format.number(wears) },
         ]}
       />
       {loggedDays === 0 && (

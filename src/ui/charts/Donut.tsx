@@ -1,10 +1,10 @@
 import { arc, pie, type PieArcDatum } from 'd3-shape';
 import type { ComponentProps, ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Svg, { Path } from 'react-native-svg';
+import Svg, { Path, Text as SvgText } from 'react-native-svg';
 
-import { Text } from '../Text';
 import { useColors } from '../theme';
+import { SERIF } from '../typography';
 
 export interface Slice {
   key: string;
@@ -44,6 +44,7 @@ export function Donut({
   band = 0.36,
 }: DonutProps): ReactElement {
   const colors = useColors();
+  const unit = (2 * RADIUS) / size;
   const outline = arc<PieArcDatum<Slice>>()
     .innerRadius(RADIUS * (1 - band))
     .outerRadius(RADIUS - 1)
@@ -62,22 +63,32 @@ export function Donut({
             onPress={wedge.data.onPress as ComponentProps<typeof Path>['onPress']}
           />
         ))}
-      </Svg>
-      <View style={[StyleSheet.absoluteFill, styles.hole]}>
-        <Text variant="title" maxFontSizeMultiplier={1.2}>
+        {/* Drawn, so that large text settings cannot push it out of the hole. The label repeats it. */}
+        <SvgText
+          y={(caption === undefined ? 8 : 0) * unit}
+          textAnchor="middle"
+          fontFamily={SERIF}
+          fontSize={22 * unit}
+          fill={colors.ink}
+        >
           {figure}
-        </Text>
+        </SvgText>
         {caption !== undefined && (
-          <Text variant="caption" tone="muted" maxFontSizeMultiplier={1.2}>
+          <SvgText
+            y={19 * unit}
+            textAnchor="middle"
+            fontFamily={SERIF}
+            fontSize={13 * unit}
+            fill={colors.muted}
+          >
             {caption}
-          </Text>
+          </SvgText>
         )}
-      </View>
+      </Svg>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   donut: { maxWidth: '100%', aspectRatio: 1 },
-  hole: { alignItems: 'center', justifyContent: 'center', pointerEvents: 'none' },
 });

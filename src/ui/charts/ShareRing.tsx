@@ -1,9 +1,10 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { useWindowDimensions } from 'react-native';
 
 import { Column, Row } from '../layout';
 import { Text } from '../Text';
 import { useColors } from '../theme';
+import { scalable } from '../typography';
 import { Donut } from './Donut';
 
 interface ShareRingProps {
@@ -17,13 +18,16 @@ interface ShareRingProps {
 /** One share as a ring, beside the sentence that says what it is. */
 export function ShareRing({ share, figure, finding, detail }: ShareRingProps): ReactElement {
   const colors = useColors();
+  // With large text the ring moves under the sentence.
+  const flexBasis = scalable(140 * useWindowDimensions().fontScale);
+  const words = { flexGrow: 1, flexShrink: 1, flexBasis };
   const slices = [
     { key: 'share', value: share, fill: colors.accent },
     { key: 'rest', value: 1 - share, fill: colors.hairline },
   ];
   return (
     <Row gap="lg" wrap>
-      <Column gap="xs" aria-live="polite" style={styles.words}>
+      <Column gap="xs" aria-live="polite" style={words}>
         <Text variant="title">{finding}</Text>
         <Text variant="caption" tone="muted">
           {detail}
@@ -33,5 +37,3 @@ export function ShareRing({ share, figure, finding, detail }: ShareRingProps): R
     </Row>
   );
 }
-
-const styles = StyleSheet.create({ words: { flexGrow: 1, flexShrink: 1, flexBasis: 140 } });

@@ -1,8 +1,9 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import { useMemo, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { readDaysWorn } from '@/data/insights/reads';
-import { weekdayOf, type Day } from '@/domain/day';
+import { monthOf, weekdayOf, type Day } from '@/domain/day';
 import { itemName } from '@/domain/item';
 import { countOf } from '@/domain/text';
 import { MissingItem } from '@/parts/item/MissingItem';
@@ -14,6 +15,8 @@ import { Button } from '@/ui/Button';
 import { ListRow } from '@/ui/Card';
 import { VirtualGrid } from '@/ui/grid/VirtualGrid';
 import { Screen } from '@/ui/Screen';
+import { Text } from '@/ui/Text';
+import { space } from '@/ui/theme';
 
 import { CardRows, ChartCard } from '../ChartCard';
 
@@ -64,12 +67,37 @@ export function LatestDays({ itemId, days }: { itemId: string; days: Day[] }): R
   );
 }
 
-const renderDay = ({ id }: { id: Day }): ReactElement => <DayRow day={id} />;
+interface ListedDay {
+  id: Day;
+  startsMonth: boolean;
+}
+
+function DayUnderMonth({ id, startsMonth }: ListedDay): ReactElement {
+  const format = useFormat();
+  return (
+    <View>
+      {startsMonth && (
+        <Text variant="title" level={2} style={styles.month}>
+          {format.month(monthOf(id))}
+        </Text>
+      )}
+      <DayRow day={id} />
+    </View>
+  );
+}
+
+const renderDay = (entry: ListedDay): ReactElement => <DayUnderMonth {...entry} />;
 
 function AllDays({ itemId }: { itemId: string }): ReactElement {
   const item = useItem(itemId);
   const days = useDaysWorn(itemId);
-  const newestFirst = useMemo(() => (days ?? []).map((id) => ({ id })).reverse(), [days]);
+  const newestFirst = useMemo(
+    () =>
+      (days ?? [])
+        .map((id, at, all) => ({ id, startsMonth: monthOf(id) !== monthOf(all[at + 1] ?? '') }))
+        .reverse(),
+    [days],
+  );
   if (item === null) return <MissingItem />;
   return (
     <Screen
@@ -90,3 +118,5 @@ export function DaysWornScreen(): ReactElement {
     </PremiumScreen>
   );
 }
+
+const styles = StyleSheet.create({ month: { paddingHorizontal: space.lg, paddingTop: space.lg } });

@@ -30,13 +30,14 @@ export function Money({ money, itemCount }: MoneyProps): ReactElement {
     );
   }
   const { currency, total, byUse, items } = spending;
+  const priced = `Counts the ${format.number(items)} of your ${format.number(itemCount)} items with a price in ${currency}.`;
   const others = money.length > 1 ? ' Other currencies are counted separately.' : '';
   return (
     <>
       <ChartCard
         title="Cost"
         finding={spendingFinding(spending, format)}
-        footnote={`Items with a price in ${currency}: ${format.number(items)} of ${format.number(itemCount)}.${others}`}
+        footnote={items < itemCount ? `${priced}${others}` : undefined}
       >
         {money.length > 1 && (
           <ChipGroup role="radiogroup" aria-label="Currency">

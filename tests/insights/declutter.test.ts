@@ -20,7 +20,7 @@ function planOn(
   day: Day,
   items: Item[],
   log: ReturnType<typeof outfit>[],
-  { kept = {} as KeptDays, loggedUntil = day } = {},
+  { kept = {}, loggedUntil = day }: { kept?: KeptDays; loggedUntil?: Day } = {},
 ) {
   const daily = wornEvery(1, '2025-01-01', loggedUntil, 'jeans');
   const { catalog, outfits } = wardrobeOf([...items, jeans], log, daily);

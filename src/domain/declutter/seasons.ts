@@ -15,8 +15,8 @@ const MIN_GROUP_WEARS = 10;
 /** A group rests while it is worn at less than this part of its rate over the year. */
 const RESTING_RATE = 1 / 4;
 
-/** 0 is January. */
-export function monthOfYear(date: Day | Month): number {
+/** 0 is January. It also takes a day. */
+export function monthOfYear(date: Month): number {
   return +date.slice(5, 7) - 1;
 }
 
@@ -82,7 +82,7 @@ export function awaitsItsSeason(
   return (item) => {
     const worn = monthsWorn.get(item.id) ?? [];
     if (worn.length < WEARS_FOR_A_SEASON) return groupsOf(item).some((group) => resting.has(group));
-    const isInSeason = (date: Day | Month): boolean => {
+    const isInSeason = (date: Month): boolean => {
       const month = monthOfYear(date);
       return worn.filter((wornIn) => wornIn === month).length >= worn.length * SEASON_SHARE;
     };

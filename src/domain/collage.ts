@@ -8,9 +8,6 @@ export interface CollagePiece {
   frame: Frame;
 }
 
-/** `spread` lays pieces out as on a bed. `mosaic` leaves no gaps, for a thumbnail. */
-export type CollageStyle = 'spread' | 'mosaic';
-
 const DRESSING_ORDER: readonly Category[] = [
   'dress',
   'top',
@@ -31,7 +28,7 @@ const SEPARATES: readonly Frame[][] = [
   [[3, 3, 62, 62], [39, 39, 58, 58]],
   [[3, 3, 58, 58], [42, 42, 55, 55], [3, 62, 37, 35]],
   [[3, 3, 56, 56], [43, 43, 54, 54], [60, 3, 37, 39], [3, 60, 39, 37]],
-  [[3, 3, 52, 47], [3, 50, 52, 47], [55, 3, 42, 36], [55, 39, 42, 29], [55, 68, 42, 29]],
+  [[3, 10, 47, 48], [50, 10, 47, 48], [3, 58, 31, 32], [34, 58, 32, 32], [66, 58, 31, 32]],
   [[3, 3, 62, 62], [65, 3, 32, 31], [65, 34, 32, 31], [3, 65, 31, 32], [34, 65, 31, 32], [65, 65, 32, 32]],
 ];
 // prettier-ignore
@@ -41,12 +38,6 @@ const WITH_DRESS: readonly Frame[][] = [
   [[3, 12, 64, 72], [60, 3, 37, 39], [60, 60, 37, 37]],
   [[3, 14, 60, 72], [63, 3, 34, 34], [63, 37, 34, 30], [63, 67, 34, 30]],
   ...SEPARATES.slice(4),
-];
-// prettier-ignore
-const MOSAIC: readonly Frame[][] = [
-  WHOLE,
-  [[0, 0, 100, 56], [0, 56, 100, 44]],
-  [[0, 0, 100, 60], [0, 60, 50, 40], [50, 60, 50, 40]],
 ];
 
 /** The main pieces first, then what goes over and with them. */
@@ -61,9 +52,9 @@ function choose(items: readonly Item[], room: number): Item[] {
   return inDressingOrder([...new Set([...firsts, ...ordered])].slice(0, room));
 }
 
-export function layOutCollage(items: readonly Item[], style: CollageStyle): CollagePiece[] {
+export function layOutCollage(items: readonly Item[]): CollagePiece[] {
   const hasDress = items.some((item) => item.category === 'dress');
-  const templates = style === 'mosaic' ? MOSAIC : hasDress ? WITH_DRESS : SEPARATES;
+  const templates = hasDress ? WITH_DRESS : SEPARATES;
   const shown = choose(items, templates.length);
   const frames = templates[shown.length - 1] ?? [];
   return frames.flatMap((frame, index) => {

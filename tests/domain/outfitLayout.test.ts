@@ -26,7 +26,7 @@ test('a collage keeps its pieces in frame, and shows every category that it has 
   fc.assert(
     fc.property(fc.array(fc.constantFrom(...CATEGORIES)), (categories) => {
       const items = categories.map((category, index) => anItem({ id: String(index), category }));
-      const pieces = layOutCollage(items, 'spread');
+      const pieces = layOutCollage(items);
       expect(pieces).toHaveLength(Math.min(6, items.length));
       expect(new Set(pieces.map(({ item }) => item.category)).size).toBe(
         Math.min(6, new Set(categories).size),
@@ -39,10 +39,10 @@ test('a collage keeps its pieces in frame, and shows every category that it has 
 });
 
 test('a top lies above its bottom, whichever was picked first', () => {
-  const [first, second] = layOutCollage(
-    [anItem({ id: 'jeans', category: 'bottom' }), anItem({ id: 'shirt' })],
-    'spread',
-  );
+  const [first, second] = layOutCollage([
+    anItem({ id: 'jeans', category: 'bottom' }),
+    anItem({ id: 'shirt' }),
+  ]);
   expect([first?.item.id, second?.item.id]).toEqual(['shirt', 'jeans']);
   expect(first?.frame[1]).toBeLessThan(second?.frame[1] ?? NaN);
 });

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import type { ExplainedSuggestion } from '@/domain/suggestions/reasons';
@@ -16,23 +16,37 @@ interface SuggestionCardsProps {
   onPress: (outfit: ExplainedSuggestion) => void;
 }
 
-function Card({ outfit, selected }: { outfit?: ExplainedSuggestion; selected?: boolean }) {
+/** As long as a typical reason, and two lines at the usual text size. */
+const SIZER = 'Nnn nnnn nnn\nnnnn nnnnnn';
+const TWO_LINES_HEIGHT = 48;
+
+/** Takes the same room whatever it says, and more of it when the text is large. */
+function Reason({ text }: { text: string | undefined }) {
   const styles = useStyles();
+  const [isLarge, setLarge] = useState(false);
+  return (
+    <View
+      style={styles.reasonBox}
+      onLayout={({ nativeEvent }) => setLarge(nativeEvent.layout.height > TWO_LINES_HEIGHT)}
+    >
+      <Text aria-hidden variant="caption" style={styles.unused}>
+        {SIZER}
+      </Text>
+      <Text variant="caption" numberOfLines={isLarge ? undefined : 2} style={styles.reason}>
+        {text}
+      </Text>
+    </View>
+  );
+}
+
+function Card({ outfit, selected }: { outfit?: ExplainedSuggestion; selected?: boolean }) {
   return (
     <Column gap="xs">
       <View>
         <Collage items={outfit?.items ?? []} />
         {selected && <SelectionMark />}
       </View>
-      <View>
-        {/* Holds two lines open at any text size. */}
-        <Text aria-hidden variant="caption" maxFontSizeMultiplier={1.3}>
-          {'\u00a0\n\u00a0'}
-        </Text>
-        <Text variant="caption" numberOfLines={2} maxFontSizeMultiplier={1.3} style={styles.reason}>
-          {outfit?.reason}
-        </Text>
-      </View>
+      <Reason text={outfit?.reason} />
     </Column>
   );
 }
@@ -81,6 +95,7 @@ const useStyles = themedStyles((colors) => ({
   cards: { maxWidth: 520 },
   card: { flex: 1, minWidth: 0, borderRadius: RADIUS },
   unused: { opacity: 0 },
+  reasonBox: { overflow: 'hidden' },
   reason: { position: 'absolute', left: 0, right: 0 },
   none: {
     position: 'absolute',

@@ -1,17 +1,15 @@
 import Lock from 'lucide-react-native/icons/lock';
 import LockOpen from 'lucide-react-native/icons/lock-open';
 import Plus from 'lucide-react-native/icons/plus';
-import Shirt from 'lucide-react-native/icons/shirt';
 import { useMemo, useState, type ReactElement } from 'react';
-import { ScrollView, View } from 'react-native';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 
 import { inDressingOrder } from '@/domain/collage';
 import { itemName } from '@/domain/item';
 import { idsOf, itemsWithIds } from '@/domain/itemLookup';
 import type { Habits } from '@/domain/suggestions/habits';
 import { nextItemOffer } from '@/domain/suggestions/nextItems';
-import { Collage } from '@/parts/outfit/Collage';
-import { Icon } from '@/ui/Icon';
+import { MainPiece } from '@/parts/outfit/MainPiece';
 import { Column, Row } from '@/ui/layout';
 import { Text } from '@/ui/Text';
 import { space, themedStyles, TILE_ASPECT, TOUCH_TARGET } from '@/ui/theme';
@@ -22,6 +20,9 @@ import { TrayPiece } from './TrayPiece';
 import type { Draft } from './useDraft';
 import type { Suggestions } from './useSuggestions';
 
+/** In a shorter window the grid needs the room until something is picked. */
+const ROOMY_HEIGHT = 700;
+
 interface TrayProps {
   draft: Draft;
   habits: Habits | undefined;
@@ -29,8 +30,9 @@ interface TrayProps {
   locks?: Pick<Suggestions, 'locked' | 'toggleLock'>;
 }
 
-/** The outfit so far and what could come next. Its height is fixed, so a pick moves no tile. */
-export function Tray({ draft, habits, locks }: TrayProps): ReactElement {
+/** The outfit so far and what could come next. It lies below the grid, so a pick moves no tile. */
+export function Tray({ draft, habits, locks }: TrayProps): ReactElement | null {
+  const isShort = useWindowDimensions().height < ROOMY_HEIGHT;
   const styles = useStyles();
   const [isReviewing, setReviewing] = useState(false);
   const { items } = draft;
@@ -40,21 +42,24 @@ export function Tray({ draft, habits, locks }: TrayProps): ReactElement {
     [habits, offerFor, items],
   );
 
+  if (isShort && items.length === 0) return null;
+
   let caption = items.length > 0 ? 'Goes with it' : 'Likely first picks';
-  if (locks) caption = 'Lock a piece, shuffle the rest';
+  if (locks) caption = 'Lock, then shuffle';
   else if (offer.length === 0) caption = items.length > 0 ? 'Ready to save' : 'Tap what you wore';
 
   return (
     <Row gap="md" align="flex-end">
-      {items.length === 0 ? (
-        <View style={[styles.picked, styles.nothingPicked]}>
-          <Icon icon={Shirt} tone="muted" />
-        </View>
-      ) : (
+      {items.length > 0 && (
         <Touchable label={`${items.length} picked, review`} onPress={() => setReviewing(true)}>
-          <Collage items={items} layout="mosaic" style={styles.picked} />
+          <MainPiece items={items} style={styles.picked} />
           <View style={styles.count}>
-            <Text variant="captionStrong" tone="onAccent" maxFontSizeMultiplier={1.3}>
+            <Text
+              variant="captionStrong"
+              tone="onAccent"
+              maxFontSizeMultiplier={1.3}
+              style={styles.digits}
+            >
               {items.length}
             </Text>
           </View>
@@ -99,13 +104,7 @@ export function Tray({ draft, habits, locks }: TrayProps): ReactElement {
 
 const useStyles = themedStyles((colors) => ({
   picked: { width: 56, aspectRatio: TILE_ASPECT, borderRadius: 8 },
-  nothingPicked: {
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderWidth: 1,
-    borderStyle: 'dashed',
-    borderColor: colors.outline,
-  },
+  digits: { fontSize: 13, lineHeight: 18 },
   count: {
     position: 'absolute',
     right: -space.xs,

@@ -1,7 +1,7 @@
 import { memo, type ReactElement } from 'react';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
 
-import { inDressingOrder, layOutCollage, type CollageStyle } from '@/domain/collage';
+import { inDressingOrder, layOutCollage } from '@/domain/collage';
 import { itemName, type Item } from '@/domain/item';
 import type { PhotoVariant } from '@/domain/photo';
 import { RADIUS, themedStyles, TILE_ASPECT } from '@/ui/theme';
@@ -10,7 +10,6 @@ import { Photo } from '../photo/Photo';
 
 interface CollageProps {
   items: readonly Item[];
-  layout?: CollageStyle;
   variant?: PhotoVariant;
   /** It fills its parent's width unless this says otherwise. */
   style?: StyleProp<ViewStyle>;
@@ -24,21 +23,20 @@ export function describeItems(items: readonly Item[]): string {
 /** Several items as one picture, laid out by category. */
 export const Collage = memo(function Collage({
   items,
-  layout = 'spread',
   variant = 'thumb',
   style,
 }: CollageProps): ReactElement {
   const styles = useStyles();
   return (
     <View style={[styles.collage, style]}>
-      {layOutCollage(items, layout).map(({ item, frame: [left, top, width, height] }) => (
+      {layOutCollage(items).map(({ item, frame: [left, top, width, height] }) => (
         <Photo
           key={item.id}
           photoId={item.photoId}
           variant={variant}
           style={[
             styles.piece,
-            layout === 'spread' && items.length > 1 && styles.matted,
+            items.length > 1 && styles.matted,
             { left: `${left}%`, top: `${top}%`, width: `${width}%`, height: `${height}%` },
           ]}
         />

@@ -10,7 +10,8 @@ import { Text } from '@/ui/Text';
 import { space, themedStyles, TILE_ASPECT } from '@/ui/theme';
 import { Touchable } from '@/ui/Touchable';
 
-import { Collage, describeItems } from './Collage';
+import { describeItems } from './Collage';
+import { MainPiece } from './MainPiece';
 
 const CELL_RADIUS = 8;
 
@@ -53,19 +54,13 @@ export function DayCell({
       onPress={() => onPress(day)}
       style={[styles.cell, isAhead ? styles.ahead : styles.past]}
     >
-      {outfit && <Collage items={outfit.items} layout="mosaic" style={styles.collage} />}
-      <View
-        style={[
-          styles.number,
-          outfit && styles.overPhoto,
-          isToday && styles.today,
-          selected && styles.selected,
-        ]}
-      >
+      {outfit && <MainPiece items={outfit.items} style={[StyleSheet.absoluteFill, styles.photo]} />}
+      <View style={[styles.number, outfit && styles.overPhoto, selected && styles.selected]}>
         <Text
           variant={isToday || selected ? 'captionStrong' : 'caption'}
           tone={selected ? 'onAccent' : isToday ? 'accent' : 'ink'}
-          maxFontSizeMultiplier={1.4}
+          maxFontSizeMultiplier={1.3}
+          style={styles.digits}
         >
           {Number(day.slice(8))}
         </Text>
@@ -75,7 +70,9 @@ export function DayCell({
           <Icon icon={Lock} tone="muted" size={14} />
         </View>
       )}
-      {selected && <View style={[StyleSheet.absoluteFill, styles.ring]} />}
+      {(selected || isToday) && (
+        <View style={[StyleSheet.absoluteFill, styles.ring, selected && styles.thickRing]} />
+      )}
     </Touchable>
   );
 }
@@ -85,19 +82,21 @@ const useStyles = themedStyles((colors) => ({
   // Weeks still to come stay low, which leaves room for the chosen day's outfit.
   ahead: { minHeight: space.xxl },
   past: { aspectRatio: TILE_ASPECT, backgroundColor: colors.tile },
-  collage: { borderRadius: CELL_RADIUS },
+  photo: { borderRadius: CELL_RADIUS },
   number: {
     position: 'absolute',
-    minWidth: 22,
+    minWidth: 18,
     paddingHorizontal: space.xs,
-    paddingTop: 2,
+    paddingTop: 1,
     alignItems: 'center',
     borderTopLeftRadius: CELL_RADIUS,
     borderBottomRightRadius: CELL_RADIUS,
   },
+  // Seven days share the width, so the browser's text size does not apply.
+  digits: { fontSize: 12, lineHeight: 16 },
   overPhoto: { backgroundColor: colors.tile },
-  today: { backgroundColor: colors.accentWash },
   selected: { backgroundColor: colors.accent },
   lock: { flex: 1, paddingTop: space.md, alignItems: 'center', justifyContent: 'center' },
-  ring: { borderRadius: CELL_RADIUS, borderWidth: 3, borderColor: colors.accent },
+  ring: { borderRadius: CELL_RADIUS, borderWidth: 1.5, borderColor: colors.accent },
+  thickRing: { borderWidth: 3 },
 }));

@@ -69,7 +69,7 @@ export function MonthView({
             center
             numberOfLines={1}
             maxFontSizeMultiplier={1.2}
-            style={styles.fill}
+            style={styles.weekday}
           >
             {format.weekday((firstWeekday + column) % 7, 'short')}
           </Text>
@@ -102,4 +102,5 @@ export function MonthView({
 const styles = StyleSheet.create({
   heading: { marginRight: -space.md },
   fill: { flex: 1 },
+  weekday: { flex: 1, fontSize: 13, lineHeight: 18 },
 });

@@ -1,0 +1,18 @@
+import type { ReactElement } from 'react';
+import type { StyleProp, ViewStyle } from 'react-native';
+
+import { inDressingOrder } from '@/domain/collage';
+import type { Item } from '@/domain/item';
+
+import { Photo } from '../photo/Photo';
+
+interface MainPieceProps {
+  items: readonly Item[];
+  style: StyleProp<ViewStyle>;
+}
+
+/** An outfit's dress or top, for places too small for a collage. */
+export function MainPiece({ items, style }: MainPieceProps): ReactElement | null {
+  const [item] = inDressingOrder(items);
+  return item ? <Photo photoId={item.photoId} variant="thumb" style={style} /> : null;
+}

@@ -131,7 +131,7 @@ function Action({
   return (
     <Touchable style={styles.action} {...props}>
       <Icon icon={icon} tone={tone} size={22} />
-      <Text variant="caption" tone={tone}>
+      <Text variant="caption" tone={tone} maxFontSizeMultiplier={1.3} style={styles.label}>
         {props.label}
       </Text>
     </Touchable>
@@ -139,6 +139,8 @@ function Action({
 }
 
 const styles = StyleSheet.create({
+  // Five labels share one line, as in the tab bar.
+  label: { fontSize: 13, lineHeight: 18 },
   action: {
     flexGrow: 1,
     minWidth: TOUCH_TARGET,

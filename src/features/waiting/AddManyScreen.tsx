@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import Images from 'lucide-react-native/icons/images';
 import { useCallback, useMemo, useState, type ReactElement } from 'react';
+import { useWindowDimensions } from 'react-native';
 
 import { changeWaiting, removeWaiting } from '@/data/waiting/commands';
 import type { PendingPhoto } from '@/data/waiting/intake';
@@ -32,6 +33,8 @@ import { useWaiting } from './useWaiting';
 import { WaitingNotices } from './WaitingNotices';
 import { PendingTile, WaitingTile, type TileActions } from './WaitingTile';
 
+/** Below this height the photo buttons scroll with the grid, to leave it room. */
+const SHORT_SCREEN = 640;
 const NONE: ReadonlySet<string> = new Set();
 const idsOf = (entries: readonly WaitingItem[]): Set<string> =>
   new Set(entries.map(({ id }) => id));
@@ -41,6 +44,7 @@ export function AddManyScreen(): ReactElement {
   const today = useToday().day;
   const command = useCommand();
   const { saveAll, busy } = useSaveAll();
+  const isShort = useWindowDimensions().height < SHORT_SCREEN;
   const tags = useTags();
   const intake = useSignal(intakeState);
   const { entries, isLoaded } = useWaiting();
@@ -98,6 +102,7 @@ export function AddManyScreen(): ReactElement {
     if (choice) await command.run((store) => removeWaiting(store, [...idsOf(chosen)]));
   }
 
+  const sources = <PhotoSourceButtons many onPicked={(photos) => takeIn(store, photos)} />;
   const footer = isSelecting ? (
     <Row>
       <Button label="Cancel" variant="quiet" onPress={() => setSelectedIds(NONE)} />
@@ -105,10 +110,12 @@ export function AddManyScreen(): ReactElement {
       <Button grow label="Edit" onPress={() => setEditedIds(selectedIds)} />
     </Row>
   ) : (
-    <>
-      <PhotoSourceButtons many onPicked={(photos) => takeIn(store, photos)} />
-      {tiles.length > 0 && <Button label="Save all" busy={busy} onPress={saveAll} />}
-    </>
+    (!isShort || tiles.length > 0) && (
+      <>
+        {!isShort && sources}
+        {tiles.length > 0 && <Button label="Save all" busy={busy} onPress={saveAll} />}
+      </>
+    )
   );
   const counts = isSelecting ? `${selected.length} selected` : `${ready} of ${tiles.length} ready`;
 
@@ -139,7 +146,9 @@ export function AddManyScreen(): ReactElement {
             failures={intake.failures}
             onStartLoop={() => setLooping(true)}
             onSelect={(chosen) => setSelectedIds(idsOf(chosen))}
-          />
+          >
+            {isShort && sources}
+          </WaitingNotices>
         }
         empty={isLoaded ? <NothingWaiting /> : undefined}
       />

@@ -1,6 +1,6 @@
 import Camera from 'lucide-react-native/icons/camera';
 import Copy from 'lucide-react-native/icons/copy';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { pickNamedPhotos } from '@/device/namedPhotos';
@@ -20,6 +20,8 @@ interface WaitingNoticesProps {
   failures: readonly string[];
   onStartLoop: () => void;
   onSelect: (entries: readonly WaitingItem[]) => void;
+  /** Goes above the notices. */
+  children: ReactNode;
 }
 
 /** What needs the user's attention, above the grid. */
@@ -28,6 +30,7 @@ export function WaitingNotices({
   failures,
   onStartLoop,
   onSelect,
+  children,
 }: WaitingNoticesProps): ReactElement {
   const bare = entries.filter((entry) => entry.photoId === null);
   const repeats = entries.filter((entry) => entry.isRepeat);
@@ -38,6 +41,7 @@ export function WaitingNotices({
   const hint = namesFiles ? ' Choose the files that your spreadsheet names, or go one by one.' : '';
   return (
     <Column gap="sm" style={styles.notices}>
+      {children}
       <IntakeFailures failures={failures} />
       {bare.length > 0 && (
         <Notice

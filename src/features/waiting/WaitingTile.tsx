@@ -14,7 +14,7 @@ import { Badge } from '@/ui/Badge';
 import { Chip } from '@/ui/Chip';
 import { Icon } from '@/ui/Icon';
 import { Text } from '@/ui/Text';
-import { RADIUS, space, themedStyles, TILE_ASPECT, TOUCH_TARGET } from '@/ui/theme';
+import { palettes, RADIUS, space, themedStyles, TILE_ASPECT, TOUCH_TARGET } from '@/ui/theme';
 import { Touchable } from '@/ui/Touchable';
 
 import { entryLooks, entryName } from './entryText';
@@ -158,9 +158,10 @@ const useStyles = themedStyles((colors) => ({
     width: 24,
     height: 24,
     borderRadius: 12,
-    borderWidth: 1.5,
-    borderColor: colors.outline,
-    backgroundColor: colors.surface,
+    // It lies on a photo, which is the same in both schemes.
+    borderWidth: 2,
+    borderColor: palettes.light.surface,
+    backgroundColor: palettes.light.scrim,
   },
   corner: {
     position: 'absolute',

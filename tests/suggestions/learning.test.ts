@@ -37,6 +37,20 @@ test('the usual pairing comes first, and the piece unworn since March comes back
   ]);
 });
 
+test('neglected shoes come back with other clothes than the first two outfits have', () => {
+  const items = [...wardrobe, ...pieces('shoes', 'boots', 'pumps')];
+  const outfits = [
+    ...[7, 14, 21].map((daysAgo) => worn(daysAgo, ['shirt', 'chinos', 'boots'])),
+    worn(8, ['tee', 'jeans', 'boots']),
+    worn(11, ['knit', 'skirt', 'boots']),
+    worn(17, ['blouse', 'skirt', 'boots']),
+  ];
+  const suggestions = suggestOutfits(habitsOf(items, outfits), NO_WISHES);
+  expect(suggestions.at(-1)?.revived?.id).toBe('pumps');
+  const tops = suggestions.map(({ items }) => items.find(({ category }) => category === 'top'));
+  expect(new Set(tops).size).toBe(3);
+});
+
 test('each weekday gets its own outfit', () => {
   const byWeekday = [
     ['tee', 'jeans'],

@@ -118,7 +118,7 @@ export function suggestOutfits(habits: Habits, request: SuggestionRequest): Sugg
 
   const openPieces = [...new Set(rail.shapes.flat())].flatMap((category) => rail.pieces[category]);
   const revival = buildAround(neglectedPieces(habits, openPieces, SUGGESTED_OUTFITS, random));
-  // Its other pieces stay free, so that the first suggestion can be the user's usual outfit.
+  // This only holds its place. Its other pieces stay free for the user's usual outfit.
   if (revival) {
     taken.add(outfitKey(revival.items));
     stylist.offered.add(revival.start);
@@ -134,5 +134,9 @@ export function suggestOutfits(habits: Habits, request: SuggestionRequest): Sugg
     take(usual.items);
     suggestions.push({ items: usual.items, revived: null });
   }
-  return revival ? [...suggestions, { items: revival.items, revived: revival.start }] : suggestions;
+  if (revival === undefined) return suggestions;
+
+  taken.delete(outfitKey(revival.items));
+  const { items, start } = buildAround([revival.start]) ?? revival;
+  return [...suggestions, { items, revived: start }];
 }

@@ -13,10 +13,16 @@ function refresh(): void {
   if (now.day !== today.get().day || now.timeZone !== today.get().timeZone) today.set(now);
 }
 
-AppState.addEventListener('change', refresh);
-setInterval(refresh, CHECK_EVERY_MS);
+/** Follows midnight, travel and a return from the background, until the result is called. */
+export function followClock(): () => void {
+  const listener = AppState.addEventListener('change', refresh);
+  const timer = setInterval(refresh, CHECK_EVERY_MS);
+  return () => {
+    listener.remove();
+    clearInterval(timer);
+  };
+}
 
-/** Follows midnight, travel and a return from the background. */
 export function useToday(): Today {
   return useSignal(today);
 }

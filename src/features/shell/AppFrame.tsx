@@ -7,6 +7,7 @@ import { useEffect, type ReactElement, type ReactNode } from 'react';
 import { Platform } from 'react-native';
 
 import { queryClient } from '@/state/queryClient';
+import { followClock } from '@/state/today';
 import { DialogHost } from '@/ui/dialog/ask';
 import { palettes, useScheme } from '@/ui/theme';
 import { ToastHost } from '@/ui/toast';
@@ -28,6 +29,7 @@ export function AppFrame({ children }: { children: ReactNode }): ReactElement {
   // A browser swaps the font in when it arrives; a phone would keep the wrong one.
   const canDraw = hasFont || fontError !== null || Platform.OS === 'web';
   const isReady = canDraw && children !== null;
+  useEffect(() => followClock(), []);
   useEffect(() => {
     if (isReady) SplashScreen.hide();
   }, [isReady]);

@@ -8,13 +8,13 @@ import type { Day } from '@/domain/day';
 import { COLOR_SWATCHES } from '@/domain/item';
 import { capitalize } from '@/domain/text';
 import { doubts, lacking, runnersUp, type WaitingItem } from '@/domain/waiting';
-import { SelectionMark } from '@/parts/item/ItemTile';
+import { SelectionMark, TileFrame } from '@/parts/item/ItemTile';
 import { Photo } from '@/parts/photo/Photo';
 import { Badge } from '@/ui/Badge';
 import { Chip } from '@/ui/Chip';
 import { Icon } from '@/ui/Icon';
 import { Text } from '@/ui/Text';
-import { palettes, RADIUS, space, themedStyles, TILE_ASPECT, TOUCH_TARGET } from '@/ui/theme';
+import { palettes, RADIUS, space, TILE_ASPECT, TOUCH_TARGET } from '@/ui/theme';
 import { Touchable } from '@/ui/Touchable';
 
 import { entryLooks, entryName } from './entryText';
@@ -44,7 +44,6 @@ export const WaitingTile = memo(function WaitingTile({
   selected,
   actions,
 }: WaitingTileProps): ReactElement {
-  const styles = useStyles();
   const { id, photoId } = entry;
   const name = entryName(entry);
   const looks = entryLooks(entry).join(', ') || (isAnalyzing ? 'Looking…' : '');
@@ -70,14 +69,14 @@ export const WaitingTile = memo(function WaitingTile({
         onLongPress={() => actions.toggle(id)}
         style={styles.tile}
       >
-        <View style={styles.frame}>
+        <TileFrame>
           {photoId === null ? (
             <Icon icon={Camera} tone="muted" size={28} />
           ) : (
             <Photo photoId={photoId} variant="thumb" style={StyleSheet.absoluteFill} />
           )}
           {selected ? <SelectionMark /> : <View style={styles.circle} />}
-        </View>
+        </TileFrame>
         <Text variant="caption" tone="muted" numberOfLines={1}>
           {name}
         </Text>
@@ -116,13 +115,12 @@ export const PendingTile = memo(function PendingTile({
 }: {
   fileName: string;
 }): ReactElement {
-  const styles = useStyles();
   return (
     <View accessible testID="waiting-item" role="group" aria-busy aria-label={fileName}>
-      <View style={styles.frame}>
+      <TileFrame>
         {/* A screenful of spinners would take processor time from the decoders. */}
         <Icon icon={Hourglass} tone="muted" size={24} />
-      </View>
+      </TileFrame>
       <Text variant="caption" tone="muted" numberOfLines={1}>
         {fileName}
       </Text>
@@ -131,17 +129,8 @@ export const PendingTile = memo(function PendingTile({
   );
 });
 
-const useStyles = themedStyles((colors) => ({
+const styles = StyleSheet.create({
   tile: { borderRadius: RADIUS },
-  frame: {
-    aspectRatio: TILE_ASPECT,
-    marginBottom: space.xs,
-    borderRadius: RADIUS,
-    overflow: 'hidden',
-    backgroundColor: colors.tile,
-    alignItems: 'center',
-    justifyContent: 'center',
-  },
   flags: {
     position: 'absolute',
     width: '100%',
@@ -171,4 +160,4 @@ const useStyles = themedStyles((colors) => ({
     height: TOUCH_TARGET,
     borderRadius: RADIUS,
   },
-}));
+});

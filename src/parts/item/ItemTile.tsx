@@ -1,6 +1,6 @@
 import Check from 'lucide-react-native/icons/check';
 import Heart from 'lucide-react-native/icons/heart';
-import { memo, type ReactElement } from 'react';
+import { memo, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { itemName, type Item } from '@/domain/item';
@@ -22,6 +22,11 @@ interface ItemTileProps {
   /** A second line under the name. */
   note?: string;
   testID?: string;
+}
+
+/** The rounded 4:5 box of a tile's photo. */
+export function TileFrame({ children }: { children: ReactNode }): ReactElement {
+  return <View style={useStyles().frame}>{children}</View>;
 }
 
 /** The ring and tick over a selected photo. */
@@ -58,7 +63,7 @@ export const ItemTile = memo(function ItemTile({
       onLongPress={onLongPress && (() => onLongPress(item))}
       style={styles.tile}
     >
-      <View style={styles.frame}>
+      <TileFrame>
         <Photo photoId={item.photoId} variant="thumb" fit="cover" style={StyleSheet.absoluteFill} />
         {item.favorite && (
           <View style={styles.heart}>
@@ -66,7 +71,7 @@ export const ItemTile = memo(function ItemTile({
           </View>
         )}
         {selected && <SelectionMark />}
-      </View>
+      </TileFrame>
       <Text variant="caption" numberOfLines={1}>
         {name}
       </Text>
@@ -92,6 +97,8 @@ const useStyles = themedStyles((colors) => ({
     borderRadius: RADIUS,
     overflow: 'hidden',
     backgroundColor: colors.tile,
+    alignItems: 'center',
+    justifyContent: 'center',
   },
   badge: { position: 'absolute', left: 6, right: 6, top: 6 },
   heart: {

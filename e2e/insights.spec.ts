@@ -156,7 +156,7 @@ test.describe('a subscriber', () => {
     await group(page, 'Colors')
       .getByRole('img')
       .first()
-      .click({ position: { x: 135, y: 60 } });
+      .click({ position: { x: 135, y: 55 } });
     await expect(tiles(page)).toHaveText([/Coat/, /Black tee/]);
     await tile(page, 'Black tee').click();
     await expect(text(page, 'Worn 12 times in July.')).toBeVisible();

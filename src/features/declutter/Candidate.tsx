@@ -15,6 +15,7 @@ import { Badge } from '@/ui/Badge';
 import { Column, Row } from '@/ui/layout';
 import { Stats } from '@/ui/Stats';
 import { Text } from '@/ui/Text';
+import { useTextWidth } from '@/ui/textWidth';
 import { MAX_WIDTH, RADIUS, themedStyles, TILE_ASPECT } from '@/ui/theme';
 
 const ALTERNATIVES = 6;
@@ -30,6 +31,7 @@ function reasonFor(item: Item, unwornDays: number): string {
 /** One item and the evidence about it. */
 export function Candidate({ item, review }: { item: Item; review: DeclutterReview }): ReactElement {
   const styles = useStyles();
+  const flexBasis = useTextWidth(120);
   const format = useFormat();
   const today = useToday();
   const photoWidth =
@@ -50,7 +52,7 @@ export function Candidate({ item, review }: { item: Item; review: DeclutterRevie
           fit="contain"
           style={[styles.photo, { width: photoWidth }]}
         />
-        <Column gap="sm" aria-live="polite" style={styles.words}>
+        <Column gap="sm" aria-live="polite" style={[styles.words, { flexBasis }]}>
           {item.favorite && <Badge text="Favorite" />}
           <Text variant="title" level={2}>
             {itemName(item)}
@@ -94,5 +96,5 @@ export function Candidate({ item, review }: { item: Item; review: DeclutterRevie
 
 const useStyles = themedStyles((colors) => ({
   photo: { aspectRatio: TILE_ASPECT, borderRadius: RADIUS, backgroundColor: colors.tile },
-  words: { flexGrow: 1, flexShrink: 1, flexBasis: 120 },
+  words: { flexGrow: 1, flexShrink: 1 },
 }));

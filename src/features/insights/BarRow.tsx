@@ -22,7 +22,8 @@ interface BarRowProps {
   onPress: () => void;
 }
 
-export const FIGURE_WIDTH = 52;
+/** Shared with the headings above the figures, so that they line up. */
+export const FIGURE_COLUMN = { minWidth: 52, paddingLeft: space.sm, textAlign: 'right' } as const;
 
 /** A line of a chart that opens its items. */
 export function BarRow({ name, label, paint, bars, figures, onPress }: BarRowProps): ReactElement {
@@ -46,7 +47,7 @@ export function BarRow({ name, label, paint, bars, figures, onPress }: BarRowPro
               key={index}
               variant={index === figures.length - 1 ? 'label' : 'detail'}
               tone={index === figures.length - 1 ? 'ink' : 'muted'}
-              style={styles.figure}
+              style={FIGURE_COLUMN}
             >
               {figure}
             </Text>
@@ -76,5 +77,4 @@ const useStyles = themedStyles((colors) => ({
   },
   fill: { flex: 1 },
   name: { flexGrow: 1, flexShrink: 1 },
-  figure: { minWidth: FIGURE_WIDTH, textAlign: 'right' },
 }));

@@ -1,10 +1,9 @@
 import type { ReactElement } from 'react';
-import { useWindowDimensions } from 'react-native';
 
 import { Column, Row } from '../layout';
 import { Text } from '../Text';
+import { useTextWidth } from '../textWidth';
 import { useColors } from '../theme';
-import { scalable } from '../typography';
 import { Donut } from './Donut';
 
 interface ShareRingProps {
@@ -18,9 +17,7 @@ interface ShareRingProps {
 /** One share as a ring, beside the sentence that says what it is. */
 export function ShareRing({ share, figure, finding, detail }: ShareRingProps): ReactElement {
   const colors = useColors();
-  // With large text the ring moves under the sentence.
-  const flexBasis = scalable(140 * useWindowDimensions().fontScale);
-  const words = { flexGrow: 1, flexShrink: 1, flexBasis };
+  const words = { flexGrow: 1, flexShrink: 1, flexBasis: useTextWidth(140) };
   const slices = [
     { key: 'share', value: share, fill: colors.accent },
     { key: 'rest', value: 1 - share, fill: colors.hairline },

@@ -10,6 +10,7 @@ import { requestUnlock } from '@/state/unlock';
 import { Icon } from '@/ui/Icon';
 import { Row } from '@/ui/layout';
 import { Text } from '@/ui/Text';
+import { useTextWidth } from '@/ui/textWidth';
 import { RADIUS, space, themedStyles } from '@/ui/theme';
 import { Touchable } from '@/ui/Touchable';
 
@@ -31,6 +32,7 @@ const TOOLS = [
 /** The ways from the figures to a decision. */
 export function Decisions(): ReactElement {
   const styles = useStyles();
+  const flexBasis = useTextWidth(130);
   const isPremium = useIsPremium();
   async function open(feature: (typeof TOOLS)[number]['feature']): Promise<void> {
     if (isPremium || (await requestUnlock(feature))) router.navigate(`/${feature}`);
@@ -42,7 +44,7 @@ export function Decisions(): ReactElement {
           key={feature}
           label={`${title}. ${detail}${isPremium ? '' : ' Locked.'}`}
           onPress={() => open(feature)}
-          style={styles.tool}
+          style={[styles.tool, { flexBasis }]}
         >
           <Row justify="space-between" style={styles.icons}>
             <Icon icon={icon} tone="accent" size={26} />
@@ -61,7 +63,7 @@ export function Decisions(): ReactElement {
 const useStyles = themedStyles((colors) => ({
   tool: {
     flexGrow: 1,
-    flexBasis: 130,
+    flexShrink: 1,
     padding: space.lg,
     gap: 2,
     borderRadius: RADIUS,

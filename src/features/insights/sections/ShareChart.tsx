@@ -1,5 +1,4 @@
 import { useState, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
 
 import { standout, type Share } from '@/domain/insights/shares';
 import { shareText } from '@/domain/insights/wording';
@@ -10,7 +9,7 @@ import { Column, Row } from '@/ui/layout';
 import { Text } from '@/ui/Text';
 import { useColors } from '@/ui/theme';
 
-import { BarRow, FIGURE_WIDTH, type Paint } from '../BarRow';
+import { BarRow, FIGURE_COLUMN, type Paint } from '../BarRow';
 
 interface ShareChartProps<Key extends string> {
   shares: Share<Key>[];
@@ -62,7 +61,7 @@ export function ShareChart<Key extends string>({
         {measures.map(({ field, title, tone }) => (
           <Column key={field} gap="sm" align="center" grow>
             <Donut
-              size={168}
+              size={156}
               label={`${title}: ${groups.map(({ share, name }) => `${name} ${shareText(share[field], format)}`).join(', ')}`}
               figure={shareText(lead?.[field] ?? 0, format)}
               caption={lead && nameOf(lead.key)}
@@ -83,7 +82,7 @@ export function ShareChart<Key extends string>({
       <Column gap="none">
         <Row aria-hidden gap="none" justify="flex-end">
           {measures.map(({ heading, tone }) => (
-            <Text key={heading} variant="captionStrong" tone={tone} style={styles.heading}>
+            <Text key={heading} variant="captionStrong" tone={tone} style={FIGURE_COLUMN}>
               {heading}
             </Text>
           ))}
@@ -113,7 +112,3 @@ export function ShareChart<Key extends string>({
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  heading: { minWidth: FIGURE_WIDTH, textAlign: 'right' },
-});

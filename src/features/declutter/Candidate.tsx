@@ -15,7 +15,7 @@ import { Badge } from '@/ui/Badge';
 import { Column, Row } from '@/ui/layout';
 import { Stats } from '@/ui/Stats';
 import { Text } from '@/ui/Text';
-import { useTextWidth } from '@/ui/textWidth';
+import { useTextScale } from '@/ui/textScale';
 import { MAX_WIDTH, RADIUS, themedStyles, TILE_ASPECT } from '@/ui/theme';
 
 const ALTERNATIVES = 6;
@@ -31,7 +31,7 @@ function reasonFor(item: Item, unwornDays: number): string {
 /** One item and the evidence about it. */
 export function Candidate({ item, review }: { item: Item; review: DeclutterReview }): ReactElement {
   const styles = useStyles();
-  const flexBasis = useTextWidth(120);
+  const flexBasis = 120 * useTextScale();
   const format = useFormat();
   const today = useToday();
   const photoWidth =

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 
 import { Column, Row } from '../layout';
 import { Text } from '../Text';
-import { useTextWidth } from '../textWidth';
+import { useTextScale } from '../textScale';
 import { useColors } from '../theme';
 import { Donut } from './Donut';
 
@@ -17,7 +17,7 @@ interface ShareRingProps {
 /** One share as a ring, beside the sentence that says what it is. */
 export function ShareRing({ share, figure, finding, detail }: ShareRingProps): ReactElement {
   const colors = useColors();
-  const words = { flexGrow: 1, flexShrink: 1, flexBasis: useTextWidth(140) };
+  const words = { flexGrow: 1, flexShrink: 1, flexBasis: 140 * useTextScale() };
   const slices = [
     { key: 'share', value: share, fill: colors.accent },
     { key: 'rest', value: 1 - share, fill: colors.hairline },

@@ -10,7 +10,7 @@ import { requestUnlock } from '@/state/unlock';
 import { Icon } from '@/ui/Icon';
 import { Row } from '@/ui/layout';
 import { Text } from '@/ui/Text';
-import { useTextWidth } from '@/ui/textWidth';
+import { useTextScale } from '@/ui/textScale';
 import { RADIUS, space, themedStyles } from '@/ui/theme';
 import { Touchable } from '@/ui/Touchable';
 
@@ -32,7 +32,7 @@ const TOOLS = [
 /** The ways from the figures to a decision. */
 export function Decisions(): ReactElement {
   const styles = useStyles();
-  const flexBasis = useTextWidth(130);
+  const flexBasis = 130 * useTextScale();
   const isPremium = useIsPremium();
   async function open(feature: (typeof TOOLS)[number]['feature']): Promise<void> {
     if (isPremium || (await requestUnlock(feature))) router.navigate(`/${feature}`);

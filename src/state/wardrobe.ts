@@ -1,5 +1,6 @@
 import { readCollections } from '@/data/collections/reads';
-import { readCatalog, readItem, readItems } from '@/data/items/reads';
+import { readLiveCatalog } from '@/data/items/liveCatalog';
+import { readItem, readItems } from '@/data/items/reads';
 import { readOutfits } from '@/data/outfits/reads';
 import type { Collection } from '@/domain/collection';
 import type { Day } from '@/domain/day';
@@ -12,7 +13,7 @@ import { useRead, type ReadOptions } from './useRead';
 
 /** Every item, archived ones too, newest first. For a few known items, `useItems` is quicker. */
 export function useCatalog(options?: ReadOptions): Item[] | undefined {
-  return useRead(['catalog'], readCatalog, options);
+  return useRead(['catalog'], readLiveCatalog, options);
 }
 
 /** Active and archived, as the free plan counts them. */

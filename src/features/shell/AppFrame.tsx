@@ -13,6 +13,8 @@ import { palettes, useScheme } from '@/ui/theme';
 import { ToastHost } from '@/ui/toast';
 import { SERIF } from '@/ui/typography';
 
+import { useWarmRules } from './useWarmRules';
+
 const NAVIGATION_THEMES = {
   light: {
     ...DefaultTheme,
@@ -29,6 +31,7 @@ export function AppFrame({ children }: { children: ReactNode }): ReactElement {
   // A browser swaps the font in when it arrives; a phone would keep the wrong one.
   const canDraw = hasFont || fontError !== null || Platform.OS === 'web';
   const isReady = canDraw && children !== null;
+  useWarmRules();
   useEffect(() => followClock(), []);
   useEffect(() => {
     if (isReady) SplashScreen.hide();

@@ -17,7 +17,14 @@ import type { VirtualGridProps } from './gridProps';
 
 const SPARE_ROWS = 4;
 const FIRST_GUESS_HEIGHT = 180;
-const SCROLLER: CSSProperties = { flex: 1, minHeight: 0, overflow: 'hidden auto' };
+const SCROLLER: CSSProperties = {
+  flex: 1,
+  minHeight: 0,
+  overflow: 'hidden auto',
+  willChange: 'scroll-position',
+};
+/** A new row repaints only itself. The margin keeps focus rings whole. */
+const ROW: CSSProperties = { display: 'grid', contain: 'content', overflowClipMargin: 6 };
 
 const Cell = memo(function Cell<T>(props: { entry: T; render: (entry: T) => ReactElement }) {
   return props.render(props.entry);
@@ -60,7 +67,7 @@ export function VirtualGrid<T extends { id: string }>({
   }, [virtualizer, viewKey]);
 
   const rows = virtualizer.getVirtualItems();
-  const rowStyle = { display: 'grid', gridTemplateColumns: `repeat(${columns}, minmax(0, 1fr))` };
+  const rowStyle = { ...ROW, gridTemplateColumns: `repeat(${columns}, minmax(0, 1fr))` };
   const spacer: CSSProperties = {
     boxSizing: 'border-box',
     height: virtualizer.getTotalSize(),

@@ -1,0 +1,13 @@
+import { useEffect } from 'react';
+
+import { itemRules } from '@/domain/itemInput';
+
+const AFTER_LAUNCH_MS = 1200;
+
+/** Modules run on first use, and the validator's is slow. This runs it before a tap needs it. */
+export function useWarmRules(): void {
+  useEffect(() => {
+    const timer = setTimeout(() => itemRules.name(''), AFTER_LAUNCH_MS);
+    return () => clearTimeout(timer);
+  }, []);
+}

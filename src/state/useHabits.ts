@@ -18,26 +18,33 @@ interface Facts {
 // One answer for all screens. Each day has its own read, so the outfits also stand for the day.
 let learned: (Facts & { habits: Habits }) | undefined;
 
-function habitsFrom({ catalog, outfits, day }: Facts): Habits {
-  if (learned?.catalog !== catalog || learned.outfits !== outfits) {
-    learned = { catalog, outfits, day, habits: learnHabits(catalog, outfits, day) };
-  }
-  return learned.habits;
+function knownHabits({ catalog, outfits }: Facts): Habits | undefined {
+  return learned?.catalog === catalog && learned.outfits === outfits ? learned.habits : undefined;
 }
 
-/** Undefined at first: the history is read after the catalog and learned after the grid is drawn. */
-export function useHabits(catalog: Item[] | undefined, day: Day): Habits | undefined {
+function habitsFrom(facts: Facts): Habits {
+  const habits = knownHabits(facts) ?? learnHabits(facts.catalog, facts.outfits, facts.day);
+  learned = { ...facts, habits };
+  return habits;
+}
+
+/** Unless known already, they are read after the catalog and learned after the screen is drawn. */
+export function useHabits(
+  catalog: Item[] | undefined,
+  day: Day,
+  enabled = true,
+): Habits | undefined {
   const outfits = useRead(
     ['earlier', day],
     (db) => readOutfitsBefore(db, day, REMEMBERED_OUTFITS),
     {
-      enabled: catalog !== undefined,
+      enabled: enabled && catalog !== undefined,
     },
   );
   const facts = useMemo(
     () => catalog && outfits && { catalog, outfits, day },
     [catalog, outfits, day],
   );
-  const deferred = useDeferredValue(facts, null);
+  const deferred = useDeferredValue(facts, facts && knownHabits(facts) ? facts : null);
   return useMemo(() => (deferred ? habitsFrom(deferred) : undefined), [deferred]);
 }

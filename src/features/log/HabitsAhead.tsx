@@ -1,9 +1,16 @@
+import { useEffect } from 'react';
+
 import { useToday } from '@/state/today';
 import { useHabits } from '@/state/useHabits';
 import { useCatalog } from '@/state/wardrobe';
 
-/** Learns today's habits once another screen has read the catalog, so the Log tab need not wait. */
+import { openingOutfits } from './useSuggestions';
+
+/** Works out today's suggestions once its screen has read the catalog, so the Log opens with them. */
 export function HabitsAhead(): null {
-  useHabits(useCatalog({ enabled: false }), useToday().day);
+  const habits = useHabits(useCatalog({ enabled: false }), useToday().day);
+  useEffect(() => {
+    if (habits) openingOutfits(habits);
+  }, [habits]);
   return null;
 }

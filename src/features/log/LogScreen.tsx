@@ -1,6 +1,6 @@
-import { router } from 'expo-router';
+import { router, useFocusEffect } from 'expo-router';
 import Shirt from 'lucide-react-native/icons/shirt';
-import { useMemo, type ReactElement } from 'react';
+import { useCallback, useMemo, useState, type ReactElement } from 'react';
 
 import { isDay, weekdayOf } from '@/domain/day';
 import { isActive } from '@/domain/item';
@@ -31,13 +31,16 @@ export function LogScreen(): ReactElement {
   const format = useFormat();
   const today = useToday().day;
   const [day, chooseDay] = useChosenDay();
-  const catalog = useCatalog();
+  // A save leaves for the Calendar, whose read should not wait behind a refresh of this screen.
+  const [isLeaving, setLeaving] = useState(false);
+  useFocusEffect(useCallback(() => setLeaving(false), []));
+  const catalog = useCatalog({ enabled: !isLeaving });
   const wearable = useMemo(() => catalog?.filter(isActive) ?? [], [catalog]);
   const canSuggest = useMemo(() => outfitCount(wearable) > 0, [wearable]);
-  const isLogged = useOutfits(day, day)?.length === 1;
+  const isLogged = useOutfits(day, day, { enabled: !isLeaving })?.length === 1;
   const finder = useItemFinder(wearable);
   const draft = useDraft(wearable, NOTHING_PICKED);
-  const habits = useHabits(catalog, day);
+  const habits = useHabits(catalog, day, !isLeaving);
   const suggestions = useSuggestions(habits, wearable);
   const commands = useOutfitCommands(SAVE_BAR_FIELDS);
   const selected = suggestions.outfits?.find(
@@ -56,7 +59,9 @@ export function LogScreen(): ReactElement {
 
   const save = async (): Promise<void> => {
     const date = day === today ? todayNow().day : day;
-    if (!(await commands.log({ date, note: draft.note, itemIds: idsOf(draft.items) }))) return;
+    setLeaving(true);
+    const isSaved = await commands.log({ date, note: draft.note, itemIds: idsOf(draft.items) });
+    if (!isSaved) return setLeaving(false);
     router.navigate({ pathname: '/calendar', params: { date } });
     draft.change(NOTHING_PICKED);
     suggestions.reset();

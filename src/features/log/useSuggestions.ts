@@ -5,7 +5,7 @@ import { idsOf, indexById, itemsWithIds } from '@/domain/itemLookup';
 import type { Habits } from '@/domain/suggestions/habits';
 import { competes } from '@/domain/suggestions/pairing';
 import { explain, type ExplainedSuggestion } from '@/domain/suggestions/reasons';
-import { suggestOutfits } from '@/domain/suggestions/suggest';
+import { suggestOutfits, type Suggestion } from '@/domain/suggestions/suggest';
 import type { Tag } from '@/domain/tag';
 import { useFormat } from '@/state/locale';
 import { useTags } from '@/state/wardrobe';
@@ -19,6 +19,15 @@ interface Deal {
 }
 
 const FIRST_DEAL: Deal = { lockedIds: [], tagId: null, round: 0, passedOver: [] };
+
+const firstOutfits = new WeakMap<Habits, Suggestion[]>();
+
+/** What the Log tab opens with. It is kept, since React may start a deferred render over. */
+export function openingOutfits(habits: Habits): Suggestion[] {
+  const outfits = firstOutfits.get(habits) ?? suggestOutfits(habits, { ...FIRST_DEAL, locked: [] });
+  firstOutfits.set(habits, outfits);
+  return outfits;
+}
 
 export interface Suggestions {
   /** Undefined until the habits are learned. */
@@ -44,6 +53,7 @@ export function useSuggestions(habits: Habits | undefined, wearable: readonly It
 
   const outfits = useMemo(() => {
     if (habits === undefined) return undefined;
+    if (deal === FIRST_DEAL) return explain(habits, openingOutfits(habits), format);
     const request = { ...deal, tagId, locked: itemsWithIds(habits.itemsById, deal.lockedIds) };
     return explain(habits, suggestOutfits(habits, request), format);
   }, [habits, deal, tagId, format]);
@@ -65,6 +75,9 @@ export function useSuggestions(habits: Habits | undefined, wearable: readonly It
       dealAgain({ round: deal.round + 1, passedOver: outfits?.map(({ items }) => items) ?? [] }),
     narrow: (next) => dealAgain({ tagId: next }),
     buildAround: (itemIds) => dealAgain({ lockedIds: itemIds, round: 0 }),
-    reset: () => dealAgain(FIRST_DEAL),
+    reset() {
+      setDeal(FIRST_DEAL);
+      setLockedIds([]);
+    },
   };
 }

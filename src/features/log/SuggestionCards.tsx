@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import type { ExplainedSuggestion } from '@/domain/suggestions/reasons';
@@ -8,6 +8,7 @@ import { Collage, describeItems } from '@/parts/outfit/Collage';
 import { Column, Row } from '@/ui/layout';
 import { Text } from '@/ui/Text';
 import { RADIUS, space, themedStyles } from '@/ui/theme';
+import { useTextScale } from '@/ui/textScale';
 import { Touchable } from '@/ui/Touchable';
 
 interface SuggestionCardsProps {
@@ -16,26 +17,23 @@ interface SuggestionCardsProps {
   onPress: (outfit: ExplainedSuggestion) => void;
 }
 
-/** As long as a typical reason, and two lines at the usual text size. */
-const SIZER = 'Nnn nnnn nnn\nnnnn nnnnnn';
-const TWO_LINES_HEIGHT = 48;
+const LARGE_TEXT = 1.3;
 
-/** Takes the same room whatever it says, and more of it when the text is large. */
+/** Blank lines beside the text hold its room open, so that its arrival moves nothing. */
 function Reason({ text }: { text: string | undefined }) {
   const styles = useStyles();
-  const [isLarge, setLarge] = useState(false);
+  const scale = useTextScale();
+  const isLarge = scale > LARGE_TEXT;
+  const lines = isLarge ? Math.ceil(2.5 * scale) : 2;
   return (
-    <View
-      style={styles.reasonBox}
-      onLayout={({ nativeEvent }) => setLarge(nativeEvent.layout.height > TWO_LINES_HEIGHT)}
-    >
-      <Text aria-hidden variant="caption" style={styles.unused}>
-        {SIZER}
+    <Row gap="none" align="flex-start">
+      <Text aria-hidden variant="caption">
+        {Array<string>(lines).fill('\u200b').join('\n')}
       </Text>
-      <Text variant="caption" numberOfLines={isLarge ? undefined : 2} style={styles.reason}>
+      <Text variant="caption" numberOfLines={isLarge ? undefined : lines} style={styles.reason}>
         {text}
       </Text>
-    </View>
+    </Row>
   );
 }
 
@@ -95,8 +93,7 @@ const useStyles = themedStyles((colors) => ({
   cards: { maxWidth: 520 },
   card: { flex: 1, minWidth: 0, borderRadius: RADIUS },
   unused: { opacity: 0 },
-  reasonBox: { overflow: 'hidden' },
-  reason: { position: 'absolute', left: 0, right: 0 },
+  reason: { flex: 1 },
   none: {
     position: 'absolute',
     inset: 0,

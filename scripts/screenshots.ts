@@ -61,6 +61,11 @@ async function tour(page: Page): Promise<void> {
   await tab(page, 'Insights').click();
   await page.getByTestId('never-worn').waitFor();
   await capture(page, 'insights');
+  await page.getByText('Colors', { exact: true }).evaluate((heading: HTMLElement) => {
+    heading.style.scrollMarginTop = '24px';
+    heading.scrollIntoView();
+  });
+  await capture(page, 'charts');
 }
 
 async function main(): Promise<void> {

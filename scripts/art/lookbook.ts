@@ -31,7 +31,7 @@ const DRAWINGS: Readonly<Record<SampleKey, readonly [Drawing, string]>> = {
   skirt: [skirt, '#3F7560'],
   slipDress: [slipDress, '#77508C'],
   sneakers: [sneakers, '#FAF8F3'],
-  sweater: [sweater, '#F4ECDB'],
+  sweater: [sweater, '#B5563C'],
   tee: [tee, '#FBFAF7'],
   tote: [tote, '#AE6C38'],
   trench: [trench, '#CDAC7C'],

@@ -34,7 +34,7 @@ const GARMENTS = {
   denimJacket: { name: 'Denim jacket', category: 'outerwear', color: 'blue', brand: 'Loom Nine', size: 'M', price: 110, tags: ['weekend'] },
   blouse: { name: 'Silk blouse', category: 'top', color: 'pink', brand: 'Maison Ivy', size: 'S', price: 115, tags: ['work', 'evening'] },
   scarf: { name: 'Tartan scarf', category: 'accessory', color: 'red', brand: 'Fell & Fold', size: '', price: 45, tags: [] },
-  sweater: { name: 'Cable-knit sweater', category: 'top', color: 'white', brand: 'Fell & Fold', size: 'M', price: 120, tags: ['weekend'], favorite: true },
+  sweater: { name: 'Cable-knit sweater', category: 'top', color: 'red', brand: 'Fell & Fold', size: 'M', price: 120, tags: ['weekend'], favorite: true },
   trousers: { name: 'Wide-leg trousers', category: 'bottom', color: 'black', brand: 'Alder Row', size: 'M', price: 105, tags: ['work'] },
   slipDress: { name: 'Satin slip dress', category: 'dress', color: 'purple', brand: 'Maison Ivy', size: 'S', price: 145, tags: ['evening'] },
   crossbody: { name: 'Saddle bag', category: 'bag', color: 'green', brand: 'Tanner Lane', size: '', price: 135, tags: ['weekend', 'evening'] },

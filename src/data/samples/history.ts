@@ -19,7 +19,7 @@ const WORK_LOOKS: readonly Look[] = [
   ['blouse', 'skirt', 'boots', 'tote'],
   ['turtleneck', 'trousers', 'blazer', 'boots'],
   ['cardigan', 'jeans', 'boots'],
-  ['sweater', 'skirt', 'boots', 'crossbody'],
+  ['sweater', 'trousers', 'boots', 'crossbody'],
   ['oxford', 'jeans', 'blazer', 'tote'],
   ['blouse', 'trousers', 'trench', 'tote'],
   ['breton', 'jeans', 'sneakers', 'tote'],

@@ -3,7 +3,7 @@ import { planDeclutter, type DeclutterPlan, type KeptDays } from '@/domain/declu
 import type { Item } from '@/domain/item';
 import type { Outfit } from '@/domain/outfit';
 
-import { readCatalog } from '../items/reads';
+import { readLiveCatalog } from '../items/liveCatalog';
 import { readOutfits } from '../outfits/reads';
 import type { Sql } from '../ports/database';
 import { selectJson } from '../sql';
@@ -19,7 +19,7 @@ export function readKeptDays(db: Sql): Promise<KeptDays> {
 }
 
 export async function readDeclutterReview(db: Sql, today: Today): Promise<DeclutterReview> {
-  const catalog = await readCatalog(db);
+  const catalog = await readLiveCatalog(db);
   const outfits = await readOutfits(db);
   return { catalog, outfits, ...planDeclutter(catalog, outfits, await readKeptDays(db), today) };
 }

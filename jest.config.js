@@ -1,6 +1,6 @@
 const alias = { '^@/(.*)$': '<rootDir>/src/$1' };
 const esmOnly =
-  'arktype|@ark|immer|d3-.*|unzipit|@noble|image-dimensions|p-limit|yocto-queue|country-to-currency';
+  'arktype|@ark|immer|d3-.*|@noble|image-dimensions|p-limit|yocto-queue|country-to-currency';
 
 module.exports = {
   testTimeout: 30_000,

@@ -3,7 +3,7 @@ import { Platform, StyleSheet, type TextStyle } from 'react-native';
 export const SERIF = 'Fraunces_600SemiBold';
 
 /** Phones scale text by themselves. Browsers only scale sizes given in rem. */
-export function scalable(points: number, mostScale = 5): number {
+function scalable(points: number, mostScale = 5): number {
   const css = `min(${points / 16}rem, ${points * mostScale}px)`;
   return Platform.OS === 'web' ? (css as unknown as number) : points;
 }

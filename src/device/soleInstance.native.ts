@@ -1,4 +1,2 @@
-/** A phone runs one copy of the app. */
-export function becomeSoleInstance(_onWaiting: () => void): Promise<void> {
-  return Promise.resolve();
-}
+/** A phone runs one copy of the app, so it never waits. */
+export const becomeSoleInstance: (onWaiting: () => void) => Promise<void> = () => Promise.resolve();

@@ -112,11 +112,10 @@ test('every screen draws on the phone’s components, and the phone’s own cont
   await screen.findByTestId('wear-count');
   expect(await store.read((db) => readItem(db, shirt))).toMatchObject({ purchaseDate: today });
 
-  jest
-    .spyOn(Alert, 'alert')
-    .mockImplementation((_title, _message, buttons) =>
-      buttons?.find(({ style }) => style === 'destructive')?.onPress?.(),
-    );
+  jest.spyOn(Alert, 'alert').mockImplementation((_title, _message, buttons) => {
+    const confirm = buttons?.find(({ style }) => style === 'destructive')?.onPress as () => void;
+    confirm();
+  });
   await press('Delete');
   await screen.findByText('Item deleted');
   expect(await store.read((db) => readItem(db, shirt))).toBeNull();

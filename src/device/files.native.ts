@@ -1,5 +1,6 @@
 import { Directory, File, FileMode, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
+import pLimit from 'p-limit';
 import { Platform } from 'react-native';
 
 import { MIME_TYPES, type FileKind, type OutgoingFile, type PickedFile } from '@/data/ports/files';
@@ -34,21 +35,17 @@ export async function pickFile(kind: FileKind): Promise<PickedFile | null> {
   if (file === null) return null;
   const handle = file.open(FileMode.ReadOnly);
   // The handle has one position, so reads take turns.
-  let lastRead: Promise<unknown> = Promise.resolve();
+  const inTurn = pLimit(1);
   return {
     name: nameOf(file),
     size: handle.size ?? file.size,
-    read(offset, length) {
-      const bytes = lastRead.then(() => {
+    read: (offset, length) =>
+      inTurn(() => {
         handle.offset = offset;
         return handle.readBytes(length);
-      });
-      lastRead = bytes.catch(() => undefined);
-      return bytes;
-    },
+      }),
     async release() {
-      await lastRead;
-      handle.close();
+      await inTurn(() => handle.close());
       // iOS hands over a copy. Android hands over the user's own document.
       if (Platform.OS === 'ios') file.delete();
     },

@@ -1,20 +1,12 @@
 import { MIME_TYPES, type FileKind, type OutgoingFile, type PickedFile } from '@/data/ports/files';
 
+import { blobReader } from './blobReader';
+
 const EXPORTS_FOLDER = 'exports';
 const ACCEPTED: Readonly<Record<FileKind, string>> = {
   backup: '.zip,application/zip',
   spreadsheet: '.csv,.tsv,.txt,text/csv,text/tab-separated-values,text/plain',
 };
-
-function asPickedFile(file: File): PickedFile {
-  return {
-    name: file.name,
-    size: file.size,
-    read: async (offset, length) =>
-      new Uint8Array(await file.slice(offset, offset + length).arrayBuffer()),
-    release: () => Promise.resolve(),
-  };
-}
 
 /** Null when the user cancels. Browsers open the chooser only straight after a tap. */
 export function pickFile(kind: FileKind): Promise<PickedFile | null> {
@@ -25,7 +17,7 @@ export function pickFile(kind: FileKind): Promise<PickedFile | null> {
     input.onchange = input.oncancel = () => {
       const file = input.files?.[0];
       input.remove();
-      resolve(file ? asPickedFile(file) : null);
+      resolve(file ? { name: file.name, ...blobReader(file) } : null);
     };
     input.click();
   });

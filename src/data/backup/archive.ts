@@ -23,6 +23,8 @@ export interface Archive {
   manifest: Manifest;
   /** Gives the file only if it matches its checksum. */
   read(name: string): Promise<Uint8Array>;
+  /** Sorts files as they lie in the zip, which is the fastest order to read them in. */
+  inZipOrder<File extends { name: string }>(files: readonly File[]): File[];
 }
 
 function requireWithin(limit: number, entry: ZipEntry, name: string): void {
@@ -79,8 +81,10 @@ export async function openArchive(tools: BackupTools, file: ReadableFile): Promi
     throw new OversizedBackup(`it unpacks to more than ${LIMITS.expansion} times its size`);
   }
 
+  const offsetOf = (name: string): number => entriesByName.get(name)?.offset ?? 0;
   return {
     manifest,
+    inZipOrder: (files) => [...files].sort((a, b) => offsetOf(a.name) - offsetOf(b.name)),
     async read(name) {
       const entry = entriesByName.get(name);
       if (entry === undefined) throw new DamagedBackup(`${name} is missing`);

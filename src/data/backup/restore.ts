@@ -33,7 +33,7 @@ export async function checkBackup(
   const { schemaVersion, exportedAt, files } = archive.manifest;
   const rows = await checkRows(tools, await archive.read(DATABASE_FILE), schemaVersion, job);
   const wanted = photoFiles(rows.photoIds);
-  const photos = wanted.filter(({ name }) => files[name] !== null);
+  const photos = archive.inZipOrder(wanted.filter(({ name }) => files[name] !== null));
   const lost = wanted.filter(({ name }) => files[name] === null).map(({ photoId }) => photoId);
   await pipeline(photos, job, ({ name }) => archive.read(name));
   return { ...rows, exportedAt, missingPhotos: new Set(lost).size, photos, archive };

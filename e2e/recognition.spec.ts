@@ -58,9 +58,13 @@ test('after a restore, a photo in a shop finds what is owned and saves nothing',
 }) => {
   await seed(page, async (store) => {
     for (const [name, scene] of Object.entries({
+      'Green tee': { ...RED_SHIRT, fill: '#2f7d45' },
+      'Black tee': { ...RED_SHIRT, fill: '#1c1b1a' },
+      'White pants': { ...BLUE_PANTS, fill: '#f4f4f0' },
       Jeans: BLUE_PANTS,
       'Red tee': RED_SHIRT,
-      'Green tee': { ...RED_SHIRT, fill: '#2f7d45' },
+      'Yellow tee': { ...RED_SHIRT, fill: '#ebd23a' },
+      'Green pants': { ...BLUE_PANTS, fill: '#2f7d45' },
     })) {
       const jpeg = await garmentScene(scene);
       await addItem(
@@ -73,12 +77,12 @@ test('after a restore, a photo in a shop finds what is owned and saves nothing',
   await page.goto('/similar');
   await choose(page, { ...RED_SHIRT, floor: '#d8d8d4', tilt: 8 });
   const matches = page.getByTestId('similar-item');
-  await expect(matches).toHaveCount(3);
+  await expect(matches).toHaveCount(5);
   await expect(matches.first()).toHaveAccessibleName('Red tee, 4 wears');
   expect((await new AxeBuilder({ page }).analyze()).violations).toEqual([]);
 
   await button(page, 'Back').click();
-  await expect(page.getByText('3/30 items')).toBeVisible();
+  await expect(page.getByText('7/30 items')).toBeVisible();
   await button(page, 'Add item').click();
   await choose(page, BLUE_PANTS);
   await expect(matches.first()).toHaveAccessibleName('Jeans, 4 wears');

@@ -6,6 +6,7 @@ import { countUndescribedItems, readDescribedItems, readExamples } from '@/data/
 import { countRows } from '@/data/sql';
 import type { Store } from '@/data/store';
 import type { Analysis } from '@/domain/recognition/analysis';
+import { LIKENESS_LENGTH } from '@/domain/recognition/descriptor';
 
 import { aDescriptor } from '../support/fakeNetwork';
 import { addItem, fakePhoto, testStore } from '../support/testStore';
@@ -24,7 +25,10 @@ describe('descriptors', () => {
     for (let count = 0; count < 30; count++) await addItem(store);
     expect(await store.read(countUndescribedItems)).toBe(30);
     expect([await describeAll(store), await describeAll(store)]).toEqual([30, 0]);
-    expect((await store.read(readDescribedItems))[0]?.descriptor).toEqual(ANALYSIS.descriptor);
+    expect((await store.read(readExamples))[0]?.descriptor).toEqual(ANALYSIS.descriptor);
+    expect((await store.read(readDescribedItems))[0]?.descriptor).toEqual(
+      ANALYSIS.descriptor.slice(0, LIKENESS_LENGTH),
+    );
 
     await database.run("UPDATE photo_descriptors SET model = 'older'");
     expect(await store.read(readDescribedItems)).toEqual([]);

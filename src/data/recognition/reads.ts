@@ -1,5 +1,5 @@
 import type { Category } from '@/domain/item';
-import type { Descriptor } from '@/domain/recognition/descriptor';
+import { LIKENESS_LENGTH, type Descriptor } from '@/domain/recognition/descriptor';
 import type { Example } from '@/domain/recognition/guess';
 import { MODEL_ID } from '@/domain/recognition/network';
 
@@ -10,7 +10,7 @@ import { scalar } from '../sql';
 const DESCRIBED_PHOTO = 'coalesce(items.original_photo_id, items.photo_id)';
 const ITS_DESCRIPTOR = `photo_descriptors AS found ON found.photo_id = ${DESCRIBED_PHOTO} AND model = ?`;
 /** An empty descriptor marks a photo that could not be read. */
-const IS_READABLE = 'length(descriptor) > 0';
+const IS_READABLE = 'length(found.descriptor) > 0';
 const EXAMPLES_PER_CATEGORY = 40;
 
 export interface DescribedItem {
@@ -18,30 +18,41 @@ export interface DescribedItem {
   descriptor: Descriptor;
 }
 
-function signed(bytes: Uint8Array): Descriptor {
-  return new Int8Array(bytes.buffer, bytes.byteOffset, bytes.length);
+/**
+ * Descriptors are selected as hex. On the web, expo-sqlite gives a BLOB as a view of SQLite's own
+ * memory, which the next row overwrites.
+ */
+function fromHex(hex: string): Descriptor {
+  const descriptor = new Int8Array(hex.length / 2);
+  for (let at = 0; at < descriptor.length; at++) {
+    const high = hex.charCodeAt(at * 2);
+    const low = hex.charCodeAt(at * 2 + 1);
+    descriptor[at] = (high - (high > 57 ? 55 : 48)) * 16 + low - (low > 57 ? 55 : 48);
+  }
+  return descriptor;
 }
 
-/** The active items that have a descriptor. */
+/** The active items that have a descriptor, with only the part of it that a search compares. */
 export async function readDescribedItems(db: Sql): Promise<DescribedItem[]> {
-  const rows = await db.all<{ id: string; descriptor: Uint8Array }>(
-    `SELECT id, descriptor FROM items JOIN ${ITS_DESCRIPTOR} WHERE status = 'active' AND ${IS_READABLE}`,
+  const rows = await db.all<{ id: string; descriptor: string }>(
+    `SELECT id, hex(substr(descriptor, 1, ${LIKENESS_LENGTH})) AS descriptor
+     FROM items JOIN ${ITS_DESCRIPTOR} WHERE status = 'active' AND ${IS_READABLE}`,
     [MODEL_ID],
   );
-  return rows.map(({ id, descriptor }) => ({ id, descriptor: signed(descriptor) }));
+  return rows.map(({ id, descriptor }) => ({ id, descriptor: fromHex(descriptor) }));
 }
 
 /** The user's newest items of each category. Samples are drawings, and teach nothing. */
 export async function readExamples(db: Sql): Promise<Example[]> {
-  const rows = await db.all<{ category: Category; descriptor: Uint8Array }>(
-    `SELECT category, descriptor FROM (
+  const rows = await db.all<{ category: Category; descriptor: string }>(
+    `SELECT category, hex(descriptor) AS descriptor FROM (
        SELECT category, photo_id, original_photo_id,
          row_number() OVER (PARTITION BY category ORDER BY created_at DESC) AS age
        FROM items WHERE NOT is_sample
      ) AS items JOIN ${ITS_DESCRIPTOR} WHERE age <= ? AND ${IS_READABLE}`,
     [MODEL_ID, EXAMPLES_PER_CATEGORY],
   );
-  return rows.map(({ category, descriptor }) => ({ category, descriptor: signed(descriptor) }));
+  return rows.map(({ category, descriptor }) => ({ category, descriptor: fromHex(descriptor) }));
 }
 
 const UNDESCRIBED = `FROM items LEFT JOIN ${ITS_DESCRIPTOR} WHERE found.photo_id IS NULL`;

@@ -9,7 +9,7 @@ export type Descriptor = Int8Array;
 
 /** The network's look alone finds the same garment, but ranks gray pants next to a gray shirt. */
 const LIKENESS_SHARES = { look: 0.62, category: 0.25, color: 0.13 };
-const LIKENESS_LENGTH = LOOK_LENGTH + CATEGORIES.length + COLORS.length;
+export const LIKENESS_LENGTH = LOOK_LENGTH + CATEGORIES.length + COLORS.length;
 /** No component of these unit vectors exceeds a half, so a byte need cover no more. */
 const SCALE = 254;
 

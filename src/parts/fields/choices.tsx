@@ -24,7 +24,7 @@ interface ChoiceProps<T> extends Omit<Labelled, 'label'> {
 function GuessMark({ guess: { sure, choices } }: { guess: Ranked<string> }): ReactElement {
   return (
     <View style={useStyles().mark}>
-      <Badge text={sure ? 'Guessed' : `Unsure: or ${choices[1]}?`} />
+      <Badge text={sure ? 'Guessed' : `Unsure: ${choices[1]}?`} />
     </View>
   );
 }

@@ -1,6 +1,6 @@
 import X from 'lucide-react-native/icons/x';
 import { useEffect, useId, type ReactElement } from 'react';
-import { AccessibilityInfo, View } from 'react-native';
+import { AccessibilityInfo, Keyboard, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { IconButton } from './Button';
@@ -15,6 +15,9 @@ interface ToastOptions {
   action?: { label: string; onPress: () => unknown };
 }
 
+/** Clears the tab bar and the floating buttons. */
+const ABOVE_BARS = 152;
+
 const shown = createSignal<(ToastOptions & { message: string }) | null>(null);
 /** A sheet covers the root's host, so it has its own. The newest one shows the toast. */
 const hosts = createSignal<readonly string[]>([]);
@@ -24,6 +27,8 @@ const dismiss = (): void => shown.set(null);
 
 export function toast(message: string, options: ToastOptions = {}): void {
   clearTimeout(timer);
+  // A phone's keyboard would cover it.
+  if (options.error) Keyboard.dismiss();
   shown.set({ message, ...options });
   AccessibilityInfo.announceForAccessibility(message);
   timer = setTimeout(dismiss, options.error ? 15_000 : options.action ? 6000 : 3500);
@@ -43,7 +48,7 @@ export function ToastHost(): ReactElement | null {
 
   const { message, error, action } = current;
   return (
-    <View pointerEvents="box-none" style={[styles.host, { top: insets.top + space.sm }]}>
+    <View pointerEvents="box-none" style={[styles.host, { bottom: insets.bottom + ABOVE_BARS }]}>
       <View pointerEvents="box-none" style={styles.toast}>
         <View pointerEvents="none" style={styles.message}>
           <Text role={error ? 'alert' : 'status'} variant="detail" tone="background">
@@ -71,7 +76,6 @@ export function ToastHost(): ReactElement | null {
 }
 
 const useStyles = themedStyles((colors) => ({
-  // At the top, neither the keyboard nor a floating button covers it.
   host: { position: 'absolute', left: space.lg, right: space.lg, alignItems: 'center' },
   toast: {
     maxWidth: MAX_WIDTH.reading,

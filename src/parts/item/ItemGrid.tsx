@@ -40,7 +40,7 @@ export function ItemGrid({
         onPress={onPress}
         onLongPress={onLongPress}
         selected={selectedIds?.has(item.id)}
-        badge={badgeFor(item, since)}
+        badge={badgeFor(item, selectedIds ? Infinity : since)}
         note={noteFor?.(item)}
       />
     ),
@@ -49,6 +49,7 @@ export function ItemGrid({
   return <TileGrid data={items} renderTile={renderTile} {...grid} />;
 }
 
+/** While items are being picked, none is marked as new: the tick is the mark that matters. */
 function badgeFor(item: Item, since: number): string | undefined {
   if (item.archiveReason !== null) return capitalize(item.archiveReason);
   return unwornState(item, since) === 'new' ? 'New' : undefined;

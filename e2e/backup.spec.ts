@@ -61,7 +61,7 @@ test('import refuses half a backup, asks before it replaces, and export gives it
   await page.reload();
   await expect(page.getByRole('main')).toContainText(/Last export\s*Today/);
   const copies = async () => (await privateFiles(page)).filter((f) => f.path.startsWith('exports'));
-  await expect(async () => expect(await copies()).toEqual([])).toPass();
+  await expect.poll(copies).toEqual([]);
 });
 
 test('the reminder appears after enough changes, and stays hidden once dismissed', async ({

@@ -49,8 +49,7 @@ async function storedFiles(page: Page) {
     const answer = <T>(request: IDBRequest<T>) =>
       new Promise<T>((resolve) => (request.onsuccess = () => resolve(request.result)));
     const db = await answer(indexedDB.open('photos'));
-    const blobs = (await answer(db.transaction('files').objectStore('files').getAll())) as Blob[];
-    return Promise.all(blobs.map(async (blob) => new Uint8Array(await blob.arrayBuffer())));
+    return (await answer(db.transaction('files').objectStore('files').getAll())) as Uint8Array[];
   });
   return Promise.all(files.map(describeJpeg));
 }

@@ -8,7 +8,7 @@ import { testStore } from '../../tests/support/testStore';
 import { button, expect } from './app';
 
 /** The browser's SQLite begins each file with its name, in a header of this size. */
-export const FILE_HEADER = 4096;
+const FILE_HEADER = 4096;
 
 /** Presses "Export backup" in Settings and gives the download. */
 export async function downloadBackup(page: Page): Promise<{ name: string; bytes: Buffer }> {
@@ -53,8 +53,7 @@ export async function leaveApp(page: Page): Promise<void> {
   await expect.poll(() => page.workers().length).toBe(0);
 }
 
-/** Every file in the origin's private file system, as Latin-1 text. */
-export function privateFiles(page: Page): Promise<{ path: string; text: string }[]> {
+function readPrivateFiles(page: Page): Promise<{ path: string; text: string }[]> {
   return page.evaluate(async () => {
     const found: { path: string; text: string }[] = [];
     const folders = [{ path: '', handle: await navigator.storage.getDirectory() }];
@@ -71,6 +70,14 @@ export function privateFiles(page: Page): Promise<{ path: string; text: string }
     }
     return found;
   });
+}
+
+/** Every file in the origin's private file system, as Latin-1 text. */
+export async function privateFiles(page: Page) {
+  let files: Awaited<ReturnType<typeof readPrivateFiles>> = [];
+  // The launch's sweep can remove a folder in the middle of the walk.
+  await expect(async () => (files = await readPrivateFiles(page))).toPass();
+  return files;
 }
 
 /** One of SQLite's files, by the name that SQLite knows it under. */

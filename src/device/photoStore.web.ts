@@ -15,13 +15,13 @@ function askToPersist(): void {
 export const photoStore: PhotoStore = {
   async write(id, variant, bytes) {
     askToPersist();
-    const blob = new Blob([bytes as Uint8Array<ArrayBuffer>], { type: 'image/jpeg' });
-    await (await openBlobs()).put('files', blob, blobKey(id, variant));
+    // A view would be stored together with the whole of its buffer.
+    const copy = new Uint8Array(bytes);
+    await (await openBlobs()).put('files', copy, blobKey(id, variant));
   },
 
   async read(id, variant) {
-    const blob = await (await openBlobs()).get('files', blobKey(id, variant));
-    return blob ? new Uint8Array(await blob.arrayBuffer()) : null;
+    return (await (await openBlobs()).get('files', blobKey(id, variant))) ?? null;
   },
 
   async list() {

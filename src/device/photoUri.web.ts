@@ -25,9 +25,9 @@ export function knownPhotoUri(id: string, variant: PhotoVariant): string | undef
 /** Null when the photo is missing. */
 export async function loadPhotoUri(id: string, variant: PhotoVariant): Promise<string | null> {
   const key = blobKey(id, variant);
-  const blob = await (await openBlobs()).get('files', key);
-  if (!blob) return null;
-  const uri = uris.get(key) ?? URL.createObjectURL(blob);
+  const bytes = await (await openBlobs()).get('files', key);
+  if (!bytes) return null;
+  const uri = uris.get(key) ?? URL.createObjectURL(new Blob([bytes], { type: 'image/jpeg' }));
   uris.set(key, uri);
   if (uris.size > MAX_URIS) revoke(uris.keys().next().value!);
   return uri;

@@ -14,7 +14,7 @@ async function lastEntry(file: ReadableFile) {
 
 async function zipOf(count: number, now = NOW): Promise<Buffer> {
   const chunks: Uint8Array[] = [];
-  const zip = createZipWriter(async (chunk) => void chunks.push(chunk), now);
+  const zip = createZipWriter(async (chunk) => void chunks.push(chunk.slice()), now);
   for (let index = 1; index <= count; index++) await zip.add(`${index}`, Buffer.from(`#${index}`));
   await zip.finish();
   return Buffer.concat(chunks);

@@ -21,7 +21,7 @@ export function fileOf(bytes: Uint8Array): ReadableFile {
 
 export async function exportBytes(store: Store, job?: Job): Promise<Buffer> {
   const chunks: Uint8Array[] = [];
-  await exportBackup(store, nodeBackupTools, async (chunk) => void chunks.push(chunk), job);
+  await exportBackup(store, nodeBackupTools, async (chunk) => void chunks.push(chunk.slice()), job);
   return Buffer.concat(chunks);
 }
 

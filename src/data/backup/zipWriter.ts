@@ -15,23 +15,24 @@ const [EARLIEST, LATEST] = [Date.UTC(1981, 0), Date.UTC(2099, 0)];
 /** Streams a zip whose entries are stored: compressing gains nothing on JPEGs. */
 export function createZipWriter(write: WriteBytes, now: number): ZipWriter {
   const mtime = Math.min(Math.max(now, EARLIEST), LATEST);
-  let chunks: Uint8Array[] = [];
-  let buffered = 0;
+  const chunks: Uint8Array[] = [];
   const zip = new Zip((error, chunk) => {
     if (error) throw error;
     chunks.push(chunk);
-    buffered += chunk.length;
   });
+  const buffer = new Uint8Array(BYTES_PER_WRITE);
+  let filled = 0;
 
-  function flush(): Promise<void> {
-    const joined = new Uint8Array(buffered);
-    let offset = 0;
-    for (const chunk of chunks) {
-      joined.set(chunk, offset);
-      offset += chunk.length;
+  async function drain(): Promise<void> {
+    for (let rest of chunks.splice(0)) {
+      while (rest.length > 0) {
+        const piece = rest.subarray(0, buffer.length - filled);
+        buffer.set(piece, filled);
+        rest = rest.subarray(piece.length);
+        filled = (filled + piece.length) % buffer.length;
+        if (filled === 0) await write(buffer);
+      }
     }
-    [chunks, buffered] = [[], 0];
-    return write(joined);
   }
 
   return {
@@ -46,11 +47,12 @@ export function createZipWriter(write: WriteBytes, now: number): ZipWriter {
       };
       zip.add(entry);
       entry.ondata?.(null, bytes as Uint8Array<ArrayBuffer>, true);
-      if (buffered >= BYTES_PER_WRITE) await flush();
+      await drain();
     },
-    finish() {
+    async finish() {
       zip.end();
-      return flush();
+      await drain();
+      if (filled > 0) await write(buffer.subarray(0, filled));
     },
   };
 }

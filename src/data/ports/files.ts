@@ -14,7 +14,7 @@ export interface PickedFile extends ReadableFile {
   release(): Promise<void>;
 }
 
-/** Appends to a file. Wait for one call before making the next. */
+/** Appends to a file. Wait for each call; after it, the caller may reuse `bytes`. */
 export type WriteBytes = (bytes: Uint8Array) => Promise<void>;
 
 /** A file to hand to the user. If `writeTo` fails, nothing is handed over or left behind. */

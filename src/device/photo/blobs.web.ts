@@ -3,7 +3,8 @@ import { openDB, type DBSchema, type IDBPDatabase } from 'idb';
 import type { PhotoVariant } from '@/domain/photo';
 
 interface Schema extends DBSchema {
-  files: { key: string; value: Blob };
+  // Bytes, not Blobs: each Blob takes a file of its own, and holds memory until it is collected.
+  files: { key: string; value: Uint8Array<ArrayBuffer> };
 }
 
 let opening: Promise<IDBPDatabase<Schema>> | undefined;

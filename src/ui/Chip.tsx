@@ -1,11 +1,11 @@
 import type { LucideIcon } from 'lucide-react-native';
 import Check from 'lucide-react-native/icons/check';
 import type { ReactElement, ReactNode } from 'react';
-import { ScrollView, View, type ViewProps } from 'react-native';
+import { ScrollView, useWindowDimensions, View, type ViewProps } from 'react-native';
 
 import { Icon } from './Icon';
 import { Text } from './Text';
-import { space, themedStyles, TOUCH_TARGET } from './theme';
+import { MAX_WIDTH, space, themedStyles, TOUCH_TARGET } from './theme';
 import { Touchable, type TouchableProps } from './Touchable';
 
 interface ChipProps extends Omit<TouchableProps, 'children'> {
@@ -58,10 +58,12 @@ export function ChipGroup(props: ViewProps): ReactElement {
 /** One line of chips that scrolls sideways, out to the edges of a padded parent. */
 export function ChipStrip({ children }: { children: ReactNode }): ReactElement {
   const styles = useStyles();
+  // A mouse cannot swipe, so it needs the bar.
+  const isDesktop = useWindowDimensions().width > MAX_WIDTH.reading;
   return (
     <ScrollView
       horizontal
-      showsHorizontalScrollIndicator={false}
+      showsHorizontalScrollIndicator={isDesktop}
       keyboardShouldPersistTaps="handled"
       style={styles.strip}
       contentContainerStyle={styles.stripContent}

@@ -7,9 +7,9 @@ const LIMITS = {
   smallestArea: 0.03,
   largestArea: 0.9,
   /** How wide, in pixels along the outline, the band is that the network is unsure of. */
-  doubt: 4.2,
+  doubt: 4.5,
   /** The same for the band on which the views disagree. */
-  disagreement: 1.3,
+  disagreement: 1.4,
 };
 
 export function measureMask(

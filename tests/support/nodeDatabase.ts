@@ -2,6 +2,18 @@ import BetterSqlite from 'better-sqlite3';
 
 import type { Database, SqlValue } from '@/data/ports/database';
 
+/** What would be garbage on the web must not pass here, except in the tests' own table dumps. */
+function refuseBlobs(sql: string, rows: object[]): object[] {
+  if (/^SELECT \* FROM \w+$/.test(sql)) return rows;
+  if (
+    rows.length > 1 &&
+    rows.some((row) => Object.values(row).some((value) => Buffer.isBuffer(value)))
+  ) {
+    throw new Error('On the web, BLOBs in several rows overwrite each other. Select hex().');
+  }
+  return rows;
+}
+
 /** Real SQLite for Node: in memory, at a path, or a copy of a database file's bytes. */
 export function openNodeDatabase(source: string | Uint8Array = ':memory:'): Database {
   const db = new BetterSqlite(typeof source === 'string' ? source : Buffer.from(source));
@@ -10,7 +22,7 @@ export function openNodeDatabase(source: string | Uint8Array = ':memory:'): Data
   return {
     run: async (sql, params = []) => db.prepare(sql).run(...params).changes,
     all: async <Row>(sql: string, params: SqlValue[] = []) =>
-      db.prepare(sql).all(...params) as Row[],
+      refuseBlobs(sql, db.prepare(sql).all(...params) as object[]) as Row[],
     exec: async (sql) => void db.exec(sql),
     serialize: async () => new Uint8Array(db.serialize()),
     close: async () => void db.close(),

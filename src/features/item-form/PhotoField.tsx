@@ -83,7 +83,7 @@ const useStyles = themedStyles((colors) => ({
     justifyContent: 'center',
     backgroundColor: colors.tile,
   },
-  tile: { alignSelf: 'center', aspectRatio: TILE_ASPECT },
+  tile: { alignSelf: 'center', aspectRatio: TILE_ASPECT, backgroundColor: 'transparent' },
   edit: {
     position: 'absolute',
     right: space.sm,

@@ -35,6 +35,10 @@ const IS_IN_USE = PHOTO_COLUMNS.map(
     `photo_id IN (SELECT ${column} FROM ${table} WHERE ${column} IN photo_trash)`,
 ).join(' OR ');
 
+export async function takeUsedOffTrash(tx: Sql): Promise<void> {
+  await tx.run(`DELETE FROM photo_trash WHERE ${IS_IN_USE}`);
+}
+
 /** Removes the listed photos that no row uses. It never scans the photo folder. */
 export async function emptyTrash(db: Sql, photos: PhotoStore): Promise<void> {
   const listed = await db.all<{ photo_id: string; in_use: number }>(

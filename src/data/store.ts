@@ -2,7 +2,7 @@ import type { Today } from '@/domain/day';
 import type { PreparedPhoto } from '@/domain/photo';
 
 import { migrate } from './migrations';
-import { emptyTrash, listAsTrash, TRASH_TRIGGERS } from './photoTrash';
+import { emptyTrash, listAsTrash, takeUsedOffTrash, TRASH_TRIGGERS } from './photoTrash';
 import { todayOn, type Clock } from './ports/clock';
 import type { Database, Sql } from './ports/database';
 import type { PhotoStore } from './ports/photoStore';
@@ -108,7 +108,12 @@ export async function openStore({ database: db, ...ports }: StorePorts): Promise
             await inTransaction(db, () => listAsTrash(db, photos.ids));
             await photos.writeTo(ports.photos);
           }
-          result = await inTransaction(db, () => work(transaction()));
+          result = await inTransaction(db, async () => {
+            const value = await work(transaction());
+            // This leaves the trash empty after a plain save, which spares it one more commit.
+            if (photos) await takeUsedOffTrash(db);
+            return value;
+          });
         } catch (error) {
           throw explainFailedWrite(error);
         } finally {

@@ -4,6 +4,7 @@ import {
   openDatabaseAsync,
   type SQLiteDatabase,
   type SQLiteExecuteAsyncResult,
+  type SQLiteStatement,
 } from 'expo-sqlite';
 
 import type { Database, SqlValue } from '@/data/ports/database';
@@ -16,17 +17,24 @@ function fileName(setAside: number): string {
 }
 
 function adapt(db: SQLiteDatabase): Database {
+  // Statements not in use. Each call crosses to another thread, and reuse saves two of five.
+  // Closing the database finalizes them.
+  const prepared = new Map<string, SQLiteStatement[]>();
+
   async function execute<Row, T>(
     sql: string,
     params: SqlValue[],
     collect: (result: SQLiteExecuteAsyncResult<Row>) => T | Promise<T>,
   ): Promise<T> {
-    const statement = await db.prepareAsync(sql);
+    const statement = prepared.get(sql)?.pop() ?? (await db.prepareAsync(sql));
     try {
-      return await collect(await statement.executeAsync<Row>(params));
-    } finally {
+      const result = await collect(await statement.executeAsync<Row>(params));
+      prepared.set(sql, [...(prepared.get(sql) ?? []), statement]);
+      return result;
+    } catch (error) {
       // Finalizing a failed statement fails too, with a message that would hide the cause.
       await statement.finalizeAsync().catch(() => undefined);
+      throw error;
     }
   }
   return {

@@ -11,6 +11,7 @@ import {
 import { View } from 'react-native';
 
 import type { VirtualGridProps } from './gridProps';
+import { watchScrolling } from './watchScrolling.web';
 
 // FlashList is not used here. In a browser its recycled cells are out of order for the keyboard
 // and screen readers, and it loses its place while another screen hides it.
@@ -53,6 +54,8 @@ export function VirtualGrid<T extends { id: string }>({
     scrollMargin: headerHeight,
     overscan: isSettled ? SPARE_ROWS : 0,
     useFlushSync: false,
+    observeElementOffset: ({ scrollElement }, report) =>
+      scrollElement ? watchScrolling(scrollElement, report) : undefined,
     // Everything measures zero while the screen is hidden, so the last real size stands.
     observeElementRect: (instance, report) =>
       observeElementRect(instance, (rect) => rect.height > 0 && report(rect)),
@@ -66,7 +69,14 @@ export function VirtualGrid<T extends { id: string }>({
     if (virtualizer.scrollOffset) scroller.current?.scrollTo({ top: 0 });
   }, [virtualizer, viewKey]);
 
-  const rows = virtualizer.getVirtualItems();
+  // While scrolling, new rows are drawn in slices between frames. The spare rows cover the wait.
+  const wanted = virtualizer.getVirtualItems();
+  const lagging = useDeferredValue(wanted);
+  const { startIndex = 0, endIndex = 0 } = virtualizer.range ?? {};
+  const fillsScreen = [startIndex, endIndex].every((row) =>
+    lagging.some(({ index }) => index === row),
+  );
+  const rows = virtualizer.isScrolling && fillsScreen ? lagging : wanted;
   const rowStyle = { ...ROW, gridTemplateColumns: `repeat(${columns}, minmax(0, 1fr))` };
   const spacer: CSSProperties = {
     boxSizing: 'border-box',

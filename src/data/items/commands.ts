@@ -6,6 +6,7 @@ import type { PreparedPhoto } from '@/domain/photo';
 import { requireRoom } from '../limits';
 import { insertRows, LIST, list, updateRows, type Row } from '../sql';
 import { stagePhotos, type Store, type Transaction } from '../store';
+import { readFingerprint } from './photos';
 import { readItem } from './reads';
 
 export const PHOTO_REQUIRED = 'Add a photo of the item.';
@@ -89,12 +90,14 @@ export function saveItem(
         return insertItems(tx, [{ id, input, photoId, photoFingerprint: photo.fingerprint }]);
       }
       const fields = checkItem(input, latestPurchaseDay(before, tx.today.day));
+      // Turning or cropping a cut-out keeps the photo that it was cut from.
+      const isRetouched = photo?.fingerprint === (await readFingerprint(tx, before.photoId));
       await changeItems(tx, [id], {
         ...fieldColumns(fields),
         // A sample that gets the user's own photo is theirs from then on.
         ...(photo && {
           photo_id: photoId,
-          original_photo_id: null,
+          original_photo_id: isRetouched ? before.originalPhotoId : null,
           photo_fingerprint: photo.fingerprint,
           is_sample: false,
         }),

@@ -16,7 +16,7 @@ export function dayNumber(day: Day): number {
   return Date.UTC(+day.slice(0, 4), +day.slice(5, 7) - 1, +day.slice(8, 10)) / MS_PER_DAY;
 }
 
-export function dayFromNumber(days: number): Day {
+function dayFromNumber(days: number): Day {
   return new Date(days * MS_PER_DAY).toISOString().slice(0, 10);
 }
 

@@ -12,7 +12,7 @@ const LIMITS = {
   disagreement: 1.4,
 };
 
-export function measureMask(
+function measureMask(
   { width, values }: Plane,
   opinions: readonly Plane[],
 ): Record<'area' | 'doubt' | 'disagreement', number> {

@@ -1,7 +1,6 @@
 import { useState } from 'react';
 
 import { readDeclutterReview, type DeclutterReview } from '@/data/declutter/reads';
-
 import { useToday } from '@/state/today';
 import { useRead } from '@/state/useRead';
 

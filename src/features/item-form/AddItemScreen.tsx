@@ -3,6 +3,7 @@ import { useEffect, useState, type ReactElement } from 'react';
 
 import { countRows } from '@/data/sql';
 import { roomFor } from '@/domain/plan';
+import { blankValues, valuesOf } from '@/parts/fields/formValues';
 import { useLocale } from '@/state/locale';
 import { useCurrency } from '@/state/preferences';
 import { requestUnlock } from '@/state/unlock';
@@ -11,7 +12,6 @@ import { useItem } from '@/state/wardrobe';
 import { goBack, Screen } from '@/ui/Screen';
 import { toast } from '@/ui/toast';
 
-import { blankValues, valuesOf } from '@/parts/fields/formValues';
 import { ItemForm } from './ItemForm';
 import { useResumedDraft } from './useResumedDraft';
 

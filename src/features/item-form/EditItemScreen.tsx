@@ -1,13 +1,13 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 
+import { valuesOf } from '@/parts/fields/formValues';
 import { MissingItem } from '@/parts/item/MissingItem';
 import { useLocale } from '@/state/locale';
 import { useCurrency } from '@/state/preferences';
 import { useItem } from '@/state/wardrobe';
 import { Screen } from '@/ui/Screen';
 
-import { valuesOf } from '@/parts/fields/formValues';
 import { ItemForm } from './ItemForm';
 import { useResumedDraft } from './useResumedDraft';
 

@@ -7,6 +7,9 @@ import { setPreference } from '@/data/preferences';
 import type { Item } from '@/domain/item';
 import { latestPurchaseDay } from '@/domain/itemInput';
 import { CategoryField, ColorField } from '@/parts/fields/choices';
+import { DetailFields, type ChangeValues } from '@/parts/fields/DetailFields';
+import { readValues, type FormValues } from '@/parts/fields/formValues';
+import { usePhotoChoice } from '@/parts/photo/usePhotoChoice';
 import { useLocale } from '@/state/locale';
 import { useToday } from '@/state/today';
 import { useCommand } from '@/state/useCommand';
@@ -17,14 +20,11 @@ import { haptics } from '@/ui/haptics';
 import { Row } from '@/ui/layout';
 import { Screen } from '@/ui/Screen';
 
-import { DetailFields, type ChangeValues } from '@/parts/fields/DetailFields';
 import { DRAFT } from './draft';
-import { readValues, type FormValues } from '@/parts/fields/formValues';
 import { PhotoField } from './PhotoField';
 import { SimilarStrip } from './SimilarStrip';
 import { useFieldAnchors } from './useFieldAnchors';
 import { useGuesses } from './useGuesses';
-import { usePhotoChoice } from '@/parts/photo/usePhotoChoice';
 
 interface ItemFormProps {
   /** The item to change. Without it the form adds one. */

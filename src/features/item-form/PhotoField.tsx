@@ -9,14 +9,13 @@ import { Photo } from '@/parts/photo/Photo';
 import { PhotoEditor } from '@/parts/photo/PhotoEditor';
 import { PhotoSourceButtons } from '@/parts/photo/PhotoSourceButtons';
 import { PreparedPhotoImage } from '@/parts/photo/PreparedPhotoImage';
+import type { PhotoChoice } from '@/parts/photo/usePhotoChoice';
 import { useCommand } from '@/state/useCommand';
 import { IconButton } from '@/ui/Button';
 import { FieldError } from '@/ui/Field';
 import { Icon } from '@/ui/Icon';
 import { Column } from '@/ui/layout';
 import { RADIUS, space, themedStyles, TILE_ASPECT, useColors } from '@/ui/theme';
-
-import type { PhotoChoice } from '@/parts/photo/usePhotoChoice';
 
 interface PhotoFieldProps {
   choice: PhotoChoice;

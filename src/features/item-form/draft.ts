@@ -1,5 +1,4 @@
 import type { Preference } from '@/data/preferences';
-
 import type { FormValues } from '@/parts/fields/formValues';
 
 /** The form as it stood when the camera opened, since Android may restart the app meanwhile. */

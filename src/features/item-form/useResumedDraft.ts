@@ -1,10 +1,10 @@
 import { useEffect, useState } from 'react';
 
 import { readPreference, setPreference } from '@/data/preferences';
+import type { FormValues } from '@/parts/fields/formValues';
 import { useStore } from '@/state/useStore';
 
 import { DRAFT } from './draft';
-import type { FormValues } from '@/parts/fields/formValues';
 
 /** Takes over the draft that a restart left for this form. Undefined until it is known. */
 export function useResumedDraft(editedId: string | null): { values?: FormValues } | undefined {

@@ -4,13 +4,13 @@ import type { ReactElement } from 'react';
 import type { Day } from '@/domain/day';
 import type { FieldMessages } from '@/domain/errors';
 import { toggled } from '@/domain/toggle';
-import { CompletingField } from './CompletingField';
-import { DateField } from './DateField';
-import { TagsField } from './TagsField';
 import { Chip, ChipGroup } from '@/ui/Chip';
 import { Field } from '@/ui/Field';
 import { Column } from '@/ui/layout';
 
+import { CompletingField } from './CompletingField';
+import { DateField } from './DateField';
+import { TagsField } from './TagsField';
 import type { FormValues } from './formValues';
 
 export type ChangeValues = (recipe: (values: FormValues) => unknown) => void;

@@ -3,7 +3,7 @@ import { type } from 'arktype';
 import { COLLECTION_NAME_LENGTH } from './collection';
 import { accepted, boundedText } from './validate';
 
-const collectionNameRule = boundedText('A name', COLLECTION_NAME_LENGTH, 'Type a name.');
+export const collectionNameRule = boundedText('A name', COLLECTION_NAME_LENGTH, 'Type a name.');
 const collection = type({ name: collectionNameRule });
 
 /** The trimmed name, or `InvalidInput`. */

@@ -1,6 +1,7 @@
 import { type } from 'arktype';
 
-import { COLLECTION_KINDS, COLLECTION_NAME_LENGTH } from '@/domain/collection';
+import { COLLECTION_KINDS } from '@/domain/collection';
+import { collectionNameRule } from '@/domain/collectionInput';
 import { ARCHIVE_REASONS } from '@/domain/item';
 import { itemRules } from '@/domain/itemInput';
 import { noteRule } from '@/domain/outfitInput';
@@ -55,7 +56,7 @@ export const BACKUP_TABLES = {
   collections: {
     id,
     kind: type.enumerated(...COLLECTION_KINDS),
-    name: boundedText('A name', COLLECTION_NAME_LENGTH),
+    name: collectionNameRule,
     created_at: timestamp,
   },
   collection_items: { collection_id: id, item_id: id, packed: flag },

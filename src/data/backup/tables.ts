@@ -6,7 +6,7 @@ import { ARCHIVE_REASONS } from '@/domain/item';
 import { itemRules } from '@/domain/itemInput';
 import { noteRule } from '@/domain/outfitInput';
 import { tagNameRule } from '@/domain/tagInput';
-import { boundedText, calendarDay } from '@/domain/validate';
+import { calendarDay } from '@/domain/validate';
 
 import { CURRENCY } from '../preferences';
 import { timestamp } from './format';

@@ -43,14 +43,14 @@ export function openDeviceStore(database: Database): Promise<Store> {
 }
 
 /** Call it again to retry after a failure. */
-export async function openSession(ready?: Promise<unknown>): Promise<void> {
+export async function openSession(): Promise<void> {
   try {
     const database = (connection = await openDatabase());
     const store = await openDeviceStore(database);
     const onboarded = await store.read((db) => readPreference(db, ONBOARDED));
     store.onDamage((error) => void fail(error));
     followCommits(store);
-    await Promise.all([ready, prefetchFirstScreen(store)]);
+    await prefetchFirstScreen(store);
     if (connection !== database) return; // Those first reads found damage.
     session.set({ state: 'ready', store, onboarded });
     void sweepLeftovers();
@@ -60,9 +60,13 @@ export async function openSession(ready?: Promise<unknown>): Promise<void> {
 }
 
 export async function startSession(): Promise<void> {
-  const ready = Promise.all([readyOffline(), startEntitlement()]);
-  await becomeSoleInstance(() => session.set({ state: 'open-elsewhere' }));
-  await openSession(ready);
+  // An update takes over only while the old build has no request open, so the database waits.
+  await Promise.all([
+    readyOffline(),
+    startEntitlement(),
+    becomeSoleInstance(() => session.set({ state: 'open-elsewhere' })),
+  ]);
+  await openSession();
 }
 
 /** If this cannot be stored, the slides show again at the next launch and no harm is done. */

@@ -1,6 +1,7 @@
 import type { PhotoStore } from '@/data/ports/photoStore';
 
 import { blobKey, openBlobs, photoIdOf } from './photo/blobs.web';
+import { openBulkReader } from './photo/bulkReader.web';
 import { forgetPhotoUri } from './photoUri.web';
 
 let askedToPersist = false;
@@ -38,4 +39,6 @@ export const photoStore: PhotoStore = {
     );
     await Promise.all([...deletions, tx.done]);
   },
+
+  openBulkReader: () => openBulkReader(),
 };

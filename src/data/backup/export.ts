@@ -4,6 +4,7 @@ import { SCHEMA_VERSION } from '../migrations';
 import type { BackupTools } from '../ports/backupTools';
 import type { Database } from '../ports/database';
 import type { WriteBytes } from '../ports/files';
+import type { BulkReader } from '../ports/photoStore';
 import type { Store } from '../store';
 import {
   checksumOf,
@@ -50,19 +51,21 @@ export function exportBackup(
     await zip.add(DATABASE_FILE, database);
 
     const missing = new Set<string>();
+    const reader: BulkReader = store.photos.openBulkReader?.() ?? store.photos;
     await pipeline(
       photoFiles(await readPhotoIds(db)),
       job,
       async (file) => {
-        const bytes = await store.photos.read(file.photoId, file.variant);
+        const bytes = await reader.read(file.photoId, file.variant);
         return { ...file, bytes, checksum: bytes && (await checksumOf(tools, bytes)) };
       },
       async ({ photoId, name, bytes, checksum }) => {
         manifest.files[name] = checksum;
-        if (bytes === null) missing.add(photoId);
-        else await zip.add(name, bytes);
+        if (bytes === null) return void missing.add(photoId);
+        await zip.add(name, bytes);
+        reader.release?.(bytes);
       },
-    );
+    ).finally(() => reader.close?.());
 
     await zip.add(MANIFEST_FILE, strToU8(JSON.stringify(manifest, null, 1)));
     await zip.finish();

@@ -5,21 +5,15 @@ import { describeSomePhotos } from '@/data/recognition/describePhotos';
 import { readExamples } from '@/data/recognition/reads';
 import type { Store } from '@/data/store';
 import type { PreparedPhoto } from '@/domain/photo';
-import type { Descriptor } from '@/domain/recognition/descriptor';
-import { guess, type Guess } from '@/domain/recognition/guess';
+import { guess, type Recognition } from '@/domain/recognition/guess';
 
 /** Loaded on first use, so that a launch pays nothing for the runtime. */
 export async function loadRecognizer(): Promise<Recognizer> {
   return (await import('@/device/recognizer')).recognizer;
 }
 
-export interface Recognition {
-  guess: Guess;
-  descriptor: Descriptor;
-}
-
 /** Null if the photo is unreadable or the model cannot run: nothing may depend on a guess. */
-async function recognize(store: Store, thumb: Uint8Array): Promise<Recognition | null> {
+export async function recognize(store: Store, thumb: Uint8Array): Promise<Recognition | null> {
   try {
     const [analysis, examples] = await Promise.all([
       loadRecognizer().then((recognizer) => recognizer.analyze(thumb)),
@@ -39,10 +33,6 @@ export function recognizePhoto(store: Store, photo: PreparedPhoto): Promise<Reco
   const recognition = recognized.get(photo) ?? recognize(store, photo.thumb);
   recognized.set(photo, recognition);
   return recognition;
-}
-
-export async function guessPhoto(store: Store, thumb: Uint8Array): Promise<Guess | null> {
-  return (await recognize(store, thumb))?.guess ?? null;
 }
 
 const onePassAtATime = pLimit(1);

@@ -4,8 +4,9 @@ import { readDescribedItems, type DescribedItem } from '@/data/recognition/reads
 import type { Item } from '@/domain/item';
 import type { PreparedPhoto } from '@/domain/photo';
 import { closest, type Descriptor } from '@/domain/recognition/descriptor';
+import type { Recognition } from '@/domain/recognition/guess';
 
-import { describePhotos, recognizePhoto, type Recognition } from './recognition';
+import { describePhotos, recognizePhoto } from './recognition';
 import { useRead } from './useRead';
 import { useStore } from './useStore';
 import { useItems } from './wardrobe';

@@ -10,7 +10,8 @@ import { readTags } from '@/data/tags/reads';
 import { addDays, MS_PER_DAY } from '@/domain/day';
 import { FREE_LIMITS, LimitError, roomFor, type Lock } from '@/domain/plan';
 
-import { addItem, fakePhoto, itemInput, testStore, TODAY } from '../support/testStore';
+import { itemInput } from '../support/items';
+import { addItem, fakePhoto, testStore, TODAY } from '../support/testStore';
 
 const times = <T>(count: number, make: (index: number) => Promise<T>) =>
   Array.from({ length: count }, (_, index) => make(index));

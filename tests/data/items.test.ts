@@ -7,7 +7,8 @@ import { saveCutOut } from '@/data/recognition/commands';
 import { createTag, deleteTag } from '@/data/tags/commands';
 import type { ItemInput } from '@/domain/itemInput';
 
-import { addItem, fakePhoto, itemInput, testStore, TODAY } from '../support/testStore';
+import { itemInput } from '../support/items';
+import { addItem, fakePhoto, testStore, TODAY } from '../support/testStore';
 
 test('an item comes back as it was saved, trimmed, with its wears', async () => {
   const { store } = await testStore();

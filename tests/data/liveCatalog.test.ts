@@ -10,7 +10,8 @@ import { readTags } from '@/data/tags/reads';
 import { addDays } from '@/domain/day';
 import { UserError } from '@/domain/errors';
 
-import { addItem, itemInput, testStore, TODAY } from '../support/testStore';
+import { itemInput } from '../support/items';
+import { addItem, testStore, TODAY } from '../support/testStore';
 
 test('after any commands, the live catalog is what a full read gives', async () => {
   const steps = fc.array(fc.tuple(fc.nat(1000), fc.nat(1000), fc.boolean()), {

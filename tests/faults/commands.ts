@@ -19,8 +19,9 @@ import type { Guess } from '@/domain/recognition/guess';
 
 import { restoreBytes } from '../support/backups';
 import type { FilledIds } from '../support/everyTable';
+import { itemInput } from '../support/items';
 import { readCsv } from '../support/sheets';
-import { fakePhoto, itemInput, TODAY } from '../support/testStore';
+import { fakePhoto, TODAY } from '../support/testStore';
 
 type Step = (store: Store, given: FilledIds & { backup: Uint8Array }) => Promise<unknown>;
 
@@ -51,7 +52,7 @@ export const SWEPT_COMMANDS: Record<string, SweptCommand> = {
   'addWaitingPhotos (new)': (store) => addWaitingPhotos(store, [incoming], 'USD'),
   'addWaitingPhotos (replace)': (store, { waiting }) => addWaitingPhotos(store, [{ ...incoming, entryId: waiting }], 'USD'),
   changeWaiting: (store, { waiting }) => changeWaiting(store, [waiting], { color: 'red', addTags: ['Silk'] }),
-  storeGuesses: (store, { scarfPhoto }) => storeGuesses(store, new Map([[scarfPhoto, guess]])),
+  storeGuesses: (store, { scarfPhoto }) => storeGuesses(store, new Map([[scarfPhoto, { guess, descriptor: Int8Array.of(1) }]])),
   removeWaiting: (store, { waiting }) => removeWaiting(store, [waiting]),
   saveWaiting: (store) => saveWaiting(store),
   importRows: {

@@ -13,8 +13,9 @@ import { readTags } from '@/data/tags/reads';
 import { UserError } from '@/domain/errors';
 
 import { exportBytes, restoreBytes } from '../support/backups';
+import { itemInput } from '../support/items';
 import { openNodeDatabase } from '../support/nodeDatabase';
-import { fakePhoto, itemInput, testStore, TODAY } from '../support/testStore';
+import { fakePhoto, testStore, TODAY } from '../support/testStore';
 import * as naive from './naiveWardrobe';
 
 interface Model {

@@ -2,8 +2,9 @@ import { saveItem, deleteItems } from '@/data/items/commands';
 import type { PhotoStore } from '@/data/ports/photoStore';
 import { openStore } from '@/data/store';
 
+import { itemInput } from '../support/items';
 import { openNodeDatabase } from '../support/nodeDatabase';
-import { fakePhoto, itemInput, NOW } from '../support/testStore';
+import { fakePhoto, NOW } from '../support/testStore';
 
 const bytesOf = async (reading: Promise<Uint8Array | null>) => {
   const bytes = await reading;

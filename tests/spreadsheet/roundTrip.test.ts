@@ -13,9 +13,9 @@ import { saveWaiting } from '@/data/waiting/save';
 import { CATEGORIES, COLORS } from '@/domain/item';
 import { itemsCsv, outfitLogCsv } from '@/domain/spreadsheet/exports';
 
-import { anItem } from '../support/items';
+import { anItem, itemInput } from '../support/items';
 import { readCsv } from '../support/sheets';
-import { addItem, fakePhoto, itemInput, testStore } from '../support/testStore';
+import { addItem, fakePhoto, testStore } from '../support/testStore';
 
 const PIECES = [...`=+-@',;|"é👕a7 `, 'n/a', 'Total', 'Name'];
 const text = (most: number) =>

@@ -1,13 +1,9 @@
 import type { Item } from '@/domain/item';
+import type { ItemInput } from '@/domain/itemInput';
 
-/** An item for pure rules, without a database. */
-export function anItem(fields: Partial<Item> = {}): Item {
-  const id = fields.id ?? fields.name ?? 'item';
+export function itemInput(fields: Partial<ItemInput> = {}): ItemInput {
   return {
-    id,
     name: '',
-    photoId: `photo-${id}`,
-    originalPhotoId: null,
     category: 'top',
     color: null,
     brand: '',
@@ -18,6 +14,19 @@ export function anItem(fields: Partial<Item> = {}): Item {
     earlierWears: 0,
     favorite: false,
     tagIds: [],
+    ...fields,
+  };
+}
+
+/** An item for pure rules, without a database. */
+export function anItem(fields: Partial<Item> = {}): Item {
+  const id = fields.id ?? fields.name ?? 'item';
+  return {
+    id,
+    ...itemInput(),
+    category: 'top',
+    photoId: `photo-${id}`,
+    originalPhotoId: null,
     status: 'active',
     archiveReason: null,
     archivedOn: null,

@@ -5,6 +5,7 @@ import { openStore, type Store } from '@/data/store';
 import type { ItemInput } from '@/domain/itemInput';
 import type { PreparedPhoto } from '@/domain/photo';
 
+import { itemInput } from './items';
 import { memoryPhotos } from './memoryPhotos';
 import { openNodeDatabase } from './nodeDatabase';
 
@@ -32,23 +33,6 @@ export async function testStore(
 export function fakePhoto(label: string = randomUUID()): PreparedPhoto {
   const bytes = (variant: string) => new TextEncoder().encode(`${variant} of ${label}`);
   return { full: bytes('full'), thumb: bytes('thumb'), fingerprint: label };
-}
-
-export function itemInput(fields: Partial<ItemInput> = {}): ItemInput {
-  return {
-    name: '',
-    category: 'top',
-    color: null,
-    brand: '',
-    size: '',
-    priceCents: null,
-    currency: 'USD',
-    purchaseDate: null,
-    earlierWears: 0,
-    favorite: false,
-    tagIds: [],
-    ...fields,
-  };
 }
 
 export async function addItem(store: Store, fields: Partial<ItemInput> = {}, photo = fakePhoto()) {

@@ -1,4 +1,5 @@
 import { readCatalog } from '@/data/items/reads';
+import { countUndescribedItems, readDescribedItems } from '@/data/recognition/reads';
 import { importRows } from '@/data/spreadsheet/commands';
 import type { Store } from '@/data/store';
 import { createTag } from '@/data/tags/commands';
@@ -29,8 +30,25 @@ const blueDress = (sure: boolean): Guess => ({
 
 async function guessAll(store: Store, ...guesses: Guess[]) {
   const entries = await list(store);
-  await storeGuesses(store, new Map(guesses.map((g, at) => [entries[at]?.photoId ?? '', g])));
+  const recognized = guesses.map(
+    (guess, at) => [entries[at]?.photoId ?? '', { guess, descriptor: Int8Array.of(-at) }] as const,
+  );
+  await storeGuesses(store, new Map(recognized));
 }
+
+test('a photo that was guessed while it waited is not analyzed again once saved', async () => {
+  const { store, database } = await testStore();
+  const [removed = '', kept] = await addPhotos(store, 'a.jpg', 'b.jpg');
+  await guessAll(store, blueDress(true), blueDress(true));
+  await removeWaiting(store, [removed]);
+  await saveWaiting(store);
+
+  expect(await store.read(countUndescribedItems)).toBe(0);
+  expect(await store.read(readDescribedItems)).toEqual([
+    { id: kept, descriptor: Int8Array.of(-1) },
+  ]);
+  expect(await database.all('SELECT 1 FROM photo_descriptors')).toHaveLength(1);
+});
 
 test('complete entries become items with their photos, and the others keep waiting', async () => {
   const { store, photos } = await testStore();

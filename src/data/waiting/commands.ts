@@ -1,9 +1,10 @@
 import type { ItemFields } from '@/domain/item';
 import { checkItem, itemRules } from '@/domain/itemInput';
-import type { Guess } from '@/domain/recognition/guess';
+import type { Recognition } from '@/domain/recognition/guess';
 import { checkTagName } from '@/domain/tagInput';
 import { blankArrival, distinctTags, type WaitingFields } from '@/domain/waiting';
 
+import { putDescriptors } from '../recognition/describePhotos';
 import { LIST, list, updateRows } from '../sql';
 import type { Store, Transaction } from '../store';
 import { WAITING_ONLY } from './arrivals';
@@ -59,9 +60,18 @@ export function changeWaiting(
   }, WAITING_ONLY);
 }
 
-/** Takes guesses by photo id. A field that is chosen already is never counted as unsure. */
-export function storeGuesses(store: Store, guesses: ReadonlyMap<string, Guess>): Promise<void> {
+/**
+ * Takes guesses by photo id. A field that is chosen already is never counted as unsure.
+ * The descriptors are kept, so that a saved photo is not analyzed again.
+ */
+export function storeGuesses(
+  store: Store,
+  recognized: ReadonlyMap<string, Recognition>,
+): Promise<void> {
+  const guesses = [...recognized].map(([id, { guess }]) => [id, guess] as const);
+  const descriptors = [...recognized].map(([id, { descriptor }]) => [id, descriptor] as const);
   return store.write(async (tx) => {
+    await putDescriptors(tx, new Map(descriptors));
     await tx.run(
       `UPDATE waiting_items SET guesses = json_set(guess.value,
          '$.category.sure', json(iif(category IS NULL, guess.value -> '$.category.sure', 'true')),

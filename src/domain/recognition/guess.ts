@@ -14,6 +14,11 @@ export interface Guess {
   color: Ranked<Color>;
 }
 
+export interface Recognition {
+  guess: Guess;
+  descriptor: Descriptor;
+}
+
 /** An item that the user has filed. */
 export interface Example {
   category: Category;

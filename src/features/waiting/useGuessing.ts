@@ -2,23 +2,23 @@ import { useEffect, useRef, useState } from 'react';
 
 import type { Store } from '@/data/store';
 import { storeGuesses } from '@/data/waiting/commands';
-import type { Guess } from '@/domain/recognition/guess';
+import type { Recognition } from '@/domain/recognition/guess';
 import { wantsGuess, type WaitingItem } from '@/domain/waiting';
-import { guessPhoto } from '@/state/recognition';
+import { recognize } from '@/state/recognition';
 import { useStore } from '@/state/useStore';
 
 /** Two rows of tiles: the grid fills in steadily without a write for each photo. */
 const BATCH_SIZE = 6;
 
 async function guessAndStore(store: Store, photoIds: readonly string[]): Promise<void> {
-  const guesses = new Map<string, Guess>();
+  const recognized = new Map<string, Recognition>();
   for (const id of photoIds) {
     const thumb = await store.photos.read(id, 'thumb').catch(() => null);
-    const guess = thumb && (await guessPhoto(store, thumb));
-    if (guess) guesses.set(id, guess);
+    const recognition = thumb && (await recognize(store, thumb));
+    if (recognition) recognized.set(id, recognition);
   }
-  if (guesses.size === 0) return;
-  await storeGuesses(store, guesses);
+  if (recognized.size === 0) return;
+  await storeGuesses(store, recognized);
   // Queues behind the list's refresh, so that a tile stays busy until it shows its guess.
   await store.read(() => Promise.resolve());
 }

@@ -1,6 +1,6 @@
 import type { PhotoStore } from '@/data/ports/photoStore';
 
-import { blobKey, openBlobs, photoIdOf } from './photo/blobs.web';
+import { blobKey, openBlobs, photoIdOf, readBlob } from './photo/blobs.web';
 import { openBulkReader } from './photo/bulkReader.web';
 import { forgetPhotoUri } from './photoUri.web';
 
@@ -21,9 +21,7 @@ export const photoStore: PhotoStore = {
     await (await openBlobs()).put('files', copy, blobKey(id, variant));
   },
 
-  async read(id, variant) {
-    return (await (await openBlobs()).get('files', blobKey(id, variant))) ?? null;
-  },
+  read: (id, variant) => readBlob(blobKey(id, variant)),
 
   async list() {
     return [...new Set((await (await openBlobs()).getAllKeys('files')).map(photoIdOf))];

@@ -1,6 +1,6 @@
 import type { PhotoVariant } from '@/domain/photo';
 
-import { blobKey, openBlobs } from './photo/blobs.web';
+import { blobKey, readBlob } from './photo/blobs.web';
 
 // Several screens of tiles. Revoking an address does not blank a picture that is already drawn.
 const MAX_URIS = 600;
@@ -25,7 +25,7 @@ export function knownPhotoUri(id: string, variant: PhotoVariant): string | undef
 /** Null when the photo is missing. */
 export async function loadPhotoUri(id: string, variant: PhotoVariant): Promise<string | null> {
   const key = blobKey(id, variant);
-  const bytes = await (await openBlobs()).get('files', key);
+  const bytes = await readBlob(key);
   if (!bytes) return null;
   const uri = uris.get(key) ?? URL.createObjectURL(new Blob([bytes], { type: 'image/jpeg' }));
   uris.set(key, uri);

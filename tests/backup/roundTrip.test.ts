@@ -115,6 +115,14 @@ test('a missing photo stops neither the backup nor its restore', async () => {
   );
 });
 
+test('a photo whose file is empty counts as missing', async () => {
+  const { store, photos, ids } = await filledStore();
+  const shirt = await store.read((db) => readItem(db, ids.shirt));
+  await photos.write(shirt!.photoId, 'full', new Uint8Array());
+  const backup = await checkBackup(nodeBackupTools, fileOf(await exportBytes(store)));
+  expect(backup.missingPhotos).toBe(1);
+});
+
 test.each([
   ['compressed', '', {}],
   ['in a top folder', 'Garderobe – été/', {}],

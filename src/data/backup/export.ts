@@ -56,7 +56,9 @@ export function exportBackup(
       photoFiles(await readPhotoIds(db)),
       job,
       async (file) => {
-        const bytes = await reader.read(file.photoId, file.variant);
+        const found = await reader.read(file.photoId, file.variant);
+        // A power cut can leave a file empty.
+        const bytes = found?.length ? found : null;
         return { ...file, bytes, checksum: bytes && (await checksumOf(tools, bytes)) };
       },
       async ({ photoId, name, bytes, checksum }) => {

@@ -21,6 +21,19 @@ export function openBlobs(): Promise<IDBPDatabase<Schema>> {
   return opening;
 }
 
+/** Chromium keeps a large value in a file of its own, and says this if the file is gone or cut short. */
+function isLost({ name, message }: Error): boolean {
+  return name === 'NotReadableError' || message.includes('Failed to read large IndexedDB value');
+}
+
+/** Null when the file is missing. Low memory gives the same error as a cut file, so it tries twice. */
+export async function readBlob(key: string): Promise<Uint8Array<ArrayBuffer> | null> {
+  const read = async () => (await (await openBlobs()).get('files', key)) ?? null;
+  return read()
+    .catch(read)
+    .catch((error: Error) => (isLost(error) ? null : Promise.reject(error)));
+}
+
 export function blobKey(id: string, variant: PhotoVariant): string {
   return `${id}/${variant}`;
 }

@@ -1,6 +1,6 @@
 import { expose, transfer } from 'comlink';
 
-import { openBlobs } from './blobs.web';
+import { readBlob } from './blobs.web';
 
 /** `spent` is sent only so that its memory ends with this worker. */
 export type ReadBlob = (request: {
@@ -8,9 +8,9 @@ export type ReadBlob = (request: {
   spent: ArrayBuffer[];
 }) => Promise<Uint8Array | null>;
 
-const readBlob: ReadBlob = async ({ key }) => {
-  const bytes = await (await openBlobs()).get('files', key);
+const handOver: ReadBlob = async ({ key }) => {
+  const bytes = await readBlob(key);
   return bytes ? transfer(bytes, [bytes.buffer]) : null;
 };
 
-expose(readBlob);
+expose(handOver);

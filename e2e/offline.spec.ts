@@ -84,13 +84,8 @@ test('an update waits for other tabs to close, then replaces the old build and k
     await expect(other.locator('[data-build=next]')).toHaveCount(0);
     await other.close();
 
-    // The browser can count a closed tab for a moment longer, and the next reload then updates.
-    await expect(async () => {
-      await page.reload();
-      await expect(page.locator('[data-build=next]')).toContainText('Add your first item', {
-        timeout: 8000,
-      });
-    }).toPass({ timeout: 45_000 });
+    await page.reload();
+    await expect(page.locator('[data-build=next]')).toContainText('Add your first item');
     await expect.poll(() => page.evaluate(() => caches.keys())).toEqual(['wardrobe-app-next']);
   } finally {
     stop();

@@ -20,6 +20,7 @@ KINDS = {
     "shoes": "shoes", "hat": "accessory", "body": "other", "other": "other",
 }
 CATEGORIES = list(dict.fromkeys(KINDS.values()))
+KIND_TO_CATEGORY = F.one_hot(torch.tensor([CATEGORIES.index(c) for c in KINDS.values()])).float()
 COLORS = ["black", "white", "gray", "beige", "brown", "red", "orange", "yellow", "green", "blue", "purple", "pink"]
 # Photos are held at this multiple of the input size, so that a close crop stays sharp.
 OVERSAMPLING = 1.375
@@ -44,6 +45,13 @@ def read_labels(folder):
         row["photo_count"] = counts[row["photographer"]]
         row["split"] = split_of(row["photographer"], row["photo_count"])
     return rows
+
+
+def sampling_weights(rows, lean):
+    """Leans toward rare kinds and away from prolific photographers."""
+    kinds = Counter(row["kind"] for row in rows)
+    weights = [max(row["photo_count"], 20) ** -0.3 * max(kinds[row["kind"]], 100) ** -0.25 for row in rows]
+    return torch.tensor(weights) ** lean
 
 
 def load_square(folder, photo_id, side):
@@ -112,7 +120,7 @@ class Photos:
         moved = chance(0.45, count) & self.trusted[index]
         image[moved] = torch.lerp(self.random_backgrounds(int(moved.sum())), image[moved], mask[moved])
         inside[moved & chance(0.5, count)] = 1
-        image = occlude(relight(image))
+        image = occlude(relight(image), share=0.25, largest=0.35, fill=0.5)
         return (image - 0.5) * inside + 0.5, mask, turns
 
     def with_other_fabrics(self, index):
@@ -122,13 +130,7 @@ class Photos:
         count, side = int(chosen.sum()), sources.shape[-1]
         if count == 0:
             return sources
-        reach = side // 7
-        middle = slice(side // 2 - reach, side // 2 + reach)
-        fabric = self.pixels[torch.randint(len(self.pixels), (count,)), :3, middle, middle].float()
-        fabric = torch.cat([fabric, fabric.flip(2)], 2)
-        fabric = torch.cat([fabric, fabric.flip(3)], 3).repeat(1, 1, 2, 2)
-        span = int(side * random.uniform(0.55, 1))
-        fabric = F.interpolate(fabric[..., :span, :span], side, mode="bilinear")
+        fabric = random_fabrics(self.pixels[:, :3], count, side)
         own, mask = sources[chosen, :3], sources[chosen, 3:4] / 255
         brightness = own.mean(1, keepdim=True) + 25
         typical = (brightness * mask).sum((2, 3), keepdim=True) / mask.sum((2, 3), keepdim=True)
@@ -143,12 +145,7 @@ class Photos:
         scale = torch.where(close, self.boxes[index, 2] * uniform(0.8, 1.25, count), uniform(0.8, 1.15, count))
         scale *= torch.where(chance(0.06, count), uniform(1.1, 1.6, count), 1)
         angle = turns * math.pi / 2 + torch.randn(count) * torch.where(chance(0.5, count), 0.22, 0.05)
-        rotation = torch.stack([angle.cos(), -angle.sin(), angle.sin(), angle.cos()], 1).view(-1, 2, 2)
-        stretch = uniform(-0.1, 0.1, count).exp()
-        mirror = torch.where(chance(0.5, count), -1, 1)
-        shear = torch.randn(2, count) * 0.05
-        shape = torch.stack([mirror * stretch, shear[0], shear[1], 1 / stretch], 1).view(-1, 2, 2)
-        return torch.cat([shape @ rotation * scale.view(-1, 1, 1), center.unsqueeze(2)], 2)
+        return placements(center, scale, angle, uniform(-0.1, 0.1, count).exp())
 
     def random_backgrounds(self, count):
         real = self.backgrounds[torch.randint(len(self.backgrounds), (count,))].float() / 255
@@ -160,6 +157,27 @@ class Photos:
         tinted += pattern * per_image(uniform(0, 0.15, count) * chance(0.25, count))
         flat = per_image(uniform(0.1, 1.2, count, 1) + torch.randn(count, 3) * 0.1)
         return torch.where(per_image(chance(0.15, count)), flat, tinted).clamp(0, 1)
+
+
+def placements(center, scale, angle, stretch):
+    """The affine map of each view, with some shear, and mirrored half of the time."""
+    count = len(center)
+    rotation = torch.stack([angle.cos(), -angle.sin(), angle.sin(), angle.cos()], 1).view(-1, 2, 2)
+    mirror = torch.where(chance(0.5, count), -1, 1)
+    shear = torch.randn(2, count) * 0.05
+    shape = torch.stack([mirror * stretch, shear[0], shear[1], 1 / stretch], 1).view(-1, 2, 2)
+    return torch.cat([shape @ rotation * scale.view(-1, 1, 1), center.unsqueeze(2)], 2)
+
+
+def random_fabrics(pixels, count, size):
+    """The middles of random photos, mirrored to fill a view."""
+    side = pixels.shape[-1]
+    middle = slice(side // 2 - side // 7, side // 2 + side // 7)
+    fabric = pixels[torch.randint(len(pixels), (count,)), :, middle, middle].float()
+    fabric = torch.cat([fabric, fabric.flip(2)], 2)
+    fabric = torch.cat([fabric, fabric.flip(3)], 3).repeat(1, 1, 2, 2)
+    span = int(side * random.uniform(0.55, 1))
+    return F.interpolate(fabric[..., :span, :span], size, mode="bilinear")
 
 
 def is_crisp(mask):
@@ -215,11 +233,11 @@ def relight(image):
     return (image * per_image(gain) * shade).clamp(0, 1)
 
 
-def occlude(image):
+def occlude(image, share, largest, fill):
     size = image.shape[-1]
     for view in image:
-        if random.random() < 0.25:
-            width, height = (int(size * random.uniform(0.1, 0.35)) for _ in range(2))
+        if random.random() < share:
+            width, height = (int(size * random.uniform(0.1, largest)) for _ in range(2))
             left, top = random.randrange(size - width), random.randrange(size - height)
-            view[:, top : top + height, left : left + width] = 0.5
+            view[:, top : top + height, left : left + width] = fill
     return image

@@ -8,9 +8,10 @@ import torch.nn.functional as F
 
 from dataset import COLORS, Photos, read_labels
 from export import export
-from network import INPUT_SIZE, ColorNamer, Network
+from network import INPUT_SIZE, ColorNamer, load_network
+from sorter import load_sorter
 
-STEPS, BATCH, PIXELS = 3000, 64, 160
+STEPS, BATCH, PIXELS = 2000, 64, 160
 
 
 @torch.no_grad()
@@ -36,7 +37,7 @@ def targets_of(rows):
 
 def fit(samples, targets):
     namer = ColorNamer()
-    optimizer = torch.optim.AdamW(namer.parameters(), weight_decay=0.1)
+    optimizer = torch.optim.AdamW(namer.parameters(), weight_decay=0.3)
     schedule = torch.optim.lr_scheduler.OneCycleLR(optimizer, 0.01, total_steps=STEPS)
     for _ in range(STEPS):
         index = torch.randint(len(samples), (BATCH,))
@@ -72,10 +73,9 @@ def whitener(vectors, floor):
     return layer
 
 
-def finish(data, checkpoint, size, without, folds):
+def finish(data, checkpoint, sorters, size, without, folds):
     torch.manual_seed(0)
-    network = Network().eval()
-    network.load_state_dict(torch.load(checkpoint)["average"])
+    network, sorters = load_network(checkpoint), [load_sorter(file) for file in sorters]
     rows = [row for row in read_labels(data) if row["split"] != "test" and row["kind"] != without]
     rows = [row for index, row in enumerate(rows) if row["colors"] or index % 3 == 0]
     samples, looks, shapes = read_photos(network, Photos(data, rows, size))
@@ -88,7 +88,7 @@ def finish(data, checkpoint, size, without, folds):
         held = [fold_of == fold for fold in range(folds)]
         hits = [hits_of(fit(samples[~out], targets[~out]), samples[out], targets[out]) for out in held]
         print("color acceptable, in the top three:", torch.cat(hits).mean(0).tolist())
-    return export(network, fit(samples, targets), whitener(looks, 3), whitener(shapes, 0.6), size)
+    return export(network, sorters, fit(samples, targets), whitener(looks, 3), whitener(shapes, 0.6), size)
 
 
 if __name__ == "__main__":
@@ -96,6 +96,7 @@ if __name__ == "__main__":
     parser.add_argument("checkpoint", type=Path)
     parser.add_argument("model", type=Path, help="the .tflite file to write")
     parser.add_argument("--data", type=Path, required=True)
+    parser.add_argument("--sorters", type=Path, nargs="*", default=[], help="the files that train_sorters.py wrote")
     parser.add_argument("--size", type=int, default=INPUT_SIZE, help="the size that a snapshot was trained at")
     parser.add_argument("--without", help="the kind that a snapshot has not seen")
     parser.add_argument("--folds", type=int, default=0, help="cross-validate colors by photographer first")

@@ -4,7 +4,7 @@ import torch
 import torch.nn.functional as F
 from torch import nn
 
-from dataset import COLORS, KINDS
+from dataset import COLORS, KIND_TO_CATEGORY, KINDS
 
 INPUT_SIZE = 128
 
@@ -73,6 +73,19 @@ class Network(nn.Module):
         look = self.look(self.hidden(torch.cat([*pooled, shape], 1)).relu_())
         kind = self.kind(F.dropout(shape, 0.15, self.training))
         return {"kind": kind, "turn": self.turn(shape), "mask": mask, "look": look, "shape": shape}
+
+
+def load_network(checkpoint):
+    network = Network().eval()
+    network.load_state_dict(torch.load(checkpoint)["average"])
+    return network
+
+
+def kind_loss(logits, kinds):
+    """`kinds` holds each view's shares of the kinds. A wrong category costs extra."""
+    categories = (logits.softmax(1) @ KIND_TO_CATEGORY + 1e-6).log()
+    wrong_category = -(kinds @ KIND_TO_CATEGORY * categories).sum(1).mean()
+    return F.cross_entropy(logits, kinds, label_smoothing=0.1) + 0.5 * wrong_category
 
 
 class ColorNamer(nn.Module):

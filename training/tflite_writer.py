@@ -6,18 +6,18 @@ import numpy as np
 # name: (BuiltinOperator, BuiltinOptions, version)
 OPERATORS = {
     "ADD": (0, 11, 1), "AVERAGE_POOL_2D": (1, 5, 1), "CONCATENATION": (2, 10, 1), "CONV_2D": (3, 1, 1),
-    "DEPTH_TO_SPACE": (5, 94, 1), "DEQUANTIZE": (6, 0, 3), "LOGISTIC": (14, 0, 1), "MUL": (18, 21, 1),
-    "RESHAPE": (22, 0, 1), "RESIZE_BILINEAR": (23, 15, 3), "PAD": (34, 0, 1), "SUB": (41, 28, 1),
-    "DIV": (42, 29, 1),
+    "DEPTH_TO_SPACE": (5, 94, 1), "DEQUANTIZE": (6, 0, 5), "LOGISTIC": (14, 0, 1), "MAX_POOL_2D": (17, 5, 1),
+    "MUL": (18, 21, 1), "RESHAPE": (22, 0, 1), "RESIZE_BILINEAR": (23, 15, 3), "TANH": (28, 0, 1),
+    "PAD": (34, 0, 1), "SUB": (41, 28, 1), "DIV": (42, 29, 1), "ABS": (101, 0, 1),
 }
-TENSOR_TYPES = {"float32": 0, "float16": 1, "int32": 2}
+TENSOR_TYPES = {"float32": 0, "float16": 1, "int32": 2, "int8": 9}
 
 
 class Graph:
     """Tensors are indexes. A table is a dict from field slot to (scalar type, value)."""
 
     def __init__(self):
-        self.tensors, self.operators = [], []
+        self.tensors, self.operators, self.scales = [], [], {}
 
     def tensor(self, shape, data=None):
         self.tensors.append((list(shape), data))
@@ -29,6 +29,13 @@ class Graph:
     def constant(self, values, dtype):
         data = np.asarray(values).astype(dtype)
         return self.tensor(data.shape, data)
+
+    def quantized(self, values):
+        """A constant in signed bytes, with a scale for each slice of its first axis."""
+        scales = np.abs(values).max((1, 2, 3), keepdims=True).clip(1e-12) / 127
+        tensor = self.constant(np.rint(values / scales), np.int8)
+        self.scales[tensor] = scales.ravel().astype(np.float32)
+        return tensor
 
     def apply(self, name, inputs, shape, options=None):
         output = self.tensor(shape)
@@ -61,12 +68,16 @@ class Graph:
             if data is not None:
                 builder.Prep(16, data.nbytes)
                 buffers.append(table({0: child(builder.CreateByteVector(data.tobytes()))}))
-            tensors.append(table({
+            fields = {
                 0: integers(shape),
                 1: ("Int8", 0 if data is None else TENSOR_TYPES[data.dtype.name]),
                 2: ("Uint32", 0 if data is None else len(buffers) - 1),
                 3: child(builder.CreateString(f"t{index}")),
-            }))
+            }
+            if (scales := self.scales.get(index)) is not None:
+                zero_points = child(builder.CreateNumpyVector(np.zeros(len(scales), np.int64)))
+                fields[4] = child(table({2: child(builder.CreateNumpyVector(scales)), 3: zero_points}))
+            tensors.append(table(fields))
         for name, inputs, output, options in self.operators:
             fields = {0: ("Uint32", list(OPERATORS).index(name)), 1: integers(inputs), 2: integers([output])}
             if options_type := OPERATORS[name][1]:

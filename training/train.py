@@ -3,14 +3,14 @@
 import argparse
 import copy
 import time
-from collections import Counter
 from pathlib import Path
 
 import torch
 import torch.nn.functional as F
 
-from dataset import CATEGORIES, KINDS, Photos, read_labels
-from network import INPUT_SIZE, Network
+from dataset import KIND_TO_CATEGORY, KINDS, Photos, read_labels, sampling_weights
+from network import INPUT_SIZE, Network, kind_loss
+from optimizer import Optimizer
 
 PHOTOS_PER_STEP = 48
 # Input size until each share of the time. Small inputs teach shapes at a quarter of the cost.
@@ -19,27 +19,6 @@ SIZES = [(0.15, 64), (0.62, 96), (1, INPUT_SIZE)]
 HELD_OUT_KIND, HELD_OUT_UNTIL = "hat", 0.3
 # The tuning photographers join once a snapshot has been taken to choose the app's thresholds on.
 TUNING_UNTIL = 0.5
-KIND_TO_CATEGORY = F.one_hot(torch.tensor([CATEGORIES.index(c) for c in KINDS.values()])).float()
-
-
-class Muon(torch.optim.Optimizer):
-    """Momentum whose update is orthogonalized by Newton-Schulz steps."""
-
-    def __init__(self, parameters, lr, weight_decay):
-        super().__init__(parameters, {"lr": lr, "weight_decay": weight_decay})
-
-    @torch.no_grad()
-    def step(self):
-        for group in self.param_groups:
-            for weight in group["params"]:
-                momentum = self.state[weight].setdefault("momentum", torch.zeros_like(weight))
-                momentum.lerp_(weight.grad, 0.1)
-                x = weight.grad.lerp(momentum, 0.9).reshape(len(weight), -1)
-                x = x / (x.norm() + 1e-7)
-                for _ in range(4):
-                    gram = x @ x.T
-                    x = torch.addmm(x, torch.addmm(gram, gram, gram, beta=-4.775, alpha=2.0315), x, beta=3.4445)
-                weight.mul_(1 - group["lr"] * group["weight_decay"]).sub_(x.view(weight.shape), alpha=group["lr"])
 
 
 class LookLoss:
@@ -62,22 +41,13 @@ def loss_of(network, photos, index, look_loss):
     image, mask, turns = photos.views(index)
     index = index.repeat(2)
     out = network(image.contiguous(memory_format=torch.channels_last))
-    kinds = photos.kinds[index]
-    categories = (out["kind"].softmax(1) @ KIND_TO_CATEGORY + 1e-6).log()
     mask_error = F.binary_cross_entropy_with_logits(out["mask"], F.avg_pool2d(mask, 2), reduction="none")
     return torch.stack([
-        F.cross_entropy(out["kind"], kinds, label_smoothing=0.1),
-        0.5 * F.nll_loss(categories, KIND_TO_CATEGORY[kinds].argmax(1)),
+        kind_loss(out["kind"], F.one_hot(photos.kinds[index], len(KINDS)).float()),
         0.3 * F.cross_entropy(out["turn"], turns, label_smoothing=0.05),
         4 * (mask_error.mean((1, 2, 3)) * torch.where(photos.trusted[index], 1, 0.05)).mean(),
         0.3 * look_loss(out["look"], index),
     ])
-
-
-def sampling_weights(rows):
-    """Leans toward rare kinds and away from prolific photographers."""
-    kinds = Counter(row["kind"] for row in rows)
-    return torch.tensor([max(row["photo_count"], 20) ** -0.3 * max(kinds[row["kind"]], 100) ** -0.25 for row in rows])
 
 
 @torch.no_grad()
@@ -97,7 +67,7 @@ def train(data, out, minutes):
     rows = read_labels(data)
     train_rows, tune_rows = ([row for row in rows if row["split"] == split] for split in ("train", "tune"))
     rows = train_rows + tune_rows
-    weights = sampling_weights(rows)
+    weights = sampling_weights(rows, lean=1)
     # Which photos wait, until what share of the time, and the snapshot to take before they join.
     waits = [
         (torch.tensor([row["kind"] == HELD_OUT_KIND for row in rows]), HELD_OUT_UNTIL, "held-out.pt"),
@@ -106,10 +76,8 @@ def train(data, out, minutes):
 
     network = Network().to(memory_format=torch.channels_last)
     average = copy.deepcopy(network).eval()
-    filters = [p for p in network.parameters() if p.dim() == 4 and p.shape[0] >= 16 and p.shape[1] >= 16]
-    rest = [p for p in network.parameters() if all(p is not f for f in filters)]
-    optimizers = [(Muon(filters, 0, 0.06), 0.02), (torch.optim.AdamW(rest, 0, weight_decay=0.02), 0.003)]
-    parts = {"network": network, "average": average, "muon": optimizers[0][0], "adam": optimizers[1][0]}
+    optimizer = Optimizer(network)
+    parts = {"network": network, "average": average, "muon": optimizer.muon, "adam": optimizer.adam}
     elapsed = steps = 0
     if (out / "last.pt").exists():
         saved = torch.load(out / "last.pt")
@@ -137,12 +105,8 @@ def train(data, out, minutes):
 
         index = torch.multinomial(allowed, PHOTOS_PER_STEP)
         loss = loss_of(network, photos, index, look_loss)
-        network.zero_grad()
-        loss.sum().backward()
         steps += 1
-        for optimizer, peak in optimizers:
-            optimizer.param_groups[0]["lr"] = peak * min(steps / 100, 1, 0.01 + (1 - progress) / 0.8)
-            optimizer.step()
+        optimizer.step(loss.sum(), steps, progress)
         for mean, value in zip(average.state_dict().values(), network.state_dict().values()):
             if mean.is_floating_point():
                 mean.lerp_(value, max(0.01, 1 / steps))

@@ -140,6 +140,7 @@ export function newKindMeasures(seen: Seen[], kind: string, random: Random): Mea
   const others = seen.filter((photo) => photo.kind !== kind);
   return [1, 3, 5].flatMap((count) => {
     const found: Measure = { name: `New kind (${kind}) suggested, ${count} filed`, outcomes: [] };
+    const offered: Measure = { name: `New kind among the 3 choices, ${count} filed`, outcomes: [] };
     const kept: Measure = { name: `Other kinds still right, ${count} filed`, outcomes: [] };
     for (let round = 0; round < WARDROBES; round++) {
       const filed: (Seen & Example)[] = [
@@ -148,12 +149,15 @@ export function newKindMeasures(seen: Seen[], kind: string, random: Random): Mea
       ];
       const isStranger = (photo: Seen) =>
         filed.every((one) => one.photographer !== photo.photographer);
-      const first = (photo: Seen) => guess(photo, filed).category.choices[0];
-      found.outcomes.push(...ofKind.filter(isStranger).map((photo) => first(photo) === 'bag'));
+      const choices = (photo: Seen) => guess(photo, filed).category.choices;
+      for (const names of ofKind.filter(isStranger).map(choices)) {
+        found.outcomes.push(names[0] === 'bag');
+        offered.outcomes.push(names.includes('bag'));
+      }
       kept.outcomes.push(
-        ...others.filter(isStranger).map((photo) => first(photo) === photo.category),
+        ...others.filter(isStranger).map((photo) => choices(photo)[0] === photo.category),
       );
     }
-    return [found, kept];
+    return [found, offered, kept];
   });
 }

@@ -6,6 +6,8 @@ import { shrink, type Pixels, type Plane } from './pixels';
 
 /** The long edge at which training held its photos. */
 const WORKING_EDGE = 176;
+/** At these odds for one category, a third look is not worth its time. */
+const SETTLED_ODDS = 0.7;
 
 export interface Analysis {
   categories: Odds<Category>;
@@ -21,8 +23,15 @@ export interface Inspection {
   masks: () => Plane[];
 }
 
-/** Looks at the whole photo to find the garment and its way up, then twice more, close and upright. */
-export async function inspect(original: Pixels, run: RunNetwork): Promise<Inspection> {
+/**
+ * Looks at the whole photo to find the garment and its way up, then close and upright, and close
+ * once more unless two readings are enough.
+ */
+export async function inspect(
+  original: Pixels,
+  run: RunNetwork,
+  areEnough?: (readings: Reading[]) => boolean,
+): Promise<Inspection> {
   const photo = shrink(original, WORKING_EDGE);
   const read = async (framing: Framing) => ({
     framing,
@@ -33,18 +42,32 @@ export async function inspect(original: Pixels, run: RunNetwork): Promise<Inspec
   const readings = [
     whole,
     await read({ ...closeUp(found, 1.05), turns: whole.turns, mirrored: true }),
-    await read({ ...closeUp(found, 1.18), turns: whole.turns }),
   ];
+  if (!areEnough?.(readings)) {
+    readings.push(await read({ ...closeUp(found, 1.18), turns: whole.turns }));
+  }
   const masks = () => readings.map(({ mask, framing }) => maskOverPhoto(mask, framing, photo));
   return { photo, readings, masks };
 }
 
+/** The whole photo counts only if it was upright. */
+function uprightOf(readings: Reading[]): Reading[] {
+  return readings[0]?.turns === 0 ? readings : readings.slice(1);
+}
+
+function categoriesOf(readings: Reading[]): Odds<Category> {
+  return meanOdds(uprightOf(readings).map((reading) => reading.categories));
+}
+
+function areSettled(readings: Reading[]): boolean {
+  return Object.values(categoriesOf(readings)).some((odds) => odds >= SETTLED_ODDS);
+}
+
 export async function analyze(photo: Pixels, run: RunNetwork): Promise<Analysis> {
-  const { readings } = await inspect(photo, run);
-  const upright = readings[0]?.turns === 0 ? readings : readings.slice(1);
-  const categories = meanOdds(upright.map((reading) => reading.categories));
+  const { readings } = await inspect(photo, run, areSettled);
+  const categories = categoriesOf(readings);
   const colors = meanOdds(readings.map((reading) => reading.colors));
-  return { categories, colors, descriptor: describe(upright, categories, colors) };
+  return { categories, colors, descriptor: describe(uprightOf(readings), categories, colors) };
 }
 
 function meanOdds<Name extends string>(all: Odds<Name>[]): Odds<Name> {

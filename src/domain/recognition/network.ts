@@ -5,7 +5,7 @@ import type { Plane } from './pixels';
 export type RunNetwork = (view: Float32Array<ArrayBuffer>) => Promise<Float32Array>;
 
 /** The start of the model file's SHA-256. Descriptors made by another model are rebuilt. */
-export const MODEL_ID = '0fb74f8b';
+export const MODEL_ID = '7efaf2c6';
 
 export const VIEW_SIDE = 128;
 export const MASK_SIDE = 64;

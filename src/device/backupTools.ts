@@ -1,10 +1,6 @@
-import { CryptoDigestAlgorithm, digest } from 'expo-crypto';
-
 import type { BackupTools } from '@/data/ports/backupTools';
 
 import { openScratchDatabase } from './database';
+import { sha256 } from './sha256';
 
-export const backupTools: BackupTools = {
-  openScratch: openScratchDatabase,
-  sha256: (bytes) => digest(CryptoDigestAlgorithm.SHA256, bytes as Uint8Array<ArrayBuffer>),
-};
+export const backupTools: BackupTools = { openScratch: openScratchDatabase, sha256 };

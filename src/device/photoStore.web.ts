@@ -17,8 +17,8 @@ export const photoStore: PhotoStore = {
   async write(id, variant, bytes) {
     askToPersist();
     // A view would be stored together with the whole of its buffer.
-    const copy = new Uint8Array(bytes);
-    await (await openBlobs()).put('files', copy, blobKey(id, variant));
+    const whole = bytes.length === bytes.buffer.byteLength ? bytes : new Uint8Array(bytes);
+    await (await openBlobs()).put('files', whole as Uint8Array<ArrayBuffer>, blobKey(id, variant));
   },
 
   read: (id, variant) => readBlob(blobKey(id, variant)),

@@ -38,5 +38,6 @@ export const photoStore: PhotoStore = {
     await Promise.all([...deletions, tx.done]);
   },
 
+  // Wrapped, so that a launch does not load the reader.
   openBulkReader: () => openBulkReader(),
 };

@@ -91,7 +91,8 @@ export function saveItem(
       }
       const fields = checkItem(input, latestPurchaseDay(before, tx.today.day));
       // Turning or cropping a cut-out keeps the photo that it was cut from.
-      const isRetouched = photo?.fingerprint === (await readFingerprint(tx, before.photoId));
+      const isRetouched =
+        photo && photo.fingerprint === (await readFingerprint(tx, before.photoId));
       await changeItems(tx, [id], {
         ...fieldColumns(fields),
         // A sample that gets the user's own photo is theirs from then on.

@@ -7,7 +7,7 @@ import {
 } from '@/data/backup/reminder';
 import { setFavorite } from '@/data/items/commands';
 import { logOutfit } from '@/data/outfits/commands';
-import { readPreference } from '@/data/preferences';
+import { ONBOARDED, readPreference, setPreference } from '@/data/preferences';
 import { addSamples } from '@/data/samples/commands';
 import type { Store } from '@/data/store';
 
@@ -41,4 +41,15 @@ test.each([
   world.now += 1000;
   await setFavorite(store, ids, true);
   expect(await store.read(isReminderDue)).toBe(true);
+});
+
+test('a restore forgets the last export and the drafts of the wardrobe that it replaces', async () => {
+  const { store } = await testStore();
+  const draft = { table: 'device_state', key: 'a-draft', initial: '' } as const;
+  await setPreference<string>(store, draft, 'Half a note');
+  await recordExport(store);
+  await restoreBytes(store, await exportBytes((await testStore()).store));
+  expect(await store.read((db) => readPreference(db, LAST_EXPORT))).toBeNull();
+  expect(await store.read((db) => readPreference(db, draft))).toBe('');
+  expect(await store.read((db) => readPreference(db, ONBOARDED))).toBe(true);
 });

@@ -64,6 +64,8 @@ export function restoreBackup(store: Store, backup: CheckedBackup, job: Job = {}
       for (const [table, rows] of backup.tables) {
         await insertRows(tx, table, withPhotoIds(table, rows, freshIds));
       }
+      // Drafts and the date of the last export were about the wardrobe that has just gone.
+      await tx.run('DELETE FROM device_state');
       await putPreference(tx, ONBOARDED, true);
       await putPreference(tx, REMIND_SINCE, tx.now);
       stopIfCancelled(job);

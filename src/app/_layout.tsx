@@ -10,6 +10,7 @@ import { OpenElsewhere } from '@/features/shell/OpenElsewhere';
 import { WaitingIntake } from '@/features/waiting/WaitingIntake';
 import { finishOnboarding, openSession, session, type Session } from '@/state/session';
 import { StoreContext } from '@/state/useStore';
+import { LayerHost } from '@/ui/layer/LayerHost';
 import { useSignal } from '@/ui/signal';
 
 export { ErrorScreen as ErrorBoundary } from '@/features/recovery/ErrorScreen';
@@ -29,7 +30,10 @@ function screensFor(current: Session): ReactElement | null {
       if (!current.onboarded) return <Onboarding onStart={() => finishOnboarding(current.store)} />;
       return (
         <StoreContext value={current.store}>
-          <Stack screenOptions={{ headerShown: false }}>
+          <Stack
+            screenOptions={{ headerShown: false }}
+            screenLayout={({ children }) => <LayerHost>{children}</LayerHost>}
+          >
             <Stack.Screen name="(tabs)" />
             <Stack.Screen name="paywall" options={{ presentation: 'modal' }} />
           </Stack>

@@ -1,10 +1,7 @@
-import { useIsFocused } from 'expo-router';
 import X from 'lucide-react-native/icons/x';
 import type { ReactElement, ReactNode } from 'react';
 import {
   KeyboardAvoidingView,
-  Modal,
-  Platform,
   ScrollView,
   StyleSheet,
   useWindowDimensions,
@@ -13,11 +10,10 @@ import {
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { IconButton } from './Button';
+import { Layer } from './layer/Layer';
 import { Row } from './layout';
-import { useReducedMotion } from './reducedMotion';
 import { Text } from './Text';
 import { MAX_WIDTH, space, themedStyles } from './theme';
-import { ToastHost } from './toast';
 
 interface SheetProps {
   title: string;
@@ -29,10 +25,7 @@ interface SheetProps {
   children: ReactNode;
 }
 
-/**
- * A panel over the screen, open while it is mounted. It steps aside while another screen, such as
- * the paywall, is on top, so keep what was typed in the component that renders it.
- */
+/** A panel over the screen. See `LayerProps` for how long its content lives. */
 export function Sheet({
   title,
   onClose,
@@ -43,17 +36,8 @@ export function Sheet({
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const floats = useWindowDimensions().width > MAX_WIDTH.reading;
-  const animates = !useReducedMotion() && Platform.OS !== 'web';
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      visible={useIsFocused()}
-      animationType={animates ? 'fade' : 'none'}
-      aria-label={title}
-      onRequestClose={onClose}
-    >
+    <Layer label={title} onClose={onClose}>
       <KeyboardAvoidingView
         behavior="padding"
         style={[styles.scrim, floats && styles.centered, { paddingTop: insets.top + space.xl }]}
@@ -64,7 +48,6 @@ export function Sheet({
           onResponderRelease={onClose}
         />
         <View
-          onAccessibilityEscape={onClose}
           style={[
             styles.panel,
             floats ? styles.floating : { paddingBottom: insets.bottom },
@@ -86,9 +69,8 @@ export function Sheet({
           )}
           {footer && <View style={styles.footer}>{footer}</View>}
         </View>
-        <ToastHost />
       </KeyboardAvoidingView>
-    </Modal>
+    </Layer>
   );
 }
 

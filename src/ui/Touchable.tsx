@@ -8,20 +8,25 @@ import {
   type ViewStyle,
 } from 'react-native';
 
+import { actOnce } from './tapGuard/guardedSpot';
+
 export interface TouchableProps extends Omit<PressableProps, 'style' | 'children' | 'onPress'> {
   /** The accessible name. */
   label: string;
   /** May be async; it must report its own failures, as `useCommand` does. */
   onPress: () => unknown;
+  /** Lets quick taps all count, as on a pager. Checkboxes, radios and tabs do by default. */
+  repeats?: boolean;
   style?: StyleProp<ViewStyle>;
   children: ReactNode;
 }
 
-/** Anything that can be tapped. It has a name and shows that it is pressed. */
+/** Anything that can be tapped. It has a name, shows that it is pressed, and ignores a double tap. */
 export function Touchable({
   label,
   role = 'button',
   onPress,
+  repeats = role !== 'button' && role !== 'link',
   style,
   disabled,
   ...props
@@ -40,7 +45,7 @@ export function Touchable({
       role={role}
       aria-label={label}
       disabled={disabled}
-      onPress={() => void onPress()}
+      onPress={() => void (repeats ? onPress() : actOnce(onPress))}
       style={({ pressed }) => [style, pressed && styles.pressed, disabled && styles.disabled]}
       {...(spaceBar as object)}
       {...props}

@@ -19,11 +19,13 @@ interface ToastOptions {
 const ABOVE_BARS = 152;
 
 const shown = createSignal<(ToastOptions & { message: string }) | null>(null);
-/** A sheet covers the root's host, so it has its own. The newest one shows the toast. */
+/** What covers the root's host has its own. The newest one shows the toast. */
 const hosts = createSignal<readonly string[]>([]);
 let timer: ReturnType<typeof setTimeout> | undefined;
 
-const dismiss = (): void => shown.set(null);
+export function dismissToast(): void {
+  shown.set(null);
+}
 
 export function toast(message: string, options: ToastOptions = {}): void {
   clearTimeout(timer);
@@ -31,7 +33,7 @@ export function toast(message: string, options: ToastOptions = {}): void {
   if (options.error) Keyboard.dismiss();
   shown.set({ message, ...options });
   AccessibilityInfo.announceForAccessibility(message);
-  timer = setTimeout(dismiss, options.error ? 15_000 : options.action ? 6000 : 3500);
+  timer = setTimeout(dismissToast, options.error ? 15_000 : options.action ? 6000 : 3500);
 }
 
 export function ToastHost(): ReactElement | null {
@@ -60,7 +62,7 @@ export function ToastHost(): ReactElement | null {
             label={action.label}
             style={styles.action}
             onPress={() => {
-              dismiss();
+              dismissToast();
               action.onPress();
             }}
           >
@@ -69,7 +71,7 @@ export function ToastHost(): ReactElement | null {
             </Text>
           </Touchable>
         )}
-        {error && <IconButton label="Dismiss" icon={X} tone="background" onPress={dismiss} />}
+        {error && <IconButton label="Dismiss" icon={X} tone="background" onPress={dismissToast} />}
       </View>
     </View>
   );

@@ -69,6 +69,7 @@ export function PackForDaysSheet({ list, onClose }: PackForDaysSheetProps): Reac
         <Row justify="center">
           <IconButton
             label="Fewer days"
+            repeats
             icon={Minus}
             disabled={days === 1}
             onPress={() => setDays(days - 1)}
@@ -78,6 +79,7 @@ export function PackForDaysSheet({ list, onClose }: PackForDaysSheetProps): Reac
           </Text>
           <IconButton
             label="More days"
+            repeats
             icon={Plus}
             disabled={days === MAX_TRIP_DAYS}
             onPress={() => setDays(days + 1)}

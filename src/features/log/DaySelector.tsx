@@ -32,6 +32,7 @@ export function DaySelector({ day, onChange }: DaySelectorProps): ReactElement {
     <>
       <IconButton
         label="Previous day"
+        repeats
         icon={ChevronLeft}
         onPress={() => openDay(addDays(day, -1))}
       />
@@ -42,6 +43,7 @@ export function DaySelector({ day, onChange }: DaySelectorProps): ReactElement {
       </Touchable>
       <IconButton
         label="Next day"
+        repeats
         icon={ChevronRight}
         disabled={day >= today}
         onPress={() => openDay(addDays(day, 1))}

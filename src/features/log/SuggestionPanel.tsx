@@ -74,7 +74,7 @@ export function SuggestionPanel({
         onPress={({ items }) => pick(items)}
       />
       <ChipStrip>
-        <Chip label="Shuffle" icon={Shuffle} onPress={shuffle} />
+        <Chip label="Shuffle" repeats icon={Shuffle} onPress={shuffle} />
         {locked.map((item) => (
           <Chip
             key={item.id}

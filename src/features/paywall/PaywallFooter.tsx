@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { useEffect, useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 
 import { Button, type ButtonProps } from '@/ui/Button';
 import { Column, Row } from '@/ui/layout';
@@ -9,8 +9,6 @@ import { CallStatus } from './CallStatus';
 import { SELLER } from './seller';
 import type { Checkout } from './useCheckout';
 
-const DOUBLE_TAP_MS = 350;
-
 interface PaywallFooterProps {
   checkout: Checkout;
   /** What Subscribe will cost. */
@@ -19,13 +17,6 @@ interface PaywallFooterProps {
 }
 
 export function PaywallFooter({ checkout, summary, subscribe }: PaywallFooterProps): ReactElement {
-  // Subscribe appears where Add item and Save were, and must not catch their second tap.
-  const [takesTaps, setTakesTaps] = useState(false);
-  useEffect(() => {
-    const timer = setTimeout(() => setTakesTaps(true), DOUBLE_TAP_MS);
-    return () => clearTimeout(timer);
-  }, []);
-
   return (
     <>
       <CallStatus state={checkout.state} onCancel={checkout.cancel} />
@@ -39,7 +30,7 @@ export function PaywallFooter({ checkout, summary, subscribe }: PaywallFooterPro
           {summary}
         </Text>
       </Column>
-      <Column gap="none" pointerEvents={takesTaps ? 'auto' : 'none'}>
+      <Column gap="none">
         <Button label="Subscribe" busy={checkout.awaited === 'purchase'} {...subscribe} />
         <Row wrap justify="center">
           <Button

@@ -5,14 +5,17 @@ import { DarkTheme, DefaultTheme, SplashScreen, ThemeProvider } from 'expo-route
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, type ReactElement, type ReactNode } from 'react';
 import { Platform } from 'react-native';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { queryClient } from '@/state/queryClient';
 import { followClock } from '@/state/today';
 import { DialogHost } from '@/ui/dialog/ask';
+import { TapGuard } from '@/ui/tapGuard/TapGuard';
 import { palettes, useScheme } from '@/ui/theme';
 import { ToastHost } from '@/ui/toast';
 import { SERIF } from '@/ui/typography';
 
+import { RouteGuard } from './RouteGuard';
 import { useWarmRules } from './useWarmRules';
 
 const NAVIGATION_THEMES = {
@@ -40,9 +43,15 @@ export function AppFrame({ children }: { children: ReactNode }): ReactElement {
     <QueryClientProvider client={queryClient}>
       <ThemeProvider value={NAVIGATION_THEMES[useScheme()]}>
         <StatusBar />
-        {canDraw && children}
-        <DialogHost />
-        <ToastHost />
+        {/* The router's own provider reports no insets in a browser. */}
+        <SafeAreaProvider>
+          <TapGuard>
+            {canDraw && children}
+            <DialogHost />
+            <ToastHost />
+            <RouteGuard />
+          </TapGuard>
+        </SafeAreaProvider>
       </ThemeProvider>
     </QueryClientProvider>
   );

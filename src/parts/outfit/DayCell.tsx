@@ -51,6 +51,7 @@ export function DayCell({
       testID={testID}
       label={label.filter(Boolean).join(', ')}
       disabled={isAhead}
+      repeats
       onPress={() => onPress(day)}
       style={[styles.cell, isAhead ? styles.ahead : styles.past]}
     >

@@ -51,11 +51,13 @@ export function MonthView({
         </Text>
         <IconButton
           label="Previous month"
+          repeats
           icon={ChevronLeft}
           onPress={() => onChangeMonth(addMonths(month, -1))}
         />
         <IconButton
           label="Next month"
+          repeats
           icon={ChevronRight}
           onPress={() => onChangeMonth(addMonths(month, 1))}
         />

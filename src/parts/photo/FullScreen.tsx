@@ -1,9 +1,10 @@
 import X from 'lucide-react-native/icons/x';
 import type { ReactElement, ReactNode } from 'react';
-import { Modal, View } from 'react-native';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { IconButton } from '@/ui/Button';
+import { Layer } from '@/ui/layer/Layer';
 import { Column, Row } from '@/ui/layout';
 import { Text } from '@/ui/Text';
 import { MAX_WIDTH, space, themedStyles } from '@/ui/theme';
@@ -33,14 +34,8 @@ export function FullScreen({
     paddingLeft: insets.left,
   };
   return (
-    <Modal
-      statusBarTranslucent
-      navigationBarTranslucent
-      supportedOrientations={['portrait', 'landscape']}
-      aria-label={title}
-      onRequestClose={onClose}
-    >
-      <View style={[styles.screen, safeArea]} onAccessibilityEscape={onClose}>
+    <Layer label={title} onClose={onClose}>
+      <View style={[styles.screen, safeArea]}>
         <Row style={styles.header}>
           <Text variant="title" level={2} maxFontSizeMultiplier={1.4} style={styles.title}>
             {title}
@@ -52,7 +47,7 @@ export function FullScreen({
           {footer}
         </Column>
       </View>
-    </Modal>
+    </Layer>
   );
 }
 

@@ -1,6 +1,16 @@
-import { Alert, type AlertButton } from 'react-native';
+import { Alert, Dimensions, type AlertButton } from 'react-native';
 
+import { guardLastTouch, noteTouch } from '../tapGuard/guardedSpot';
 import type { Question } from './question';
+
+const DIALOG_REACH = 160;
+
+/** The system does not say where its dialog was tapped, so all of its place is guarded. */
+function guardDialogsPlace(): void {
+  const { width, height } = Dimensions.get('window');
+  noteTouch({ x: width / 2, y: height / 2, reach: DIALOG_REACH });
+  guardLastTouch();
+}
 
 /** Gives the choice, or null when cancelled. */
 export function ask<const Choice extends string>({
@@ -11,11 +21,15 @@ export function ask<const Choice extends string>({
   cancelLabel = 'Cancel',
 }: Question<Choice>): Promise<Choice | null> {
   return new Promise((resolve) => {
-    const cancel = (): void => resolve(null);
+    const answer = (choice: Choice | null): void => {
+      guardDialogsPlace();
+      resolve(choice);
+    };
+    const cancel = (): void => answer(null);
     const buttons = choices.map((text): AlertButton => ({
       text,
       style: text === destructive ? 'destructive' : 'default',
-      onPress: () => resolve(text),
+      onPress: () => answer(text),
     }));
     Alert.alert(
       title,

@@ -4,6 +4,7 @@ import { Modal, ScrollView, View } from 'react-native';
 import { Button } from '../Button';
 import { Column } from '../layout';
 import { createSignal, useSignal } from '../signal';
+import { useGuardOnChange } from '../tapGuard/useGuardOnChange';
 import { Text } from '../Text';
 import { space, themedStyles } from '../theme';
 import type { Question } from './question';
@@ -31,6 +32,7 @@ export function ask<const Choice extends string>(
 export function DialogHost(): ReactElement | null {
   const styles = useStyles();
   const question = useSignal(open);
+  useGuardOnChange(question);
   if (question === null) return null;
   const { title, message, choices, destructive, cancelLabel = 'Cancel', answer } = question;
   return (

@@ -3,8 +3,9 @@ import { checkTagName } from '@/domain/tagInput';
 import { foldCase } from '@/domain/text';
 
 import { requireRoom } from '../limits';
-import { insertRows, updateRows } from '../sql';
+import { insertRows, LIST, list, scalar, selectJson, updateRows } from '../sql';
 import type { Store, Transaction } from '../store';
+import { replaceWaitingTags } from './waitingTags';
 
 async function nameColumns(
   tx: Transaction,
@@ -33,15 +34,34 @@ export function createTag(store: Store, name: string): Promise<string> {
   return store.write((tx) => insertTag(tx, name));
 }
 
+/** Gives the id of the tag with this name, which is made if there is none. */
+export function findOrCreateTag(store: Store, name: string): Promise<string> {
+  return store.write(
+    async (tx) =>
+      (await scalar<string>(tx, 'SELECT id FROM tags WHERE folded_name = ?', [foldCase(name)])) ??
+      insertTag(tx, name),
+  );
+}
+
+function readNames(tx: Transaction, ids: readonly string[]): Promise<string[]> {
+  return selectJson(tx, `SELECT json_group_array(name) FROM tags WHERE id IN ${LIST}`, [list(ids)]);
+}
+
 /** A renamed sample tag is the user's own. */
 export function renameTag(store: Store, id: string, name: string): Promise<void> {
   return store.write(async (tx) => {
-    await updateRows(tx, 'tags', [id], { ...(await nameColumns(tx, id, name)), is_sample: false });
+    const columns = await nameColumns(tx, id, name);
+    await replaceWaitingTags(tx, await readNames(tx, [id]), columns.name);
+    await updateRows(tx, 'tags', [id], { ...columns, is_sample: false });
   });
 }
 
+/** The one way out for tags: it takes them off items and waiting garments alike. */
+export async function removeTags(tx: Transaction, ids: readonly string[]): Promise<void> {
+  await replaceWaitingTags(tx, await readNames(tx, ids), null);
+  await tx.run(`DELETE FROM tags WHERE id IN ${LIST}`, [list(ids)]);
+}
+
 export function deleteTag(store: Store, id: string): Promise<void> {
-  return store.write(async (tx) => {
-    await tx.run('DELETE FROM tags WHERE id = ?', [id]);
-  });
+  return store.write((tx) => removeTags(tx, [id]));
 }

@@ -122,12 +122,24 @@ describe('prices', () => {
     });
   });
 
+  test('a column of exponents, other digits and gifts is found and read', () => {
+    expect(readCsv('Name,Cost\nA,4.55E+01\nB,۴۵\nC,free\nD,10²')).toMatchObject({
+      items: [4550, 4500, 0, null].map((priceCents) => ({ priceCents })),
+      problems: [{ cell: '10²', message: 'Not a price.' }],
+    });
+  });
+
   test.each([
-    ['Price\n€45\n12', 'USD', ['EUR', 'EUR']],
+    ['Price\n€45\n12', 'USD', ['EUR', 'USD']],
     ['Price\n$45\n£3\n12', 'CAD', ['CAD', 'GBP', 'CAD']],
     ['Price (GBP)\n45', 'USD', ['GBP']],
     ['PRICE TAG\n45', 'SEK', ['SEK']],
     ['Price,Currency\n$45,aud', 'EUR', ['AUD']],
+    ['Price,Currency\n€45,USD\n45,JPY\n45,\n$45,JPY', 'CAD', ['EUR', 'JPY', 'CAD', 'CAD']],
+    ['Price $ (AUD)\n45\n$45\n£45', 'USD', ['AUD', 'AUD', 'GBP']],
+    ['Cost€,Currency\n45,\n45,£', 'USD', ['EUR', 'GBP']],
+    ['Price in kes\n45', 'USD', ['KES']],
+    ['TOP PRICE\n45', 'USD', ['USD']],
   ])('%j keeps its currency for a user with %s', (text, currency, currencies) => {
     const fields = ['price', 'currency'] as const;
     const { items } = readCsv(text, { currency, fields });

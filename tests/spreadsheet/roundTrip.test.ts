@@ -30,7 +30,7 @@ const garment = fc.record({
   color: fc.constantFrom(null, ...COLORS),
   colorChosen: fc.constant(true),
   priceCents: fc.option(fc.nat(100_000_000)),
-  currency: fc.constantFrom('USD', 'JPY', 'KES'),
+  currency: fc.constantFrom('USD', 'JPY', 'KES', 'ALL', 'DEM'),
   purchaseDate: fc.constantFrom(null, '2020-10-07'),
   earlierWears: fc.nat(99_999),
   favorite: fc.boolean(),
@@ -49,7 +49,11 @@ test('any export reads back with the same values, and no cell of it is a formula
         );
         const items = garments.map((g) => anItem({ ...g, id: 'item', tagIds: g.tagNames }));
         const csv = itemsCsv(items, tags, { decimalSeparator: mark, withCostPerWear: true });
-        expect(readCsv(csv)).toMatchObject({ items: garments, problems: [], ambiguousPrice: null });
+        expect(readCsv(csv, { currency: 'CHF' })).toMatchObject({
+          items: garments.map((g) => (g.priceCents === null ? { ...g, currency: 'CHF' } : g)),
+          problems: [],
+          ambiguousPrice: null,
+        });
         const cells = Papa.parse<string[]>(csv, {
           delimiter: mark === ',' ? ';' : ',',
         }).data.flat();

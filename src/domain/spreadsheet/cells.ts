@@ -1,9 +1,10 @@
 import type { Type } from 'arktype';
 
+import { currencyOfMark } from '../currency';
 import type { Day } from '../day';
+import { plainDigits } from '../digits';
 import { ARCHIVE_REASONS, ITEM_LENGTHS, type ArchiveReason } from '../item';
 import { itemRules } from '../itemInput';
-import { parsePrice } from '../money';
 import { tagNameRule } from '../tagInput';
 import { foldForSearch } from '../text';
 import { problemsIn } from '../validate';
@@ -11,13 +12,14 @@ import { FILE_NAME_LENGTH, type Arrival } from '../waiting';
 import { LONGEST_CELL, splitList } from './csv';
 import { parseDay, type DateOrder } from './dates';
 import type { SheetField } from './fields';
-import { currencyIn, type DecimalMark } from './prices';
+import { parseSheetPrice, type DecimalMark } from './prices';
 import { categoryIn, colorIn } from './words';
 
 /** What a cell is read with: the facts of its column and of the user's device. */
 export interface CellContext {
   today: Day;
-  currency: string;
+  /** What a shared sign such as `$` may mean, the likeliest first. */
+  currencies: readonly string[];
   dateOrder: DateOrder;
   decimalMark: DecimalMark;
 }
@@ -90,17 +92,17 @@ const READERS: Readonly<Record<SheetField, CellReader>> = {
       return { values: { color, colorChosen: true } };
     return { problem: 'Not a color the app knows.' };
   },
-  price: (cell, { decimalMark, currency }) => {
-    const cents = /^free$/i.test(cell) ? 0 : parsePrice(cell, decimalMark);
-    const { values, problem } = checked('priceCents', cents, 'Not a price.');
+  price: (cell, { decimalMark, currencies }) => {
+    const price = parseSheetPrice(cell, decimalMark, currencies);
+    const { values, problem } = checked('priceCents', price?.cents ?? null, 'Not a price.');
     if (values === undefined) return { problem };
-    return { values: { ...values, currency: currencyIn(cell, currency) ?? currency } };
+    return { values: price?.currency ? { ...values, currency: price.currency } : values };
   },
-  currency: (cell, { currency }) =>
-    checked('currency', currencyIn(cell, currency) ?? cell.toUpperCase(), ''),
+  currency: (cell, { currencies }) =>
+    checked('currency', currencyOfMark(cell, currencies) ?? cell.toUpperCase(), ''),
   purchaseDate: dayReader('purchaseDate'),
   removedOn: dayReader('archivedOn'),
-  wears: (cell) => checked('earlierWears', parseCount(cell), 'Not a count.'),
+  wears: (cell) => checked('earlierWears', parseCount(plainDigits(cell)), 'Not a count.'),
   favorite: (cell) => {
     const word = foldForSearch(cell);
     const favorite = YES.test(word) || (NO.test(word) ? false : null);
@@ -135,6 +137,7 @@ export const TEXT_FIELDS: ReadonlySet<SheetField> = new Set(['name', 'brand', 's
 export function readCell(field: SheetField, cell: string, context: CellContext): CellReading {
   if (cell.length > LONGEST_CELL) return { problem: 'Too long to read.' };
   if (TEXT_FIELDS.has(field)) return cell === '' ? {} : READERS[field](cell, context);
-  // Normalizing turns full-width digits and signs into plain ones.
-  return NOTHING.test(cell) ? {} : READERS[field](cell.normalize('NFKC'), context);
+  if (NOTHING.test(cell)) return {};
+  // Normalizing turns full-width digits and signs into plain ones. It would make a price of 10².
+  return READERS[field](field === 'price' ? cell : cell.normalize('NFKC'), context);
 }

@@ -52,7 +52,7 @@ function likeness(
 
 /** Guesses each column from its heading and its values. */
 export function guessColumns(table: Table, today: Day): ColumnFields {
-  const context: CellContext = { today, currency: 'USD', dateOrder: 'day-first', decimalMark: '.' };
+  const context: CellContext = { today, currencies: [], dateOrder: 'day-first', decimalMark: '.' };
   const columns = table.headings.map((heading, index) => ({
     index,
     heading,

@@ -1,4 +1,5 @@
 import { costPerWear, itemName, type Item } from '../item';
+import { markOf } from '../money';
 import type { Outfit } from '../outfit';
 import type { Tag } from '../tag';
 import { capitalize } from '../text';
@@ -18,9 +19,7 @@ export function itemsCsv(
 ): string {
   const tagNames = new Map(tags.map((tag) => [tag.id, tag.name]));
   const amount = (cents: number | null): string =>
-    cents === null
-      ? ''
-      : (cents / 100).toFixed(2).replace('.', options.decimalSeparator === ',' ? ',' : '.');
+    cents === null ? '' : (cents / 100).toFixed(2).replace('.', markOf(options.decimalSeparator));
   const columns: Record<string, (item: Item) => string> = {
     [FIELD_LABELS.name]: (item) => item.name,
     [FIELD_LABELS.category]: (item) => capitalize(item.category),
@@ -28,7 +27,7 @@ export function itemsCsv(
     [FIELD_LABELS.brand]: (item) => item.brand,
     [FIELD_LABELS.size]: (item) => item.size,
     [FIELD_LABELS.price]: (item) => amount(item.priceCents),
-    [FIELD_LABELS.currency]: (item) => item.currency,
+    [FIELD_LABELS.currency]: (item) => (item.priceCents === null ? '' : item.currency),
     [FIELD_LABELS.purchaseDate]: (item) => item.purchaseDate ?? '',
     [FIELD_LABELS.tags]: (item) =>
       joinList(item.tagIds.flatMap((id) => tagNames.get(id) ?? []).sort()),

@@ -1,6 +1,15 @@
-import { parsePrice } from '../money';
+import { currencyOfMark } from '../currency';
+import { LONGEST_PRICE, parsePrice, plainPrice, type Price } from '../money';
 
 export type DecimalMark = '.' | ',';
+
+export function parseSheetPrice(
+  cell: string,
+  mark: DecimalMark,
+  currencies: readonly string[] = [],
+): Price | null {
+  return parsePrice(cell, { decimalSeparator: mark, currencies, inSheet: true });
+}
 
 /** What a column shows of its decimal mark, and a price such as 1,299 that depends on it. */
 export function decimalEvidence(cells: Iterable<string>): {
@@ -10,53 +19,27 @@ export function decimalEvidence(cells: Iterable<string>): {
   const marks = new Set<string>();
   let example: string | null = null;
   for (const cell of cells) {
-    const [, mark, decimals] = /([.,])(\d+)\D*$/.exec(cell) ?? [];
+    if (cell.length > LONGEST_PRICE) continue;
+    const [, mark, decimals] = /([.,])(\d+)\D*$/.exec(plainPrice(cell)) ?? [];
     if (mark === undefined) continue;
-    if (decimals?.length !== 3) marks.add(mark);
-    else if (parsePrice(cell, '.') !== parsePrice(cell, ',')) example ??= cell;
+    const cents = (decimalMark: DecimalMark) => parseSheetPrice(cell, decimalMark)?.cents;
+    if (decimals?.length !== 3) {
+      if (!marks.has(mark) && cents('.') !== undefined) marks.add(mark);
+    } else if (example === null && cents('.') !== cents(',')) example = cell;
   }
   return { mark: marks.size === 1 ? (marks.has(',') ? ',' : '.') : null, example };
 }
 
-/** The currencies that a sign can stand for. The first is meant unless the user keeps another. */
-const SIGNS: readonly (readonly [RegExp, string])[] = [
-  [/US\$/, 'USD'],
-  [/CA?\$/, 'CAD'],
-  [/AU?\$/, 'AUD'],
-  [/NZ\$/, 'NZD'],
-  [/HK\$/, 'HKD'],
-  [/SG?\$/, 'SGD'],
-  [/NT\$/, 'TWD'],
-  [/MX\$/, 'MXN'],
-  [/R\$/, 'BRL'],
-  [/\$/, 'USD CAD AUD NZD SGD HKD TWD MXN ARS CLP COP'],
-  [/€/, 'EUR'],
-  [/£/, 'GBP EGP'],
-  [/元/, 'CNY TWD'],
-  [/[¥￥円]/, 'JPY CNY'],
-  [/₹|\bRs\b/, 'INR PKR LKR NPR'],
-  [/₩/, 'KRW'],
-  [/₽/, 'RUB'],
-  [/₺/, 'TRY'],
-  [/₴/, 'UAH'],
-  [/₪/, 'ILS'],
-  [/₫/, 'VND'],
-  [/₱/, 'PHP'],
-  [/₦/, 'NGN'],
-  [/฿/, 'THB'],
-  [/zł/, 'PLN'],
-  [/Kč/, 'CZK'],
-  [/kr\b/, 'SEK NOK DKK ISK'],
-];
+/** In a heading these are words, though they are also codes. */
+const WORDS = /^(?:ALL|TOP)$/;
 
-const KNOWN_CODES = new Set(['CHF', ...SIGNS.flatMap(([, codes]) => codes.split(' '))]);
-
-/** The currency that a price or a heading names, by its code or its sign. */
-export function currencyIn(text: string, usual: string): string | null {
-  const [, code = ''] = /(?:^|[^A-Za-z])([A-Z]{3})(?![A-Za-z])/.exec(text) ?? [];
-  // Beside an amount any code counts. In a heading, three capitals may be just a word.
-  if (KNOWN_CODES.has(code) || (code !== '' && parsePrice(text, '.') !== null)) return code;
-  const codes = SIGNS.find(([sign]) => sign.test(text))?.[1];
-  if (codes === undefined) return null;
-  return codes.includes(usual) ? usual : codes.slice(0, 3);
+/** The currency that a heading such as "Price (GBP)" or "Cost€" states. */
+export function currencyInHeading(heading: string, own: string): string | null {
+  const words = heading.normalize('NFKC').split(/[\s()[\],:/_-]+/);
+  const marks = [...words, ...words.map((word) => word.replace(/^[a-z]{4,}/i, ''))].filter(
+    (mark) => !WORDS.test(mark),
+  );
+  const named = marks.map((mark) => currencyOfMark(mark, [own]));
+  // In "Price $ (CAD)" the code says more than the sign.
+  return named.find((code, at) => code === marks[at]) ?? named.find((code) => code) ?? null;
 }

@@ -1,10 +1,10 @@
 import type { Day } from '../day';
 import { blankArrival, distinctTags, type Arrival } from '../waiting';
-import { readCell, type CellContext, type CellReading } from './cells';
+import { readCell, type CellReading } from './cells';
 import type { ColumnFields } from './columns';
 import { dateEvidence, type DateOrder } from './dates';
 import { SHEET_FIELDS, type SheetField } from './fields';
-import { currencyIn, decimalEvidence, type DecimalMark } from './prices';
+import { currencyInHeading, decimalEvidence, type DecimalMark } from './prices';
 import { columnCells, type Table, type TableRow } from './table';
 import { categoryIn } from './words';
 
@@ -43,9 +43,13 @@ export interface SheetReading {
   categoriesFromNames: number;
 }
 
+/** A price's own sign overrides its row's currency, which in turn overrides the heading's. */
+const READING_ORDER = [...new Set<SheetField>(['currency', ...SHEET_FIELDS])];
+
 interface ColumnReader {
   column: number;
-  read(cell: string): CellReading;
+  /** `currency` is what the row has stated so far. */
+  read(cell: string, currency: string): CellReading;
   ambiguousDate: string | null;
   ambiguousPrice: string | null;
 }
@@ -58,22 +62,23 @@ function columnReader(
 ): ColumnReader {
   const cells = [...new Set(columnCells(table, column))];
   const dates = dateEvidence(field === 'purchaseDate' || field === 'removedOn' ? cells : []);
-  const prices = field === 'price' ? cells : [];
-  const decimals = decimalEvidence(prices);
-  const usual = currencyIn(table.headings[column] ?? '', choices.currency) ?? choices.currency;
-  const marked = new Set(prices.map((cell) => currencyIn(cell, usual)));
-  // A bare amount among euros is in euros. Among several currencies it is in the usual one.
-  const [only, another] = [...marked].filter((currency) => currency !== null);
-  const context: CellContext = {
-    today: choices.today,
-    currency: another === undefined ? (only ?? usual) : usual,
-    dateOrder: dates.order ?? choices.dateOrder ?? 'month-first',
-    decimalMark: decimals.mark ?? choices.decimalMark,
-  };
-  const readings = new Map(cells.map((cell) => [cell, readCell(field, cell, context)]));
+  const decimals = decimalEvidence(field === 'price' ? cells : []);
+  const readings = new Map<string, CellReading>();
   return {
     column,
-    read: (cell) => readings.get(cell) ?? {},
+    read(cell, currency) {
+      const key = field === 'price' ? currency + cell : cell;
+      const reading =
+        readings.get(key) ??
+        readCell(field, cell, {
+          today: choices.today,
+          currencies: [currency, choices.currency],
+          dateOrder: dates.order ?? choices.dateOrder ?? 'month-first',
+          decimalMark: decimals.mark ?? choices.decimalMark,
+        });
+      readings.set(key, reading);
+      return reading;
+    },
     ambiguousDate: dates.order === null ? dates.example : null,
     ambiguousPrice: decimals.mark === null ? decimals.example : null,
   };
@@ -81,8 +86,9 @@ function columnReader(
 
 /** Reads every row under the user's choices. No cell of a chosen column is lost without a word. */
 export function readSheet(table: Table, choices: SheetChoices): SheetReading {
-  // In the order of the fields, so that a currency column overrides a price's sign.
-  const readers = SHEET_FIELDS.flatMap((field) =>
+  const priceHeading = table.headings[choices.fields.indexOf('price')] ?? '';
+  const currency = currencyInHeading(priceHeading, choices.currency) ?? choices.currency;
+  const readers = READING_ORDER.flatMap((field) =>
     choices.fields.flatMap((chosen, column) =>
       chosen === field ? [columnReader(table, column, field, choices)] : [],
     ),
@@ -93,11 +99,11 @@ export function readSheet(table: Table, choices: SheetChoices): SheetReading {
   const skipped = [...table.skipped];
 
   for (const row of table.rows) {
-    const item = blankArrival(choices.currency);
+    const item = blankArrival(currency);
     let saysSomething = false;
     for (const reader of readers) {
       const cell = row.cells[reader.column] ?? '';
-      const { values, problem } = reader.read(cell);
+      const { values, problem } = reader.read(cell, item.currency);
       const tagNames = values?.tagNames && distinctTags([...item.tagNames, ...values.tagNames]);
       saysSomething ||= values !== undefined;
       Object.assign(item, values, tagNames && { tagNames });

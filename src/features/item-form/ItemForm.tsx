@@ -5,13 +5,12 @@ import { PHOTO_REQUIRED, saveItem } from '@/data/items/commands';
 import { readStoredPhoto } from '@/data/items/photos';
 import { setPreference } from '@/data/preferences';
 import type { Item } from '@/domain/item';
-import { latestPurchaseDay } from '@/domain/itemInput';
 import { CategoryField, ColorField } from '@/parts/fields/choices';
 import { DetailFields, type ChangeValues } from '@/parts/fields/DetailFields';
 import { readValues, type FormValues } from '@/parts/fields/formValues';
+import { chosenTagIds } from '@/parts/fields/tagChoice';
+import { useFormContext } from '@/parts/fields/useFormContext';
 import { usePhotoChoice } from '@/parts/photo/usePhotoChoice';
-import { useLocale } from '@/state/locale';
-import { useToday } from '@/state/today';
 import { useCommand } from '@/state/useCommand';
 import { useLeaveGuard } from '@/state/useLeaveGuard';
 import { useStore } from '@/state/useStore';
@@ -40,11 +39,11 @@ interface ItemFormProps {
 
 export function ItemForm({ edited, copied, resumed, ...props }: ItemFormProps): ReactElement {
   const store = useStore();
-  const { decimalSeparator } = useLocale();
-  const latestDay = latestPurchaseDay(edited, useToday().day);
+  const context = useFormContext(edited);
   const [id] = useState(() => edited?.id ?? store.newId());
   const [initial] = useState(props.initial);
-  const [values, setValues] = useState(resumed ?? initial);
+  // A draft from an earlier version may lack some values.
+  const [values, setValues] = useState({ ...initial, ...resumed });
   const [hasTried, setTried] = useState(false);
   const choice = usePhotoChoice();
   const guesses = useGuesses(values, edited ? null : choice.photo);
@@ -58,7 +57,7 @@ export function ItemForm({ edited, copied, resumed, ...props }: ItemFormProps): 
   const change: ChangeValues = (recipe) =>
     setValues((before) => produce(before, (draft) => void recipe(draft)));
   const check = (shown: FormValues, hasPhoto: boolean) => {
-    const { input, problems } = readValues(shown, decimalSeparator, latestDay);
+    const { input, problems } = readValues(shown, context);
     return { input, problems: hasPhoto ? problems : { photo: PHOTO_REQUIRED, ...problems } };
   };
   const hasPhoto = choice.photo !== null || choice.isPreparing || storedId !== undefined;
@@ -78,7 +77,8 @@ export function ItemForm({ edited, copied, resumed, ...props }: ItemFormProps): 
         return false;
       }
       const copy = photo ?? (copied ? await readStoredPhoto(store, copied.photoId) : null);
-      await saveItem(store, id, checked.input, copy);
+      const tagIds = await chosenTagIds(store, shown);
+      await saveItem(store, id, { ...checked.input, tagIds }, copy);
       return true;
     });
     if (!saved.ok || !saved.value) return;
@@ -136,7 +136,7 @@ export function ItemForm({ edited, copied, resumed, ...props }: ItemFormProps): 
         }}
       />
       {guesses.descriptor && <SimilarStrip descriptor={guesses.descriptor} />}
-      <DetailFields {...{ values, problems, latestDay, change, anchor }} />
+      <DetailFields {...{ values, problems, context, change, anchor }} />
     </Screen>
   );
 }

@@ -3,10 +3,10 @@ import { useMemo, useRef, useState, type ReactElement } from 'react';
 
 import { importRows } from '@/data/spreadsheet/commands';
 import { readKnownGarments } from '@/data/spreadsheet/reads';
-import { parsePrice, priceText } from '@/domain/money';
+import { markOf, priceText } from '@/domain/money';
 import { guessColumns } from '@/domain/spreadsheet/columns';
 import { parseDay, type DateOrder } from '@/domain/spreadsheet/dates';
-import type { DecimalMark } from '@/domain/spreadsheet/prices';
+import { parseSheetPrice, type DecimalMark } from '@/domain/spreadsheet/prices';
 import { readSheet } from '@/domain/spreadsheet/reading';
 import { newRows } from '@/domain/spreadsheet/repeats';
 import { countOf } from '@/domain/text';
@@ -37,7 +37,7 @@ export function SheetPreview({
   const format = useFormat();
   const command = useCommand();
   const scroll = useRef<ScrollHandle>(null);
-  const localMark = useLocale().decimalSeparator === ',' ? ',' : '.';
+  const localMark = markOf(useLocale().decimalSeparator);
   const [fields, setFields] = useState(() => guessColumns(table, today));
   const [dateOrder, setDateOrder] = useState<DateOrder | null>(null);
   const [decimalMark, setDecimalMark] = useState<DecimalMark>(localMark);
@@ -96,7 +96,9 @@ export function SheetPreview({
         <Question
           label={`How much is ${ambiguousPrice}?`}
           answers={['.', ',']}
-          labelFor={(mark) => priceText(parsePrice(ambiguousPrice, mark) ?? 0, localMark)}
+          labelFor={(mark) =>
+            priceText(parseSheetPrice(ambiguousPrice, mark)?.cents ?? 0, localMark)
+          }
           value={decimalMark}
           onChange={setDecimalMark}
         />

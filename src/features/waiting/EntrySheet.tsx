@@ -1,23 +1,25 @@
 import { produce } from 'immer';
-import { useState, type ReactElement } from 'react';
+import { useMemo, useState, type ReactElement } from 'react';
 
+import { readTags } from '@/data/tags/reads';
 import { changeWaiting, type WaitingChanges } from '@/data/waiting/commands';
 import type { Tag } from '@/domain/tag';
 import { countOf } from '@/domain/text';
 import { toggled } from '@/domain/toggle';
-import type { WaitingItem } from '@/domain/waiting';
+import { distinctTags, type WaitingItem } from '@/domain/waiting';
 import { CategoryField, ColorField } from '@/parts/fields/choices';
+import { closeOrKeep } from '@/parts/fields/closeOrKeep';
 import { DetailFields } from '@/parts/fields/DetailFields';
 import { readValues, valuesOf } from '@/parts/fields/formValues';
+import { TagChips } from '@/parts/fields/TagChips';
+import { chosenTagIds } from '@/parts/fields/tagChoice';
+import { useFormContext } from '@/parts/fields/useFormContext';
 import { Photo } from '@/parts/photo/Photo';
 import { PhotoSourceButtons } from '@/parts/photo/PhotoSourceButtons';
-import { useLocale } from '@/state/locale';
-import { useToday } from '@/state/today';
+import { useCurrency } from '@/state/preferences';
 import { useCommand } from '@/state/useCommand';
 import { useStore } from '@/state/useStore';
 import { Button } from '@/ui/Button';
-import { Chip, ChipGroup } from '@/ui/Chip';
-import { ask } from '@/ui/dialog/ask';
 import { FieldError, FieldFrame } from '@/ui/Field';
 import { Row } from '@/ui/layout';
 import { Sheet } from '@/ui/Sheet';
@@ -27,7 +29,7 @@ import { sharedInput, typedChanges, unmadeTags } from './entryForm';
 import { entryName } from './entryText';
 import { takeIn } from './photoIntake';
 
-const FIELDS_FOR_SEVERAL = ['brand', 'size'];
+const FIELDS_FOR_SEVERAL = ['brand', 'size', 'newTag'];
 
 interface EntrySheetProps {
   entries: readonly WaitingItem[];
@@ -38,64 +40,56 @@ interface EntrySheetProps {
 }
 
 /** Edits one waiting garment in full, or what several can have in common. */
-export function EntrySheet({
-  entries,
-  tags,
-  onRemove,
-  onApplied,
-  onClose,
-}: EntrySheetProps): ReactElement {
+export function EntrySheet(props: EntrySheetProps): ReactElement | null {
+  // A garment without a price starts in the currency of Settings, so that must be known first.
+  return useCurrency() === undefined ? null : <EntryForm {...props} />;
+}
+
+function EntryForm({ entries, tags, onRemove, onApplied, onClose }: EntrySheetProps): ReactElement {
   const styles = useStyles();
   const store = useStore();
   const command = useCommand();
-  const { decimalSeparator } = useLocale();
-  const today = useToday().day;
+  const context = useFormContext();
   const only = entries.length === 1 ? entries[0] : undefined;
   // A guess can arrive while the sheet is open, so these two follow the list until they are picked.
-  const present = sharedInput(entries, tags);
+  const present = useMemo(() => sharedInput(entries, tags), [entries, tags]);
   const [picked, setPicked] = useState<Pick<WaitingChanges, 'category' | 'color'>>({});
   const { category, color } = { ...present, ...picked };
   const [initial] = useState(present);
-  const [initialValues] = useState(() => valuesOf(initial, initial.currency, decimalSeparator));
+  const [initialValues] = useState(() =>
+    valuesOf(initial, context.ownCurrency, context.decimalSeparator),
+  );
   const [values, setValues] = useState(initialValues);
   const [unmade] = useState(() => unmadeTags(entries, tags));
   const [dropped, setDropped] = useState<string[]>([]);
   const [hasTried, setTried] = useState(false);
 
   // An entry may go on waiting without a category.
-  const { input, problems } = readValues({ ...values, category: 'other' }, decimalSeparator, today);
+  const { input, problems } = readValues({ ...values, category: 'other' }, context);
   const [problem] = hasTried ? Object.values(problems) : [];
 
   async function apply(): Promise<void> {
     setTried(true);
     if (Object.keys(problems).length > 0) return;
-    const typed = typedChanges(initial, input, tags);
-    const changes = {
-      // Having looked at one garment, the user has confirmed its guesses.
-      ...(only && { ...(category && { category }), ...(color && { color }) }),
-      ...picked,
-      ...typed,
-      removeTags: [...typed.removeTags, ...dropped],
-    };
     const ids = entries.map((entry) => entry.id);
-    if (!(await command.run(() => changeWaiting(store, ids, changes))).ok) return;
+    const applied = await command.run(async () => {
+      const tagIds = await chosenTagIds(store, values);
+      // A tag made a moment ago is not in `tags` yet.
+      const typed = typedChanges(initial, { ...input, tagIds }, await store.read(readTags));
+      await changeWaiting(store, ids, {
+        // Having looked at one garment, the user has confirmed its guesses.
+        ...(only && { ...(category && { category }), ...(color && { color }) }),
+        ...picked,
+        ...typed,
+        removeTags: [...typed.removeTags, ...dropped],
+      });
+    });
+    if (!applied.ok) return;
     onApplied();
     onClose();
   }
 
-  async function leave(): Promise<void> {
-    if (values === initialValues && dropped.length + Object.keys(picked).length === 0) {
-      return onClose();
-    }
-    const choice = await ask({
-      title: 'Keep your changes?',
-      choices: ['Keep', 'Discard'],
-      destructive: 'Discard',
-    });
-    if (choice === 'Keep') await apply();
-    else if (choice === 'Discard') onClose();
-  }
-
+  const isChanged = values !== initialValues || dropped.length + Object.keys(picked).length > 0;
   const guessed = (field: 'category' | 'color'): string | undefined => {
     const choices = only?.guess?.[field].choices;
     return choices && `Likeliest from the photo: ${choices.join(', ')}`;
@@ -103,7 +97,7 @@ export function EntrySheet({
   return (
     <Sheet
       title={only ? entryName(only) : `Edit ${countOf(entries.length, 'garment')}`}
-      onClose={() => void leave()}
+      onClose={() => void closeOrKeep(isChanged, apply, onClose)}
       footer={
         <>
           {problem !== undefined && <FieldError message="Check the marked field above." />}
@@ -133,23 +127,18 @@ export function EntrySheet({
       <DetailFields
         values={values}
         problems={hasTried ? problems : {}}
-        latestDay={today}
+        context={context}
         change={(recipe) => setValues((before) => produce(before, (draft) => void recipe(draft)))}
         anchor={(field, content) => (only || FIELDS_FOR_SEVERAL.includes(field) ? content : <></>)}
       />
       {unmade.length > 0 && (
         <FieldFrame label="New tags from your spreadsheet">
-          <ChipGroup>
-            {unmade.map((name) => (
-              <Chip
-                key={name}
-                role="checkbox"
-                label={name}
-                selected={!dropped.includes(name)}
-                onPress={() => setDropped(toggled(dropped, name))}
-              />
-            ))}
-          </ChipGroup>
+          <TagChips
+            title="New tags"
+            tags={unmade.map((name) => ({ id: name, name }))}
+            chosenIds={distinctTags(unmade, dropped)}
+            onToggle={(name) => setDropped(toggled(dropped, name))}
+          />
         </FieldFrame>
       )}
     </Sheet>

@@ -19,8 +19,12 @@ export function sharedInput(entries: readonly WaitingItem[], tags: readonly Tag[
   const all = entries.map((entry) => ({ ...entry, ...standing(entry) }));
   const shared = <Key extends keyof WaitingItem>(key: Key): WaitingItem[Key] | undefined =>
     all.every((entry) => entry[key] === all[0]?.[key]) ? all[0]?.[key] : undefined;
-  const isOnAll = (tag: Tag): boolean =>
-    entries.every(({ tagNames }) => tagNames.map(foldCase).includes(foldCase(tag.name)));
+  const tagLists = new Map(entries.map(({ tagNames }) => [tagNames.join('\n'), tagNames]));
+  const folded = [...tagLists.values()].map((names) => new Set(names.map(foldCase)));
+  const isOnAll = (tag: Tag): boolean => {
+    const name = foldCase(tag.name);
+    return folded.every((names) => names.has(name));
+  };
   return {
     name: shared('name') ?? '',
     category: shared('category') ?? null,
@@ -51,12 +55,14 @@ export function typedChanges(
   tags: readonly Tag[],
 ): WaitingChanges & { addTags: string[]; removeTags: string[] } {
   const changed = TYPED_FIELDS.filter((key) => after[key] !== before[key]);
-  const onlyIn = (one: ItemInput, other: ItemInput): string[] =>
-    tags
-      .filter(({ id }) => one.tagIds.includes(id) && !other.tagIds.includes(id))
-      .map((tag) => tag.name);
+  const onlyIn = (one: ItemInput, other: ItemInput): string[] => {
+    const [ids, otherIds] = [new Set(one.tagIds), new Set(other.tagIds)];
+    return tags.filter(({ id }) => ids.has(id) && !otherIds.has(id)).map((tag) => tag.name);
+  };
+  const hasNewCurrency = after.priceCents !== null && after.currency !== before.currency;
   return {
     ...Object.fromEntries(changed.map((key) => [key, after[key]])),
+    ...(hasNewCurrency && { currency: after.currency }),
     addTags: onlyIn(after, before),
     removeTags: onlyIn(before, after),
   };

@@ -1,24 +1,23 @@
 import Heart from 'lucide-react-native/icons/heart';
 import type { ReactElement } from 'react';
 
-import type { Day } from '@/domain/day';
 import type { FieldMessages } from '@/domain/errors';
-import { toggled } from '@/domain/toggle';
 import { Chip, ChipGroup } from '@/ui/Chip';
 import { Field } from '@/ui/Field';
 import { Column } from '@/ui/layout';
 
 import { CompletingField } from './CompletingField';
 import { DateField } from './DateField';
+import type { FormContext, FormValues } from './formValues';
+import { PriceField } from './PriceField';
 import { TagsField } from './TagsField';
-import type { FormValues } from './formValues';
 
 export type ChangeValues = (recipe: (values: FormValues) => unknown) => void;
 
 interface DetailFieldsProps {
   values: FormValues;
   problems: FieldMessages;
-  latestDay: Day;
+  context: FormContext;
   change: ChangeValues;
   /** Wraps a field so that the form can scroll to it. */
   anchor: (field: string, content: ReactElement) => ReactElement;
@@ -28,16 +27,13 @@ interface DetailFieldsProps {
 export function DetailFields({
   values,
   problems,
-  latestDay,
+  context,
   change,
   anchor,
 }: DetailFieldsProps): ReactElement {
-  const text = (
-    key: 'name' | 'brand' | 'size' | 'price' | 'earlierWears',
-    field: string = key,
-  ) => ({
+  const text = (key: 'name' | 'brand' | 'size' | 'earlierWears') => ({
     value: values[key],
-    error: problems[field],
+    error: problems[key],
     onChangeText: (typed: string) => change((draft) => (draft[key] = typed)),
   });
   return (
@@ -47,11 +43,11 @@ export function DetailFields({
       {anchor('size', <CompletingField field="size" {...text('size')} />)}
       {anchor(
         'priceCents',
-        <Field
-          label="Price"
-          inputMode="decimal"
-          hint={`In ${values.currency}, for the cost per wear.`}
-          {...text('price', 'priceCents')}
+        <PriceField
+          value={values}
+          context={context}
+          error={problems.priceCents}
+          onChange={(typed) => change((draft) => Object.assign(draft, typed))}
         />,
       )}
       {anchor(
@@ -59,7 +55,7 @@ export function DetailFields({
         <DateField
           label="Purchase date"
           value={values.purchaseDate}
-          latest={latestDay}
+          latest={context.latestDay}
           error={problems.purchaseDate}
           onChange={(day) => change((draft) => (draft.purchaseDate = day))}
         />,
@@ -74,21 +70,25 @@ export function DetailFields({
           {...text('earlierWears')}
         />,
       )}
-      <Column gap="sm">
-        <TagsField
-          tagIds={values.tagIds}
-          onToggle={(id) => change((draft) => (draft.tagIds = toggled(draft.tagIds, id)))}
-        />
-        <ChipGroup>
-          <Chip
-            role="checkbox"
-            label="Favorite"
-            icon={Heart}
-            selected={values.favorite}
-            onPress={() => change((draft) => (draft.favorite = !draft.favorite))}
+      {anchor(
+        'newTag',
+        <Column gap="sm">
+          <TagsField
+            value={values}
+            error={problems.newTag}
+            onChange={(update) => change((draft) => Object.assign(draft, update(draft)))}
           />
-        </ChipGroup>
-      </Column>
+          <ChipGroup>
+            <Chip
+              role="checkbox"
+              label="Favorite"
+              icon={Heart}
+              selected={values.favorite}
+              onPress={() => change((draft) => (draft.favorite = !draft.favorite))}
+            />
+          </ChipGroup>
+        </Column>,
+      )}
     </>
   );
 }

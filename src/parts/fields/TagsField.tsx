@@ -1,33 +1,41 @@
 import type { ReactElement } from 'react';
 
+import { findOrCreateTag } from '@/data/tags/commands';
+import { toggled } from '@/domain/toggle';
 import { useTags } from '@/state/wardrobe';
-import { Chip, ChipGroup } from '@/ui/Chip';
+import { Chip } from '@/ui/Chip';
 import { FieldFrame } from '@/ui/Field';
 
 import { NewTag } from './NewTag';
+import { TagChips } from './TagChips';
+import type { TagChoice } from './tagChoice';
 
 interface TagsFieldProps {
-  tagIds: readonly string[];
-  /** Also called with a tag that was just made. */
-  onToggle: (tagId: string) => void;
+  value: TagChoice;
+  /** What is wrong with the typed name. */
+  error?: string;
+  /** Takes a function, because a new tag arrives later and the form may have changed by then. */
+  onChange: (update: (before: TagChoice) => Partial<TagChoice>) => void;
 }
 
-export function TagsField({ tagIds, onToggle }: TagsFieldProps): ReactElement {
-  const tags = useTags() ?? [];
+export function TagsField({ value, error, onChange }: TagsFieldProps): ReactElement {
   return (
     <FieldFrame label="Tags">
-      <ChipGroup>
-        {tags.map((tag) => (
-          <Chip
-            key={tag.id}
-            role="checkbox"
-            label={tag.name}
-            selected={tagIds.includes(tag.id)}
-            onPress={() => onToggle(tag.id)}
-          />
-        ))}
-        <NewTag Opener={Chip} onCreated={onToggle} />
-      </ChipGroup>
+      <TagChips
+        title="Tags"
+        tags={useTags() ?? []}
+        chosenIds={value.tagIds}
+        onToggle={(id) => onChange(({ tagIds }) => ({ tagIds: toggled(tagIds, id) }))}
+      >
+        <NewTag
+          Opener={Chip}
+          name={value.newTag}
+          error={error}
+          onChangeName={(newTag) => onChange(() => ({ newTag }))}
+          add={findOrCreateTag}
+          onAdded={(id) => onChange(({ tagIds }) => ({ tagIds: [...new Set([...tagIds, id])] }))}
+        />
+      </TagChips>
     </FieldFrame>
   );
 }

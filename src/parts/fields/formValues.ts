@@ -1,12 +1,25 @@
 import type { Day } from '@/domain/day';
+import { plainDigits } from '@/domain/digits';
 import type { FieldMessages } from '@/domain/errors';
 import { itemProblems, type ItemInput } from '@/domain/itemInput';
-import { parsePrice, priceText } from '@/domain/money';
+import { LONGEST_PRICE, parsePrice, priceText, type Price } from '@/domain/money';
+
+import { UNFINISHED_DATE } from './dateFieldProps';
+import { newTagProblem, type TagChoice } from './tagChoice';
 
 /** The form as typed: its numbers are still text. */
-export interface FormValues extends Omit<ItemInput, 'priceCents' | 'earlierWears'> {
+export interface FormValues extends Omit<ItemInput, 'priceCents' | 'earlierWears'>, TagChoice {
   price: string;
   earlierWears: string;
+}
+
+/** What the form is read with. */
+export interface FormContext {
+  decimalSeparator: string;
+  /** The currency in Settings. */
+  ownCurrency: string;
+  /** The last allowed purchase date. */
+  latestDay: Day;
 }
 
 export function blankValues(currency: string): FormValues {
@@ -22,6 +35,7 @@ export function blankValues(currency: string): FormValues {
     earlierWears: '',
     favorite: false,
     tagIds: [],
+    newTag: '',
   };
 }
 
@@ -39,26 +53,50 @@ export function valuesOf(item: ItemInput, currency: string, decimalSeparator: st
   };
 }
 
-/** The form as a command's input, and what is wrong with it, by the input's field names. */
+/** The typed price, if it is one. The form's currency stands unless a sign or code names another. */
+export function readPrice(
+  { price, currency }: Pick<FormValues, 'price' | 'currency'>,
+  { decimalSeparator, ownCurrency }: FormContext,
+): Price | null {
+  return parsePrice(price, { decimalSeparator, currencies: [ownCurrency, currency] });
+}
+
+function notAPrice(typed: string, decimalSeparator: string): string {
+  const quoted = typed.length > LONGEST_PRICE ? 'That' : `“${typed}”`;
+  const example = priceText(2450, decimalSeparator);
+  return `${quoted} is not a price. Type an amount from 0 to 1,000,000, such as ${example}.`;
+}
+
+/**
+ * The form as a command's input, and what is wrong with it, by the input's field names.
+ * `chosenTagIds` gives the tags to save, since a typed one may have to be made first.
+ */
 export function readValues(
-  { price, earlierWears, ...plain }: FormValues,
-  decimalSeparator: string,
-  latestDay: Day,
+  values: FormValues,
+  context: FormContext,
 ): { input: ItemInput; problems: FieldMessages } {
+  const { price: typedPrice, earlierWears, newTag, ...plain } = values;
+  const price = readPrice(values, context);
+  const wears = plainDigits(earlierWears.trim());
   const input = {
     ...plain,
-    priceCents: parsePrice(price, decimalSeparator),
-    earlierWears: /^\d*$/.test(earlierWears.trim()) ? Number(earlierWears) : -1,
+    priceCents: price?.cents ?? null,
+    currency: price?.currency ?? plain.currency,
+    earlierWears: /^\d*$/.test(wears) ? Number(wears) : -1,
   };
-  const isUnreadable = input.priceCents === null && price.trim() !== '';
-  const example = priceText(2450, decimalSeparator);
+  const tagProblem = newTagProblem(newTag);
   return {
     input,
     problems: {
-      ...itemProblems(input, latestDay),
-      ...(isUnreadable && {
-        priceCents: `“${price.trim()}” is not a price. Type an amount from 0 to 1,000,000, such as ${example}.`,
+      ...itemProblems(input, context.latestDay),
+      ...(price === null &&
+        typedPrice.trim() !== '' && {
+          priceCents: notAPrice(typedPrice.trim(), context.decimalSeparator),
+        }),
+      ...(plain.purchaseDate === UNFINISHED_DATE && {
+        purchaseDate: 'Give a day, month and year that are on the calendar, or clear the date.',
       }),
+      ...(tagProblem !== undefined && { newTag: tagProblem }),
     },
   };
 }

@@ -1,0 +1,44 @@
+import type { ReactElement } from 'react';
+
+import { CURRENCY_CODES } from '@/domain/currency';
+import { useFormat, useLocale } from '@/state/locale';
+import { ListRow } from '@/ui/Card';
+
+import { SearchSheet, Tick } from './SearchSheet';
+
+const MOST_USED = ['USD', 'EUR', 'GBP'];
+
+interface CurrencyPickerProps {
+  currency: string;
+  /** The currency in Settings, which is listed near the top. */
+  own?: string;
+  onChoose: (currency: string) => unknown;
+  onClose: () => void;
+}
+
+export function CurrencyPicker({
+  currency,
+  own = currency,
+  onChoose,
+  onClose,
+}: CurrencyPickerProps): ReactElement {
+  const format = useFormat();
+  const codes = new Set([currency, own, useLocale().currency, ...MOST_USED, ...CURRENCY_CODES]);
+  return (
+    <SearchSheet
+      title="Currency"
+      options={[...codes].map((id) => ({ id }))}
+      textOf={({ id: code }) => `${code} ${format.currencyName(code)}`}
+      renderOption={({ id: code }) => (
+        <ListRow
+          title={code}
+          label={`${code}, ${format.currencyName(code)}`}
+          detail={format.currencyName(code)}
+          trailing={code === currency && <Tick />}
+          onPress={() => onChoose(code)}
+        />
+      )}
+      onClose={onClose}
+    />
+  );
+}

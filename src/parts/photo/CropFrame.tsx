@@ -1,13 +1,15 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 
 import { moveCorner, moveCrop, type Corner } from '@/domain/photoEdit';
 import type { Rect, Size } from '@/domain/photoSize';
 import { palettes, themedStyles, TOUCH_TARGET } from '@/ui/theme';
 
-import { DRAGGABLE, useArrowKeys, useDrag } from './gestures';
+import { arrowKeys } from './arrowKeys';
+import type { Gestures } from './GestureStage';
 
 interface CropFrameProps {
+  gestures: Gestures;
   /** The photo's size on screen. */
   size: Size;
   crop: Rect;
@@ -24,8 +26,11 @@ const KEY_STEP = 0.025;
 const KNOB = 20;
 /** The frame lies on the shaded photo, which is dark in either theme. */
 const ON_PHOTO = palettes.light.surface;
+/** A phone set to a right-to-left language swaps `left` and `right`, but not the photo's sides. */
+const UNMIRRORED = Platform.select({ native: { direction: 'ltr' } as const });
 
 function CornerHandle({
+  gestures: { Draggable },
   corner,
   size,
   crop,
@@ -33,13 +38,11 @@ function CornerHandle({
 }: CropFrameProps & { corner: Corner }): ReactElement {
   const styles = useStyles();
   const move = (dx: number, dy: number): void => onChange(moveCorner(crop, corner, dx, dy));
-  const drag = useDrag(() => (by) => move(by.x / size.width, by.y / size.height));
-  const keys = useArrowKeys((by) => move(by.x * KEY_STEP, by.y * KEY_STEP));
   const inward = { x: corner.side === 'left' ? 1 : -1, y: corner.end === 'top' ? 1 : -1 };
   const x = crop.x + (corner.side === 'left' ? 0 : crop.width);
   const y = crop.y + (corner.end === 'top' ? 0 : crop.height);
   return (
-    <View
+    <Draggable
       accessible
       role="slider"
       aria-label={`Crop ${corner.end} ${corner.side} corner`}
@@ -52,22 +55,19 @@ function CornerHandle({
         const step = nativeEvent.actionName === 'increment' ? KEY_STEP : -KEY_STEP;
         move(inward.x * step, inward.y * step);
       }}
-      style={[styles.handle, DRAGGABLE, { left: x * size.width, top: y * size.height }]}
-      {...drag}
-      {...keys}
+      style={[styles.handle, { left: x * size.width, top: y * size.height }]}
+      onGrab={() => (by) => move(by.x / size.width, by.y / size.height)}
+      {...arrowKeys((by) => move(by.x * KEY_STEP, by.y * KEY_STEP))}
     >
       <View style={styles.knob} />
-    </View>
+    </Draggable>
   );
 }
 
 /** Lies over the photo and reaches half a touch target past it, so every corner takes a thumb. */
 export function CropFrame(props: CropFrameProps): ReactElement {
-  const { size, crop, onChange } = props;
+  const { gestures, size, crop, onChange } = props;
   const styles = useStyles();
-  const drag = useDrag(
-    () => (by) => onChange(moveCrop(crop, by.x / size.width, by.y / size.height)),
-  );
   const shade = {
     borderLeftWidth: crop.x * size.width,
     borderTopWidth: crop.y * size.height,
@@ -75,9 +75,12 @@ export function CropFrame(props: CropFrameProps): ReactElement {
     borderBottomWidth: Math.max(0, 1 - crop.y - crop.height) * size.height,
   };
   return (
-    <View style={StyleSheet.absoluteFill}>
+    <View style={[StyleSheet.absoluteFill, UNMIRRORED]}>
       <View style={[styles.shade, size, shade]}>
-        <View style={[styles.kept, DRAGGABLE]} {...drag} />
+        <gestures.Draggable
+          style={styles.kept}
+          onGrab={() => (by) => onChange(moveCrop(crop, by.x / size.width, by.y / size.height))}
+        />
       </View>
       {CORNERS.map((corner) => (
         <CornerHandle key={corner.end + corner.side} corner={corner} {...props} />

@@ -15,16 +15,18 @@ import { space, TOUCH_TARGET } from '@/ui/theme';
 
 import { CropFrame } from './CropFrame';
 import { FullScreen } from './FullScreen';
+import { GestureStage, type Gestures } from './GestureStage';
 import { PreparedPhotoImage } from './PreparedPhotoImage';
 
 interface PreviewProps {
+  gestures: Gestures;
   photo: PreparedPhoto;
   edit: PhotoEdit;
   stage: Size;
   onChange: (edit: PhotoEdit) => void;
 }
 
-function Preview({ photo, edit, stage, onChange }: PreviewProps): ReactElement {
+function Preview({ gestures, photo, edit, stage, onChange }: PreviewProps): ReactElement {
   const header = useMemo(() => imageDimensionsFromData(photo.full), [photo]);
   // A damaged stored photo has no size. Saving the edit then reports it.
   const source = header ?? stage;
@@ -43,7 +45,12 @@ function Preview({ photo, edit, stage, onChange }: PreviewProps): ReactElement {
           { transform: [{ rotate: `${edit.quarterTurns * 90}deg` }] },
         ]}
       />
-      <CropFrame size={shown} crop={edit.crop} onChange={(crop) => onChange({ ...edit, crop })} />
+      <CropFrame
+        gestures={gestures}
+        size={shown}
+        crop={edit.crop}
+        onChange={(crop) => onChange({ ...edit, crop })}
+      />
     </View>
   );
 }
@@ -100,14 +107,26 @@ export function PhotoEditor({ photo, onDone, onCancel }: PhotoEditorProps): Reac
         </>
       }
     >
-      <View
-        style={[styles.centered, styles.stage]}
-        onLayout={({ nativeEvent: { layout } }) =>
-          setStage({ width: layout.width, height: layout.height })
-        }
-      >
-        {stage && <Preview photo={photo} edit={edit} stage={stage} onChange={setEdit} />}
-      </View>
+      <GestureStage>
+        {(gestures) => (
+          <View
+            style={[styles.centered, styles.stage]}
+            onLayout={({ nativeEvent: { layout } }) =>
+              setStage({ width: layout.width, height: layout.height })
+            }
+          >
+            {stage && (
+              <Preview
+                gestures={gestures}
+                photo={photo}
+                edit={edit}
+                stage={stage}
+                onChange={setEdit}
+              />
+            )}
+          </View>
+        )}
+      </GestureStage>
     </FullScreen>
   );
 }

@@ -1,20 +1,21 @@
 import ZoomIn from 'lucide-react-native/icons/zoom-in';
 import ZoomOut from 'lucide-react-native/icons/zoom-out';
-import { useRef, useState, type ComponentRef, type ReactElement, type WheelEvent } from 'react';
-import { Platform, StyleSheet, View } from 'react-native';
+import { useState, type ReactElement, type WheelEvent } from 'react';
+import { Platform, StyleSheet } from 'react-native';
 
 import { IconButton } from '@/ui/Button';
 import { Row } from '@/ui/layout';
 import { Text } from '@/ui/Text';
 
+import { arrowKeys } from './arrowKeys';
 import { FullScreen } from './FullScreen';
-import { DRAGGABLE, useArrowKeys, useDrag, type Movement, type Point } from './gestures';
+import { GestureStage } from './GestureStage';
 import { Photo } from './Photo';
-import { WHOLE_PHOTO, zoomed } from './zoom';
+import { WHOLE_PHOTO, zoomed, type Movement, type Point } from './zoom';
 
 const STEP = 1.5;
 const KEY_STEP = 40;
-const DOUBLE_TAP = { scale: 2.5, withinMs: 300, slop: 10 };
+const DOUBLE_TAP_SCALE = 2.5;
 
 interface PhotoViewerProps {
   photoId: string;
@@ -26,41 +27,20 @@ interface PhotoViewerProps {
 export function PhotoViewer({ photoId, label, onClose }: PhotoViewerProps): ReactElement {
   const [view, setView] = useState(WHOLE_PHOTO);
   const [shape, setShape] = useState(1);
-  const stage = useRef<ComponentRef<typeof View>>(null);
-  const touch = useRef({ at: { x: 0, y: 0 }, hasMoved: false, lastTapTime: -Infinity });
+  const [stage, setStage] = useState({ width: 1, height: 1 });
 
-  /** Changes the view about a point on the page, or else about the center. */
+  /** Changes the view about a point on the stage, or else about the center. */
   function change(by: Partial<Movement>, at?: Point): void {
-    const box = stage.current!.getBoundingClientRect();
-    const focus = at
-      ? { x: at.x - box.x - box.width / 2, y: at.y - box.y - box.height / 2 }
-      : WHOLE_PHOTO;
-    setView(zoomed(view, { ...WHOLE_PHOTO, ...by }, focus, box, shape));
+    const focus = at ? { x: at.x - stage.width / 2, y: at.y - stage.height / 2 } : WHOLE_PHOTO;
+    // A drag and a pinch report in the same frame, so each builds on the other's result.
+    setView((before) => zoomed(before, { ...WHOLE_PHOTO, ...by }, focus, stage, shape));
   }
 
-  const drag = useDrag((at) => {
-    touch.current.at = at;
-    return (by) => {
-      if (by.scale !== 1 || Math.hypot(by.x, by.y) > DOUBLE_TAP.slop) touch.current.hasMoved = true;
-      change(by, at);
-    };
-  });
-
-  function release(): void {
-    const { at, hasMoved, lastTapTime } = touch.current;
-    const isDoubleTap = !hasMoved && Date.now() - lastTapTime < DOUBLE_TAP.withinMs;
-    touch.current = {
-      at,
-      hasMoved: false,
-      lastTapTime: hasMoved || isDoubleTap ? -Infinity : Date.now(),
-    };
-    if (isDoubleTap) change({ scale: view.scale > 1 ? 0 : DOUBLE_TAP.scale }, at);
-  }
-
-  const keys = useArrowKeys(({ x, y }) => change({ x: -x * KEY_STEP, y: -y * KEY_STEP }));
   const wheel = Platform.OS === 'web' && {
-    onWheel: ({ deltaY, pageX, pageY }: WheelEvent) =>
-      change({ scale: Math.exp(-deltaY / 400) }, { x: pageX, y: pageY }),
+    onWheel({ deltaY, clientX, clientY, currentTarget }: WheelEvent) {
+      const corner = currentTarget.getBoundingClientRect();
+      change({ scale: Math.exp(-deltaY / 400) }, { x: clientX - corner.x, y: clientY - corner.y });
+    },
   };
 
   return (
@@ -77,26 +57,39 @@ export function PhotoViewer({ photoId, label, onClose }: PhotoViewerProps): Reac
         </Row>
       }
     >
-      <View
-        ref={stage}
-        style={[styles.fill, DRAGGABLE]}
-        {...drag}
-        onResponderRelease={release}
-        {...wheel}
-        {...keys}
-      >
-        <Photo
-          photoId={photoId}
-          variant="full"
-          fit="contain"
-          label={label}
-          onShape={setShape}
-          style={[
-            styles.fill,
-            { transform: [{ translateX: view.x }, { translateY: view.y }, { scale: view.scale }] },
-          ]}
-        />
-      </View>
+      <GestureStage>
+        {({ Zoomable }) => (
+          <Zoomable
+            testID="photo-stage"
+            style={styles.fill}
+            onLayout={({ nativeEvent: { layout } }) =>
+              setStage({ width: layout.width, height: layout.height })
+            }
+            onStep={change}
+            onDoubleTap={(at) => change({ scale: view.scale > 1 ? 0 : DOUBLE_TAP_SCALE }, at)}
+            {...wheel}
+            {...arrowKeys(({ x, y }) => change({ x: -x * KEY_STEP, y: -y * KEY_STEP }))}
+          >
+            <Photo
+              photoId={photoId}
+              variant="full"
+              fit="contain"
+              label={label}
+              onShape={setShape}
+              style={[
+                styles.fill,
+                {
+                  transform: [
+                    { translateX: view.x },
+                    { translateY: view.y },
+                    { scale: view.scale },
+                  ],
+                },
+              ]}
+            />
+          </Zoomable>
+        )}
+      </GestureStage>
     </FullScreen>
   );
 }

@@ -1,7 +1,14 @@
 import { clamp } from '@/domain/photoEdit';
 import { fitInside, type Size } from '@/domain/photoSize';
 
-import type { Movement, Point } from './gestures';
+export interface Point {
+  x: number;
+  y: number;
+}
+
+export interface Movement extends Point {
+  scale: number;
+}
 
 const MAX_ZOOM = 5;
 export const WHOLE_PHOTO: Movement = { x: 0, y: 0, scale: 1 };

@@ -163,8 +163,8 @@ test.describe('in New York', () => {
 
     await page.clock.setFixedTime(`${TODAY}T23:59:00-04:00`);
     await tab(page, 'Log').click();
-    await tile(page, 'Jeans').click();
     await page.clock.setFixedTime('2026-06-16T08:00:00-04:00');
+    await tile(page, 'Jeans').click();
     await button(page, 'Save').click();
     await expect(dayCell(page, '2026-06-16')).toHaveAccessibleName(/today, Jeans/);
     await expect(dayCell(page, TODAY)).toHaveAccessibleName(/2026, Shirt$/);

@@ -36,6 +36,8 @@ export interface Format {
   number(value: number): string;
   /** Takes a share from 0 to 1. */
   percent(share: number): string;
+  /** The order of names, with numbers by their value. */
+  compare: (a: string, b: string) => number;
 }
 
 export function createFormat(locale: string): Format {
@@ -60,7 +62,10 @@ export function createFormat(locale: string): Format {
   const number = (value: number, options: Intl.NumberFormatOptions): string =>
     formatWith<Intl.NumberFormatOptions>(Intl.NumberFormat, options, value);
 
+  let collator: Intl.Collator | undefined;
+
   return {
+    compare: (a, b) => (collator ??= new Intl.Collator(locale, { numeric: true })).compare(a, b),
     day: (day, style = 'medium') => date(dayNumber(day), DAY_STYLES[style]),
     recentDay: (day, today) =>
       ['Today', 'Yesterday'][daysBetween(day, today)] ?? date(dayNumber(day), DAY_STYLES.medium),

@@ -8,7 +8,7 @@ export function foldCase(text: string): string {
   return text.trim().normalize('NFKC').toLowerCase().toUpperCase().toLowerCase();
 }
 
-const PLAIN_ASCII = /^[ -_a-~]*$/;
+const PLAIN_ASCII = /^[ -&(-_a-~]*$/;
 const UNDECOMPOSED_LETTERS: Readonly<Record<string, string>> = {
   ø: 'o',
   ł: 'l',
@@ -18,10 +18,10 @@ const UNDECOMPOSED_LETTERS: Readonly<Record<string, string>> = {
   ς: 'σ',
 };
 
-/** Drops case, accents and the style of apostrophe. */
+/** Drops case, accents and apostrophes. */
 export function foldForSearch(text: string): string {
   if (PLAIN_ASCII.test(text)) return text.trim().toLowerCase();
-  return foldCase(text.replace(/[’‘ʼ`´′]/g, "'"))
+  return foldCase(text.replace(/['’‘ʼ`´′]/g, ''))
     .normalize('NFD')
     .replace(/[\u0300-\u036f]/g, '')
     .replace(/[øłđæœς]/g, (letter) => UNDECOMPOSED_LETTERS[letter] ?? letter);
@@ -33,4 +33,14 @@ export function capitalize(text: string): string {
 
 export function countOf(count: number, singular: string, plural = `${singular}s`): string {
   return `${count} ${count === 1 ? singular : plural}`;
+}
+
+const MOST_NAMED = 3;
+
+/** “A”, “B”, “C” and 2 more */
+export function quotedNames(names: readonly string[]): string {
+  const parts = names.slice(0, MOST_NAMED).map((name) => `“${name}”`);
+  if (names.length > MOST_NAMED) parts.push(`${names.length - MOST_NAMED} more`);
+  const last = parts.pop() ?? '';
+  return parts.length > 0 ? `${parts.join(', ')} and ${last}` : last;
 }

@@ -5,7 +5,9 @@ import type { Store } from '@/data/store';
 import { readTags } from '@/data/tags/reads';
 import { loadPhotoUri } from '@/device/photoUri';
 import type { Item } from '@/domain/item';
+import type { Tag } from '@/domain/tag';
 
+import { currentFormat } from './locale';
 import { readAhead } from './useRead';
 
 const FIRST_PAGE_ITEMS = 48;
@@ -20,7 +22,11 @@ export const ITEM_COUNT = [
   ['item-count'],
   (db: Sql): Promise<number> => countRows(db, 'items'),
 ] as const;
-export const TAGS = [['tags'], readTags] as const;
+export const TAGS = [
+  ['tags'],
+  async (db: Sql): Promise<Tag[]> =>
+    (await readTags(db)).sort((a, b) => currentFormat().compare(a.name, b.name)),
+] as const;
 
 /** Lets the Wardrobe draw once, complete, instead of once for each answer. */
 export async function prefetchFirstScreen(store: Store): Promise<void> {

@@ -20,6 +20,10 @@ export function useLocale(): Locale {
   return useSignal(current).locale;
 }
 
+export function currentFormat(): Format {
+  return current.get().format;
+}
+
 export function useFormat(): Format {
   return useSignal(current).format;
 }

@@ -1,10 +1,14 @@
 import {
   DayTaken,
   deleteOutfit,
+  editOutfit,
   logOutfit,
   moveOutfit,
+  undoDayChanges,
   type WhenTaken,
 } from '@/data/outfits/commands';
+import type { DayChange } from '@/data/outfits/dayEntry';
+import { logDraft } from '@/data/outfits/draft';
 import { readWornOutfits } from '@/data/outfits/reads';
 import type { Store } from '@/data/store';
 import type { Day } from '@/domain/day';
@@ -15,7 +19,6 @@ import { firstFreeDay, isDayLocked } from '@/domain/plan';
 import { countOf } from '@/domain/text';
 import { ask } from '@/ui/dialog/ask';
 import { haptics } from '@/ui/haptics';
-import { toast } from '@/ui/toast';
 
 import { useIsPremium } from './entitlement';
 import { useFormat } from './locale';
@@ -23,6 +26,7 @@ import { todayNow, useToday } from './today';
 import { requestUnlock } from './unlock';
 import { useCommand, type Command } from './useCommand';
 import { useRead, type ReadOptions } from './useRead';
+import { useUndo } from './useUndo';
 
 /** The outfits between two days. Those that the plan locks are not even read. */
 export function useWornOutfits(
@@ -44,66 +48,87 @@ export function useOpenDay(open: (day: Day) => void): (day: Day) => Promise<void
   };
 }
 
-/** Each gives true once it is saved, and has shown any failure. */
+/** Each gives true once it is saved, with Undo on offer, and has shown any failure. */
 interface OutfitCommands extends Omit<Command, 'run'> {
-  /** Asks before it touches a day that has an outfit. */
+  /** Saves the Log's draft. It asks before it touches a day that has an outfit. */
   log: (outfit: Outfit) => Promise<boolean>;
   edit: (outfit: Outfit) => Promise<boolean>;
-  move: (from: Day, to: Day) => Promise<boolean>;
+  move: (outfit: Outfit, to: Day) => Promise<boolean>;
   remove: (day: Day) => Promise<boolean>;
   /** Logs those still in the wardrobe and says so. Gives the day, or null. */
   wearToday: (items: readonly Item[]) => Promise<Day | null>;
+  /** Puts one more item in today's outfit, without asking. */
+  addToToday: (item: Item) => Promise<boolean>;
 }
+
+type Write = (store: Store, whenTaken: WhenTaken) => Promise<DayChange[]>;
 
 export function useOutfitCommands(shownFields?: readonly string[]): OutfitCommands {
   const { run, busy, fields } = useCommand(shownFields);
+  const offerUndo = useUndo();
   const format = useFormat();
   const today = useToday().day;
+  const nameOf = (day: Day): string => (day === today ? 'today' : format.day(day, 'long'));
 
-  async function askingIfTaken(write: (whenTaken: WhenTaken) => Promise<void>): Promise<boolean> {
-    try {
-      await write('ask');
-    } catch (error) {
-      if (!(error instanceof DayTaken)) throw error;
-      const { date, itemIds } = error.outfit;
-      const choice = await ask({
-        title: `${format.recentDay(date, today)} already has an outfit`,
-        message: `It has ${countOf(itemIds.length, 'item')}. If you changed clothes, you can keep both.`,
-        choices: ['Replace', 'Add to it'],
-      });
-      if (choice === null) return false;
-      await write(choice === 'Replace' ? 'replace' : 'add');
-    }
+  async function askAbout(taken: Outfit, newNote: string): Promise<WhenTaken | null> {
+    const losesNote = taken.note !== '' && taken.note !== newNote.trim();
+    const warning = losesNote ? ` Replacing it also erases its note, “${taken.note}”.` : '';
+    const choice = await ask({
+      title: `${format.recentDay(taken.date, today)} already has an outfit`,
+      message: `It has ${countOf(taken.itemIds.length, 'item')}.${warning} If you changed clothes, you can keep both.`,
+      choices: ['Replace', 'Add to it'],
+    });
+    return choice && (choice === 'Replace' ? 'replace' : 'add');
+  }
+
+  async function save(write: Write, done: string, newNote = ''): Promise<boolean> {
+    const outcome = await run((store) =>
+      write(store, 'ask').catch(async (error: unknown) => {
+        if (!(error instanceof DayTaken)) throw error;
+        const whenTaken = await askAbout(error.outfit, newNote);
+        return whenTaken && write(store, whenTaken);
+      }),
+    );
+    const changes = outcome.ok && outcome.value;
+    if (!changes) return false;
     haptics.success();
+    offerUndo(done, (store) => undoDayChanges(store, changes));
     return true;
   }
 
-  async function save(
-    write: (store: Store, whenTaken: WhenTaken) => Promise<void>,
-  ): Promise<boolean> {
-    const outcome = await run((store) => askingIfTaken((whenTaken) => write(store, whenTaken)));
-    return outcome.ok && outcome.value;
-  }
-
-  const log = (outfit: Outfit): Promise<boolean> =>
-    save((store, whenTaken) => logOutfit(store, outfit, whenTaken));
+  const forToday = (items: readonly Item[]): Outfit => ({
+    date: todayNow().day,
+    note: '',
+    itemIds: idsOf(items),
+  });
 
   async function wearToday(items: readonly Item[]): Promise<Day | null> {
-    const date = todayNow().day;
-    const itemIds = idsOf(items.filter(isActive));
-    if (!(await log({ date, note: '', itemIds }))) return null;
-    const leftOut = items.length - itemIds.length;
-    toast(`Logged for today${leftOut ? `, without ${countOf(leftOut, 'archived item')}` : ''}`);
-    return date;
+    const outfit = forToday(items.filter(isActive));
+    const leftOut = items.length - outfit.itemIds.length;
+    const done = `Logged for today${leftOut ? `, without ${countOf(leftOut, 'archived item')}` : ''}`;
+    const isSaved = await save((store, whenTaken) => logOutfit(store, outfit, whenTaken), done);
+    return isSaved ? outfit.date : null;
   }
 
   return {
     busy,
     fields,
-    log,
     wearToday,
-    edit: (outfit) => save((store) => logOutfit(store, outfit, 'replace')),
-    move: (from, to) => save((store, whenTaken) => moveOutfit(store, from, to, whenTaken)),
-    remove: (day) => save((store) => deleteOutfit(store, day)),
+    addToToday: (item) =>
+      save((store) => logOutfit(store, forToday([item]), 'add'), 'Logged for today'),
+    log: (outfit) =>
+      save(
+        (store, whenTaken) => logDraft(store, outfit, whenTaken),
+        `Logged for ${nameOf(outfit.date)}`,
+        outfit.note,
+      ),
+    edit: (outfit) => save((store) => editOutfit(store, outfit), 'Outfit changed'),
+    move: ({ date, note }, to) =>
+      save(
+        (store, whenTaken) => moveOutfit(store, date, to, whenTaken),
+        `Moved to ${nameOf(to)}`,
+        note,
+      ),
+    remove: (day) => save((store) => deleteOutfit(store, day), 'Outfit deleted'),
   };
 }

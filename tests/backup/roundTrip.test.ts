@@ -59,7 +59,7 @@ test('another zip reader finds the documented files, matching the manifest', asy
 
   expect(manifest).toEqual({
     format: 'wardrobe-inventory-backup',
-    schemaVersion: 1,
+    schemaVersion: 2,
     exportedAt: NOW,
     files: Object.fromEntries(
       Object.entries(files).map(([name, bytes]) => [

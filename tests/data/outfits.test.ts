@@ -5,6 +5,7 @@ import {
   deleteOutfit,
   logOutfit,
   moveOutfit,
+  undoDayChanges,
   type WhenTaken,
 } from '@/data/outfits/commands';
 import { readOutfits, readOutfitsBefore } from '@/data/outfits/reads';
@@ -155,4 +156,22 @@ test('the outfits before a day come newest first, up to a count', async () => {
   for (const daysAgo of [3, 0, 9, 1]) await log(addDays(TODAY, -daysAgo), [a]);
   const earlier = await store.read((db) => readOutfitsBefore(db, TODAY, 2));
   expect(earlier.map(({ date }) => date)).toEqual([YESTERDAY, addDays(TODAY, -3)]);
+});
+
+test('undo puts back both days of a move, without an item deleted since', async () => {
+  const { store, a, b, c, log, outfits } = await threeItems();
+  await log(YESTERDAY, [a], 'ask', 'Park');
+  await log(TODAY, [b, c], 'ask', 'Work');
+  const changes = await moveOutfit(store, YESTERDAY, TODAY, 'replace');
+  await deleteItems(store, [c]);
+  await undoDayChanges(store, changes);
+  expect(await outfits()).toEqual([outfit(YESTERDAY, [a], 'Park'), outfit(TODAY, [b], 'Work')]);
+});
+
+test('undo leaves a day that has changed since', async () => {
+  const { store, a, b, log, outfits } = await threeItems();
+  const changes = await log(TODAY, [a]);
+  await log(TODAY, [b], 'add');
+  await expect(undoDayChanges(store, changes)).rejects.toThrow('has changed since');
+  expect(await outfits()).toEqual([outfit(TODAY, [a, b])]);
 });

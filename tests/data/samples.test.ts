@@ -1,16 +1,22 @@
 import { readCollections } from '@/data/collections/reads';
+import { saveItem } from '@/data/items/commands';
+import { readStoredPhoto } from '@/data/items/photos';
 import { readCatalog } from '@/data/items/reads';
-import { logOutfit } from '@/data/outfits/commands';
+import { migrate, MIGRATIONS } from '@/data/migrations';
+import { editOutfit, logOutfit } from '@/data/outfits/commands';
 import { readOutfits } from '@/data/outfits/reads';
+import { readSampleUse } from '@/data/samples/clear';
 import { addSamples, clearSamples } from '@/data/samples/commands';
-import { readSampleCounts } from '@/data/samples/reads';
-import type { Store } from '@/data/store';
+import { hasSamples, readSampleCounts } from '@/data/samples/reads';
+import { insertRows, type Row } from '@/data/sql';
+import { openStore, type Store } from '@/data/store';
 import { createTag } from '@/data/tags/commands';
 import { readTags } from '@/data/tags/reads';
 import { addDays } from '@/domain/day';
 import { newSince, unwornState } from '@/domain/item';
 import { LimitError } from '@/domain/plan';
 
+import { openNodeDatabase } from '../support/nodeDatabase';
 import { addItem, fakePhoto, testStore, TODAY } from '../support/testStore';
 
 const YESTERDAY = addDays(TODAY, -1);
@@ -91,4 +97,94 @@ test('clearing keeps the user’s item in a mixed outfit, and the sample tag on 
   expect(await store.read(readCatalog)).toMatchObject([{ id: own, tagIds, wearCount: 1 }]);
   expect(await store.read(readOutfits)).toEqual([{ date: YESTERDAY, note: '', itemIds: [own] }]);
   expect(await tagNames(store)).toEqual(['work']);
+});
+
+async function withJeans() {
+  const { store, database } = await testStore();
+  await trySamples(store);
+  const [jeans] = (await store.read(readCatalog)).sort((a, b) => b.wearCount - a.wearCount);
+  expect(jeans!.earlierWears).toBeGreaterThan(0);
+  return { store, database, jeans: jeans! };
+}
+
+test('untouched samples hold none of the user’s work', async () => {
+  const { store } = await withJeans();
+  expect(await store.read(readSampleUse)).toEqual({
+    ...{ isUnmarked: false, items: [], collections: [] },
+    ...{ days: 0, notes: 0, mixedDays: 0 },
+  });
+});
+
+test('a sample whose photo was turned is still a sample', async () => {
+  const { store, jeans } = await withJeans();
+  await saveItem(store, jeans.id, jeans, await readStoredPhoto(store, jeans.photoId));
+  expect((await store.read(readSampleUse)).items).toMatchObject([{ id: jeans.id }]);
+  await clearSamples(store);
+  expect(await store.read(readCatalog)).toEqual([]);
+});
+
+test('a sample given the user’s photo stays, and loses every made-up wear and look', async () => {
+  const { store, jeans } = await withJeans();
+  await saveItem(store, jeans.id, jeans, fakePhoto());
+  await clearSamples(store);
+  expect(await store.read(readCatalog)).toMatchObject([{ id: jeans.id, wearCount: 0 }]);
+  expect(await store.read(readCollections)).toEqual([]);
+  expect(await store.read(hasSamples)).toBe(false);
+});
+
+test('a used sample can be kept, with only the wears that the user logged', async () => {
+  const { store, jeans } = await withJeans();
+  await logOutfit(store, { date: TODAY, note: 'Mine', itemIds: [jeans.id] }, 'ask');
+  expect(await store.read(readSampleUse)).toMatchObject({ items: [{ id: jeans.id }], days: 1 });
+  await clearSamples(store, 'keep-used');
+  expect(await store.read(readCatalog)).toMatchObject([{ isSample: false, wearCount: 1 }]);
+  expect(await store.read(readOutfits)).toEqual([
+    { date: TODAY, note: 'Mine', itemIds: [jeans.id] },
+  ]);
+});
+
+test('editing a made-up day makes only the change the user’s own', async () => {
+  const { store } = await withJeans();
+  const own = await addItem(store);
+  const [first, second] = (await store.read(readOutfits)).filter(({ note }) => note !== '');
+  await editOutfit(store, { ...first!, itemIds: [...first!.itemIds, own] });
+  await editOutfit(store, { ...second!, note: 'Mine' });
+  expect(await store.read(readSampleUse)).toMatchObject({ items: [], days: 0, notes: 1 });
+  await clearSamples(store);
+  expect(await store.read(readOutfits)).toEqual([{ date: first!.date, note: '', itemIds: [own] }]);
+});
+
+describe('samples stored by format 1', () => {
+  /** The jeans were turned, which that format took for the user's own photo. */
+  async function upgraded() {
+    const { store, database, jeans } = await withJeans();
+    const own = await addItem(store);
+    await logOutfit(store, { date: addDays(TODAY, -2), note: '', itemIds: [own] }, 'add');
+    await database.run('UPDATE items SET is_sample = 0 WHERE id = ?', [jeans.id]);
+    await database.run("UPDATE items SET photo_fingerprint = 'sample-' || id WHERE id <> ?", [own]);
+    const old = openNodeDatabase();
+    await migrate(old, MIGRATIONS.slice(0, 1));
+    for (const table of ['items', 'outfits', 'outfit_items']) {
+      const columns = await old.all<{ name: string }>(
+        `SELECT name FROM pragma_table_info('${table}')`,
+      );
+      const names = columns.map(({ name }) => name).join();
+      await insertRows(old, table, await database.all<Row>(`SELECT ${names} FROM ${table}`));
+    }
+    return { store: await openStore({ ...store, database: old }), own };
+  }
+
+  test('are reported as unmarked, and a turned one goes with the rest', async () => {
+    const { store, own } = await upgraded();
+    expect(await store.read(readSampleUse)).toMatchObject({ isUnmarked: true, mixedDays: 1 });
+    await clearSamples(store);
+    expect(await store.read(readCatalog)).toMatchObject([{ id: own }]);
+    expect(await store.read(readOutfits)).toMatchObject([{ note: '', itemIds: [own] }]);
+  });
+
+  test('can take the days that they share with the user’s clothes', async () => {
+    const { store, own } = await upgraded();
+    await clearSamples(store, 'with-days');
+    expect(await store.read(readCatalog)).toMatchObject([{ id: own, wearCount: 0 }]);
+  });
 });

@@ -4,7 +4,14 @@ import { keepItem, undoKeep } from '@/data/declutter/commands';
 import { deleteAllData } from '@/data/deleteAllData';
 import { recategorizeItems, retagItems } from '@/data/items/bulkCommands';
 import * as items from '@/data/items/commands';
-import { deleteOutfit, logOutfit, moveOutfit } from '@/data/outfits/commands';
+import {
+  deleteOutfit,
+  editOutfit,
+  logOutfit,
+  moveOutfit,
+  undoDayChanges,
+} from '@/data/outfits/commands';
+import { keepLogDraft, logDraft } from '@/data/outfits/draft';
 import { CURRENCY, setPreference } from '@/data/preferences';
 import { restoreOriginalPhoto, saveCutOut } from '@/data/recognition/commands';
 import { describeSomePhotos } from '@/data/recognition/describePhotos';
@@ -45,6 +52,7 @@ export const SWEPT_COMMANDS: Record<string, SweptCommand> = {
   setFavorite: (store, { jeans, coat }) => items.setFavorite(store, [jeans, coat], true),
   archiveItems: (store, { shirt, jeans }) => items.archiveItems(store, [shirt, jeans], 'donated'),
   returnToWardrobe: (store, { coat }) => items.returnToWardrobe(store, [coat]),
+  restoreStandings: (store, { coat }) => items.restoreStandings(store, [{ id: coat, archiveReason: null, archivedOn: null }]),
   deleteItems: (store, { shirt, jeans }) => items.deleteItems(store, [shirt, jeans]),
   recategorizeItems: (store, { shirt, jeans }) => recategorizeItems(store, [shirt, jeans], 'bag'),
   retagItems: (store, { shirt, jeans, summer, work }) => retagItems(store, [shirt, jeans], { add: [summer], remove: [work] }),
@@ -66,6 +74,10 @@ export const SWEPT_COMMANDS: Record<string, SweptCommand> = {
 
   'logOutfit (replace)': (store, { jeans }) => logOutfit(store, { date: TODAY, note: '', itemIds: [jeans] }, 'replace'),
   'logOutfit (add)': (store, { jeans }) => logOutfit(store, { date: TODAY, note: '', itemIds: [jeans] }, 'add'),
+  editOutfit: (store, { jeans }) => editOutfit(store, { date: TODAY, note: 'Park', itemIds: [jeans] }),
+  keepLogDraft: (store, { jeans }) => keepLogDraft(store, { date: TODAY, note: '', itemIds: [jeans] }),
+  logDraft: (store, { jeans }) => logDraft(store, { date: TODAY, note: '', itemIds: [jeans] }, 'add'),
+  undoDayChanges: (store, { jeans }) => undoDayChanges(store, [{ date: '2026-06-02', before: { note: '', isSampleNote: false, wears: { [jeans]: 'own' } }, after: null }]),
   moveOutfit: (store) => moveOutfit(store, '2026-06-01', TODAY, 'replace'),
   deleteOutfit: (store) => deleteOutfit(store, TODAY),
 
@@ -83,7 +95,7 @@ export const SWEPT_COMMANDS: Record<string, SweptCommand> = {
   describeSomePhotos: (store) => describeSomePhotos(store, { analyze: async () => null }),
 
   addSamples: withSamples,
-  clearSamples: { before: withSamples, run: clearSamples },
+  clearSamples: { before: withSamples, run: (store) => clearSamples(store, 'keep-used') },
 
   setPreference: (store) => setPreference(store, CURRENCY, 'CHF'),
   dismissReminder,

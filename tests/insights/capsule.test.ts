@@ -50,7 +50,7 @@ test('a part of the year counts only its own days, across New Year too', () => {
   expect(propose(material, 1)).toEqual(['top0']);
 });
 
-test('a tag limits the pieces, and archived pieces take their days with them', () => {
+test('a tag limits the pieces, and a day with an archived piece counts with the rest', () => {
   const { catalog, outfits } = wardrobeOf(
     [
       anItem({ id: 'shirt', tagIds: ['work'] }),
@@ -62,7 +62,7 @@ test('a tag limits the pieces, and archived pieces take their days with them', (
   );
   expect(gatherMaterial(catalog, outfits, { ...ALL, tagId: 'work' })).toEqual({
     pool: [catalog[0]],
-    days: [['shirt']],
+    days: [['shirt'], ['shirt']],
     daysWithArchived: 1,
   });
 });

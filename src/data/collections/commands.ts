@@ -51,10 +51,14 @@ export function createCollection(
   });
 }
 
+/** A sample look that is renamed or changed is the user's own. */
 export function renameCollection(store: Store, id: string, name: string): Promise<void> {
   return writeCollections(store, async (tx) => {
     await requireCollection(tx, id);
-    await updateRows(tx, 'collections', [id], { name: checkCollectionName(name) });
+    await updateRows(tx, 'collections', [id], {
+      name: checkCollectionName(name),
+      is_sample: false,
+    });
   });
 }
 
@@ -63,7 +67,10 @@ export function setCollectionItems(
   id: string,
   itemIds: readonly string[],
 ): Promise<void> {
-  return writeCollections(store, (tx) => putMembers(tx, id, itemIds));
+  return writeCollections(store, async (tx) => {
+    await putMembers(tx, id, itemIds);
+    await updateRows(tx, 'collections', [id], { is_sample: false });
+  });
 }
 
 export function setPacked(

@@ -1,10 +1,10 @@
 import { InvalidInput, UserError } from '@/domain/errors';
-import type { ArchiveReason, ItemFields } from '@/domain/item';
+import type { ArchiveReason, Item, ItemFields } from '@/domain/item';
 import { checkItem, latestPurchaseDay, type ItemInput } from '@/domain/itemInput';
 import type { PreparedPhoto } from '@/domain/photo';
 
 import { requireRoom } from '../limits';
-import { insertRows, LIST, list, updateRows, type Row } from '../sql';
+import { insertRows, LIST, list, selectJson, updateRows, type Row } from '../sql';
 import { stagePhotos, type Store, type Transaction } from '../store';
 import { readFingerprint } from './photos';
 import { readItem } from './reads';
@@ -60,8 +60,9 @@ export async function insertItems(tx: Transaction, items: readonly NewItem[]): P
     photo_fingerprint: item.photoFingerprint,
     import_key: item.importKey ?? null,
     is_sample: item.isSample ?? false,
+    sample_wears: item.isSample ? item.input.earlierWears : null,
     created_at: item.createdAt ?? tx.now,
-    updated_at: tx.now,
+    updated_at: item.createdAt ?? tx.now,
   }));
   await requireRoom(tx, 'items', items.length);
   await insertRows(tx, 'items', rows);
@@ -95,12 +96,12 @@ export function saveItem(
         photo && photo.fingerprint === (await readFingerprint(tx, before.photoId));
       await changeItems(tx, [id], {
         ...fieldColumns(fields),
-        // A sample that gets the user's own photo is theirs from then on.
         ...(photo && {
           photo_id: photoId,
           original_photo_id: isRetouched ? before.originalPhotoId : null,
           photo_fingerprint: photo.fingerprint,
-          is_sample: false,
+          // A sample that gets the user's own photo is theirs from then on.
+          is_sample: before.isSample && Boolean(isRetouched),
         }),
       });
       await tx.run('DELETE FROM item_tags WHERE item_id = ?', [id]);
@@ -130,19 +131,54 @@ export function setFavorite(
   return store.write((tx) => changeItems(tx, ids, { favorite }));
 }
 
+/** Whether an item is in the wardrobe, and if not, why and since when. */
+export type Standing = Pick<Item, 'id' | 'archiveReason' | 'archivedOn'>;
+
+async function setStanding(
+  tx: Transaction,
+  ids: readonly string[],
+  reason: ArchiveReason | null,
+): Promise<Standing[]> {
+  const before = await selectJson<Standing[]>(
+    tx,
+    `SELECT json_group_array(json_object('id', id, 'archiveReason', archive_reason,
+       'archivedOn', archived_on)) FROM items WHERE id IN ${LIST}`,
+    [list(ids)],
+  );
+  await changeItems(tx, ids, {
+    status: reason === null ? 'active' : 'archived',
+    archive_reason: reason,
+    archived_on: reason && tx.today.day,
+  });
+  return before;
+}
+
+// Both give how the items stood before, for `restoreStandings`.
+
 export function archiveItems(
   store: Store,
   ids: readonly string[],
   reason: ArchiveReason,
-): Promise<void> {
-  return store.write((tx) =>
-    changeItems(tx, ids, { status: 'archived', archive_reason: reason, archived_on: tx.today.day }),
-  );
+): Promise<Standing[]> {
+  return store.write((tx) => setStanding(tx, ids, reason));
 }
 
-export function returnToWardrobe(store: Store, ids: readonly string[]): Promise<void> {
-  return store.write((tx) =>
-    changeItems(tx, ids, { status: 'active', archive_reason: null, archived_on: null }),
+export function returnToWardrobe(store: Store, ids: readonly string[]): Promise<Standing[]> {
+  return store.write((tx) => setStanding(tx, ids, null));
+}
+
+/** An item deleted in the meantime is skipped. */
+export async function restoreStandings(
+  store: Store,
+  standings: readonly Standing[],
+): Promise<void> {
+  await store.write((tx) =>
+    tx.run(
+      `UPDATE items SET archive_reason = value ->> 'archiveReason', archived_on = value ->> 'archivedOn',
+         status = iif(value ->> 'archiveReason' IS NULL, 'active', 'archived'), updated_at = ?
+       FROM json_each(?) WHERE items.id = value ->> 'id'`,
+      [tx.now, list(standings)],
+    ),
   );
 }
 

@@ -1,4 +1,4 @@
-import type { Day } from '@/domain/day';
+import { isDay, type Day } from '@/domain/day';
 import { InvalidInput, UserError } from '@/domain/errors';
 import { isActive, itemName } from '@/domain/item';
 import { NOTE_LENGTH, type Outfit } from '@/domain/outfit';
@@ -7,9 +7,15 @@ import { characterCount } from '@/domain/text';
 
 import { readItems } from '../items/reads';
 import { requireOpenDay } from '../limits';
-import { insertRows } from '../sql';
 import type { Store, Transaction } from '../store';
-import { readOutfit } from './reads';
+import {
+  isSameEntry,
+  readDayEntry,
+  withoutDeleted,
+  writeDayEntry,
+  type DayChange,
+  type DayEntry,
+} from './dayEntry';
 
 /** What to do when the day has an outfit already. `ask` throws `DayTaken`. */
 export type WhenTaken = 'ask' | 'replace' | 'add';
@@ -20,14 +26,32 @@ export class DayTaken extends UserError {
   }
 }
 
-function joined(first: Outfit, second: Outfit): Outfit {
-  const note = [...new Set([first.note, second.note])].filter((text) => text !== '').join(' · ');
-  if (characterCount(note) > NOTE_LENGTH) {
-    throw new InvalidInput({
-      note: `Together the two notes are over ${NOTE_LENGTH} characters. Shorten one first.`,
-    });
-  }
-  return { date: first.date, note, itemIds: [...first.itemIds, ...second.itemIds] };
+function joinedNotes(first: string, second: string): string {
+  const note = [...new Set([first, second])].filter((text) => text !== '').join(' · ');
+  if (characterCount(note) <= NOTE_LENGTH) return note;
+  throw new InvalidInput({
+    note: `Together the two notes are over ${NOTE_LENGTH} characters. Shorten one first.`,
+  });
+}
+
+/** A made-up note gives way to one that the user wrote. */
+function joined(first: DayEntry, second: DayEntry): DayEntry {
+  const notes = [first, second].filter(({ note }) => note !== '');
+  const own = notes.filter(({ isSampleNote }) => !isSampleNote).map(({ note }) => note);
+  return {
+    note: own.length > 0 ? joinedNotes(own[0] ?? '', own[1] ?? '') : (notes[0]?.note ?? ''),
+    isSampleNote: own.length === 0 && notes.length > 0,
+    wears: { ...first.wears, ...second.wears },
+  };
+}
+
+/** What an edit leaves as it was keeps its mark. All else is the user's own. */
+function entryFor({ note, itemIds }: Outfit, edited: DayEntry | null): DayEntry {
+  return {
+    note,
+    isSampleNote: note === edited?.note && edited.isSampleNote,
+    wears: Object.fromEntries(itemIds.map((id) => [id, edited?.wears[id] ?? 'own'])),
+  };
 }
 
 /** Archived items may stay in the outfit that has them, or move with it, but join no other. */
@@ -40,54 +64,90 @@ async function requireWearable(tx: Transaction, ids: string[], worn: string[]): 
   }
 }
 
-async function dropOutfit(tx: Transaction, day: Day): Promise<void> {
-  requireOpenDay(tx, day);
-  await tx.run('DELETE FROM outfits WHERE date = ?', [day]);
+async function putEntry(
+  tx: Transaction,
+  date: Day,
+  entry: DayEntry,
+  whenTaken: WhenTaken,
+  movedIds: string[] = [],
+): Promise<DayChange> {
+  const before = await readDayEntry(tx, date);
+  // An outfit already there lies in the future only through travel, and stays editable.
+  if (before === null && date > tx.today.day) {
+    throw new InvalidInput({ date: 'An outfit cannot be logged for a future day.' });
+  }
+  requireOpenDay(tx, date);
+  const worn = Object.keys(before?.wears ?? {});
+  if (before && whenTaken === 'ask') throw new DayTaken({ date, note: before.note, itemIds: worn });
+
+  const after = before && whenTaken === 'add' ? joined(before, entry) : entry;
+  await requireWearable(tx, Object.keys(after.wears), [...worn, ...movedIds]);
+  await writeDayEntry(tx, date, after);
+  return { date, before, after };
 }
 
-async function putOutfit(
+async function dropEntry(tx: Transaction, date: Day): Promise<DayChange> {
+  requireOpenDay(tx, date);
+  const before = await readDayEntry(tx, date);
+  await writeDayEntry(tx, date, null);
+  return { date, before, after: null };
+}
+
+export async function putOutfit(
   tx: Transaction,
   input: Outfit,
   whenTaken: WhenTaken,
-  movedIds: string[] = [],
-): Promise<void> {
-  const wanted = checkOutfit(input);
-  const before = await readOutfit(tx, wanted.date);
-  // An outfit already there lies in the future only through travel, and stays editable.
-  if (before === null && wanted.date > tx.today.day) {
-    throw new InvalidInput({ date: 'An outfit cannot be logged for a future day.' });
-  }
-  await dropOutfit(tx, wanted.date);
-  if (before && whenTaken === 'ask') throw new DayTaken(before);
-
-  const outfit = before && whenTaken === 'add' ? joined(before, wanted) : wanted;
-  const itemIds = [...new Set(outfit.itemIds)];
-  await requireWearable(tx, itemIds, [...(before?.itemIds ?? []), ...movedIds]);
-  const id = tx.newId();
-  await insertRows(tx, 'outfits', [
-    { id, date: outfit.date, note: outfit.note, created_at: tx.now },
-  ]);
-  await insertRows(
-    tx,
-    'outfit_items',
-    itemIds.map((itemId) => ({ outfit_id: id, item_id: itemId })),
-  );
+): Promise<DayChange[]> {
+  const outfit = checkOutfit(input);
+  return [await putEntry(tx, outfit.date, entryFor(outfit, null), whenTaken)];
 }
 
-export function logOutfit(store: Store, outfit: Outfit, whenTaken: WhenTaken): Promise<void> {
+// Each command gives what it changed, for `undoDayChanges`.
+
+export function logOutfit(
+  store: Store,
+  outfit: Outfit,
+  whenTaken: WhenTaken,
+): Promise<DayChange[]> {
   return store.write((tx) => putOutfit(tx, outfit, whenTaken));
 }
 
-export function moveOutfit(store: Store, from: Day, to: Day, whenTaken: WhenTaken): Promise<void> {
+export function editOutfit(store: Store, input: Outfit): Promise<DayChange[]> {
   return store.write(async (tx) => {
-    const outfit = await readOutfit(tx, from);
-    if (outfit === null) throw new UserError('That outfit has been deleted.');
-    if (from === to) return;
-    await dropOutfit(tx, from);
-    await putOutfit(tx, { ...outfit, date: to }, whenTaken, outfit.itemIds);
+    const outfit = checkOutfit(input);
+    const entry = entryFor(outfit, await readDayEntry(tx, outfit.date));
+    return [await putEntry(tx, outfit.date, entry, 'replace')];
   });
 }
 
-export function deleteOutfit(store: Store, day: Day): Promise<void> {
-  return store.write((tx) => dropOutfit(tx, day));
+export function moveOutfit(
+  store: Store,
+  from: Day,
+  to: Day,
+  whenTaken: WhenTaken,
+): Promise<DayChange[]> {
+  return store.write(async (tx) => {
+    if (!isDay(to)) throw new InvalidInput({ date: 'That is not a date on the calendar.' });
+    const entry = await readDayEntry(tx, from);
+    if (entry === null) throw new UserError('That outfit has been deleted.');
+    if (from === to) return [];
+    const left = await dropEntry(tx, from);
+    return [left, await putEntry(tx, to, entry, whenTaken, Object.keys(entry.wears))];
+  });
+}
+
+export function deleteOutfit(store: Store, day: Day): Promise<DayChange[]> {
+  return store.write(async (tx) => [await dropEntry(tx, day)]);
+}
+
+/** Puts the days back as they were, unless something else has changed them since. */
+export function undoDayChanges(store: Store, changes: readonly DayChange[]): Promise<void> {
+  return store.write(async (tx) => {
+    for (const { date, before, after } of changes) {
+      if (!isSameEntry(await readDayEntry(tx, date), await withoutDeleted(tx, after))) {
+        throw new UserError('That day has changed since, so it was left as it is.');
+      }
+      await writeDayEntry(tx, date, await withoutDeleted(tx, before));
+    }
+  });
 }

@@ -3,12 +3,13 @@ import type { PreparedPhoto } from '@/domain/photo';
 import { LimitError } from '@/domain/plan';
 import { foldCase } from '@/domain/text';
 
-import { insertItems, removeItems, type NewItem } from '../items/commands';
+import { insertItems, type NewItem } from '../items/commands';
 import { roomLeft } from '../limits';
 import { readOutfits } from '../outfits/reads';
-import { insertRows, scalar, selectJson } from '../sql';
+import { insertRows, scalar } from '../sql';
 import { stagePhotos, type Store, type Transaction } from '../store';
 import { insertTag } from '../tags/commands';
+import { removeSamples, type Clearing } from './clear';
 import {
   SAMPLE_GARMENTS,
   SAMPLE_KEYS,
@@ -77,13 +78,13 @@ async function insertHistory(tx: Transaction, samples: Sample[]): Promise<void> 
   const logged = await readOutfits(tx, addDays(tx.today.day, -HISTORY_DAYS));
   const taken = new Set(logged.map(({ date }) => date));
   const outfits = withItems(sampleOutfits(tx.today.day).filter(({ date }) => !taken.has(date)));
-  await insertPastOutfits(tx, outfits);
+  await insertPastOutfits(tx, outfits, { isSample: true });
 
   const looks = withItems(SAMPLE_LOOKS).map((look) => ({ ...look, id: tx.newId() }));
   await insertRows(
     tx,
     'collections',
-    looks.map(({ id, name }) => ({ id, kind: 'look', name, created_at: tx.now })),
+    looks.map(({ id, name }) => ({ id, kind: 'look', name, is_sample: true, created_at: tx.now })),
   );
   await insertRows(
     tx,
@@ -118,15 +119,6 @@ export async function addSamples(
   );
 }
 
-/** The user's own items stay in their outfits and looks. A sample tag on one becomes theirs. */
-export function clearSamples(store: Store): Promise<void> {
-  return store.write(async (tx) => {
-    await removeItems(
-      tx,
-      await selectJson<string[]>(tx, 'SELECT json_group_array(id) FROM items WHERE is_sample'),
-    );
-    await tx.exec(`
-      DELETE FROM tags WHERE is_sample AND id NOT IN (SELECT tag_id FROM item_tags);
-      UPDATE tags SET is_sample = false WHERE is_sample`);
-  });
+export function clearSamples(store: Store, clearing: Clearing = 'all'): Promise<void> {
+  return store.write((tx) => removeSamples(tx, clearing));
 }

@@ -4,16 +4,28 @@ import { insertRows } from '../sql';
 import type { Transaction } from '../store';
 
 /** For made-up history only: it skips the rules of logging, such as the free plan's 30 days. */
-export async function insertPastOutfits(tx: Transaction, history: Outfit[]): Promise<void> {
+export async function insertPastOutfits(
+  tx: Transaction,
+  history: Outfit[],
+  { isSample = false } = {},
+): Promise<void> {
   const outfits = history.map((outfit) => ({ ...outfit, id: tx.newId() }));
   await insertRows(
     tx,
     'outfits',
-    outfits.map(({ id, date, note }) => ({ id, date, note, created_at: tx.now })),
+    outfits.map(({ id, date, note }) => ({
+      id,
+      date,
+      note,
+      is_sample_note: isSample,
+      created_at: tx.now,
+    })),
   );
   await insertRows(
     tx,
     'outfit_items',
-    outfits.flatMap(({ id, itemIds }) => itemIds.map((item_id) => ({ outfit_id: id, item_id }))),
+    outfits.flatMap(({ id, itemIds }) =>
+      itemIds.map((item_id) => ({ outfit_id: id, item_id, is_sample_wear: isSample })),
+    ),
   );
 }

@@ -1,5 +1,5 @@
 import type { Sql } from '../ports/database';
-import { selectJson } from '../sql';
+import { scalar, selectJson } from '../sql';
 
 /** How much of the plan's room the samples take. */
 export interface SampleCounts {
@@ -16,5 +16,16 @@ export function readSampleCounts(db: Sql): Promise<SampleCounts> {
        'tags', (SELECT count(*) FROM tags WHERE is_sample AND NOT EXISTS (
          SELECT 1 FROM item_tags JOIN items ON items.id = item_id
          WHERE tag_id = tags.id AND NOT items.is_sample)))`,
+  );
+}
+
+/** True too when the last sample has become the user's own, and still has its made-up wears. */
+export async function hasSamples(db: Sql): Promise<boolean> {
+  return Boolean(
+    await scalar(
+      db,
+      `SELECT EXISTS (SELECT 1 FROM items WHERE is_sample)
+           OR EXISTS (SELECT 1 FROM items WHERE sample_wears IS NOT NULL)`,
+    ),
   );
 }

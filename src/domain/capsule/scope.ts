@@ -20,7 +20,7 @@ export interface CapsuleMaterial {
   pool: Item[];
   /** For each day that counts, the ids of the pool's items worn on it. */
   days: string[][];
-  /** Days left out because they need an archived item. */
+  /** Days that had an archived item. They count with the rest of their pieces, if they have any. */
   daysWithArchived: number;
 }
 
@@ -35,6 +35,10 @@ export function gatherMaterial(
     .filter(({ date }) => months === null || months.includes(monthOfYear(date)))
     .map(({ itemIds }) => itemIds.filter((id) => isOwned.has(id)))
     .filter((ids) => ids.length > 0);
-  const days = worn.filter((ids) => ids.every((id) => isOwned.get(id)));
-  return { pool: inScope.filter(isActive), days, daysWithArchived: worn.length - days.length };
+  const owned = worn.map((ids) => ids.filter((id) => isOwned.get(id)));
+  return {
+    pool: inScope.filter(isActive),
+    days: owned.filter((ids) => ids.length > 0),
+    daysWithArchived: owned.filter((ids, day) => ids.length !== worn[day]?.length).length,
+  };
 }

@@ -10,14 +10,15 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { recategorizeItems, retagItems } from '@/data/items/bulkCommands';
-import { archiveItems, deleteItems, returnToWardrobe, setFavorite } from '@/data/items/commands';
+import { setFavorite } from '@/data/items/commands';
 import type { Store } from '@/data/store';
 import { isActive, type Item } from '@/domain/item';
 import { countOf } from '@/domain/text';
 import { CategoryField } from '@/parts/fields/choices';
 import { ArchiveSheet } from '@/parts/item/ArchiveSheet';
+import { useItemDeletion } from '@/parts/item/useItemDeletion';
+import { useArchiving } from '@/state/useArchiving';
 import { useCommand } from '@/state/useCommand';
-import { ask } from '@/ui/dialog/ask';
 import { Icon } from '@/ui/Icon';
 import { Row } from '@/ui/layout';
 import { Sheet } from '@/ui/Sheet';
@@ -36,6 +37,8 @@ interface BulkActionsProps {
 /** What can be done to the selected items. Each action is one transaction. */
 export function BulkActions({ items, onDone }: BulkActionsProps): ReactElement {
   const command = useCommand();
+  const { archive, bringBack } = useArchiving();
+  const deleteItems = useItemDeletion();
   const [sheet, setSheet] = useState<'tags' | 'category' | 'archive' | null>(null);
   const close = (): void => setSheet(null);
   const disabled = items.length === 0;
@@ -46,23 +49,18 @@ export function BulkActions({ items, onDone }: BulkActionsProps): ReactElement {
   async function apply(
     verb: string,
     change: (store: Store, ids: string[]) => Promise<void>,
-    targets = items,
   ): Promise<void> {
-    const ids = targets.map((item) => item.id);
+    const ids = items.map((item) => item.id);
     if (!(await command.run((store) => change(store, ids))).ok) return;
     close();
     toast(`${verb} ${countOf(ids.length, 'item')}`);
     onDone();
   }
 
-  async function confirmDelete(): Promise<void> {
-    const choice = await ask({
-      title: `Delete ${countOf(items.length, 'item')}?`,
-      message: 'Photos and past wears go too, and this cannot be undone. Archiving keeps them.',
-      choices: ['Delete'],
-      destructive: 'Delete',
-    });
-    if (choice) await apply('Deleted', deleteItems);
+  async function finishAfter(action: Promise<boolean>): Promise<void> {
+    if (!(await action)) return;
+    close();
+    onDone();
   }
 
   return (
@@ -84,14 +82,14 @@ export function BulkActions({ items, onDone }: BulkActionsProps): ReactElement {
         label={areArchived ? 'Return' : 'Archive'}
         icon={areArchived ? ArchiveRestore : Archive}
         disabled={disabled}
-        onPress={() => (areArchived ? apply('Returned', returnToWardrobe) : setSheet('archive'))}
+        onPress={() => (areArchived ? finishAfter(bringBack(items)) : setSheet('archive'))}
       />
       <Action
         label="Delete"
         icon={Trash}
         tone="danger"
         disabled={disabled}
-        onPress={confirmDelete}
+        onPress={() => finishAfter(deleteItems(items))}
       />
       {sheet === 'tags' && (
         <RetagSheet
@@ -113,9 +111,7 @@ export function BulkActions({ items, onDone }: BulkActionsProps): ReactElement {
       {sheet === 'archive' && (
         <ArchiveSheet
           // Items that are archived already keep their reason and date.
-          onChoose={(reason) =>
-            apply('Archived', (store, ids) => archiveItems(store, ids, reason), active)
-          }
+          onChoose={(reason) => finishAfter(archive(active, reason))}
           onClose={close}
         />
       )}

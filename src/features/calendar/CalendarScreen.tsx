@@ -5,13 +5,13 @@ import { isDay, monthOf, type Day, type Month } from '@/domain/day';
 import { MonthView } from '@/parts/outfit/MonthView';
 import { useToday } from '@/state/today';
 import { useArrival } from '@/state/useArrival';
-import { useChosenDay } from '@/state/useChosenDay';
 import { Button } from '@/ui/Button';
 import { Column } from '@/ui/layout';
 import { Screen } from '@/ui/Screen';
 import { space } from '@/ui/theme';
 
 import { DayPanel } from './DayPanel';
+import { useChosenDay } from './useChosenDay';
 import { YesterdayOffer } from './YesterdayOffer';
 
 const SIDE_BY_SIDE_WIDTH = 860;

@@ -12,13 +12,11 @@ import { Collage } from '@/parts/outfit/Collage';
 import { DaySheet } from '@/parts/outfit/DaySheet';
 import { ItemList } from '@/parts/outfit/ItemList';
 import { KeepLookSheet } from '@/parts/outfit/KeepLookSheet';
-import { useFormat } from '@/state/locale';
 import { useOutfitCommands } from '@/state/outfits';
 import { useToday } from '@/state/today';
 import { Button } from '@/ui/Button';
 import { Column, Row } from '@/ui/layout';
 import { Text } from '@/ui/Text';
-import { toast } from '@/ui/toast';
 
 interface WornOutfitViewProps {
   outfit: WornOutfit;
@@ -26,7 +24,6 @@ interface WornOutfitViewProps {
 }
 
 export function WornOutfitView({ outfit, onShowDay }: WornOutfitViewProps): ReactElement {
-  const format = useFormat();
   const today = useToday().day;
   const commands = useOutfitCommands();
   const [sheet, setSheet] = useState<'move' | 'look' | null>(null);
@@ -39,9 +36,8 @@ export function WornOutfitView({ outfit, onShowDay }: WornOutfitViewProps): Reac
   };
   const move = async (to: Day): Promise<void> => {
     if (to === outfit.date) return close();
-    if (!(await commands.move(outfit.date, to))) return;
+    if (!(await commands.move(outfit, to))) return;
     onShowDay(to);
-    toast(`Moved to ${format.day(to, 'long')}`);
   };
 
   return (

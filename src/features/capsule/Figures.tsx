@@ -28,7 +28,7 @@ export function Figures({
   const when = request.months ? ` from ${monthsName(request.months, format)}` : '';
 
   if (!hasEnoughHistory(material)) {
-    const logged = `${countOf(days, 'logged day')}${when}${tagName ? ` with “${tagName}”` : ''}`;
+    const logged = `${countOf(days, 'logged day')}${when}${tagName ? ` with “${tagName}”` : ''}${material.daysWithArchived > 0 ? ' in clothes you still own' : ''}`;
     return (
       <Card>
         <Text variant="title">Too little history, so this capsule starts from your favorites.</Text>
@@ -45,7 +45,7 @@ export function Figures({
     combinations,
     tagName && `Only what you wore from the tag “${tagName}” is counted.`,
     material.daysWithArchived > 0 &&
-      `Not counted: ${countOf(material.daysWithArchived, 'day')} with items you no longer own.`,
+      `Items you no longer own are left out of ${countOf(material.daysWithArchived, 'day')}.`,
   ].filter(Boolean);
   return (
     <Card>

@@ -1,21 +1,34 @@
 import { router } from 'expo-router';
 import Sparkles from 'lucide-react-native/icons/sparkles';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import type { OpenCollection } from '@/domain/collection';
 import { isActive, type Item } from '@/domain/item';
 import { capitalize } from '@/domain/text';
+import { TileGrid } from '@/parts/TileGrid';
 import { Button } from '@/ui/Button';
 import { Section } from '@/ui/Card';
-import { space } from '@/ui/theme';
+import { Sheet } from '@/ui/Sheet';
+import { MAX_WIDTH, space } from '@/ui/theme';
 
 import { CollectionTile } from './CollectionTile';
 import { KINDS } from './kinds';
 import { useOpenCollections } from './useOpenCollections';
 
+const SHOWN = 6;
+
+const renderTile = (collection: OpenCollection) => (
+  <CollectionTile collection={collection} note={capitalize(KINDS[collection.kind].one)} />
+);
+
 /** For Item detail: a way to dress around the item, and the collections that have it. */
 export function ItemCollections({ item }: { item: Item }): ReactElement {
   const collections = useOpenCollections({ itemId: item.id }) ?? [];
+  const [isOpen, setOpen] = useState(false);
+  const title = collections.every(({ kind }) => kind === 'look')
+    ? 'In your looks'
+    : 'In your collections';
   return (
     <>
       {isActive(item) && (
@@ -28,23 +41,30 @@ export function ItemCollections({ item }: { item: Item }): ReactElement {
       )}
       {collections.length > 0 && (
         <Section
-          title={
-            collections.every(({ kind }) => kind === 'look')
-              ? 'In your looks'
-              : 'In your collections'
+          title={title}
+          action={
+            collections.length > SHOWN && (
+              <Button
+                label={`See all ${collections.length}`}
+                variant="quiet"
+                onPress={() => setOpen(true)}
+              />
+            )
           }
         >
           <View style={styles.tiles}>
-            {collections.map((collection) => (
+            {collections.slice(0, SHOWN).map((collection) => (
               <View key={collection.id} style={styles.tile}>
-                <CollectionTile
-                  collection={collection}
-                  note={capitalize(KINDS[collection.kind].one)}
-                />
+                {renderTile(collection)}
               </View>
             ))}
           </View>
         </Section>
+      )}
+      {isOpen && (
+        <Sheet title={title} scroll={false} onClose={() => setOpen(false)}>
+          <TileGrid data={collections} renderTile={renderTile} maxWidth={MAX_WIDTH.reading} />
+        </Sheet>
       )}
     </>
   );

@@ -6,6 +6,7 @@ import type { DeclutterReview } from '@/data/declutter/reads';
 import { IDLE_DAYS } from '@/domain/insights/idle';
 import { PremiumScreen } from '@/parts/PremiumScreen';
 import { useCommand } from '@/state/useCommand';
+import { useCatalog } from '@/state/wardrobe';
 import { Button, IconButton } from '@/ui/Button';
 import { EmptyState } from '@/ui/EmptyState';
 import { haptics } from '@/ui/haptics';
@@ -13,7 +14,7 @@ import { ProgressBar } from '@/ui/ProgressBar';
 import { goBack, Screen, type ScrollHandle } from '@/ui/Screen';
 
 import { Candidate } from './Candidate';
-import { applyDecision, undoDecision, type Decision } from './decisions';
+import { applyDecision, asTheyStand, undoDecision, type Decision } from './decisions';
 import { OutOfSeason } from './OutOfSeason';
 import { Summary } from './Summary';
 import { useDeclutterReview } from './useDeclutterReview';
@@ -24,22 +25,27 @@ const TITLE = 'Declutter';
 function Review({ review }: { review: DeclutterReview }): ReactElement {
   const command = useCommand();
   const scroll = useRef<ScrollHandle>(null);
-  const [decisions, setDecisions] = useState<Decision[]>([]);
+  const [made, setMade] = useState<Decision[]>([]);
   const [isFinished, setFinished] = useState(false);
-  const total = review.candidates.length;
-  const item = isFinished ? undefined : review.candidates[decisions.length];
+  const { decisions, waiting } = asTheyStand(
+    made,
+    review.candidates,
+    useCatalog() ?? review.catalog,
+  );
+  const total = decisions.length + waiting.length;
+  const item = isFinished ? undefined : waiting[0];
   const last = decisions.at(-1);
-  useEffect(() => scroll.current?.scrollTo({ y: 0, animated: false }), [item]);
+  useEffect(() => scroll.current?.scrollTo({ y: 0, animated: false }), [item?.id]);
 
   async function decide(decision: Decision): Promise<void> {
     if (!(await command.run((store) => applyDecision(store, decision))).ok) return;
     haptics.select();
-    setDecisions([...decisions, decision]);
+    setMade([...decisions, decision]);
   }
 
   async function undo(decision: Decision): Promise<void> {
     if (!(await command.run((store) => undoDecision(store, decision))).ok) return;
-    setDecisions(decisions.slice(0, -1));
+    setMade(decisions.slice(0, -1));
     setFinished(false);
   }
 
@@ -51,7 +57,7 @@ function Review({ review }: { review: DeclutterReview }): ReactElement {
       actions={
         last && (
           <>
-            <IconButton label="Undo" icon={Undo2} onPress={() => undo(last)} />
+            <IconButton label="Undo" icon={Undo2} repeats onPress={() => undo(last)} />
             {item && <Button label="Finish" variant="quiet" onPress={() => setFinished(true)} />}
           </>
         )

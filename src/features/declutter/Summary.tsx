@@ -12,7 +12,7 @@ import { Section } from '@/ui/Card';
 import { EmptyState } from '@/ui/EmptyState';
 import { Stats } from '@/ui/Stats';
 
-import { isLetGo, type Decision } from './decisions';
+import { isLetGo, outcomeOf, type Decision } from './decisions';
 
 const PILES = {
   donated: 'To donate',
@@ -22,7 +22,8 @@ const PILES = {
 } as const;
 const PILE_ORDER = ['donated', 'sold', 'discarded', 'kept'] as const;
 
-export function Summary({ decisions }: { decisions: Decision[] }): ReactElement {
+export function Summary(props: { decisions: Decision[] }): ReactElement {
+  const decisions = props.decisions.map((made) => ({ ...made, verdict: outcomeOf(made) }));
   const format = useFormat();
   const today = useToday();
   const gone = decisions.filter(({ verdict }) => isLetGo(verdict)).map(({ item }) => item);

@@ -4,17 +4,16 @@ import Undo from 'lucide-react-native/icons/undo-2';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
-import { returnToWardrobe } from '@/data/items/commands';
-import { logOutfit } from '@/data/outfits/commands';
 import { isActive, type Item } from '@/domain/item';
-import { todayNow, useToday } from '@/state/today';
-import { useCommand } from '@/state/useCommand';
+import { useOutfitCommands } from '@/state/outfits';
+import { useToday } from '@/state/today';
+import { useArchiving } from '@/state/useArchiving';
 import { Button } from '@/ui/Button';
-import { haptics } from '@/ui/haptics';
 
 /** The item's main action: wear it, or bring it back from the archive. */
 export function WearButton({ item }: { item: Item }): ReactElement {
-  const command = useCommand();
+  const archiving = useArchiving();
+  const { addToToday } = useOutfitCommands();
   const today = useToday().day;
   if (!isActive(item)) {
     return (
@@ -22,7 +21,7 @@ export function WearButton({ item }: { item: Item }): ReactElement {
         label="Return to wardrobe"
         icon={Undo}
         grow
-        onPress={() => command.run((store) => returnToWardrobe(store, [item.id]))}
+        onPress={() => archiving.bringBack([item])}
       />
     );
   }
@@ -37,9 +36,7 @@ export function WearButton({ item }: { item: Item }): ReactElement {
       />
     );
   }
-  const wear = async (): Promise<void> => {
-    const outfit = { date: todayNow().day, note: '', itemIds: [item.id] };
-    if ((await command.run((store) => logOutfit(store, outfit, 'add'))).ok) haptics.success();
-  };
-  return <Button label="Wore it today" icon={CalendarCheck} grow onPress={wear} />;
+  return (
+    <Button label="Wore it today" icon={CalendarCheck} grow onPress={() => addToToday(item)} />
+  );
 }

@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
+import { produce } from 'immer';
 import CalendarX from 'lucide-react-native/icons/calendar-x';
-import { useMemo, type ReactElement } from 'react';
+import { useCallback, useMemo, useState, type ReactElement } from 'react';
 
 import { inDressingOrder } from '@/domain/collage';
 import type { Day } from '@/domain/day';
@@ -25,7 +26,7 @@ import { goBack, Screen } from '@/ui/Screen';
 
 import { SAVE_BAR_FIELDS, SaveBar } from './SaveBar';
 import { Tray } from './Tray';
-import { useDraft } from './useDraft';
+import { useDraft, type EditFields } from './useDraft';
 
 const TITLE = 'Edit outfit';
 
@@ -38,7 +39,12 @@ function Editor({ outfit, catalog }: { outfit: Outfit; catalog: Item[] }): React
     return [worn, [...worn, ...catalog.filter((item) => isActive(item) && !ids.has(item.id))]];
   }, [outfit, catalog]);
   const finder = useItemFinder(onOffer);
-  const draft = useDraft(onOffer, outfit);
+  const [fields, setFields] = useState(outfit);
+  const edit = useCallback<EditFields>(
+    (recipe) => setFields((before) => produce(before, recipe)),
+    [],
+  );
+  const draft = useDraft(onOffer, fields, edit);
   const habits = useHabits(catalog, outfit.date);
   const commands = useOutfitCommands(SAVE_BAR_FIELDS);
   const allowLeaving = useLeaveGuard(

@@ -1,36 +1,42 @@
 import { router, useFocusEffect } from 'expo-router';
+import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import Shirt from 'lucide-react-native/icons/shirt';
 import { useCallback, useMemo, useState, type ReactElement } from 'react';
 
+import { LOG_DRAFT } from '@/data/outfits/draft';
+import { readPreference } from '@/data/preferences';
 import { isDay, weekdayOf } from '@/domain/day';
 import { isActive } from '@/domain/item';
 import { idsOf } from '@/domain/itemLookup';
-import { outfitCount } from '@/domain/outfit';
+import { outfitCount, type Outfit } from '@/domain/outfit';
 import { outfitKey } from '@/domain/suggestions/suggest';
 import { ItemGrid } from '@/parts/item/ItemGrid';
 import { useItemFinder } from '@/parts/outfit/useItemFinder';
 import { useFormat } from '@/state/locale';
 import { useOpenDay, useOutfitCommands } from '@/state/outfits';
-import { todayNow, useToday } from '@/state/today';
+import { useToday } from '@/state/today';
 import { useArrival } from '@/state/useArrival';
-import { useChosenDay } from '@/state/useChosenDay';
 import { useHabits } from '@/state/useHabits';
+import { useRead } from '@/state/useRead';
 import { useCatalog, useOutfits } from '@/state/wardrobe';
 import { Button } from '@/ui/Button';
 import { EmptyState } from '@/ui/EmptyState';
+import { Notice } from '@/ui/Notice';
 import { Screen } from '@/ui/Screen';
 
 import { DaySelector } from './DaySelector';
 import { SAVE_BAR_FIELDS, SaveBar } from './SaveBar';
 import { NoSuggestions, SuggestionPanel } from './SuggestionPanel';
 import { Tray } from './Tray';
-import { NOTHING_PICKED, useDraft } from './useDraft';
+import { useDraft } from './useDraft';
+import { useLogDraft } from './useLogDraft';
 import { useSuggestions } from './useSuggestions';
 
-export function LogScreen(): ReactElement {
+function Log({ resumed }: { resumed: Outfit | null }): ReactElement {
   const format = useFormat();
   const today = useToday().day;
-  const [day, chooseDay] = useChosenDay();
+  const logDraft = useLogDraft(resumed);
+  const { day, chooseDay } = logDraft;
   // A save leaves for the Calendar, whose read should not wait behind a refresh of this screen.
   const [isLeaving, setLeaving] = useState(false);
   useFocusEffect(useCallback(() => setLeaving(false), []));
@@ -39,7 +45,7 @@ export function LogScreen(): ReactElement {
   const canSuggest = useMemo(() => outfitCount(wearable) > 0, [wearable]);
   const isLogged = useOutfits(day, day, { enabled: !isLeaving })?.length === 1;
   const finder = useItemFinder(wearable);
-  const draft = useDraft(wearable, NOTHING_PICKED);
+  const draft = useDraft(wearable, logDraft.fields, logDraft.edit);
   const habits = useHabits(catalog, day, !isLeaving);
   const suggestions = useSuggestions(habits, wearable);
   const commands = useOutfitCommands(SAVE_BAR_FIELDS);
@@ -54,19 +60,21 @@ export function LogScreen(): ReactElement {
   useArrival('style', (itemId) => {
     finder.clear();
     suggestions.buildAround([itemId]);
-    draft.change({ itemIds: [itemId] });
+    logDraft.startWith(itemId);
   });
 
   const save = async (): Promise<void> => {
-    const date = day === today ? todayNow().day : day;
     setLeaving(true);
-    const isSaved = await commands.log({ date, note: draft.note, itemIds: idsOf(draft.items) });
+    const isSaved = await commands.log({
+      date: day,
+      note: draft.note,
+      itemIds: idsOf(draft.items),
+    });
     if (!isSaved) return setLeaving(false);
-    router.navigate({ pathname: '/calendar', params: { date } });
-    draft.change(NOTHING_PICKED);
+    router.navigate({ pathname: '/calendar', params: { date: day } });
+    logDraft.clear();
     suggestions.reset();
     finder.clear();
-    chooseDay(todayNow().day);
   };
 
   const header = canSuggest ? (
@@ -92,6 +100,11 @@ export function LogScreen(): ReactElement {
       footer={
         hasClothes && (
           <>
+            {day !== today && (
+              <Notice icon={CalendarClock} message={`For ${format.day(day, 'long')}`}>
+                <Button label="Use today" variant="quiet" onPress={() => chooseDay(today)} />
+              </Notice>
+            )}
             <Tray draft={draft} habits={habits} locks={selected && suggestions} />
             <SaveBar draft={draft} problems={commands.fields} busy={commands.busy} onSave={save} />
           </>
@@ -117,4 +130,13 @@ export function LogScreen(): ReactElement {
       )}
     </Screen>
   );
+}
+
+export function LogScreen(): ReactElement {
+  const resumed = useRead(['log-draft'], (db) => readPreference(db, LOG_DRAFT), {
+    fresh: true,
+    areas: [],
+  });
+  if (resumed === undefined) return <Screen kind="tab" title="Log" width="wide" />;
+  return <Log resumed={resumed} />;
 }

@@ -1,5 +1,4 @@
-import { produce } from 'immer';
-import { useCallback, useMemo, useState } from 'react';
+import { useCallback, useMemo } from 'react';
 
 import type { Item } from '@/domain/item';
 import { indexById, itemsWithIds } from '@/domain/itemLookup';
@@ -21,25 +20,25 @@ export interface Draft {
   change: (fields: Partial<Fields>) => void;
 }
 
-export function useDraft(onOffer: readonly Item[], initial: Fields): Draft {
-  const [fields, setFields] = useState(initial);
+export type EditFields = (recipe: (fields: Fields) => void) => void;
+
+/** `edit` must be stable, so that a pick redraws no other tile. */
+export function useDraft(onOffer: readonly Item[], fields: Fields, edit: EditFields): Draft {
   const items = useMemo(
     () => (fields.itemIds.length > 0 ? itemsWithIds(indexById(onOffer), fields.itemIds) : []),
     [onOffer, fields.itemIds],
   );
   const selectedIds = useMemo(() => new Set(fields.itemIds), [fields.itemIds]);
 
-  const toggle = useCallback((item: Item) => {
-    haptics.select();
-    setFields(
-      produce((draft) => {
-        draft.itemIds = toggled(draft.itemIds, item.id);
-      }),
-    );
-  }, []);
-  const change = useCallback((changes: Partial<Fields>) => {
-    setFields(produce((draft) => void Object.assign(draft, changes)));
-  }, []);
+  const toggle = useCallback(
+    (item: Item) => {
+      haptics.select();
+      edit((draft) => void (draft.itemIds = toggled(draft.itemIds, item.id)));
+    },
+    [edit],
+  );
+  const change = (changes: Partial<Fields>): void =>
+    edit((draft) => void Object.assign(draft, changes));
 
   return { note: fields.note, items, selectedIds, toggle, change };
 }

@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { clearSamples } from '@/data/samples/commands';
-import { useCommand } from '@/state/useCommand';
+import { useClearSamples } from '@/parts/samples/useClearSamples';
 import { Button } from '@/ui/Button';
 import { Card } from '@/ui/Card';
 import { Text } from '@/ui/Text';
@@ -12,11 +11,10 @@ interface SamplesOfferProps {
 }
 
 export function SamplesOffer({ count, onCleared }: SamplesOfferProps): ReactElement {
-  const { run, busy } = useCommand();
+  const { clearSamples, busy } = useClearSamples();
 
   async function clear(): Promise<void> {
-    const { ok } = await run(clearSamples);
-    if (ok) onCleared();
+    if (await clearSamples()) onCleared();
   }
 
   return (

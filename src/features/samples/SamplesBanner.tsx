@@ -1,21 +1,19 @@
 import type { ReactElement } from 'react';
 
-import { clearSamples } from '@/data/samples/commands';
-import { readSampleCounts } from '@/data/samples/reads';
-import { useCommand } from '@/state/useCommand';
+import { hasSamples } from '@/data/samples/reads';
+import { useClearSamples } from '@/parts/samples/useClearSamples';
 import { useRead } from '@/state/useRead';
 import { Button } from '@/ui/Button';
 import { Notice } from '@/ui/Notice';
 import { toast } from '@/ui/toast';
 
 export function SamplesBanner(): ReactElement | null {
-  const counts = useRead(['sample-counts'], readSampleCounts);
-  const { run, busy } = useCommand();
-  if (!counts?.items) return null;
+  const isShown = useRead(['has-samples'], hasSamples);
+  const { clearSamples, busy } = useClearSamples();
+  if (!isShown) return null;
 
   async function clear(): Promise<void> {
-    const { ok } = await run(clearSamples);
-    if (ok) toast('Samples cleared. Anything you added is still here.');
+    if (await clearSamples()) toast('Samples cleared');
   }
 
   return (

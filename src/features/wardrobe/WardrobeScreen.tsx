@@ -2,7 +2,6 @@ import { router, useLocalSearchParams } from 'expo-router';
 import Bookmark from 'lucide-react-native/icons/bookmark';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import ScanSearch from 'lucide-react-native/icons/scan-search';
-import SearchX from 'lucide-react-native/icons/search-x';
 import Settings from 'lucide-react-native/icons/settings';
 import Shirt from 'lucide-react-native/icons/shirt';
 import { useMemo, type ComponentType, type ReactElement, type ReactNode } from 'react';
@@ -23,6 +22,7 @@ import { space } from '@/ui/theme';
 
 import { AddButtons } from './AddButtons';
 import { FilterChips } from './FilterChips';
+import { NothingShown } from './NothingShown';
 import { SortButton } from './SortButton';
 import { useSelection } from './useSelection';
 import { useSortNote } from './useSortNote';
@@ -53,11 +53,15 @@ export function WardrobeScreen({
   const selection = useSelection();
   const noteFor = useSortNote(view.sort);
   const { items } = view;
-  // An action never reaches an item that a search or filter has since hidden.
+  // Picks add up across searches and filters.
   const selected = useMemo(
-    () => selection.ids && (items ?? []).filter((item) => selection.ids?.has(item.id)),
-    [items, selection.ids],
+    () =>
+      selection.ids && (view.catalog ?? items ?? []).filter((item) => selection.ids?.has(item.id)),
+    [view.catalog, items, selection.ids],
   );
+  const hiddenCount = selected
+    ? selected.length - (items ?? []).filter((item) => selection.ids?.has(item.id)).length
+    : 0;
 
   const links = (
     <>
@@ -85,40 +89,27 @@ export function WardrobeScreen({
     );
   }
 
-  const noMatches = view.isNarrowed ? (
-    <EmptyState icon={SearchX} title="No matches" message="Try fewer words or filters.">
-      <Button
-        label="Show everything"
-        variant="secondary"
-        onPress={() => {
-          view.clear();
-          leaveCollection();
-        }}
-      />
-    </EmptyState>
-  ) : (
-    <EmptyState
-      icon={Shirt}
-      title="Everything is archived"
-      message="Choose Archived above to bring something back."
-    />
-  );
+  const shownCounter = view.isNarrowed && items ? `${items.length} shown · ${counter}` : counter;
+  const showEverything = (): void => {
+    view.clear();
+    leaveCollection();
+  };
   return (
     <Screen
       kind="tab"
       width="wide"
       scroll={false}
       title={selected ? `${selected.length} selected` : 'Wardrobe'}
-      subtitle={view.isNarrowed && items ? `${items.length} shown · ${counter}` : counter}
+      subtitle={hiddenCount > 0 ? `${hiddenCount} of them not shown here` : shownCounter}
       actions={
         selected ? (
           <>
-            <Button label="Select all" variant="quiet" onPress={() => selection.set(items ?? [])} />
+            <Button label="Select all" variant="quiet" onPress={() => selection.add(items ?? [])} />
             <Button label="Done" variant="quiet" onPress={selection.stop} />
           </>
         ) : (
           <>
-            <IconButton label="Select" icon={CircleCheck} onPress={() => selection.set([])} />
+            <IconButton label="Select" icon={CircleCheck} onPress={() => selection.add([])} />
             {links}
           </>
         )
@@ -153,7 +144,7 @@ export function WardrobeScreen({
               {banners}
             </Column>
           }
-          empty={noMatches}
+          empty={<NothingShown view={view} onShowEverything={showEverything} />}
           noteFor={noteFor}
           selectedIds={selection.ids}
           onPress={selected && selection.toggle}

@@ -8,8 +8,8 @@ import { haptics } from '@/ui/haptics';
 export interface Selection {
   /** Undefined while not selecting. */
   ids: ReadonlySet<string> | undefined;
-  set: (items: readonly Item[]) => void;
-  /** Starts selecting if need be. */
+  // Both start selecting if need be.
+  add: (items: readonly Item[]) => void;
   toggle: (item: Item) => void;
   stop: () => void;
 }
@@ -39,7 +39,7 @@ export function useSelection(): Selection {
 
   return {
     ids,
-    set: (items) => setIds(new Set(items.map((item) => item.id))),
+    add: (items) => setIds(new Set([...(ids ?? []), ...items.map((item) => item.id)])),
     toggle,
     stop: () => setIds(undefined),
   };

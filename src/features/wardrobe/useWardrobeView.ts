@@ -1,7 +1,7 @@
 import { useEffect, useMemo, useState } from 'react';
 
 import type { Collection } from '@/domain/collection';
-import { filterItems, isSameFilter, type Filter } from '@/domain/filters';
+import { ARCHIVED, filterItems, isSameFilter, type Filter } from '@/domain/filters';
 import type { Item } from '@/domain/item';
 import { roomFor } from '@/domain/plan';
 import { searchItems } from '@/domain/search';
@@ -27,6 +27,8 @@ export interface WardrobeView {
   filters: Filter[];
   sort: Sort;
   isNarrowed: boolean;
+  /** How many archived items would match, when nothing in the wardrobe does. */
+  archivedMatches: number;
   setQuery: (query: string) => void;
   toggleFilter: (filter: Filter) => Promise<void>;
   chooseSort: (sort: Sort) => Promise<void>;
@@ -69,13 +71,22 @@ export function useWardrobeView(collection: Collection | undefined): WardrobeVie
   const sort = isPremium || !SORT_LOCKS[chosenSort] ? chosenSort : 'newest';
   const isNarrowed = query.trim() !== '' || filters.length > 0 || collection !== undefined;
 
-  const sorted = useMemo(() => {
-    if (catalog === undefined) return undefined;
+  const inView = useMemo(() => {
     const members = collection && new Set(collection.itemIds);
-    const inView = members ? catalog.filter((item) => members.has(item.id)) : catalog;
-    return sortItems(filterItems(inView, filters), sort, currency);
-  }, [catalog, collection, filters, sort, currency]);
+    return members ? catalog?.filter((item) => members.has(item.id)) : catalog;
+  }, [catalog, collection]);
+  const sorted = useMemo(
+    () => inView && sortItems(filterItems(inView, filters), sort, currency),
+    [inView, filters, sort, currency],
+  );
   const found = useMemo(() => sorted && searchItems(sorted, tags, query), [sorted, tags, query]);
+  const archivedMatches = useMemo(
+    () =>
+      inView && found?.length === 0
+        ? searchItems(filterItems(inView, [...filters, ARCHIVED]), tags, query).length
+        : 0,
+    [inView, found, filters, tags, query],
+  );
 
   return {
     items: found ?? (isNarrowed || sort !== 'newest' ? undefined : firstPage),
@@ -85,6 +96,7 @@ export function useWardrobeView(collection: Collection | undefined): WardrobeVie
     filters,
     sort,
     isNarrowed,
+    archivedMatches,
     setQuery,
     async toggleFilter(filter) {
       const others = filters.filter((other) => !isSameFilter(other, filter));

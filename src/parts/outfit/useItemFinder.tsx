@@ -2,10 +2,10 @@ import SearchX from 'lucide-react-native/icons/search-x';
 import { useMemo, useState, type ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
-import { CATEGORIES, type Category, type Item } from '@/domain/item';
+import { CATEGORIES, isActive, type Category, type Item } from '@/domain/item';
 import { searchItems } from '@/domain/search';
 import { capitalize } from '@/domain/text';
-import { useTags } from '@/state/wardrobe';
+import { useCatalog, useTags } from '@/state/wardrobe';
 import { Button } from '@/ui/Button';
 import { Chip } from '@/ui/Chip';
 import { EmptyState } from '@/ui/EmptyState';
@@ -20,6 +20,19 @@ interface ItemFinder {
   grid: { items: Item[]; viewKey: string; empty: ReactElement | undefined };
   isNarrowed: boolean;
   clear: () => void;
+}
+
+function NoMatches(props: { query: string; category: Category | null; onClear: () => void }) {
+  const { query, category, onClear } = props;
+  const archived = (useCatalog() ?? []).filter(
+    (item) => !isActive(item) && (category === null || item.category === category),
+  );
+  const areArchived = searchItems(archived, useTags() ?? [], query).length > 0;
+  return (
+    <EmptyState icon={SearchX} title={areArchived ? 'Only archived items match' : 'No matches'}>
+      <Button label="Show everything" variant="secondary" onPress={onClear} />
+    </EmptyState>
+  );
 }
 
 /** Narrows a grid that items are picked from, by words and by one category at a time. */
@@ -61,11 +74,7 @@ export function useItemFinder(items: Item[]): ItemFinder {
       </ScrollView>
     </Row>
   );
-  const noMatches = (
-    <EmptyState icon={SearchX} title="No matches">
-      <Button label="Show everything" variant="secondary" onPress={clear} />
-    </EmptyState>
-  );
+  const noMatches = <NoMatches query={query} category={category} onClear={clear} />;
   const empty = isNarrowed ? noMatches : undefined;
   return {
     controls,

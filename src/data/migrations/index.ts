@@ -1,17 +1,12 @@
 import { UserError } from '@/domain/errors';
 
-import type { Sql } from './ports/database';
-import { COLLECTION_TABLES } from './schema/collections';
-import { DECLUTTER_TABLES } from './schema/declutter';
-import { DESCRIPTOR_TABLES } from './schema/descriptors';
-import { WAITING_TABLES } from './schema/waiting';
-import { WARDROBE_TABLES } from './schema/wardrobe';
-import { inTransaction, scalar } from './sql';
+import type { Sql } from '../ports/database';
+import { inTransaction, scalar } from '../sql';
+import { INITIAL } from './001-initial';
+import { DETAILS } from './002-details';
 
 /** Forward only. The migration at index N takes a database from version N to N + 1. */
-export const MIGRATIONS: readonly string[] = [
-  WARDROBE_TABLES + COLLECTION_TABLES + DECLUTTER_TABLES + WAITING_TABLES + DESCRIPTOR_TABLES,
-];
+export const MIGRATIONS: readonly string[] = [INITIAL, DETAILS];
 
 export const SCHEMA_VERSION = MIGRATIONS.length;
 

@@ -1,8 +1,7 @@
 import { useCallback, useState } from 'react';
 
 import type { Day } from '@/domain/day';
-
-import { todayNow, useToday } from './today';
+import { todayNow, useToday } from '@/state/today';
 
 /** Today, until another day is chosen. The choice lapses overnight, so mornings start afresh. */
 export function useChosenDay(): [Day, (day: Day) => void] {

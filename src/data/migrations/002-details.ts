@@ -1,0 +1,22 @@
+/**
+ * Marks what the samples made up. `sample_wears` holds an item's made-up earlier wears, so a sample
+ * without it comes from format 1, whose wears and looks cannot be told from the user's. That format
+ * also took a turned or cropped sample for the user's own.
+ */
+const SAMPLE_MARKS = `
+ALTER TABLE items ADD COLUMN sample_wears INTEGER;
+ALTER TABLE outfits ADD COLUMN is_sample_note INTEGER NOT NULL DEFAULT 0;
+ALTER TABLE outfit_items ADD COLUMN is_sample_wear INTEGER NOT NULL DEFAULT 0;
+ALTER TABLE collections ADD COLUMN is_sample INTEGER NOT NULL DEFAULT 0;
+CREATE INDEX marked_samples ON items (id) WHERE sample_wears IS NOT NULL;
+
+UPDATE items SET is_sample = 1
+WHERE photo_fingerprint GLOB 'sample-*' AND created_at <= (SELECT max(created_at) FROM items WHERE is_sample);
+
+UPDATE outfits SET is_sample_note = 1
+WHERE note IN ('Lunch with Maya', 'Presentation day', 'Gallery opening', 'Walk along the river',
+               'Anna’s wedding', 'At the coast')
+  AND id IN (SELECT outfit_id FROM outfit_items JOIN items ON items.id = item_id WHERE items.is_sample);
+`;
+
+export const DETAILS = SAMPLE_MARKS;

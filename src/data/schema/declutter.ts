@@ -1,6 +1,0 @@
-export const DECLUTTER_TABLES = `
-CREATE TABLE kept_items (
-  item_id TEXT PRIMARY KEY NOT NULL REFERENCES items (id) ON DELETE CASCADE,
-  kept_on TEXT NOT NULL
-) STRICT, WITHOUT ROWID;
-`;

@@ -1,0 +1,41 @@
+import {
+  archiveItems,
+  restoreStandings,
+  returnToWardrobe,
+  type Standing,
+} from '@/data/items/commands';
+import type { Store } from '@/data/store';
+import type { ArchiveReason, Item } from '@/domain/item';
+import { idsOf } from '@/domain/itemLookup';
+import { countOf } from '@/domain/text';
+
+import { useCommand } from './useCommand';
+import { useUndo } from './useUndo';
+
+/** Each gives true once it is saved, with Undo on offer, and has shown any failure. */
+interface Archiving {
+  archive: (items: readonly Item[], reason: ArchiveReason) => Promise<boolean>;
+  bringBack: (items: readonly Item[]) => Promise<boolean>;
+}
+
+export function useArchiving(): Archiving {
+  const { run } = useCommand();
+  const offerUndo = useUndo();
+
+  async function change(done: string, write: (store: Store) => Promise<Standing[]>) {
+    const before = await run(write);
+    if (before.ok) offerUndo(done, (store) => restoreStandings(store, before.value));
+    return before.ok;
+  }
+
+  return {
+    archive: (items, reason) =>
+      change(`Archived ${countOf(items.length, 'item')}`, (store) =>
+        archiveItems(store, idsOf(items), reason),
+      ),
+    bringBack: (items) =>
+      change(`Returned ${countOf(items.length, 'item')}`, (store) =>
+        returnToWardrobe(store, idsOf(items)),
+      ),
+  };
+}

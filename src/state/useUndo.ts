@@ -1,0 +1,20 @@
+import type { Store } from '@/data/store';
+import { describeFailure } from '@/domain/errors';
+import { toast } from '@/ui/toast';
+
+import { useStore } from './useStore';
+
+type OfferUndo = (done: string, undo: (store: Store) => Promise<unknown>) => void;
+
+/** Says what was just done, with a button that takes it back on whatever screen it is pressed. */
+export function useUndo(): OfferUndo {
+  const store = useStore();
+  return (done, undo) => {
+    const onPress = (): Promise<void> =>
+      undo(store).then(
+        () => toast('Undone'),
+        (error: unknown) => toast(describeFailure(error), { error: true }),
+      );
+    toast(done, { action: { label: 'Undo', onPress } });
+  };
+}

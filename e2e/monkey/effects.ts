@@ -1,0 +1,68 @@
+import type { StoredRows } from '../support/storedRows';
+
+type Row = StoredRows[string][number];
+
+/** The device's own tables hold drafts and caches, which any step may write. */
+const UNWATCHED = ['device_state', 'photo_trash', 'photo_descriptors'];
+/** These follow from other changes, or from work in the background. */
+const INCIDENTAL = ['created_at', 'updated_at', 'guesses'];
+
+const keyOf = (row: Row): string =>
+  JSON.stringify(
+    row.id ?? row.key ?? Object.entries(row).filter(([column]) => /^(?!photo).*_id$/.test(column)),
+  );
+
+/** Each stored change, as `+table` for a new row, `-table` for a removed one, or `table.column`. */
+export function effectsBetween(before: StoredRows, after: StoredRows): string[] {
+  return Object.keys(after)
+    .filter((table) => !UNWATCHED.includes(table))
+    .flatMap((table) => {
+      const old = new Map(before[table]!.map((row) => [keyOf(row), row]));
+      const effects = after[table]!.flatMap((row) => {
+        const was = old.get(keyOf(row));
+        old.delete(keyOf(row));
+        if (!was) return `+${table}`;
+        return Object.keys(row)
+          .filter((column) => !INCIDENTAL.includes(column) && row[column] !== was[column])
+          .map((column) => `${table}.${column}`);
+      });
+      return [...effects, ...[...old].map(() => `-${table}`)];
+    });
+}
+
+const STANDING = /^items\.(status|archive_reason|archived_on)$/;
+const ADDED_WEARS = /^(\+outfits|\+outfit_items|outfits\.note)$/;
+const ANY_WEARS = /outfit/;
+const NEW_TAG = /^\+tags$/;
+
+/** What a control asks for, by `path | dialog's title | control's name`. All else asks for nothing. */
+const REQUESTS: [control: RegExp, ...effects: RegExp[]][] = [
+  [/^\/item\/new .*\| Save( and add another)?$/, /^\+(items|item_tags)$/, NEW_TAG],
+  [/^\/item\/.*\/edit .*\| Save$/, /^items\.(?!status|archive)|item_tags/, NEW_TAG],
+  [/\| Add tag$/, NEW_TAG],
+  [/^\/tags .*\| (Back|Rename|Delete)$/, /tag/],
+  [/\| (Unf|F)avorite$/, /^items\.favorite$/],
+  [/\| (Clean background|Use original photo)$/, /^items\.(original_)?photo_id$/],
+  [/\| (Donated|Sold|Discarded|Return|Return to wardrobe)$/, STANDING],
+  [/^\/declutter .*\| (Donate|Sell|Discard)$/, STANDING],
+  [/^\/declutter .*\| Keep$/, /kept_items/],
+  [/^\/(item\/.*)? \| Delete .*\| Delete$/, /^-/],
+  [/\| Tag \d+ items? \| Apply$/, /item_tags/, NEW_TAG],
+  [/\| Move \d+ items? \|/, /^items\.category$/],
+  [/\| (Wore it today|Wear again today|Wear today|Add to it)$/, ADDED_WEARS],
+  [/^\/log .*\| Save$/, ADDED_WEARS],
+  [
+    /^\/outfit\/.*\| Save$|\| Replace$|\| Move to which day|^\/calendar .*\| (Delete|Add to it)$/,
+    ANY_WEARS,
+  ],
+  [/\| Undo$/, ANY_WEARS, STANDING, /kept_items/],
+  [/\| (Keep as a look \| Keep|Name this capsule \| Save|New .* \| Create)$/, /^\+collection/],
+  [/^\/collections\/.*\| (?!Wear today)/, /collection/],
+  [/^\/add-many .*\| Save all$/, /^-waiting_items$|^\+(items|item_tags)$/, NEW_TAG],
+  [/^\/add-many .*\| (Done|Keep|Remove|Choose from gallery|.*\?)$/, /waiting_items/, NEW_TAG],
+  [/^\/settings \| Currency \|/, /settings/],
+];
+
+export function effectsAskedBy(control: string): RegExp[] {
+  return REQUESTS.flatMap(([pattern, ...effects]) => (pattern.test(control) ? effects : []));
+}

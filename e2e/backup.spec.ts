@@ -58,9 +58,13 @@ test('import refuses half a backup, asks before it replaces, and export gives it
   expect(await stateIn(exported.bytes)).toEqual(await stateIn(backup));
   expect(await countPhotoFiles(page)).toBe(10);
 
+  // A download may outlast a reload, so its copy goes only at a later launch.
   await page.reload();
-  await expect(page.getByRole('main')).toContainText(/Last export\s*Today/);
+  await expect(button(page, 'Yes')).toBeVisible();
   const copies = async () => (await privateFiles(page)).filter((f) => f.path.startsWith('exports'));
+  expect(await copies()).toHaveLength(1);
+  await page.clock.setFixedTime(Date.now() + 2 * 3_600_000);
+  await page.reload();
   await expect.poll(copies).toEqual([]);
 });
 

@@ -1,14 +1,18 @@
 import { Stack } from 'expo-router';
 import type { ReactElement } from 'react';
 
+import type { Store } from '@/data/store';
+import { JobBar } from '@/features/backup/JobBar';
 import { ResumeDraft } from '@/features/item-form/ResumeDraft';
 import { Onboarding } from '@/features/onboarding/Onboarding';
 import { DescriptorIndexer } from '@/features/recognition/DescriptorIndexer';
 import { RecoveryScreen } from '@/features/recovery/RecoveryScreen';
 import { AppFrame } from '@/features/shell/AppFrame';
 import { OpenElsewhere } from '@/features/shell/OpenElsewhere';
+import { ScreenScope } from '@/features/shell/ScreenScope';
 import { WaitingIntake } from '@/features/waiting/WaitingIntake';
 import { finishOnboarding, openSession, session, type Session } from '@/state/session';
+import { useGatedStore } from '@/state/storeGate';
 import { StoreContext } from '@/state/useStore';
 import { LayerHost } from '@/ui/layer/LayerHost';
 import { useSignal } from '@/ui/signal';
@@ -17,6 +21,38 @@ export { ErrorScreen as ErrorBoundary } from '@/features/recovery/ErrorScreen';
 
 /** A screen opened by its address still has the tabs behind it. */
 export const unstable_settings = { anchor: '(tabs)' };
+
+/** Each tab has a scope of its own, and the others hold nothing of a wardrobe. */
+const UNSCOPED = ['(tabs)', 'settings', 'privacy', 'terms'];
+
+function Screens({ store }: { store: Store }): ReactElement {
+  return (
+    <StoreContext value={useGatedStore(store)}>
+      <JobBar>
+        <Stack
+          screenOptions={{ headerShown: false }}
+          screenLayout={({ route, children }) => (
+            <LayerHost>
+              {UNSCOPED.includes(route.name) ? (
+                children
+              ) : (
+                <ScreenScope kind="pushed" title="Please wait">
+                  {children}
+                </ScreenScope>
+              )}
+            </LayerHost>
+          )}
+        >
+          <Stack.Screen name="(tabs)" />
+          <Stack.Screen name="paywall" options={{ presentation: 'modal' }} />
+        </Stack>
+      </JobBar>
+      <ResumeDraft />
+      <WaitingIntake />
+      <DescriptorIndexer />
+    </StoreContext>
+  );
+}
 
 function screensFor(current: Session): ReactElement | null {
   switch (current.state) {
@@ -28,20 +64,7 @@ function screensFor(current: Session): ReactElement | null {
       return <RecoveryScreen error={current.error} onRetry={() => void openSession()} />;
     case 'ready':
       if (!current.onboarded) return <Onboarding onStart={() => finishOnboarding(current.store)} />;
-      return (
-        <StoreContext value={current.store}>
-          <Stack
-            screenOptions={{ headerShown: false }}
-            screenLayout={({ children }) => <LayerHost>{children}</LayerHost>}
-          >
-            <Stack.Screen name="(tabs)" />
-            <Stack.Screen name="paywall" options={{ presentation: 'modal' }} />
-          </Stack>
-          <ResumeDraft />
-          <WaitingIntake />
-          <DescriptorIndexer />
-        </StoreContext>
-      );
+      return <Screens store={current.store} />;
   }
 }
 

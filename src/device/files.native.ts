@@ -3,7 +3,14 @@ import { shareAsync } from 'expo-sharing';
 import pLimit from 'p-limit';
 import { Platform } from 'react-native';
 
-import { MIME_TYPES, type FileKind, type OutgoingFile, type PickedFile } from '@/data/ports/files';
+import {
+  mayStillBeRead,
+  MIME_TYPES,
+  type Delivery,
+  type FileKind,
+  type OutgoingFile,
+  type PickedFile,
+} from '@/data/ports/files';
 
 const APPLE_TYPES: Readonly<Record<FileKind, string>> = {
   backup: 'public.zip-archive',
@@ -52,8 +59,18 @@ export async function pickFile(kind: FileKind): Promise<PickedFile | null> {
   };
 }
 
-/** Deletes the copies made for the share sheet. */
+/** Deletes the copies made for the share sheet that have served their turn. */
 export function sweepExports(): Promise<void> {
+  return Promise.resolve().then(() => {
+    const folder = exportsFolder();
+    for (const copy of folder.exists ? folder.list() : []) {
+      if (!(copy instanceof File && mayStillBeRead(copy))) copy.delete();
+    }
+  });
+}
+
+/** Deletes all copies made for the share sheet. */
+export function eraseExports(): Promise<void> {
   return Promise.resolve().then(() => {
     const folder = exportsFolder();
     if (folder.exists) folder.delete();
@@ -64,18 +81,20 @@ async function fill(target: File, file: OutgoingFile): Promise<void> {
   try {
     const handle = target.open(FileMode.WriteOnly);
     await file.writeTo((bytes) => handle.writeBytes(bytes)).finally(() => handle.close());
+    await file.onWritten?.();
   } catch (error) {
     target.delete();
     throw error;
   }
 }
 
-/** Opens the share sheet. The copy stays until the next sweep, as the receiver may read it late. */
-export async function shareFile(file: OutgoingFile): Promise<void> {
+/** Opens the share sheet. The copy stays until a sweep takes it. */
+export async function shareFile(file: OutgoingFile): Promise<Delivery> {
   const target = new File(exportsFolder(), file.name);
   target.create({ intermediates: true, overwrite: true });
   await fill(target, file);
   await shareAsync(target.uri, { mimeType: MIME_TYPES[file.kind], UTI: APPLE_TYPES[file.kind] });
+  return 'shared';
 }
 
 async function saveToChosenFolder(file: OutgoingFile): Promise<boolean> {

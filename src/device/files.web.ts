@@ -1,4 +1,11 @@
-import { MIME_TYPES, type FileKind, type OutgoingFile, type PickedFile } from '@/data/ports/files';
+import {
+  mayStillBeRead,
+  MIME_TYPES,
+  type Delivery,
+  type FileKind,
+  type OutgoingFile,
+  type PickedFile,
+} from '@/data/ports/files';
 
 import { blobReader } from './blobReader';
 
@@ -23,17 +30,30 @@ export function pickFile(kind: FileKind): Promise<PickedFile | null> {
   });
 }
 
-/** Deletes the copies kept for downloads. */
-export async function sweepExports(): Promise<void> {
+async function exportsFolder(): Promise<FileSystemDirectoryHandle> {
   const root = await navigator.storage.getDirectory();
-  await root.getDirectoryHandle(EXPORTS_FOLDER, { create: true });
-  await root.removeEntry(EXPORTS_FOLDER, { recursive: true });
+  return root.getDirectoryHandle(EXPORTS_FOLDER, { create: true });
+}
+
+/** Deletes the copies kept for downloads that have served their turn. */
+export async function sweepExports(): Promise<void> {
+  const folder = await exportsFolder();
+  for await (const [name, copy] of folder) {
+    if (copy.kind === 'file' && mayStillBeRead(await copy.getFile())) continue;
+    // One that is being written is locked.
+    await folder.removeEntry(name, { recursive: true }).catch(() => undefined);
+  }
+}
+
+/** Deletes all copies kept for downloads. */
+export async function eraseExports(): Promise<void> {
+  await exportsFolder();
+  await (await navigator.storage.getDirectory()).removeEntry(EXPORTS_FOLDER, { recursive: true });
 }
 
 /** Starts a download. The file is built in the origin's storage, since a Blob would fill memory. */
-export async function shareFile(file: OutgoingFile): Promise<void> {
-  const root = await navigator.storage.getDirectory();
-  const folder = await root.getDirectoryHandle(EXPORTS_FOLDER, { create: true });
+export async function shareFile(file: OutgoingFile): Promise<Delivery> {
+  const folder = await exportsFolder();
   // One copy of each kind, so that exports do not pile up until the next sweep.
   await folder.removeEntry(file.kind).catch(() => undefined);
   const handle = await folder.getFileHandle(file.kind, { create: true });
@@ -50,8 +70,10 @@ export async function shareFile(file: OutgoingFile): Promise<void> {
     new Blob([await handle.getFile()], { type: MIME_TYPES[file.kind] }),
   );
   link.download = file.name;
+  await file.onWritten?.();
   link.click();
   URL.revokeObjectURL(link.href);
+  return 'downloading';
 }
 
 /** A download already lets the user choose where it goes. */

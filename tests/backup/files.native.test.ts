@@ -3,7 +3,7 @@ import { shareAsync } from 'expo-sharing';
 import { Platform } from 'react-native';
 
 import type { OutgoingFile } from '@/data/ports/files';
-import { pickFile, saveToFolder, shareFile, sweepExports } from '@/device/files';
+import { eraseExports, pickFile, saveToFolder, shareFile, sweepExports } from '@/device/files';
 
 // The file system is the in-memory one that expo-file-system ships for tests.
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
@@ -69,18 +69,30 @@ describe('picking', () => {
 });
 
 describe('sharing', () => {
-  test('hands the whole file to the share sheet, and keeps it until the sweep', async () => {
+  test('hands the whole file to the share sheet, and keeps it for an hour', async () => {
     sharedCopy().create({ intermediates: true, overwrite: true });
     await sharedCopy().write('a longer export from earlier today');
 
-    await shareFile(outgoing);
+    expect(await shareFile(outgoing)).toBe('shared');
 
     expect(shareAsync).toHaveBeenCalledWith(sharedCopy().uri, {
       mimeType: 'application/zip',
       UTI: 'public.zip-archive',
     });
     expect([...(await sharedCopy().bytes())]).toEqual([1, 2, 3]);
+    const madeAt = sharedCopy().lastModified!;
+    const now = jest.spyOn(Date, 'now').mockReturnValue(madeAt + 59 * 60_000);
     await sweepExports();
+    expect(sharedCopy().exists).toBe(true);
+    now.mockReturnValue(madeAt + 61 * 60_000);
+    await sweepExports();
+    expect(sharedCopy().exists).toBe(false);
+  });
+
+  test('erasing takes a fresh copy too', async () => {
+    await shareFile(outgoing);
+    await eraseExports();
+    await eraseExports();
     await sweepExports();
     expect(sharedCopy().exists).toBe(false);
   });

@@ -4,6 +4,7 @@ import {
   isReminderDue,
   LAST_EXPORT,
   recordExport,
+  UNCONFIRMED_EXPORT,
 } from '@/data/backup/reminder';
 import { setFavorite } from '@/data/items/commands';
 import { logOutfit } from '@/data/outfits/commands';
@@ -52,4 +53,15 @@ test('a restore forgets the last export and the drafts of the wardrobe that it r
   expect(await store.read((db) => readPreference(db, LAST_EXPORT))).toBeNull();
   expect(await store.read((db) => readPreference(db, draft))).toBe('');
   expect(await store.read((db) => readPreference(db, ONBOARDED))).toBe(true);
+});
+
+test('an export that is confirmed late covers only what it holds', async () => {
+  const { store, world } = await testStore();
+  await setPreference(store, UNCONFIRMED_EXPORT, NOW);
+  world.now += 1000;
+  await addItems(store, CHANGES_BEFORE_REMINDER);
+  await recordExport(store);
+  expect(await store.read((db) => readPreference(db, LAST_EXPORT))).toBe(NOW);
+  expect(await store.read((db) => readPreference(db, UNCONFIRMED_EXPORT))).toBeNull();
+  expect(await store.read(isReminderDue)).toBe(true);
 });

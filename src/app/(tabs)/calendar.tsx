@@ -1,1 +1,12 @@
-export { CalendarScreen as default } from '@/features/calendar/CalendarScreen';
+import type { ReactElement } from 'react';
+
+import { CalendarScreen } from '@/features/calendar/CalendarScreen';
+import { TabScope } from '@/features/shell/TabScope';
+
+export default function CalendarRoute(): ReactElement {
+  return (
+    <TabScope title="Calendar">
+      <CalendarScreen />
+    </TabScope>
+  );
+}

@@ -1,26 +1,36 @@
 import type { ReactElement } from 'react';
 
 import { BackupReminder } from '@/features/backup/BackupReminder';
+import { RestoreButton } from '@/features/backup/RestoreButton';
 import { BulkActions } from '@/features/bulk/BulkActions';
 import { HabitsAhead } from '@/features/log/HabitsAhead';
 import { SamplesBanner } from '@/features/samples/SamplesBanner';
 import { TrySamples } from '@/features/samples/TrySamples';
+import { TabScope } from '@/features/shell/TabScope';
 import { WaitingBanner } from '@/features/waiting/WaitingBanner';
 import { WardrobeScreen } from '@/features/wardrobe/WardrobeScreen';
+import { Column } from '@/ui/layout';
 
 export default function WardrobeRoute(): ReactElement {
   return (
-    <WardrobeScreen
-      banners={
-        <>
-          <WaitingBanner />
-          <SamplesBanner />
-          <BackupReminder />
-          <HabitsAhead />
-        </>
-      }
-      whenEmpty={<TrySamples />}
-      SelectionActions={BulkActions}
-    />
+    <TabScope title="Wardrobe">
+      <WardrobeScreen
+        banners={
+          <>
+            <WaitingBanner />
+            <SamplesBanner />
+            <BackupReminder />
+            <HabitsAhead />
+          </>
+        }
+        whenEmpty={
+          <Column gap="none">
+            <TrySamples />
+            <RestoreButton />
+          </Column>
+        }
+        SelectionActions={BulkActions}
+      />
+    </TabScope>
   );
 }

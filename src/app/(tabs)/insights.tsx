@@ -1,1 +1,12 @@
-export { InsightsScreen as default } from '@/features/insights/InsightsScreen';
+import type { ReactElement } from 'react';
+
+import { InsightsScreen } from '@/features/insights/InsightsScreen';
+import { TabScope } from '@/features/shell/TabScope';
+
+export default function InsightsRoute(): ReactElement {
+  return (
+    <TabScope title="Insights">
+      <InsightsScreen />
+    </TabScope>
+  );
+}

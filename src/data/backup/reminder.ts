@@ -9,6 +9,13 @@ export const LAST_EXPORT: Preference<number | null> = {
   initial: null,
 };
 
+/** When a backup was made that is not known to have been kept. */
+export const UNCONFIRMED_EXPORT: Preference<number | null> = {
+  table: 'device_state',
+  key: 'unconfirmedExport',
+  initial: null,
+};
+
 /** The last export, restore or dismissal: the reminder counts changes from then on. */
 export const REMIND_SINCE: Preference<number> = {
   table: 'device_state',
@@ -39,11 +46,14 @@ export function dismissReminder(store: Store): Promise<void> {
   return store.write((tx) => putPreference(tx, REMIND_SINCE, tx.now), { touches: ['settings'] });
 }
 
+/** The latest backup is known to be kept. It covers nothing that changed since it was made. */
 export function recordExport(store: Store): Promise<void> {
   return store.write(
     async (tx) => {
-      await putPreference(tx, LAST_EXPORT, tx.now);
-      await putPreference(tx, REMIND_SINCE, tx.now);
+      const madeAt = (await readPreference(tx, UNCONFIRMED_EXPORT)) ?? tx.now;
+      await putPreference(tx, UNCONFIRMED_EXPORT, null);
+      await putPreference(tx, LAST_EXPORT, madeAt);
+      await putPreference(tx, REMIND_SINCE, madeAt);
     },
     { touches: ['settings'] },
   );

@@ -22,6 +22,18 @@ export interface OutgoingFile {
   name: string;
   kind: FileKind;
   writeTo(write: WriteBytes): Promise<void>;
+  /** Runs once the file is whole, before it is handed over. If it fails, that does not happen. */
+  onWritten?(): Promise<void>;
+}
+
+/** Only `saved` is certain. A dismissed share sheet or a canceled download looks like any other. */
+export type Delivery = 'saved' | 'shared' | 'downloading';
+
+const HANDOVER_MS = 3_600_000;
+
+/** A download or the receiving app reads its copy in its own time, even across a restart. */
+export function mayStillBeRead(copy: { size: number; lastModified: number | null }): boolean {
+  return copy.size > 0 && Math.abs(Date.now() - (copy.lastModified ?? 0)) < HANDOVER_MS;
 }
 
 export const MIME_TYPES: Readonly<Record<FileKind, string>> = {

@@ -22,9 +22,19 @@ export interface IntakeState {
   total: number;
   /** One message for each file that was skipped. */
   failures: readonly string[];
+  /** Names of the files that were still unread when the app last closed. */
+  missed: readonly string[];
 }
 
-export const IDLE_INTAKE: IntakeState = { pending: [], total: 0, failures: [] };
+export const IDLE_INTAKE: IntakeState = { pending: [], total: 0, failures: [], missed: [] };
+
+/** Calls take effect in the order that they are made. */
+export interface IntakeStorage {
+  readUnread(): Promise<readonly string[]>;
+  noteUnread(names: readonly string[]): Promise<void>;
+  /** Stores the photos and notes what is still unread after them, both or neither. */
+  save(photos: IncomingPhoto[], unread: readonly string[]): Promise<void>;
+}
 
 export interface Intake {
   /** Resolves when the queue is empty. Failures go to the state, so it never rejects. */
@@ -32,6 +42,9 @@ export interface Intake {
   /** Drops the files that are not stored yet. */
   cancel(): void;
   dismissFailures(): void;
+  dismissMissed(): void;
+  /** Stops for good, and stores nothing more. */
+  close(): void;
 }
 
 interface Job extends PendingPhoto {
@@ -47,28 +60,59 @@ function read(job: Job): Promise<void> {
   ));
 }
 
-/** Deletes the picker's copy, once nothing reads it. What stays is swept at the next launch. */
+/** Deletes the picker's copies. What stays is swept at the next launch. */
+export async function releaseAll(photos: readonly PickedPhoto[]): Promise<void> {
+  await Promise.allSettled(photos.map((picked) => picked.release()));
+}
+
 function release({ reading, picked }: Job): void {
-  Promise.resolve(reading)
-    .then(() => picked.release())
-    .catch(() => undefined);
+  void Promise.resolve(reading).then(() => releaseAll([picked]));
+}
+
+/** A photo that came without a name is numbered anew in each pick, so any such one stands in. */
+const identity = (name: string): string => name.replace(/^Photo \d+$/, 'Photo');
+
+function notPickedAgain(missed: readonly string[], picked: readonly PickedPhoto[]): string[] {
+  const left = [...missed];
+  const identities = missed.map(identity);
+  for (const { name } of picked) {
+    const at = identities.indexOf(identity(name));
+    if (at !== -1) for (const list of [left, identities]) list.splice(at, 1);
+  }
+  return left;
 }
 
 /** Reads picked files a few at a time and stores them in the order that they were picked. */
 export function createIntake(
-  save: (photos: IncomingPhoto[]) => Promise<void>,
+  storage: IntakeStorage,
   onChange: (state: IntakeState) => void,
 ): Intake {
   let queue: Job[] = [];
   let saving: Job[] = [];
-  let { total, failures } = IDLE_INTAKE;
+  let { total, failures, missed } = IDLE_INTAKE;
   let lastId = 0;
   let running: Promise<void> | undefined;
+  let isClosed = false;
+  const loaded = storage.readUnread().then(
+    (names) => {
+      missed = names;
+      if (names.length > 0) publish();
+    },
+    () => undefined,
+  );
+
+  const unreadNames = (): string[] => [...missed, ...queue.map(({ fileName }) => fileName)];
+
+  /** Where this fails, so does the next save, which says why. */
+  async function noteUnread(): Promise<void> {
+    if (!isClosed) await storage.noteUnread(unreadNames()).catch(() => undefined);
+  }
 
   function publish(): void {
+    if (isClosed) return;
     const pending = [...saving, ...queue];
     if (pending.length === 0) total = 0;
-    onChange({ pending, total, failures });
+    onChange({ pending, total, failures, missed });
   }
 
   function cancel(): void {
@@ -76,6 +120,7 @@ export function createIntake(
     total -= queue.length;
     queue = [];
     publish();
+    void loaded.then(noteUnread);
   }
 
   /** Everything that is ready goes in one write, so slow storage makes for fewer writes. */
@@ -89,7 +134,7 @@ export function createIntake(
       else if (result) failures = [...failures, result.failure];
     }
     try {
-      if (photos.length > 0) await save(photos);
+      await (photos.length > 0 ? storage.save(photos, unreadNames()) : noteUnread());
     } catch (error) {
       // Storage that refused these would refuse the rest.
       const stop = `Adding stopped at “${photos[0]?.fileName}”. ${describeFailure(error)}`;
@@ -101,6 +146,7 @@ export function createIntake(
   }
 
   async function drain(): Promise<void> {
+    await loaded;
     do {
       await Promise.all(queue.slice(0, READ_AHEAD).map(read).slice(0, LEAST_PER_WRITE));
       await saveReady();
@@ -115,12 +161,27 @@ export function createIntake(
       }
       total += photos.length;
       publish();
+      void loaded.then(() => {
+        missed = notPickedAgain(missed, photos);
+        publish();
+        return noteUnread();
+      });
       return (running ??= drain());
     },
     cancel,
     dismissFailures() {
       failures = [];
       publish();
+    },
+    dismissMissed() {
+      missed = [];
+      publish();
+      void noteUnread();
+    },
+    close() {
+      isClosed = true;
+      cancel();
+      onChange(IDLE_INTAKE);
     },
   };
 }

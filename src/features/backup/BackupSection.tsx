@@ -3,19 +3,19 @@ import Download from 'lucide-react-native/icons/download';
 import Share from 'lucide-react-native/icons/share';
 import type { ReactElement } from 'react';
 
-import { readContents } from '@/data/backup/contents';
-import { LAST_EXPORT } from '@/data/backup/reminder';
+import { LAST_EXPORT, UNCONFIRMED_EXPORT } from '@/data/backup/reminder';
 import { dayAt } from '@/domain/day';
-import { describeContents, importBackup, RESTORED } from '@/parts/backup/importBackup';
+import { backupJob } from '@/parts/backup/backupJob';
 import { JobStatusView } from '@/parts/backup/JobStatusView';
-import { useJob, type Steps } from '@/parts/backup/useJob';
+import { useRunner } from '@/parts/backup/useJob';
 import { useFormat } from '@/state/locale';
 import { usePreference } from '@/state/preferences';
 import { useToday } from '@/state/today';
 import { useStore } from '@/state/useStore';
 import { List, ListRow, Section } from '@/ui/Card';
 
-import { sendBackup } from './sendBackup';
+import { askIfKept, sendBackup } from './sendBackup';
+import { useRestore } from './useRestore';
 
 function useLastExport(): string | undefined {
   const format = useFormat();
@@ -26,25 +26,26 @@ function useLastExport(): string | undefined {
   return format.recentDay(dayAt(instant, today.timeZone), today.day);
 }
 
-export function BackupSection(): ReactElement {
+/** Asks again about an export whose question went unanswered, as after a restart. */
+function UnconfirmedExport(): ReactElement | null {
   const store = useStore();
   const format = useFormat();
-  const lastExport = useLastExport();
-  const job = useJob();
-  const busy = job.status.state === 'running';
+  const { timeZone } = useToday();
+  const madeAt = usePreference(UNCONFIRMED_EXPORT);
+  const job = useRunner(backupJob);
+  if (typeof madeAt !== 'number' || job.status.state !== 'idle') return null;
+  const message = `Do you have the backup file from ${format.day(dayAt(madeAt, timeZone))}?`;
+  return (
+    <JobStatusView job={{ ...job, status: { state: 'asking', ...askIfKept(store, message) } }} />
+  );
+}
 
-  async function restore(steps: Steps): Promise<string | null> {
-    const restored = await importBackup(steps, format, {
-      async consequence() {
-        const present = describeContents(await store.read(readContents), format);
-        return present === null
-          ? 'Your wardrobe is empty, so there is nothing to replace.'
-          : `It will replace all that is here now: ${present}. This cannot be undone.`;
-      },
-      withStore: (work) => work(store),
-    });
-    return restored ? RESTORED : null;
-  }
+export function BackupSection(): ReactElement {
+  const store = useStore();
+  const lastExport = useLastExport();
+  const restore = useRestore();
+  const job = useRunner(backupJob);
+  const isBusy = job.status.state === 'running';
 
   return (
     <Section
@@ -56,17 +57,12 @@ export function BackupSection(): ReactElement {
         <ListRow
           title="Export backup"
           icon={Share}
-          aria-busy={busy}
+          disabled={isBusy}
           onPress={() => job.run((steps) => sendBackup(store, steps))}
         />
-        <ListRow
-          title="Import backup"
-          icon={Download}
-          aria-busy={busy}
-          onPress={() => job.run(restore)}
-        />
+        <ListRow title="Import backup" icon={Download} disabled={isBusy} onPress={restore} />
       </List>
-      <JobStatusView job={job} />
+      <UnconfirmedExport />
     </Section>
   );
 }

@@ -1,8 +1,13 @@
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 
+import { LAST_EXPORT } from '@/data/backup/reminder';
 import { deleteAllData } from '@/data/deleteAllData';
 import { eraseCopies } from '@/device/eraseCopies';
+import { eraseExports } from '@/device/files';
+import { backupJob } from '@/parts/backup/backupJob';
+import { usePreference } from '@/state/preferences';
+import { storeGate } from '@/state/storeGate';
 import { useCommand } from '@/state/useCommand';
 import { Button } from '@/ui/Button';
 import { Field } from '@/ui/Field';
@@ -12,11 +17,22 @@ import { toast } from '@/ui/toast';
 
 const CONFIRMATION = 'DELETE';
 
+async function eraseEverything(): Promise<void> {
+  await backupJob.stop();
+  let deletion: Promise<void> | undefined;
+  // One that fails halfway has still taken the rows, so the app starts afresh either way.
+  await storeGate().replace((store) => (deletion = deleteAllData(store)).catch(() => undefined));
+  await deletion;
+  await eraseExports();
+  await eraseCopies();
+}
+
 export function DeleteAllSheet({ onClose }: { onClose: () => void }): ReactElement {
   const [typed, setTyped] = useState('');
   const command = useCommand();
+  const hasNoExport = usePreference(LAST_EXPORT) === null;
   const deleteAll = async (): Promise<void> => {
-    const deleted = await command.run((store) => deleteAllData(store).then(eraseCopies));
+    const deleted = await command.run(eraseEverything);
     if (!deleted.ok) return;
     onClose();
     router.dismissTo('/');
@@ -38,7 +54,8 @@ export function DeleteAllSheet({ onClose }: { onClose: () => void }): ReactEleme
     >
       <Text variant="detail" tone="muted">
         Every item, photo, tag, outfit and collection is erased from this device. Only a backup that
-        you exported can bring them back. A subscription stays.
+        you exported can bring them back{hasNoExport && ', and none is on record'}. A subscription
+        stays.
       </Text>
       <Field
         label={`Type ${CONFIRMATION} to confirm`}

@@ -24,7 +24,7 @@ import { useSignal } from '@/ui/signal';
 import { toast } from '@/ui/toast';
 
 import { EntrySheet } from './EntrySheet';
-import { IntakeProgress } from './IntakeStatus';
+import { IntakeProgress, MissedPhotos } from './IntakeStatus';
 import { intakeState, takeIn } from './photoIntake';
 import { PhotoLoop } from './PhotoLoop';
 import { useGuessing } from './useGuessing';
@@ -148,6 +148,7 @@ export function AddManyScreen(): ReactElement {
             onSelect={(chosen) => setSelectedIds(idsOf(chosen))}
           >
             {isShort && sources}
+            <MissedPhotos missed={intake.missed} />
           </WaitingNotices>
         }
         empty={isLoaded ? <NothingWaiting /> : undefined}

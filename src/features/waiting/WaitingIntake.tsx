@@ -1,17 +1,27 @@
 import { router } from 'expo-router';
 import { useEffect } from 'react';
 
+import { releaseAll } from '@/data/waiting/intake';
 import { onPhotosDropped } from '@/device/droppedPhotos';
+import { isRestoring } from '@/parts/backup/backupJob';
 import { useStore } from '@/state/useStore';
+import { toast } from '@/ui/toast';
 
-import { takeIn } from './photoIntake';
+import { openIntake, takeIn } from './photoIntake';
 
-/** Sends photos that are dropped or pasted on any screen to the waiting list. */
+/** Reads photos into the open wardrobe's waiting list, also those dropped or pasted on any screen. */
 export function WaitingIntake(): null {
   const store = useStore();
+  useEffect(() => openIntake(store), [store]);
   useEffect(
     () =>
       onPhotosDropped((photos) => {
+        if (isRestoring.get()) {
+          void releaseAll(photos);
+          return toast('Those photos were not added. Try again after the restore.', {
+            error: true,
+          });
+        }
         takeIn(store, photos);
         router.navigate('/add-many');
       }),

@@ -1,4 +1,5 @@
 import type { Contents } from '@/data/backup/contents';
+import { stopIfCancelled } from '@/data/backup/job';
 import { checkBackup, restoreBackup, type CheckedBackup } from '@/data/backup/restore';
 import type { Store } from '@/data/store';
 import { backupTools } from '@/device/backupTools';
@@ -8,7 +9,7 @@ import { dayAt } from '@/domain/day';
 import type { Format } from '@/domain/format';
 import { ask } from '@/ui/dialog/ask';
 
-import type { Steps } from './useJob';
+import type { Steps } from './jobRunner';
 
 export const RESTORED = 'Backup restored';
 
@@ -51,8 +52,10 @@ export async function importBackup(
   const file = await pickFile('backup');
   if (file === null) return false;
   try {
-    const backup = await checkBackup(backupTools, file, steps.begin('Checking the file'));
+    const checking = steps.begin('Checking the file');
+    const backup = await checkBackup(backupTools, file, checking);
     const message = `${describeBackup(backup, format)}\n\n${await target.consequence()}`;
+    stopIfCancelled(checking);
     steps.pause();
     const title = 'Import this backup?';
     if (!(await ask({ title, message, choices: ['Import'], destructive: 'Import' }))) return false;

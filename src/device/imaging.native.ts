@@ -6,12 +6,13 @@ import { Images, type Image } from 'react-native-nitro-image';
 
 import type { EditPhoto } from '@/data/ports/photoPicker';
 import { UserError } from '@/domain/errors';
+import { isWholeImage } from '@/domain/imageStructure';
 import { withoutMetadata } from '@/domain/jpeg';
 import { JPEG_QUALITY, PHOTO_LONG_EDGE, type PreparedPhoto } from '@/domain/photo';
 import {
   checkPhotoFile,
   checkPhotoLength,
-  isWholeImage,
+  isHugePhoto,
   undecodablePhoto,
 } from '@/domain/photoFile';
 import { cropInPixels, thumbSize } from '@/domain/photoSize';
@@ -20,6 +21,8 @@ import { cropInPixels, thumbSize } from '@/domain/photoSize';
 type Own = (image: Promise<Image>) => Promise<Image>;
 
 const fewAtOnce = pLimit(2);
+/** For the steps that can each take hundreds of megabytes. */
+const oneAtOnce = pLimit(1);
 
 function withBitmaps(job: (own: Own) => Promise<PreparedPhoto>): Promise<PreparedPhoto> {
   return fewAtOnce(async () => {
@@ -106,8 +109,9 @@ async function finish(image: Image, fingerprint: string, own: Own): Promise<Prep
 export function preparePhoto(file: File, name: string): Promise<PreparedPhoto> {
   return withBitmaps(async (own) => {
     checkPhotoLength(name, file.size);
-    const { type } = checkPhotoFile(name, await file.bytes());
-    const image = await own(decode(await readDownsampled(file, name, type)));
+    const header = await oneAtOnce(async () => checkPhotoFile(name, await file.bytes()));
+    const read = () => readDownsampled(file, name, header.type);
+    const image = await own(decode(await (isHugePhoto(header) ? oneAtOnce(read) : read())));
     return finish(await onWhite(image, own), await file.digest('SHA-256'), own);
   });
 }

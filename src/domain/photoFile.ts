@@ -1,7 +1,7 @@
 import { imageDimensionsFromData, type ImageType } from 'image-dimensions';
 
 import { UserError } from './errors';
-import { readJpegHeader } from './jpeg';
+import { isWholeImage, sizeHeader } from './imageStructure';
 import { MAX_PHOTO_BYTES, MAX_PHOTO_PIXELS } from './photo';
 import type { Size } from './photoSize';
 
@@ -19,9 +19,14 @@ export interface PhotoHeader extends Size {
   type: ImageType;
 }
 
+/** Decoding takes up to four bytes a pixel, so photos past a 50 MP camera's take turns. */
+export function isHugePhoto({ width, height }: Size): boolean {
+  return width * height > 52_000_000;
+}
+
 /** Refuses what should never reach a decoder. */
 export function checkPhotoFile(name: string, bytes: Uint8Array): PhotoHeader {
-  const header = imageDimensionsFromData(bytes);
+  const header = imageDimensionsFromData(sizeHeader(bytes));
   if (!header) {
     throw new UserError(
       `“${name}” is not a readable photo. Choose a JPEG, PNG, WebP, HEIC, AVIF or GIF file.`,
@@ -33,7 +38,9 @@ export function checkPhotoFile(name: string, bytes: Uint8Array): PhotoHeader {
     );
   }
   if (!isWholeImage(header.type, bytes)) {
-    throw new UserError(`“${name}” is not a readable photo: part of the file is missing.`);
+    throw new UserError(
+      `“${name}” is not a readable photo: part of the file is missing or damaged.`,
+    );
   }
   return header;
 }
@@ -45,53 +52,4 @@ export function undecodablePhoto(name: string, type: ImageType, cause: unknown):
       ? `“${name}” is in ${type.toUpperCase()} format, which can’t be opened here. Export it as a JPEG and choose that.`
       : `“${name}” is not a readable photo. The file may be damaged.`;
   return new UserError(message, { cause });
-}
-
-export function isWholeImage(type: ImageType, bytes: Uint8Array): boolean {
-  return IS_WHOLE[type](bytes);
-}
-
-// Phone decoders fill the missing part of a cut-off file with gray and report success. Motion
-// photos carry a video after the picture, so the end of the picture need not end the file.
-const IS_WHOLE: Record<ImageType, (bytes: Uint8Array) => boolean> = {
-  jpeg: (bytes) => lastIndexOf(bytes, JPEG_END) > readJpegHeader(bytes).scanStart,
-  png: (bytes) => lastIndexOf(bytes, PNG_END) > 0,
-  gif: (bytes) => lastIndexOf(bytes, GIF_END) > 0,
-  webp: (bytes) => viewOf(bytes).getUint32(4, true) + 8 <= bytes.length,
-  avif: hasWholeMediaBox,
-  heic: hasWholeMediaBox,
-};
-
-const JPEG_END = [0xff, 0xd9];
-const PNG_END = [0x49, 0x45, 0x4e, 0x44, 0xae, 0x42, 0x60, 0x82];
-const GIF_END = [0x00, 0x3b];
-const MEDIA_BOX = 0x6d646174;
-
-function viewOf(bytes: Uint8Array): DataView {
-  return new DataView(bytes.buffer, bytes.byteOffset, bytes.length);
-}
-
-function lastIndexOf(bytes: Uint8Array, pattern: number[]): number {
-  let at = bytes.length;
-  while (at > 0) {
-    at = bytes.lastIndexOf(pattern[0]!, at - 1);
-    if (at >= 0 && pattern.every((byte, index) => bytes[at + index] === byte)) return at;
-  }
-  return -1;
-}
-
-function hasWholeMediaBox(bytes: Uint8Array): boolean {
-  const view = viewOf(bytes);
-  let at = 0;
-  while (at + 16 <= bytes.length) {
-    // A length of 0 means "to the end of the file"; 1, that a 64-bit length follows the type.
-    const stated = view.getUint32(at);
-    if (stated === 0) return true;
-    const length =
-      stated === 1 ? view.getUint32(at + 8) * 2 ** 32 + view.getUint32(at + 12) : stated;
-    if (length < 8 || at + length > bytes.length) return false;
-    if (view.getUint32(at + 4) === MEDIA_BOX) return true;
-    at += length;
-  }
-  return at === bytes.length;
 }

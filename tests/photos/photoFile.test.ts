@@ -106,3 +106,49 @@ test('location: metadata is removed and the pixels stay', async () => {
     true,
   );
 });
+
+const repeated = (hex: string, times: number) => Buffer.alloc((hex.length / 2) * times, hex, 'hex');
+const inserted = (file: Buffer, at: number, filler: Buffer) =>
+  Buffer.concat([file.subarray(0, at), filler, file.subarray(at)]);
+
+/** Each adds so many empty parts to a good file. */
+const PADDED: Record<string, (times: number) => Promise<Buffer>> = {
+  'JPEG segments': async (times) => inserted(await FILES.jpeg(), 2, repeated('fffe0002', times)),
+  'JPEG fill bytes': async (times) => inserted(await FILES.jpeg(), 2, repeated('ff', times)),
+  'false JPEG endings': async (times) => Buffer.concat([await FILES.jpeg(), repeated('d9', times)]),
+  'PNG chunks': async (times) =>
+    inserted(await FILES.png(), 33, repeated('000000006162436400000000', times)),
+  'GIF frames': async (times) =>
+    inserted(await FILES.gif(), -1, repeated('2c0000000001000100000202440100', times)),
+  'WebP chunks': async (times) => {
+    const file = Buffer.concat([await FILES.webp(), repeated('4a554e4b00000000', times)]);
+    file.writeUInt32LE(file.length - 8, 4);
+    return file;
+  },
+  'AVIF boxes': async (times) => {
+    const file = await FILES.avif();
+    return inserted(file, file.readUInt32BE(0), repeated('0000000866726565', times));
+  },
+};
+
+test.each(Object.entries(PADDED))('some %s are accepted, and millions refused', async (_, make) => {
+  expect(checkPhotoFile('a', await make(500))).toMatchObject({ width: 240, height: 320 });
+  const absurd = await make(2_000_000);
+  expect(() => checkPhotoFile('a', absurd)).toThrow(/“a” is not a readable photo/);
+});
+
+test('a JPEG with 20 MB of metadata before the picture is accepted, and stripped', async () => {
+  const jpeg = await FILES.jpeg();
+  const segment = Buffer.concat([Buffer.from('ffe1ffff', 'hex'), Buffer.alloc(0xffff - 2)]);
+  const file = inserted(jpeg, 2, Buffer.alloc(segment.length * 320, segment));
+  expect(checkPhotoFile('a', file).width).toBe(240);
+  expect(jpeg.equals(withoutMetadata(file))).toBe(true);
+});
+
+test('a HEIC that is described after a large picture is accepted', async () => {
+  const shell = await heicShell();
+  const media = Buffer.alloc(5_000_000);
+  media.writeUInt32BE(media.length);
+  media.write('mdat', 4);
+  expect(checkPhotoFile('a', inserted(shell, shell.readUInt32BE(0), media)).width).toBe(240);
+});

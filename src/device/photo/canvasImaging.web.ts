@@ -1,6 +1,11 @@
 import { jpegOrientation, withoutMetadata } from '@/domain/jpeg';
 import { JPEG_QUALITY, type PhotoEdit, type PreparedPhoto } from '@/domain/photo';
-import { checkPhotoFile, checkPhotoLength, undecodablePhoto } from '@/domain/photoFile';
+import {
+  checkPhotoFile,
+  checkPhotoLength,
+  isHugePhoto,
+  undecodablePhoto,
+} from '@/domain/photoFile';
 import { cropInPixels, fullSize, thumbSize, turnedSize, type Size } from '@/domain/photoSize';
 
 function whiteCanvas({ width, height }: Size): OffscreenCanvasRenderingContext2D {
@@ -82,8 +87,10 @@ export async function prepareOnCanvas(file: File): Promise<PreparedPhoto> {
   const header = checkPhotoFile(file.name, bytes);
   const isLargeJpeg = header.type === 'jpeg' && fullSize(header).width < header.width * (7 / 8);
   // Safari has no `ImageDecoder`.
-  const decoding =
+  const decode = () =>
     isLargeJpeg && 'ImageDecoder' in self ? decodeLargeJpeg(bytes, header) : decodeAnyFormat(file);
+  // The lock is shared by all the workers.
+  const decoding = isHugePhoto(header) ? navigator.locks.request('huge photo', decode) : decode();
   const [canvas, digest] = await Promise.all([
     decoding.catch((cause: unknown) => {
       throw undecodablePhoto(file.name, header.type, cause);

@@ -1,11 +1,13 @@
-import { mkdir, writeFile } from 'node:fs/promises';
+import { mkdir, readFile, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 
 import type { ExpoConfig } from 'expo/config';
 import {
   AndroidConfig,
+  CodeGenerator,
   withAndroidManifest,
   withDangerousMod,
+  withPodfile,
   type ConfigPlugin,
 } from 'expo/config-plugins';
 
@@ -58,11 +60,56 @@ const withOptionalCamera: ConfigPlugin = (config) =>
     return mod;
   });
 
+/**
+ * Releases are minified. The model's runtime brings a GPU library that names classes which it does
+ * not ship, and R8 stops at a missing class. The app runs the model on the CPU.
+ */
+const withMinifierRules: ConfigPlugin = (config) =>
+  withDangerousMod(config, [
+    'android',
+    async (mod) => {
+      const path = join(mod.modRequest.platformProjectRoot, 'app/proguard-rules.pro');
+      const { contents } = CodeGenerator.mergeContents({
+        tag: 'model-runtime',
+        src: await readFile(path, 'utf8'),
+        newSrc: '-dontwarn org.tensorflow.lite.gpu.**',
+        anchor: /project specific keep options/,
+        offset: 1,
+        comment: '#',
+      });
+      await writeFile(path, contents);
+      return mod;
+    },
+  ]);
+
+const OMIT_PICKER_MANIFEST = `  pre_install do |installer|
+    picker = installer.pod_targets.find { |pod| pod.pod_name == 'react-native-image-picker' }
+    picker.specs.each { |spec| spec.attributes_hash.delete('resource_bundles') }
+  end`;
+
+/**
+ * The picker's only resource is a privacy manifest that declares photos as collected, which to
+ * Apple means sent off the device. It sends nothing, so the app's own manifest speaks for it.
+ */
+const withoutPickerManifest: ConfigPlugin = (config) =>
+  withPodfile(config, (mod) => {
+    mod.modResults.contents = CodeGenerator.mergeContents({
+      tag: 'picker-privacy-manifest',
+      src: mod.modResults.contents,
+      newSrc: OMIT_PICKER_MANIFEST,
+      anchor: /post_install do/,
+      offset: 0,
+      comment: '  #',
+    }).contents;
+    return mod;
+  });
+
 const API_REASONS = {
-  FileTimestamp: 'C617.1',
-  DiskSpace: 'E174.1',
-  UserDefaults: 'CA92.1',
-  SystemBootTime: '35F9.1',
+  // The second is the picker's: files that the user chose.
+  FileTimestamp: ['C617.1', '3B52.1'],
+  DiskSpace: ['E174.1'],
+  UserDefaults: ['CA92.1'],
+  SystemBootTime: ['35F9.1'],
 };
 
 const config: ExpoConfig = {
@@ -90,9 +137,9 @@ const config: ExpoConfig = {
       NSPrivacyTracking: false,
       NSPrivacyTrackingDomains: [],
       NSPrivacyCollectedDataTypes: [],
-      NSPrivacyAccessedAPITypes: Object.entries(API_REASONS).map(([category, reason]) => ({
+      NSPrivacyAccessedAPITypes: Object.entries(API_REASONS).map(([category, reasons]) => ({
         NSPrivacyAccessedAPIType: `NSPrivacyAccessedAPICategory${category}`,
-        NSPrivacyAccessedAPITypeReasons: [reason],
+        NSPrivacyAccessedAPITypeReasons: reasons,
       })),
     },
   },
@@ -142,4 +189,9 @@ const config: ExpoConfig = {
   ],
 };
 
-export default withOptionalCamera(withoutDataExtraction(config));
+export default [
+  withoutDataExtraction,
+  withOptionalCamera,
+  withMinifierRules,
+  withoutPickerManifest,
+].reduce((changed, plugin) => plugin(changed), config);

@@ -1,5 +1,13 @@
 import { execFileSync } from 'node:child_process';
-import { cpSync, existsSync, mkdtempSync, readFileSync, rmSync, symlinkSync } from 'node:fs';
+import {
+  cpSync,
+  existsSync,
+  mkdtempSync,
+  readdirSync,
+  readFileSync,
+  rmSync,
+  symlinkSync,
+} from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 
@@ -128,6 +136,43 @@ test('the privacy manifest declares no tracking and no collection', () => {
       (category) => ({ NSPrivacyAccessedAPIType: `NSPrivacyAccessedAPICategory${category}` }),
     ),
   });
+});
+
+test('the photo picker’s privacy manifest is left out, and its reasons are in the app’s', () => {
+  const picker = linked.ios.get('react-native-image-picker')!;
+  const podspec = readFileSync(join(picker, 'react-native-image-picker.podspec'), 'utf8');
+  expect(podspec).toMatch(
+    /resource_bundles = \{\s*'\w+' => \['ios\/PrivacyInfo.xcprivacy'\],\s*\}/,
+  );
+  // CocoaPods allows one such hook.
+  expect(read('ios/Podfile').match(/pre_install do.*?\n {2}end/gs)).toEqual([
+    expect.stringMatching(/'react-native-image-picker'.*delete\('resource_bundles'\)/s),
+  ]);
+  const reasonsIn = (xml: string) => xml.match(/(?<=<string>)\w{4}\.\d/g)!;
+  expect(reasonsIn(read('ios/WardrobeInventory/PrivacyInfo.xcprivacy'))).toEqual(
+    expect.arrayContaining(
+      reasonsIn(readFileSync(join(picker, 'ios/PrivacyInfo.xcprivacy'), 'utf8')),
+    ),
+  );
+});
+
+test('no other iOS library declares that it collects data', () => {
+  const collecting = [...linked.ios].filter(([, folder]) =>
+    readdirSync(folder, { recursive: true, encoding: 'utf8' })
+      .filter((path) => path.endsWith('.xcprivacy') && !path.includes('node_modules'))
+      .some((path) =>
+        readFileSync(join(folder, path), 'utf8').includes('>NSPrivacyCollectedDataType<'),
+      ),
+  );
+  expect(collecting.map(([name]) => name)).toEqual(['react-native-image-picker']);
+});
+
+test('Android’s minifier is told that the model’s GPU library lacks classes', () => {
+  expect(read('android/gradle.properties')).toContain('android.enableMinifyInReleaseBuilds=true');
+  expect(read('android/app/build.gradle')).toContain('"proguard-rules.pro"');
+  expect(read('android/app/proguard-rules.pro').split('\n')).toContain(
+    '-dontwarn org.tensorflow.lite.gpu.**',
+  );
 });
 
 test.each(['ios', 'android'] as const)(

@@ -197,3 +197,10 @@ test('a photo is turned, cropped by pointer and keyboard, viewed, and leaves no 
   await button(page.getByRole('dialog'), 'Delete').click();
   await expect.poll(() => storedFiles(page)).toEqual([]);
 });
+
+test('a photo that has to take its turn at the decoder is read like any other', async ({
+  page,
+}) => {
+  await choose(page, await quartered(9000, 6000).png({ compressionLevel: 1 }).toBuffer(), 'a.png');
+  await expect.poll(() => previewed(page)).toMatchObject({ size: [1600, 1067], corners: UPRIGHT });
+});

@@ -1,4 +1,5 @@
 import { sweepExports } from './files';
+import { lostShots } from './photo/lostShots.native';
 import {
   sweepDecoderCopies,
   sweepDocumentCopies,
@@ -12,8 +13,14 @@ export function readyOffline(): Promise<void> {
 
 /** Deletes the temporary files that a crash or a share left behind. */
 export async function sweepLeftovers(): Promise<void> {
-  sweepPickerCopies();
   sweepDecoderCopies();
   sweepDocumentCopies();
+  await lostShots();
+  sweepPickerCopies();
   await sweepExports();
+}
+
+/** Only a browser has tabs. */
+export function browserTab(): { id: string; loadedPath: string } | null {
+  return null;
 }

@@ -45,3 +45,12 @@ export async function readyOffline(): Promise<void> {
 export function sweepLeftovers(): Promise<void> {
   return sweepExports();
 }
+
+const loadedPath = location.pathname;
+
+/** The id lasts through reloads and typed addresses, until the tab is closed. */
+export function browserTab(): { id: string; loadedPath: string } | null {
+  const id = sessionStorage.getItem('tab') ?? crypto.randomUUID();
+  sessionStorage.setItem('tab', id);
+  return { id, loadedPath };
+}

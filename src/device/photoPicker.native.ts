@@ -8,20 +8,30 @@ import {
 } from 'react-native-image-picker';
 import { PERMISSIONS, request, RESULTS } from 'react-native-permissions';
 
-import type { PhotoSource, PickedPhoto, PickResult } from '@/data/ports/photoPicker';
+import type {
+  Errand,
+  InterruptedPick,
+  PhotoSource,
+  PickedPhoto,
+  PickOptions,
+  PickResult,
+} from '@/data/ports/photoPicker';
 import { UserError } from '@/domain/errors';
 
 import { preparePhoto } from './imaging.native';
+import { lostShots, whileCameraIsOpen } from './photo/lostShots.native';
 import { holdCopy, releaseCopy, sweepPickerCopies } from './photo/pickerCopies.native';
 
 /** The picker never asks: iOS would show a black camera, and Android a vague error. */
-async function openCamera(): Promise<ImagePickerResponse> {
+async function openCamera(errand: Errand): Promise<ImagePickerResponse> {
   const status = await request(
     Platform.OS === 'ios' ? PERMISSIONS.IOS.CAMERA : PERMISSIONS.ANDROID.CAMERA,
   );
   if (status === RESULTS.UNAVAILABLE) return { errorCode: 'camera_unavailable' };
   if (status !== RESULTS.GRANTED) return { errorCode: 'permission' };
-  return launchCamera({ mediaType: 'photo', presentationStyle: 'fullScreen' });
+  return whileCameraIsOpen(errand, () =>
+    launchCamera({ mediaType: 'photo', presentationStyle: 'fullScreen' }),
+  );
 }
 
 /** The system's photo picker, which needs no permission. */
@@ -34,29 +44,40 @@ function openGallery(many: boolean): Promise<ImagePickerResponse> {
   });
 }
 
-function toPicked({ uri, fileName }: Asset, fallbackName: string): PickedPhoto {
-  const file = new File(uri!);
-  // A name equal to the copy's own is one that the picker made up.
-  const name = fileName && fileName !== file.name ? fileName : fallbackName;
-  holdCopy(file);
+function notCopied(name: string): UserError {
+  const cloud = Platform.OS === 'ios' ? 'iCloud' : 'your gallery';
+  return new UserError(
+    `“${name}” could not be downloaded from ${cloud}. Check your connection and free space, then choose it again.`,
+  );
+}
+
+function toPicked(copy: File, name: string): PickedPhoto {
   return {
     name,
-    prepare: () => preparePhoto(file, name),
-    release: () => Promise.resolve().then(() => releaseCopy(file)),
+    // The picker reports a failed download as a photo like any other, with no file or an empty one.
+    prepare: () => (copy.size > 0 ? preparePhoto(copy, name) : Promise.reject(notCopied(name))),
+    release: () => Promise.resolve().then(() => releaseCopy(copy)),
   };
 }
 
-let isOpen = false;
+/** The library makes up its copy's name, and Android's picker gives a row number: `18.jpg`. */
+function ownName({ fileName }: Asset, copy: File): string | undefined {
+  return fileName && fileName !== copy.name && !/^\d+\.\w+$/.test(fileName) ? fileName : undefined;
+}
 
-export async function pickPhotos(source: PhotoSource, { many = false } = {}): Promise<PickResult> {
-  // The library keeps one callback, so a double tap would lose the first answer.
-  if (isOpen) return { outcome: 'cancelled' };
-  isOpen = true;
-  const opening = source === 'camera' ? openCamera() : openGallery(many);
-  const response = await opening.finally(() => (isOpen = false));
-  const photos = (response.assets ?? []).map((asset, index, all) =>
-    toPicked(asset, all.length > 1 ? `Photo ${index + 1}` : 'Photo'),
-  );
+async function ask(
+  source: PhotoSource,
+  { many = false, errand }: PickOptions,
+): Promise<PickResult> {
+  const response = await (source === 'camera' ? openCamera(errand) : openGallery(many));
+  const photos = (response.assets ?? []).map((asset, index, all) => {
+    const copy = new File(asset.uri!);
+    holdCopy(copy, source === 'camera' ? errand : null);
+    return toPicked(
+      copy,
+      ownName(asset, copy) ?? (all.length > 1 ? `Photo ${index + 1}` : 'Photo'),
+    );
+  });
   sweepPickerCopies();
   switch (response.errorCode) {
     case undefined:
@@ -68,4 +89,43 @@ export async function pickPhotos(source: PhotoSource, { many = false } = {}): Pr
     case 'others':
       throw new UserError(`The ${source} gave no photo. ${response.errorMessage ?? 'Try again.'}`);
   }
+}
+
+interface Pick {
+  errand: Errand;
+  answer: Promise<PickResult>;
+  isAbandoned?: boolean;
+}
+
+let open: Pick | undefined;
+const abandoned: Pick[] = [];
+
+export async function pickPhotos(source: PhotoSource, options: PickOptions): Promise<PickResult> {
+  // The library keeps one callback, so a second call would lose the first answer.
+  if (open) return { outcome: 'cancelled' };
+  const pick: Pick = (open = { errand: options.errand, answer: ask(source, options) });
+  const result = await pick.answer.finally(() => (open = undefined));
+  return pick.isAbandoned ? { outcome: 'cancelled' } : result;
+}
+
+/** The screens are gone but the app runs on. The open pick's answer waits for the next ones. */
+export function abandonPick(): void {
+  if (!open || open.isAbandoned) return;
+  open.isAbandoned = true;
+  abandoned.push(open);
+}
+
+async function awaitAnswer({ errand, answer }: Pick): Promise<InterruptedPick> {
+  const result = await answer.catch(() => null);
+  return { errand, photos: result?.outcome === 'picked' ? result.photos : [] };
+}
+
+/** Gives each pick once that earlier screens, or an earlier run of the app, did not see end. */
+export async function takeOverPicks(): Promise<InterruptedPick[]> {
+  const answers = abandoned.splice(0).map(awaitAnswer);
+  const shots = (await lostShots()).splice(0).map(({ errand, copy }) => ({
+    errand,
+    photos: copy ? [toPicked(copy, 'Photo')] : [],
+  }));
+  return [...shots, ...(await Promise.all(answers))];
 }

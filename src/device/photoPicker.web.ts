@@ -1,4 +1,10 @@
-import type { PhotoSource, PickedPhoto, PickResult } from '@/data/ports/photoPicker';
+import type {
+  InterruptedPick,
+  PhotoSource,
+  PickedPhoto,
+  PickOptions,
+  PickResult,
+} from '@/data/ports/photoPicker';
 
 import { preparePhoto } from './imaging.web';
 
@@ -12,7 +18,10 @@ export function photosFromFiles(files: Iterable<File>): PickedPhoto[] {
 }
 
 /** Opens the file chooser. Call it directly from a tap, or the browser ignores it. */
-export function pickPhotos(source: PhotoSource, { many = false } = {}): Promise<PickResult> {
+export function pickPhotos(
+  source: PhotoSource,
+  { many = false }: PickOptions,
+): Promise<PickResult> {
   const input = document.createElement('input');
   Object.assign(input, { type: 'file', accept: 'image/*', multiple: many, hidden: true });
   if (source === 'camera') input.capture = 'environment';
@@ -26,4 +35,11 @@ export function pickPhotos(source: PhotoSource, { many = false } = {}): Promise<
     };
     input.click();
   });
+}
+
+/** A page's pickers end with the page, so nothing is ever interrupted. */
+export function abandonPick(): void {}
+
+export function takeOverPicks(): Promise<InterruptedPick[]> {
+  return Promise.resolve([]);
 }

@@ -18,8 +18,9 @@ jest.mock('react-native-image-picker', () => ({
 }));
 jest.mock('react-native-nitro-image', () => ({}));
 jest.mock('expo-image-manipulator', () => ({}));
-jest.mock('expo-router', () => ({}));
+jest.mock('expo-router', () => ({ usePathname: () => '/add-many', useIsFocused: () => true }));
 
+const errand = { route: '/add-many' };
 let copies = 0;
 
 describe.each([
@@ -89,32 +90,33 @@ describe.each([
         many
         onPicked={([photo]) => steps.push(photo!.name)}
         beforeCamera={async () => void steps.push('before')}
-        afterCamera={() => steps.push('after')}
       />,
     );
     await press('Take photo');
-    expect(steps).toEqual(['before', 'camera', 'Photo', 'camera', 'Photo', 'camera', 'after']);
+    expect(steps).toEqual(['before', 'camera', 'Photo', 'camera', 'Photo', 'camera']);
   });
 
   test('a missing camera and a failed picker are explained', async () => {
     jest.mocked(request).mockResolvedValue('unavailable');
-    await expect(pickPhotos('camera')).rejects.toThrow('No camera was found');
+    await expect(pickPhotos('camera', { errand })).rejects.toThrow('No camera was found');
     jest
       .mocked(launchImageLibrary)
       .mockResolvedValue({ errorCode: 'others', errorMessage: 'Busy' });
-    await expect(pickPhotos('gallery')).rejects.toThrow('The gallery gave no photo. Busy');
+    await expect(pickPhotos('gallery', { errand })).rejects.toThrow(
+      'The gallery gave no photo. Busy',
+    );
   });
 
   test('a double tap opens one picker', async () => {
     jest.mocked(launchImageLibrary).mockResolvedValue({ didCancel: true });
-    await Promise.all([pickPhotos('gallery'), pickPhotos('gallery')]);
+    await Promise.all([pickPhotos('gallery', { errand }), pickPhotos('gallery', { errand })]);
     expect(launchImageLibrary).toHaveBeenCalledTimes(1);
   });
 
   test('a copy stays until it is released, and a spare one goes at once', async () => {
     const [picked, spare] = [asset(), leave(copyName())];
     jest.mocked(launchImageLibrary).mockResolvedValue({ assets: [picked] });
-    const result = await pickPhotos('gallery');
+    const result = await pickPhotos('gallery', { errand });
     expect([new File(picked.uri!).exists, spare.exists]).toEqual([true, false]);
     if (result.outcome === 'picked') await result.photos[0]!.release();
     expect(new File(picked.uri!).exists).toBe(false);

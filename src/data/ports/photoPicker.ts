@@ -14,4 +14,22 @@ export type PhotoSource = 'camera' | 'gallery';
 export type PickResult =
   { outcome: 'picked'; photos: PickedPhoto[] } | { outcome: 'cancelled' } | { outcome: 'denied' };
 
+/** What a photo is wanted for. It outlives the screen that asked, which Android may destroy. */
+export interface Errand {
+  route: string;
+  /** The waiting entry that the photo is for. */
+  entryId?: string;
+}
+
+export interface PickOptions {
+  many?: boolean;
+  errand: Errand;
+}
+
+/** A pick whose screen was destroyed. It has no photos if the user cancelled. */
+export interface InterruptedPick {
+  errand: Errand;
+  photos: PickedPhoto[];
+}
+
 export type EditPhoto = (photo: PreparedPhoto, edit: PhotoEdit) => Promise<PreparedPhoto>;

@@ -1,6 +1,8 @@
 import { Directory, File, Paths } from 'expo-file-system';
 import { Platform } from 'react-native';
 
+import type { Errand } from '@/data/ports/photoPicker';
+
 function appleTemporaryFolder(): Directory {
   return new Directory(Paths.document.parentDirectory, 'tmp');
 }
@@ -15,11 +17,23 @@ function pickerFolder(): { folder: Directory; names: RegExp } {
     : { folder: Paths.cache, names: /^rn_image_picker_lib_temp_/ };
 }
 
-/** Names of the copies that were handed out and not yet released. */
-const inUse = new Set<string>();
+export function listPickerCopies(): File[] {
+  const { folder, names } = pickerFolder();
+  return (folder.exists ? folder.list() : []).filter(
+    (entry): entry is File => entry instanceof File && names.test(entry.name),
+  );
+}
 
-export function holdCopy(file: File): void {
-  inUse.add(file.name);
+/** The copies that were handed out and not yet released, by name. */
+const inUse = new Map<string, Errand | null>();
+
+/** `errand` is null for a photo that the gallery still has. */
+export function holdCopy(file: File, errand: Errand | null): void {
+  inUse.set(file.name, errand);
+}
+
+export function shotFor(file: File): Errand | null {
+  return inUse.get(file.name) ?? null;
 }
 
 export function releaseCopy(file: File): void {
@@ -29,10 +43,7 @@ export function releaseCopy(file: File): void {
 
 /** Deletes the copies that nothing holds: a crash leaves some, and Android makes a spare of each. */
 export function sweepPickerCopies(): void {
-  const { folder, names } = pickerFolder();
-  for (const entry of folder.exists ? folder.list() : []) {
-    if (entry instanceof File && names.test(entry.name) && !inUse.has(entry.name)) entry.delete();
-  }
+  for (const copy of listPickerCopies()) if (!inUse.has(copy.name)) copy.delete();
 }
 
 /** Deletes what a crash left half prepared. Only safe while no photo is being prepared. */
@@ -41,9 +52,15 @@ export function sweepDecoderCopies(): void {
   if (folder.exists) folder.delete();
 }
 
-/** Deletes the copies of backups and spreadsheets that iOS's document picker made. */
+/** Where the app puts its own copies of what Android's document picker gives. */
+export function documentCopyFolder(): Directory {
+  return new Directory(Paths.cache, 'documents');
+}
+
+/** Deletes the copies of files that were chosen in the document picker. */
 export function sweepDocumentCopies(): void {
-  const folder = appleTemporaryFolder();
-  if (Platform.OS !== 'ios' || !folder.exists) return;
-  for (const entry of folder.list()) if (entry.name.endsWith('-Inbox')) entry.delete();
+  const folder = Platform.OS === 'ios' ? appleTemporaryFolder() : documentCopyFolder();
+  for (const entry of folder.exists ? folder.list() : []) {
+    if (Platform.OS !== 'ios' || entry.name.endsWith('-Inbox')) entry.delete();
+  }
 }

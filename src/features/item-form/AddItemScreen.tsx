@@ -13,7 +13,7 @@ import { goBack, Screen } from '@/ui/Screen';
 import { toast } from '@/ui/toast';
 
 import { ItemForm } from './ItemForm';
-import { useResumedDraft } from './useResumedDraft';
+import { useDraft } from './useDraft';
 
 /** At the free limit the paywall opens in place of the form, and closing it leaves. */
 function useRoomForItem(): boolean {
@@ -39,11 +39,11 @@ function NewItem({
   onAnother: () => void;
 }): ReactElement {
   const hasRoom = useRoomForItem();
-  const resumed = useResumedDraft(null);
+  const draft = useDraft({ editedId: null, copiedId });
   const copied = useItem(copiedId, { fresh: true });
   const currency = useCurrency();
   const { decimalSeparator } = useLocale();
-  if (!hasRoom || !resumed || copied === undefined || !currency) return <Screen title="Add item" />;
+  if (!hasRoom || !draft || copied === undefined || !currency) return <Screen title="Add item" />;
 
   return (
     <ItemForm
@@ -53,7 +53,7 @@ function NewItem({
           ? { ...valuesOf(copied, currency, decimalSeparator), earlierWears: '' }
           : blankValues(currency)
       }
-      resumed={resumed.values}
+      draft={draft}
       onSaved={(id, then) => {
         if (then === 'open') return router.replace(`/item/${id}`);
         toast('Added to your wardrobe');

@@ -9,22 +9,22 @@ import { useItem } from '@/state/wardrobe';
 import { Screen } from '@/ui/Screen';
 
 import { ItemForm } from './ItemForm';
-import { useResumedDraft } from './useResumedDraft';
+import { useDraft } from './useDraft';
 
 export function EditItemScreen(): ReactElement {
   const { id } = useLocalSearchParams<{ id: string }>();
   const item = useItem(id, { fresh: true });
-  const resumed = useResumedDraft(id);
+  const draft = useDraft({ editedId: id });
   const currency = useCurrency();
   const { decimalSeparator } = useLocale();
   if (item === null) return <MissingItem />;
-  if (!item || !resumed || !currency) return <Screen title="Edit item" />;
+  if (!item || !draft || !currency) return <Screen title="Edit item" />;
 
   return (
     <ItemForm
       edited={item}
       initial={valuesOf(item, currency, decimalSeparator)}
-      resumed={resumed.values}
+      draft={draft}
       onSaved={() => router.dismissTo(`/item/${id}`)}
     />
   );

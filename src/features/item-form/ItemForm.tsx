@@ -1,9 +1,9 @@
+import { useIsFocused } from 'expo-router';
 import { produce } from 'immer';
-import { useState, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 
 import { PHOTO_REQUIRED, saveItem } from '@/data/items/commands';
 import { readStoredPhoto } from '@/data/items/photos';
-import { setPreference } from '@/data/preferences';
 import type { Item } from '@/domain/item';
 import { CategoryField, ColorField } from '@/parts/fields/choices';
 import { DetailFields, type ChangeValues } from '@/parts/fields/DetailFields';
@@ -19,7 +19,7 @@ import { haptics } from '@/ui/haptics';
 import { Row } from '@/ui/layout';
 import { Screen } from '@/ui/Screen';
 
-import { DRAFT } from './draft';
+import type { DraftKeeper } from './draftKeeper';
 import { PhotoField } from './PhotoField';
 import { SimilarStrip } from './SimilarStrip';
 import { useFieldAnchors } from './useFieldAnchors';
@@ -32,30 +32,32 @@ interface ItemFormProps {
   copied?: Item;
   /** What counts as unchanged. */
   initial: FormValues;
-  /** What was typed before a restart. */
-  resumed?: FormValues;
+  draft: DraftKeeper;
   onSaved: (id: string, then: 'open' | 'add-another') => void;
 }
 
-export function ItemForm({ edited, copied, resumed, ...props }: ItemFormProps): ReactElement {
+export function ItemForm({ edited, copied, draft, ...props }: ItemFormProps): ReactElement {
   const store = useStore();
   const context = useFormContext(edited);
   const [id] = useState(() => edited?.id ?? store.newId());
   const [initial] = useState(props.initial);
   // A draft from an earlier version may lack some values.
-  const [values, setValues] = useState({ ...initial, ...resumed });
+  const [values, setValues] = useState({ ...initial, ...draft.resumed });
   const [hasTried, setTried] = useState(false);
   const choice = usePhotoChoice();
   const guesses = useGuesses(values, edited ? null : choice.photo);
   const command = useCommand();
   const { anchor, scrollToFirst, setScrollView } = useFieldAnchors();
   const storedId = (edited ?? copied)?.photoId;
-  const allowLeaving = useLeaveGuard(
-    choice.photo !== null || JSON.stringify(values) !== JSON.stringify(initial),
-  );
+  const isTyped = JSON.stringify(values) !== JSON.stringify(initial);
+  const allowLeaving = useLeaveGuard(choice.photo !== null || isTyped);
+  const isFocused = useIsFocused();
+  useEffect(() => {
+    if (isFocused) void draft.keep(isTyped ? values : null);
+  }, [draft, isFocused, isTyped, values]);
 
   const change: ChangeValues = (recipe) =>
-    setValues((before) => produce(before, (draft) => void recipe(draft)));
+    setValues((before) => produce(before, (next) => void recipe(next)));
   const check = (shown: FormValues, hasPhoto: boolean) => {
     const { input, problems } = readValues(shown, context);
     return { input, problems: hasPhoto ? problems : { photo: PHOTO_REQUIRED, ...problems } };
@@ -78,7 +80,7 @@ export function ItemForm({ edited, copied, resumed, ...props }: ItemFormProps): 
       }
       const copy = photo ?? (copied ? await readStoredPhoto(store, copied.photoId) : null);
       const tagIds = await chosenTagIds(store, shown);
-      await saveItem(store, id, { ...checked.input, tagIds }, copy);
+      await saveItem(draft.endedByWrite, id, { ...checked.input, tagIds }, copy);
       return true;
     });
     if (!saved.ok || !saved.value) return;
@@ -86,10 +88,6 @@ export function ItemForm({ edited, copied, resumed, ...props }: ItemFormProps): 
     allowLeaving();
     props.onSaved(id, then);
   }
-
-  // A draft that cannot be stored must not keep the camera from opening.
-  const keepDraft = (draft: typeof DRAFT.initial): Promise<void> =>
-    setPreference(store, DRAFT, draft).catch(() => undefined);
 
   return (
     <Screen
@@ -114,8 +112,7 @@ export function ItemForm({ edited, copied, resumed, ...props }: ItemFormProps): 
           choice={choice}
           storedId={storedId}
           error={problems.photo}
-          beforeCamera={() => keepDraft({ editedId: edited?.id ?? null, values })}
-          afterCamera={() => void keepDraft(null)}
+          beforeCamera={() => draft.keep(values)}
         />,
       )}
       {anchor(
@@ -124,7 +121,7 @@ export function ItemForm({ edited, copied, resumed, ...props }: ItemFormProps): 
           value={guesses.values.category}
           guess={guesses.category}
           error={problems.category}
-          onChange={(category) => change((draft) => (draft.category = category))}
+          onChange={(category) => change((next) => (next.category = category))}
         />,
       )}
       <ColorField
@@ -132,7 +129,7 @@ export function ItemForm({ edited, copied, resumed, ...props }: ItemFormProps): 
         guess={guesses.color}
         onChange={(color) => {
           guesses.dismissColor();
-          change((draft) => (draft.color = color));
+          change((next) => (next.color = color));
         }}
       />
       {guesses.descriptor && <SimilarStrip descriptor={guesses.descriptor} />}

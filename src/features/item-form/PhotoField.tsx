@@ -23,10 +23,14 @@ interface PhotoFieldProps {
   storedId: string | undefined;
   error: string | undefined;
   beforeCamera: () => Promise<void>;
-  afterCamera: () => void;
 }
 
-export function PhotoField({ choice, storedId, error, ...camera }: PhotoFieldProps): ReactElement {
+export function PhotoField({
+  choice,
+  storedId,
+  error,
+  beforeCamera,
+}: PhotoFieldProps): ReactElement {
   const styles = useStyles();
   const colors = useColors();
   const command = useCommand();
@@ -58,7 +62,10 @@ export function PhotoField({ choice, storedId, error, ...camera }: PhotoFieldPro
         )}
       </View>
       <FieldError message={choice.error ?? error} />
-      <PhotoSourceButtons onPicked={([picked]) => picked && choice.pick(picked)} {...camera} />
+      <PhotoSourceButtons
+        onPicked={([picked]) => picked && choice.pick(picked)}
+        beforeCamera={beforeCamera}
+      />
       {editing && (
         <PhotoEditor
           photo={editing}

@@ -1,20 +1,38 @@
 import { router } from 'expo-router';
-import { useEffect } from 'react';
+import { useEffect, useLayoutEffect } from 'react';
 
-import { readPreference } from '@/data/preferences';
+import { readPreference, setPreference } from '@/data/preferences';
+import type { Store } from '@/data/store';
+import { browserTab } from '@/device/launch';
+import { abandonPick } from '@/device/photoPicker';
+import { returnInterruptedPhotos } from '@/parts/photo/returnedPhotos';
 import { useStore } from '@/state/useStore';
 
-import { DRAFT } from './draft';
+import { DRAFT, hrefOf, screensAreUp, wasLeft } from './draft';
 
-/** Reopens, at launch, a form that a restart interrupted. */
+async function resume(store: Store): Promise<void> {
+  const draft = await store.read((db) => readPreference(db, DRAFT));
+  if (draft && wasLeft(draft, browserTab())) {
+    return setPreference(store, DRAFT, null).catch(() => undefined);
+  }
+  if (draft) router.navigate(hrefOf(draft));
+  const route = await returnInterruptedPhotos();
+  if (route !== undefined && !draft) router.navigate(route);
+}
+
+/** Reopens the form, or the screen that was waiting for a photo, after a restart. */
 export function ResumeDraft(): null {
   const store = useStore();
-  useEffect(() => {
-    void store
-      .read((db) => readPreference(db, DRAFT))
-      .then((draft) => {
-        if (draft) router.navigate(draft.editedId ? `/item/${draft.editedId}/edit` : '/item/new');
-      });
-  }, [store]);
+
+  // A layout effect ends before the screens' own effects do.
+  useLayoutEffect(() => {
+    screensAreUp.set(true);
+    return () => {
+      screensAreUp.set(false);
+      abandonPick();
+    };
+  }, []);
+
+  useEffect(() => void resume(store), [store]);
   return null;
 }

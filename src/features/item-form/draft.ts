@@ -1,9 +1,45 @@
 import type { Preference } from '@/data/preferences';
 import type { FormValues } from '@/parts/fields/formValues';
+import { createSignal } from '@/ui/signal';
 
-/** The form as it stood when the camera opened, since Android may restart the app meanwhile. */
-export const DRAFT: Preference<{ editedId: string | null; values: FormValues } | null> = {
+/** Which form is meant. */
+export interface FormAddress {
+  editedId: string | null;
+  /** The item that a new one is a copy of. */
+  copiedId?: string;
+}
+
+export interface Draft extends FormAddress {
+  /** An earlier version's draft lacks the newer ones. */
+  values: Partial<FormValues>;
+  /** The browser tab that it was typed in. */
+  tabId?: string;
+}
+
+/** The open form as it stands, so that a reload or restart loses nothing that was typed. */
+export const DRAFT: Preference<Draft | null> = {
   table: 'device_state',
   key: 'item-draft',
   initial: null,
 };
+
+/** False once the system has taken all the screens away, which is not the user leaving one. */
+export const screensAreUp = createSignal(false);
+
+function pathOf({ editedId }: FormAddress): string {
+  return editedId === null ? '/item/new' : `/item/${editedId}/edit`;
+}
+
+export function hrefOf(form: FormAddress): string {
+  return form.copiedId ? `${pathOf(form)}?from=${form.copiedId}` : pathOf(form);
+}
+
+export interface BrowserTab {
+  id: string;
+  loadedPath: string;
+}
+
+/** Sending a form's tab to another address is leaving the form on purpose. */
+export function wasLeft(draft: Draft, tab: BrowserTab | null): boolean {
+  return tab !== null && draft.tabId === tab.id && pathOf(draft) !== tab.loadedPath;
+}

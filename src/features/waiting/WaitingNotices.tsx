@@ -6,7 +6,10 @@ import { StyleSheet } from 'react-native';
 import { pickNamedPhotos } from '@/device/namedPhotos';
 import { countOf } from '@/domain/text';
 import type { WaitingItem } from '@/domain/waiting';
+import { CopyingStatus } from '@/parts/photo/CopyingStatus';
+import { useReturnedPhotos } from '@/parts/photo/returnedPhotos';
 import { useCommand } from '@/state/useCommand';
+import { useStore } from '@/state/useStore';
 import { Button } from '@/ui/Button';
 import { Column } from '@/ui/layout';
 import { Notice } from '@/ui/Notice';
@@ -35,10 +38,16 @@ export function WaitingNotices({
   const bare = entries.filter((entry) => entry.photoId === null);
   const repeats = entries.filter((entry) => entry.isRepeat);
   const namesFiles = bare.some((entry) => entry.fileName !== '');
+  const store = useStore();
+  useReturnedPhotos(
+    ({ entryId }) => entryId !== undefined,
+    ({ errand, photos }) => takeIn(store, photos, errand.entryId),
+  );
   const command = useCommand();
-  const openFiles = () =>
-    command.run(async (store) => takeIn(store, (await pickNamedPhotos?.()) ?? []));
-  const hint = namesFiles ? ' Choose the files that your spreadsheet names, or go one by one.' : '';
+  const openFiles = () => command.run(async () => takeIn(store, (await pickNamedPhotos?.()) ?? []));
+  const hint = namesFiles
+    ? ` ${pickNamedPhotos ? 'Open' : 'Choose'} the files that your spreadsheet names, or go one by one.`
+    : '';
   return (
     <Column gap="sm" style={styles.notices}>
       {children}
@@ -49,11 +58,12 @@ export function WaitingNotices({
           message={`${countOf(bare.length, 'garment needs', 'garments need')} a photo.${hint}`}
         >
           {namesFiles && pickNamedPhotos && (
-            <Button label="Open Files" variant="quiet" onPress={openFiles} />
+            <Button label="Open Files" variant="quiet" busy={command.busy} onPress={openFiles} />
           )}
           <Button label="One by one" variant="quiet" onPress={onStartLoop} />
         </Notice>
       )}
+      {command.busy && <CopyingStatus many />}
       {repeats.length > 0 && (
         <Notice
           icon={Copy}

@@ -1,6 +1,8 @@
+import { usePathname } from 'expo-router';
 import CameraIcon from 'lucide-react-native/icons/camera';
 import Images from 'lucide-react-native/icons/images';
 import { useRef, useState, type ReactElement } from 'react';
+import { Platform } from 'react-native';
 
 import type { PhotoSource, PickedPhoto } from '@/data/ports/photoPicker';
 import { pickPhotos } from '@/device/photoPicker';
@@ -8,8 +10,11 @@ import { describeFailure } from '@/domain/errors';
 import { Button } from '@/ui/Button';
 import { Column, Row } from '@/ui/layout';
 import { Notice } from '@/ui/Notice';
+import { createSignal, useSignal } from '@/ui/signal';
 
 import { CameraSettingsLink } from './CameraSettingsLink';
+import { CopyingStatus } from './CopyingStatus';
+import { useReturnedPhotos } from './returnedPhotos';
 import { useCamera } from './useCamera';
 
 const DENIED: Record<PhotoSource, string> = {
@@ -19,24 +24,34 @@ const DENIED: Record<PhotoSource, string> = {
     'Photo permission is off. Allow it to pick photos of your clothes, or use the camera instead. Photos stay on this device.',
 };
 
+/** A phone's gallery answers only once it has copied every photo, whichever screen asked. */
+const galleryIsBusy = createSignal(false);
+
 interface PhotoSourceButtonsProps {
   /** Picks several from the gallery, and shoots one after another with the camera. */
   many?: boolean;
   onPicked: (photos: PickedPhoto[]) => void;
+  /** The waiting entry that the photo is for, should these buttons be gone when it comes. */
+  entryId?: string;
   /** Android may restart the app while the camera is open, so save what was typed here. */
   beforeCamera?: () => Promise<void>;
-  afterCamera?: () => void;
 }
 
 export function PhotoSourceButtons({
   many = false,
   onPicked,
+  entryId,
   beforeCamera,
-  afterCamera,
 }: PhotoSourceButtonsProps): ReactElement {
   const [problem, setProblem] = useState<{ message: string; hasSettings: boolean }>();
   const isShooting = useRef(false);
   const { shoot, viewfinder } = useCamera({ many, onPicked });
+  const isCopying = useSignal(galleryIsBusy);
+  const errand = { route: usePathname(), entryId };
+  useReturnedPhotos(
+    (wanted) => wanted.entryId === entryId,
+    ({ photos }) => onPicked(photos),
+  );
 
   async function takePhoto(): Promise<void> {
     if (isShooting.current) return;
@@ -44,19 +59,20 @@ export function PhotoSourceButtons({
     setProblem(undefined);
     try {
       await beforeCamera?.();
-      if ((await shoot()) === 'denied') setProblem({ message: DENIED.camera, hasSettings: true });
+      if ((await shoot(errand)) === 'denied')
+        setProblem({ message: DENIED.camera, hasSettings: true });
     } catch (error) {
       // A camera that the system has turned off looks like no camera at all.
       setProblem({ message: describeFailure(error), hasSettings: true });
     } finally {
       isShooting.current = false;
-      afterCamera?.();
     }
   }
 
   async function choosePhoto(): Promise<void> {
+    galleryIsBusy.set(Platform.OS !== 'web');
     try {
-      const result = await pickPhotos('gallery', { many });
+      const result = await pickPhotos('gallery', { many, errand });
       if (result.outcome === 'cancelled') return;
       if (result.outcome === 'denied')
         return setProblem({ message: DENIED.gallery, hasSettings: true });
@@ -64,21 +80,32 @@ export function PhotoSourceButtons({
       onPicked(result.photos);
     } catch (error) {
       setProblem({ message: describeFailure(error), hasSettings: false });
+    } finally {
+      galleryIsBusy.set(false);
     }
   }
 
   return (
     <Column gap="sm">
       <Row wrap>
-        <Button label="Take photo" variant="secondary" icon={CameraIcon} grow onPress={takePhoto} />
+        <Button
+          label="Take photo"
+          variant="secondary"
+          icon={CameraIcon}
+          grow
+          disabled={isCopying}
+          onPress={takePhoto}
+        />
         <Button
           label="Choose from gallery"
           variant="secondary"
           icon={Images}
           grow
+          busy={isCopying}
           onPress={choosePhoto}
         />
       </Row>
+      {isCopying && <CopyingStatus many={many} />}
       {problem && <Notice error message={problem.message} />}
       {problem?.hasSettings && <CameraSettingsLink />}
       {viewfinder}

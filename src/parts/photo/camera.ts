@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import type { PickedPhoto } from '@/data/ports/photoPicker';
+import type { Errand, PickedPhoto } from '@/data/ports/photoPicker';
 
 export interface CameraOptions {
   /** Keeps shooting until the user stops, and reports each shot. */
@@ -10,7 +10,7 @@ export interface CameraOptions {
 
 export interface Camera {
   /** Resolves when the camera has closed. */
-  shoot: () => Promise<'closed' | 'denied'>;
+  shoot: (errand: Errand) => Promise<'closed' | 'denied'>;
   /** Must be rendered. Phones have none, since they open the system's camera. */
   viewfinder: ReactNode;
 }

@@ -1,14 +1,15 @@
+import type { Errand } from '@/data/ports/photoPicker';
 import { pickPhotos } from '@/device/photoPicker';
 
 import type { Camera, CameraOptions } from './camera';
 
 export function useCamera({ many, onPicked }: CameraOptions): Camera {
-  async function shoot(): ReturnType<Camera['shoot']> {
-    const result = await pickPhotos('camera');
+  async function shoot(errand: Errand): ReturnType<Camera['shoot']> {
+    const result = await pickPhotos('camera', { errand });
     if (result.outcome === 'denied') return 'denied';
     if (result.outcome === 'cancelled') return 'closed';
     onPicked(result.photos);
-    return many ? shoot() : 'closed';
+    return many ? shoot(errand) : 'closed';
   }
   return { shoot, viewfinder: null };
 }

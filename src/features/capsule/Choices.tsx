@@ -5,21 +5,15 @@ import { CAPSULE_SIZES } from '@/domain/capsule/propose';
 import { YEAR_PARTS } from '@/domain/capsule/scope';
 import type { Format } from '@/domain/format';
 import type { Tag } from '@/domain/tag';
+import { ChoiceSheet, type ChoiceSheetProps } from '@/parts/fields/ChoiceSheet';
 import { useFormat } from '@/state/locale';
-import { Chip, ChipGroup, ChipStrip } from '@/ui/Chip';
-import { Sheet } from '@/ui/Sheet';
+import { Chip, ChipStrip } from '@/ui/Chip';
 
 import type { Capsule } from './useCapsule';
 
-interface ChoiceProps<T> {
-  title: string;
-  options: { value: T; label: string }[];
-  value: T;
-  onChange: (value: T) => void;
-}
-
 /** A chip that shows the present choice and opens the others. */
-function Choice<T>({ title, options, value, onChange }: ChoiceProps<T>): ReactElement {
+function Choice<T>(props: Omit<ChoiceSheetProps<T>, 'onClose'>): ReactElement {
+  const { title, options, value } = props;
   const [isOpen, setOpen] = useState(false);
   const label = options.find((option) => option.value === value)?.label ?? title;
   return (
@@ -30,24 +24,7 @@ function Choice<T>({ title, options, value, onChange }: ChoiceProps<T>): ReactEl
         trailingIcon={ChevronDown}
         onPress={() => setOpen(true)}
       />
-      {isOpen && (
-        <Sheet title={title} onClose={() => setOpen(false)}>
-          <ChipGroup role="radiogroup" aria-label={title}>
-            {options.map((option) => (
-              <Chip
-                key={String(option.value)}
-                role="radio"
-                label={option.label}
-                selected={option.value === value}
-                onPress={() => {
-                  setOpen(false);
-                  onChange(option.value);
-                }}
-              />
-            ))}
-          </ChipGroup>
-        </Sheet>
-      )}
+      {isOpen && <ChoiceSheet {...props} onClose={() => setOpen(false)} />}
     </>
   );
 }

@@ -10,11 +10,11 @@ import { itemName, type Item } from '@/domain/item';
 import { idsOf, indexById, itemsWithIds } from '@/domain/itemLookup';
 import type { ExplainedSuggestion } from '@/domain/suggestions/reasons';
 import { outfitKey } from '@/domain/suggestions/suggest';
+import { ChoiceSheet } from '@/parts/fields/ChoiceSheet';
 import { useCollections, useTags } from '@/state/wardrobe';
-import { Chip, ChipGroup, ChipStrip } from '@/ui/Chip';
+import { Chip, ChipStrip } from '@/ui/Chip';
 import { haptics } from '@/ui/haptics';
 import { Column } from '@/ui/layout';
-import { Sheet } from '@/ui/Sheet';
 import { Text } from '@/ui/Text';
 import { space } from '@/ui/theme';
 
@@ -57,10 +57,6 @@ export function SuggestionPanel({
     haptics.select();
     if (selected) draft.change({ itemIds: idsOf(locked) });
     suggestions.shuffle();
-  };
-  const narrow = (tagId: string | null): void => {
-    setChoosingTag(false);
-    suggestions.narrow(tagId);
   };
 
   return (
@@ -105,23 +101,17 @@ export function SuggestionPanel({
         ))}
       </ChipStrip>
       {isChoosingTag && (
-        <Sheet title="Dress for" onClose={() => setChoosingTag(false)}>
-          <Text variant="detail" tone="muted">
-            Suggestions keep to pieces with this tag, wherever a category has one.
-          </Text>
-          <ChipGroup role="radiogroup" aria-label="Tag">
-            <Chip role="radio" label="Anything" selected={!tag} onPress={() => narrow(null)} />
-            {tags.map(({ id, name }) => (
-              <Chip
-                key={id}
-                role="radio"
-                label={name}
-                selected={id === tag?.id}
-                onPress={() => narrow(id)}
-              />
-            ))}
-          </ChipGroup>
-        </Sheet>
+        <ChoiceSheet
+          title="Dress for"
+          hint="Suggestions keep to pieces with this tag, wherever a category has one."
+          options={[
+            { value: null, label: 'Anything' },
+            ...tags.map(({ id, name }) => ({ value: id, label: name })),
+          ]}
+          value={tag?.id ?? null}
+          onChange={suggestions.narrow}
+          onClose={() => setChoosingTag(false)}
+        />
       )}
     </Column>
   );

@@ -1,3 +1,7 @@
+import fc from 'fast-check';
+import Papa from 'papaparse';
+
+import { splitRows } from '@/domain/spreadsheet/splitRows';
 import { checkSheetSize, readTable } from '@/domain/spreadsheet/table';
 
 import { readCsv } from '../support/sheets';
@@ -50,6 +54,7 @@ test.each([
     'repeated headings, a rule and a total',
     csv([HEADINGS, FIRST, HEADINGS, SECOND, ['---'], ['Total', '', '', '1344.90']]),
   ],
+  ['a total with a label', csv([...ROWS, ['Total spent', '', '', '1344.90']])],
   [
     'capitals',
     csv([HEADINGS.map((cell) => cell.toUpperCase()), FIRST, SECOND]).replace('Boots', 'BOOTS'),
@@ -99,6 +104,67 @@ test.each([
 test('an unclosed quotation mark is refused instead of swallowing rows', () => {
   expect(() => readCsv('Name,Size\nTee,M\n"Jeans,32\nCoat,L')).toThrow(/Row 3 .* not closed/);
   expect(readCsv('Name,Size\nJeans,32"\nCoat,L').items).toMatchObject([{ size: '32"' }, {}]);
+});
+
+test('a name that starts with a quoted word is kept as typed', () => {
+  expect(readCsv('Name,Price\n"Lucky" jeans,45\n"Coat" ,€30').items).toMatchObject([
+    { name: '"Lucky" jeans', priceCents: 4500, currency: 'USD' },
+    { name: 'Coat', priceCents: 3000, currency: 'EUR' },
+  ]);
+  expect(() => readCsv('Name,Size\n"Jeans,32\nCoat,"L, XL"')).toThrow(/Row 2 .* not closed/);
+});
+
+test('whatever Papa Parse writes is split into the same cells and row numbers', () => {
+  const cell = fc.string({ unit: fc.constantFrom(...'a é",;|\t\n'), maxLength: 4 });
+  fc.assert(
+    fc.property(
+      fc.array(fc.array(cell, { minLength: 1, maxLength: 5 })),
+      fc.record({
+        delimiter: fc.constantFrom(',', ';', '\t', '|'),
+        newline: fc.constantFrom('\n', '\r\n', '\r'),
+        quotes: fc.boolean(),
+      }),
+      (given, style) => {
+        const written = [...given, ['last']];
+        const expected = written
+          .map((row, index) => {
+            const cells = row.map((text) => text.trim());
+            return { number: index + 1, cells: cells.slice(0, cells.findLastIndex(Boolean) + 1) };
+          })
+          .filter(({ cells }) => cells.length > 0);
+        const { rows, stop } = splitRows(Papa.unparse(written, style), style.delimiter, Infinity);
+        expect({ rows, stop }).toEqual({ rows: expected, stop: undefined });
+      },
+    ),
+    { numRuns: 500 },
+  );
+});
+
+test.each([',,,,,\r\n', '\n\n\n', '  \n', '"",""\n', ','])(
+  'a million times %j after the rows changes nothing',
+  (padding) => {
+    expect(readCsv(`${CLEAN}${padding.repeat(1_000_000)}`)).toEqual(readCsv(CLEAN));
+  },
+);
+
+test('a row at the very bottom of a spreadsheet is found under its number', () => {
+  const { rows } = readCsv(`Name,Size\n${',\n'.repeat(1_048_574)}Tee,M`);
+  expect(rows).toMatchObject([{ number: 1_048_576, item: { name: 'Tee', size: 'M' } }]);
+});
+
+test.each([
+  ['1,048,576 rows', () => `${'\n'.repeat(2_000_000)}Tee`],
+  ['2,000 columns', () => `${','.repeat(2000)}Tee`],
+  ['2,000 columns', () => 'a,'.repeat(2_000_000)],
+  ['a million cells', () => `a${','.repeat(1999)}a\n`.repeat(501)],
+  ['500,000 quotation marks', () => `"a${'""'.repeat(500_001)}"`],
+])('a file with more than %s is refused', (limit, rest) => {
+  expect(() => readCsv(`Name,Size\n${rest()}`)).toThrow(`more than ${limit}`);
+});
+
+test('a known heading is found in the last of 2,000 columns', () => {
+  const { items } = readCsv(`Name${',?'.repeat(1998)},Price\nTee${',1'.repeat(1998)},40`);
+  expect(items).toMatchObject([{ name: 'Tee', priceCents: 4000 }]);
 });
 
 test.each(['', '\n,,\n', 'Name,Color\n'])('%j has no rows', (text) => {

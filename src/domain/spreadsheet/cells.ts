@@ -9,7 +9,7 @@ import { tagNameRule } from '../tagInput';
 import { foldForSearch } from '../text';
 import { problemsIn } from '../validate';
 import { FILE_NAME_LENGTH, type Arrival } from '../waiting';
-import { LONGEST_CELL, splitList } from './csv';
+import { LONGEST_CELL, LONGEST_VALUE, splitList } from './csv';
 import { parseDay, type DateOrder } from './dates';
 import type { SheetField } from './fields';
 import { parseSheetPrice, type DecimalMark } from './prices';
@@ -57,7 +57,7 @@ function checked<Key extends keyof Arrival & keyof typeof itemRules>(
 
 function textReader(key: keyof typeof ITEM_LENGTHS): CellReader {
   return (cell) => {
-    const text = cell.replace(/ *[\n\t\u00a0]\s*/g, ' ');
+    const text = cell.replace(/\s+/g, (gap) => (/[\n\t\u00a0]/.test(gap) ? ' ' : gap));
     const [problem] = Object.values(problemsIn(itemRules[key](text)));
     if (problem === undefined) return { values: { [key]: text } };
     // The start of a name still names the garment. The start of a size is another size.
@@ -135,7 +135,8 @@ export const TEXT_FIELDS: ReadonlySet<SheetField> = new Set(['name', 'brand', 's
 
 /** An empty cell, or one that says it is empty, gives neither values nor a problem. */
 export function readCell(field: SheetField, cell: string, context: CellContext): CellReading {
-  if (cell.length > LONGEST_CELL) return { problem: 'Too long to read.' };
+  const longest = TEXT_FIELDS.has(field) || field === 'photo' ? LONGEST_CELL : LONGEST_VALUE;
+  if (cell.length > longest) return { problem: 'Too long to read.' };
   if (TEXT_FIELDS.has(field)) return cell === '' ? {} : READERS[field](cell, context);
   if (NOTHING.test(cell)) return {};
   // Normalizing turns full-width digits and signs into plain ones. It would make a price of 10².

@@ -7,6 +7,8 @@ import { columnCells, type Table } from './table';
 export type ColumnFields = readonly (SheetField | null)[];
 
 const SAMPLE_SIZE = 100;
+/** How many columns are tried, of those whose headings name a field and again of the others. */
+const MOST_GUESSED = 50;
 const PHOTO_FILE = /\.(?:jpe?g|png|webp|hei[cf]|avif|gif)$/i;
 const LETTER_SIZE = /^(?:X{0,3}[SL]|M|[2-5]XL?|one size)$/i;
 const WORDS = /[^\d\s.,/-]{2}/;
@@ -53,13 +55,19 @@ function likeness(
 /** Guesses each column from its heading and its values. */
 export function guessColumns(table: Table, today: Day): ColumnFields {
   const context: CellContext = { today, currencies: [], dateOrder: 'day-first', decimalMark: '.' };
-  const columns = table.headings.map((heading, index) => ({
+  const all = table.headings.map((heading, index) => ({
     index,
     heading,
     scores: headingScores(heading),
-    cells: columnCells(table, index, SAMPLE_SIZE),
   }));
-  const fields: (SheetField | null)[] = columns.map(() => null);
+  const isNamed = ({ scores }: (typeof all)[number]): boolean => Object.keys(scores).length > 0;
+  const columns = [
+    ...all.filter(isNamed).slice(0, MOST_GUESSED),
+    ...all.filter((column) => !isNamed(column)).slice(0, MOST_GUESSED),
+  ]
+    .sort((a, b) => a.index - b.index)
+    .map((column) => ({ ...column, cells: columnCells(table, column.index, SAMPLE_SIZE) }));
+  const fields: (SheetField | null)[] = all.map(() => null);
   const assignBest = (score: (column: (typeof columns)[number], field: SheetField) => number) => {
     const open = SHEET_FIELDS.filter((field) => !fields.includes(field));
     const candidates = columns

@@ -6,6 +6,8 @@ const FORMULA_START = /^'*[=+\-@\t\r＝＋－＠]/;
 
 /** Only one character past this is kept of a cell, such as an embedded picture, that is longer. */
 export const LONGEST_CELL = 4000;
+/** Of a heading, a date, a count, a color and the like. */
+export const LONGEST_VALUE = 200;
 
 // Quoted cells stay whole in a program that guesses another separator.
 const quotes = (cell: string): boolean => /[,;\t]/.test(cell);
@@ -17,7 +19,7 @@ export function writeCsv(rows: string[][], delimiter: string): string {
 
 /** Undoes the guard that `writeCsv` puts before a formula. */
 export function unguarded(cell: string): string {
-  return cell.startsWith("'") && FORMULA_START.test(cell) ? cell.slice(1) : cell;
+  return cell[0] === "'" && FORMULA_START.test(cell) ? cell.slice(1) : cell;
 }
 
 const LIST_ENTRY = /\s*"((?:[^"]|"")*)"\s*(?=[,;|\n]|$)|[^,;|\n]+/g;

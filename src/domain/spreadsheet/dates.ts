@@ -1,10 +1,11 @@
 import { parse } from 'date-fns/parse';
 
 import { addDays, type Day } from '../day';
+import { plainDigits } from '../digits';
 
 export type DateOrder = 'day-first' | 'month-first';
 
-const TIME_OF_DAY = /[t\s,]+(?:at )?\d{1,2}:\d\d.*$/;
+const TIME_OF_DAY = /[t\s,](?:at )?\d{1,2}:\d\d.*$/;
 const WEEKDAY = /^(?:mon|tue|wed|thu|fri|sat|sun)[a-z]*\.?,?\s+/;
 /** Day numbers that Excel and Sheets show for 1954 to 2064 when a cell loses its format. */
 const SERIAL = /^[2-5]\d{4}(?:[.,]\d+)?$/;
@@ -22,7 +23,7 @@ const EITHER_ORDER = /^(\d\d?) (\d\d?) (?:\d\d){1,2}$/;
 
 /** The day, month and year of a cell, in its own order and one space apart. */
 function dateParts(cell: string): string {
-  const bare = cell
+  const bare = plainDigits(cell)
     .toLowerCase()
     .replace(TIME_OF_DAY, '')
     .replace(WEEKDAY, '')

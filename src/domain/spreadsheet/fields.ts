@@ -1,4 +1,5 @@
 import { foldForSearch } from '../text';
+import { LONGEST_VALUE } from './csv';
 
 /** What a column can hold, under the heading that the export gives it. */
 export const FIELD_LABELS = {
@@ -54,7 +55,7 @@ export function plainWords(text: string): string {
 }
 
 function headingWords(heading: string): string {
-  return plainWords(heading.replace(/([a-z])([A-Z][a-z])/g, '$1 $2'));
+  return plainWords(heading.slice(0, LONGEST_VALUE).replace(/([a-z])([A-Z][a-z])/g, '$1 $2'));
 }
 
 export function isLookalike(heading: string): boolean {
@@ -62,23 +63,28 @@ export function isLookalike(heading: string): boolean {
 }
 
 const PHRASES = SHEET_FIELDS.flatMap((field) =>
-  HEADINGS[field].split(', ').map((phrase, rank) => ({ field, phrase, rank })),
+  HEADINGS[field].split(', ').map((phrase, rank) => ({
+    field,
+    rank,
+    spaced: ` ${phrase} `,
+    joined: ` ${phrase.replaceAll(' ', '')} `,
+  })),
 );
 
 export const EXACT_HEADING = 2;
 
 /** How surely a heading names each field: over 2 for a known heading, under 1 for one within it. */
 export function headingScores(heading: string): Partial<Record<SheetField, number>> {
-  const words = headingWords(heading);
+  const words = ` ${headingWords(heading)} `;
   const scores: Partial<Record<SheetField, number>> = {};
   if (LOOKALIKES.test(words)) return scores;
-  for (const { field, phrase, rank } of PHRASES) {
+  for (const { field, rank, spaced, joined } of PHRASES) {
     const bonus = 0.3 - rank / 100;
-    const isExact = words === phrase || words === phrase.replaceAll(' ', '');
+    const isExact = words === spaced || words === joined;
     // "Item type" and "Brand name" are not names.
     const within = field === 'name' ? 0.2 : 0.6;
     if (isExact) scores[field] = EXACT_HEADING + bonus;
-    else if (` ${words} `.includes(` ${phrase} `)) scores[field] ??= within + bonus;
+    else if (words.includes(spaced)) scores[field] ??= within + bonus;
   }
   return scores;
 }

@@ -2,10 +2,12 @@ import type { Day } from '../day';
 import { blankArrival, distinctTags, type Arrival } from '../waiting';
 import { readCell, type CellReading } from './cells';
 import type { ColumnFields } from './columns';
+import { LONGEST_VALUE } from './csv';
 import { dateEvidence, type DateOrder } from './dates';
 import { SHEET_FIELDS, type SheetField } from './fields';
 import { currencyInHeading, decimalEvidence, type DecimalMark } from './prices';
-import { columnCells, type Table, type TableRow } from './table';
+import type { TableRow } from './splitRows';
+import { columnCells, type Table } from './table';
 import { categoryIn } from './words';
 
 /** What the user has chosen in the preview, and what their device says. */
@@ -46,6 +48,10 @@ export interface SheetReading {
 /** A price's own sign overrides its row's currency, which in turn overrides the heading's. */
 const READING_ORDER = [...new Set<SheetField>(['currency', ...SHEET_FIELDS])];
 
+/** How many characters are read between pauses. A row counts for some more than it has. */
+const STEP = 100_000;
+const ROW_WEIGHT = 50;
+
 interface ColumnReader {
   column: number;
   /** `currency` is what the row has stated so far. */
@@ -60,7 +66,9 @@ function columnReader(
   field: SheetField,
   choices: SheetChoices,
 ): ColumnReader {
-  const cells = [...new Set(columnCells(table, column))];
+  const cells = [...new Set(columnCells(table, column))].filter(
+    ({ length }) => length <= LONGEST_VALUE,
+  );
   const dates = dateEvidence(field === 'purchaseDate' || field === 'removedOn' ? cells : []);
   const decimals = decimalEvidence(field === 'price' ? cells : []);
   const readings = new Map<string, CellReading>();
@@ -84,25 +92,41 @@ function columnReader(
   };
 }
 
-/** Reads every row under the user's choices. No cell of a chosen column is lost without a word. */
-export function readSheet(table: Table, choices: SheetChoices): SheetReading {
+/**
+ * Reads every row under the user's choices. No cell of a chosen column is lost without a word.
+ * In a large sheet it pauses now and then, giving the share that is done.
+ */
+export function* readSheetInSteps(
+  table: Table,
+  choices: SheetChoices,
+): Generator<number, SheetReading> {
   const priceHeading = table.headings[choices.fields.indexOf('price')] ?? '';
   const currency = currencyInHeading(priceHeading, choices.currency) ?? choices.currency;
-  const readers = READING_ORDER.flatMap((field) =>
-    choices.fields.flatMap((chosen, column) =>
-      chosen === field ? [columnReader(table, column, field, choices)] : [],
-    ),
-  );
+  const readers: ColumnReader[] = [];
+  for (const field of READING_ORDER) {
+    for (const [column, chosen] of choices.fields.entries()) {
+      if (chosen !== field) continue;
+      readers.push(columnReader(table, column, field, choices));
+      if (table.rows.length * ROW_WEIGHT > STEP) yield 0;
+    }
+  }
   const problems: CellProblem[] = [];
   let categoriesFromNames = 0;
   const rows: SheetRow[] = [];
   const skipped = [...table.skipped];
+  let sincePause = 0;
 
-  for (const row of table.rows) {
+  for (const [index, row] of table.rows.entries()) {
+    if (sincePause > STEP) {
+      sincePause = 0;
+      yield index / table.rows.length;
+    }
+    sincePause += ROW_WEIGHT;
     const item = blankArrival(currency);
     let saysSomething = false;
     for (const reader of readers) {
       const cell = row.cells[reader.column] ?? '';
+      sincePause += cell.length;
       const { values, problem } = reader.read(cell, item.currency);
       const tagNames = values?.tagNames && distinctTags([...item.tagNames, ...values.tagNames]);
       saysSomething ||= values !== undefined;
@@ -135,4 +159,13 @@ export function readSheet(table: Table, choices: SheetChoices): SheetReading {
     ambiguousPrice: readers.find((reader) => reader.ambiguousPrice)?.ambiguousPrice ?? null,
     categoriesFromNames,
   };
+}
+
+/** The same reading with no pauses. */
+export function readSheet(table: Table, choices: SheetChoices): SheetReading {
+  const steps = readSheetInSteps(table, choices);
+  for (;;) {
+    const step = steps.next();
+    if (step.done) return step.value;
+  }
 }

@@ -1,24 +1,16 @@
-import Papa from 'papaparse';
-
 import { UserError } from '../errors';
-import { LONGEST_CELL, unguarded } from './csv';
 import { EXACT_HEADING, headingScores } from './fields';
+import { SHEET_LIMITS, tooLarge } from './limits';
+import { splitRows, type TableRow } from './splitRows';
 import { categoryIn, colorIn } from './words';
 
-const MAX_BYTES = 20 * 1024 * 1024;
-const MAX_ROWS = 50_000;
-const MAX_COLUMNS = 2000;
 /** How far down the headings are looked for. */
 const TOP_ROWS = 30;
+/** How much text the separator is judged by. */
+const TOP_LENGTH = 100_000;
 const DELIMITERS = [',', ';', '\t', '|'];
 const RULE = /^[-=_*`~#]*$/;
-const SUMMARY = /^(?:(?:grand |sub)?totals?|sum|average):?$/i;
-
-export interface TableRow {
-  /** As a spreadsheet program numbers it. */
-  number: number;
-  cells: string[];
-}
+const SUMMARY = /^(?:(?:grand |sub)?totals?|sum|average)(?: spent| paid| cost| price| value)?:?$/i;
 
 export interface Table {
   /** One for each column, empty where it has none. */
@@ -30,51 +22,21 @@ export interface Table {
   skipped: TableRow[];
 }
 
-function tooLarge(fileName: string, limit: string): UserError {
-  return new UserError(`“${fileName}” has more than ${limit}. Split it into smaller files.`);
-}
-
 /** Takes the size alone, so that a huge file is refused before it is read. */
 export function checkSheetSize(fileName: string, size: number): void {
-  if (size > MAX_BYTES) throw tooLarge(fileName, '20 MB');
+  if (size > SHEET_LIMITS.bytes.most) throw tooLarge(fileName, 'bytes');
 }
 
 function decode(fileName: string, bytes: Uint8Array): string {
   try {
     const text = new TextDecoder('utf-8', { fatal: true }).decode(bytes);
-    if (!text.includes('\0')) return text.replace(/\r\n?/g, '\n');
+    if (!text.includes('\0')) return text;
   } catch {
     // Falls through to the same advice as any other file that is not text.
   }
   throw new UserError(
     `“${fileName}” is not UTF-8 text. In Excel, choose Save As and then “CSV UTF-8”. In Google Sheets or Numbers, download or export it as CSV.`,
   );
-}
-
-/** At most `limit` rows that hold something, and the number of the row where a quote goes wrong. */
-function splitRows(
-  text: string,
-  delimiter: string,
-  limit: number,
-): { rows: TableRow[]; badQuote: number | null } {
-  const rows: TableRow[] = [];
-  let number = 0;
-  let badQuote: number | null = null;
-  Papa.parse<string[]>(text, {
-    delimiter,
-    newline: '\n',
-    // Fast mode splits the whole text before the first row, however few are wanted.
-    fastMode: false,
-    step: ({ data, errors }, parser) => {
-      number++;
-      if (errors.length > 0) badQuote = number;
-      const cells = data.map((cell) => unguarded(cell.trim().slice(0, LONGEST_CELL + 1)));
-      while (cells.at(-1) === '') cells.pop();
-      if (cells.length > 0) rows.push({ number, cells });
-      if (badQuote !== null || rows.length >= limit) parser.abort();
-    },
-  });
-  return { rows, badQuote };
 }
 
 /** Counts the fields that a row names. A known heading counts for more than one within a phrase. */
@@ -94,8 +56,11 @@ function bestBy<T>(candidates: readonly T[], score: (candidate: T) => number): T
 
 /** Papa Parse's own guess counts cells in the first lines, which a title misleads. */
 function findDelimiter(text: string): string {
+  const content = Math.max(0, text.search(/[^\s,;|"]/));
+  const lineStart = content < TOP_LENGTH ? 0 : text.lastIndexOf('\n', content) + 1;
+  const top = text.slice(lineStart, lineStart + 2 * TOP_LENGTH);
   const score = (delimiter: string): number => {
-    const { rows } = splitRows(text, delimiter, TOP_ROWS);
+    const { rows } = splitRows(top, delimiter, TOP_ROWS);
     const split = rows.filter((row) => row.cells.length > 1);
     const cellCount = split.reduce((sum, row) => sum + row.cells.length, 0);
     return Math.max(0, ...split.map(headingWeight)) * 10_000 + split.length * 100 + cellCount / 100;
@@ -123,33 +88,31 @@ function findStart(rows: readonly TableRow[]): { headings: string[]; start: numb
 export function readTable(fileName: string, bytes: Uint8Array): Table {
   checkSheetSize(fileName, bytes.length);
   const text = decode(fileName, bytes);
-  const limit = MAX_ROWS + TOP_ROWS + 1;
-  const { rows: all, badQuote } = splitRows(text, findDelimiter(text), limit);
-  if (badQuote !== null) {
+  const limit = SHEET_LIMITS.rows.most + TOP_ROWS + 1;
+  const { rows: all, stop, lastRow } = splitRows(text, findDelimiter(text), limit);
+  if (stop === 'open-quote') {
     throw new UserError(
-      `Row ${badQuote} of “${fileName}” has a quotation mark (") that is not closed, so the rows after it cannot be told apart. Close or remove it.`,
+      `Row ${lastRow} of “${fileName}” has a quotation mark (") that is not closed, so the rows after it cannot be told apart. Close or remove it.`,
     );
   }
+  if (stop !== undefined) throw tooLarge(fileName, stop);
   const width = all.reduce((widest, row) => Math.max(widest, row.cells.length), 0);
-  if (width > MAX_COLUMNS) throw tooLarge(fileName, '2,000 columns');
 
   const { headings, start } = findStart(all);
-  if (all.length - start > MAX_ROWS) throw tooLarge(fileName, '50,000 rows');
+  if (all.length - start > SHEET_LIMITS.rows.most) throw tooLarge(fileName, 'rows');
   const isItem = ({ cells }: TableRow): boolean =>
     !(cells.length === headings.length && cells.every((cell, at) => cell === headings[at])) &&
     !cells.every((cell) => RULE.test(cell)) &&
     !(SUMMARY.test(cells.find((cell) => cell !== '') ?? '') && !cells.some(categoryIn));
-  const body = all.slice(start);
-  const rows = body.filter(isItem);
+  const rows: TableRow[] = [];
+  const skipped = all.slice(0, headings.length > 0 ? start - 1 : start);
+  for (const row of all.slice(start)) (isItem(row) ? rows : skipped).push(row);
   if (rows.length === 0) throw new UserError(`“${fileName}” has no rows of items.`);
   return {
     headings: Array.from({ length: width }, (_, index) => headings[index] ?? ''),
     headingCount: headings.length,
     rows,
-    skipped: [
-      ...all.slice(0, headings.length > 0 ? start - 1 : start),
-      ...body.filter((row) => !isItem(row)),
-    ],
+    skipped,
   };
 }
 

@@ -1,4 +1,5 @@
 import { CATEGORIES, COLORS, type Category, type Color } from '../item';
+import { LONGEST_VALUE } from './csv';
 import { plainWords } from './fields';
 
 // Singular, lowercase and without accents. An underscore joins the words of a phrase.
@@ -61,10 +62,14 @@ function dictionary<Value extends string>(
 const CATEGORY_OF = dictionary(CATEGORIES, CATEGORY_WORDS);
 const COLOR_OF = dictionary(COLORS, COLOR_WORDS);
 
+const LETTER = /[^\d\s.-]/;
+
 /** The words of each entry in a cell such as "coat/jacket" or "grey and green". */
 function entriesIn(cell: string): string[][] {
   return cell
+    .slice(0, LONGEST_VALUE)
     .split(/[,;/|&+(]|\s(?:and|with|or|et|und|-)\s/i)
+    .filter((entry) => LETTER.test(entry))
     .map((entry) => plainWords(entry).split(' '));
 }
 

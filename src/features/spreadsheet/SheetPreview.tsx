@@ -7,7 +7,6 @@ import { markOf, priceText } from '@/domain/money';
 import { guessColumns } from '@/domain/spreadsheet/columns';
 import { parseDay, type DateOrder } from '@/domain/spreadsheet/dates';
 import { parseSheetPrice, type DecimalMark } from '@/domain/spreadsheet/prices';
-import { readSheet } from '@/domain/spreadsheet/reading';
 import { newRows } from '@/domain/spreadsheet/repeats';
 import { countOf } from '@/domain/text';
 import { useFormat, useLocale } from '@/state/locale';
@@ -15,6 +14,7 @@ import { useToday } from '@/state/today';
 import { useCommand } from '@/state/useCommand';
 import { useRead } from '@/state/useRead';
 import { Button } from '@/ui/Button';
+import { ProgressBar } from '@/ui/ProgressBar';
 import { Screen, type ScrollHandle } from '@/ui/Screen';
 import { toast } from '@/ui/toast';
 
@@ -22,6 +22,7 @@ import type { ChosenSheet } from './chosenSheet';
 import { ColumnList } from './ColumnList';
 import { Question } from './Question';
 import { ReadingWarnings, ReadRows } from './ReadingReport';
+import { useSheetReading } from './useSheetReading';
 
 const DATE_ORDERS = { 'day-first': 'Day first', 'month-first': 'Month first' };
 const REPEAT_CHOICES = { skip: 'Skip them', add: 'Add them again' };
@@ -44,10 +45,11 @@ export function SheetPreview({
   const [repeats, setRepeats] = useState<'skip' | 'add'>('skip');
   const [wasStopped, setStopped] = useState(false);
 
-  const reading = useMemo(
-    () => readSheet(table, { fields, dateOrder, decimalMark, currency, today }),
-    [table, fields, dateOrder, decimalMark, currency, today],
+  const choices = useMemo(
+    () => ({ fields, dateOrder, decimalMark, currency, today }),
+    [fields, dateOrder, decimalMark, currency, today],
   );
+  const { reading, progress } = useSheetReading(table, choices);
   const { rows, ambiguousDate, ambiguousPrice } = reading;
   const known = useRead(['known-garments'], readKnownGarments, { fresh: true, areas: [] });
   const repeatCount = useMemo(() => rows.length - newRows(rows, known ?? []).length, [rows, known]);
@@ -64,6 +66,17 @@ export function SheetPreview({
     router.dismissTo('/add-many');
   }
 
+  // Not drawn again at each step of a long reading.
+  const report = useMemo(
+    () => (
+      <>
+        <ReadingWarnings table={table} reading={reading} />
+        <ColumnList table={table} fields={fields} onChange={setFields} />
+        <ReadRows reading={reading} />
+      </>
+    ),
+    [table, fields, reading],
+  );
   const dayLabel = (cell: string, order: DateOrder): string => {
     const day = parseDay(cell, order, today);
     return day === null ? DATE_ORDERS[order] : `${DATE_ORDERS[order]}: ${format.day(day)}`;
@@ -71,10 +84,19 @@ export function SheetPreview({
   return (
     <Screen
       title="Check your spreadsheet"
-      subtitle={`${countOf(rows.length, 'row')} in ${name}`}
+      subtitle={progress === null ? `${countOf(rows.length, 'row')} in ${name}` : `Reading ${name}`}
       scrollRef={scroll}
       footer={
-        <Button label="Import" disabled={rows.length === 0} busy={command.busy} onPress={confirm} />
+        progress === null ? (
+          <Button
+            label="Import"
+            disabled={rows.length === 0}
+            busy={command.busy}
+            onPress={confirm}
+          />
+        ) : (
+          <ProgressBar label="Reading the spreadsheet" share={progress} />
+        )
       }
     >
       {ambiguousDate !== null && (
@@ -112,9 +134,7 @@ export function SheetPreview({
           onChange={setRepeats}
         />
       )}
-      <ReadingWarnings table={table} reading={reading} />
-      <ColumnList table={table} fields={fields} onChange={setFields} />
-      <ReadRows reading={reading} />
+      {report}
     </Screen>
   );
 }

@@ -50,7 +50,7 @@ test('any export reads back with the same values, and no cell of it is a formula
         const items = garments.map((g) => anItem({ ...g, id: 'item', tagIds: g.tagNames }));
         const csv = itemsCsv(items, tags, { decimalSeparator: mark, withCostPerWear: true });
         expect(readCsv(csv, { currency: 'CHF' })).toMatchObject({
-          items: garments.map((g) => (g.priceCents === null ? { ...g, currency: 'CHF' } : g)),
+          items: garments,
           problems: [],
           ambiguousPrice: null,
         });

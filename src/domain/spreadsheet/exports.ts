@@ -27,7 +27,7 @@ export function itemsCsv(
     [FIELD_LABELS.brand]: (item) => item.brand,
     [FIELD_LABELS.size]: (item) => item.size,
     [FIELD_LABELS.price]: (item) => amount(item.priceCents),
-    [FIELD_LABELS.currency]: (item) => (item.priceCents === null ? '' : item.currency),
+    [FIELD_LABELS.currency]: (item) => item.currency,
     [FIELD_LABELS.purchaseDate]: (item) => item.purchaseDate ?? '',
     [FIELD_LABELS.tags]: (item) =>
       joinList(item.tagIds.flatMap((id) => tagNames.get(id) ?? []).sort()),

@@ -79,7 +79,7 @@ test('a restore goes on after Back, can be canceled from anywhere, and says so o
     await chooseBackup(page, backup);
     await button(page, 'Import').click();
     await button(page, 'Back').click();
-    await expect(page.getByRole('heading', { name: 'Your backup is on its way' })).toBeVisible();
+    await expect(page.getByRole('heading', { name: 'Restoring your backup' })).toBeVisible();
     await expect(page.getByRole('progressbar', { name: 'Restoring' })).toBeVisible();
     await expect(tiles(page)).toHaveCount(0);
     return release;

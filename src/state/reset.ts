@@ -8,7 +8,7 @@ import { queryClient } from './queryClient';
 /** What has gone: the whole wardrobe, or only the samples in it. */
 export type Gone = 'wardrobe' | 'samples';
 
-const resets = createSignal({ last: 'wardrobe' as Gone, wardrobes: 0 });
+const resets = createSignal<{ last: Gone; wardrobes: number }>({ last: 'wardrobe', wardrobes: 0 });
 
 /**
  * Forgets what the app holds in memory about data that has gone. After the samples that is the

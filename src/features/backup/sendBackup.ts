@@ -55,7 +55,7 @@ export async function sendBackup(
     name: `wardrobe-backup-${todayOn(store.clock).day}.zip`,
     kind: 'backup',
     async writeTo(write) {
-      job = steps.begin('Exporting', 'Changes that you make are saved when it ends.');
+      job = steps.begin('Exporting', 'New changes are saved afterwards.');
       madeAt = store.clock.now();
       const { missingPhotos } = await storeGate().readAlongside((source) =>
         exportBackup(source, backupTools, write, job),

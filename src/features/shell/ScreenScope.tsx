@@ -30,8 +30,8 @@ export function ScreenScope({ kind, title, children }: ScreenScopeProps): ReactE
         <Screen kind={kind} title={title}>
           <EmptyState
             icon={ArchiveRestore}
-            title="Your backup is on its way"
-            message="Keep the app open. Nothing is replaced until all of it is here."
+            title="Restoring your backup"
+            message="Keep the app open. Nothing is replaced until the very end."
           />
         </Screen>
       )}

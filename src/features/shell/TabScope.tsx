@@ -1,51 +1,64 @@
-import { useNavigation, useRoute } from 'expo-router';
-import { Fragment, useEffect, useReducer, type ReactElement, type ReactNode } from 'react';
+import { useNavigation, useRoute, type NavigationState } from 'expo-router';
+import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
 
+import { queryClient } from '@/state/queryClient';
 import { onReset } from '@/state/reset';
 
 import { ScreenScope } from './ScreenScope';
 
-interface TabNavigation {
+interface Navigation {
+  getState(): NavigationState;
+  getParent(): Navigation;
   setParams(params: Record<string, undefined>): void;
-  getParent(): {
-    getState(): { routes: { name: string }[] };
-    addListener(event: 'state', listener: () => void): () => void;
-  };
+  addListener(event: 'state', listener: () => void): () => void;
 }
 
-/** Counts the clearings of samples. One made for a tab's own save counts once the user moves on. */
-function useClearings(): number {
-  const navigation = useNavigation<TabNavigation>();
-  const [count, add] = useReducer((before: number) => before + 1, 0);
+/**
+ * True for one render after the samples go. A tab whose own save led to the paywall has that save
+ * to finish, so its turn comes when another screen opens over it.
+ */
+function useIsStartingAfresh(): boolean {
+  const tabs = useNavigation<Navigation>();
+  const { key } = useRoute();
+  const [isStarting, setStarting] = useState(false);
+
   useEffect(() => {
-    const stack = navigation.getParent();
+    const stack = tabs.getParent();
     const screenAbove = (): string | undefined => stack.getState().routes[1]?.name;
-    let isOwed = false;
+    let isDue = false;
     const stops = [
       onReset((gone) => {
-        isOwed = gone === 'samples' && screenAbove() === 'paywall';
-        if (gone === 'samples' && !isOwed) add();
+        const { routes, index } = tabs.getState();
+        isDue = gone === 'samples' && routes[index]?.key === key && screenAbove() === 'paywall';
+        if (gone === 'samples' && !isDue) setStarting(true);
       }),
       stack.addListener('state', () => {
-        if (!isOwed || (screenAbove() ?? 'paywall') === 'paywall') return;
-        isOwed = false;
-        add();
+        if (!isDue || (screenAbove() ?? 'paywall') === 'paywall') return;
+        isDue = false;
+        setStarting(true);
       }),
     ];
     return () => stops.forEach((stop) => stop());
-  }, [navigation]);
-  return count;
+  }, [tabs, key]);
+
+  useEffect(() => {
+    if (!isStarting) return;
+    // Starting values, such as a draft, must be read again. Their timer would drop them too late.
+    queryClient.removeQueries({ type: 'inactive', predicate: ({ gcTime }) => gcTime === 0 });
+    // eslint-disable-next-line react-hooks/set-state-in-effect -- the second render is the point
+    setStarting(false);
+  }, [isStarting]);
+  return isStarting;
+}
+
+interface TabScopeProps {
+  title: string;
+  children: ReactNode;
 }
 
 /** A tab outlives its visits, so it also forgets its link's parameters, and what was about samples. */
-export function TabScope({
-  title,
-  children,
-}: {
-  title: string;
-  children: ReactNode;
-}): ReactElement {
-  const navigation = useNavigation<TabNavigation>();
+export function TabScope({ title, children }: TabScopeProps): ReactElement {
+  const navigation = useNavigation<Navigation>();
   const { params } = useRoute();
   useEffect(() => {
     if (params === undefined) return;
@@ -54,7 +67,7 @@ export function TabScope({
   }, [navigation, params]);
   return (
     <ScreenScope kind="tab" title={title}>
-      <Fragment key={useClearings()}>{children}</Fragment>
+      {!useIsStartingAfresh() && children}
     </ScreenScope>
   );
 }

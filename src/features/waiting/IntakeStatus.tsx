@@ -12,7 +12,7 @@ import { Text } from '@/ui/Text';
 
 import { intakeOf } from './photoIntake';
 
-const MOST_NAMED = 6;
+const MOST_NAMED = 3;
 
 export function IntakeProgress({ intake }: { intake: IntakeState }): ReactElement {
   const store = useStore();

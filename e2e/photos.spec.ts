@@ -198,9 +198,10 @@ test('a photo is turned, cropped by pointer and keyboard, viewed, and leaves no 
   await expect.poll(() => storedFiles(page)).toEqual([]);
 });
 
-test('a photo that has to take its turn at the decoder is read like any other', async ({
-  page,
-}) => {
-  await choose(page, await quartered(9000, 6000).png({ compressionLevel: 1 }).toBuffer(), 'a.png');
-  await expect.poll(() => previewed(page)).toMatchObject({ size: [1600, 1067], corners: UPRIGHT });
+test('huge photos take turns at the decoder, and each is read', async ({ page }) => {
+  const buffer = await quartered(9000, 6000).png({ compressionLevel: 1 }).toBuffer();
+  const files = ['a.png', 'b.png'].map((name) => ({ name, mimeType: 'image/png', buffer }));
+  await page.goto('/add-many');
+  await chooseFiles(page, 'Choose from gallery', files);
+  await expect(page.getByTestId('waiting-item').locator('img')).toHaveCount(2, { timeout: 60_000 });
 });

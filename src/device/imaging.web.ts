@@ -17,7 +17,8 @@ function startWorker(): Worker {
 function ask(worker: Worker, job: ImagingJob): Promise<ImagingReply> {
   return new Promise((resolve) => {
     worker.onmessage = ({ data }: MessageEvent<ImagingReply>) => {
-      idle.push(worker);
+      if (data.isSpent) worker.terminate();
+      else idle.push(worker);
       resolve(data);
     };
     worker.onerror = () => {

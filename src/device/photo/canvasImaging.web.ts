@@ -81,16 +81,19 @@ async function decodeLargeJpeg(bytes: Uint8Array, stored: Size): Promise<Offscre
   }
 }
 
-export async function prepareOnCanvas(file: File): Promise<PreparedPhoto> {
+/** `awaitTurn` is called before a huge photo is decoded. */
+export async function prepareOnCanvas(
+  file: File,
+  awaitTurn: () => Promise<void>,
+): Promise<PreparedPhoto> {
   checkPhotoLength(file.name, file.size);
   const bytes = new Uint8Array(await file.arrayBuffer());
   const header = checkPhotoFile(file.name, bytes);
+  if (isHugePhoto(header)) await awaitTurn();
   const isLargeJpeg = header.type === 'jpeg' && fullSize(header).width < header.width * (7 / 8);
   // Safari has no `ImageDecoder`.
-  const decode = () =>
+  const decoding =
     isLargeJpeg && 'ImageDecoder' in self ? decodeLargeJpeg(bytes, header) : decodeAnyFormat(file);
-  // The lock is shared by all the workers.
-  const decoding = isHugePhoto(header) ? navigator.locks.request('huge photo', decode) : decode();
   const [canvas, digest] = await Promise.all([
     decoding.catch((cause: unknown) => {
       throw undecodablePhoto(file.name, header.type, cause);

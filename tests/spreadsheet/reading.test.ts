@@ -22,6 +22,7 @@ describe('columns', () => {
       'Item ID,Item name,Last worn,Cost per wear,Brand name,purchaseDate\n7,Tee,2024-01-02,$1.50,Acme,2020-01-02',
       [null, 'name', null, null, 'brand', 'purchaseDate'],
     ],
+    ['an apostrophe', 'Nom,Date d’achat\nPull,45232', ['name', 'purchaseDate']],
     [
       'no headings',
       'Blue shirt,Tops,navy,M,$20,2024-01-02\nRed skirt,Skirts,wine,S,$35,2024-03-04',

@@ -49,7 +49,7 @@ const LOOKALIKES =
 
 /** Lowercase words without accents or punctuation, one space apart. */
 export function plainWords(text: string): string {
-  return foldForSearch(text)
+  return foldForSearch(text.replace(/['’]/g, ' '))
     .replace(/[^a-z0-9]+/g, ' ')
     .trim();
 }

@@ -13,8 +13,6 @@ export interface TableRow {
 /** Why the rest of the text was not read. */
 export type Stop = SheetLimit | 'open-quote';
 
-const LINE_END = '(?:\\r\\n?|\\n|$)';
-
 function tidied(cell: string): string {
   if (cell.length > LONGEST_CELL) return cell.slice(0, LONGEST_CELL + 1);
   return unguarded(cell.includes('\r') ? cell.replace(/\r\n?/g, '\n') : cell);
@@ -40,12 +38,20 @@ export function splitRows(
   const plainCell = sticky(`[^${delimiter}\\r\\n]*`);
   const delimiters = sticky(`[${delimiter}]*`);
   const afterQuote = sticky(`[ \\t]*?(?=[${delimiter}\\r\\n]|$)`);
-  const emptyRest = sticky(`${gap}(?:""[${delimiter}]${gap}){0,100}(?:"")?${LINE_END}`);
+  const emptyCells = sticky(`${gap}(?:""[${delimiter}]${gap}){0,100}(?:"")?(?:\\r\\n?|\\n)?`);
   const nothing = sticky(`[\\s"${delimiter}]*`);
   const { cells: cellLimit, columns, lines, quotes } = SHEET_LIMITS;
   const rows: TableRow[] = [];
   let [at, number, cellCount, quoteCount, nextContent] = [0, 0, 0, 0, -1];
   let stop: Stop | undefined;
+
+  /** Where the next row starts if the rest of this one is empty, or -1. */
+  function nextRowIfEmpty(): number {
+    // The pattern always matches, because failing would step back through all that it passed.
+    const end = endOf(emptyCells, text, at);
+    const last = end > at ? text[end - 1] : '';
+    return last === '\n' || last === '\r' || end === text.length ? end : -1;
+  }
 
   function readPlain(): string {
     const start = at;
@@ -88,7 +94,7 @@ export function splitRows(
         cells.push(tidied(cell));
       }
       const isFirstGap = cell === '' && column === cells.length;
-      const end = isFirstGap || text[at] !== delimiter ? endOf(emptyRest, text, at) : -1;
+      const end = isFirstGap || text[at] !== delimiter ? nextRowIfEmpty() : -1;
       if (end !== -1) {
         at = end;
         break;
@@ -105,7 +111,7 @@ export function splitRows(
     if (nextContent < at) nextContent = endOf(nothing, text, at);
     if (nextContent === text.length) break;
     if (++number > lines.most) stop = 'lines';
-    const end = endOf(emptyRest, text, at);
+    const end = nextRowIfEmpty();
     if (end !== -1) at = end;
     else {
       const cells = readRow();

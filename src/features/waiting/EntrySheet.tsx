@@ -30,6 +30,13 @@ import { entryName } from './entryText';
 import { takeIn } from './photoIntake';
 
 const FIELDS_FOR_SEVERAL = ['brand', 'size', 'newTag'];
+/** For the footer, since a bad field may be out of view. */
+const FIELD_NAMES: Readonly<Record<string, string>> = {
+  priceCents: 'price',
+  purchaseDate: 'purchase date',
+  earlierWears: 'earlier wears',
+  newTag: 'tag name',
+};
 
 interface EntrySheetProps {
   entries: readonly WaitingItem[];
@@ -66,7 +73,7 @@ function EntryForm({ entries, tags, onRemove, onApplied, onClose }: EntrySheetPr
 
   // An entry may go on waiting without a category.
   const { input, problems } = readValues({ ...values, category: 'other' }, context);
-  const [problem] = hasTried ? Object.values(problems) : [];
+  const [problem] = hasTried ? Object.keys(problems) : [];
 
   async function apply(): Promise<void> {
     setTried(true);
@@ -100,7 +107,9 @@ function EntryForm({ entries, tags, onRemove, onApplied, onClose }: EntrySheetPr
       onClose={() => void closeOrKeep(isChanged, apply, onClose)}
       footer={
         <>
-          {problem !== undefined && <FieldError message="Check the marked field above." />}
+          {problem !== undefined && (
+            <FieldError message={`Check the ${FIELD_NAMES[problem] ?? problem}.`} />
+          )}
           <Row>
             {only && <Button label="Remove" variant="danger" onPress={onRemove} />}
             <Button grow label="Done" busy={command.busy} onPress={apply} />

@@ -1,6 +1,6 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { useState, type ReactElement } from 'react';
-import { Keyboard, StyleSheet, TextInput } from 'react-native';
+import { StyleSheet, TextInput } from 'react-native';
 
 import { priceText } from '@/domain/money';
 import { FieldFrame, useFieldStyles } from '@/ui/Field';
@@ -50,10 +50,7 @@ export function PriceField({ value, context, error, onChange }: PriceFieldProps)
         <Touchable
           label={`Currency, ${currency}`}
           style={[fieldStyles.input, styles.currency]}
-          onPress={() => {
-            Keyboard.dismiss();
-            setChoosing(true);
-          }}
+          onPress={() => setChoosing(true)}
         >
           <Text>{currency}</Text>
           <Icon icon={ChevronDown} tone="muted" size={18} />

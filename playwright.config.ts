@@ -6,12 +6,15 @@ import { findBrowser } from './scripts/browser';
 const port = process.env.WARDROBE_PORT ?? '4681';
 const baseURL = `http://localhost:${port}`;
 
+process.env.JOURNEYS_IN_BROWSER = 'true';
+
 export default defineConfig({
-  testDir: 'e2e',
+  projects: [
+    { name: 'e2e', testDir: 'e2e' },
+    { name: 'web', testDir: 'tests/phone/journeys', testIgnore: /\.(phone|ios|android)\.spec/ },
+  ],
   fullyParallel: true,
   forbidOnly: true,
-  // A test that passes only on its second try is still reported, as flaky.
-  retries: process.env.CI ? 1 : 0,
   workers: '75%',
   timeout: 90_000,
   expect: { timeout: 15_000 },

@@ -1,39 +1,14 @@
-import { createHash } from 'node:crypto';
-import { existsSync, readFileSync, rmSync, statSync, writeFileSync } from 'node:fs';
+import { existsSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 
 import { build as bundle } from 'esbuild';
 
-import { DIST, filesIn, ROOT, runExpo } from '../project';
+import { DIST, filesIn, runExpo } from '../project';
+import { hashOf, hashOfSources } from '../sourceHash';
 import { finishPage, writeIcons } from './page';
 
-const SOURCES = [
-  'src',
-  'assets',
-  'public',
-  'scripts/web',
-  'app.config.ts',
-  'babel.config.js',
-  'metro.config.js',
-  'package.json',
-  'package-lock.json',
-];
+const WEB_SOURCES = ['public', 'scripts/web'];
 const STAMP = join(DIST, '.sources');
-
-function hashOf(folder: string, files: string[]): string {
-  const hash = createHash('sha256');
-  for (const file of files) hash.update(file).update(readFileSync(join(folder, file)));
-  return hash.digest('hex').slice(0, 16);
-}
-
-function hashOfSources(): string {
-  const files = SOURCES.flatMap((source) =>
-    statSync(join(ROOT, source)).isFile()
-      ? source
-      : filesIn(join(ROOT, source)).map((file) => `${source}/${file}`),
-  );
-  return hashOf(ROOT, files);
-}
 
 async function writeServiceWorker(): Promise<void> {
   const files = filesIn(DIST);
@@ -59,7 +34,7 @@ async function writeCommand(): Promise<void> {
 export async function build(): Promise<void> {
   // Standard output belongs to the caller: `npm pack` prints the tarball's name there.
   console.error('Building the web app. The first build takes a minute or two.');
-  const sources = hashOfSources();
+  const sources = hashOfSources(...WEB_SOURCES);
   runExpo(['export', '--platform', 'web', '--output-dir', DIST]);
   rmSync(join(DIST, 'metadata.json'));
   await finishPage();
@@ -70,5 +45,6 @@ export async function build(): Promise<void> {
 }
 
 export async function buildIfNeeded(): Promise<void> {
-  if (!existsSync(STAMP) || readFileSync(STAMP, 'utf8') !== hashOfSources()) await build();
+  if (!existsSync(STAMP) || readFileSync(STAMP, 'utf8') !== hashOfSources(...WEB_SOURCES))
+    await build();
 }

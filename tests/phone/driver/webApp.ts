@@ -1,0 +1,83 @@
+import { readFile } from 'node:fs/promises';
+
+import { expect, type Locator, type Page } from '@playwright/test';
+
+import type { App, UserFile } from './app';
+import type { Target } from './targets';
+
+export class WebApp implements App {
+  readonly platform = 'web';
+
+  constructor(private readonly page: Page) {}
+
+  async launch(): Promise<void> {
+    await this.page.goto('/');
+  }
+
+  tap(target: Target): Promise<void> {
+    return this.find(target).click();
+  }
+
+  doubleTap(target: Target): Promise<void> {
+    return this.find(target).dblclick({ delay: 50 });
+  }
+
+  type(target: Target, text: string): Promise<void> {
+    return this.find(target).fill(text);
+  }
+
+  see(target: Target, count?: number): Promise<void> {
+    const found = this.find(target);
+    return count === undefined
+      ? expect(found.first()).toBeVisible()
+      : expect(found).toHaveCount(count);
+  }
+
+  seeValue(target: Target, value: string): Promise<void> {
+    return expect(this.find(target)).toHaveValue(value);
+  }
+
+  async seePhoto(target: Target): Promise<void> {
+    const image = this.find(target).locator('img').first();
+    await expect(image).toBeVisible();
+    await expect(image).not.toHaveJSProperty('naturalWidth', 0);
+  }
+
+  async choose(target: Target, ...files: UserFile[]): Promise<void> {
+    const chooser = this.page.waitForEvent('filechooser');
+    await this.tap(target);
+    await (await chooser).setFiles(files.map((file) => ({ ...file, mimeType: '' })));
+  }
+
+  async receive(target: Target): Promise<UserFile> {
+    const started = this.page.waitForEvent('download');
+    await this.tap(target);
+    const download = await started;
+    return { name: download.suggestedFilename(), buffer: await readFile(await download.path()) };
+  }
+
+  denyCamera(): Promise<void> {
+    return this.page.context().grantPermissions([]);
+  }
+
+  async setOnline(isOnline: boolean): Promise<void> {
+    await this.page.waitForFunction(
+      () => navigator.serviceWorker.controller?.state === 'activated',
+    );
+    await this.page.context().setOffline(!isOnline);
+  }
+
+  private find({ role, name, testId, text, checked, within }: Target): Locator {
+    const scope = within ? this.find(within) : this.page;
+    const ways = [
+      role && scope.getByRole(role, { name, checked, exact: true }),
+      !role && name && scope.getByLabel(name, { exact: true }),
+      testId && scope.getByTestId(testId),
+    ].filter((way) => typeof way === 'object');
+    const found =
+      ways.length > 0
+        ? ways.reduce((all, way) => all.and(way)).filter({ hasText: text })
+        : scope.getByText(text!);
+    return found.filter({ visible: true });
+  }
+}

@@ -1,0 +1,55 @@
+// Each stand-in is exported under the name by which its library asks for it.
+import type { AppProcess } from '../appProcess';
+import * as alerts from './alerts';
+import { NativeAnimatedModule } from './animated';
+import { ExpoAsset } from './asset';
+import * as datePicker from './datePicker';
+import { NativeDOMCxx } from './dom';
+import * as expoBasics from './expoBasics';
+import { NativeReactNativeFeatureFlagsCxx } from './featureFlags';
+import { FileFlush } from './fileFlush';
+import { FileSystem } from './fileSystem';
+import { RNGestureHandlerModule } from './gestureHandler';
+import { ExpoIap } from './iap';
+import { ExpoImageManipulator } from './imageManipulator';
+import { ImagePicker } from './imagePicker';
+import { ExpoLinking, IntentAndroid, LinkingManager } from './linking';
+import * as nitroImage from './nitroImage';
+import { RNPermissions } from './permissions';
+import * as reactNative from './reactNative';
+import { RNCSafeAreaContext } from './safeArea';
+import { ExpoSharing } from './sharing';
+import { ExpoSQLite } from './sqlite';
+import * as tflite from './tflite';
+
+export type StandIns = Record<string, (app: AppProcess) => unknown>;
+
+export const TURBO_MODULES: StandIns = {
+  ...reactNative,
+  ...alerts,
+  ...datePicker,
+  ImagePicker,
+  IntentAndroid,
+  LinkingManager,
+  NativeAnimatedModule,
+  NativeAnimatedTurboModule: NativeAnimatedModule,
+  NativeDOMCxx,
+  NativeReactNativeFeatureFlagsCxx,
+  RNCSafeAreaContext,
+  RNGestureHandlerModule,
+  RNPermissions,
+};
+
+export const EXPO_MODULES: StandIns = {
+  ...expoBasics,
+  ExpoAsset,
+  ExpoIap,
+  ExpoImageManipulator,
+  ExpoLinking,
+  ExpoSharing,
+  ExpoSQLite,
+  FileFlush,
+  FileSystem,
+};
+
+export const HYBRID_OBJECTS: StandIns = { ...nitroImage, ...tflite };

@@ -1,11 +1,10 @@
-import { randomBytes } from 'node:crypto';
 import { rmSync, truncateSync } from 'node:fs';
 import { join } from 'node:path';
 
 import type { Page } from '@playwright/test';
 
 import { filesIn } from '../scripts/project';
-import { smallPhoto } from '../tests/support/smallPhoto';
+import { paddedPhoto } from '../tests/support/smallPhoto';
 import { addItem } from '../tests/support/testStore';
 import { expect, test } from './support/app';
 import { seed } from './support/seed';
@@ -29,7 +28,7 @@ test('photos whose files the browser has lost or emptied do not stop a backup', 
   await inBrowser((page) =>
     seed(page, async (store) => {
       for (let count = 0; count < 3; count++) {
-        await addItem(store, {}, { ...(await smallPhoto()), full: randomBytes(LARGE) });
+        await addItem(store, {}, await paddedPhoto(LARGE));
       }
     }),
   );

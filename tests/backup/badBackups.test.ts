@@ -1,4 +1,6 @@
 import { createHash } from 'node:crypto';
+import { readFileSync } from 'node:fs';
+import { join } from 'node:path';
 
 import fc from 'fast-check';
 import { strFromU8, strToU8, unzipSync, zipSync, type Unzipped } from 'fflate';
@@ -11,7 +13,7 @@ import { exportBytes, fileOf, nodeBackupTools, restoreBytes } from '../support/b
 import { fillEveryTable } from '../support/everyTable';
 import { openNodeDatabase } from '../support/nodeDatabase';
 import { portableState, storedState } from '../support/storedState';
-import { addItem, testStore } from '../support/testStore';
+import { addItem, fakePhoto, testStore } from '../support/testStore';
 
 type Spoil = (good: Buffer) => Uint8Array | Promise<Uint8Array>;
 
@@ -33,6 +35,12 @@ const withDatabase = (change: (file: Uint8Array) => Uint8Array | Promise<Uint8Ar
     const changed = new Uint8Array(await change(files['wardrobe.db']!));
     files['wardrobe.db'] = changed;
     manifest.files['wardrobe.db'] = sha256(changed);
+  });
+
+const withPhoto = (bytes: Uint8Array) =>
+  edited((files, manifest) => {
+    files[firstPhoto(files)] = new Uint8Array(bytes);
+    manifest.files[firstPhoto(files)] = sha256(bytes);
   });
 
 const withSql = (sql: string) =>
@@ -74,47 +82,49 @@ const BAD_BACKUPS: [string, Spoil, string | RegExp][] = [
   ['two backups in one zip', (good) => zipSync({ a: unzipSync(good), b: unzipSync(good) }), NOT_A_BACKUP],
   ['Half a backup: the first half', (good) => good.subarray(0, good.length / 2), 'the end of the file is missing'],
   ['Half a backup: the second half', (good) => good.subarray(good.length / 2), 'list of files cannot be read'],
-  ['Half a backup: an altered photo', replaced('full of shirt', 'full of skirt'), /photos\/.* does not match its checksum/],
-  ['Half a backup: an altered row', replaced('Linen', 'Nylon'), 'wardrobe.db does not match its checksum'],
-  ['Half a backup: an altered manifest', replaced('"exportedAt": 1', '"exportedAt": 2'), 'manifest.json does not match its checksum'],
-  ['a manifest that is no JSON', edited((files) => (files['manifest.json'] = strToU8('{'))), 'manifest.json cannot be read'],
-  ['a manifest with no checksums', edited((_, manifest) => Object.assign(manifest, { files: 7 })), 'manifest.json is incomplete'],
+  ['Half a backup: an altered photo', replaced('full of shirt', 'full of skirt'), 'one of its photos has changed since it was exported'],
+  ['Half a backup: an altered row', replaced('Linen', 'Nylon'), 'its catalog has changed'],
+  ['Half a backup: an altered manifest', replaced('"exportedAt": 1', '"exportedAt": 2'), 'its list of contents has changed'],
+  ['a manifest that is no JSON', edited((files) => (files['manifest.json'] = strToU8('{'))), 'list of contents cannot be read'],
+  ['a manifest with no checksums', edited((_, manifest) => Object.assign(manifest, { files: 7 })), 'list of contents is incomplete'],
   ['a newer manifest', edited((_, manifest) => Object.assign(manifest, { schemaVersion: 99, files: 7 })), 'newer version of the app (format 99'],
   ['a newer database under an older manifest', withSql('PRAGMA user_version = 99'), 'different versions'],
-  ['no database', edited((files) => delete files['wardrobe.db']), 'wardrobe.db is missing'],
-  ['a photo taken out', edited((files) => delete files[firstPhoto(files)]), /photos\/.* is missing/],
-  ['a photo with no checksum', edited((files, manifest) => delete manifest.files[firstPhoto(files)]), /photos\/.* is missing/],
+  ['no database', edited((files) => delete files['wardrobe.db']), 'its catalog is missing'],
+  ['a photo taken out', edited((files) => delete files[firstPhoto(files)]), 'one of its photos is missing'],
+  ['a photo with no checksum', edited((files, manifest) => delete manifest.files[firstPhoto(files)]), 'one of its photos is missing'],
+  ['a text file for a photo', withPhoto(strToU8('Dear diary,\r\n\tno photo')), 'one of its photos is not a picture'],
+  ['an empty file for a photo', withPhoto(new Uint8Array()), 'one of its photos is not a picture'],
   ['a password', withRecord('wardrobe.db', (record) => record.writeUInt16LE(1, 8)), 'has a password'],
   ['an unknown compression', withRecord('wardrobe.db', (record) => record.writeUInt16LE(14, 10)), 'kind of compression'],
-  ['an entry past the end of the file', withRecord('wardrobe.db', (record) => record.writeUInt32LE(2e9, 42)), 'does not match its checksum'],
-  ['an entry that unpacks past its stated size', withRecord('wardrobe.db', (record) => record.writeUInt32LE(100, 24), edited(() => 0)), 'does not match its checksum'],
-  ['a huge database', withRecord('wardrobe.db', (record) => record.writeUInt32LE(2e9, 24)), 'wardrobe.db is larger than 256 MB'],
-  ['a huge photo', withRecord('photos/', (record) => record.writeUInt32LE(2e9, 24)), /photos\/.* is larger than 16 MB/],
-  ['a huge manifest', withRecord('manifest.json', (record) => record.writeUInt32LE(2e9, 24)), 'manifest.json is larger than 128 MB'],
+  ['an entry past the end of the file', withRecord('wardrobe.db', (record) => record.writeUInt32LE(2e9, 42)), 'has changed since it was exported'],
+  ['an entry that unpacks past its stated size', withRecord('wardrobe.db', (record) => record.writeUInt32LE(100, 24), edited(() => 0)), 'has changed since it was exported'],
+  ['a huge database', withRecord('wardrobe.db', (record) => record.writeUInt32LE(2e9, 24)), 'its catalog is larger than 256 MB'],
+  ['a huge photo', withRecord('photos/', (record) => record.writeUInt32LE(2e9, 24)), 'one of its photos is larger than 16 MB'],
+  ['a huge manifest', withRecord('manifest.json', (record) => record.writeUInt32LE(2e9, 24)), 'list of contents is larger than 128 MB'],
   ['a zip bomb', withRecord('wardrobe.db', (record) => record.writeUInt32LE(200 * MEGABYTE, 24)), 'more than 100 times its size'],
   ['too many items', withSql(`DROP TABLE items; CREATE TABLE items AS WITH RECURSIVE n(i) AS (SELECT 0 UNION ALL SELECT i + 1 FROM n WHERE i < ${LIMITS.items}) SELECT i FROM n`), 'more than 200,000 items'],
-  ['a database that is none', withDatabase(() => strToU8('not SQLite '.repeat(99))), 'database cannot be read'],
-  ['a database with its pages zeroed', withDatabase((file) => file.fill(0, 4096)), 'database cannot be read'],
-  ['a missing table', withSql('DROP TABLE tags'), 'database cannot be read'],
-  ['an endless view in place of a table', withSql('DROP TABLE tags; CREATE VIEW tags AS WITH RECURSIVE n(i) AS (SELECT 1 UNION ALL SELECT i FROM n) SELECT i FROM n'), 'more than plain tables'],
-  ['a trigger', withSql('CREATE TRIGGER t AFTER INSERT ON tags BEGIN DELETE FROM items; END'), 'more than plain tables'],
-  ['a computed column', withSql('ALTER TABLE tags ADD COLUMN big ANY AS (zeroblob(9))'), 'more than plain tables'],
-  ['an unknown category', withSql("UPDATE items SET category = 'hat'"), 'row 1 of items has an invalid category'],
-  ['a negative price', withSql('UPDATE items SET price_cents = -1 WHERE rowid = 2'), 'row 2 of items has an invalid price_cents'],
-  ['a price as text', withoutKeys('items', "UPDATE items SET price_cents = 'free'"), 'invalid price_cents'],
-  ['a long name', withSql(`UPDATE items SET name = '${'x'.repeat(61)}'`), 'invalid name'],
+  ['a database that is none', withDatabase(() => strToU8('not SQLite '.repeat(99))), 'catalog cannot be read'],
+  ['a database with its pages zeroed', withDatabase((file) => file.fill(0, 4096)), 'catalog cannot be read'],
+  ['a missing table', withSql('DROP TABLE tags'), 'catalog cannot be read'],
+  ['an endless view in place of a table', withSql('DROP TABLE tags; CREATE VIEW tags AS WITH RECURSIVE n(i) AS (SELECT 1 UNION ALL SELECT i FROM n) SELECT i FROM n'), 'the app never writes'],
+  ['a trigger', withSql('CREATE TRIGGER t AFTER INSERT ON tags BEGIN DELETE FROM items; END'), 'the app never writes'],
+  ['a computed column', withSql('ALTER TABLE tags ADD COLUMN big ANY AS (zeroblob(9))'), 'the app never writes'],
+  ['an unknown category', withSql("UPDATE items SET category = 'hat'"), 'the item “Linen shirt 👕” has an invalid category'],
+  ['a negative price', withSql('UPDATE items SET price_cents = -1 WHERE rowid = 2'), 'the item “Jeans” has an invalid price.'],
+  ['a price as text', withoutKeys('items', "UPDATE items SET price_cents = 'free'"), 'invalid price.'],
+  ['a long name', withSql(`UPDATE items SET name = '${'x'.repeat(61)}'`), 'one of its items has an invalid name'],
   ['a currency that is no code', withSql("UPDATE items SET currency = 'dollars'"), 'invalid currency'],
-  ['a time past any date', withSql('UPDATE items SET created_at = 9000000000000000'), 'invalid created_at'],
-  ['a path as a photo id', withSql("UPDATE items SET photo_id = '../../wardrobe'"), 'invalid photo_id'],
+  ['a time past any date', withSql('UPDATE items SET created_at = 9000000000000000'), 'invalid date of creation'],
+  ['a path as a photo id', withSql("UPDATE items SET photo_id = '../../wardrobe'"), 'invalid photo.'],
   ['February 30', withSql("UPDATE outfits SET date = '2026-02-30' WHERE note = ''"), 'invalid date'],
-  ['waiting tags that are no list', withSql("UPDATE waiting_items SET tag_names = '{'"), 'invalid tag_names'],
-  ['a plan among the settings', withSql(`INSERT INTO settings VALUES ('entitlement', '"USD"')`), 'settings has an invalid key'],
-  ['a currency setting that is no code', withSql(`UPDATE settings SET value = '7'`), 'settings has an invalid value'],
-  ['two outfits on one day', withoutKeys('outfits', "UPDATE outfits SET date = '2026-06-01'"), 'outfits table has the same entry twice'],
-  ['tags that differ only in case', withSql("UPDATE tags SET name = 'ÉTÉ' WHERE name = 'Work'"), 'tags table has the same entry twice'],
-  ['an outfit of a missing item', withSql("DELETE FROM items WHERE name = 'Coat'"), 'points at something that is not there'],
+  ['waiting tags that are no list', withSql("UPDATE waiting_items SET tag_names = '{'"), 'invalid list of tags'],
+  ['a plan among the settings', withSql(`INSERT INTO settings VALUES ('entitlement', '"USD"')`), 'one of its settings is not valid'],
+  ['a currency setting that is no code', withSql(`UPDATE settings SET value = '7'`), 'one of its settings is not valid'],
+  ['two outfits on one day', withoutKeys('outfits', "UPDATE outfits SET date = '2026-06-01'"), 'one of its outfits is in it twice'],
+  ['tags that differ only in case', withSql("UPDATE tags SET name = 'ÉTÉ' WHERE name = 'Work'"), 'one of its tags is in it twice'],
+  ['an outfit of a missing item', withSql("DELETE FROM items WHERE name = 'Coat'"), 'one of its logged wears belongs to something that is not there'],
   ['an empty outfit', withSql('DELETE FROM outfit_items'), 'an outfit has no items'],
-  ['an archived item with no reason', withSql('UPDATE items SET archive_reason = NULL'), 'status disagrees'],
+  ['an archived item with no reason', withSql('UPDATE items SET archive_reason = NULL'), 'both archived and in the wardrobe'],
 ];
 
 let source: Awaited<ReturnType<typeof testStore>>;
@@ -129,8 +139,62 @@ test.each(BAD_BACKUPS)('%s is refused, and the wardrobe is untouched', async (_,
   const { store, database, photos } = await testStore();
   await addItem(store);
   const before = await storedState(database, photos);
-  await expect(restoreBytes(store, await spoil(good))).rejects.toThrow(error);
+  const refusal = restoreBytes(store, await spoil(good));
+  await expect(refusal).rejects.toThrow(error);
+  await expect(refusal).rejects.not.toThrow(/_|\.(db|json|jpg)|\b(table|row|column|checksum)/);
   expect(await storedState(database, photos)).toEqual(before);
+});
+
+describe('a backup of format 1', () => {
+  const released = readFileSync(join(__dirname, '../fixtures/format-1.zip'));
+
+  test.each([
+    ['zeros', new Uint8Array(900), 1],
+    ['noise', createHash('sha512').update('noise').digest(), 1],
+    ['the start of a JPEG', Uint8Array.of(0xff, 0xd8, 0xff, 0xe0), 0],
+  ])('with %s where a power cut hit a photo still restores', async (_, bytes, missingPhotos) => {
+    const backup = await checkBackup(nodeBackupTools, fileOf(await withPhoto(bytes)(released)));
+    const { store, photos } = await testStore();
+    await restoreBackup(store, backup);
+    expect([backup.missingPhotos, photos.files.size]).toEqual([missingPhotos, 10 - missingPhotos]);
+  });
+
+  test('with a text file for a photo is refused', async () => {
+    const file = fileOf(await withPhoto(strToU8('no photo\n'))(released));
+    await expect(checkBackup(nodeBackupTools, file)).rejects.toThrow('is not a picture');
+  });
+});
+
+describe('an export never writes what an import refuses', () => {
+  const limits = LIMITS as Record<keyof typeof LIMITS, number>;
+  afterEach(() => jest.restoreAllMocks());
+
+  test.each([
+    ['items', 'more than 2 items'],
+    ['rowsPerTable', 'more than 2 logged wears'],
+    ['databaseBytes', 'its catalog is larger than'],
+    ['photoBytes', 'one of its photos is larger than'],
+    ['manifestBytes', 'its list of contents is larger than'],
+  ] as const)('past the limit on %s, both give the same cause', async (limit, cause) => {
+    jest.replaceProperty(limits, limit, 2);
+    await expect(checkBackup(nodeBackupTools, fileOf(good))).rejects.toThrow(cause);
+    await expect(exportBytes(source.store)).rejects.toThrow(
+      new RegExp(`too large for a backup: .*${cause}`),
+    );
+  });
+
+  test('a zip’s directory cannot pass its limit before the list of contents does', () => {
+    const manifest = unzipSync(good)['manifest.json']!;
+    expect(good.readUInt32LE(good.length - 10)).toBeLessThan(manifest.length);
+    expect(LIMITS.zipDirectoryBytes).toBeGreaterThanOrEqual(LIMITS.manifestBytes);
+  });
+
+  test('a stored file that is no photo counts as missing', async () => {
+    const { store } = await testStore();
+    await addItem(store, {}, { ...fakePhoto(), full: strToU8('no photo') });
+    const backup = await checkBackup(nodeBackupTools, fileOf(await exportBytes(store)));
+    expect(backup.missingPhotos).toBe(1);
+  });
 });
 
 test('a directory past the limit is refused without being read', async () => {
@@ -146,7 +210,7 @@ test('a file that changes after its check is still refused', async () => {
   const backup = await checkBackup(nodeBackupTools, fileOf(bytes));
   bytes.write('full of skirt', bytes.indexOf('full of shirt'));
   const { store, photos } = await testStore();
-  await expect(restoreBackup(store, backup)).rejects.toThrow('does not match its checksum');
+  await expect(restoreBackup(store, backup)).rejects.toThrow('has changed since it was exported');
   expect(photos.files.size).toBe(0);
 });
 

@@ -198,7 +198,7 @@ describe('field cases', () => {
   });
 
   test('Zip signature: a photo holding zip’s own markers comes back byte for byte', async () => {
-    const full = Buffer.from('a PK\x07\x08 b PK\x03\x04 c PK\x01\x02 d PK\x05\x06'.repeat(9));
+    const full = Buffer.from('full of PK\x07\x08 b PK\x03\x04 c PK\x01\x02 d PK\x05\x06'.repeat(9));
     const source = await testStore();
     await addItem(source.store, {}, { ...fakePhoto(), full });
     const target = await testStore();

@@ -3,16 +3,19 @@ import { open } from 'node:fs/promises';
 
 import { exportBackup } from '@/data/backup/export';
 import type { Job } from '@/data/backup/job';
+import { isJpeg } from '@/data/backup/photoCheck';
 import { checkBackup, restoreBackup } from '@/data/backup/restore';
 import type { BackupTools } from '@/data/ports/backupTools';
 import type { ReadableFile } from '@/data/ports/files';
 import type { Store } from '@/data/store';
 
 import { openNodeDatabase } from './nodeDatabase';
+import { isFakePhoto } from './testStore';
 
 export const nodeBackupTools: BackupTools = {
   openScratch: async (bytes) => openNodeDatabase(bytes),
   sha256: async (bytes) => new Uint8Array(createHash('sha256').update(bytes).digest()).buffer,
+  isPhoto: (bytes) => isJpeg(bytes) || isFakePhoto(bytes),
 };
 
 export function fileOf(bytes: Uint8Array): ReadableFile {

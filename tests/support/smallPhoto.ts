@@ -1,3 +1,5 @@
+import { randomBytes } from 'node:crypto';
+
 import sharp from 'sharp';
 
 import type { PreparedPhoto } from '@/domain/photo';
@@ -8,4 +10,10 @@ export async function smallPhoto(background = '#3C66A6'): Promise<PreparedPhoto>
     .jpeg()
     .toBuffer();
   return { full: jpeg, thumb: jpeg, fingerprint: background };
+}
+
+/** A real JPEG whose file is longer by this many bytes, which no compression can save. */
+export async function paddedPhoto(padding: number): Promise<PreparedPhoto> {
+  const photo = await smallPhoto();
+  return { ...photo, full: Buffer.concat([photo.full, randomBytes(padding)]) };
 }

@@ -35,6 +35,10 @@ export function fakePhoto(label: string = randomUUID()): PreparedPhoto {
   return { full: bytes('full'), thumb: bytes('thumb'), fingerprint: label };
 }
 
+export function isFakePhoto(bytes: Uint8Array): boolean {
+  return /^(full|thumb) of /.test(new TextDecoder().decode(bytes.subarray(0, 9)));
+}
+
 export async function addItem(store: Store, fields: Partial<ItemInput> = {}, photo = fakePhoto()) {
   const id = store.newId();
   await saveItem(store, id, itemInput(fields), photo);

@@ -7,14 +7,15 @@ import type { BackupTools } from '../ports/backupTools';
 import type { ReadableFile } from '../ports/files';
 import {
   checksumOf,
-  DATABASE_FILE,
   LIMITS,
   MANIFEST_FILE,
   manifestHead,
   manifestRule,
   MEGABYTE,
+  nounOfFile,
   type Manifest,
 } from './format';
+import { requireFileWithin } from './limits';
 import { DamagedBackup, NotABackup, OversizedBackup } from './refusals';
 import { listZip, readZipEntry, type ZipEntry } from './zipReader';
 
@@ -27,10 +28,13 @@ export interface Archive {
   inZipOrder<File extends { name: string }>(files: readonly File[]): File[];
 }
 
-function requireWithin(limit: number, entry: ZipEntry, name: string): void {
-  if (Math.max(entry.size, entry.packedSize) <= limit) return;
-  throw new OversizedBackup(`${name} is larger than ${limit / MEGABYTE} MB`);
+function requireWithin(entry: ZipEntry, name: string): void {
+  requireFileWithin(name, Math.max(entry.size, entry.packedSize), OversizedBackup);
 }
+
+const spoiled = (name: string, fault: string, cause?: unknown): DamagedBackup =>
+  new DamagedBackup(`${nounOfFile(name)} ${fault}`, cause);
+const ALTERED = 'has changed since it was exported';
 
 /** Zipping an unzipped backup again may put it inside a folder and add __MACOSX. */
 function findManifest(entries: readonly ZipEntry[]): ZipEntry {
@@ -42,23 +46,23 @@ function findManifest(entries: readonly ZipEntry[]): ZipEntry {
 }
 
 async function readManifest(file: ReadableFile, entry: ZipEntry): Promise<Manifest> {
-  requireWithin(LIMITS.manifestBytes, entry, MANIFEST_FILE);
+  requireWithin(entry, MANIFEST_FILE);
   const bytes = await readZipEntry(file, entry);
   if (bytes === null || crc32(bytes) !== entry.crc) {
-    throw new DamagedBackup(`${MANIFEST_FILE} does not match its checksum`);
+    throw spoiled(MANIFEST_FILE, ALTERED);
   }
   let json: unknown;
   try {
     json = JSON.parse(strFromU8(bytes));
   } catch (error) {
-    throw new DamagedBackup(`${MANIFEST_FILE} cannot be read`, error);
+    throw spoiled(MANIFEST_FILE, 'cannot be read', error);
   }
   if (!manifestHead.allows(json)) throw new NotABackup();
   if (json.schemaVersion > SCHEMA_VERSION) {
     throw new NewerSchemaError(json.schemaVersion, SCHEMA_VERSION);
   }
   const manifest = manifestRule(json);
-  if (manifest instanceof type.errors) throw new DamagedBackup(`${MANIFEST_FILE} is incomplete`);
+  if (manifest instanceof type.errors) throw spoiled(MANIFEST_FILE, 'is incomplete');
   return manifest;
 }
 
@@ -73,7 +77,7 @@ export async function openArchive(tools: BackupTools, file: ReadableFile): Promi
   for (const entry of entries) {
     const name = entry.name.slice(folder.length);
     if (!entry.name.startsWith(folder) || typeof manifest.files[name] !== 'string') continue;
-    requireWithin(name === DATABASE_FILE ? LIMITS.databaseBytes : LIMITS.photoBytes, entry, name);
+    requireWithin(entry, name);
     entriesByName.set(name, entry);
     unpackedBytes += Math.max(entry.size, entry.packedSize);
   }
@@ -87,10 +91,10 @@ export async function openArchive(tools: BackupTools, file: ReadableFile): Promi
     inZipOrder: (files) => [...files].sort((a, b) => offsetOf(a.name) - offsetOf(b.name)),
     async read(name) {
       const entry = entriesByName.get(name);
-      if (entry === undefined) throw new DamagedBackup(`${name} is missing`);
+      if (entry === undefined) throw spoiled(name, 'is missing');
       const bytes = await readZipEntry(file, entry);
       if (bytes === null || (await checksumOf(tools, bytes)) !== manifest.files[name]) {
-        throw new DamagedBackup(`${name} does not match its checksum`);
+        throw spoiled(name, ALTERED);
       }
       return bytes;
     },

@@ -16,6 +16,8 @@ import {
   type Manifest,
 } from './format';
 import { pipeline, type Job } from './job';
+import { requireFileWithin, requireRowsWithin } from './limits';
+import { OversizedWardrobe } from './refusals';
 import { readPhotoIds } from './rows';
 import { CLEAR_DEVICE_DATA } from './tables';
 import { createZipWriter } from './zipWriter';
@@ -46,30 +48,37 @@ export function exportBackup(
       files: {},
     };
     const zip = createZipWriter(write, manifest.exportedAt);
+    const add = (name: string, bytes: Uint8Array): Promise<void> => {
+      requireFileWithin(name, bytes.length, OversizedWardrobe);
+      return zip.add(name, bytes);
+    };
+    // Every read comes before the first write, so that a repair can run this again from the top.
+    await requireRowsWithin(db, OversizedWardrobe);
+    const photos = photoFiles(await readPhotoIds(db));
     const database = await snapshot(db, tools);
     manifest.files[DATABASE_FILE] = await checksumOf(tools, database);
-    await zip.add(DATABASE_FILE, database);
+    await add(DATABASE_FILE, database);
 
     const missing = new Set<string>();
     const reader: BulkReader = store.photos.openBulkReader?.() ?? store.photos;
     await pipeline(
-      photoFiles(await readPhotoIds(db)),
+      photos,
       job,
       async (file) => {
         const found = await reader.read(file.photoId, file.variant);
-        // A power cut can leave a file empty.
-        const bytes = found?.length ? found : null;
+        // A file that failing storage has emptied or overwritten is as good as missing.
+        const bytes = found && tools.isPhoto(found) ? found : null;
         return { ...file, bytes, checksum: bytes && (await checksumOf(tools, bytes)) };
       },
       async ({ photoId, name, bytes, checksum }) => {
         manifest.files[name] = checksum;
         if (bytes === null) return void missing.add(photoId);
-        await zip.add(name, bytes);
+        await add(name, bytes);
         reader.release?.(bytes);
       },
     ).finally(() => reader.close?.());
 
-    await zip.add(MANIFEST_FILE, strToU8(JSON.stringify(manifest, null, 1)));
+    await add(MANIFEST_FILE, strToU8(JSON.stringify(manifest, null, 1)));
     await zip.finish();
     return { missingPhotos: missing.size };
   });

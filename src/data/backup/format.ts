@@ -9,6 +9,12 @@ export const FORMAT = 'wardrobe-inventory-backup';
 export const MANIFEST_FILE = 'manifest.json';
 export const DATABASE_FILE = 'wardrobe.db';
 
+/** What a refusal calls one of a backup's files. */
+export function nounOfFile(name: string): string {
+  if (name === MANIFEST_FILE) return 'its list of contents';
+  return name === DATABASE_FILE ? 'its catalog' : 'one of its photos';
+}
+
 export const MEGABYTE = 1024 * 1024;
 
 /** An archive past any of these is refused before the oversized part is read. */

@@ -17,3 +17,9 @@ export class OversizedBackup extends UserError {
     super(`This backup is too large to restore: ${excess}. Nothing was changed.`);
   }
 }
+
+export class OversizedWardrobe extends UserError {
+  constructor(excess: string) {
+    super(`This wardrobe is too large for a backup: ${excess}. No backup was made.`);
+  }
+}

@@ -8,6 +8,8 @@ import { openArchive, type Archive } from './archive';
 import type { Contents } from './contents';
 import { DATABASE_FILE, photoFiles, type PhotoFile } from './format';
 import { pipeline, stopIfCancelled, type Job } from './job';
+import { isRuinedPhoto } from './photoCheck';
+import { DamagedBackup } from './refusals';
 import { REMIND_SINCE } from './reminder';
 import { checkRows, type TableRows } from './rows';
 
@@ -33,10 +35,18 @@ export async function checkBackup(
   const { schemaVersion, exportedAt, files } = archive.manifest;
   const rows = await checkRows(tools, await archive.read(DATABASE_FILE), schemaVersion, job);
   const wanted = photoFiles(rows.photoIds);
-  const photos = archive.inZipOrder(wanted.filter(({ name }) => files[name] !== null));
-  const lost = wanted.filter(({ name }) => files[name] === null).map(({ photoId }) => photoId);
-  await pipeline(photos, job, ({ name }) => archive.read(name));
-  return { ...rows, exportedAt, missingPhotos: new Set(lost).size, photos, archive };
+  const listed = archive.inZipOrder(wanted.filter(({ name }) => files[name] !== null));
+  const lost = new Set(wanted.filter(({ name }) => files[name] === null));
+  await pipeline(listed, job, async (photo) => {
+    const bytes = await archive.read(photo.name);
+    if (tools.isPhoto(bytes)) return;
+    if (!isRuinedPhoto(bytes, schemaVersion))
+      throw new DamagedBackup('one of its photos is not a picture');
+    lost.add(photo);
+  });
+  const photos = listed.filter((photo) => !lost.has(photo));
+  const missingPhotos = new Set([...lost].map(({ photoId }) => photoId)).size;
+  return { ...rows, exportedAt, missingPhotos, photos, archive };
 }
 
 function withPhotoIds(

@@ -10,8 +10,10 @@ import type { BackupTools } from '../ports/backupTools';
 import type { Sql } from '../ports/database';
 import { countRows, insertRows, scalar, selectJson, type Row } from '../sql';
 import { readContents, type Contents } from './contents';
-import { LIMITS, withScratch } from './format';
+import { withScratch } from './format';
 import { stopIfCancelled, type Job } from './job';
+import { requireRowsWithin } from './limits';
+import { COLUMN_NOUNS, ROW_NOUNS } from './nouns';
 import { DamagedBackup, OversizedBackup } from './refusals';
 import { BACKUP_TABLE_NAMES, BACKUP_TABLES, type BackupTable } from './tables';
 
@@ -25,14 +27,12 @@ export interface CheckedRows {
 
 const ROWS_PER_READ = 5000;
 
-/** Rules that span columns or tables, each with a query for a row that breaks it. */
-const BROKEN_RULES = {
-  'a row points at something that is not there': 'SELECT 1 FROM pragma_foreign_key_check',
-  'an outfit has no items':
-    'SELECT 1 FROM outfits WHERE id NOT IN (SELECT outfit_id FROM outfit_items)',
-  'an item’s status disagrees with its archive reason or date': `SELECT 1 FROM items
+/** Rules that span columns or tables, each with the rows that break it. */
+export const BROKEN_RULES = {
+  'an item is marked as both archived and in the wardrobe': `items
     WHERE (status = 'active') <> (archive_reason IS NULL)
        OR (status = 'active') <> (archived_on IS NULL)`,
+  'an outfit has no items': 'outfits WHERE id NOT IN (SELECT outfit_id FROM outfit_items)',
 };
 
 /** Views, triggers, virtual tables and computed columns would run the file's own SQL. */
@@ -43,45 +43,62 @@ async function requirePlainTables(db: Sql): Promise<void> {
       `SELECT 1 FROM sqlite_schema WHERE type NOT IN ('table', 'index') OR NOT ifnull(rootpage, 0)`,
     )) ??
     (await scalar(db, 'SELECT 1 FROM sqlite_schema AS t, pragma_table_xinfo(t.name) WHERE hidden'));
-  if (holdsCode) throw new DamagedBackup('its database holds more than plain tables');
+  if (holdsCode) throw new DamagedBackup('its catalog holds something that the app never writes');
 }
 
-async function readTable(db: Sql, table: BackupTable, job: Job): Promise<Row[]> {
+export async function storedRows(
+  db: Sql,
+  table: string,
+  columns: readonly string[],
+  job: Job = {},
+): Promise<Row[]> {
   const count = await countRows(db, table);
-  const limit = table === 'items' ? LIMITS.items : LIMITS.rowsPerTable;
-  if (count > limit) {
-    throw new OversizedBackup(`it has more than ${limit.toLocaleString('en-US')} ${table}`);
-  }
-  const rule = type.raw(BACKUP_TABLES[table]);
-  const columns = Object.keys(BACKUP_TABLES[table]).map((column) => `'${column}', ${column}`);
+  const pairs = columns.map((column) => `'${column}', ${column}`).join(', ');
   const rows: Row[] = [];
   for (let offset = 0; offset < count; offset += ROWS_PER_READ) {
     stopIfCancelled(job);
-    const page = await selectJson<unknown[]>(
+    const page = await selectJson<Row[]>(
       db,
-      `SELECT json_group_array(json_object(${columns.join(', ')}))
+      `SELECT json_group_array(json_object(${pairs}))
        FROM (SELECT * FROM ${table} NOT INDEXED LIMIT ${ROWS_PER_READ} OFFSET ${offset})`,
     );
-    for (const stored of page) {
-      const row: unknown = rule(stored);
-      if (row instanceof type.errors) {
-        const column = String(Object.keys(problemsIn(row))[0]);
-        throw new DamagedBackup(`row ${rows.length + 1} of ${table} has an invalid ${column}`);
-      }
-      rows.push(row as Row);
-    }
+    rows.push(...page);
   }
-  return table === 'tags'
-    ? rows.map((tag) => ({ ...tag, folded_name: foldCase(String(tag.name)) }))
-    : rows;
+  return rows;
+}
+
+export function withFoldedName(tag: Row): Row {
+  return { ...tag, folded_name: foldCase(String(tag.name)) };
+}
+
+const oneOf = (table: BackupTable): string => `one of its ${ROW_NOUNS[table][1]}`;
+
+function invalidRow(table: BackupTable, row: Row, problems: type.errors): DamagedBackup {
+  const columns = Object.keys(problemsIn(problems));
+  const isNamed = row.name && !columns.includes('name');
+  const subject = isNamed ? `the ${ROW_NOUNS[table][0]} “${row.name}”` : oneOf(table);
+  const noun = COLUMN_NOUNS[String(columns[0])];
+  return new DamagedBackup(`${subject} ${noun ? `has an invalid ${noun}` : 'is not valid'}`);
+}
+
+async function readTable(db: Sql, table: BackupTable, job: Job): Promise<Row[]> {
+  const rule = type.raw(BACKUP_TABLES[table]);
+  const stored = await storedRows(db, table, Object.keys(BACKUP_TABLES[table]), job);
+  const rows = stored.map((row) => {
+    const checked: unknown = rule(row);
+    if (checked instanceof type.errors) throw invalidRow(table, row, checked);
+    return checked as Row;
+  });
+  return table === 'tags' ? rows.map(withFoldedName) : rows;
 }
 
 async function readTables(db: Sql, schemaVersion: number, job: Job): Promise<TableRows> {
   await requirePlainTables(db);
   if ((await scalar(db, 'PRAGMA user_version')) !== schemaVersion) {
-    throw new DamagedBackup('its database and its manifest have different versions');
+    throw new DamagedBackup('its parts come from different versions of the app');
   }
   await migrate(db);
+  await requireRowsWithin(db, OversizedBackup);
   const tables = new Map<BackupTable, Row[]>();
   for (const table of BACKUP_TABLE_NAMES) tables.set(table, await readTable(db, table, job));
   return tables;
@@ -96,11 +113,16 @@ async function rehearse(db: Sql, tables: TableRows): Promise<CheckedRows> {
   await migrate(db);
   for (const [table, rows] of tables) {
     await insertRows(db, table, rows).catch((error: unknown) => {
-      throw new DamagedBackup(`its ${table} table has the same entry twice`, error);
+      throw new DamagedBackup(`${oneOf(table)} is in it twice`, error);
     });
   }
-  for (const [fault, query] of Object.entries(BROKEN_RULES)) {
-    if (await scalar(db, `${query} LIMIT 1`)) throw new DamagedBackup(fault);
+  const orphan = await scalar<BackupTable>(
+    db,
+    'SELECT "table" FROM pragma_foreign_key_check LIMIT 1',
+  );
+  if (orphan) throw new DamagedBackup(`${oneOf(orphan)} belongs to something that is not there`);
+  for (const [fault, rows] of Object.entries(BROKEN_RULES)) {
+    if (await scalar(db, `SELECT 1 FROM ${rows} LIMIT 1`)) throw new DamagedBackup(fault);
   }
   return { tables, contents: await readContents(db), photoIds: await readPhotoIds(db) };
 }
@@ -116,7 +138,7 @@ export async function checkRows(
     readTables(db, schemaVersion, job),
   ).catch((error: unknown) => {
     if (error instanceof UserError) throw error;
-    throw new DamagedBackup('its database cannot be read', error);
+    throw new DamagedBackup('its catalog cannot be read', error);
   });
   return withScratch(tools, undefined, (db) => rehearse(db, tables));
 }

@@ -5,4 +5,5 @@ export interface BackupTools {
   /** Opens a database in memory: an empty one, or a copy of a database file. */
   openScratch(bytes?: Uint8Array): Promise<Database>;
   sha256(bytes: Uint8Array): Promise<ArrayBuffer>;
+  isPhoto(bytes: Uint8Array): boolean;
 }

@@ -1,20 +1,25 @@
-import { randomBytes } from 'node:crypto';
 import { writeFile } from 'node:fs/promises';
 
 import type { Page } from '@playwright/test';
 
 import { exportBytes } from '../tests/support/backups';
-import { smallPhoto } from '../tests/support/smallPhoto';
+import { paddedPhoto } from '../tests/support/smallPhoto';
 import { addItem, testStore } from '../tests/support/testStore';
 import { button, chooseFiles, expect, field, photoFile, radio, test } from './support/app';
 import { chooseBackup, seed, seedItem } from './support/seed';
-import { countPhotoFiles, downloadBackup, sqliteFile, stateIn, stateOf } from './support/storage';
+import {
+  countPhotoFiles,
+  downloadBackup,
+  sqliteFile,
+  stallDatabaseAt,
+  stateIn,
+  stateOf,
+} from './support/storage';
 
 async function backupOf(count: number, padding = 0): Promise<Buffer> {
   const { store } = await testStore();
-  const photo = await smallPhoto();
-  const full = Buffer.concat([photo.full, randomBytes(padding)]);
-  for (let n = 0; n < count; n++) await addItem(store, { name: `New ${n}` }, { ...photo, full });
+  const photo = await paddedPhoto(padding);
+  for (let n = 0; n < count; n++) await addItem(store, { name: `New ${n}` }, photo);
   return exportBytes(store);
 }
 
@@ -39,31 +44,6 @@ function stallPhotosAfter(page: Page, count: number): Promise<void> {
       return left-- > 0 ? put.apply(this, args) : (new Promise(() => undefined) as never);
     };
   }, count);
-}
-
-/**
- * Lets SQLite write the first page that holds `marker` into the database file, and nothing after
- * it. That leaves half a commit on disk beside its journal, as a crash would.
- */
-async function cutPowerAt(page: Page, marker: string): Promise<{ cut: Promise<unknown> }> {
-  const worker = page.workers().find((candidate) => !/recogni/i.test(candidate.url()))!;
-  const cut = worker.waitForEvent('console', (message) => message.text() === 'power cut');
-  await worker.evaluate((text) => {
-    type Write = (bytes: Uint8Array, options: object) => number;
-    const { prototype } = Reflect.get(self, 'FileSystemSyncAccessHandle') as {
-      prototype: { write: Write };
-    };
-    const write = prototype.write;
-    prototype.write = function (bytes, options) {
-      const written = write.call(this, bytes, options);
-      if (new TextDecoder().decode(bytes.slice()).includes(text)) {
-        console.log('power cut');
-        for (;;);
-      }
-      return written;
-    };
-  }, marker);
-  return { cut };
 }
 
 async function reopened(page: Page): Promise<Page> {
@@ -94,7 +74,7 @@ test('closing the page among a restore’s photos leaves the old wardrobe', asyn
 
 test('a restore cut off inside its commit is rolled back from the journal', async ({ page }) => {
   const old = await withOneItem(page);
-  const { cut } = await cutPowerAt(page, 'New 39');
+  const { cut } = await stallDatabaseAt(page, 'New 39');
   await chooseBackup(page, await backupOf(40));
   await button(page, 'Import').click();
   await cut;

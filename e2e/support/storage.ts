@@ -60,6 +60,8 @@ function readPrivateFiles(page: Page): Promise<{ path: string; text: string }[]>
     for (const folder of folders) {
       for await (const [name, handle] of folder.handle) {
         const path = `${folder.path}${name}`;
+        // Megabytes of zeros.
+        if (path === 'reserve') continue;
         if (handle.kind === 'directory') {
           folders.push({ path: `${path}/`, handle });
           continue;
@@ -86,7 +88,22 @@ export async function sqliteFile(page: Page, name: string) {
   return files.find(({ text }) => text.slice(0, text.indexOf('\0')).endsWith(`/${name}`));
 }
 
-export async function overwriteDatabase(page: Page, at: number, bytes: number[]): Promise<void> {
+/** The bytes of the database file, as SQLite sees them. */
+export async function databaseBytes(page: Page): Promise<Buffer> {
+  const { path } = (await sqliteFile(page, 'wardrobe.db'))!;
+  const bytes = await page.evaluate(async ([pool, name]) => {
+    const folder = await (await navigator.storage.getDirectory()).getDirectoryHandle(pool!);
+    const file = await (await folder.getFileHandle(name!)).getFile();
+    return new Uint8Array(await file.arrayBuffer());
+  }, path.split('/'));
+  return Buffer.from(bytes).subarray(FILE_HEADER);
+}
+
+export async function overwriteDatabase(
+  page: Page,
+  at: number,
+  bytes: Iterable<number>,
+): Promise<void> {
   const file = await sqliteFile(page, 'wardrobe.db');
   const write = () =>
     page.evaluate(
@@ -96,11 +113,39 @@ export async function overwriteDatabase(page: Page, at: number, bytes: number[])
         for (const name of names.slice(0, -1)) folder = await folder.getDirectoryHandle(name);
         const handle = await folder.getFileHandle(names.at(-1)!);
         const stream = await handle.createWritable({ keepExistingData: true });
-        await stream.write({ type: 'write', position, data: new Uint8Array(data) });
+        await stream.write({ type: 'write', position, data });
         await stream.close();
       },
-      { path: file!.path, position: FILE_HEADER + at, data: bytes },
+      { path: file!.path, position: FILE_HEADER + at, data: Uint8Array.from(bytes) },
     );
   // The browser lifts the worker's lock a moment after the worker has gone.
   await expect(write).toPass();
+}
+
+/**
+ * Lets SQLite write the first page that holds `marker` into one of its files, and keeps its worker
+ * busy from then on. That leaves half a commit on disk, as a crash would.
+ */
+export async function stallDatabaseAt(
+  page: Page,
+  marker: string,
+): Promise<{ cut: Promise<unknown> }> {
+  const worker = page.workers().find((candidate) => !/recogni/i.test(candidate.url()))!;
+  const cut = worker.waitForEvent('console', (message) => message.text() === 'power cut');
+  await worker.evaluate((text) => {
+    type Write = (bytes: Uint8Array, options: object) => number;
+    const { prototype } = Reflect.get(self, 'FileSystemSyncAccessHandle') as {
+      prototype: { write: Write };
+    };
+    const write = prototype.write;
+    prototype.write = function (bytes, options) {
+      const written = write.call(this, bytes, options);
+      if (new TextDecoder().decode(bytes.slice()).includes(text)) {
+        console.log('power cut');
+        for (;;);
+      }
+      return written;
+    };
+  }, marker);
+  return { cut };
 }

@@ -27,13 +27,18 @@ export type Row = Readonly<Record<string, string | number | boolean | null>>;
 const ROWS_PER_STATEMENT = 2000;
 
 /** Inserts many rows in few statements. Column names come from the first row, never from input. */
-export async function insertRows(db: Sql, table: string, rows: readonly Row[]): Promise<void> {
+export async function insertRows(
+  db: Sql,
+  table: string,
+  rows: readonly Row[],
+  verb: 'INSERT' | 'INSERT OR IGNORE' = 'INSERT',
+): Promise<void> {
   const columns = Object.keys(rows[0] ?? {});
   const values = columns.map((_, index) => `value ->> ${index}`).join(', ');
   for (let start = 0; start < rows.length; start += ROWS_PER_STATEMENT) {
     const batch = rows.slice(start, start + ROWS_PER_STATEMENT);
     await db.run(
-      `INSERT INTO ${table} (${columns.join(', ')}) SELECT ${values} FROM json_each(?)`,
+      `${verb} INTO ${table} (${columns.join(', ')}) SELECT ${values} FROM json_each(?)`,
       [list(batch.map((row) => columns.map((column) => row[column])))],
     );
   }

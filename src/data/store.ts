@@ -1,13 +1,15 @@
 import type { Today } from '@/domain/day';
 import type { PreparedPhoto } from '@/domain/photo';
 
-import { migrate } from './migrations';
-import { emptyTrash, listAsTrash, takeUsedOffTrash, TRASH_TRIGGERS } from './photoTrash';
+import { connect, type Repair } from './connection';
+import { emptyTrash, listAsTrash, takeUsedOffTrash } from './photoTrash';
 import { todayOn, type Clock } from './ports/clock';
 import type { Database, Sql } from './ports/database';
 import type { PhotoStore } from './ports/photoStore';
+import type { Reserve } from './ports/reserve';
+import { keepSpareRoom, unlessItAdds } from './spareRoom';
 import { inTransaction } from './sql';
-import { explainFailedWrite, isDamage } from './storageError';
+import { explainFailedWrite } from './storageError';
 
 /** A part of the data that a read depends on. `wardrobe` is items, tags and outfits. */
 export type Area = 'wardrobe' | 'collections' | 'waiting' | 'descriptors' | 'settings';
@@ -18,6 +20,9 @@ export interface StorePorts {
   clock: Clock;
   newId(): string;
   isPremium(): boolean;
+  /** Without one, deleting fails on full storage. */
+  reserve?: Reserve;
+  repair?: Repair;
 }
 
 /** What a command works with inside its transaction. */
@@ -40,12 +45,15 @@ export interface WriteOptions {
   touches?: readonly Area[];
 }
 
-/** The one connection and its queue. Work must not call `read` or `write`: it would wait forever. */
-export interface Store extends Omit<StorePorts, 'database'> {
+/**
+ * The one connection and its queue. Work must not call `read` or `write`: it would wait forever.
+ * Work that was rolled back by damage or full storage may run a second time.
+ */
+export interface Store extends Omit<StorePorts, 'database' | 'reserve' | 'repair'> {
   read<T>(work: (db: Database) => Promise<T>): Promise<T>;
   write<T>(work: (tx: Transaction) => Promise<T>, options?: WriteOptions): Promise<T>;
   onCommit(listener: (touched?: readonly Area[]) => void): () => void;
-  /** Damage mostly shows after a successful open, once a read or write reaches it. */
+  /** For damage that could not be repaired. It mostly shows once a read or write reaches it. */
   onDamage(listener: (error: unknown) => void): () => void;
 }
 
@@ -61,32 +69,40 @@ export function stagePhotos(photosById: ReadonlyMap<string, PreparedPhoto>): Sta
   };
 }
 
-export async function openStore({ database: db, ...ports }: StorePorts): Promise<Store> {
-  await db.exec(`
-    PRAGMA secure_delete = ON;
-    PRAGMA temp_store = MEMORY;
-    PRAGMA cache_size = -32000`);
-  await migrate(db);
-  await db.exec(`PRAGMA foreign_keys = ON; ${TRASH_TRIGGERS}`);
-
+export async function openStore({
+  database,
+  reserve,
+  repair,
+  ...ports
+}: StorePorts): Promise<Store> {
   const damageListeners = new Set<(error: unknown) => void>();
   const listeners = new Set<(touched?: readonly Area[]) => void>();
-  // What cannot be removed now stays listed, and goes after the next write or launch.
-  const tidy = (): Promise<void> => emptyTrash(db, ports.photos).catch(() => undefined);
-  let queue: Promise<unknown> = tidy();
-  let damage: Error | undefined;
-  const enqueue = <T>(job: () => Promise<T>): Promise<T> => {
-    // Once damage has shown, nothing more runs: writing on could spread it.
-    const result = queue.then(() => (damage ? Promise.reject(damage) : job()));
-    queue = result.catch((error: Error) => {
-      if (!isDamage(error)) return;
-      damage = error;
-      for (const listener of damageListeners) listener(error);
-    });
-    return result;
+  const announce = (touched?: readonly Area[]): void => {
+    for (const listener of listeners) listener(touched);
   };
+  const connection = connect(database, repair, {
+    onRepair: announce,
+    onDamage: (error) => damageListeners.forEach((listener) => listener(error)),
+  });
+  await connection.use(() => Promise.resolve());
+  const spareRoom = keepSpareRoom(reserve);
 
-  const transaction = (): Transaction => ({
+  async function tidy(): Promise<void> {
+    // What cannot be removed now stays listed, and goes after the next write or launch.
+    await connection
+      .use((db) => spareRoom.lendIfFull(() => emptyTrash(db, ports.photos)))
+      .catch(() => undefined);
+    await connection.use((db) => spareRoom.restock(db)).catch(() => undefined);
+  }
+
+  let queue: Promise<unknown> = tidy();
+  function enqueue<T>(job: () => Promise<T>): Promise<T> {
+    const result = queue.then(job);
+    queue = result.catch(() => undefined);
+    return result;
+  }
+
+  const transactionOn = (db: Sql): Transaction => ({
     run: (sql, params) => db.run(sql, params),
     all: (sql, params) => db.all(sql, params),
     exec: (sql) => db.exec(sql),
@@ -96,30 +112,44 @@ export async function openStore({ database: db, ...ports }: StorePorts): Promise
     newId: () => ports.newId(),
   });
 
+  const commitRows = <T>(db: Sql, work: () => Promise<T>): Promise<T> =>
+    spareRoom.lendIfFull(
+      () => inTransaction(db, work),
+      (refusal) => inTransaction(db, () => unlessItAdds(db, work, refusal)),
+    );
+
+  async function commitWithPhotos<T>(
+    db: Sql,
+    work: () => Promise<T>,
+    photos: StagedPhotos,
+  ): Promise<T> {
+    // Committed before the files are written, so that a crash cannot strand them.
+    await inTransaction(db, () => listAsTrash(db, photos.ids));
+    await photos.writeTo(ports.photos);
+    await ports.photos.flush();
+    return inTransaction(db, async () => {
+      const result = await work();
+      // This leaves the trash empty after a plain save, which spares it one more commit.
+      await takeUsedOffTrash(db);
+      return result;
+    });
+  }
+
   return {
     ...ports,
-    read: (work) => enqueue(() => work(db)),
+    read: (work) => enqueue(() => connection.use(work)),
     write: (work, { photos, touches } = {}) =>
       enqueue(async () => {
-        let result;
-        try {
-          if (photos && photos.ids.length > 0) {
-            // Committed before the files are written, so that a crash cannot strand them.
-            await inTransaction(db, () => listAsTrash(db, photos.ids));
-            await photos.writeTo(ports.photos);
-          }
-          result = await inTransaction(db, async () => {
-            const value = await work(transaction());
-            // This leaves the trash empty after a plain save, which spares it one more commit.
-            if (photos) await takeUsedOffTrash(db);
-            return value;
-          });
-        } catch (error) {
-          throw explainFailedWrite(error);
-        } finally {
-          await tidy();
-        }
-        for (const listener of listeners) listener(touches);
+        const result = await connection
+          .use((db) => {
+            const command = () => work(transactionOn(db));
+            return photos?.ids.length
+              ? commitWithPhotos(db, command, photos)
+              : commitRows(db, command);
+          })
+          .catch((error: unknown) => Promise.reject(explainFailedWrite(error)))
+          .finally(tidy);
+        announce(touches);
         return result;
       }),
     onCommit(listener) {

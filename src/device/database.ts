@@ -9,7 +9,9 @@ import {
 
 import type { Database, SqlValue } from '@/data/ports/database';
 
+import { readDatabaseFile } from './databaseFile';
 import { countSetAside, markSetAside } from './setAside';
+import { onceFilesAreFree } from './soleInstance';
 
 // A browser's SQLite cannot rename a file, so the replacement of a damaged one gets the next name.
 function fileName(setAside: number): string {
@@ -48,25 +50,41 @@ function adapt(db: SQLiteDatabase): Database {
 }
 
 export async function openDatabase(): Promise<Database> {
-  return adapt(await openDatabaseAsync(fileName(countSetAside())));
+  const name = fileName(await countSetAside());
+  return adapt(await onceFilesAreFree(() => openDatabaseAsync(name)));
+}
+
+/** The present database's bytes, read without SQLite, which refuses a file with a broken start. */
+export async function readRawDatabase(): Promise<Uint8Array> {
+  return readDatabaseFile(fileName(await countSetAside()));
+}
+
+async function deleteDatabase(index: number): Promise<void> {
+  // On phones, deleting a database fails unless it exists.
+  await (await openDatabaseAsync(fileName(index))).closeAsync();
+  await deleteDatabaseAsync(fileName(index));
 }
 
 /** Sets the present database aside, untouched, once `fill` has made a new one ready. */
 export async function replaceDatabase(fill: (db: Database) => Promise<void>): Promise<void> {
-  const db = adapt(await openDatabaseAsync(fileName(countSetAside() + 1)));
+  const db = adapt(await openDatabaseAsync(fileName((await countSetAside()) + 1)));
   try {
     await fill(db);
   } finally {
     await db.close();
   }
-  markSetAside();
+  await markSetAside();
 }
 
-export async function deleteSetAsideDatabases(): Promise<void> {
-  for (let index = 0; index < countSetAside(); index++) {
-    // On phones, deleting a database fails unless it exists.
-    await (await openDatabaseAsync(fileName(index))).closeAsync();
-    await deleteDatabaseAsync(fileName(index));
+export async function deleteLastSetAside(): Promise<void> {
+  await deleteDatabase((await countSetAside()) - 1);
+}
+
+/** Deletes those that were set aside, and a replacement that was never finished. */
+export async function deleteOtherDatabases(): Promise<void> {
+  const present = await countSetAside();
+  for (let index = 0; index <= present + 1; index++) {
+    if (index !== present) await deleteDatabase(index);
   }
 }
 

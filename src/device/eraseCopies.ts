@@ -1,8 +1,11 @@
-import { deleteSetAsideDatabases } from './database';
+import { UnfinishedDeletion } from '@/data/deleteAllData';
+
+import { deleteOtherDatabases } from './database';
 import { sweepLeftovers } from './launch';
 
 /** The rest of "Delete all data": what the device keeps besides the store. */
 export async function eraseCopies(): Promise<void> {
-  await deleteSetAsideDatabases();
-  await sweepLeftovers();
+  const outcomes = await Promise.allSettled([deleteOtherDatabases(), sweepLeftovers()]);
+  const failure = outcomes.find((outcome) => outcome.status === 'rejected');
+  if (failure) throw new UnfinishedDeletion('some old copies of it', failure.reason);
 }

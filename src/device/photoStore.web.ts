@@ -1,6 +1,6 @@
 import type { PhotoStore } from '@/data/ports/photoStore';
 
-import { blobKey, openBlobs, photoIdOf, readBlob } from './photo/blobs.web';
+import { blobKey, openBlobs, photoIdOf, readBlob, STRICT, writeBlob } from './photo/blobs.web';
 import { openBulkReader } from './photo/bulkReader.web';
 import { forgetPhotoUri } from './photoUri.web';
 
@@ -18,8 +18,11 @@ export const photoStore: PhotoStore = {
     askToPersist();
     // A view would be stored together with the whole of its buffer.
     const whole = bytes.length === bytes.buffer.byteLength ? bytes : new Uint8Array(bytes);
-    await (await openBlobs()).put('files', whole as Uint8Array<ArrayBuffer>, blobKey(id, variant));
+    await writeBlob(blobKey(id, variant), whole as Uint8Array<ArrayBuffer>);
   },
+
+  // A later transaction cannot flush an earlier one's files, so each write has flushed its own.
+  flush: () => Promise.resolve(),
 
   read: (id, variant) => readBlob(blobKey(id, variant)),
 
@@ -28,7 +31,7 @@ export const photoStore: PhotoStore = {
   },
 
   async remove(ids) {
-    const tx = (await openBlobs()).transaction('files', 'readwrite');
+    const tx = (await openBlobs()).transaction('files', 'readwrite', STRICT);
     const deletions = ids.flatMap((id) =>
       (['full', 'thumb'] as const).map((variant) => {
         forgetPhotoUri(id, variant);

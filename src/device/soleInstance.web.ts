@@ -13,3 +13,20 @@ export function becomeSoleInstance(onWaiting: () => void): Promise<void> {
     });
   });
 }
+
+// Chromium's, Firefox's and Safari's words. The worker passes on only an error's message.
+const FILES_IN_USE = /another open Access Handle|No modification allowed|invalid state/i;
+const RETRY_MS = 100;
+const RETRIES = 600;
+
+/** The page before lets go of the lock at once, but a busy worker of its keeps the files longer. */
+export async function onceFilesAreFree<T>(open: () => Promise<T>): Promise<T> {
+  for (let retries = 0; ; retries++) {
+    try {
+      return await open();
+    } catch (error) {
+      if (retries === RETRIES || !FILES_IN_USE.test(String(error))) throw error;
+      await new Promise((again) => setTimeout(again, RETRY_MS));
+    }
+  }
+}

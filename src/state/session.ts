@@ -1,16 +1,13 @@
-import { randomUUID } from 'expo-crypto';
-
 import type { Database } from '@/data/ports/database';
 import { ONBOARDED, readPreference, setPreference } from '@/data/preferences';
-import { openStore, type Store } from '@/data/store';
-import { clock } from '@/device/clock';
+import type { Store } from '@/data/store';
 import { openDatabase } from '@/device/database';
 import { readyOffline, sweepLeftovers } from '@/device/launch';
-import { photoStore } from '@/device/photoStore';
 import { becomeSoleInstance } from '@/device/soleInstance';
 import { createSignal } from '@/ui/signal';
 
-import { isPremiumNow, startEntitlement } from './entitlement';
+import { continueWith, findSalvage, openDeviceStore } from './deviceStore';
+import { startEntitlement } from './entitlement';
 import { prefetchFirstScreen } from './firstScreen';
 import { followCommits } from './queryClient';
 
@@ -24,36 +21,40 @@ export const session = createSignal<Session>({ state: 'opening' });
 
 let connection: Database | undefined;
 
-async function fail(error: unknown): Promise<void> {
+async function disconnect(): Promise<void> {
   const broken = connection;
   connection = undefined;
   await broken?.close().catch(() => undefined);
+}
+
+async function fail(error: unknown): Promise<void> {
+  await disconnect();
   session.set({ state: 'failed', error });
 }
 
-/** Joins the device to the data. */
-export function openDeviceStore(database: Database): Promise<Store> {
-  return openStore({
-    database,
-    photos: photoStore,
-    clock,
-    newId: randomUUID,
-    isPremium: isPremiumNow,
-  });
+/** Damage that cost nothing needs no decision, so the screens stay as they are. */
+async function repair(): Promise<Database | null> {
+  await disconnect();
+  const found = await findSalvage();
+  if (found.losses.length > 0) return null;
+  await continueWith(found);
+  return (connection = await openDatabase());
 }
 
 /** Call it again to retry after a failure. */
 export async function openSession(): Promise<void> {
   try {
-    const database = (connection = await openDatabase());
-    const store = await openDeviceStore(database);
+    connection = await openDatabase();
+    const store = await openDeviceStore(connection, repair);
     const onboarded = await store.read((db) => readPreference(db, ONBOARDED));
     store.onDamage((error) => void fail(error));
     followCommits(store);
     await prefetchFirstScreen(store);
-    if (connection !== database) return; // Those first reads found damage.
+    // Throws if those first reads found damage.
+    await store.read(() => Promise.resolve());
     session.set({ state: 'ready', store, onboarded });
-    void sweepLeftovers();
+    // What cannot be swept now goes at the next launch.
+    sweepLeftovers().catch(() => undefined);
   } catch (error) {
     await fail(error);
   }

@@ -1,4 +1,7 @@
-import { deleteSetAsideDatabases, openDatabase, replaceDatabase } from '@/device/database';
+import { Paths } from 'expo-file-system';
+
+import { deleteOtherDatabases, openDatabase, replaceDatabase } from '@/device/database';
+import { flushToDisk } from '@/device/flush.native';
 
 /** Each database file with its number of open connections. */
 const mockFiles = new Map<string, number>();
@@ -15,6 +18,8 @@ jest.mock('expo-sqlite', () => ({
     mockFiles.delete(name);
   },
 }));
+
+jest.mock('@/device/flush.native', () => ({ flushToDisk: jest.fn() }));
 
 async function nameInUse(): Promise<string | undefined> {
   const database = await openDatabase();
@@ -34,8 +39,12 @@ test('a database is replaced only by a finished one, and kept until all data is 
   expect(await nameInUse()).toBe('wardrobe-3.db');
   expect([...mockFiles.keys()]).toEqual(['wardrobe.db', 'wardrobe-2.db', 'wardrobe-3.db']);
 
-  await deleteSetAsideDatabases();
-  await deleteSetAsideDatabases();
+  const flushed = jest.mocked(flushToDisk).mock.lastCall?.[0].map(({ uri }) => uri);
+  expect(flushed).toEqual([`${Paths.document.uri}set-aside-2`, Paths.document.uri]);
+
+  await expect(replaceDatabase(() => Promise.reject(new Error('full')))).rejects.toThrow('full');
+  await deleteOtherDatabases();
+  await deleteOtherDatabases();
   expect([...mockFiles.keys()]).toEqual(['wardrobe-3.db']);
   expect(await nameInUse()).toBe('wardrobe-3.db');
 });

@@ -1,11 +1,14 @@
-import { mkdtempSync, readdirSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
+import { mkdtempSync, readdirSync, readFileSync, rmSync, statSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
+
+import BetterSqlite from 'better-sqlite3';
 
 import { deleteAllData } from '@/data/deleteAllData';
 import { deleteItems } from '@/data/items/commands';
 import { readCatalog } from '@/data/items/reads';
 import { logOutfit } from '@/data/outfits/commands';
+import { scalar } from '@/data/sql';
 import { isDamage } from '@/data/storageError';
 import { openStore } from '@/data/store';
 import { createTag } from '@/data/tags/commands';
@@ -51,6 +54,50 @@ test('Leftovers: "Delete all data" leaves no file and nothing readable in the da
   expect(traces.exec(readFileSync(path, 'latin1'))?.[0]).toBeUndefined();
   expect(readdirSync(folder)).toEqual(['wardrobe.db']);
   expect(world.photos.files.size).toBe(0);
+  await database.close();
+});
+
+test('"Delete all data" says when photos are left, and a second try removes them', async () => {
+  const { store, photos } = await testStore();
+  await fillEveryTable(store);
+  jest.spyOn(photos, 'remove').mockRejectedValueOnce(new Error('busy'));
+  await expect(deleteAllData(store)).rejects.toThrow('some photos could not be erased');
+  expect(photos.files.size).toBe(10);
+  await deleteAllData(store);
+  expect(photos.files.size).toBe(0);
+});
+
+test('a commit is flushed with its folder, and past the drive’s cache', async () => {
+  const { database } = await openOnDisk(await testStore());
+  const settings = ['journal_mode', 'synchronous', 'fullfsync'];
+  const values = await Promise.all(settings.map((name) => scalar(database, `PRAGMA ${name}`)));
+  expect(values).toEqual(['delete', 3, 1]);
+  await database.close();
+});
+
+test('the reserve grows with the wardrobe, and holds the journal of deleting it all', async () => {
+  const { store: ports, photos } = await testStore();
+  const database = openNodeDatabase(path);
+  const hold = jest.fn<Promise<void>, [number]>();
+  const store = await openStore({
+    ...ports,
+    photos,
+    database,
+    reserve: { hold, release: jest.fn() },
+  });
+  await store.write((tx) =>
+    tx.run(`WITH RECURSIVE n(i) AS (SELECT 1 UNION ALL SELECT i + 1 FROM n WHERE i < 5000)
+            INSERT INTO photo_descriptors SELECT 'p' || i, 'model', randomblob(1500) FROM n`),
+  );
+  let journalBytes = 0;
+  const { exec } = database;
+  database.exec = (sql) => {
+    if (sql === 'COMMIT') journalBytes ||= statSync(`${path}-journal`).size;
+    return exec(sql);
+  };
+  await deleteAllData(store);
+  expect(journalBytes).toBeGreaterThan(hold.mock.calls[0]![0]);
+  expect(2 * journalBytes).toBeLessThan(hold.mock.calls[1]![0]);
   await database.close();
 });
 
@@ -105,6 +152,27 @@ describe('a database that cannot be used', () => {
     expect(listener).toHaveBeenCalledTimes(1);
     expect(await createTag(store, 'Wool').catch(isDamage)).toBe(true);
     expectUntouched();
+  });
+
+  test('is not inferred from a mistyped query', async () => {
+    const { store } = await testStore();
+    const listener = jest.fn();
+    store.onDamage(listener);
+    for (const sql of ['SELECT * FROM itemz', 'SELECT nome FROM items', 'SELEKT 1']) {
+      expect(await store.read((db) => db.all(sql)).catch(isDamage)).toBe(false);
+      expect(await store.write((tx) => tx.exec(sql)).catch(isDamage)).toBe(false);
+    }
+    expect(listener).not.toHaveBeenCalled();
+    await expect(createTag(store, 'Wool')).resolves.toEqual(expect.any(String));
+  });
+
+  test('is recognized by a table that has dropped out of it', async () => {
+    const world = await testStore();
+    const raw = new BetterSqlite(Buffer.from(await world.database.serialize())).unsafeMode();
+    raw.exec("PRAGMA writable_schema = ON; DELETE FROM sqlite_schema WHERE name = 'kept_items'");
+    writeFileSync(path, raw.serialize());
+    const { store } = await openOnDisk(world);
+    expect(await store.read((db) => db.all('SELECT * FROM kept_items')).catch(isDamage)).toBe(true);
   });
 
   test('is not inferred from the user’s own words', async () => {

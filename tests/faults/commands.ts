@@ -15,13 +15,16 @@ import { keepLogDraft, logDraft } from '@/data/outfits/draft';
 import { CURRENCY, setPreference } from '@/data/preferences';
 import { restoreOriginalPhoto, saveCutOut } from '@/data/recognition/commands';
 import { describeSomePhotos } from '@/data/recognition/describePhotos';
+import { keepSalvage } from '@/data/salvage/keepSalvage';
+import type { Salvage } from '@/data/salvage/salvage';
 import { addSamples, clearSamples } from '@/data/samples/commands';
 import { importRows } from '@/data/spreadsheet/commands';
 import type { Store } from '@/data/store';
-import { createTag, deleteTag, renameTag } from '@/data/tags/commands';
+import { createTag, deleteTag, findOrCreateTag, renameTag } from '@/data/tags/commands';
 import { addWaitingPhotos } from '@/data/waiting/arrivals';
 import { changeWaiting, removeWaiting, storeGuesses } from '@/data/waiting/commands';
 import { saveWaiting } from '@/data/waiting/save';
+import { intakeStorage } from '@/data/waiting/unread';
 import type { Guess } from '@/domain/recognition/guess';
 
 import { restoreBytes } from '../support/backups';
@@ -43,6 +46,12 @@ const guess: Guess = {
   color: { choices: ['red'], sure: true },
 };
 
+const itemsLost: Salvage = {
+  tables: new Map([['items', []]]),
+  contents: { items: 0, outfits: 0, tags: 0, collections: 0, waiting: 0 },
+  losses: [{ table: 'items', count: 3, isOnlyDetail: false }],
+};
+
 /** Each key starts with the command's exported name. */
 // prettier-ignore
 export const SWEPT_COMMANDS: Record<string, SweptCommand> = {
@@ -59,6 +68,8 @@ export const SWEPT_COMMANDS: Record<string, SweptCommand> = {
 
   'addWaitingPhotos (new)': (store) => addWaitingPhotos(store, [incoming], 'USD'),
   'addWaitingPhotos (replace)': (store, { waiting }) => addWaitingPhotos(store, [{ ...incoming, entryId: waiting }], 'USD'),
+  'intakeStorage (note)': (store) => intakeStorage(store, () => 'USD').noteUnread(['tee.jpg']),
+  'intakeStorage (save)': (store) => intakeStorage(store, () => 'USD').save([incoming], ['cap.jpg']),
   changeWaiting: (store, { waiting }) => changeWaiting(store, [waiting], { color: 'red', addTags: ['Silk'] }),
   storeGuesses: (store, { scarfPhoto }) => storeGuesses(store, new Map([[scarfPhoto, { guess, descriptor: Int8Array.of(1) }]])),
   removeWaiting: (store, { waiting }) => removeWaiting(store, [waiting]),
@@ -69,6 +80,7 @@ export const SWEPT_COMMANDS: Record<string, SweptCommand> = {
   },
 
   createTag: (store) => createTag(store, 'Wool'),
+  findOrCreateTag: (store) => findOrCreateTag(store, 'Silk'),
   renameTag: (store, { work }) => renameTag(store, work, 'Office'),
   deleteTag: (store, { summer }) => deleteTag(store, summer),
 
@@ -101,8 +113,14 @@ export const SWEPT_COMMANDS: Record<string, SweptCommand> = {
   dismissReminder,
   recordExport,
   restoreBackup: (store, { backup }) => restoreBytes(store, backup),
+  keepSalvage: (store) => keepSalvage(store, itemsLost, 'USD'),
   deleteAllData,
 };
 
+/** These must work on a full disk too. */
+export const DELETING = Object.keys(SWEPT_COMMANDS).filter((name) =>
+  /^(delete|remove|clear)/.test(name),
+);
+
 /** These take the store and leave it as it was. */
-export const READ_ONLY = ['exportBackup', 'exportSheet', 'readStoredPhoto'];
+export const READ_ONLY = ['createStoreGate', 'exportBackup', 'exportSheet', 'readStoredPhoto'];

@@ -1,6 +1,7 @@
 import type { Database } from '@/data/ports/database';
 import type { PhotoStore } from '@/data/ports/photoStore';
 import { openStore } from '@/data/store';
+import type { PhotoVariant } from '@/domain/photo';
 
 import { memoryPhotos } from '../support/memoryPhotos';
 import { openNodeDatabase } from '../support/nodeDatabase';
@@ -25,25 +26,54 @@ export interface Fault {
   at: number;
 }
 
+export interface Conditions {
+  /** Nothing can be written, SQLite's journal included, while the reserve is held. */
+  isFull?: boolean;
+  /** A flush that does nothing, to show that the sweep would notice. */
+  ignoresFlush?: boolean;
+}
+
+const NO_SPACE = 'ENOSPC: no space left on device';
+
 /** Real SQLite and a photo folder behind a counter. Its ids repeat, so runs can be compared. */
-export function faultyDevice(disk: Disk, idPrefix = 'new') {
+export function faultyDevice(disk: Disk, idPrefix = 'new', conditions: Conditions = {}) {
   const database = openNodeDatabase(disk.database);
   const photos = memoryPhotos(new Map(disk.files));
+  const unflushed = new Set<string>();
+  let isReserveHeld = true;
   let fault: Fault | null = null;
   let calls = 0;
   let ids = 0;
+  let idsAtBegin = 0;
 
   async function call<T>(whole: () => Promise<T>, half?: () => unknown): Promise<T> {
     calls++;
     if (!fault || calls < fault.at || (calls > fault.at && fault.mode === 'once')) return whole();
     if (calls === fault.at) await (half ?? (fault.mode === 'crash' ? whole : undefined))?.();
-    throw new Error('ENOSPC: no space left on device');
+    throw new Error(NO_SPACE);
+  }
+
+  async function needingRoom<T>(write: () => Promise<T>): Promise<T> {
+    if (conditions.isFull && isReserveHeld) throw new Error(NO_SPACE);
+    return write();
+  }
+
+  async function exec(sql: string): Promise<void> {
+    return sql === 'COMMIT' ? needingRoom(() => database.exec(sql)) : database.exec(sql);
+  }
+
+  function writeFile(id: string, variant: PhotoVariant, bytes: Uint8Array): Promise<void> {
+    unflushed.add(`${id}/${variant}`);
+    return needingRoom(() => photos.write(id, variant, bytes));
   }
 
   const faultyDatabase: Database = {
-    run: (sql, params) => call(() => database.run(sql, params)),
+    run: (sql, params) => call(() => needingRoom(() => database.run(sql, params))),
     all: (sql, params) => call(() => database.all(sql, params)),
-    exec: (sql) => call(() => database.exec(sql)),
+    exec(sql) {
+      if (sql.startsWith('BEGIN')) idsAtBegin = ids;
+      return call(() => exec(sql));
+    },
     serialize: () => call(() => database.serialize()),
     close: async () => undefined,
   };
@@ -52,9 +82,10 @@ export function faultyDevice(disk: Disk, idPrefix = 'new') {
     read: (id, variant) => call(() => photos.read(id, variant)),
     write: (id, variant, bytes) =>
       call(
-        () => photos.write(id, variant, bytes),
-        () => photos.write(id, variant, bytes.subarray(0, bytes.length / 2)),
+        () => writeFile(id, variant, bytes),
+        () => writeFile(id, variant, bytes.subarray(0, bytes.length / 2)),
       ),
+    flush: () => call(async () => void (conditions.ignoresFlush || unflushed.clear())),
     remove: (photoIds) =>
       call(
         () => photos.remove(photoIds),
@@ -68,6 +99,14 @@ export function faultyDevice(disk: Disk, idPrefix = 'new') {
       const store = await openStore({
         database: faultyDatabase,
         photos: faultyPhotos,
+        reserve: {
+          hold: async () => void (isReserveHeld = true),
+          release() {
+            // The work runs again, and must draw the same ids.
+            ids = idsAtBegin;
+            return call(async () => void (isReserveHeld = false));
+          },
+        },
         clock: { now: () => NOW + (idPrefix === 'new' ? 1000 : 0), timeZone: () => 'UTC' },
         newId: () => `${idPrefix}-${++ids}`,
         isPremium: () => true,
@@ -81,6 +120,14 @@ export function faultyDevice(disk: Disk, idPrefix = 'new') {
     },
     calls: () => calls,
     state: () => storedState(database, photos),
+    /** The files that a power cut would leave: those never flushed have lost their bytes. */
+    flushedFiles: (): Disk['files'] =>
+      new Map(
+        [...photos.files].map(([name, bytes]) => [
+          name,
+          unflushed.has(name) ? new Uint8Array() : bytes,
+        ]),
+      ),
     /** Ends the process. What was not committed is gone, as SQLite's journal ensures. */
     async powerOff(): Promise<Disk> {
       await database.exec('ROLLBACK').catch(() => undefined);

@@ -2,13 +2,14 @@ import { createHash } from 'node:crypto';
 import { readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 
+import { UnfinishedDeletion } from '@/data/deleteAllData';
 import { UserError } from '@/domain/errors';
 
 import { exportBytes } from '../support/backups';
 import { fillEveryTable } from '../support/everyTable';
 import { fakePhoto, testStore } from '../support/testStore';
-import { READ_ONLY, SWEPT_COMMANDS, type SweptCommand } from './commands';
-import { FAULT_MODES, faultyDevice, type Disk, type Fault } from './faultyDevice';
+import { DELETING, READ_ONLY, SWEPT_COMMANDS, type SweptCommand } from './commands';
+import { FAULT_MODES, faultyDevice, type Conditions, type Disk, type Fault } from './faultyDevice';
 
 const BLANK: Disk = { database: undefined, files: new Map() };
 const swept = { commands: 0, recovery: 0 };
@@ -48,7 +49,11 @@ function fingerprint({ database, files }: Disk): string {
   return hash.digest('hex');
 }
 
-async function sweep(command: SweptCommand, backup: Uint8Array): Promise<void> {
+async function sweep(
+  command: SweptCommand,
+  backup: Uint8Array,
+  conditions: Conditions = {},
+): Promise<void> {
   const { before, run } = 'run' in command ? command : { before: undefined, run: command };
   const setup = faultyDevice(BLANK, 'old');
   const setupStore = await setup.launch();
@@ -57,14 +62,15 @@ async function sweep(command: SweptCommand, backup: Uint8Array): Promise<void> {
   const start = await setup.powerOff();
 
   async function attempt(fault: Fault | null) {
-    const device = faultyDevice(start);
+    const device = faultyDevice(start, 'new', conditions);
     const store = await device.launch();
     device.arm(fault);
     const error = await run(store, given).then(
       () => null,
       (thrown: unknown) => thrown,
     );
-    return { device, store, error, calls: device.calls() };
+    const isToldNew = error === null || error instanceof UnfinishedDeletion;
+    return { device, store, error, isToldNew, calls: device.calls() };
   }
 
   const undisturbed = await attempt(null);
@@ -75,30 +81,36 @@ async function sweep(command: SweptCommand, backup: Uint8Array): Promise<void> {
   const nameOf = (state: string) => ({ [oldState]: 'old', [newState]: 'new' })[state] ?? state;
 
   const recovered = new Map<string, string>();
-  for (const fault of faultsUpTo(undisturbed.calls)) {
-    const { device, error } = await attempt(fault);
-    const disk = await device.powerOff();
-    const key = fingerprint(disk);
-    if (!recovered.has(key)) recovered.set(key, nameOf(await sweepRecovery(disk)));
-
+  for (const fault of [null, ...faultsUpTo(undisturbed.calls)]) {
+    const { device, isToldNew } = await attempt(fault);
+    const killed = await device.powerOff();
+    const endings = {
+      'app killed': killed,
+      'power cut': { ...killed, files: device.flushedFiles() },
+    };
     // Only a crash can come between a commit and the news of it.
-    const told = error === null ? /^new$/ : fault.mode === 'crash' ? /^(old|new)$/ : /^old$/;
-    expect({ fault, state: recovered.get(key) }).toEqual({
-      fault,
-      state: expect.stringMatching(told),
-    });
+    const told = isToldNew ? /^new$/ : fault?.mode === 'crash' ? /^(old|new)$/ : /^old$/;
+    for (const [ending, disk] of Object.entries(endings)) {
+      const key = fingerprint(disk);
+      if (!recovered.has(key)) recovered.set(key, nameOf(await sweepRecovery(disk)));
+      expect({ fault, ending, state: recovered.get(key) }).toEqual({
+        fault,
+        ending,
+        state: expect.stringMatching(told),
+      });
+    }
     swept.commands++;
   }
 
   // Storage may also come back while the app stays open. The next write must tidy up.
   for (const fault of faultsUpTo(undisturbed.calls).filter(({ mode }) => mode === 'for good')) {
-    const { device, store, error } = await attempt(fault);
+    const { device, store, isToldNew } = await attempt(fault);
     device.arm(null);
     await store
       .write(async () => undefined)
       .catch((again) => expect(again).toBeInstanceOf(UserError));
     const state = nameOf(JSON.stringify(await device.state()));
-    expect({ fault, state }).toEqual({ fault, state: error === null ? 'new' : 'old' });
+    expect({ fault, state }).toEqual({ fault, state: isToldNew ? 'new' : 'old' });
     await device.powerOff();
     swept.commands++;
   }
@@ -121,6 +133,29 @@ test.each(Object.entries(SWEPT_COMMANDS))(
   '%s leaves the old or the new state, whichever call fails',
   (_, command) => sweep(command, backup),
   120_000,
+);
+
+test.each(DELETING)(
+  'on a full disk %s works, and leaves the old or the new state whichever call fails',
+  (name) => sweep(SWEPT_COMMANDS[name]!, backup, { isFull: true }),
+  120_000,
+);
+
+test.each(['saveItem (new)', 'createTag'])('on a full disk %s is refused', async (name) => {
+  await expect(sweep(SWEPT_COMMANDS[name]!, backup, { isFull: true })).rejects.toThrow(
+    'Storage is full',
+  );
+});
+
+test.each(['saveItem (new)', 'saveItem (new photo)', 'restoreBackup'])(
+  'without the flush, the sweep finds that a power cut spoils %s',
+  async (name) => {
+    const counted = { ...swept };
+    await expect(sweep(SWEPT_COMMANDS[name]!, backup, { ignoresFlush: true })).rejects.toThrow(
+      'power cut',
+    );
+    Object.assign(swept, counted);
+  },
 );
 
 test('a first launch that fails at any call is completed by the next', async () => {

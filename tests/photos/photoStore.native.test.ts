@@ -8,7 +8,37 @@ import { describePhotoStore } from './photoStoreSuite';
 // The file system is the in-memory one that expo-file-system ships for tests.
 jest.mock('expo-image', () => ({ Image: { clearMemoryCache: jest.fn() } }));
 
+const mockFlushes: string[][] = [];
+jest.mock('expo', () => ({
+  ...jest.requireActual<object>('expo'),
+  requireNativeModule: () => ({ flush: async (uris: string[]) => void mockFlushes.push(uris) }),
+}));
+
 describePhotoStore('on a phone', photoStore);
+
+test('one native call flushes the new files that are still there, and their folders', async () => {
+  const folder = new Directory(Paths.document, 'photos');
+  for (const id of ['kept', 'gone']) await photoStore.write(id, 'full', Uint8Array.of(1));
+  mockFlushes.length = 0;
+  await photoStore.remove(['gone']);
+  await photoStore.flush();
+  await photoStore.flush();
+  expect(mockFlushes).toEqual([
+    [folder.uri],
+    [new File(folder, 'kept.jpg').uri, folder.uri, Paths.document.uri],
+  ]);
+  await photoStore.remove(['kept']);
+});
+
+test('a file that cannot be deleted is reported, and the others still go', async () => {
+  for (const id of ['stuck', 'free']) await photoStore.write(id, 'full', Uint8Array.of(1));
+  jest.spyOn(File.prototype, 'delete').mockImplementationOnce(() => {
+    throw new Error('busy');
+  });
+  await expect(photoStore.remove(['stuck', 'free'])).rejects.toThrow('busy');
+  expect(await photoStore.list()).toEqual(['stuck']);
+  await photoStore.remove(['stuck']);
+});
 
 test('a removed photo leaves the image cache', async () => {
   jest.mocked(Image.clearMemoryCache).mockClear();

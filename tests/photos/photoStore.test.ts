@@ -20,6 +20,17 @@ test('the browser is asked once to keep its storage', async () => {
   expect(persist).toHaveBeenCalledTimes(1);
 });
 
+test('every change is flushed, and files written at once share a flush', async () => {
+  const transaction = jest.spyOn(IDBDatabase.prototype, 'transaction');
+  const ids = ['x', 'y', 'z'];
+  await Promise.all(ids.map((id) => photoStore.write(id, 'full', Uint8Array.of(1))));
+  await photoStore.remove(ids);
+  expect(transaction.mock.calls).toEqual(
+    Array(2).fill(['files', 'readwrite', { durability: 'strict' }]),
+  );
+  transaction.mockRestore();
+});
+
 test('a removed photo can no longer be shown', async () => {
   await photoStore.write('b', 'thumb', Uint8Array.of(1));
   const uri = await loadPhotoUri('b', 'thumb');

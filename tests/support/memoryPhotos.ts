@@ -7,6 +7,7 @@ export function memoryPhotos(files = new Map<string, Uint8Array>()): MemoryPhoto
   return {
     files,
     write: async (id, variant, bytes) => void files.set(`${id}/${variant}`, bytes),
+    flush: async () => undefined,
     read: async (id, variant) => files.get(`${id}/${variant}`) ?? null,
     list: async () => [...new Set([...files.keys()].map((key) => key.split('/')[0]!))],
     remove: async (ids) => {

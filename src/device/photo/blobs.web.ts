@@ -21,6 +21,34 @@ export function openBlobs(): Promise<IDBPDatabase<Schema>> {
   return opening;
 }
 
+/** Without it, a transaction completes before its bytes are on the disk. */
+export const STRICT = { durability: 'strict' } as const;
+
+interface Batch {
+  files: Map<string, Uint8Array<ArrayBuffer>>;
+  stored: Promise<void>;
+}
+
+let gathering: Batch | undefined;
+let lastStored: Promise<unknown> = Promise.resolve();
+
+async function storeBatch(files: Batch['files']): Promise<void> {
+  gathering = undefined;
+  const tx = (await openBlobs()).transaction('files', 'readwrite', STRICT);
+  await Promise.all([...[...files].map(([key, bytes]) => tx.store.put(bytes, key)), tx.done]);
+}
+
+/** Files that arrive during one commit share the next, so that a restore flushes less often. */
+export function writeBlob(key: string, bytes: Uint8Array<ArrayBuffer>): Promise<void> {
+  if (!gathering) {
+    const files: Batch['files'] = new Map();
+    gathering = { files, stored: lastStored.then(() => storeBatch(files)) };
+    lastStored = gathering.stored.catch(() => undefined);
+  }
+  gathering.files.set(key, bytes);
+  return gathering.stored;
+}
+
 /** Chromium keeps a large value in a file of its own, and says this if the file is gone or cut short. */
 function isLost({ name, message }: Error): boolean {
   return name === 'NotReadableError' || message.includes('Failed to read large IndexedDB value');

@@ -1,12 +1,15 @@
+import { useQuery } from '@tanstack/react-query';
 import LifeBuoy from 'lucide-react-native/icons/life-buoy';
 import type { ReactElement } from 'react';
 
 import { NewerSchemaError } from '@/data/migrations';
+import type { Salvage } from '@/data/salvage/salvage';
 import { isDamage, isOutOfSpace } from '@/data/storageError';
 import { describeFailure } from '@/domain/errors';
 import { importBackup, RESTORED } from '@/parts/backup/importBackup';
 import { JobStatusView } from '@/parts/backup/JobStatusView';
 import { useJob, type Steps } from '@/parts/backup/useJob';
+import { continueWith, findSalvage, withNewStore } from '@/state/deviceStore';
 import { useFormat } from '@/state/locale';
 import { Button } from '@/ui/Button';
 import { ask } from '@/ui/dialog/ask';
@@ -15,10 +18,12 @@ import { Notice } from '@/ui/Notice';
 import { Screen } from '@/ui/Screen';
 import { toast } from '@/ui/toast';
 
-import { withNewStore } from './withNewStore';
+import { describeSalvage } from './describeSalvage';
 
 const SET_ASIDE =
   'The data that would not open is set aside on this device with its photos, not deleted. The app will no longer show it.';
+const NEWER_SET_ASIDE =
+  'Updating the app would open your wardrobe with nothing lost. If you go on instead, it is set aside, and no version of the app will show it again.';
 
 function causeOf(error: unknown): string {
   if (isDamage(error)) return 'The file that holds your wardrobe is damaged.';
@@ -32,15 +37,31 @@ interface RecoveryScreenProps {
 }
 
 /** Shown without a store. Nothing here changes the database that failed. */
-export function RecoveryScreen({ error, onRetry }: RecoveryScreenProps): ReactElement {
+export function RecoveryScreen({ error: failure, onRetry }: RecoveryScreenProps): ReactElement {
   const format = useFormat();
   const job = useJob();
-  const busy = job.status.state === 'running';
-  // Any other failure may pass, so trying again comes first and starting over is not offered.
-  const isLasting = isDamage(error) || error instanceof NewerSchemaError;
+  const salvaging = useQuery({
+    queryKey: ['salvage'],
+    queryFn: findSalvage,
+    enabled: isDamage(failure),
+    throwOnError: false,
+    gcTime: 0,
+  });
+  const found = salvaging.data;
+  const error = salvaging.error instanceof NewerSchemaError ? salvaging.error : failure;
+  const isNewer = error instanceof NewerSchemaError;
+  const busy = job.status.state === 'running' || salvaging.isLoading;
+  const consequence = isNewer ? NEWER_SET_ASIDE : SET_ASIDE;
+
+  async function keep(salvaged: Salvage, steps: Steps): Promise<null> {
+    steps.begin('Recovering');
+    await continueWith(salvaged);
+    onRetry();
+    return null;
+  }
 
   async function restore(steps: Steps): Promise<null> {
-    const target = { consequence: () => Promise.resolve(SET_ASIDE), withStore: withNewStore };
+    const target = { consequence: () => Promise.resolve(consequence), withStore: withNewStore };
     if (await importBackup(steps, format, target)) {
       onRetry();
       toast(RESTORED);
@@ -50,13 +71,24 @@ export function RecoveryScreen({ error, onRetry }: RecoveryScreenProps): ReactEl
 
   async function startOver(): Promise<null> {
     const title = 'Start with an empty wardrobe?';
-    if (
-      await ask({ title, message: SET_ASIDE, choices: ['Start over'], destructive: 'Start over' })
-    ) {
+    const choice = 'Start over';
+    if (await ask({ title, message: consequence, choices: [choice], destructive: choice })) {
       await withNewStore(() => Promise.resolve());
       onRetry();
     }
     return null;
+  }
+
+  function explanation(): { title: string; message: string } {
+    if (isNewer) {
+      const message = 'Your wardrobe is safe, and opens as soon as the app is up to date.';
+      return { title: 'Update the app', message };
+    }
+    if (found) return { title: 'What could be saved', message: describeSalvage(found, format) };
+    const title = 'Your wardrobe could not be opened';
+    if (salvaging.isLoading) return { title, message: 'Looking for all that can still be read…' };
+    const message = 'Nothing has been deleted. If you have a backup, you can restore it here.';
+    return { title, message };
   }
 
   return (
@@ -66,24 +98,24 @@ export function RecoveryScreen({ error, onRetry }: RecoveryScreenProps): ReactEl
       ) : (
         <JobStatusView job={job} />
       )}
-      <EmptyState
-        icon={LifeBuoy}
-        title="Your wardrobe could not be opened"
-        message="Nothing has been deleted. If you have a backup, you can restore it here."
-      >
+      <EmptyState icon={LifeBuoy} {...explanation()}>
+        {found ? (
+          <Button
+            label="Keep what was recovered"
+            disabled={busy}
+            onPress={() => job.run((steps) => keep(found, steps))}
+          />
+        ) : (
+          <Button label="Try again" disabled={busy} onPress={onRetry} />
+        )}
         <Button
           label="Import backup"
-          variant={isDamage(error) ? 'primary' : 'secondary'}
+          variant={isNewer ? 'quiet' : 'secondary'}
           disabled={busy}
           onPress={() => job.run(restore)}
         />
-        <Button
-          label="Try again"
-          variant={isDamage(error) ? 'secondary' : 'primary'}
-          disabled={busy}
-          onPress={onRetry}
-        />
-        {isLasting && (
+        {/* Any other failure may pass, so starting over is not offered for it. */}
+        {(isNewer || isDamage(error)) && (
           <Button
             label="Begin with an empty wardrobe"
             variant="quiet"

@@ -19,6 +19,8 @@ export interface Errand {
   route: string;
   /** The waiting entry that the photo is for. */
   entryId?: string;
+  /** What that entry's sheet held, as plain data, if the sheet asked. */
+  edits?: object;
 }
 
 export interface PickOptions {

@@ -10,6 +10,7 @@ import { countOf } from '@/domain/text';
 import { toggled } from '@/domain/toggle';
 import { lacking, wantsGuess, type WaitingItem } from '@/domain/waiting';
 import { PhotoSourceButtons } from '@/parts/photo/PhotoSourceButtons';
+import { useReturnedPhotos } from '@/parts/photo/returnedPhotos';
 import { TileGrid } from '@/parts/TileGrid';
 import { useToday } from '@/state/today';
 import { useCommand } from '@/state/useCommand';
@@ -23,7 +24,7 @@ import { Screen } from '@/ui/Screen';
 import { useSignal } from '@/ui/signal';
 import { toast } from '@/ui/toast';
 
-import { EntrySheet } from './EntrySheet';
+import { EntrySheet, type EntryEdits } from './EntrySheet';
 import { IntakeProgress, MissedPhotos } from './IntakeStatus';
 import { intakeState, takeIn } from './photoIntake';
 import { PhotoLoop } from './PhotoLoop';
@@ -54,9 +55,20 @@ export function AddManyScreen(): ReactElement {
   const [selectedIds, setSelectedIds] = useState(NONE);
   const [editedIds, setEditedIds] = useState(NONE);
   const [isLooping, setLooping] = useState(false);
+  const [resumed, setResumed] = useState<EntryEdits>();
+  useReturnedPhotos(
+    ({ entryId }) => entryId !== undefined,
+    ({ errand: { entryId, edits }, photos }) => {
+      if (photos.length > 0) takeIn(store, photos, entryId);
+      setLooping(!edits);
+      setEditedIds(edits ? new Set([entryId!]) : NONE);
+      setResumed(edits as EntryEdits | undefined);
+    },
+  );
 
   const selected = entries.filter(({ id }) => selectedIds.has(id));
   const edited = entries.filter(({ id }) => editedIds.has(id));
+  if (resumed && isLoaded && edited.length === 0) setResumed(undefined);
   const isSelecting = selected.length > 0;
   const ready = entries.filter((entry) => lacking(entry, today) === null).length;
   const tiles = useMemo(
@@ -155,6 +167,7 @@ export function AddManyScreen(): ReactElement {
       />
       {edited.length > 0 && tags && (
         <EntrySheet
+          resumed={resumed}
           entries={edited}
           tags={tags}
           onRemove={() => remove(edited)}

@@ -10,7 +10,7 @@ import { distinctTags, type WaitingItem } from '@/domain/waiting';
 import { CategoryField, ColorField } from '@/parts/fields/choices';
 import { closeOrKeep } from '@/parts/fields/closeOrKeep';
 import { DetailFields } from '@/parts/fields/DetailFields';
-import { readValues, valuesOf } from '@/parts/fields/formValues';
+import { readValues, valuesOf, type FormValues } from '@/parts/fields/formValues';
 import { TagChips } from '@/parts/fields/TagChips';
 import { chosenTagIds } from '@/parts/fields/tagChoice';
 import { useFormContext } from '@/parts/fields/useFormContext';
@@ -38,7 +38,16 @@ const FIELD_NAMES: Readonly<Record<string, string>> = {
   newTag: 'tag name',
 };
 
+/** What the user has changed in the sheet so far. */
+export interface EntryEdits {
+  picked: Pick<WaitingChanges, 'category' | 'color'>;
+  values?: FormValues;
+  dropped: string[];
+}
+
 interface EntrySheetProps {
+  /** From before Android destroyed the sheet behind the camera. */
+  resumed?: EntryEdits;
   entries: readonly WaitingItem[];
   tags: readonly Tag[];
   onRemove: () => unknown;
@@ -52,7 +61,14 @@ export function EntrySheet(props: EntrySheetProps): ReactElement | null {
   return useCurrency() === undefined ? null : <EntryForm {...props} />;
 }
 
-function EntryForm({ entries, tags, onRemove, onApplied, onClose }: EntrySheetProps): ReactElement {
+function EntryForm({
+  resumed,
+  entries,
+  tags,
+  onRemove,
+  onApplied,
+  onClose,
+}: EntrySheetProps): ReactElement {
   const styles = useStyles();
   const store = useStore();
   const command = useCommand();
@@ -60,15 +76,15 @@ function EntryForm({ entries, tags, onRemove, onApplied, onClose }: EntrySheetPr
   const only = entries.length === 1 ? entries[0] : undefined;
   // A guess can arrive while the sheet is open, so these two follow the list until they are picked.
   const present = useMemo(() => sharedInput(entries, tags), [entries, tags]);
-  const [picked, setPicked] = useState<Pick<WaitingChanges, 'category' | 'color'>>({});
+  const [picked, setPicked] = useState(resumed?.picked ?? {});
   const { category, color } = { ...present, ...picked };
   const [initial] = useState(present);
   const [initialValues] = useState(() =>
     valuesOf(initial, context.ownCurrency, context.decimalSeparator),
   );
-  const [values, setValues] = useState(initialValues);
+  const [values, setValues] = useState(resumed?.values ?? initialValues);
   const [unmade] = useState(() => unmadeTags(entries, tags));
-  const [dropped, setDropped] = useState<string[]>([]);
+  const [dropped, setDropped] = useState(resumed?.dropped ?? []);
   const [hasTried, setTried] = useState(false);
 
   // An entry may go on waiting without a category.
@@ -97,6 +113,7 @@ function EntryForm({ entries, tags, onRemove, onApplied, onClose }: EntrySheetPr
   }
 
   const isChanged = values !== initialValues || dropped.length + Object.keys(picked).length > 0;
+  const edits: EntryEdits = { picked, dropped, ...(values !== initialValues && { values }) };
   const guessed = (field: 'category' | 'color'): string | undefined => {
     const choices = only?.guess?.[field].choices;
     return choices && `Likeliest from the photo: ${choices.join(', ')}`;
@@ -121,7 +138,10 @@ function EntryForm({ entries, tags, onRemove, onApplied, onClose }: EntrySheetPr
         <Photo photoId={only.photoId} variant="thumb" fit="contain" style={styles.photo} />
       )}
       {only?.photoId === null && (
-        <PhotoSourceButtons onPicked={(photos) => takeIn(store, photos, only.id)} />
+        <PhotoSourceButtons
+          entry={{ entryId: only.id, edits }}
+          onPicked={(photos) => takeIn(store, photos, only.id)}
+        />
       )}
       <CategoryField
         value={category}

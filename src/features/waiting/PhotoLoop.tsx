@@ -43,7 +43,10 @@ export function PhotoLoop({ entries, intake, onClose }: PhotoLoopProps): ReactEl
               {[...entryLooks(entry), entry.brand, entry.size].filter(Boolean).join(' · ')}
             </Text>
           </Column>
-          <PhotoSourceButtons onPicked={(photos) => takeIn(store, photos, entry.id)} />
+          <PhotoSourceButtons
+            entry={{ entryId: entry.id }}
+            onPicked={(photos) => takeIn(store, photos, entry.id)}
+          />
           <Button
             label="Skip"
             variant="quiet"

@@ -7,9 +7,7 @@ import { pickNamedPhotos } from '@/device/namedPhotos';
 import { countOf } from '@/domain/text';
 import type { WaitingItem } from '@/domain/waiting';
 import { CopyingStatus } from '@/parts/photo/CopyingStatus';
-import { useReturnedPhotos } from '@/parts/photo/returnedPhotos';
 import { useCommand } from '@/state/useCommand';
-import { useStore } from '@/state/useStore';
 import { Button } from '@/ui/Button';
 import { Column } from '@/ui/layout';
 import { Notice } from '@/ui/Notice';
@@ -38,13 +36,9 @@ export function WaitingNotices({
   const bare = entries.filter((entry) => entry.photoId === null);
   const repeats = entries.filter((entry) => entry.isRepeat);
   const namesFiles = bare.some((entry) => entry.fileName !== '');
-  const store = useStore();
-  useReturnedPhotos(
-    ({ entryId }) => entryId !== undefined,
-    ({ errand, photos }) => takeIn(store, photos, errand.entryId),
-  );
   const command = useCommand();
-  const openFiles = () => command.run(async () => takeIn(store, (await pickNamedPhotos?.()) ?? []));
+  const openFiles = () =>
+    command.run(async (store) => takeIn(store, (await pickNamedPhotos?.()) ?? []));
   const hint = namesFiles
     ? ` ${pickNamedPhotos ? 'Open' : 'Choose'} the files that your spreadsheet names, or go one by one.`
     : '';

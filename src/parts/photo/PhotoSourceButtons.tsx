@@ -4,7 +4,7 @@ import Images from 'lucide-react-native/icons/images';
 import { useRef, useState, type ReactElement } from 'react';
 import { Platform } from 'react-native';
 
-import type { PhotoSource, PickedPhoto } from '@/data/ports/photoPicker';
+import type { Errand, PhotoSource, PickedPhoto } from '@/data/ports/photoPicker';
 import { pickPhotos } from '@/device/photoPicker';
 import { describeFailure } from '@/domain/errors';
 import { Button } from '@/ui/Button';
@@ -32,7 +32,7 @@ interface PhotoSourceButtonsProps {
   many?: boolean;
   onPicked: (photos: PickedPhoto[]) => void;
   /** The waiting entry that the photo is for, should these buttons be gone when it comes. */
-  entryId?: string;
+  entry?: Omit<Errand, 'route'>;
   /** Android may restart the app while the camera is open, so save what was typed here. */
   beforeCamera?: () => Promise<void>;
 }
@@ -40,17 +40,17 @@ interface PhotoSourceButtonsProps {
 export function PhotoSourceButtons({
   many = false,
   onPicked,
-  entryId,
+  entry,
   beforeCamera,
 }: PhotoSourceButtonsProps): ReactElement {
   const [problem, setProblem] = useState<{ message: string; hasSettings: boolean }>();
   const isShooting = useRef(false);
   const { shoot, viewfinder } = useCamera({ many, onPicked });
   const isCopying = useSignal(galleryIsBusy);
-  const errand = { route: usePathname(), entryId };
+  const errand = { route: usePathname(), ...entry };
   useReturnedPhotos(
-    (wanted) => wanted.entryId === entryId,
-    ({ photos }) => onPicked(photos),
+    ({ entryId }) => entryId === undefined,
+    ({ photos }) => photos.length > 0 && onPicked(photos),
   );
 
   async function takePhoto(): Promise<void> {

@@ -10,8 +10,7 @@ const unclaimed = createSignal<readonly InterruptedPick[]>([]);
 /** Offers the photos of interrupted picks to their screens, and gives the route of the last. */
 export async function returnInterruptedPhotos(): Promise<string | undefined> {
   const picks = await takeOverPicks();
-  const withPhotos = picks.filter(({ photos }) => photos.length > 0);
-  if (withPhotos.length > 0) unclaimed.set([...unclaimed.get(), ...withPhotos]);
+  if (picks.length > 0) unclaimed.set([...unclaimed.get(), ...picks]);
   return picks.at(-1)?.errand.route;
 }
 

@@ -6,6 +6,7 @@ import { findBrowser } from './scripts/browser';
 const port = process.env.WARDROBE_PORT ?? '4681';
 const baseURL = `http://localhost:${port}`;
 
+// The journeys that phones share then drive a page.
 process.env.JOURNEYS_IN_BROWSER = 'true';
 
 export default defineConfig({
@@ -27,7 +28,7 @@ export default defineConfig({
     serviceWorkers: 'block',
     actionTimeout: 20_000,
     screenshot: 'only-on-failure',
-    launchOptions: { executablePath: findBrowser() },
+    launchOptions: { executablePath: findBrowser(), args: ['--use-fake-device-for-media-stream'] },
   },
   webServer: { command: `npm start -- --port ${port}`, url: baseURL, timeout: 600_000 },
 });

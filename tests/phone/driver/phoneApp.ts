@@ -124,7 +124,8 @@ export class PhoneApp implements App {
   systemScreen<Kind extends SystemScreenKind>(...kinds: Kind[]): Promise<SystemScreen<Kind>> {
     return this.until(() => {
       const screen = this.phone.systemScreens.at(-1);
-      if (kinds.some((kind) => kind === screen?.kind)) return screen as unknown as SystemScreen<Kind>;
+      if (kinds.some((kind) => kind === screen?.kind))
+        return screen as unknown as SystemScreen<Kind>;
       throw new NotYet(`Expected the system’s ${kinds.join(' or ')} screen.`);
     });
   }

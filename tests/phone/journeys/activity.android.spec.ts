@@ -38,7 +38,9 @@ for (const [order, delay] of [
   });
 }
 
-test('a process killed behind the camera comes back with the form and the photo', async ({ app }) => {
+test('a process killed behind the camera comes back with the form and the photo', async ({
+  app,
+}) => {
   const camera = await openCameraFromForm(app);
   app.phone.kill();
   camera.shoot((await photo()).buffer);

@@ -42,9 +42,14 @@ test('a shared backup counts only once the user says that it was saved', async (
   await app.see(text('Backup exported'));
   await app.see(text('Never'), 0);
 
-  // The receiver may read its copy late, so it stays until the next launch.
-  expect(app.phone.disk.leftovers).toHaveLength(1);
-  await app.launch();
-  await app.wait(10_000);
-  expect(app.phone.disk.leftovers).toEqual([]);
+  // The receiver may read its copy late, so it stays for an hour.
+  for (const [minutes, copies] of [
+    [30, 1],
+    [31, 0],
+  ] as const) {
+    app.phone.loop.now += minutes * 60_000;
+    await app.launch();
+    await app.wait(10_000);
+    expect(app.phone.disk.leftovers).toHaveLength(copies);
+  }
 });

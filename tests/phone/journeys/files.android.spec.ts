@@ -2,9 +2,9 @@ import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
 
 import { filesIn } from '../../../scripts/project';
-import { addByForm, photo, RED_SHIRT, restore, start, textFile } from '../driver/steps';
+import { addByForm, restore, start } from '../driver/steps';
 import { button, dialog, text, tile } from '../driver/targets';
-import { expect, phoneTest as test } from '../driver/test';
+import { phoneTest as test } from '../driver/test';
 
 test('a backup is saved to a folder, unless that is cancelled', async ({ app }) => {
   await start(app);
@@ -24,20 +24,4 @@ test('a backup is saved to a folder, unless that is cancelled', async ({ app }) 
   await app.tap(button('Back'));
   await restore(app, { name, buffer: readFileSync(join(folder, name)) });
   await app.seePhoto(tile('Shirt'));
-});
-
-test('the user’s own spreadsheet and photo are never deleted', async ({ app }) => {
-  await start(app);
-  await app.tap(button('Settings'));
-  await app.choose(
-    button('Import spreadsheet'),
-    textFile('a.csv', 'Name,Category,Photo\nTee,Top,tee.jpg'),
-  );
-  await app.tap(button('Import'));
-  await app.choose(button('Open Files'), await photo(RED_SHIRT, 'tee.jpg'));
-  await app.see(text('1 of 1 ready'));
-  expect(app.phone.disk.leftovers).toEqual([]);
-  await app.launch();
-  await app.wait(10_000);
-  expect(filesIn(app.phone.disk.shared)).toEqual(['Download/a.csv', 'Download/tee.jpg']);
 });

@@ -1,8 +1,8 @@
-import { join } from 'node:path';
+import { join, relative } from 'node:path';
 
 import { filesIn } from '../../../scripts/project';
 import type { PhoneApp } from '../driver/phoneApp';
-import { addByForm, BLUE_PANTS, GALLERY, photo, start } from '../driver/steps';
+import { addByForm, BLUE_PANTS, GALLERY, photo, start, textFile } from '../driver/steps';
 import { button, checked, radio, tile } from '../driver/targets';
 import { expect, phoneTest as test } from '../driver/test';
 
@@ -28,15 +28,22 @@ test('a process killed between a photo and its row leaves nothing of that item',
   expect(photoFiles(app)).toEqual(before);
 });
 
-test('the picker’s copies that a killed process left are deleted at the next launch', async ({
+test('the next launch deletes the copies that a killed process left, and nothing else', async ({
   app,
 }) => {
+  const { disk, loop } = app.phone;
+  const other = disk.put(join(disk.temporary, 'other.dat'), Buffer.from('Not a copy'));
   await start(app);
   await app.tap(button('Add many'));
-  await app.tap(GALLERY);
-  (await app.leave('gallery')).choose([await photo()], { copyingMs: 5000 });
-  expect(app.phone.disk.leftovers).not.toEqual([]);
+  await app.choose(GALLERY, await photo());
+  const isHalfPrepared = () => disk.leftovers.some((file) => file.includes('ImageManipulator'));
+  await loop.advance(1000, isHalfPrepared);
+  expect(isHalfPrepared()).toBe(true);
+
+  await app.launch();
+  await app.tap(button('Settings'));
+  await app.choose(button('Import backup'), textFile('backup.zip', 'Never read'));
   await app.launch();
   await app.wait(10_000);
-  expect(app.phone.disk.leftovers).toEqual([]);
+  expect(disk.leftovers).toEqual([relative(disk.container, other)]);
 });

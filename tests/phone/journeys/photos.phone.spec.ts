@@ -1,13 +1,15 @@
 import {
   cutOutPng,
   describeJpeg,
+  firstHalf,
+  heicShell,
   locatedJpeg,
   orientedJpeg,
   quartered,
   UPRIGHT,
 } from '../../support/photos';
 import type { PhoneApp } from '../driver/phoneApp';
-import { addByForm, BLUE_PANTS, GALLERY, photo, RED_SHIRT, start, textFile } from '../driver/steps';
+import { addByForm, BLUE_PANTS, GALLERY, photo, RED_SHIRT, start } from '../driver/steps';
 import { alert, button, heading, link, radio, text, tile, waiting } from '../driver/targets';
 import { expect, phoneTest as test } from '../driver/test';
 
@@ -37,13 +39,16 @@ test('a camera’s photo is stored upright at 1600 and 300 pixels, and no copy i
   expect(await describeJpeg(full)).toMatchObject({ size: [1200, 1600], corners: UPRIGHT });
   await app.tap(button('Back'));
   const thumb = await app.photoIn(tile());
-  expect(await describeJpeg(thumb)).toMatchObject({ size: [300, 400], corners: UPRIGHT });
+  expect(await describeJpeg(thumb)).toMatchObject({
+    size: [300, 400],
+    corners: UPRIGHT,
+    hasMetadata: false,
+  });
   expect(app.phone.disk.leftovers).toEqual([]);
+  expect(app.phone.liveBitmaps).toBe(0);
 });
 
-test('a photo loses its location, a cut-out lands on white, and other files are refused', async ({
-  app,
-}) => {
+test('a photo loses its location, and a cut-out lands on white', async ({ app }) => {
   await openForm(app);
   expect(await previewOf(app, await locatedJpeg())).toMatchObject({ hasMetadata: false });
   expect(await previewOf(app, await cutOutPng())).toMatchObject({
@@ -51,9 +56,30 @@ test('a photo loses its location, a cut-out lands on white, and other files are 
     center: 'black',
     corners: ['white', 'white', 'white', 'white'],
   });
-  await app.choose(GALLERY, textFile('notes.jpg', 'Buy socks'));
-  await app.see(alert(/not a readable photo/));
+});
+
+test('a photo that cannot be read is explained, and leaves nothing behind', async ({ app }) => {
+  const refuse = async (buffer: Buffer, reason: string) => {
+    await app.choose(GALLERY, { name: 'photo.jpg', buffer });
+    await app.see(alert(reason));
+  };
+  const jpeg = await quartered().jpeg().toBuffer();
+  await openForm(app);
+  await refuse(firstHalf(jpeg), 'is not a readable photo');
+  await refuse(await heicShell(), 'is in HEIC format');
+  app.phone.disk.isNearlyFull = true;
+  await refuse(jpeg, 'Storage is full');
+  await app.see(FORM_PHOTO, 0);
   expect(app.phone.disk.leftovers).toEqual([]);
+  expect(app.phone.liveBitmaps).toBe(0);
+});
+
+test('a double tap opens one picker, and its failure is explained', async ({ app }) => {
+  await openForm(app);
+  await app.doubleTap(GALLERY);
+  (await app.leave('gallery')).fail('Busy');
+  await app.see(alert('The gallery gave no photo. Busy'));
+  expect(app.phone.systemScreens).toEqual([]);
 });
 
 test('a photo is turned, and cropped by dragging a corner', async ({ app }) => {

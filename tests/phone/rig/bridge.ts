@@ -11,9 +11,11 @@ const PROBED_EVERYWHERE = ['then', 'toJSON', '$$typeof', '__esModule', 'default'
 export interface Contract {
   /** What the library's native side offers. */
   declared: ReadonlySet<string>;
+  /** Those of them that are read, not called. */
+  properties?: ReadonlySet<string>;
   /** Declared methods that change nothing a journey can see. */
   ignored?: readonly string[];
-  /** Undeclared names that the library's own JavaScript checks for, and does without. */
+  /** Names that the library's own JavaScript looks for, and does without. */
   probed?: readonly string[];
 }
 
@@ -51,7 +53,7 @@ export class Bridge {
    * `async` method does its work on a later turn, and asking for anything else fails the test.
    */
   expose<T extends object>(name: string, standIn: T, contract: Contract): T {
-    const { declared, ignored = [], probed = [] } = contract;
+    const { declared, properties, ignored = [], probed = [] } = contract;
     const members = standIn as Record<string, unknown>;
     for (const key of ignored) members[key] = () => undefined;
     for (const [key, { value }] of Object.entries(Object.getOwnPropertyDescriptors(members))) {
@@ -66,7 +68,9 @@ export class Bridge {
         if (typeof key === 'symbol' || key in inherited)
           return Reflect.get(inherited, key, receiver);
         if (probed.includes(key) || PROBED_EVERYWHERE.includes(key)) return undefined;
-        if (declared.has(key)) return () => this.fail(`${name}.${key} has no stand-in yet.`);
+        const lack = () => this.fail(`${name}.${key} has no stand-in yet.`);
+        // Libraries hold on to methods that they never call.
+        if (declared.has(key)) return properties?.has(key) ? lack() : lack;
         return this.fail(`The app used ${name}.${key}, which the library does not declare.`);
       },
     });

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { mkdirSync, mkdtempSync, renameSync, rmSync, writeFileSync } from 'node:fs';
+import { mkdirSync, mkdtempSync, renameSync, rmSync, utimesSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { dirname, join } from 'node:path';
 import { fileURLToPath, pathToFileURL } from 'node:url';
@@ -15,13 +15,6 @@ const PROVIDER = 'content://com.android.externalstorage.documents';
 
 export const fileUri = (path: string) => pathToFileURL(path).href;
 
-/** Writes a file and the folders above it, and gives its path. */
-export function putFile(path: string, bytes: Uint8Array): string {
-  mkdirSync(dirname(path), { recursive: true });
-  writeFileSync(path, bytes);
-  return path;
-}
-
 /** A phone's storage, in a real temporary folder. */
 export class Disk {
   private readonly root = mkdtempSync(join(tmpdir(), 'wardrobe-phone-'));
@@ -29,8 +22,13 @@ export class Disk {
   readonly shared = join(this.root, 'shared');
   /** Everything that belongs to the app. */
   container = join(this.root, randomUUID().toUpperCase());
+  /** The image manipulator then cuts its files short without an error, as it does on Android. */
+  isNearlyFull = false;
 
-  constructor(private readonly platform: Platform) {
+  constructor(
+    private readonly platform: Platform,
+    private readonly clock: { now: number },
+  ) {
     for (const path of [this.shared, this.documents, this.cache, this.temporary]) {
       mkdirSync(path, { recursive: true });
     }
@@ -54,6 +52,19 @@ export class Disk {
     return filesIn(this.container).filter(
       (file) => !file.startsWith(documents) && !file.includes('ExponentAsset-'),
     );
+  }
+
+  /** Writes a file and the folders above it, and gives its path. */
+  put(path: string, bytes: Uint8Array): string {
+    mkdirSync(dirname(path), { recursive: true });
+    writeFileSync(path, bytes);
+    this.touch(path);
+    return path;
+  }
+
+  /** Dates a change by the phone's clock. */
+  touch(path: string): void {
+    utimesSync(path, new Date(this.clock.now), new Date(this.clock.now));
   }
 
   /** iOS does this when it updates an app. */

@@ -34,7 +34,7 @@ export class SharedObject extends EventEmitter {
 class SharedRef extends SharedObject {}
 class NativeModule extends EventEmitter {}
 
-interface Definition extends Omit<Contract, 'declared'> {
+interface Definition extends Pick<Contract, 'ignored' | 'probed'> {
   /** The package whose Swift or Kotlin declares the module, from the project's root. */
   folder: string;
   members?: object;
@@ -44,11 +44,10 @@ interface Definition extends Omit<Contract, 'declared'> {
 
 export function expoModule(app: AppProcess, definition: Definition): EventEmitter {
   const { folder, members = {}, classes = [], ignored, probed } = definition;
-  const declared = expoDefinition(folder, app.phone.platform);
-  for (const { name, prototype } of classes)
-    app.bridge.expose(name, prototype, { declared, probed });
+  const contract = { ...expoDefinition(folder, app.phone.platform), probed };
+  for (const { name, prototype } of classes) app.bridge.expose(name, prototype, contract);
   const module = Object.assign(new NativeModule(), members);
-  return app.bridge.expose(folder.split('/').at(-1)!, module, { declared, ignored, probed });
+  return app.bridge.expose(folder.split('/').at(-1)!, module, { ...contract, ignored });
 }
 
 /** The `expo` global that expo-modules-core installs. */

@@ -9,8 +9,7 @@ export function hybridObject<T extends object>(
   [library, name]: [library: string, name: string],
   members: T,
 ): T {
-  const declared = new Set([...nitroSpec(library, name), 'dispose']);
-  return bridge.expose(name, members, { declared });
+  return bridge.expose(name, members, nitroSpec(library, name));
 }
 
 export function installNitro({ realm }: AppProcess, objects: Record<string, unknown>): void {

@@ -22,6 +22,8 @@ export class Phone {
   readonly faults: string[] = [];
   /** Addresses that the app handed to the system. Its page in Settings is `app-settings:`. */
   readonly openedLinks: string[] = [];
+  /** How many decoded images the app has not yet disposed of. */
+  liveBitmaps = 0;
   camera: 'granted' | 'denied' | 'blocked' | 'unavailable' = 'granted';
   appState: 'active' | 'background' = 'active';
   /** The last one is in front. */
@@ -33,8 +35,8 @@ export class Phone {
     now = START,
   ) {
     this.bundle = phoneBundle(platform);
-    this.disk = new Disk(platform);
     this.loop = new EventLoop(now);
+    this.disk = new Disk(platform, this.loop);
     this.store = new FakeIap(platform);
   }
 
@@ -57,6 +59,7 @@ export class Phone {
   kill(): void {
     this.running?.end();
     this.running = null;
+    this.liveBitmaps = 0;
     this.loop.clear();
     this.store.quit();
   }

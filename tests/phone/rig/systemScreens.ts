@@ -14,7 +14,10 @@ export interface GalleryChoice {
 interface Answers {
   alert: { text: string; buttons: { label: string; press(): void }[] };
   camera: { shoot(jpeg: Buffer): void };
-  gallery: { choose(photos: UserFile[], choice?: GalleryChoice): void };
+  gallery: {
+    choose(photos: UserFile[], choice?: GalleryChoice): void;
+    fail(message: string): void;
+  };
   files: { choose(files: UserFile[]): void };
   /** Gives the chosen folder's path. */
   folder: { choose(): string };

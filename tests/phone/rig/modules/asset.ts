@@ -3,7 +3,7 @@ import { basename, join, parse } from 'node:path';
 
 import { filesIn } from '../../../../scripts/project';
 import type { AppProcess } from '../appProcess';
-import { fileUri, putFile } from '../disk';
+import { fileUri } from '../disk';
 import { expoModule } from '../expo';
 import type { Phone } from '../phone';
 
@@ -20,7 +20,7 @@ export function ExpoAsset(app: AppProcess) {
     const resource = bundledPath(app.phone, uri);
     if (!resource) return fileUri(app.phone.disk.pathOf(uri));
     const copy = join(app.phone.disk.cache, `ExponentAsset-${basename(resource)}`);
-    return fileUri(putFile(copy, readFileSync(resource)));
+    return fileUri(app.phone.disk.put(copy, readFileSync(resource)));
   }
   return expoModule(app, { folder: 'node_modules/expo-asset', members: { downloadAsync } });
 }

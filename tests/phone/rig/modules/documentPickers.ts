@@ -1,7 +1,6 @@
 import { mkdirSync } from 'node:fs';
 import { join } from 'node:path';
 
-import { putFile } from '../disk';
 import type { Phone } from '../phone';
 import type { UserFile } from '../systemScreens';
 
@@ -14,9 +13,11 @@ export function documentPickers(phone: Phone) {
 
   /** iOS hands over a copy. Android hands over the user's own document. */
   function handOver({ name, buffer }: UserFile) {
-    const own = putFile(join(downloads, name), buffer);
+    const own = disk.put(join(downloads, name), buffer);
     const inbox = join(disk.temporary, 'app.wardrobeinventory-Inbox');
-    return { uri: disk.uriOf(phone.platform === 'ios' ? putFile(join(inbox, name), buffer) : own) };
+    return {
+      uri: disk.uriOf(phone.platform === 'ios' ? disk.put(join(inbox, name), buffer) : own),
+    };
   }
 
   return {

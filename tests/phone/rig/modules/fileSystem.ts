@@ -22,11 +22,13 @@ export function FileSystem(app: AppProcess) {
   app.cleanups.push(() => descriptors.forEach((descriptor) => fs.closeSync(descriptor)));
 
   class FileSystemFileHandle extends SharedObject {
+    #path: string;
     #descriptor: number;
     offset = 0;
 
     constructor(path: string, mode: string) {
       super();
+      this.#path = path;
       this.#descriptor = fs.openSync(path, mode === 'r' ? 'r' : 'r+');
       descriptors.add(this.#descriptor);
     }
@@ -44,6 +46,7 @@ export function FileSystem(app: AppProcess) {
 
     async writeBytes(bytes: Uint8Array) {
       this.offset += fs.writeSync(this.#descriptor, bytes, 0, bytes.length, this.offset);
+      disk.touch(this.#path);
     }
 
     close() {
@@ -80,6 +83,7 @@ export function FileSystem(app: AppProcess) {
     create({ intermediates, overwrite }: CreateOptions = {}) {
       if (intermediates) fs.mkdirSync(dirname(pathOf(this)), { recursive: true });
       fs.writeFileSync(pathOf(this), '', { flag: overwrite ? 'w' : 'wx' });
+      disk.touch(pathOf(this));
     }
 
     delete() {
@@ -100,6 +104,7 @@ export function FileSystem(app: AppProcess) {
 
     async write(content: string | Uint8Array) {
       fs.writeFileSync(pathOf(this), content);
+      disk.touch(pathOf(this));
     }
 
     async copy(to: FileSystemFile | FileSystemDirectory) {

@@ -5,7 +5,7 @@ import { join } from 'node:path';
 import sharp from 'sharp';
 
 import type { AppProcess } from '../appProcess';
-import { fileUri, putFile } from '../disk';
+import { fileUri } from '../disk';
 import { expoModule, SharedObject } from '../expo';
 import { bitmapOf, drawing, type Bitmap } from './bitmap';
 
@@ -36,9 +36,9 @@ export function ExpoImageManipulator(app: AppProcess) {
     async saveAsync({ format, compress }: { format: 'jpeg' | 'png'; compress: number }) {
       const options = format === 'jpeg' ? { quality: compress * 100 } : {};
       const bytes = await drawing(this.#bitmap).toFormat(format, options).toBuffer();
-      const path = putFile(
+      const path = disk.put(
         join(disk.cache, 'ImageManipulator', `${randomUUID()}.${format}`),
-        bytes,
+        disk.isNearlyFull ? bytes.subarray(0, bytes.length >> 1) : bytes,
       );
       return { uri: fileUri(path), width: this.width, height: this.height };
     }

@@ -5,7 +5,7 @@ import { basename, extname, join } from 'node:path';
 
 import type { AppProcess } from '../appProcess';
 import { turboSpec } from '../declarations';
-import { fileUri, putFile } from '../disk';
+import { fileUri } from '../disk';
 import type { UserFile } from '../systemScreens';
 
 type Answer = (response: object) => void;
@@ -27,10 +27,10 @@ export function ImagePicker({ bridge, phone }: AppProcess) {
   function copyOf({ name, buffer }: UserFile, index: number, isDownloaded: boolean) {
     const extension = extname(name) === '.png' ? '.png' : '.jpg';
     const path = newPath(extension);
-    if (isDownloaded) putFile(path, buffer);
+    if (isDownloaded) phone.disk.put(path, buffer);
     if (isIos) return { uri: fileUri(path), fileName: basename(path) };
     // Android copies each photo a second time, and the system's picker hides its name.
-    putFile(newPath(extension), buffer);
+    phone.disk.put(newPath(extension), buffer);
     return { uri: fileUri(path), fileName: `${FIRST_MEDIA_ID + index}${extension}` };
   }
 
@@ -38,12 +38,12 @@ export function ImagePicker({ bridge, phone }: AppProcess) {
     launchCamera(_options: object, callback: Answer) {
       answer = callback;
       const path = newPath('.jpg');
-      if (!isIos) putFile(path, Buffer.alloc(0));
+      if (!isIos) phone.disk.put(path, Buffer.alloc(0));
       phone.show({
         kind: 'camera',
         shoot(jpeg) {
           // Android's camera app writes the file even if this process has ended.
-          putFile(path, jpeg);
+          phone.disk.put(path, jpeg);
           reply({ assets: [{ uri: fileUri(path), fileName: basename(path) }] });
         },
         cancel() {
@@ -66,6 +66,7 @@ export function ImagePicker({ bridge, phone }: AppProcess) {
           );
           phone.loop.post(() => reply({ assets }), copyingMs);
         },
+        fail: (errorMessage) => reply({ errorCode: 'others', errorMessage }),
         cancel: () => reply({ didCancel: true }),
       });
     },

@@ -20,6 +20,7 @@ export function ImageFactory(app: AppProcess) {
   async function imageOf(source: Sharp): Promise<Image> {
     const image = new Image();
     bitmaps.set(image, await bitmapOf(source));
+    app.phone.liveBitmaps++;
     return image;
   }
 
@@ -64,13 +65,17 @@ export function ImageFactory(app: AppProcess) {
       return { buffer: bytes.buffer, width, height, pixelFormat };
     }
 
+    /** It adds EXIF of its own, as iOS does. */
     async toEncodedImageDataAsync(imageFormat: 'jpg' | 'png', quality: number) {
-      const bytes = await draw(this).toFormat(imageFormat === 'jpg' ? 'jpeg' : 'png', { quality }).toBuffer();
+      const bytes = await draw(this)
+        .withExif({ IFD0: { Software: 'ImageIO' } })
+        .toFormat(imageFormat === 'jpg' ? 'jpeg' : 'png', { quality })
+        .toBuffer();
       return { buffer: arrayBufferOf(bytes), width: this.width, height: this.height, imageFormat };
     }
 
     dispose() {
-      bitmaps.delete(this);
+      if (bitmaps.delete(this)) app.phone.liveBitmaps--;
     }
   }
 

@@ -5,7 +5,7 @@ import type { Page } from '@playwright/test';
 import { exportBytes } from '../tests/support/backups';
 import { paddedPhoto } from '../tests/support/smallPhoto';
 import { addItem, testStore } from '../tests/support/testStore';
-import { button, chooseFiles, expect, field, photoFile, radio, test } from './support/app';
+import { button, chooseFiles, expect, field, photoFile, radio, test, tiles } from './support/app';
 import { chooseBackup, seed, seedItem } from './support/seed';
 import {
   countPhotoFiles,
@@ -59,7 +59,14 @@ test('closing the page between a save’s two photo files leaves the old wardrob
   await stallPhotosAfter(page, 1);
   await button(page, 'Save').click();
   await expect.poll(() => countPhotoFiles(page)).toBe(3);
-  expect(await stateOf(await reopened(page))).toEqual(old);
+
+  const next = await reopened(page);
+  await next.goto('/');
+  await expect(field(next, 'Name')).toHaveValue('New coat');
+  await button(next, 'Back').click();
+  await button(next, 'Discard').click();
+  await expect(tiles(next)).toHaveCount(1);
+  expect(await stateOf(next)).toEqual(old);
 });
 
 test('closing the page among a restore’s photos leaves the old wardrobe', async ({ page }) => {

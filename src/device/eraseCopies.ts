@@ -1,11 +1,15 @@
 import { UnfinishedDeletion } from '@/data/deleteAllData';
 
 import { deleteOtherDatabases } from './database';
+import { eraseExports } from './files';
 import { sweepLeftovers } from './launch';
 
 /** The rest of "Delete all data": what the device keeps besides the store. */
 export async function eraseCopies(): Promise<void> {
-  const outcomes = await Promise.allSettled([deleteOtherDatabases(), sweepLeftovers()]);
+  const outcomes = await Promise.allSettled([
+    deleteOtherDatabases(),
+    sweepLeftovers().finally(eraseExports),
+  ]);
   const failure = outcomes.find((outcome) => outcome.status === 'rejected');
   if (failure) throw new UnfinishedDeletion('some old copies of it', failure.reason);
 }

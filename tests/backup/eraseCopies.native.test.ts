@@ -1,13 +1,16 @@
 import { deleteOtherDatabases } from '@/device/database';
 import { eraseCopies } from '@/device/eraseCopies';
+import { eraseExports } from '@/device/files';
 import { sweepLeftovers } from '@/device/launch';
 
 jest.mock('@/device/database', () => ({ deleteOtherDatabases: jest.fn() }));
-jest.mock('@/device/launch', () => ({ sweepLeftovers: jest.fn() }));
+jest.mock('@/device/files', () => ({ eraseExports: jest.fn() }));
+jest.mock('@/device/launch', () => ({ sweepLeftovers: jest.fn(async () => undefined) }));
 
 test.each([
   ['an old database', deleteOtherDatabases, sweepLeftovers],
-  ['a temporary file', sweepLeftovers, deleteOtherDatabases],
+  ['a temporary file', sweepLeftovers, eraseExports],
+  ['an export', eraseExports, deleteOtherDatabases],
 ])('%s that cannot be erased is reported, and the rest still goes', async (_, failing, other) => {
   jest.clearAllMocks();
   jest.mocked(failing).mockRejectedValueOnce(new Error('busy'));

@@ -20,11 +20,7 @@ module.exports = {
       preset: 'jest-expo/ios',
       transform: { '\\.mjs$': '@swc/jest' },
       testMatch: ['<rootDir>/tests/**/*.native.test.ts?(x)'],
-      moduleNameMapper: {
-        ...alias,
-        '^lucide-react-native/icons/(.*)$':
-          '<rootDir>/node_modules/lucide-react-native/dist/cjs/icons/$1.js',
-      },
+      moduleNameMapper: alias,
       transformIgnorePatterns: [
         `/node_modules/(?!(${esmOnly}|react-native.*|@react-native.*|expo.*|@expo.*|@shopify|standard-navigation)/)`,
       ],

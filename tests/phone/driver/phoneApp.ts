@@ -170,13 +170,13 @@ export class PhoneApp implements App {
     });
   }
 
-  async touch(spot: Point | (() => void), holdMs = PRESS_MS): Promise<void> {
+  async touch(spot: Point | (() => void)): Promise<void> {
     if (typeof spot === 'function') return spot();
     const { loop, app, systemScreens } = this.phone;
     const view = systemScreens.length > 0 ? null : viewAt(app.views, spot);
     if (!view) return;
     sendTouch(app.views, view, 'Start', spot, loop.now);
-    await this.wait(holdMs);
+    await this.wait(PRESS_MS);
     sendTouch(app.views, view, 'End', spot, loop.now);
   }
 

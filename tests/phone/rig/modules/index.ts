@@ -3,22 +3,29 @@ import type { AppProcess } from '../appProcess';
 import * as alerts from './alerts';
 import { NativeAnimatedModule } from './animated';
 import { ExpoAsset } from './asset';
+import { ExponentConstants } from './constants';
+import { ExpoCrypto, ExpoCryptoAES } from './crypto';
 import * as datePicker from './datePicker';
 import { NativeDOMCxx } from './dom';
-import * as expoBasics from './expoBasics';
 import { NativeReactNativeFeatureFlagsCxx } from './featureFlags';
 import { FileFlush } from './fileFlush';
 import { FileSystem } from './fileSystem';
+import { ExpoFontLoader } from './font';
 import { RNGestureHandlerModule } from './gestureHandler';
+import { ExpoGlassEffect } from './glassEffect';
+import { ExpoHaptics } from './haptics';
 import { ExpoIap } from './iap';
+import { ExpoImage } from './image';
 import { ExpoImageManipulator } from './imageManipulator';
 import { ImagePicker } from './imagePicker';
 import { ExpoLinking, IntentAndroid, LinkingManager } from './linking';
+import { ExpoLocalization } from './localization';
 import * as nitroImage from './nitroImage';
 import { RNPermissions } from './permissions';
 import * as reactNative from './reactNative';
 import { RNCSafeAreaContext } from './safeArea';
 import { ExpoSharing } from './sharing';
+import { ExpoSplashScreen } from './splashScreen';
 import { ExpoSQLite } from './sqlite';
 import * as tflite from './tflite';
 
@@ -41,12 +48,20 @@ export const TURBO_MODULES: StandIns = {
 };
 
 export const EXPO_MODULES: StandIns = {
-  ...expoBasics,
   ExpoAsset,
+  ExpoCrypto,
+  ExpoCryptoAES,
+  ExpoFontLoader,
+  ExpoGlassEffect,
+  ExpoHaptics,
   ExpoIap,
+  ExpoImage,
   ExpoImageManipulator,
   ExpoLinking,
+  ExpoLocalization,
+  ExponentConstants,
   ExpoSharing,
+  ExpoSplashScreen,
   ExpoSQLite,
   FileFlush,
   FileSystem,

@@ -37,7 +37,7 @@ export function viewAt(views: ViewTree, point: Point): View | null {
 export function sendTouch(
   views: ViewTree,
   view: View,
-  phase: 'Start' | 'Move' | 'End',
+  phase: 'Start' | 'End',
   { x, y }: Point,
   timestamp: number,
 ): void {

@@ -1,113 +1,105 @@
-"""One residual network with heads for kind, orientation, mask and look-alike descriptor."""
+"""The whole of garments.tflite, from a photo's bytes to one row of numbers."""
+
+from typing import NamedTuple
 
 import torch
 import torch.nn.functional as F
-from torch import nn
+from torch import Tensor, nn
 
-from dataset import COLORS, KIND_TO_CATEGORY, KINDS
+from backbone import WIDTH, Backbone, to_image
+from cutter import in_rgb
+from heads import ColorHead, Gate
+from masks import Decoder, patches_of
+from names import DATA_SET_KINDS, LEARNED_KINDS
+from outline import measures, without_specks
+from silhouette import Silhouette, close_up
 
-INPUT_SIZE = 128
-
-
-def conv(inputs, outputs, kernel=3, stride=1):
-    return nn.Sequential(
-        nn.Conv2d(inputs, outputs, kernel, stride, kernel // 2, bias=False), nn.BatchNorm2d(outputs)
-    )
-
-
-class Block(nn.Module):
-    def __init__(self, width):
-        super().__init__()
-        self.first, self.second = conv(width, width), conv(width, width)
-        nn.init.constant_(self.second[1].weight, 0.2)
-
-    def forward(self, x):
-        return self.second(self.first(x).relu_()).add_(x).relu_()
+LOOK_LENGTH, SHAPE_LENGTH = 128, 96
+# How much each of the two opinions on the kind counts.
+BACKBONE_WEIGHT, SILHOUETTE_WEIGHT = 0.75, 0.6
+LEAST_AREA = 0.02
+FIRST_GROUPS = [
+    next(at for at, kinds in enumerate(DATA_SET_KINDS.values()) if kind in kinds)
+    for kind in LEARNED_KINDS
+]
+GROUP_OF_KIND = F.one_hot(torch.tensor(FIRST_GROUPS), len(DATA_SET_KINDS)).float()
 
 
-class Stage(nn.Module):
-    def __init__(self, inputs, width, depth):
-        super().__init__()
-        self.down = conv(inputs, width, stride=2)
-        self.blocks = nn.Sequential(*(Block(width) for _ in range(depth)))
+class Garment(NamedTuple):
+    """What the heads read, once the mask has told garment from floor."""
 
-    def forward(self, x):
-        return self.blocks(self.down(x).relu_())
+    summary: Tensor
+    # The mean of the garment's patches at each tapped depth.
+    fabric: Tensor
+    colors: Tensor
+    shares: Tensor
+
+    def for_kind(self) -> Tensor:
+        return torch.cat([self.summary, self.fabric[:, -WIDTH:]], 1)
+
+    def for_color(self) -> Tensor:
+        return self.fabric[:, : 2 * WIDTH]
+
+    def for_look(self, votes: Tensor) -> Tensor:
+        return torch.cat([self.fabric, (votes + 1e-3).sqrt()], 1)
+
+
+def garment_in(image: Tensor, summary: Tensor, patches: Tensor, mask: Tensor) -> Garment:
+    weights = F.avg_pool2d(mask, 8).flatten(1).square() + 1e-4
+    fabric = ((weights / weights.sum(1, keepdim=True))[:, None] @ patches)[:, 0]
+    colors = F.avg_pool2d(image, 4).flatten(2).transpose(1, 2)
+    return Garment(summary, fabric, colors, F.avg_pool2d(mask, 2).flatten(1))
+
+
+def silhouette_of(image: Tensor, mask: Tensor, aspect: Tensor) -> Tensor:
+    return close_up(F.avg_pool2d(image, 2).mean(1, keepdim=True), mask, aspect)
+
+
+def kind_odds(by_backbone: Tensor, by_silhouette: Tensor) -> Tensor:
+    shape = F.linear(by_silhouette, GROUP_OF_KIND)
+    return (BACKBONE_WEIGHT * by_backbone + SILHOUETTE_WEIGHT * shape).softmax(1)
+
+
+class Heads(NamedTuple):
+    gate: Gate
+    kinds: nn.Module
+    colors: ColorHead
+    patterns: nn.Module
+    look: nn.Module
+    shape: nn.Module
 
 
 class Network(nn.Module):
-    """export.py repeats `forward` in LiteRT's operators."""
-
-    def __init__(self):
+    def __init__(
+        self, backbone: Backbone, decoder: Decoder, silhouette: Silhouette, heads: Heads
+    ) -> None:
         super().__init__()
-        self.stem = conv(3, 16, stride=2)
-        self.stages = nn.ModuleList([Stage(16, 32, 1), Stage(32, 64, 1), Stage(64, 128, 2), Stage(128, 192, 1)])
-        self.top = conv(192, 48, 1)
-        self.laterals = nn.ModuleList([conv(128, 48, 1), conv(64, 32, 1), conv(32, 16, 1)])
-        self.merges = nn.ModuleList([conv(48, 32), conv(32, 16), conv(16, 16)])
-        self.mask = nn.Conv2d(16, 4, 3, padding=1)
-        self.kind = nn.Linear(192, len(KINDS))
-        self.turn = nn.Linear(192, 4)
-        self.hidden = nn.Sequential(nn.Linear(64 + 128 + 192, 256, bias=False), nn.BatchNorm1d(256))
-        self.look = nn.Linear(256, 128)
+        self.backbone, self.decoder, self.silhouette = backbone, decoder, silhouette
+        self.gate, self.kinds, self.colors, self.patterns, self.look, self.shape = heads
 
-    def forward(self, image):
-        x = self.stem(image * 2 - 1).relu_()
-        maps = []
-        for stage in self.stages:
-            x = stage(x)
-            maps.append(x)
-        shape = x.mean((2, 3))
-
-        x = self.top(x)
-        for lateral, merge, skip in zip(self.laterals, self.merges, maps[2::-1]):
-            x = merge((F.interpolate(x, scale_factor=2, mode="bilinear") + lateral(skip)).relu_()).relu_()
-        mask = F.pixel_shuffle(self.mask(x), 2)
-
-        # Pooling under the mask keeps the background's color and texture out of the descriptor.
-        garment = mask.detach().sigmoid()
-        pooled = []
-        for features, stride in ((maps[1], 4), (maps[2], 8)):
-            weight = F.avg_pool2d(garment, stride)
-            pooled.append((features * weight).mean((2, 3)) / (weight.mean((2, 3)) + 0.01))
-        look = self.look(self.hidden(torch.cat([*pooled, shape], 1)).relu_())
-        kind = self.kind(F.dropout(shape, 0.15, self.training))
-        return {"kind": kind, "turn": self.turn(shape), "mask": mask, "look": look, "shape": shape}
-
-
-def load_network(checkpoint):
-    network = Network().eval()
-    network.load_state_dict(torch.load(checkpoint)["average"])
-    return network
-
-
-def kind_loss(logits, kinds):
-    """`kinds` holds each view's shares of the kinds. A wrong category costs extra."""
-    categories = (logits.softmax(1) @ KIND_TO_CATEGORY + 1e-6).log()
-    wrong_category = -(kinds @ KIND_TO_CATEGORY * categories).sum(1).mean()
-    return F.cross_entropy(logits, kinds, label_smoothing=0.1) + 0.5 * wrong_category
-
-
-class ColorNamer(nn.Module):
-    """Names the color from raw pixels, since dyeing teaches `Network` to ignore it.
-
-    The surroundings are an input too: they show the light that the photo was taken in.
-    """
-
-    # Brightness and two opponent axes, the latter magnified because dull colors differ little.
-    AXES = torch.tensor([[0.6, 1.1, 0.3], [4, -4, 0], [2, 2, -4]])
-
-    def __init__(self):
-        super().__init__()
-        self.pixel = nn.Sequential(nn.Linear(3, 32), nn.ReLU(), nn.Linear(32, 32), nn.ReLU())
-        self.around = nn.Linear(32, 8)
-        self.hidden = nn.Linear(32 + 8, 64)
-        self.name = nn.Linear(64, len(COLORS))
-
-    def forward(self, pixels, garment):
-        """`pixels` is batch x n x 3, from -1 to 1, and `garment` is their mask, batch x n x 1."""
-        features = self.pixel(pixels @ self.AXES.T)
-        inner = garment * garment
-        inside = (features * inner).mean(1) / (inner.mean(1) + 0.01)
-        outside = (features * (1 - garment)).mean(1) / ((1 - garment).mean(1) + 0.01)
-        return self.name(self.hidden(torch.cat([inside, self.around(outside)], 1)).relu())
+    def forward(self, pixels: Tensor, settings: Tensor) -> Tensor:
+        """`readOutput` in src/domain/recognition/network.ts takes the row apart."""
+        picker, aspect = settings.split((12, 1))
+        image = to_image(in_rgb(pixels, picker))
+        summary, taps = self.backbone(image)
+        patches = patches_of(taps)
+        odds = without_specks(self.decoder(image, patches)[-1])
+        mask = odds.sigmoid()
+        garment = garment_in(image, summary, patches, mask)
+        learned, borrowed = self.gate(summary)
+        shape = self.silhouette(silhouette_of(image, mask, aspect))
+        votes = self.colors.votes(garment.colors, garment.shares)
+        outline = measures(odds)
+        # A bare bedspread can pass for a scarf, but gives an empty mask.
+        present = 0.3 + 0.7 * (outline[:, :1] / LEAST_AREA).clamp(max=1)
+        parts = [
+            present * learned * kind_odds(self.kinds(garment.for_kind()), shape),
+            present * borrowed,
+            self.colors(votes, garment.for_color()).softmax(1),
+            self.patterns(garment.fabric).softmax(1),
+            self.look(garment.for_look(votes)),
+            self.shape(summary),
+            outline,
+            odds.flatten(1),
+        ]
+        return torch.cat(parts, 1)

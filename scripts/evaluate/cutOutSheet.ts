@@ -6,34 +6,30 @@ import type { Recognizer } from '@/data/ports/recognizer';
 
 import type { Seen } from './measures';
 
-const TILE = { width: 118, height: 148 };
+const TILE = { width: 136, height: 170 };
 const COLUMNS = 10;
-const PHOTOS = 100;
+const PHOTOS = 150;
 
-/** Draws the cut-outs of the first 100 photos at tile size, to be judged by eye. A refused one is black. */
+/** Draws the first photos' cut-outs at tile size, to be judged by eye. A refused one leaves a gap. */
 export async function writeCutOutSheet(
   recognizer: Recognizer,
   seen: Seen[],
   file: string,
 ): Promise<void> {
+  const photos = seen.slice(0, PHOTOS);
   const tiles = [];
-  for (const [index, photo] of seen.slice(0, PHOTOS).entries()) {
-    const cutOut = await recognizer.cutOut({
-      thumb: photo.thumb,
-      full: await readFile(photo.file),
-    });
-    if (cutOut === null) continue;
+  for (const [index, { file: photo, outline }] of photos.entries()) {
+    if (!outline) continue;
+    const cutOut = await recognizer.liftOut(await readFile(photo), outline);
     tiles.push({
-      input: await sharp(cutOut)
-        .resize(TILE.width - 2, TILE.height - 2)
-        .png()
-        .toBuffer(),
+      input: await sharp(cutOut).resize(TILE).toBuffer(),
       left: (index % COLUMNS) * TILE.width,
       top: Math.floor(index / COLUMNS) * TILE.height,
     });
   }
-  const size = { width: TILE.width * COLUMNS, height: (TILE.height * PHOTOS) / COLUMNS };
-  await sharp({ create: { ...size, channels: 3, background: 'black' } })
+  const rows = Math.ceil(photos.length / COLUMNS);
+  const size = { width: TILE.width * COLUMNS, height: TILE.height * rows };
+  await sharp({ create: { ...size, channels: 3, background: '#eae7e2' } })
     .composite(tiles)
     .toFile(file);
 }

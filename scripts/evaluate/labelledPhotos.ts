@@ -12,23 +12,26 @@ export type Split = (typeof SPLITS)[number];
 export interface LabelledPhoto {
   id: string;
   photographer: string;
+  /** The data set's own kind or, for shoes, their type. Empty if it has none. */
   kind: string;
-  category: Category;
+  /** "none" marks a photo of nothing to wear. */
+  category: Category | 'none';
   /** The acceptable names, best first. Empty if the photo has no color label. */
   acceptableColors: string[];
+  acceptablePatterns: string[];
   file: string;
   maskFile: string | null;
 }
 
-type Row = Partial<Record<'id' | 'photographer' | 'kind' | 'category' | 'colors', string>>;
+type Row = Partial<Record<string, string>>;
 
-const TRAINING = path.join(__dirname, '../../training');
+const LABELS = path.join(__dirname, '../../training/labels');
 
 function readRows(file: string): Row[] {
   return Papa.parse<Row>(readFileSync(file, 'utf8'), { header: true, skipEmptyLines: true }).data;
 }
 
-/** The rule of `split_of` in training/dataset.py. */
+/** The rule of `split_of` in training/photos.py. */
 function splitOf(photographer: string, photoCount: number): Split {
   if (photoCount > 50) return 'train';
   const bucket = createHash('sha256').update(photographer).digest().readUint8();
@@ -38,23 +41,25 @@ function splitOf(photographer: string, photoCount: number): Split {
 export function readLabelledPhotos(folder: string): LabelledPhoto[] {
   const labels = path.join(folder, 'labels.csv');
   if (!existsSync(labels)) throw new Error(`${folder} has no labels.csv.`);
-  const moreColors = new Map(
-    readRows(path.join(TRAINING, 'more-colors.csv')).map((row) => [row.id, row.colors]),
-  );
+  const column = (file: string, name: string) =>
+    new Map(readRows(path.join(LABELS, file)).map((row) => [row.id, row[name]]));
+  const moreColors = column('colors.csv', 'colors');
+  const patterns = column('test-patterns.csv', 'patterns');
+  const names = (list = '') => list.split('|').filter(Boolean);
   return readRows(labels).map(({ id = '', photographer = '', kind = '', ...row }, index) => {
-    const category = CATEGORIES.find((name) => name === row.category);
+    const category = [...CATEGORIES, 'none' as const].find((name) => name === row.category);
     const file = path.join(folder, 'photos', `${id}.jpg`);
     const maskFile = path.join(folder, 'masks', `${id}.png`);
     const where = `Row ${index + 2} of labels.csv`;
     if (!category) throw new Error(`${where} has the unknown category "${row.category ?? ''}".`);
     if (!existsSync(file)) throw new Error(`${where} names a photo that is missing: ${file}`);
-    const acceptableColors = (row.colors || moreColors.get(id) || '').split('|').filter(Boolean);
     return {
       id,
       photographer,
-      kind,
+      kind: kind === 'shoes' ? (row.shoe_type ?? '') : kind,
       category,
-      acceptableColors,
+      acceptableColors: names(row.colors || moreColors.get(id)),
+      acceptablePatterns: names(patterns.get(id)),
       file,
       maskFile: existsSync(maskFile) ? maskFile : null,
     };

@@ -2,13 +2,15 @@ import type { Recognizer } from '@/data/ports/recognizer';
 import { CATEGORIES } from '@/domain/item';
 import type { Analysis } from '@/domain/recognition/analysis';
 import { closest } from '@/domain/recognition/descriptor';
-import { guess, type Example } from '@/domain/recognition/guess';
+import { guess, type Guess, type Ranked } from '@/domain/recognition/guess';
+import { broaderLabel, type KindLabel } from '@/domain/recognition/labels';
 
 import type { LabelledPhoto } from './labelledPhotos';
 import { crispMask, open, retake, thumbnail, type Random } from './retakes';
 
 export interface Seen extends LabelledPhoto, Analysis {
   thumb: Uint8Array;
+  guess: Guess;
 }
 
 /** One row of the table. */
@@ -19,8 +21,17 @@ export interface Measure {
 }
 
 const GALLERY = 400;
-const FILED_OTHERS = 40;
-const WARDROBES = 30;
+const WARDROBE = 60;
+
+/** The data set's name for each kind that it does not tell apart, or calls otherwise. */
+const IN_DATA_SET: Partial<Record<KindLabel, string>> = {
+  'tank top': 'undershirt',
+  'long-sleeve top': 'longsleeve',
+  jacket: 'outwear',
+  coat: 'outwear',
+  vest: 'outwear',
+  'baby bodysuit': 'body',
+};
 
 async function analyzed(recognizer: Recognizer, thumb: Uint8Array): Promise<Analysis> {
   const analysis = await recognizer.analyze(thumb);
@@ -32,35 +43,90 @@ export async function seeAll(recognizer: Recognizer, photos: LabelledPhoto[]): P
   const seen = [];
   for (const photo of photos) {
     const thumb = await thumbnail(open(photo));
-    seen.push({ ...photo, ...(await analyzed(recognizer, thumb)), thumb });
+    const analysis = await analyzed(recognizer, thumb);
+    seen.push({ ...photo, ...analysis, thumb, guess: guess(analysis, []) });
   }
   return seen;
 }
 
-export function categoryMeasures(seen: Seen[]): Measure[] {
-  const guesses = seen.map((photo) => {
-    const { choices, sure } = guess(photo, []).category;
-    return {
-      sure,
-      first: choices[0] === photo.category,
-      topTwo: choices.slice(0, 2).includes(photo.category),
-    };
-  });
+/** How often a field's first guess is right, how often it is sure, and how often right when sure. */
+function fieldMeasures<Name>(
+  field: string,
+  target: number,
+  cases: { ranked: Ranked<Name> | undefined; isRight: boolean }[],
+): Measure[] {
+  const sure = cases.filter(({ ranked }) => ranked?.sure);
   return [
-    { name: 'Category, first guess', outcomes: guesses.map((one) => one.first), target: 0.95 },
-    { name: 'Category, in the top two', outcomes: guesses.map((one) => one.topTwo), target: 0.98 },
-    { name: 'Category, marked unsure', outcomes: guesses.map((one) => !one.sure) },
+    { name: `${field}, first guess`, outcomes: cases.map((one) => one.isRight), target },
+    { name: `${field}, marked sure`, outcomes: cases.map((one) => one.ranked?.sure === true) },
+    { name: `${field}, right when sure`, outcomes: sure.map((one) => one.isRight) },
+  ];
+}
+
+const isFirst = (photo: Seen) => photo.guess.category.choices[0] === photo.category;
+
+export function categoryMeasures(all: Seen[]): Measure[] {
+  const seen = all.filter((photo) => photo.category !== 'none');
+  const cases = seen.map((photo) => ({ ranked: photo.guess.category, isRight: isFirst(photo) }));
+  const withWardrobe = (photo: Seen) => {
+    // The same photographer's floor and light would give the photo away.
+    const filed = seen
+      .filter((other) => other.photographer !== photo.photographer)
+      .slice(0, WARDROBE)
+      .flatMap(({ category, descriptor }) => (category === 'none' ? [] : { category, descriptor }));
+    return guess(photo, filed).category.choices[0] === photo.category;
+  };
+  return [
+    ...fieldMeasures('Category', 0.97, cases),
     {
-      name: 'Category, first guess when sure',
-      outcomes: guesses.filter((one) => one.sure).map((one) => one.first),
+      name: 'Category, in the top two',
+      outcomes: seen.map((photo) =>
+        photo.guess.category.choices.slice(0, 2).some((name) => name === photo.category),
+      ),
     },
+    { name: `Category, with ${WARDROBE} items filed`, outcomes: seen.map(withWardrobe) },
     ...CATEGORIES.map((category) => ({
       name: `Category, first guess for ${category}`,
-      outcomes: guesses
-        .filter((_, index) => seen[index]?.category === category)
-        .map((one) => one.first),
+      outcomes: seen.filter((photo) => photo.category === category).map(isFirst),
     })),
+    {
+      name: 'No garment, and no sure guess',
+      outcomes: all
+        .filter((photo) => photo.category === 'none')
+        .map((photo) => !photo.guess.category.sure),
+    },
   ];
+}
+
+export function kindMeasures(seen: Seen[]): Measure[] {
+  const cases = seen
+    .filter((photo) => photo.kind !== '')
+    .map(({ kind, kinds = {}, guess: { kind: ranked } }) => {
+      const isBodysuit = (kinds['baby bodysuit'] ?? 0) > (kinds.other ?? 0);
+      const first = ranked?.choices[0] ?? (isBodysuit ? 'baby bodysuit' : 'other');
+      const broad = broaderLabel(first) ?? first;
+      return { ranked, isRight: [first, IN_DATA_SET[broad] ?? broad].includes(kind) };
+    });
+  return fieldMeasures('Kind', 0.92, cases);
+}
+
+export function colorAndPatternMeasures(seen: Seen[]): Measure[] {
+  const cases = (acceptable: 'acceptableColors' | 'acceptablePatterns', of: 'color' | 'pattern') =>
+    seen
+      .filter((photo) => photo[acceptable].length > 0)
+      .map((photo) => {
+        const ranked: Ranked<string> | undefined = photo.guess[of];
+        return { ranked, isRight: photo[acceptable].includes(ranked?.choices[0] ?? '') };
+      });
+  return [
+    ...fieldMeasures('Color', 0.93, cases('acceptableColors', 'color')),
+    ...fieldMeasures('Pattern', 0.9, cases('acceptablePatterns', 'pattern')),
+  ];
+}
+
+export function cutOutMeasure(seen: Seen[]): Measure {
+  const garments = seen.filter((photo) => photo.category !== 'none');
+  return { name: 'Cut out', outcomes: garments.map((photo) => !!photo.outline), target: 0.92 };
 }
 
 export async function sidewaysMeasure(recognizer: Recognizer, seen: Seen[]): Promise<Measure> {
@@ -71,26 +137,7 @@ export async function sidewaysMeasure(recognizer: Recognizer, seen: Seen[]): Pro
       guess(await analyzed(recognizer, turned), []).category.choices[0] === photo.category,
     );
   }
-  return { name: 'Category, sideways photos', outcomes, target: 0.85 };
-}
-
-export function colorMeasures(seen: Seen[]): Measure[] {
-  const guesses = seen
-    .filter((photo) => photo.acceptableColors.length > 0)
-    .map((photo) => {
-      const { choices, sure } = guess(photo, []).color;
-      const acceptable = choices.map((color) => photo.acceptableColors.includes(color));
-      return { sure, first: acceptable[0] === true, topThree: acceptable.includes(true) };
-    });
-  return [
-    { name: 'Color, acceptable', outcomes: guesses.map((one) => one.first), target: 0.87 },
-    { name: 'Color, in the top three', outcomes: guesses.map((one) => one.topThree), target: 0.98 },
-    { name: 'Color, marked unsure', outcomes: guesses.map((one) => !one.sure) },
-    {
-      name: 'Color, acceptable when sure',
-      outcomes: guesses.filter((one) => one.sure).map((one) => one.first),
-    },
-  ];
+  return { name: 'Category, sideways photos', outcomes };
 }
 
 export async function lookAlikeMeasures(
@@ -114,50 +161,7 @@ export async function lookAlikeMeasures(
   }
   const name = `Same garment among ${gallery.length}`;
   return [
-    { name: `${name}, first`, outcomes: places.map((place) => place === 0), target: 0.9 },
-    { name: `${name}, in the top five`, outcomes: places.map((place) => place >= 0), target: 0.97 },
+    { name: `${name}, first`, outcomes: places.map((place) => place === 0) },
+    { name: `${name}, in the top five`, outcomes: places.map((place) => place >= 0) },
   ];
-}
-
-export async function cutOutMeasure(recognizer: Recognizer, seen: Seen[]): Promise<Measure> {
-  const outcomes = [];
-  for (const photo of seen) outcomes.push(await recognizer.canCutOut(photo.thumb));
-  return { name: 'Clean background offered', outcomes, target: 0.7 };
-}
-
-/**
- * Files a few photos of one kind as bags, in random wardrobes, and guesses the rest. No photo is
- * guessed from its own photographer's, whose floor and light would give it away.
- */
-export function newKindMeasures(seen: Seen[], kind: string, random: Random): Measure[] {
-  const pick = (photos: Seen[], count: number) =>
-    photos
-      .map((photo) => ({ photo, order: random() }))
-      .sort((a, b) => a.order - b.order)
-      .slice(0, count)
-      .map(({ photo }) => photo);
-  const ofKind = seen.filter((photo) => photo.kind === kind);
-  const others = seen.filter((photo) => photo.kind !== kind);
-  return [1, 3, 5].flatMap((count) => {
-    const found: Measure = { name: `New kind (${kind}) suggested, ${count} filed`, outcomes: [] };
-    const offered: Measure = { name: `New kind among the 3 choices, ${count} filed`, outcomes: [] };
-    const kept: Measure = { name: `Other kinds still right, ${count} filed`, outcomes: [] };
-    for (let round = 0; round < WARDROBES; round++) {
-      const filed: (Seen & Example)[] = [
-        ...pick(ofKind, count).map((photo) => ({ ...photo, category: 'bag' as const })),
-        ...pick(others, FILED_OTHERS),
-      ];
-      const isStranger = (photo: Seen) =>
-        filed.every((one) => one.photographer !== photo.photographer);
-      const choices = (photo: Seen) => guess(photo, filed).category.choices;
-      for (const names of ofKind.filter(isStranger).map(choices)) {
-        found.outcomes.push(names[0] === 'bag');
-        offered.outcomes.push(names.includes('bag'));
-      }
-      kept.outcomes.push(
-        ...others.filter(isStranger).map((photo) => choices(photo)[0] === photo.category),
-      );
-    }
-    return [found, offered, kept];
-  });
 }

@@ -7,16 +7,14 @@ import sharp from 'sharp';
 
 import type { Recognizer } from '@/data/ports/recognizer';
 import { createRecognizer } from '@/data/recognition/createRecognizer';
-import { loadWasmNetwork } from '@/device/recognition/liteRtWasm';
-import type { RunNetwork } from '@/domain/recognition/network';
-import type { Pixels } from '@/domain/recognition/pixels';
+import { loadWasmModel, startLiteRt } from '@/device/recognition/liteRtWasm';
+import type { RunModel } from '@/domain/recognition/network';
 
 const ROOT = path.join(__dirname, '../..');
 const RUNTIME = path.join(ROOT, 'node_modules/@litertjs/core/wasm/litert_wasm_compat_internal');
-export const SHIPPED_MODEL = path.join(ROOT, 'assets/model/garments.tflite');
+export const SHIPPED_MODELS = path.join(ROOT, 'assets/model');
 
-/** The same WebAssembly runtime that the browser runs. */
-export function loadNodeNetwork(modelFile: string): Promise<RunNetwork> {
+function startInNode(): Promise<void> {
   // The script is CommonJS inside an ES module package, so Node will not load it either way.
   const source = `${readFileSync(`${RUNTIME}.js`, 'utf8')}\nreturn ModuleFactory;`;
   const script = compileFunction(source, ['require', '__dirname']) as (
@@ -26,30 +24,38 @@ export function loadNodeNetwork(modelFile: string): Promise<RunNetwork> {
   // LiteRT warns at length that Node has no WebGPU, which it does not need.
   const warn = console.warn;
   console.warn = () => undefined;
-  return loadWasmNetwork({
+  return startLiteRt({
     moduleFactory: script(createRequire(RUNTIME), path.dirname(RUNTIME)),
     wasmLocation: `${RUNTIME}.wasm`,
-    model: new Uint8Array(readFileSync(modelFile)),
   }).finally(() => (console.warn = warn));
 }
 
-export async function decode(jpeg: Uint8Array, longEdge: number): Promise<Pixels> {
-  const { data, info } = await sharp(jpeg)
-    .resize(longEdge, longEdge, { fit: 'inside', withoutEnlargement: true })
-    .ensureAlpha()
-    .raw()
-    .toBuffer({ resolveWithObject: true });
-  return { width: info.width, height: info.height, data };
+let started: Promise<void> | undefined;
+
+/** Runs a .tflite file on the same WebAssembly runtime as the browser. */
+export async function loadNodeModel(file: string): Promise<RunModel> {
+  await (started ??= startInNode());
+  return loadWasmModel(new Uint8Array(readFileSync(file)));
 }
 
-export function nodeRecognizer(modelFile: string): Recognizer {
+export function nodeRecognizer(folder = SHIPPED_MODELS): Recognizer {
   return createRecognizer({
-    loadNetwork: () => loadNodeNetwork(modelFile),
-    decode,
-    encode: ({ width, height, data }, quality) =>
-      sharp(data, { raw: { width, height, channels: 4 } })
-        .jpeg({ quality: quality * 100 })
+    loadModel: (name) => loadNodeModel(path.join(folder, `${name}.tflite`)),
+    async decode(jpeg, choose) {
+      const excerpt = choose(await sharp(jpeg).metadata());
+      const { x: left, y: top, ...size } = excerpt.from;
+      const { width, height } = excerpt.to;
+      const data = await sharp(jpeg)
+        .extract({ left, top, ...size })
+        .resize(width, height, { fit: 'fill', kernel: 'linear' })
+        .ensureAlpha()
+        .raw()
+        .toBuffer();
+      return { excerpt, pixels: { width, height, data: new Uint8Array(data), order: 'RGBA' } };
+    },
+    encode: ({ width, height, data }, format, quality) =>
+      sharp(data, { raw: { width, height, channels: 4, premultiplied: true } })
+        .toFormat(format, format === 'jpeg' ? { quality: quality * 100 } : {})
         .toBuffer(),
-    pause: () => Promise.resolve(),
   });
 }

@@ -37,12 +37,38 @@ test('a close call is unsure', () => {
   expect([category.choices[0], category.sure, color.sure]).toEqual(['dress', false, false]);
 });
 
-test('after a few bags are filed, a thing like them is suggested as a bag', () => {
-  const photo = analysis({ categories: { top: 0.5, shoes: 0.4, accessory: 0.1 } });
-  expect(guess(photo, []).category.choices).not.toContain('bag');
-  expect(guess(photo, [...filed('bag', 1, 3), ...filed('top', 2, 30)]).category.choices[0]).toBe(
-    'bag',
-  );
+test.each<[Analysis['kinds'], string[], boolean]>([
+  [{ jeans: 0.9, pants: 0.06, skirt: 0.04 }, ['jeans', 'pants', 'skirt'], true],
+  [{ jeans: 0.55, leggings: 0.3, pants: 0.1, skirt: 0.05 }, ['pants', 'jeans', 'leggings'], true],
+  [{ shorts: 0.5, skirt: 0.4, pants: 0.1 }, ['shorts', 'skirt', 'pants'], false],
+])('a kind is only as fine as it is sure: %j', (kinds, choices, sure) => {
+  expect(guess(analysis({ categories: { bottom: 1 }, kinds }), []).kind).toEqual({ choices, sure });
+});
+
+test('kinds are of the guessed category, and only clothes have a pattern', () => {
+  const kinds = { handbag: 0.6, hat: 0.3, backpack: 0.1 };
+  const patterns = { striped: 1 };
+  const bag = guess(analysis({ categories: { bag: 0.7, accessory: 0.3 }, kinds, patterns }), []);
+  expect(bag.kind?.choices).toEqual(['handbag', 'backpack', 'clutch']);
+  expect(bag).not.toHaveProperty('pattern');
+  expect(guess(analysis({ patterns }), []).pattern?.choices[0]).toBe('striped');
+});
+
+test('nothing is sure in a photo that probably shows no garment, whatever is filed', () => {
+  const photo = analysis({
+    categories: { top: 0.4 },
+    kinds: { polo: 0.4 },
+    patterns: { plain: 1 },
+  });
+  const fields = Object.values(guess(photo, filed('top', 1, 20))) as { sure: boolean }[];
+  expect(fields.map((field) => field.sure)).toEqual([false, false, false, false]);
+});
+
+test('things like the photo that were filed as bags tip a close call', () => {
+  const photo = analysis({ categories: { accessory: 0.7, bag: 0.3 } });
+  expect(guess(photo, []).category.choices[0]).toBe('accessory');
+  const wardrobe = [...filed('bag', 1, 3), ...filed('accessory', 2, 30)];
+  expect(guess(photo, wardrobe).category.choices[0]).toBe('bag');
 });
 
 test('filed items that are nothing like the photo change nothing', () => {

@@ -4,11 +4,13 @@ import { loadTensorflowModel, type TfliteModel } from 'react-native-fast-tflite'
 import { Images, type Image, type PixelFormat } from 'react-native-nitro-image';
 
 import { recognizer } from '@/device/recognizer';
-import { OUTPUT_LENGTH } from '@/domain/recognition/network';
+import { TILE } from '@/domain/recognition/cutOut';
+import { readOutput } from '@/domain/recognition/network';
 
-import { paint, seeRed } from '../support/fakeNetwork';
+import { anOutput } from '../support/fakeNetwork';
 
-jest.mock('../../assets/model/garments.tflite', () => 7);
+jest.mock('../../assets/model/garments.tflite', () => 'garments');
+jest.mock('../../assets/model/cutter.tflite', () => 'cutter');
 jest.mock('expo-asset', () => ({ Asset: { fromModule: jest.fn() } }));
 jest.mock('react-native-fast-tflite', () => ({ loadTensorflowModel: jest.fn() }));
 jest.mock('react-native-nitro-image', () => ({
@@ -16,49 +18,52 @@ jest.mock('react-native-nitro-image', () => ({
 }));
 
 const JPEG = Uint8Array.of(0, 1, 2, 3).subarray(1);
-const MODEL_URI = 'file:///cache/garments.tflite';
+const decoded = jest.mocked(Images.loadFromEncodedImageDataAsync);
+let images: Image[];
+let runs: ArrayBuffer[][];
 
-/** A red garment on blue, in the given byte order. */
-function nativeImage(pixelFormat: PixelFormat, width = 120, height = 160): Image {
-  const inside = (x: number, y: number) =>
-    Math.abs(x / width - 0.5) < 0.3 && Math.abs(y / height - 0.5) < 0.3;
-  const { data } = paint(width, height, (x, y) => (inside(x, y) ? [230, 20, 20] : [20, 20, 230]));
-  const sources = [...pixelFormat].map((channel) => 'RGBA'.indexOf(channel));
-  const { buffer } = Uint8Array.from(
-    data,
-    (_, at) => data[at - (at % 4) + (sources[at % 4] ?? 0)] ?? 0,
-  );
-  return mock<Image>({
+function nativeImage(pixelFormat: PixelFormat, width = 1200, height = 1600): Image {
+  const image = mock<Image>({
     width,
     height,
-    toRawPixelDataAsync: async () => ({ buffer, width, height, pixelFormat }),
-    resizeAsync: jest.fn(async (across: number, down: number) =>
-      nativeImage(pixelFormat, across, down),
-    ),
+    cropAsync: async (left, top, right, bottom) =>
+      nativeImage(pixelFormat, right - left, bottom - top),
+    resizeAsync: async (across, down) => nativeImage(pixelFormat, across, down),
+    toRawPixelDataAsync: async () => {
+      return { buffer: new ArrayBuffer(width * height * 4), width, height, pixelFormat };
+    },
   });
+  images.push(image);
+  return image;
 }
 
 /** Like the library, it has one output buffer and cannot run twice at once. */
-function nativeModel(): TfliteModel {
-  const output = new Float32Array(OUTPUT_LENGTH);
+function nativeModel(output: ArrayBuffer): TfliteModel {
   let running = false;
-  const run: TfliteModel['run'] = async ([input]) => {
+  const run: TfliteModel['run'] = async (inputs) => {
     expect(running).toBe(false);
     running = true;
+    runs.push(inputs);
     await Promise.resolve();
-    output.set(seeRed(new Float32Array(input!)));
     running = false;
-    return [output.buffer];
+    return [output];
   };
   return { run } as TfliteModel;
 }
 
-const decoded = jest.mocked(Images.loadFromEncodedImageDataAsync);
-
 beforeEach(() => {
-  const downloadAsync = async () => ({ localUri: MODEL_URI });
-  jest.mocked(Asset.fromModule).mockReturnValue({ downloadAsync } as Asset);
-  jest.mocked(loadTensorflowModel).mockImplementation(async () => nativeModel());
+  images = [];
+  runs = [];
+  jest.mocked(Asset.fromModule).mockImplementation((name) => {
+    const downloadAsync = async () => ({ localUri: `file:///${name as string}` });
+    return { downloadAsync } as Asset;
+  });
+  jest.mocked(loadTensorflowModel).mockImplementation(async (source) => {
+    const isCutter = (source as { url: string }).url.endsWith('cutter');
+    return nativeModel(
+      isCutter ? new ArrayBuffer(TILE.width * TILE.height * 4) : anOutput().buffer,
+    );
+  });
   decoded.mockReset().mockImplementation(async () => nativeImage('RGBA'));
 });
 
@@ -68,44 +73,39 @@ test('loads the model from a file on first use, again after a failure, and then 
   await expect(recognizer.analyze(JPEG)).rejects.toThrow('Out of memory');
 
   const [first, second] = await Promise.all([recognizer.analyze(JPEG), recognizer.analyze(JPEG)]);
-  expect(first?.categories.top).toBeGreaterThan(0.9);
+  expect(first?.categories.top).toBe(1);
   expect(second).toEqual(first);
   expect(jest.mocked(loadTensorflowModel).mock.calls).toEqual(
-    Array(2).fill([{ url: MODEL_URI }, []]),
+    Array(2).fill([{ url: 'file:///garments' }, []]),
   );
   expect([...new Uint8Array(decoded.mock.calls[0]![0].buffer)]).toEqual([1, 2, 3]);
 });
 
-test.each(['RGBA', 'BGRA', 'ARGB', 'ABGR'] as const)(
-  'reads %s pixels and frees the image',
-  async (format) => {
-    const image = nativeImage(format);
-    decoded.mockResolvedValue(image);
-    expect(await recognizer.canCutOut(JPEG)).toBe(true);
-    expect(image.resizeAsync).not.toHaveBeenCalled();
-    expect(image.dispose).toHaveBeenCalledTimes(1);
-  },
-);
+test('gives the model the bytes as they are, their order and the proportions, and frees every image', async () => {
+  decoded.mockResolvedValue(nativeImage('ABGR'));
+  expect(await recognizer.canCutOut(JPEG)).toBe(true);
+  const [pixels, settings] = runs[0]!;
+  expect(pixels?.byteLength).toBe(208 * 208 * 4);
+  expect([...new Float32Array(settings!)]).toEqual([0, 0, 0, 1, 0, 0, 1, 0, 0, 1, 0, 0, 0.75]);
+  for (const image of images) expect(image.dispose).toHaveBeenCalledTimes(1);
+});
 
 test('bytes that are no picture give no analysis', async () => {
   decoded.mockRejectedValue(new Error('Failed to decode'));
   expect(await recognizer.analyze(JPEG)).toBeNull();
 });
 
-test('a cut-out is shrunk natively and encoded on the library’s scale of 100', async () => {
-  const full = nativeImage('BGRA', 120, 1600);
-  decoded.mockResolvedValueOnce(nativeImage('BGRA')).mockResolvedValueOnce(full);
+test('a cut-out is encoded natively, on the library’s scale of 100', async () => {
   const tile = mock<Image>();
-  tile.toEncodedImageDataAsync.mockResolvedValue({
-    buffer: Uint8Array.of(9).buffer,
-    width: 1,
-    height: 1,
-    imageFormat: 'jpg',
-  });
+  const { buffer } = Uint8Array.of(9);
+  tile.toEncodedImageDataAsync.mockResolvedValue({ buffer, ...TILE, imageFormat: 'png' });
   jest.mocked(Images.loadFromRawPixelDataAsync).mockResolvedValue(tile);
 
   expect(await recognizer.cutOut({ thumb: JPEG, full: JPEG })).toEqual(Uint8Array.of(9));
-  expect(full.resizeAsync).toHaveBeenCalledWith(75, 1000);
-  expect(tile.toEncodedImageDataAsync).toHaveBeenCalledWith('jpg', 95);
-  expect(tile.dispose).toHaveBeenCalledTimes(1);
+  expect(await recognizer.liftOut(JPEG, readOutput(anOutput()).outline)).toEqual(Uint8Array.of(9));
+  expect(tile.toEncodedImageDataAsync.mock.calls).toEqual([
+    ['jpg', 95],
+    ['png', 100],
+  ]);
+  expect(tile.dispose).toHaveBeenCalledTimes(2);
 });

@@ -1,38 +1,22 @@
 import { describe, type Descriptor } from '@/domain/recognition/descriptor';
+import { KIND_LABELS } from '@/domain/recognition/labels';
 import {
   LOOK_LENGTH,
   MASK_SIDE,
   OUTPUT_LENGTH,
   SHAPE_LENGTH,
-  VIEW_SIDE,
+  type Reading,
 } from '@/domain/recognition/network';
-import type { Pixels } from '@/domain/recognition/pixels';
 
-export type Rgb = readonly [number, number, number];
+export type Said = Partial<Pick<Reading, 'kinds' | 'area' | 'doubt'>>;
 
-export function paint(
-  width: number,
-  height: number,
-  colorAt: (x: number, y: number) => Rgb,
-): Pixels {
-  const data = new Uint8Array(width * height * 4);
-  for (let at = 0; at < width * height; at++) {
-    data.set([...colorAt(at % width, Math.floor(at / width)), 255], at * 4);
-  }
-  return { width, height, data };
-}
-
-/** Stands in for the model: whatever is red is a t-shirt, with the given log odds. */
-export function seeRed(view: Float32Array, certainty = 9): Float32Array<ArrayBuffer> {
+/** The model's output, by default for a t-shirt in the middle of the photo. */
+export function anOutput(said: Said = {}): Float32Array<ArrayBuffer> {
+  const { kinds = { 't-shirt': 1 }, area = 0.25, doubt = 0 } = said;
   const output = new Float32Array(OUTPUT_LENGTH);
-  output[0] = 9;
-  const maskStart = OUTPUT_LENGTH - MASK_SIDE ** 2;
-  const redness = (at: number) => (view[at * 3]! - view[at * 3 + 2]! > 1 ? 0.25 : -0.25);
-  for (let at = 0; at < MASK_SIDE ** 2; at++) {
-    const first = Math.floor(at / MASK_SIDE) * 2 * VIEW_SIDE + (at % MASK_SIDE) * 2;
-    const block = [first, first + 1, first + VIEW_SIDE, first + VIEW_SIDE + 1];
-    output[maskStart + at] = certainty * block.reduce((sum, pixel) => sum + redness(pixel), 0);
-  }
+  output.set(KIND_LABELS.map((kind) => kinds[kind] ?? 0));
+  const measures = [area, doubt, 0.25, 0.25, 0.5, 0.5];
+  output.set(measures, OUTPUT_LENGTH - MASK_SIDE ** 2 - measures.length);
   return output;
 }
 
@@ -42,5 +26,5 @@ export function aDescriptor(family: number, variation = 0): Descriptor {
     Float32Array.from({ length }, (_, at) =>
       Math.sin((2 * Math.PI * family * at) / length + variation),
     );
-  return describe([{ look: wave(LOOK_LENGTH), shape: wave(SHAPE_LENGTH) }], {}, {});
+  return describe({ look: wave(LOOK_LENGTH), shape: wave(SHAPE_LENGTH) }, {}, {});
 }

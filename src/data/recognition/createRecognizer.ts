@@ -1,55 +1,54 @@
 import pLimit from 'p-limit';
 
-import { analyze } from '@/domain/recognition/analysis';
-import { cutOut, findOutline } from '@/domain/recognition/cutOut';
-import type { RunNetwork } from '@/domain/recognition/network';
-import type { Pixels } from '@/domain/recognition/pixels';
+import type { Size } from '@/domain/photoSize';
+import { analyze, viewOf } from '@/domain/recognition/analysis';
+import { cutOut, place, PLAIN_TILE, TRANSPARENT, type Backdrop } from '@/domain/recognition/cutOut';
+import type { ModelName, Outline, RunModel } from '@/domain/recognition/network';
+import type { Excerpt, Pixels } from '@/domain/recognition/pixels';
 
 import type { Recognizer } from '../ports/recognizer';
 
 /** What a platform supplies. All else is the same code on a phone, in a browser and in Node. */
 export interface RecognizerParts {
-  loadNetwork: () => Promise<RunNetwork>;
-  /** Shrinks a larger picture to `longEdge`. Rejects if the bytes are no picture. */
-  decode: (jpeg: Uint8Array, longEdge: number) => Promise<Pixels>;
-  encode: (pixels: Pixels, quality: number) => Promise<Uint8Array>;
-  pause: () => Promise<void>;
+  loadModel: (name: ModelName) => Promise<RunModel>;
+  /** Reads the excerpt that is chosen for the photo's size. Rejects if the bytes are no picture. */
+  decode: <Chosen extends Excerpt>(
+    jpeg: Uint8Array,
+    choose: (size: Size) => Chosen,
+  ) => Promise<{ pixels: Pixels; excerpt: Chosen }>;
+  /** Takes premultiplied RGBA. */
+  encode: (pixels: Pixels, format: 'jpeg' | 'png', quality: number) => Promise<Uint8Array>;
 }
 
-/** Fills a phone's width; the mask holds no finer detail. */
-const CUT_OUT_EDGE = 1000;
-/** High, because the cut-out is encoded again when it is stored. */
+/** High, because a cut-out is encoded again when it is stored. */
 const CUT_OUT_QUALITY = 0.95;
 
-export function createRecognizer({
-  loadNetwork,
-  decode,
-  encode,
-  pause,
-}: RecognizerParts): Recognizer {
-  let network: RunNetwork | undefined;
-  // The interpreter has one input buffer.
+export function createRecognizer({ loadModel, decode, encode }: RecognizerParts): Recognizer {
+  const models: Partial<Record<ModelName, RunModel>> = {};
+  const model = async (name: ModelName) => (models[name] ??= await loadModel(name));
+  // An interpreter has one input buffer.
   const inTurn = pLimit(1);
 
-  function withPhoto<T>(thumb: Uint8Array, work: (photo: Pixels, run: RunNetwork) => Promise<T>) {
-    return inTurn(async () => {
-      const photo = await decode(thumb, CUT_OUT_EDGE).catch(() => null);
-      if (photo === null) return null;
-      network ??= await loadNetwork();
-      return work(photo, network);
+  const analyzeThumb = (thumb: Uint8Array) =>
+    inTurn(async () => {
+      const view = await decode(thumb, viewOf).catch(() => null);
+      return view && analyze(view.pixels, view.excerpt.from, await model('garments'));
     });
-  }
+
+  const tileOf = (full: Uint8Array, outline: Outline, backdrop: Backdrop) =>
+    inTurn(async () => {
+      const { pixels, excerpt } = await decode(full, (size) => place(outline.box, size));
+      return cutOut(pixels, excerpt, outline, backdrop, await model('cutter'));
+    });
 
   return {
-    analyze: (thumb) => withPhoto(thumb, analyze),
-    canCutOut: async (thumb) => Boolean(await withPhoto(thumb, findOutline)),
+    analyze: analyzeThumb,
+    canCutOut: async (thumb) => (await analyzeThumb(thumb))?.outline !== undefined,
     async cutOut({ thumb, full }) {
-      const outline = await withPhoto(thumb, findOutline);
+      const outline = (await analyzeThumb(thumb))?.outline;
       if (!outline) return null;
-      return encode(
-        await cutOut(await decode(full, CUT_OUT_EDGE), outline, pause),
-        CUT_OUT_QUALITY,
-      );
+      return encode(await tileOf(full, outline, PLAIN_TILE), 'jpeg', CUT_OUT_QUALITY);
     },
+    liftOut: async (full, outline) => encode(await tileOf(full, outline, TRANSPARENT), 'png', 1),
   };
 }

@@ -1,20 +1,15 @@
 import { loadAndCompile, loadLiteRt, Tensor, unloadLiteRt } from '@litertjs/core';
 
-import { VIEW_SIDE, type RunNetwork } from '@/domain/recognition/network';
+import type { RunModel } from '@/domain/recognition/network';
 
 interface LiteRtFiles {
   /** What the runtime's Emscripten script exports. */
   moduleFactory: unknown;
   wasmLocation: string;
-  model: string | Uint8Array;
 }
 
 /** Starts LiteRT's WebAssembly build, in a worker or in Node. */
-export async function loadWasmNetwork({
-  moduleFactory,
-  wasmLocation,
-  model,
-}: LiteRtFiles): Promise<RunNetwork> {
+export async function startLiteRt({ moduleFactory, wasmLocation }: LiteRtFiles): Promise<void> {
   // LiteRT expects to import its script by URL and then find these globals. Ours is bundled, so
   // that it is cached with the app, and there is nothing left to import.
   Object.assign(globalThis, {
@@ -24,14 +19,18 @@ export async function loadWasmNetwork({
   });
   unloadLiteRt();
   await loadLiteRt('');
-  const compiled = await loadAndCompile(model, { accelerator: 'wasm' });
+}
 
-  return async (view) => {
-    const input = new Tensor(view, [1, VIEW_SIDE, VIEW_SIDE, 3]);
-    const outputs = await compiled.run([input]).finally(() => input.delete());
-    const values = Float32Array.from((await outputs[0]?.data()) ?? []);
-    for (const output of outputs) output.delete();
-    return values;
+export async function loadWasmModel(model: string | Uint8Array): Promise<RunModel> {
+  const compiled = await loadAndCompile(model, { accelerator: 'wasm' });
+  return async ({ data, width, height }, settings) => {
+    const inputs = [new Tensor(data, [height, width, 4]), new Tensor(settings, [settings.length])];
+    const [output] = await compiled.run(inputs).finally(() => inputs.map((one) => one.delete()));
+    try {
+      return (await output!.data()).slice().buffer;
+    } finally {
+      output!.delete();
+    }
   };
 }
 

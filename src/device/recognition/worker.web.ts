@@ -5,10 +5,10 @@ import { expose } from 'comlink';
 
 import { createRecognizer } from '@/data/recognition/createRecognizer';
 import type { Size } from '@/domain/photoSize';
-import { fitWithin } from '@/domain/recognition/pixels';
 
-import model from '../../../assets/model/garments.tflite';
-import { loadWasmNetwork } from './liteRtWasm';
+import cutter from '../../../assets/model/cutter.tflite';
+import garments from '../../../assets/model/garments.tflite';
+import { loadWasmModel, startLiteRt } from './liteRtWasm';
 
 function blankCanvas({ width, height }: Size): OffscreenCanvasRenderingContext2D {
   const context = new OffscreenCanvas(width, height).getContext('2d', { willReadFrequently: true });
@@ -16,23 +16,43 @@ function blankCanvas({ width, height }: Size): OffscreenCanvasRenderingContext2D
   return context;
 }
 
+/** A canvas takes colors that are not premultiplied. */
+function unmultiplied(data: Uint8Array): Uint8ClampedArray<ArrayBuffer> {
+  const straight = new Uint8ClampedArray(data);
+  for (let at = 0; at < data.length; at += 4) {
+    const opacity = data[at + 3]!;
+    if (opacity === 0 || opacity === 255) continue;
+    for (let channel = at; channel < at + 3; channel++) straight[channel]! *= 255 / opacity;
+  }
+  return straight;
+}
+
+let isStarted = false;
+
 expose(
   createRecognizer({
-    loadNetwork: () => loadWasmNetwork({ moduleFactory, wasmLocation, model }),
-    async decode(jpeg, longEdge) {
+    async loadModel(name) {
+      if (!isStarted) await startLiteRt({ moduleFactory, wasmLocation });
+      isStarted = true;
+      return loadWasmModel({ garments, cutter }[name]);
+    },
+    async decode(jpeg, choose) {
       const bitmap = await createImageBitmap(new Blob([jpeg.slice()]));
-      const size = fitWithin(bitmap, longEdge);
-      const context = blankCanvas(size);
-      context.drawImage(bitmap, 0, 0, size.width, size.height);
+      const excerpt = choose({ width: bitmap.width, height: bitmap.height });
+      const { from } = excerpt;
+      const { width, height } = excerpt.to;
+      const context = blankCanvas(excerpt.to);
+      context.imageSmoothingQuality = 'high';
+      context.drawImage(bitmap, from.x, from.y, from.width, from.height, 0, 0, width, height);
       bitmap.close();
-      return { ...size, data: context.getImageData(0, 0, size.width, size.height).data };
+      const data = new Uint8Array(context.getImageData(0, 0, width, height).data.buffer);
+      return { excerpt, pixels: { width, height, data, order: 'RGBA' } };
     },
-    async encode(pixels, quality) {
+    async encode(pixels, format, quality) {
       const context = blankCanvas(pixels);
-      context.putImageData(new ImageData(new Uint8ClampedArray(pixels.data), pixels.width), 0, 0);
-      const jpeg = await context.canvas.convertToBlob({ type: 'image/jpeg', quality });
-      return new Uint8Array(await jpeg.arrayBuffer());
+      context.putImageData(new ImageData(unmultiplied(pixels.data), pixels.width), 0, 0);
+      const file = await context.canvas.convertToBlob({ type: `image/${format}`, quality });
+      return new Uint8Array(await file.arrayBuffer());
     },
-    pause: () => Promise.resolve(),
   }),
 );

@@ -1,79 +1,60 @@
 import type { Category, Color } from '../item';
+import type { Size } from '../photoSize';
 import { describe, type Descriptor } from './descriptor';
-import { closeUp, maskOverPhoto, viewOf, wholePhoto, type Framing } from './framing';
-import { readOutput, type Odds, type Reading, type RunNetwork } from './network';
-import { shrink, type Pixels, type Plane } from './pixels';
+import { categoryOfLabel, KIND_LABELS, type KindLabel, type PatternLabel } from './labels';
+import { readOutput, VIEW, type Odds, type Outline, type Reading, type RunModel } from './network';
+import { channelPicker, type Excerpt, type Pixels } from './pixels';
 
-/** The long edge at which training held its photos. */
-const WORKING_EDGE = 176;
-/** At these odds for one category, a third look is not worth its time. */
-const SETTLED_ODDS = 0.7;
+const CUT_OUT_LIMITS = { smallestArea: 0.02, largestArea: 0.9, doubt: 0.012, leastOdds: 0.5 };
 
 export interface Analysis {
+  /** What these lack of 1 is the odds that the photo shows nothing to wear. */
   categories: Odds<Category>;
   colors: Odds<Color>;
+  kinds?: Odds<KindLabel>;
+  patterns?: Odds<PatternLabel>;
   descriptor: Descriptor;
+  /** Missing unless it is good enough to cut along. */
+  outline?: Outline;
 }
 
-export interface Inspection {
-  /** The photo at the size that the masks have. */
-  photo: Pixels;
-  readings: Reading[];
-  /** One for each reading, laid over the photo when asked for. */
-  masks: () => Plane[];
+/** The model sees the whole photo, stretched to a square. */
+export function viewOf({ width, height }: Size): Excerpt {
+  return { from: { x: 0, y: 0, width, height }, to: VIEW };
 }
 
-/**
- * Looks at the whole photo to find the garment and its way up, then close and upright, and close
- * once more unless two readings are enough.
- */
-export async function inspect(
-  original: Pixels,
-  run: RunNetwork,
-  areEnough?: (readings: Reading[]) => boolean,
-): Promise<Inspection> {
-  const photo = shrink(original, WORKING_EDGE);
-  const read = async (framing: Framing) => ({
-    framing,
-    ...readOutput(await run(viewOf(photo, framing))),
-  });
-  const whole = await read(wholePhoto(photo));
-  const found = maskOverPhoto(whole.mask, whole.framing, photo);
-  const readings = [
-    whole,
-    await read({ ...closeUp(found, 1.05), turns: whole.turns, mirrored: true }),
-  ];
-  if (!areEnough?.(readings)) {
-    readings.push(await read({ ...closeUp(found, 1.18), turns: whole.turns }));
+/** `photo` is the size before stretching, which tells a long dress from a short top. */
+export async function analyze(view: Pixels, photo: Size, run: RunModel): Promise<Analysis> {
+  const output = await run(
+    view,
+    Float32Array.of(...channelPicker(view), photo.width / photo.height),
+  );
+  const reading = readOutput(new Float32Array(output));
+  const { kinds, colors, patterns } = reading;
+  const categories: Odds<Category> = {};
+  for (const kind of KIND_LABELS) {
+    const category = categoryOfLabel(kind);
+    categories[category] = (categories[category] ?? 0) + (kinds[kind] ?? 0);
   }
-  const masks = () => readings.map(({ mask, framing }) => maskOverPhoto(mask, framing, photo));
-  return { photo, readings, masks };
+  return {
+    categories,
+    colors,
+    kinds,
+    patterns,
+    descriptor: describe(reading, categories, colors),
+    ...(canCutAlong(reading) && { outline: reading.outline }),
+  };
 }
 
-/** The whole photo counts only if it was upright. */
-function uprightOf(readings: Reading[]): Reading[] {
-  return readings[0]?.turns === 0 ? readings : readings.slice(1);
+export function totalOdds(odds: Odds<string>): number {
+  return Object.values(odds).reduce<number>((sum, value = 0) => sum + value, 0);
 }
 
-function categoriesOf(readings: Reading[]): Odds<Category> {
-  return meanOdds(uprightOf(readings).map((reading) => reading.categories));
-}
-
-function areSettled(readings: Reading[]): boolean {
-  return Object.values(categoriesOf(readings)).some((odds) => odds >= SETTLED_ODDS);
-}
-
-export async function analyze(photo: Pixels, run: RunNetwork): Promise<Analysis> {
-  const { readings } = await inspect(photo, run, areSettled);
-  const categories = categoriesOf(readings);
-  const colors = meanOdds(readings.map((reading) => reading.colors));
-  return { categories, colors, descriptor: describe(uprightOf(readings), categories, colors) };
-}
-
-function meanOdds<Name extends string>(all: Odds<Name>[]): Odds<Name> {
-  const mean: Odds<Name> = {};
-  for (const odds of all) {
-    for (const name in odds) mean[name] = (mean[name] ?? 0) + (odds[name] ?? 0) / all.length;
-  }
-  return mean;
+function canCutAlong({ area, doubt, kinds }: Reading): boolean {
+  return (
+    area >= CUT_OUT_LIMITS.smallestArea &&
+    area <= CUT_OUT_LIMITS.largestArea &&
+    doubt <= CUT_OUT_LIMITS.doubt &&
+    totalOdds(kinds) >= CUT_OUT_LIMITS.leastOdds
+  );
 }

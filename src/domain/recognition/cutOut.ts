@@ -1,110 +1,85 @@
-import { inspect } from './analysis';
-import { garmentBox, type Box } from './framing';
-import { checkMask, withoutSpecks } from './maskCheck';
-import type { RunNetwork } from './network';
-import { blur, channelsOf, sample, type Pixels, type Plane } from './pixels';
+import type { Size } from '../photoSize';
+import type { Outline, RunModel } from './network';
+import { channelPicker, type Area, type Excerpt, type Pixels } from './pixels';
 
-/** Light enough for black clothes, and dark enough that white ones keep their outline. */
-const TILE_COLOR = [234, 231, 226] as const;
-const TILE_ASPECT = 4 / 5;
+/** The cutter's fixed size. */
+export const TILE: Size = { width: 768, height: 960 };
 /** The garment's share of the tile's width or height. */
 const FILL = 0.88;
-/** Beyond these log odds the network's word is final. Within them, colors place the edge. */
-const CERTAIN = 3.5;
-const COLOR_WEIGHT = 1.6;
-/** Moves the edge a little inward: a lost thread shows less than a rim of floor. */
-const INSET = 0.6;
-const SHARPNESS = 0.9;
-const ROWS_BETWEEN_PAUSES = 48;
 
-/** The garment's mask over the shrunken photo, in log odds. */
-export interface Outline {
-  photo: Pixels;
-  mask: Plane;
-  box: Box;
+/** Red, green, blue and opacity, each up to 255. */
+export type Backdrop = readonly [number, number, number, number];
+export const TRANSPARENT: Backdrop = [0, 0, 0, 0];
+/** Light enough for black clothes, and dark enough that white ones keep their outline. */
+export const PLAIN_TILE: Backdrop = [234, 231, 226, 255];
+
+/** The part of a photo that its tile shows, and where on the tile. */
+export interface Placement extends Excerpt {
+  photo: Size;
+  to: Area;
 }
 
-/** Finds the garment's outline, or nothing if it fails the self-check. */
-export async function findOutline(original: Pixels, run: RunNetwork): Promise<Outline | undefined> {
-  const { photo, masks } = await inspect(original, run);
-  const opinions = masks();
-  const closeUps = opinions.slice(1);
-  const values = new Float32Array(photo.width * photo.height);
-  for (const opinion of closeUps) {
-    for (let at = 0; at < values.length; at++) values[at]! += opinion.values[at]! / closeUps.length;
-  }
-  const mask = withoutSpecks({ width: photo.width, height: photo.height, values });
-  const box = garmentBox(mask);
-  return box && checkMask(mask, opinions) ? { photo, mask, box } : undefined;
+/** Centers the garment's box, which is in fractions of the photo, and scales it to fill the tile. */
+export function place(box: Area, photo: Size): Placement {
+  const scale =
+    FILL *
+    Math.min(TILE.width / (box.width * photo.width), TILE.height / (box.height * photo.height));
+  const along = (center: number, photoEdge: number, tileEdge: number) => {
+    const origin = center * photoEdge - tileEdge / scale / 2;
+    const start = Math.max(0, Math.floor(Math.min(center * photoEdge, origin + 1)));
+    const end = Math.min(photoEdge, Math.max(start + 1, Math.floor(origin + tileEdge / scale)));
+    const onTile = (at: number) => Math.round((at - origin) * scale);
+    const tileStart = Math.max(0, onTile(start));
+    const tileEnd = Math.min(tileEdge, Math.max(tileStart + 1, onTile(end)));
+    return { start, length: end - start, tileStart, tileLength: tileEnd - tileStart };
+  };
+  const across = along(box.x + box.width / 2, photo.width, TILE.width);
+  const down = along(box.y + box.height / 2, photo.height, TILE.height);
+  return {
+    photo,
+    from: { x: across.start, y: down.start, width: across.length, height: down.length },
+    to: {
+      x: across.tileStart,
+      y: down.tileStart,
+      width: across.tileLength,
+      height: down.tileLength,
+    },
+  };
 }
 
-/** Centers the garment on a plain tile, at the photo's own scale. `pause` lets taps through. */
+/** Gives the tile in RGBA, with colors premultiplied by their opacity. */
 export async function cutOut(
-  photo: Pixels,
-  outline: Outline,
-  pause: () => Promise<void>,
+  excerpt: Pixels,
+  placement: Placement,
+  { mask }: Outline,
+  backdrop: Backdrop,
+  runCutter: RunModel,
 ): Promise<Pixels> {
-  const { mask, box } = outline;
-  const scaleX = photo.width / mask.width;
-  const scaleY = photo.height / mask.height;
-  const needed = Math.max(
-    (box.bottom - box.top) * scaleY,
-    ((box.right - box.left) * scaleX) / TILE_ASPECT,
-  );
-  const height = Math.ceil(needed / FILL);
-  const width = Math.ceil(height * TILE_ASPECT);
-  const left = Math.round(((box.left + box.right) * scaleX - width) / 2);
-  const top = Math.round(((box.top + box.bottom) * scaleY - height) / 2);
-
-  const data = new Uint8ClampedArray(width * height * 4);
-  new Uint32Array(data.buffer).fill(new Uint32Array(Uint8Array.of(...TILE_COLOR, 255).buffer)[0]!);
-  const colorVote = colorVoter(outline);
-  for (let y = Math.max(0, top); y < Math.min(photo.height, top + height); y++) {
-    if (y % ROWS_BETWEEN_PAUSES === 0) await pause();
-    for (let x = Math.max(0, left); x < Math.min(photo.width, left + width); x++) {
-      const maskX = (x + 0.5) / scaleX;
-      const maskY = (y + 0.5) / scaleY;
-      let odds = sample(mask, maskX, maskY);
-      if (odds <= -CERTAIN) continue;
-      const from = (y * photo.width + x) * 4;
-      if (odds < CERTAIN) odds += COLOR_WEIGHT * colorVote(maskX, maskY, photo.data, from);
-      const opacity = Math.min(1, Math.max(0, 0.5 + (odds - INSET) * SHARPNESS));
-      const to = ((y - top) * width + x - left) * 4;
-      for (let channel = 0; channel < 3; channel++) {
-        data[to + channel]! += (photo.data[from + channel]! - data[to + channel]!) * opacity;
-      }
-    }
-  }
-  return { width, height, data };
+  const numbers = [...channelPicker(excerpt), ...tileOverPhoto(placement), ...backdrop];
+  const settings = new Float32Array(numbers.length + mask.length);
+  settings.set(numbers);
+  settings.set(mask, numbers.length);
+  const data = new Uint8Array(await runCutter(onTile(excerpt, placement.to), settings));
+  return { ...TILE, data, order: 'RGBA' };
 }
 
-/**
- * The mask is much coarser than the photo. This votes from -1 to 1 on whether a pixel's color is
- * that of the background or the garment near it, and abstains where the two are alike.
- */
-function colorVoter({ photo, mask }: Outline) {
-  const localMean = (channel: Plane, side: 1 | -1) => {
-    const weights = mask.values.map((odds) => (odds * side > 2 ? 1 : 0.001));
-    const total = blur(
-      { ...mask, values: channel.values.map((value, at) => value * weights[at]!) },
-      4,
-    );
-    const weight = blur({ ...mask, values: weights }, 4);
-    return { ...mask, values: total.values.map((value, at) => value / weight.values[at]!) };
-  };
-  const means = channelsOf(photo).map((channel) => ({
-    garment: localMean(channel, 1),
-    background: localMean(channel, -1),
-  }));
-  return (x: number, y: number, data: Pixels['data'], at: number) => {
-    let along = 0;
-    let contrast = 0.01;
-    for (const mean of means) {
-      const garment = sample(mean.garment, x, y);
-      const background = sample(mean.background, x, y);
-      along += (data[at++]! / 255 - (garment + background) / 2) * (garment - background);
-      contrast += (garment - background) ** 2;
-    }
-    return Math.min(1, Math.max(-1, (2 * along) / contrast));
-  };
+function onTile({ data, width, height, order }: Pixels, { x, y }: Area): Pixels {
+  const tile = new Uint8Array(TILE.width * TILE.height * 4);
+  for (let row = 0; row < height; row++) {
+    const line = data.subarray(row * width * 4, (row + 1) * width * 4);
+    tile.set(line, ((y + row) * TILE.width + x) * 4);
+  }
+  return { ...TILE, data: tile, order };
+}
+
+/** The tile's left, top, width and height, in fractions of the photo. */
+function tileOverPhoto({ photo, from, to }: Placement): number[] {
+  const across = from.width / to.width / photo.width;
+  const down = from.height / to.height / photo.height;
+  return [
+    from.x / photo.width - to.x * across,
+    from.y / photo.height - to.y * down,
+    TILE.width * across,
+    TILE.height * down,
+  ];
 }

@@ -1,4 +1,5 @@
-import { CATEGORIES, COLORS, type Category, type Color } from '../item';
+import type { Category, Color } from '../item';
+import { COLOR_LABELS, LABELLED_CATEGORIES } from './labels';
 import { LOOK_LENGTH, SHAPE_LENGTH, type Odds, type Reading } from './network';
 
 /**
@@ -8,22 +9,23 @@ import { LOOK_LENGTH, SHAPE_LENGTH, type Odds, type Reading } from './network';
 export type Descriptor = Int8Array;
 
 /** The network's look alone finds the same garment, but ranks gray pants next to a gray shirt. */
-const LIKENESS_SHARES = { look: 0.62, category: 0.25, color: 0.13 };
-export const LIKENESS_LENGTH = LOOK_LENGTH + CATEGORIES.length + COLORS.length;
-/** No component of these unit vectors exceeds a half, so a byte need cover no more. */
-const SCALE = 254;
+const LIKENESS_SHARES = { look: 0.55, category: 0.3, color: 0.15 };
+export const LIKENESS_LENGTH = LOOK_LENGTH + LABELLED_CATEGORIES.length + COLOR_LABELS.length;
+/** A byte covers 0.55, which a certain category reaches and hardly any other component does. */
+const SCALE = 230;
 
 export function describe(
-  readings: readonly Pick<Reading, 'look' | 'shape'>[],
+  { look, shape }: Pick<Reading, 'look' | 'shape'>,
   categories: Odds<Category>,
   colors: Odds<Color>,
 ): Descriptor {
-  const look = meanDirection(readings.map((reading) => reading.look));
   const components = [
-    ...look.map((value) => value * Math.sqrt(LIKENESS_SHARES.look)),
-    ...CATEGORIES.map((name) => Math.sqrt((categories[name] ?? 0) * LIKENESS_SHARES.category)),
-    ...COLORS.map((name) => Math.sqrt((colors[name] ?? 0) * LIKENESS_SHARES.color)),
-    ...meanDirection(readings.map((reading) => reading.shape)),
+    ...unit(look).map((value) => value * Math.sqrt(LIKENESS_SHARES.look)),
+    ...LABELLED_CATEGORIES.map((name) =>
+      Math.sqrt((categories[name] ?? 0) * LIKENESS_SHARES.category),
+    ),
+    ...COLOR_LABELS.map((name) => Math.sqrt((colors[name] ?? 0) * LIKENESS_SHARES.color)),
+    ...unit(shape),
   ];
   return Int8Array.from(components, (value) =>
     Math.max(-127, Math.min(127, Math.round(value * SCALE))),
@@ -62,12 +64,6 @@ export function closest<Candidate extends { descriptor: Descriptor }>(
     best.sort((a, b) => b.similarity - a.similarity).splice(count);
   }
   return best;
-}
-
-function meanDirection(vectors: Float32Array[]): Float32Array {
-  return unit(
-    vectors.map(unit).reduce((sum, vector) => sum.map((value, at) => value + vector[at]!)),
-  );
 }
 
 function unit(vector: Float32Array): Float32Array {

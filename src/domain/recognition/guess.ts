@@ -1,10 +1,20 @@
-import { CATEGORIES, COLORS, type Category, type Color } from '../item';
-import type { Analysis } from './analysis';
+import type { Category, Color } from '../item';
+import { totalOdds, type Analysis } from './analysis';
 import { shapeAffinity, type Descriptor } from './descriptor';
+import {
+  broaderLabel,
+  categoryOfLabel,
+  COLOR_LABELS,
+  KIND_LABELS,
+  LABELLED_CATEGORIES,
+  PATTERN_LABELS,
+  type KindLabel,
+  type PatternLabel,
+} from './labels';
 import type { Odds } from './network';
 
 export interface Ranked<Name> {
-  /** The best guess, then two runners-up. */
+  /** The best guess, then up to two runners-up. */
   choices: [Name, ...Name[]];
   sure: boolean;
 }
@@ -12,6 +22,10 @@ export interface Ranked<Name> {
 export interface Guess {
   category: Ranked<Category>;
   color: Ranked<Color>;
+  /** Kinds of the guessed category, led by the finest that is sure. Missing for "other". */
+  kind?: Ranked<KindLabel>;
+  /** Only for clothes: the model has learned no patterns of shoes, bags or accessories. */
+  pattern?: Ranked<PatternLabel>;
 }
 
 export interface Recognition {
@@ -25,56 +39,69 @@ export interface Example {
   descriptor: Descriptor;
 }
 
-/** A guess is sure when it is this many times as likely as the runner-up. */
-const SURE_OF_CATEGORY = 4;
-const SURE_OF_COLOR = 2;
+/** The odds from which a guess is sure. */
+const SURE = { category: 0.75, color: 0.6, kind: 0.7, pattern: 0.7 };
+const PATTERNED: readonly Category[] = ['top', 'bottom', 'dress', 'outerwear'];
 
-/** Keeps every category within the wardrobe's reach, however sure the network is. */
-const LEAST_ODDS = 0.03;
-/** Unrelated garments reach this affinity by chance. */
-const CHANCE_AFFINITY = 0.1;
-/** How far the user's own items count. The network has seen no bag, and no accessory but hats. */
-const FAMILIAR = { leastOdds: LEAST_ODDS, weight: 3 };
-const UNFAMILIAR = { leastOdds: 0.2, weight: 6 };
+/** Keeps every category within the wardrobe's reach, however sure the model is. */
+const LEAST_ODDS = 0.01;
+/** Garments of different kinds reach this affinity by chance. */
+const CHANCE_AFFINITY = 0.25;
+const WARDROBE_WEIGHT = 3;
 
 export function guess(analysis: Analysis, examples: readonly Example[]): Guess {
-  const odds: Odds<Category> = {};
-  for (const category of CATEGORIES) {
-    const own = (analysis.categories[category] ?? 0) + LEAST_ODDS;
-    const filed = examples.filter((example) => example.category === category);
-    odds[category] =
-      filed.length === 0 ? own : withWardrobe(own, category, analysis.descriptor, filed);
-  }
+  // Nothing is sure in a photo that may show no garment.
+  const wearable = totalOdds(analysis.categories);
+  const odds = withWardrobe(analysis, examples);
+  const category = rank(LABELLED_CATEGORIES, odds, SURE.category / wearable);
+  const [best] = category.choices;
+  const { kinds, patterns } = analysis;
   return {
-    category: rank(CATEGORIES, odds, SURE_OF_CATEGORY),
-    color: rank(COLORS, analysis.colors, SURE_OF_COLOR),
+    category,
+    color: rank(COLOR_LABELS, analysis.colors, SURE.color / wearable),
+    ...(kinds && best !== 'other' && { kind: rankKinds(kinds, category) }),
+    ...(patterns &&
+      PATTERNED.includes(best) && {
+        pattern: rank(PATTERN_LABELS, patterns, SURE.pattern / wearable),
+      }),
   };
 }
 
-function withWardrobe(
-  odds: number,
-  category: Category,
-  descriptor: Descriptor,
-  filed: readonly Example[],
-): number {
-  const { leastOdds, weight } =
-    category === 'bag' || category === 'accessory' ? UNFAMILIAR : FAMILIAR;
-  const affinity = shapeAffinity(
-    descriptor,
-    filed.map((example) => example.descriptor),
-  );
-  if (affinity <= CHANCE_AFFINITY) return odds;
-  return Math.max(odds, leastOdds) * Math.exp(weight * (affinity - CHANCE_AFFINITY));
+/** A category's odds rise as the photo nears the mean shape of the items filed under it. */
+function withWardrobe(analysis: Analysis, examples: readonly Example[]): Odds<Category> {
+  const weights = LABELLED_CATEGORIES.map((category) => {
+    const filed = examples.filter((one) => one.category === category).map((one) => one.descriptor);
+    const likeness = Math.max(0, shapeAffinity(analysis.descriptor, filed) - CHANCE_AFFINITY);
+    const own = (analysis.categories[category] ?? 0) + LEAST_ODDS;
+    return [category, own * Math.exp(WARDROBE_WEIGHT * likeness)] as const;
+  });
+  const total = weights.reduce((sum, [, weight]) => sum + weight, 0);
+  return Object.fromEntries(weights.map(([category, weight]) => [category, weight / total]));
+}
+
+/** "Pants" beats a wrong "jeans", so a finer kind leads only when it is sure by itself. */
+function rankKinds(odds: Odds<KindLabel>, category: Ranked<Category>): Ranked<KindLabel> {
+  const kinds = KIND_LABELS.filter((kind) => categoryOfLabel(kind) === category.choices[0]);
+  const withFiner: Odds<KindLabel> = {};
+  for (const kind of kinds) {
+    for (const name of [kind, broaderLabel(kind)]) {
+      if (name) withFiner[name] = (withFiner[name] ?? 0) + (odds[kind] ?? 0);
+    }
+  }
+  const { choices, sure } = rank(kinds, withFiner, SURE.kind);
+  const finer = kinds.find((kind) => broaderLabel(kind) && (odds[kind] ?? 0) >= SURE.kind);
+  return {
+    choices: finer ? [finer, ...choices.filter((kind) => kind !== finer).slice(0, 2)] : choices,
+    sure: sure && category.sure,
+  };
 }
 
 function rank<Name extends string>(
-  names: readonly [Name, Name, Name, ...Name[]],
+  names: readonly Name[],
   odds: Odds<Name>,
   sureFrom: number,
 ): Ranked<Name> {
   const oddsOf = (name: Name) => odds[name] ?? 0;
-  const [best = names[0], second = names[1], third = names[2]] = [...names].sort(
-    (a, b) => oddsOf(b) - oddsOf(a),
-  );
-  return { choices: [best, second, third], sure: oddsOf(best) >= sureFrom * oddsOf(second) };
+  const [best, ...others] = [...names].sort((a, b) => oddsOf(b) - oddsOf(a));
+  return { choices: [best!, ...others.slice(0, 2)], sure: oddsOf(best!) >= sureFrom };
 }

@@ -1,47 +1,63 @@
-import { COLORS, type Category, type Color } from '../item';
-import type { Plane } from './pixels';
+import type { Color } from '../item';
+import type { Size } from '../photoSize';
+import {
+  COLOR_LABELS,
+  KIND_LABELS,
+  PATTERN_LABELS,
+  type KindLabel,
+  type PatternLabel,
+} from './labels';
+import type { Area, Pixels } from './pixels';
 
-/** Runs assets/model/garments.tflite on one view. training/export.py defines both layouts. */
-export type RunNetwork = (view: Float32Array<ArrayBuffer>) => Promise<Float32Array>;
+/** The files in assets/model. network.py and cutter.py in training/ define them. */
+export type ModelName = 'garments' | 'cutter';
+export type RunModel = (
+  pixels: Pixels,
+  settings: Float32Array<ArrayBuffer>,
+) => Promise<ArrayBuffer>;
 
-/** The start of the model file's SHA-256. Descriptors made by another model are rebuilt. */
-export const MODEL_ID = '7efaf2c6';
+/** The start of garments.tflite's SHA-256. Descriptors made by another model are rebuilt. */
+export const MODEL_ID = 'a1a988b8';
 
-export const VIEW_SIDE = 128;
-export const MASK_SIDE = 64;
+export const VIEW: Size = { width: 208, height: 208 };
+export const MASK_SIDE = 104;
 export const LOOK_LENGTH = 128;
-export const SHAPE_LENGTH = 192;
-const TURNS = 4;
-
-/** The network tells 18 kinds apart (t-shirt, polo, skirt ...). These are their categories. */
-const CATEGORY_OF_KIND: readonly Category[] = [
-  ...Array<Category>(8).fill('top'),
-  ...Array<Category>(3).fill('bottom'),
-  'dress',
-  'outerwear',
-  'outerwear',
-  'shoes',
-  'accessory',
-  'other',
-  'other',
-];
+export const SHAPE_LENGTH = 96;
+const MEASURES = 6;
 
 export const OUTPUT_LENGTH =
-  CATEGORY_OF_KIND.length + TURNS + COLORS.length + LOOK_LENGTH + SHAPE_LENGTH + MASK_SIDE ** 2;
+  KIND_LABELS.length +
+  COLOR_LABELS.length +
+  PATTERN_LABELS.length +
+  LOOK_LENGTH +
+  SHAPE_LENGTH +
+  MEASURES +
+  MASK_SIDE ** 2;
 
-/** Probabilities that add up to 1. A missing name has none. */
+/** Probabilities. A missing name has none. */
 export type Odds<Name extends string> = Partial<Record<Name, number>>;
 
-/** What the network makes of one view. */
+/** Where the garment lies in a photo. */
+export interface Outline {
+  /** Log odds that each pixel is garment, in a square stretched over the photo. */
+  mask: Float32Array;
+  /** In fractions of the photo. */
+  box: Area;
+}
+
+/** What the model makes of a photo. */
 export interface Reading {
-  categories: Odds<Category>;
+  /** What these lack of 1 is the odds that the photo shows nothing to wear. */
+  kinds: Odds<KindLabel>;
   colors: Odds<Color>;
-  /** The quarter turns by which the garment lies in the view. */
-  turns: number;
+  patterns: Odds<PatternLabel>;
   look: Float32Array;
   shape: Float32Array;
-  /** Log odds that each pixel of the view is garment. */
-  mask: Plane;
+  outline: Outline;
+  /** The garment's share of the photo. */
+  area: number;
+  /** How much of the mask is undecided away from a clean edge, as a share of the garment. */
+  doubt: number;
 }
 
 export function readOutput(output: Float32Array): Reading {
@@ -50,28 +66,20 @@ export function readOutput(output: Float32Array): Reading {
   }
   let offset = 0;
   const take = (length: number) => output.slice(offset, (offset += length));
-  const categories = softmaxByName(take(CATEGORY_OF_KIND.length), CATEGORY_OF_KIND);
-  const turns = take(TURNS);
+  const next = () => output[offset++]!;
+  const odds = <Name extends string>(names: readonly Name[]) =>
+    Object.fromEntries(names.map((name) => [name, next()])) as Odds<Name>;
   return {
-    categories,
-    turns: Math.max(0, turns.indexOf(Math.max(...turns))),
-    colors: softmaxByName(take(COLORS.length), COLORS),
+    kinds: odds(KIND_LABELS),
+    colors: odds(COLOR_LABELS),
+    patterns: odds(PATTERN_LABELS),
     look: take(LOOK_LENGTH),
     shape: take(SHAPE_LENGTH),
-    mask: { width: MASK_SIDE, height: MASK_SIDE, values: take(MASK_SIDE ** 2) },
+    area: next(),
+    doubt: next(),
+    outline: {
+      box: { x: next(), y: next(), width: next(), height: next() },
+      mask: take(MASK_SIDE ** 2),
+    },
   };
-}
-
-function softmaxByName<Name extends string>(
-  logits: Float32Array,
-  names: readonly Name[],
-): Odds<Name> {
-  const highest = Math.max(...logits);
-  const weights = logits.map((logit) => Math.exp(logit - highest));
-  const total = weights.reduce((sum, weight) => sum + weight);
-  const odds: Odds<Name> = {};
-  names.forEach((name, index) => {
-    odds[name] = (odds[name] ?? 0) + weights[index]! / total;
-  });
-  return odds;
 }

@@ -85,7 +85,9 @@ export function ImageFactory(app: AppProcess) {
     loadFromEncodedImageDataAsync: async ({ buffer }: { buffer: ArrayBuffer }) =>
       imageOf(sharp(Buffer.from(buffer))),
     loadFromRawPixelDataAsync: async (raw: Omit<Bitmap, 'data'> & { buffer: ArrayBuffer }) =>
-      imageOf(drawing({ ...raw, data: Buffer.from(raw.buffer) })),
+      imageOf(
+        sharp(Buffer.from(raw.buffer), { raw: { ...raw, channels: 4, premultiplied: true } }),
+      ),
   });
 }
 

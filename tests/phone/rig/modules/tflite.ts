@@ -1,15 +1,22 @@
 import { readFileSync } from 'node:fs';
+import path from 'node:path';
 
-import type { RunNetwork } from '@/domain/recognition/network';
+import { TILE } from '@/domain/recognition/cutOut';
+import { VIEW, type RunModel } from '@/domain/recognition/network';
 
-import { loadNodeNetwork, SHIPPED_MODEL } from '../../../../scripts/evaluate/nodeRecognizer';
+import { loadNodeModel, SHIPPED_MODELS } from '../../../../scripts/evaluate/nodeRecognizer';
 import type { AppProcess } from '../appProcess';
 import { hybridObject } from '../nitro';
 
 const LIBRARY = 'react-native-fast-tflite';
 
-// LiteRT can be loaded only once in a process, so all phones share one network.
-let network: Promise<RunNetwork> | undefined;
+type Shipped = { file: string; size: typeof VIEW; loaded?: Promise<RunModel> };
+
+// A model is slow to load, so all phones share each one.
+const MODELS: Shipped[] = [
+  { file: path.join(SHIPPED_MODELS, 'garments.tflite'), size: VIEW },
+  { file: path.join(SHIPPED_MODELS, 'cutter.tflite'), size: TILE },
+];
 
 export const AssetLoader = (app: AppProcess) =>
   hybridObject(app, [LIBRARY, 'AssetLoader'], {
@@ -18,18 +25,27 @@ export const AssetLoader = (app: AppProcess) =>
   });
 
 export function TfliteModule(app: AppProcess) {
+  const sources = new WeakMap<Model, Shipped>();
+
   class Model {
-    async run([input]: [ArrayBuffer]) {
-      const run = await (network ??= loadNodeNetwork(SHIPPED_MODEL));
-      return [(await run(new Float32Array<ArrayBuffer>(input))).slice().buffer];
+    async run([pixels, settings]: [ArrayBuffer, ArrayBuffer]) {
+      const shipped = sources.get(this)!;
+      const run = await (shipped.loaded ??= loadNodeModel(shipped.file));
+      const data = new Uint8Array(pixels);
+      return [
+        await run({ ...shipped.size, data, order: '' }, new Float32Array<ArrayBuffer>(settings)),
+      ];
     }
   }
 
   hybridObject(app, [LIBRARY, 'TfliteModel'], Model.prototype);
   return hybridObject(app, [LIBRARY, 'TfliteModule'], {
-    createModel(model: ArrayBuffer) {
-      if (readFileSync(SHIPPED_MODEL).equals(Buffer.from(model))) return new Model();
-      throw new Error('These bytes are not the shipped model.');
+    createModel(bytes: ArrayBuffer) {
+      const shipped = MODELS.find(({ file }) => readFileSync(file).equals(Buffer.from(bytes)));
+      if (!shipped) throw new Error('These bytes are no shipped model.');
+      const model = new Model();
+      sources.set(model, shipped);
+      return model;
     },
   });
 }

@@ -1,8 +1,8 @@
 import type { Page } from '@playwright/test';
 
 import { ENTITLEMENT_KEY } from '@/data/billing/entitlementCache';
-import { FREE, premiumUntil, type Entitlement } from '@/domain/entitlement';
-import { NO_RECORD } from '@/domain/entitlementRecord';
+import { FREE, premiumUntil, type Entitlement } from '@/domain/billing/entitlement';
+import { NO_RECORD } from '@/domain/billing/entitlementRecord';
 
 // Far enough ahead to hold whatever day a test sets the clock to.
 const FAR_AHEAD = Date.parse('2099-01-01T12:00:00Z');

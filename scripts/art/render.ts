@@ -5,7 +5,7 @@ import { zipSync } from 'fflate';
 
 import { SAMPLE_KEYS } from '@/data/samples/garments';
 import { samplePhotoPath } from '@/data/samples/photos';
-import { THUMB_SHORT_EDGE } from '@/domain/photo';
+import { THUMB_SHORT_EDGE } from '@/domain/photo/photo';
 
 import { EVERGREEN, GOLD, ICON_GROUND, mark, MINT, PAPER } from './brand';
 import { photograph, rasterize } from './lookbook';

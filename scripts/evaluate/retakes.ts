@@ -1,6 +1,6 @@
 import sharp, { type Sharp } from 'sharp';
 
-import { JPEG_QUALITY, THUMB_SHORT_EDGE } from '@/domain/photo';
+import { JPEG_QUALITY, THUMB_SHORT_EDGE } from '@/domain/photo/photo';
 
 import type { LabelledPhoto } from './labelledPhotos';
 

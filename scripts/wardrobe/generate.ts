@@ -4,7 +4,7 @@ import { insertPastOutfits } from '@/data/samples/pastOutfits';
 import { stagePhotos, type Store, type Transaction } from '@/data/store';
 import { insertTag } from '@/data/tags/commands';
 import { daysBetween, MS_PER_DAY, type Day } from '@/domain/day';
-import type { PreparedPhoto } from '@/domain/photo';
+import type { PreparedPhoto } from '@/domain/photo/photo';
 
 import { seededChance } from './chance';
 import { wear } from './habits';

@@ -5,13 +5,13 @@ import sharp, { type Sharp } from 'sharp';
 
 import { SAMPLE_GARMENTS } from '@/data/samples/garments';
 import { UserError } from '@/domain/errors';
-import { COLOR_SWATCHES } from '@/domain/item';
+import { COLOR_SWATCHES } from '@/domain/item/item';
 import {
   JPEG_QUALITY,
   PHOTO_LONG_EDGE,
   THUMB_SHORT_EDGE,
   type PreparedPhoto,
-} from '@/domain/photo';
+} from '@/domain/photo/photo';
 
 import { photograph } from '../art/lookbook';
 import { mix } from '../art/pen';

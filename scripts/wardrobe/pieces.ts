@@ -1,6 +1,11 @@
 import { SAMPLE_GARMENTS, SAMPLE_TAGS } from '@/data/samples/garments';
 import { addDays, type Day } from '@/domain/day';
-import { ARCHIVE_REASONS, type ArchiveReason, type Color, type ItemFields } from '@/domain/item';
+import {
+  ARCHIVE_REASONS,
+  type ArchiveReason,
+  type Color,
+  type ItemFields,
+} from '@/domain/item/item';
 import { capitalize } from '@/domain/text';
 
 import type { Chance } from './chance';

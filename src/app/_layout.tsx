@@ -2,6 +2,7 @@ import { Stack } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import type { Store } from '@/data/store';
+import { WaitingIntake } from '@/features/add-many/WaitingIntake';
 import { JobBar } from '@/features/backup/JobBar';
 import { ResumeDraft } from '@/features/item-form/ResumeDraft';
 import { Onboarding } from '@/features/onboarding/Onboarding';
@@ -10,7 +11,6 @@ import { RecoveryScreen } from '@/features/recovery/RecoveryScreen';
 import { AppFrame } from '@/features/shell/AppFrame';
 import { OpenElsewhere } from '@/features/shell/OpenElsewhere';
 import { ScreenScope } from '@/features/shell/ScreenScope';
-import { WaitingIntake } from '@/features/waiting/WaitingIntake';
 import { finishOnboarding, openSession, session, type Session } from '@/state/session';
 import { useGatedStore } from '@/state/storeGate';
 import { StoreContext } from '@/state/useStore';

@@ -1,1 +1,1 @@
-export { AddManyScreen as default } from '@/features/waiting/AddManyScreen';
+export { AddManyScreen as default } from '@/features/add-many/AddManyScreen';

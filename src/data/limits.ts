@@ -1,5 +1,5 @@
+import { isDayLocked, LimitError, roomFor, type PremiumFeature } from '@/domain/billing/limits';
 import type { Day } from '@/domain/day';
-import { isDayLocked, LimitError, roomFor, type PremiumFeature } from '@/domain/plan';
 
 import { countRows } from './sql';
 import type { Transaction } from './store';

@@ -1,5 +1,5 @@
 import type { Today } from '@/domain/day';
-import type { PreparedPhoto } from '@/domain/photo';
+import type { PreparedPhoto } from '@/domain/photo/photo';
 
 import { migrate } from './migrations';
 import { emptyTrash, listAsTrash, takeUsedOffTrash, TRASH_TRIGGERS } from './photoTrash';

@@ -6,16 +6,16 @@ import { Images, type Image } from 'react-native-nitro-image';
 
 import type { EditPhoto } from '@/data/ports/photoPicker';
 import { UserError } from '@/domain/errors';
-import { isWholeImage } from '@/domain/imageStructure';
-import { withoutMetadata } from '@/domain/jpeg';
-import { JPEG_QUALITY, PHOTO_LONG_EDGE, type PreparedPhoto } from '@/domain/photo';
 import {
   checkPhotoFile,
   checkPhotoLength,
   isHugePhoto,
   undecodablePhoto,
-} from '@/domain/photoFile';
-import { cropInPixels, thumbSize } from '@/domain/photoSize';
+} from '@/domain/photo/file';
+import { isWholeImage } from '@/domain/photo/imageStructure';
+import { withoutMetadata } from '@/domain/photo/jpeg';
+import { JPEG_QUALITY, PHOTO_LONG_EDGE, type PreparedPhoto } from '@/domain/photo/photo';
+import { cropInPixels, thumbSize } from '@/domain/photo/size';
 
 /** Awaits a bitmap and frees it when the job ends, which the garbage collector does too late. */
 type Own = (image: Promise<Image>) => Promise<Image>;

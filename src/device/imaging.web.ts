@@ -2,7 +2,7 @@ import pLimit from 'p-limit';
 
 import type { EditPhoto } from '@/data/ports/photoPicker';
 import { UserError } from '@/domain/errors';
-import type { PreparedPhoto } from '@/domain/photo';
+import type { PreparedPhoto } from '@/domain/photo/photo';
 
 import type { ImagingJob, ImagingReply } from './photo/imagingWorker.web';
 

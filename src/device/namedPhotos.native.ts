@@ -4,7 +4,7 @@ import { Platform } from 'react-native';
 
 import type { PickedPhoto } from '@/data/ports/photoPicker';
 import { UserError } from '@/domain/errors';
-import { checkPhotoLength } from '@/domain/photoFile';
+import { checkPhotoLength } from '@/domain/photo/file';
 
 import { preparePhoto } from './imaging.native';
 import { documentCopyFolder } from './photo/pickerCopies.native';

@@ -1,4 +1,4 @@
-import type { PhotoVariant } from '@/domain/photo';
+import type { PhotoVariant } from '@/domain/photo/photo';
 
 import { blobKey, readBlob } from './photo/blobs.web';
 

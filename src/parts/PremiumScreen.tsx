@@ -1,7 +1,7 @@
 import Lock from 'lucide-react-native/icons/lock';
 import type { ReactElement } from 'react';
 
-import type { PremiumFeature } from '@/domain/plan';
+import type { PremiumFeature } from '@/domain/billing/limits';
 import { useIsPremium } from '@/state/entitlement';
 import { requestUnlock } from '@/state/unlock';
 import { Button } from '@/ui/Button';

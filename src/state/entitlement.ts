@@ -6,7 +6,7 @@ import type { EntitlementService } from '@/data/ports/entitlementService';
 import { clock } from '@/device/clock';
 import { openEntitlementService } from '@/device/entitlementService';
 import { keyValueStore } from '@/device/keyValueStore';
-import type { Entitlement } from '@/domain/entitlement';
+import type { Entitlement } from '@/domain/billing/entitlement';
 
 const TICK_MS = 60_000;
 

@@ -4,8 +4,8 @@ import { countRows } from '@/data/sql';
 import type { Store } from '@/data/store';
 import { readTags } from '@/data/tags/reads';
 import { loadPhotoUri } from '@/device/photoUri';
-import type { Item } from '@/domain/item';
-import type { Tag } from '@/domain/tag';
+import type { Item } from '@/domain/item/item';
+import type { Tag } from '@/domain/item/tag';
 
 import { currentFormat } from './locale';
 import { readAhead } from './useRead';

@@ -4,7 +4,7 @@ import type { Recognizer } from '@/data/ports/recognizer';
 import { describeSomePhotos } from '@/data/recognition/describePhotos';
 import { readExamples } from '@/data/recognition/reads';
 import type { Store } from '@/data/store';
-import type { PreparedPhoto } from '@/domain/photo';
+import type { PreparedPhoto } from '@/domain/photo/photo';
 import { guess, type Recognition } from '@/domain/recognition/guess';
 
 /** Loaded on first use, so that a launch pays nothing for the runtime. */

@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 
-import type { Lock } from '@/domain/plan';
+import type { Lock } from '@/domain/billing/limits';
 
 let pending: { outcome: Promise<boolean>; settle: (unlocked: boolean) => void } | null = null;
 

@@ -1,8 +1,8 @@
 import { useRef, useState } from 'react';
 
 import type { Store } from '@/data/store';
+import { LimitError } from '@/domain/billing/limits';
 import { describeFailure, InvalidInput, type FieldMessages } from '@/domain/errors';
-import { LimitError } from '@/domain/plan';
 import { toast } from '@/ui/toast';
 
 import { requestUnlock } from './unlock';

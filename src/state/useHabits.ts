@@ -2,8 +2,8 @@ import { useDeferredValue, useMemo } from 'react';
 
 import { readOutfitsBefore } from '@/data/outfits/reads';
 import type { Day } from '@/domain/day';
-import type { Item } from '@/domain/item';
-import type { Outfit } from '@/domain/outfit';
+import type { Item } from '@/domain/item/item';
+import type { Outfit } from '@/domain/outfit/outfit';
 import { learnHabits, type Habits } from '@/domain/suggestions/habits';
 import { REMEMBERED_OUTFITS } from '@/domain/suggestions/history';
 

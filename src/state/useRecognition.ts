@@ -1,8 +1,8 @@
 import { useEffect, useMemo, useState } from 'react';
 
 import { readDescribedItems, type DescribedItem } from '@/data/recognition/reads';
-import type { Item } from '@/domain/item';
-import type { PreparedPhoto } from '@/domain/photo';
+import type { Item } from '@/domain/item/item';
+import type { PreparedPhoto } from '@/domain/photo/photo';
 import { closest, type Descriptor } from '@/domain/recognition/descriptor';
 import type { Recognition } from '@/domain/recognition/guess';
 

@@ -2,11 +2,11 @@ import { readCollections } from '@/data/collections/reads';
 import { readLiveCatalog } from '@/data/items/liveCatalog';
 import { readItem, readItems } from '@/data/items/reads';
 import { readOutfits } from '@/data/outfits/reads';
-import type { Collection } from '@/domain/collection';
 import type { Day } from '@/domain/day';
-import type { Item } from '@/domain/item';
-import type { Outfit } from '@/domain/outfit';
-import type { Tag } from '@/domain/tag';
+import type { Item } from '@/domain/item/item';
+import type { Tag } from '@/domain/item/tag';
+import type { Collection } from '@/domain/outfit/collection';
+import type { Outfit } from '@/domain/outfit/outfit';
 
 import { ITEM_COUNT, TAGS } from './firstScreen';
 import { useRead, type ReadOptions } from './useRead';

@@ -3,8 +3,8 @@ import { mock } from 'jest-mock-extended';
 import { createEntitlementCache, ENTITLEMENT_KEY } from '@/data/billing/entitlementCache';
 import { StoreUnreachable, type EntitlementService } from '@/data/ports/entitlementService';
 import type { KeyValueStore } from '@/data/ports/keyValueStore';
-import { FREE, premiumUntil, statusOf } from '@/domain/entitlement';
-import { NO_RECORD } from '@/domain/entitlementRecord';
+import { FREE, premiumUntil, statusOf } from '@/domain/billing/entitlement';
+import { NO_RECORD } from '@/domain/billing/entitlementRecord';
 
 import { DAY, START } from './fakeAccount';
 

@@ -1,5 +1,5 @@
+import { addPeriods, type PlanId } from '@/domain/billing/entitlement';
 import { MS_PER_DAY } from '@/domain/day';
-import { addPeriods, type PlanId } from '@/domain/entitlement';
 
 export const DAY = MS_PER_DAY;
 export const START = Date.parse('2026-06-15T12:00:00Z');

@@ -8,7 +8,7 @@ import type {
 
 import { createListeners } from '@/data/billing/listeners';
 import { planOf, type Iap } from '@/device/billing/storefront';
-import type { PlanId } from '@/domain/entitlement';
+import type { PlanId } from '@/domain/billing/entitlement';
 
 import { FakeAccount, type Subscription } from './fakeAccount';
 import { appleProduct, applePurchase, playProduct, playPurchase } from './fakePayloads';

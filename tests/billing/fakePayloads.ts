@@ -6,7 +6,7 @@ import type {
   SubscriptionOffer,
 } from 'expo-iap';
 
-import { PLANS, type PlanId } from '@/domain/entitlement';
+import { SUBSCRIPTIONS, type PlanId } from '@/domain/billing/entitlement';
 
 import type { Subscription } from './fakeAccount';
 
@@ -27,7 +27,7 @@ const TRIAL = {
 
 const product = (plan: PlanId) => ({
   ...PRICES[plan],
-  id: PLANS[plan].productId,
+  id: SUBSCRIPTIONS[plan].productId,
   type: 'subs' as const,
   title: plan,
   description: '',
@@ -84,7 +84,7 @@ export function applePurchase(subscription: Subscription): PurchaseIOS {
     id: transactionId,
     transactionId,
     store: 'apple',
-    productId: PLANS[subscription.plan].productId,
+    productId: SUBSCRIPTIONS[subscription.plan].productId,
     purchaseState: 'purchased',
     purchaseToken: `signed-${transactionId}`,
     quantity: 1,
@@ -107,7 +107,7 @@ export function playPurchase(subscription: Subscription): PurchaseAndroid {
   return {
     id: subscription.token,
     store: 'google',
-    productId: PLANS[subscription.plan].productId,
+    productId: SUBSCRIPTIONS[subscription.plan].productId,
     purchaseState: subscription.isPending ? 'pending' : 'purchased',
     purchaseToken: subscription.token,
     quantity: 1,

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 
-import { GRACE_DAYS } from '@/domain/entitlement';
+import { GRACE_DAYS } from '@/domain/billing/entitlement';
 
 import { DAY } from './fakeAccount';
 import { FakeIap, type PhonePlatform } from './fakeIap';

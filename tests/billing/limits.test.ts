@@ -7,8 +7,8 @@ import { readOutfits } from '@/data/outfits/reads';
 import type { Store } from '@/data/store';
 import { createTag, deleteTag, renameTag } from '@/data/tags/commands';
 import { readTags } from '@/data/tags/reads';
+import { FREE_LIMITS, LimitError, roomFor, type Lock } from '@/domain/billing/limits';
 import { addDays, MS_PER_DAY } from '@/domain/day';
-import { FREE_LIMITS, LimitError, roomFor, type Lock } from '@/domain/plan';
 
 import { itemInput } from '../support/items';
 import { addItem, fakePhoto, testStore, TODAY } from '../support/testStore';

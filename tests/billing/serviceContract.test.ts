@@ -1,7 +1,7 @@
 import { createEntitlementCache } from '@/data/billing/entitlementCache';
 import { createLocalService, type LocalService } from '@/data/billing/localService';
 import { StoreUnreachable, type EntitlementEvent } from '@/data/ports/entitlementService';
-import { FREE, statusOf } from '@/domain/entitlement';
+import { FREE, statusOf } from '@/domain/billing/entitlement';
 
 import { DAY, START } from './fakeAccount';
 import { FakeIap, type PhonePlatform } from './fakeIap';

@@ -1,6 +1,6 @@
 import { StoreUnreachable } from '@/data/ports/entitlementService';
 import { EVENT_WAIT_MS } from '@/device/billing/checkout';
-import { FREE, PLANS, statusOf } from '@/domain/entitlement';
+import { FREE, SUBSCRIPTIONS, statusOf } from '@/domain/billing/entitlement';
 
 import { BILLING_GRACE, DAY } from './fakeAccount';
 import { FakeIap, type PhonePlatform } from './fakeIap';
@@ -249,7 +249,7 @@ describe.each(['ios', 'android'] as const)('on %s', (platform) => {
     const { service, iap } = await phone(platform);
     await service.purchase('yearly');
     await service.manageSubscription();
-    const play = { packageNameAndroid: PACKAGE_NAME, skuAndroid: PLANS.yearly.productId };
+    const play = { packageNameAndroid: PACKAGE_NAME, skuAndroid: SUBSCRIPTIONS.yearly.productId };
     expect(iap.links).toEqual([platform === 'ios' ? null : play]);
   });
 });

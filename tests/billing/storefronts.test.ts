@@ -1,4 +1,4 @@
-import { FREE, statusOf } from '@/domain/entitlement';
+import { FREE, statusOf } from '@/domain/billing/entitlement';
 
 import { BILLING_GRACE, DAY } from './fakeAccount';
 import { FakeIap } from './fakeIap';

@@ -8,8 +8,8 @@ import {
 import { readCollections } from '@/data/collections/reads';
 import { archiveItems, deleteItems } from '@/data/items/commands';
 import { readCatalog } from '@/data/items/reads';
-import { COLLECTION_KINDS } from '@/domain/collection';
-import { LimitError } from '@/domain/plan';
+import { LimitError } from '@/domain/billing/limits';
+import { COLLECTION_KINDS } from '@/domain/outfit/collection';
 
 import { addItem, testStore } from '../support/testStore';
 

@@ -5,7 +5,7 @@ import { logOutfit } from '@/data/outfits/commands';
 import { readOutfits } from '@/data/outfits/reads';
 import { saveCutOut } from '@/data/recognition/commands';
 import { createTag, deleteTag } from '@/data/tags/commands';
-import type { ItemInput } from '@/domain/itemInput';
+import type { ItemInput } from '@/domain/item/input';
 
 import { itemInput } from '../support/items';
 import { addItem, fakePhoto, testStore, TODAY } from '../support/testStore';

@@ -9,8 +9,8 @@ import {
   type WhenTaken,
 } from '@/data/outfits/commands';
 import { readOutfits, readOutfitsBefore } from '@/data/outfits/reads';
+import { LimitError } from '@/domain/billing/limits';
 import { addDays } from '@/domain/day';
-import { LimitError } from '@/domain/plan';
 
 import { addItem, testStore, TODAY } from '../support/testStore';
 

@@ -12,9 +12,9 @@ import { insertRows, type Row } from '@/data/sql';
 import { openStore, type Store } from '@/data/store';
 import { createTag } from '@/data/tags/commands';
 import { readTags } from '@/data/tags/reads';
+import { LimitError } from '@/domain/billing/limits';
 import { addDays } from '@/domain/day';
-import { newSince, unwornState } from '@/domain/item';
-import { LimitError } from '@/domain/plan';
+import { newSince, unwornState } from '@/domain/item/item';
 
 import { openNodeDatabase } from '../support/nodeDatabase';
 import { addItem, fakePhoto, testStore, TODAY } from '../support/testStore';

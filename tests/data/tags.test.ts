@@ -6,7 +6,7 @@ import { readTags } from '@/data/tags/reads';
 import { addWaitingPhotos } from '@/data/waiting/arrivals';
 import { readWaiting } from '@/data/waiting/reads';
 import { saveWaiting } from '@/data/waiting/save';
-import { LimitError } from '@/domain/plan';
+import { LimitError } from '@/domain/billing/limits';
 
 import { readCsv } from '../support/sheets';
 import { addItem, fakePhoto, testStore } from '../support/testStore';

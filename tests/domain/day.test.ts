@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 
 import { addDays, addMonths, dayAt, daysBetween, isDay, startOfDay, weekdayOf } from '@/domain/day';
-import { newSince, unwornState } from '@/domain/item';
+import { newSince, unwornState } from '@/domain/item/item';
 
 import { anItem } from '../support/items';
 

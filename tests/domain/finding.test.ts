@@ -1,7 +1,13 @@
-import { ARCHIVED, FAVORITES, filterItems, filterOptions, type Filter } from '@/domain/filters';
-import { itemName, type Item } from '@/domain/item';
-import { searchItems } from '@/domain/search';
-import { sortItems, type Sort } from '@/domain/sort';
+import {
+  ARCHIVED,
+  FAVORITES,
+  filterItems,
+  filterOptions,
+  type Filter,
+} from '@/domain/item/filters';
+import { itemName, type Item } from '@/domain/item/item';
+import { searchItems } from '@/domain/item/search';
+import { sortItems, type Sort } from '@/domain/item/sort';
 
 import { anItem } from '../support/items';
 

@@ -1,9 +1,9 @@
 import fc from 'fast-check';
 
-import { CURRENCY_CODES } from '@/domain/currency';
 import { createFormat } from '@/domain/format';
-import { costPerWear } from '@/domain/item';
-import { MAX_PRICE_CENTS, parsePrice, priceText } from '@/domain/money';
+import { costPerWear } from '@/domain/item/item';
+import { CURRENCY_CODES } from '@/domain/money/currency';
+import { MAX_PRICE_CENTS, parsePrice, priceText } from '@/domain/money/price';
 
 const centsOf = (text: string, decimalSeparator: string, inSheet = false) =>
   parsePrice(text, { decimalSeparator, currencies: [], inSheet })?.cents ?? null;

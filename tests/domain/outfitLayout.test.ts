@@ -1,9 +1,9 @@
 import fc from 'fast-check';
 
-import { layOutCollage } from '@/domain/collage';
 import { addMonths, monthOf, weekdayOf } from '@/domain/day';
-import { CATEGORIES } from '@/domain/item';
-import { daysOfMonth, weeksOf } from '@/domain/monthGrid';
+import { CATEGORIES } from '@/domain/item/item';
+import { layOutCollage } from '@/domain/outfit/collage';
+import { daysOfMonth, weeksOf } from '@/domain/outfit/monthGrid';
 
 import { anItem } from '../support/items';
 

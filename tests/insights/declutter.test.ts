@@ -1,9 +1,9 @@
 import { keepItem, undoKeep } from '@/data/declutter/commands';
 import { readKeptDays } from '@/data/declutter/reads';
+import { LimitError } from '@/domain/billing/limits';
 import { addDays, type Day } from '@/domain/day';
 import { planDeclutter, wornInstead, type KeptDays } from '@/domain/declutter/candidates';
-import type { Item } from '@/domain/item';
-import { LimitError } from '@/domain/plan';
+import type { Item } from '@/domain/item/item';
 
 import { anItem } from '../support/items';
 import { addItem, testStore, TODAY } from '../support/testStore';

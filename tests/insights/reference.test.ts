@@ -8,7 +8,7 @@ import { basicInsights, premiumInsights } from '@/domain/insights/overview';
 import type { Share } from '@/domain/insights/shares';
 import { costPerWearOverTime, wearsByMonth } from '@/domain/insights/wearHistory';
 import { weekdayHabits, wornOnWeekday } from '@/domain/insights/weekdays';
-import type { Item } from '@/domain/item';
+import type { Item } from '@/domain/item/item';
 
 import { anItem } from '../support/items';
 import { NOW, testStore } from '../support/testStore';

@@ -1,8 +1,8 @@
 import { insertRows } from '@/data/sql';
 import type { Store } from '@/data/store';
 import { addDays, type Day } from '@/domain/day';
-import type { Item } from '@/domain/item';
-import type { Outfit } from '@/domain/outfit';
+import type { Item } from '@/domain/item/item';
+import type { Outfit } from '@/domain/outfit/outfit';
 
 export function outfit(date: Day, ...itemIds: string[]): Outfit {
   return { date, note: '', itemIds };

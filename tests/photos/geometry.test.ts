@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 
-import { moveCorner, moveCrop, NO_EDIT, turnClockwise, type Corner } from '@/domain/photoEdit';
-import { cropInPixels, fullSize, thumbSize } from '@/domain/photoSize';
+import { moveCorner, moveCrop, NO_EDIT, turnClockwise, type Corner } from '@/domain/photo/edit';
+import { cropInPixels, fullSize, thumbSize } from '@/domain/photo/size';
 import { WHOLE_PHOTO, zoomed } from '@/parts/photo/zoom';
 
 test.each([

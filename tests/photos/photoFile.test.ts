@@ -2,9 +2,9 @@ import fc from 'fast-check';
 import sharp from 'sharp';
 
 import { UserError } from '@/domain/errors';
-import { jpegOrientation, withoutMetadata } from '@/domain/jpeg';
-import { MAX_PHOTO_BYTES } from '@/domain/photo';
-import { checkPhotoFile, checkPhotoLength } from '@/domain/photoFile';
+import { checkPhotoFile, checkPhotoLength } from '@/domain/photo/file';
+import { jpegOrientation, withoutMetadata } from '@/domain/photo/jpeg';
+import { MAX_PHOTO_BYTES } from '@/domain/photo/photo';
 
 import {
   firstHalf,

@@ -1,6 +1,6 @@
 import { addDays, type Day } from '@/domain/day';
-import type { Item } from '@/domain/item';
-import type { Outfit } from '@/domain/outfit';
+import type { Item } from '@/domain/item/item';
+import type { Outfit } from '@/domain/outfit/outfit';
 import { learnHabits, type Habits } from '@/domain/suggestions/habits';
 import type { SuggestionRequest } from '@/domain/suggestions/suggest';
 

@@ -1,6 +1,6 @@
 import { addDays, weekdayOf } from '@/domain/day';
 import { createFormat } from '@/domain/format';
-import type { Category, Item } from '@/domain/item';
+import type { Category, Item } from '@/domain/item/item';
 import type { Habits } from '@/domain/suggestions/habits';
 import { nextItemOffer } from '@/domain/suggestions/nextItems';
 import { proposePacking } from '@/domain/suggestions/packing';

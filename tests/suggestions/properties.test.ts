@@ -2,8 +2,8 @@ import fc from 'fast-check';
 
 import { daysBetween } from '@/domain/day';
 import { createFormat } from '@/domain/format';
-import { CATEGORIES, COLORS, isActive, type Category, type Item } from '@/domain/item';
-import { outfitCount, type Outfit } from '@/domain/outfit';
+import { CATEGORIES, COLORS, isActive, type Category, type Item } from '@/domain/item/item';
+import { outfitCount, type Outfit } from '@/domain/outfit/outfit';
 import type { Habits } from '@/domain/suggestions/habits';
 import { nextItemOffer } from '@/domain/suggestions/nextItems';
 import { proposePacking } from '@/domain/suggestions/packing';

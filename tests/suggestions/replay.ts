@@ -1,4 +1,4 @@
-import type { Item } from '@/domain/item';
+import type { Item } from '@/domain/item/item';
 import { learnHabits } from '@/domain/suggestions/habits';
 import { nextItemOffer, OFFERED_ITEMS } from '@/domain/suggestions/nextItems';
 import { competes } from '@/domain/suggestions/pairing';

@@ -1,6 +1,6 @@
 import { addDays, weekdayOf, type Day } from '@/domain/day';
-import { COLORS, type Category, type Item } from '@/domain/item';
-import type { Outfit } from '@/domain/outfit';
+import { COLORS, type Category, type Item } from '@/domain/item/item';
+import type { Outfit } from '@/domain/outfit/outfit';
 import { seededRandom } from '@/domain/seededRandom';
 
 import { anItem } from '../support/items';

@@ -1,5 +1,5 @@
-import type { Item } from '@/domain/item';
-import type { ItemInput } from '@/domain/itemInput';
+import type { ItemInput } from '@/domain/item/input';
+import type { Item } from '@/domain/item/item';
 
 export function itemInput(fields: Partial<ItemInput> = {}): ItemInput {
   return {

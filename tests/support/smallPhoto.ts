@@ -1,6 +1,6 @@
 import sharp from 'sharp';
 
-import type { PreparedPhoto } from '@/domain/photo';
+import type { PreparedPhoto } from '@/domain/photo/photo';
 
 /** A real JPEG of one color, for tests that show photos. */
 export async function smallPhoto(background = '#3C66A6'): Promise<PreparedPhoto> {

@@ -2,8 +2,8 @@ import { randomUUID } from 'node:crypto';
 
 import { saveItem } from '@/data/items/commands';
 import { openStore, type Store } from '@/data/store';
-import type { ItemInput } from '@/domain/itemInput';
-import type { PreparedPhoto } from '@/domain/photo';
+import type { ItemInput } from '@/domain/item/input';
+import type { PreparedPhoto } from '@/domain/photo/photo';
 
 import { itemInput } from './items';
 import { memoryPhotos } from './memoryPhotos';

@@ -9,7 +9,7 @@ import { changeWaiting, removeWaiting, storeGuesses } from '@/data/waiting/comma
 import { readWaiting } from '@/data/waiting/reads';
 import { saveWaiting } from '@/data/waiting/save';
 import type { Guess } from '@/domain/recognition/guess';
-import { doubts, inReviewOrder, runnersUp, standing, wantsGuess } from '@/domain/waiting';
+import { doubts, inReviewOrder, runnersUp, standing, wantsGuess } from '@/domain/waiting/entry';
 
 import { readCsv } from '../support/sheets';
 import { addItem, fakePhoto, testStore, TODAY } from '../support/testStore';

@@ -1,13 +1,13 @@
 import type { ReactElement } from 'react';
 
+import { WaitingBanner } from '@/features/add-many/WaitingBanner';
 import { BackupReminder } from '@/features/backup/BackupReminder';
 import { RestoreButton } from '@/features/backup/RestoreButton';
-import { BulkActions } from '@/features/bulk/BulkActions';
+import { BulkActions } from '@/features/bulk-edit/BulkActions';
 import { HabitsAhead } from '@/features/log/HabitsAhead';
 import { SamplesBanner } from '@/features/samples/SamplesBanner';
 import { TrySamples } from '@/features/samples/TrySamples';
 import { TabScope } from '@/features/shell/TabScope';
-import { WaitingBanner } from '@/features/waiting/WaitingBanner';
 import { WardrobeScreen } from '@/features/wardrobe/WardrobeScreen';
 import { Column } from '@/ui/layout';
 

@@ -1,6 +1,6 @@
 import { type } from 'arktype';
 
-import type { PhotoVariant } from '@/domain/photo';
+import type { PhotoVariant } from '@/domain/photo/photo';
 
 import type { BackupTools } from '../ports/backupTools';
 import type { Database } from '../ports/database';

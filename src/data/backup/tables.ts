@@ -1,11 +1,11 @@
 import { type } from 'arktype';
 
-import { COLLECTION_KINDS } from '@/domain/collection';
-import { collectionNameRule } from '@/domain/collectionInput';
-import { ARCHIVE_REASONS } from '@/domain/item';
-import { itemRules } from '@/domain/itemInput';
-import { noteRule } from '@/domain/outfitInput';
-import { tagNameRule } from '@/domain/tagInput';
+import { itemRules } from '@/domain/item/input';
+import { ARCHIVE_REASONS } from '@/domain/item/item';
+import { tagNameRule } from '@/domain/item/tagInput';
+import { COLLECTION_KINDS } from '@/domain/outfit/collection';
+import { collectionNameRule } from '@/domain/outfit/collectionInput';
+import { noteRule } from '@/domain/outfit/input';
 import { calendarDay } from '@/domain/validate';
 
 import { CURRENCY } from '../preferences';

@@ -1,5 +1,10 @@
-import { ended, holdsAt, type Entitlement } from '@/domain/entitlement';
-import { NO_RECORD, parseRecord, withAnswer, withClockAt } from '@/domain/entitlementRecord';
+import { ended, holdsAt, type Entitlement } from '@/domain/billing/entitlement';
+import {
+  NO_RECORD,
+  parseRecord,
+  withAnswer,
+  withClockAt,
+} from '@/domain/billing/entitlementRecord';
 
 import type { Clock } from '../ports/clock';
 import type { EntitlementContext, EntitlementService } from '../ports/entitlementService';

@@ -1,15 +1,15 @@
-import { MS_PER_DAY } from '@/domain/day';
 import {
   addPeriods,
   ended,
   FREE,
   holdsAt,
-  PLANS,
+  SUBSCRIPTIONS,
   premiumUntil,
   type Entitlement,
   type PlanId,
   type PlanStatus,
-} from '@/domain/entitlement';
+} from '@/domain/billing/entitlement';
+import { MS_PER_DAY } from '@/domain/day';
 
 import {
   StoreUnreachable,
@@ -37,7 +37,7 @@ export interface LocalService extends EntitlementService {
 function entitlementFor(status: PlanStatus, now: number): Entitlement {
   return {
     free: FREE,
-    trial: premiumUntil(now + PLANS.weekly.trialDays * MS_PER_DAY, 'weekly', true),
+    trial: premiumUntil(now + SUBSCRIPTIONS.weekly.trialDays * MS_PER_DAY, 'weekly', true),
     subscribed: premiumUntil(addPeriods(now, 'yearly', 1), 'yearly'),
     lapsed: { ...FREE, expiresAt: now },
   }[status];
@@ -67,13 +67,13 @@ export function createLocalService(
   }
 
   const trialDays = (planId: PlanId): number =>
-    held.expiresAt === null ? PLANS[planId].trialDays : 0;
+    held.expiresAt === null ? SUBSCRIPTIONS[planId].trialDays : 0;
 
   return {
-    getPlans: () => Object.values(PLANS),
+    getPlans: () => Object.values(SUBSCRIPTIONS),
     async getOffers() {
       await ask();
-      return Object.values(PLANS).map(({ id }) => ({
+      return Object.values(SUBSCRIPTIONS).map(({ id }) => ({
         planId: id,
         price: `$${TEST_PRICES[id]}`,
         amount: TEST_PRICES[id],

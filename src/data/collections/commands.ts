@@ -1,6 +1,6 @@
-import type { Collection, CollectionKind } from '@/domain/collection';
-import { checkCollectionName } from '@/domain/collectionInput';
 import { InvalidInput, UserError } from '@/domain/errors';
+import type { Collection, CollectionKind } from '@/domain/outfit/collection';
+import { checkCollectionName } from '@/domain/outfit/collectionInput';
 
 import { requirePremium } from '../limits';
 import { insertRows, LIST, list, scalar, updateRows } from '../sql';

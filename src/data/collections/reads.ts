@@ -1,5 +1,5 @@
-import type { Collection, OpenCollection } from '@/domain/collection';
-import { indexById, itemsWithIds } from '@/domain/itemLookup';
+import { indexById, itemsWithIds } from '@/domain/item/lookup';
+import type { Collection, OpenCollection } from '@/domain/outfit/collection';
 
 import { readItems } from '../items/reads';
 import type { Sql } from '../ports/database';

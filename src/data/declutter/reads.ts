@@ -1,7 +1,7 @@
 import type { Today } from '@/domain/day';
 import { planDeclutter, type DeclutterPlan, type KeptDays } from '@/domain/declutter/candidates';
-import type { Item } from '@/domain/item';
-import type { Outfit } from '@/domain/outfit';
+import type { Item } from '@/domain/item/item';
+import type { Outfit } from '@/domain/outfit/outfit';
 
 import { readLiveCatalog } from '../items/liveCatalog';
 import { readOutfits } from '../outfits/reads';

@@ -1,4 +1,4 @@
-import type { Category } from '@/domain/item';
+import type { Category } from '@/domain/item/item';
 
 import { LIST, list } from '../sql';
 import type { Store } from '../store';

@@ -1,7 +1,7 @@
 import { InvalidInput, UserError } from '@/domain/errors';
-import type { ArchiveReason, Item, ItemFields } from '@/domain/item';
-import { checkItem, latestPurchaseDay, type ItemInput } from '@/domain/itemInput';
-import type { PreparedPhoto } from '@/domain/photo';
+import { checkItem, latestPurchaseDay, type ItemInput } from '@/domain/item/input';
+import type { ArchiveReason, Item, ItemFields } from '@/domain/item/item';
+import type { PreparedPhoto } from '@/domain/photo/photo';
 
 import { requireRoom } from '../limits';
 import { insertRows, LIST, list, selectJson, updateRows, type Row } from '../sql';

@@ -1,4 +1,4 @@
-import type { Item } from '@/domain/item';
+import type { Item } from '@/domain/item/item';
 
 import type { Sql } from '../ports/database';
 import { selectJson } from '../sql';

@@ -1,5 +1,5 @@
 import { UserError } from '@/domain/errors';
-import type { PreparedPhoto } from '@/domain/photo';
+import type { PreparedPhoto } from '@/domain/photo/photo';
 
 import type { Sql } from '../ports/database';
 import { scalar } from '../sql';

@@ -1,8 +1,8 @@
 import { isDay, type Day } from '@/domain/day';
 import { InvalidInput, UserError } from '@/domain/errors';
-import { isActive, itemName } from '@/domain/item';
-import { NOTE_LENGTH, type Outfit } from '@/domain/outfit';
-import { checkOutfit } from '@/domain/outfitInput';
+import { isActive, itemName } from '@/domain/item/item';
+import { checkOutfit } from '@/domain/outfit/input';
+import { NOTE_LENGTH, type Outfit } from '@/domain/outfit/outfit';
 import { characterCount } from '@/domain/text';
 
 import { readItems } from '../items/reads';

@@ -1,4 +1,4 @@
-import type { Outfit } from '@/domain/outfit';
+import type { Outfit } from '@/domain/outfit/outfit';
 
 import { putPreference, type Preference } from '../preferences';
 import type { Store } from '../store';

@@ -1,6 +1,6 @@
 import type { Day } from '@/domain/day';
-import { indexById, itemsWithIds } from '@/domain/itemLookup';
-import type { Outfit, WornOutfit } from '@/domain/outfit';
+import { indexById, itemsWithIds } from '@/domain/item/lookup';
+import type { Outfit, WornOutfit } from '@/domain/outfit/outfit';
 
 import { readItems } from '../items/reads';
 import type { Sql, SqlValue } from '../ports/database';

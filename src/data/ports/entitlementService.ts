@@ -1,4 +1,4 @@
-import type { Entitlement, Plan, PlanId } from '@/domain/entitlement';
+import type { Entitlement, Plan, PlanId } from '@/domain/billing/entitlement';
 import { UserError } from '@/domain/errors';
 
 /** What the store asks of this user for a plan. */

@@ -1,4 +1,4 @@
-import type { PhotoEdit, PreparedPhoto } from '@/domain/photo';
+import type { PhotoEdit, PreparedPhoto } from '@/domain/photo/photo';
 
 /** An image file that the user chose or took, not read yet. */
 export interface PickedPhoto {

@@ -1,4 +1,4 @@
-import type { PhotoVariant } from '@/domain/photo';
+import type { PhotoVariant } from '@/domain/photo/photo';
 
 /** Photo files by id. A photo never changes once written. */
 export interface PhotoStore {

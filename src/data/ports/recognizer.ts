@@ -1,4 +1,4 @@
-import type { PhotoVariant } from '@/domain/photo';
+import type { PhotoVariant } from '@/domain/photo/photo';
 import type { Analysis } from '@/domain/recognition/analysis';
 
 /** The model on this device. Photos are JPEG bytes. A call rejects if the runtime cannot load. */

@@ -1,6 +1,6 @@
 import { UserError } from '@/domain/errors';
-import type { Item } from '@/domain/item';
-import type { PreparedPhoto } from '@/domain/photo';
+import type { Item } from '@/domain/item/item';
+import type { PreparedPhoto } from '@/domain/photo/photo';
 
 import { stagePhotos, type Store } from '../store';
 

@@ -1,4 +1,4 @@
-import type { Item } from '@/domain/item';
+import type { Item } from '@/domain/item/item';
 
 import { removeItems } from '../items/commands';
 import { readItems } from '../items/reads';

@@ -1,6 +1,6 @@
+import { LimitError } from '@/domain/billing/limits';
 import { addDays, MS_PER_DAY } from '@/domain/day';
-import type { PreparedPhoto } from '@/domain/photo';
-import { LimitError } from '@/domain/plan';
+import type { PreparedPhoto } from '@/domain/photo/photo';
 import { foldCase } from '@/domain/text';
 
 import { insertItems, type NewItem } from '../items/commands';

@@ -1,4 +1,4 @@
-import type { Outfit } from '@/domain/outfit';
+import type { Outfit } from '@/domain/outfit/outfit';
 
 import { insertRows } from '../sql';
 import type { Transaction } from '../store';

@@ -1,6 +1,6 @@
 import { unzipSync } from 'fflate';
 
-import type { PhotoVariant, PreparedPhoto } from '@/domain/photo';
+import type { PhotoVariant, PreparedPhoto } from '@/domain/photo/photo';
 
 import type { SampleKey } from './garments';
 

@@ -1,7 +1,7 @@
-import { photoMatcher } from '@/domain/photoMatch';
+import { photoMatcher } from '@/domain/photo/match';
 import type { SheetRow } from '@/domain/spreadsheet/reading';
 import { importKey, newRows } from '@/domain/spreadsheet/repeats';
-import type { Arrival } from '@/domain/waiting';
+import type { Arrival } from '@/domain/waiting/entry';
 
 import { insertRows } from '../sql';
 import type { Store, Transaction } from '../store';

@@ -1,5 +1,5 @@
 import { InvalidInput } from '@/domain/errors';
-import { checkTagName } from '@/domain/tagInput';
+import { checkTagName } from '@/domain/item/tagInput';
 import { foldCase } from '@/domain/text';
 
 import { requireRoom } from '../limits';

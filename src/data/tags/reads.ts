@@ -1,4 +1,4 @@
-import type { Tag } from '@/domain/tag';
+import type { Tag } from '@/domain/item/tag';
 
 import type { Sql } from '../ports/database';
 

@@ -1,6 +1,6 @@
-import type { PreparedPhoto } from '@/domain/photo';
-import { photoMatcher } from '@/domain/photoMatch';
-import { blankArrival, FILE_NAME_LENGTH, type Arrival } from '@/domain/waiting';
+import { photoMatcher } from '@/domain/photo/match';
+import type { PreparedPhoto } from '@/domain/photo/photo';
+import { blankArrival, FILE_NAME_LENGTH, type Arrival } from '@/domain/waiting/entry';
 
 import { CURRENCY, readPreference } from '../preferences';
 import { insertRows, selectJson, updateRows, type Row } from '../sql';

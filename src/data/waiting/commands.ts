@@ -1,8 +1,8 @@
-import type { ItemFields } from '@/domain/item';
-import { checkItem, itemRules } from '@/domain/itemInput';
+import { checkItem, itemRules } from '@/domain/item/input';
+import type { ItemFields } from '@/domain/item/item';
+import { checkTagName } from '@/domain/item/tagInput';
 import type { Recognition } from '@/domain/recognition/guess';
-import { checkTagName } from '@/domain/tagInput';
-import { blankArrival, distinctTags, type WaitingFields } from '@/domain/waiting';
+import { blankArrival, distinctTags, type WaitingFields } from '@/domain/waiting/entry';
 
 import { putDescriptors } from '../recognition/describePhotos';
 import { LIST, list, updateRows } from '../sql';

@@ -1,5 +1,5 @@
 import { describeFailure } from '@/domain/errors';
-import type { PreparedPhoto } from '@/domain/photo';
+import type { PreparedPhoto } from '@/domain/photo/photo';
 
 import type { PickedPhoto } from '../ports/photoPicker';
 import type { IncomingPhoto } from './arrivals';

@@ -1,4 +1,4 @@
-import type { WaitingItem } from '@/domain/waiting';
+import type { WaitingItem } from '@/domain/waiting/entry';
 
 import type { Sql } from '../ports/database';
 import { countRows, selectJson } from '../sql';

@@ -1,6 +1,6 @@
-import { planSave, type SavePlan } from '@/domain/savePlan';
 import { foldCase } from '@/domain/text';
-import { lacking, standing } from '@/domain/waiting';
+import { lacking, standing } from '@/domain/waiting/entry';
+import { batchToSave, type SaveBatch } from '@/domain/waiting/saveBatch';
 
 import { insertItems } from '../items/commands';
 import { roomLeft } from '../limits';
@@ -11,7 +11,7 @@ import { readTags } from '../tags/reads';
 import { dropWaiting } from './commands';
 import { readWaiting } from './reads';
 
-export interface SaveOutcome extends Omit<SavePlan, 'saved' | 'newTags'> {
+export interface SaveOutcome extends Omit<SaveBatch, 'saved' | 'newTags'> {
   saved: number;
   /** Entries still waiting, for whatever reason. */
   left: number;
@@ -31,7 +31,7 @@ export function saveWaiting(
       existingTags: tags.map((tag) => tag.name),
     };
     const complete = entries.filter((entry) => lacking(entry, tx.today.day) === null);
-    const { saved, newTags, ...held } = planSave(complete, room, extraTags);
+    const { saved, newTags, ...held } = batchToSave(complete, room, extraTags);
 
     const tagIds = new Map(tags.map((tag) => [foldCase(tag.name), tag.id]));
     for (const name of newTags) tagIds.set(foldCase(name), await insertTag(tx, name));

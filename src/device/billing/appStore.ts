@@ -1,7 +1,7 @@
 import type { ActiveSubscription, PurchaseIOS } from 'expo-iap';
 
 import type { EntitlementContext } from '@/data/ports/entitlementService';
-import { premiumUntil } from '@/domain/entitlement';
+import { premiumUntil } from '@/domain/billing/entitlement';
 
 import { planOf, PRODUCT_IDS, trialDaysOf, type Iap, type Storefront } from './storefront';
 

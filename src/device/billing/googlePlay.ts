@@ -2,8 +2,13 @@ import type { ProductSubscription, PurchaseAndroid, SubscriptionOffer } from 'ex
 
 import type { EntitlementContext } from '@/data/ports/entitlementService';
 import type { KeyValueStore } from '@/data/ports/keyValueStore';
+import {
+  addPeriods,
+  premiumUntil,
+  type Entitlement,
+  type Plan,
+} from '@/domain/billing/entitlement';
 import { MS_PER_DAY } from '@/domain/day';
-import { addPeriods, premiumUntil, type Entitlement, type Plan } from '@/domain/entitlement';
 
 import { fetchSubscriptions, planOf, trialDaysOf, type Iap, type Storefront } from './storefront';
 

@@ -8,7 +8,14 @@ import {
   type EntitlementService,
   type PurchaseOutcome,
 } from '@/data/ports/entitlementService';
-import { ended, FREE, holdsAt, PLANS, type Entitlement, type Plan } from '@/domain/entitlement';
+import {
+  ended,
+  FREE,
+  holdsAt,
+  SUBSCRIPTIONS,
+  type Entitlement,
+  type Plan,
+} from '@/domain/billing/entitlement';
 import { UserError } from '@/domain/errors';
 
 import { checkOut, failureOf } from './checkout';
@@ -139,7 +146,7 @@ export function createStoreService(
   iap.purchaseUpdatedListener((update) => void receive(update));
 
   return {
-    getPlans: () => Object.values(PLANS),
+    getPlans: () => Object.values(SUBSCRIPTIONS),
     getOffers: () =>
       askStore(async () => {
         const products = await fetchSubscriptions(iap);
@@ -153,14 +160,14 @@ export function createStoreService(
         if (onSale.length === 0) throw new UserError(NOT_ON_SALE);
         return onSale;
       }),
-    purchase: (planId) => askStore(() => purchase(PLANS[planId])),
+    purchase: (planId) => askStore(() => purchase(SUBSCRIPTIONS[planId])),
     restore: () => askStore(restore),
     getEntitlement: () => askStore(check),
     manageSubscription: () =>
       askStore(async () => {
         const { plan } = context.lastAnswer();
         await iap.deepLinkToSubscriptions(
-          storefront.managementLink(plan === 'none' ? undefined : PLANS[plan]),
+          storefront.managementLink(plan === 'none' ? undefined : SUBSCRIPTIONS[plan]),
         );
       }),
     onEvent: events.add,

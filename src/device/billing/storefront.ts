@@ -7,7 +7,7 @@ import type {
 } from 'expo-iap';
 
 import type { Offer } from '@/data/ports/entitlementService';
-import { PLANS, type Entitlement, type Plan } from '@/domain/entitlement';
+import { SUBSCRIPTIONS, type Entitlement, type Plan } from '@/domain/billing/entitlement';
 
 /** The only calls made of expo-iap. Each goes to the device's own store and nowhere else. */
 export type Iap = Pick<
@@ -44,10 +44,10 @@ export interface Storefront {
   managementLink(plan: Plan | undefined): DeepLinkOptions | null;
 }
 
-export const PRODUCT_IDS = Object.values(PLANS).map(({ productId }) => productId);
+export const PRODUCT_IDS = Object.values(SUBSCRIPTIONS).map(({ productId }) => productId);
 
 export function planOf(productId: string): Plan | undefined {
-  return Object.values(PLANS).find((plan) => plan.productId === productId);
+  return Object.values(SUBSCRIPTIONS).find((plan) => plan.productId === productId);
 }
 
 export async function fetchSubscriptions(iap: Iap): Promise<ProductSubscription[]> {

@@ -1,6 +1,6 @@
 import { openDB, type DBSchema, type IDBPDatabase } from 'idb';
 
-import type { PhotoVariant } from '@/domain/photo';
+import type { PhotoVariant } from '@/domain/photo/photo';
 
 interface Schema extends DBSchema {
   // Bytes, not Blobs: each Blob takes a file of its own, and holds memory until it is collected.

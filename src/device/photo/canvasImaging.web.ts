@@ -1,12 +1,12 @@
-import { jpegOrientation, withoutMetadata } from '@/domain/jpeg';
-import { JPEG_QUALITY, type PhotoEdit, type PreparedPhoto } from '@/domain/photo';
 import {
   checkPhotoFile,
   checkPhotoLength,
   isHugePhoto,
   undecodablePhoto,
-} from '@/domain/photoFile';
-import { cropInPixels, fullSize, thumbSize, turnedSize, type Size } from '@/domain/photoSize';
+} from '@/domain/photo/file';
+import { jpegOrientation, withoutMetadata } from '@/domain/photo/jpeg';
+import { JPEG_QUALITY, type PhotoEdit, type PreparedPhoto } from '@/domain/photo/photo';
+import { cropInPixels, fullSize, thumbSize, turnedSize, type Size } from '@/domain/photo/size';
 
 function whiteCanvas({ width, height }: Size): OffscreenCanvasRenderingContext2D {
   // `willReadFrequently` keeps the pixels off the GPU, from which the encoder would fetch them back.

@@ -1,5 +1,5 @@
 import { UserError } from '@/domain/errors';
-import type { PhotoEdit, PreparedPhoto } from '@/domain/photo';
+import type { PhotoEdit, PreparedPhoto } from '@/domain/photo/photo';
 
 import { editOnCanvas, prepareOnCanvas } from './canvasImaging.web';
 

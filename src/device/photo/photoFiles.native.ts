@@ -1,6 +1,6 @@
 import { Directory, Paths } from 'expo-file-system';
 
-import type { PhotoVariant } from '@/domain/photo';
+import type { PhotoVariant } from '@/domain/photo/photo';
 
 /** Found anew at each launch and never stored: iOS moves an app's folders when it updates. */
 export const photoFolder = new Directory(Paths.document, 'photos');

@@ -4,7 +4,7 @@ import wasmLocation from '@litertjs/core/wasm/litert_wasm_compat_internal.wasm';
 import { expose } from 'comlink';
 
 import { createRecognizer } from '@/data/recognition/createRecognizer';
-import type { Size } from '@/domain/photoSize';
+import type { Size } from '@/domain/photo/size';
 import { fitWithin } from '@/domain/recognition/pixels';
 
 import model from '../../../assets/model/garments.tflite';

@@ -1,4 +1,4 @@
-import { CATEGORIES, type Category } from '../item';
+import { CATEGORIES, type Category } from '../item/item';
 
 export type PerCategory = Record<Category, number>;
 

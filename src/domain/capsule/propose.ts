@@ -1,4 +1,4 @@
-import type { Item } from '../item';
+import type { Item } from '../item/item';
 import { classicBalance, countByCategory, perCategory, wornBalance, type Balance } from './balance';
 import type { CapsuleMaterial } from './scope';
 import { searchCapsule } from './search';

@@ -1,6 +1,6 @@
 import { monthOfYear } from '../declutter/seasons';
-import { isActive, type Item } from '../item';
-import type { Outfit } from '../outfit';
+import { isActive, type Item } from '../item/item';
+import type { Outfit } from '../outfit/outfit';
 
 /** Parts of the year by their months (0 is January), which mean the same in both hemispheres. */
 export const YEAR_PARTS = [

@@ -2,8 +2,8 @@ import { addDays, type Day, type Today } from '../day';
 import { IDLE_DAYS, longestUnwornFirst, unwornFor, unwornSince } from '../insights/idle';
 import { rankByCount, type CountedItem } from '../insights/rankings';
 import { tallyWears } from '../insights/tally';
-import { isActive, newSince, unwornState, type Item } from '../item';
-import type { Outfit } from '../outfit';
+import { isActive, newSince, unwornState, type Item } from '../item/item';
+import type { Outfit } from '../outfit/outfit';
 import { awaitsItsSeason } from './seasons';
 
 export const KEPT_FOR_DAYS = 90;

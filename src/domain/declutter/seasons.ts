@@ -1,7 +1,7 @@
 import { addDays, addMonths, monthOf, type Day, type Month } from '../day';
-import type { Item } from '../item';
-import { indexById } from '../itemLookup';
-import type { Outfit } from '../outfit';
+import type { Item } from '../item/item';
+import { indexById } from '../item/lookup';
+import type { Outfit } from '../outfit/outfit';
 
 /** Logged wears from which an item has a season of its own. */
 const WEARS_FOR_A_SEASON = 3;

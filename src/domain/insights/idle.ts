@@ -1,5 +1,5 @@
 import { addDays, dayAt, dayNumber, MS_PER_DAY, startOfDay, type Day, type Today } from '../day';
-import { newSince, unwornState, type Item } from '../item';
+import { newSince, unwornState, type Item } from '../item/item';
 
 export const IDLE_DAYS = 90;
 

@@ -1,4 +1,4 @@
-import { costPerWear, type Item } from '../item';
+import { costPerWear, type Item } from '../item/item';
 
 export interface CountedItem {
   item: Item;

@@ -1,4 +1,4 @@
-import { CATEGORIES, COLORS, type Category, type Color, type Item } from '../item';
+import { CATEGORIES, COLORS, type Category, type Color, type Item } from '../item/item';
 
 export type ColorKey = Color | 'none';
 

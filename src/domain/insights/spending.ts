@@ -1,5 +1,5 @@
 import type { Today } from '../day';
-import type { Item } from '../item';
+import type { Item } from '../item/item';
 import { IDLE_DAYS, unwornFor } from './idle';
 
 export const USES = ['in-use', 'idle', 'unworn'] as const;

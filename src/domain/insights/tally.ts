@@ -1,4 +1,4 @@
-import type { Outfit } from '../outfit';
+import type { Outfit } from '../outfit/outfit';
 
 /** How many of these outfits each item is in, by item id. */
 export function tallyWears(outfits: readonly Outfit[]): Map<string, number> {

@@ -1,5 +1,5 @@
 import { addMonths, monthOf, type Day, type Month } from '../day';
-import { costPerWear, type Item } from '../item';
+import { costPerWear, type Item } from '../item/item';
 
 export interface MonthWears {
   month: Month;

@@ -1,7 +1,7 @@
 import { weekdayOf } from '../day';
-import type { Item } from '../item';
-import { indexById } from '../itemLookup';
-import type { Outfit } from '../outfit';
+import type { Item } from '../item/item';
+import { indexById } from '../item/lookup';
+import type { Outfit } from '../outfit/outfit';
 import { rankByCount, type CountedItem } from './rankings';
 import { tallyWears } from './tally';
 

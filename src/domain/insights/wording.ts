@@ -1,5 +1,5 @@
 import type { Format } from '../format';
-import { costPerWear, type Item } from '../item';
+import { costPerWear, type Item } from '../item/item';
 import { countOf } from '../text';
 
 /** A percentage that says 0% or 100% only when it is exactly so. */

@@ -1,4 +1,4 @@
-import type { Size } from '../photoSize';
+import type { Size } from '../photo/size';
 import { MASK_SIDE, VIEW_SIDE } from './network';
 import { sample, type Pixels, type Plane } from './pixels';
 

@@ -1,4 +1,4 @@
-import type { Size } from '../photoSize';
+import type { Size } from '../photo/size';
 
 /** An opaque image: red, green, blue and one unused byte for each pixel, row by row. */
 export interface Pixels extends Size {

@@ -1,14 +1,14 @@
 import type { Type } from 'arktype';
 
-import { currencyOfMark } from '../currency';
 import type { Day } from '../day';
-import { plainDigits } from '../digits';
-import { ARCHIVE_REASONS, ITEM_LENGTHS, type ArchiveReason } from '../item';
-import { itemRules } from '../itemInput';
-import { tagNameRule } from '../tagInput';
+import { itemRules } from '../item/input';
+import { ARCHIVE_REASONS, ITEM_LENGTHS, type ArchiveReason } from '../item/item';
+import { tagNameRule } from '../item/tagInput';
+import { currencyOfMark } from '../money/currency';
+import { plainDigits } from '../money/digits';
 import { foldForSearch } from '../text';
 import { problemsIn } from '../validate';
-import { FILE_NAME_LENGTH, type Arrival } from '../waiting';
+import { FILE_NAME_LENGTH, type Arrival } from '../waiting/entry';
 import { LONGEST_CELL, LONGEST_VALUE, splitList } from './csv';
 import { parseDay, type DateOrder } from './dates';
 import type { SheetField } from './fields';

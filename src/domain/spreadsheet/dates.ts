@@ -1,7 +1,7 @@
 import { parse } from 'date-fns/parse';
 
 import { addDays, type Day } from '../day';
-import { plainDigits } from '../digits';
+import { plainDigits } from '../money/digits';
 
 export type DateOrder = 'day-first' | 'month-first';
 

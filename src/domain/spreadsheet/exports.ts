@@ -1,7 +1,7 @@
-import { costPerWear, itemName, type Item } from '../item';
-import { markOf } from '../money';
-import type { Outfit } from '../outfit';
-import type { Tag } from '../tag';
+import { costPerWear, itemName, type Item } from '../item/item';
+import type { Tag } from '../item/tag';
+import { markOf } from '../money/price';
+import type { Outfit } from '../outfit/outfit';
 import { capitalize } from '../text';
 import { joinList, writeCsv } from './csv';
 import { FIELD_LABELS } from './fields';

@@ -1,5 +1,5 @@
-import { currencyOfMark } from '../currency';
-import { LONGEST_PRICE, parsePrice, plainPrice, type Price } from '../money';
+import { currencyOfMark } from '../money/currency';
+import { LONGEST_PRICE, parsePrice, plainPrice, type Price } from '../money/price';
 
 export type DecimalMark = '.' | ',';
 

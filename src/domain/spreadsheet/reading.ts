@@ -1,5 +1,5 @@
 import type { Day } from '../day';
-import { blankArrival, distinctTags, type Arrival } from '../waiting';
+import { blankArrival, distinctTags, type Arrival } from '../waiting/entry';
 import { readCell, type CellReading } from './cells';
 import type { ColumnFields } from './columns';
 import { LONGEST_VALUE } from './csv';

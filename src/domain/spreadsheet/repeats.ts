@@ -1,4 +1,4 @@
-import type { WaitingFields } from '../waiting';
+import type { WaitingFields } from '../waiting/entry';
 import type { SheetRow } from './reading';
 
 type Identity = Pick<

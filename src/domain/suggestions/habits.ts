@@ -1,7 +1,7 @@
 import { weekdayOf, type Day } from '../day';
-import { CATEGORIES, isActive, type Category, type Item } from '../item';
-import { indexById, type ItemsById } from '../itemLookup';
-import type { Outfit } from '../outfit';
+import { CATEGORIES, isActive, type Category, type Item } from '../item/item';
+import { indexById, type ItemsById } from '../item/lookup';
+import type { Outfit } from '../outfit/outfit';
 import { indexHistory, totalWeight, type History, type PastOutfit } from './history';
 import { learnRest, type Rest } from './repeats';
 

@@ -1,7 +1,7 @@
 import { dayNumber, weekdayOf, type Day } from '../day';
-import type { Item } from '../item';
-import type { ItemsById } from '../itemLookup';
-import type { Outfit } from '../outfit';
+import type { Item } from '../item/item';
+import type { ItemsById } from '../item/lookup';
+import type { Outfit } from '../outfit/outfit';
 
 /** Two years of daily logging. Older outfits would weigh next to nothing. */
 export const REMEMBERED_OUTFITS = 750;

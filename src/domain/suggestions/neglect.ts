@@ -1,5 +1,5 @@
 import { addDays } from '../day';
-import type { Item } from '../item';
+import type { Item } from '../item/item';
 import type { Habits } from './habits';
 import type { PastOutfit } from './history';
 import { best } from './ranking';

@@ -1,4 +1,4 @@
-import { isActive, type Category, type Item } from '../item';
+import { isActive, type Category, type Item } from '../item/item';
 import type { Habits } from './habits';
 import { competes, learnPairing } from './pairing';
 import { best } from './ranking';

@@ -1,5 +1,5 @@
-import type { Category, Item } from '../item';
-import { outfitCount } from '../outfit';
+import type { Category, Item } from '../item/item';
+import { outfitCount } from '../outfit/outfit';
 import type { Habits } from './habits';
 import { learnPairing } from './pairing';
 import { best } from './ranking';

@@ -1,5 +1,5 @@
-import { colorHarmony, type Harmony } from '../colorHarmony';
-import type { Category, Item } from '../item';
+import type { Category, Item } from '../item/item';
+import { colorHarmony, type Harmony } from '../outfit/colorHarmony';
 import type { Habits } from './habits';
 import { totalWeight } from './history';
 

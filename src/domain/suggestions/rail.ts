@@ -1,4 +1,4 @@
-import { CATEGORIES, type Category, type Item } from '../item';
+import { CATEGORIES, type Category, type Item } from '../item/item';
 import type { Habits } from './habits';
 import { competes } from './pairing';
 

@@ -1,7 +1,7 @@
-import { colorHarmony } from '../colorHarmony';
 import { daysBetween, monthOf } from '../day';
 import type { Format } from '../format';
-import { itemName, type Item } from '../item';
+import { itemName, type Item } from '../item/item';
+import { colorHarmony } from '../outfit/colorHarmony';
 import { capitalize } from '../text';
 import type { Habits } from './habits';
 import type { Suggestion } from './suggest';

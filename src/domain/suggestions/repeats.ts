@@ -1,4 +1,4 @@
-import type { Category, Item } from '../item';
+import type { Category, Item } from '../item/item';
 import type { History, PastOutfit } from './history';
 
 const JUST_WORN_DAYS = 2;

@@ -1,6 +1,6 @@
 import { dayNumber } from '../day';
-import { isActive, type Category, type Item } from '../item';
-import { idsOf } from '../itemLookup';
+import { isActive, type Category, type Item } from '../item/item';
+import { idsOf } from '../item/lookup';
 import { seededRandom } from '../seededRandom';
 import type { Habits } from './habits';
 import { neglectedPieces } from './neglect';

@@ -5,9 +5,9 @@ import Trash from 'lucide-react-native/icons/trash';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { isDayLocked } from '@/domain/billing/limits';
 import { monthOf, type Day } from '@/domain/day';
-import { daysOfMonth } from '@/domain/monthGrid';
-import { isDayLocked } from '@/domain/plan';
+import { daysOfMonth } from '@/domain/outfit/monthGrid';
 import { capitalize } from '@/domain/text';
 import { UnlockHistoryButton } from '@/parts/outfit/UnlockHistoryButton';
 import { useIsPremium } from '@/state/entitlement';

@@ -4,10 +4,10 @@ import Repeat from 'lucide-react-native/icons/repeat';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { inDressingOrder } from '@/domain/collage';
 import type { Day } from '@/domain/day';
-import { isActive } from '@/domain/item';
-import type { WornOutfit } from '@/domain/outfit';
+import { isActive } from '@/domain/item/item';
+import { inDressingOrder } from '@/domain/outfit/collage';
+import type { WornOutfit } from '@/domain/outfit/outfit';
 import { Collage } from '@/parts/outfit/Collage';
 import { DaySheet } from '@/parts/outfit/DaySheet';
 import { ItemList } from '@/parts/outfit/ItemList';

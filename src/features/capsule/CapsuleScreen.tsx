@@ -4,9 +4,9 @@ import Plus from 'lucide-react-native/icons/plus';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import { useState, type ReactElement } from 'react';
 
-import { isActive, type Item } from '@/domain/item';
-import type { Outfit } from '@/domain/outfit';
-import type { Tag } from '@/domain/tag';
+import { isActive, type Item } from '@/domain/item/item';
+import type { Tag } from '@/domain/item/tag';
+import type { Outfit } from '@/domain/outfit/outfit';
 import { capitalize } from '@/domain/text';
 import { PremiumScreen } from '@/parts/PremiumScreen';
 import { useFormat } from '@/state/locale';

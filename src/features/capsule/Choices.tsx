@@ -4,7 +4,7 @@ import { useState, type ReactElement } from 'react';
 import { CAPSULE_SIZES } from '@/domain/capsule/propose';
 import { YEAR_PARTS } from '@/domain/capsule/scope';
 import type { Format } from '@/domain/format';
-import type { Tag } from '@/domain/tag';
+import type { Tag } from '@/domain/item/tag';
 import { ChoiceSheet, type ChoiceSheetProps } from '@/parts/fields/ChoiceSheet';
 import { useFormat } from '@/state/locale';
 import { Chip, ChipStrip } from '@/ui/Chip';

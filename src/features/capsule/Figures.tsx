@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 
 import { hasEnoughHistory, MIN_CAPSULE_DAYS } from '@/domain/capsule/propose';
 import { shareText } from '@/domain/insights/wording';
-import { outfitCount } from '@/domain/outfit';
+import { outfitCount } from '@/domain/outfit/outfit';
 import { countOf } from '@/domain/text';
 import { useFormat } from '@/state/locale';
 import { Card } from '@/ui/Card';

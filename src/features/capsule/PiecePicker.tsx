@@ -6,7 +6,7 @@ import { rankAdditions } from '@/domain/capsule/coverage';
 import { addPiece, swapPiece } from '@/domain/capsule/draft';
 import { hasEnoughHistory } from '@/domain/capsule/propose';
 import { shareText } from '@/domain/insights/wording';
-import { itemName, type Item } from '@/domain/item';
+import { itemName, type Item } from '@/domain/item/item';
 import { ItemGrid } from '@/parts/item/ItemGrid';
 import { useItemFinder } from '@/parts/outfit/useItemFinder';
 import { useFormat } from '@/state/locale';

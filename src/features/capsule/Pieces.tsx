@@ -3,7 +3,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { hasEnoughHistory } from '@/domain/capsule/propose';
 import { CATEGORY_GROUPS } from '@/domain/insights/findings';
-import { CATEGORIES, type Item } from '@/domain/item';
+import { CATEGORIES, type Item } from '@/domain/item/item';
 import { countOf } from '@/domain/text';
 import { ItemTile } from '@/parts/item/ItemTile';
 import { Column } from '@/ui/layout';

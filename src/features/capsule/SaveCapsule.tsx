@@ -2,8 +2,8 @@ import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 
 import { createCollection } from '@/data/collections/commands';
-import type { Item } from '@/domain/item';
-import { idsOf } from '@/domain/itemLookup';
+import type { Item } from '@/domain/item/item';
+import { idsOf } from '@/domain/item/lookup';
 import { NameSheet } from '@/parts/outfit/NameSheet';
 import { useLeaveGuard } from '@/state/useLeaveGuard';
 import { Button } from '@/ui/Button';

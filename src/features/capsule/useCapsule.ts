@@ -4,9 +4,9 @@ import { measureCoverage, type Coverage } from '@/domain/capsule/coverage';
 import type { CapsuleDraft } from '@/domain/capsule/draft';
 import { proposeCapsule, startingSize, type CapsuleWishes } from '@/domain/capsule/propose';
 import { gatherMaterial, type CapsuleMaterial, type CapsuleScope } from '@/domain/capsule/scope';
-import { isActive, type Item } from '@/domain/item';
-import { indexById, itemsWithIds } from '@/domain/itemLookup';
-import type { Outfit } from '@/domain/outfit';
+import { isActive, type Item } from '@/domain/item/item';
+import { indexById, itemsWithIds } from '@/domain/item/lookup';
+import type { Outfit } from '@/domain/outfit/outfit';
 
 export type CapsuleRequest = CapsuleScope & CapsuleWishes;
 

@@ -1,8 +1,8 @@
 import { useState, type ReactElement } from 'react';
 
 import { setCollectionItems } from '@/data/collections/commands';
-import type { Collection, OpenCollection } from '@/domain/collection';
-import { isActive } from '@/domain/item';
+import { isActive } from '@/domain/item/item';
+import type { Collection, OpenCollection } from '@/domain/outfit/collection';
 import { countOf } from '@/domain/text';
 import { TileGrid } from '@/parts/TileGrid';
 import { useCommand } from '@/state/useCommand';

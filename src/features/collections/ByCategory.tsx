@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 
 import { CATEGORY_GROUPS } from '@/domain/insights/findings';
-import { CATEGORIES, type Item } from '@/domain/item';
+import { CATEGORIES, type Item } from '@/domain/item/item';
 import { Column } from '@/ui/layout';
 import { Text } from '@/ui/Text';
 

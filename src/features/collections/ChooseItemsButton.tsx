@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 
 import { setCollectionItems } from '@/data/collections/commands';
-import type { Collection } from '@/domain/collection';
+import type { Collection } from '@/domain/outfit/collection';
 import { useCommand } from '@/state/useCommand';
 import { Button } from '@/ui/Button';
 import { FieldError } from '@/ui/Field';

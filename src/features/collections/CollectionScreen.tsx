@@ -6,9 +6,9 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { deleteCollection, renameCollection } from '@/data/collections/commands';
-import { inDressingOrder } from '@/domain/collage';
-import type { OpenCollection } from '@/domain/collection';
-import { isActive, type Item } from '@/domain/item';
+import { isActive, type Item } from '@/domain/item/item';
+import { inDressingOrder } from '@/domain/outfit/collage';
+import type { OpenCollection } from '@/domain/outfit/collection';
 import { capitalize } from '@/domain/text';
 import { Collage } from '@/parts/outfit/Collage';
 import { ItemList } from '@/parts/outfit/ItemList';

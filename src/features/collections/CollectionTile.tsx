@@ -2,8 +2,8 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import type { OpenCollection } from '@/domain/collection';
-import { isActive } from '@/domain/item';
+import { isActive } from '@/domain/item/item';
+import type { OpenCollection } from '@/domain/outfit/collection';
 import { Collage } from '@/parts/outfit/Collage';
 import { Icon } from '@/ui/Icon';
 import { Text } from '@/ui/Text';

@@ -3,7 +3,11 @@ import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactElement } from 'react';
 
 import { createCollection } from '@/data/collections/commands';
-import { COLLECTION_KINDS, type CollectionKind, type OpenCollection } from '@/domain/collection';
+import {
+  COLLECTION_KINDS,
+  type CollectionKind,
+  type OpenCollection,
+} from '@/domain/outfit/collection';
 import { capitalize } from '@/domain/text';
 import { NameSheet } from '@/parts/outfit/NameSheet';
 import { TileGrid } from '@/parts/TileGrid';

@@ -3,8 +3,8 @@ import Sparkles from 'lucide-react-native/icons/sparkles';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import type { OpenCollection } from '@/domain/collection';
-import { isActive, type Item } from '@/domain/item';
+import { isActive, type Item } from '@/domain/item/item';
+import type { OpenCollection } from '@/domain/outfit/collection';
 import { capitalize } from '@/domain/text';
 import { TileGrid } from '@/parts/TileGrid';
 import { Button } from '@/ui/Button';

@@ -2,7 +2,7 @@ import Shirt from 'lucide-react-native/icons/shirt';
 import { useCallback, useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { isActive, type Item } from '@/domain/item';
+import { isActive, type Item } from '@/domain/item/item';
 import { toggled } from '@/domain/toggle';
 import { ItemGrid } from '@/parts/item/ItemGrid';
 import { useItemFinder } from '@/parts/outfit/useItemFinder';

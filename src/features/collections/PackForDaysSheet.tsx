@@ -4,12 +4,12 @@ import { useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { setCollectionItems } from '@/data/collections/commands';
-import { inDressingOrder } from '@/domain/collage';
-import type { Collection } from '@/domain/collection';
 import { addDays } from '@/domain/day';
-import { isActive, type Item } from '@/domain/item';
-import { idsOf, itemsWithIds } from '@/domain/itemLookup';
-import { outfitCount } from '@/domain/outfit';
+import { isActive, type Item } from '@/domain/item/item';
+import { idsOf, itemsWithIds } from '@/domain/item/lookup';
+import { inDressingOrder } from '@/domain/outfit/collage';
+import type { Collection } from '@/domain/outfit/collection';
+import { outfitCount } from '@/domain/outfit/outfit';
 import { MAX_TRIP_DAYS, proposePacking } from '@/domain/suggestions/packing';
 import { countOf } from '@/domain/text';
 import { ItemGrid } from '@/parts/item/ItemGrid';

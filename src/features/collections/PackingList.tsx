@@ -4,9 +4,9 @@ import Luggage from 'lucide-react-native/icons/luggage';
 import { useState, type ReactElement } from 'react';
 
 import { setPacked } from '@/data/collections/commands';
-import type { Collection } from '@/domain/collection';
-import type { Item } from '@/domain/item';
-import { outfitCount } from '@/domain/outfit';
+import type { Item } from '@/domain/item/item';
+import type { Collection } from '@/domain/outfit/collection';
+import { outfitCount } from '@/domain/outfit/outfit';
 import { countOf } from '@/domain/text';
 import { ItemRow } from '@/parts/item/ItemRow';
 import { useCommand } from '@/state/useCommand';

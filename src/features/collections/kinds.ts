@@ -3,9 +3,9 @@ import Bookmark from 'lucide-react-native/icons/bookmark';
 import Layers from 'lucide-react-native/icons/layers';
 import Luggage from 'lucide-react-native/icons/luggage';
 
-import type { CollectionKind, OpenCollection } from '@/domain/collection';
-import { isActive } from '@/domain/item';
-import { outfitCount } from '@/domain/outfit';
+import { isActive } from '@/domain/item/item';
+import type { CollectionKind, OpenCollection } from '@/domain/outfit/collection';
+import { outfitCount } from '@/domain/outfit/outfit';
 import { countOf } from '@/domain/text';
 
 interface KindWords {

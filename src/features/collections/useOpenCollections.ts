@@ -1,5 +1,5 @@
 import { readOpenCollections, type CollectionFilter } from '@/data/collections/reads';
-import type { OpenCollection } from '@/domain/collection';
+import type { OpenCollection } from '@/domain/outfit/collection';
 import { useRead } from '@/state/useRead';
 
 /** Collections with their items, newest first. */

@@ -6,7 +6,7 @@ import { daysBetween } from '@/domain/day';
 import { wornInstead } from '@/domain/declutter/candidates';
 import { unwornSince } from '@/domain/insights/idle';
 import { costPerWearText, spanText, wearsText } from '@/domain/insights/wording';
-import { itemName, type Item } from '@/domain/item';
+import { itemName, type Item } from '@/domain/item/item';
 import { ItemStrip } from '@/parts/item/ItemStrip';
 import { Photo } from '@/parts/photo/Photo';
 import { useFormat } from '@/state/locale';

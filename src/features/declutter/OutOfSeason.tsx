@@ -1,7 +1,7 @@
 import SunSnow from 'lucide-react-native/icons/sun-snow';
 import { useState, type ReactElement } from 'react';
 
-import type { Item } from '@/domain/item';
+import type { Item } from '@/domain/item/item';
 import { countOf } from '@/domain/text';
 import { ItemGrid } from '@/parts/item/ItemGrid';
 import { Button } from '@/ui/Button';

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 
 import { KEPT_FOR_DAYS } from '@/domain/declutter/candidates';
 import { spendingByCurrency } from '@/domain/insights/spending';
-import type { Item } from '@/domain/item';
+import type { Item } from '@/domain/item/item';
 import { capitalize, countOf } from '@/domain/text';
 import { ItemStrip } from '@/parts/item/ItemStrip';
 import { useFormat } from '@/state/locale';

@@ -1,8 +1,8 @@
 import { keepItem, undoKeep } from '@/data/declutter/commands';
 import { archiveItems, returnToWardrobe } from '@/data/items/commands';
 import type { Store } from '@/data/store';
-import { isActive, type ArchiveReason, type Item } from '@/domain/item';
-import { idsOf, indexById, itemsWithIds } from '@/domain/itemLookup';
+import { isActive, type ArchiveReason, type Item } from '@/domain/item/item';
+import { idsOf, indexById, itemsWithIds } from '@/domain/item/lookup';
 
 export type Verdict = 'kept' | 'skipped' | ArchiveReason;
 

@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 
 import { readCompanions } from '@/data/insights/reads';
 import { timesText } from '@/domain/insights/wording';
-import { itemName, type Item } from '@/domain/item';
+import { itemName, type Item } from '@/domain/item/item';
 import { countOf } from '@/domain/text';
 import { ItemStrip } from '@/parts/item/ItemStrip';
 import { useIsPremium } from '@/state/entitlement';

@@ -2,7 +2,7 @@ import { daysBetween, type Today } from '@/domain/day';
 import type { Format } from '@/domain/format';
 import { unwornSince } from '@/domain/insights/idle';
 import { spanText, wearsText } from '@/domain/insights/wording';
-import type { Item } from '@/domain/item';
+import type { Item } from '@/domain/item/item';
 
 // The line under an item's name, the same in a preview and in its full list.
 

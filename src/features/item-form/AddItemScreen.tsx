@@ -2,7 +2,7 @@ import { router, useLocalSearchParams } from 'expo-router';
 import { useEffect, useState, type ReactElement } from 'react';
 
 import { countRows } from '@/data/sql';
-import { roomFor } from '@/domain/plan';
+import { roomFor } from '@/domain/billing/limits';
 import { blankValues, valuesOf } from '@/parts/fields/formValues';
 import { useLocale } from '@/state/locale';
 import { useCurrency } from '@/state/preferences';

@@ -4,7 +4,7 @@ import { useEffect, useState, type ReactElement } from 'react';
 
 import { PHOTO_REQUIRED, saveItem } from '@/data/items/commands';
 import { readStoredPhoto } from '@/data/items/photos';
-import type { Item } from '@/domain/item';
+import type { Item } from '@/domain/item/item';
 import { CategoryField, ColorField } from '@/parts/fields/choices';
 import { DetailFields, type ChangeValues } from '@/parts/fields/DetailFields';
 import { readValues, type FormValues } from '@/parts/fields/formValues';

@@ -4,7 +4,7 @@ import { useState, type ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import { readStoredPhoto } from '@/data/items/photos';
-import type { PreparedPhoto } from '@/domain/photo';
+import type { PreparedPhoto } from '@/domain/photo/photo';
 import { Photo } from '@/parts/photo/Photo';
 import { PhotoEditor } from '@/parts/photo/PhotoEditor';
 import { PhotoSourceButtons } from '@/parts/photo/PhotoSourceButtons';

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 
-import type { PreparedPhoto } from '@/domain/photo';
+import type { PreparedPhoto } from '@/domain/photo/photo';
 import type { Descriptor } from '@/domain/recognition/descriptor';
 import type { Guess } from '@/domain/recognition/guess';
 import type { FormValues } from '@/parts/fields/formValues';

@@ -4,7 +4,7 @@ import Copy from 'lucide-react-native/icons/copy';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactElement } from 'react';
 
-import { isActive, type Item } from '@/domain/item';
+import { isActive, type Item } from '@/domain/item/item';
 import { ArchiveSheet } from '@/parts/item/ArchiveSheet';
 import { useItemDeletion } from '@/parts/item/useItemDeletion';
 import { useArchiving } from '@/state/useArchiving';

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { dayAt } from '@/domain/day';
-import type { Item } from '@/domain/item';
+import type { Item } from '@/domain/item/item';
 import { capitalize } from '@/domain/text';
 import { useFormat } from '@/state/locale';
 import { useToday } from '@/state/today';

@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { itemName, newSince, unwornState, type Item } from '@/domain/item';
+import { itemName, newSince, unwornState, type Item } from '@/domain/item/item';
 import { Photo } from '@/parts/photo/Photo';
 import { PhotoViewer } from '@/parts/photo/PhotoViewer';
 import { useToday } from '@/state/today';

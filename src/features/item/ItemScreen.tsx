@@ -4,7 +4,7 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import type { ComponentType, ReactElement } from 'react';
 
 import { setFavorite } from '@/data/items/commands';
-import { itemName, type Item } from '@/domain/item';
+import { itemName, type Item } from '@/domain/item/item';
 import { ARCHIVE_ICONS } from '@/parts/item/ArchiveSheet';
 import { MissingItem } from '@/parts/item/MissingItem';
 import { useFormat } from '@/state/locale';

@@ -1,10 +1,10 @@
+import { router } from 'expo-router';
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import Check from 'lucide-react-native/icons/check';
 import Undo from 'lucide-react-native/icons/undo-2';
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
-import { isActive, type Item } from '@/domain/item';
+import { isActive, type Item } from '@/domain/item/item';
 import { useOutfitCommands } from '@/state/outfits';
 import { useToday } from '@/state/today';
 import { useArchiving } from '@/state/useArchiving';

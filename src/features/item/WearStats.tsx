@@ -2,7 +2,7 @@ import LockOpen from 'lucide-react-native/icons/lock-open';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { costPerWear, type Item } from '@/domain/item';
+import { costPerWear, type Item } from '@/domain/item/item';
 import { useIsPremium } from '@/state/entitlement';
 import { useFormat } from '@/state/locale';
 import { useToday } from '@/state/today';

@@ -3,12 +3,12 @@ import { produce } from 'immer';
 import CalendarX from 'lucide-react-native/icons/calendar-x';
 import { useCallback, useMemo, useState, type ReactElement } from 'react';
 
-import { inDressingOrder } from '@/domain/collage';
+import { FREE_LIMITS, isDayLocked } from '@/domain/billing/limits';
 import type { Day } from '@/domain/day';
-import { isActive, type Item } from '@/domain/item';
-import { idsOf } from '@/domain/itemLookup';
-import type { Outfit } from '@/domain/outfit';
-import { FREE_LIMITS, isDayLocked } from '@/domain/plan';
+import { isActive, type Item } from '@/domain/item/item';
+import { idsOf } from '@/domain/item/lookup';
+import { inDressingOrder } from '@/domain/outfit/collage';
+import type { Outfit } from '@/domain/outfit/outfit';
 import { outfitKey } from '@/domain/suggestions/suggest';
 import { ItemGrid } from '@/parts/item/ItemGrid';
 import { UnlockHistoryButton } from '@/parts/outfit/UnlockHistoryButton';

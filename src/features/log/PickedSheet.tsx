@@ -1,8 +1,8 @@
 import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
 
-import { inDressingOrder } from '@/domain/collage';
-import { itemName, type Item } from '@/domain/item';
+import { itemName, type Item } from '@/domain/item/item';
+import { inDressingOrder } from '@/domain/outfit/collage';
 import { ItemRow } from '@/parts/item/ItemRow';
 import { Button } from '@/ui/Button';
 import { List } from '@/ui/Card';

@@ -3,7 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { Keyboard, StyleSheet, TextInput } from 'react-native';
 
 import type { FieldMessages } from '@/domain/errors';
-import { isActive } from '@/domain/item';
+import { isActive } from '@/domain/item/item';
 import { KeepLookSheet } from '@/parts/outfit/KeepLookSheet';
 import { Button, IconButton } from '@/ui/Button';
 import { FieldError, useFieldStyles } from '@/ui/Field';

@@ -6,8 +6,8 @@ import X from 'lucide-react-native/icons/x';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { itemName, type Item } from '@/domain/item';
-import { idsOf, indexById, itemsWithIds } from '@/domain/itemLookup';
+import { itemName, type Item } from '@/domain/item/item';
+import { idsOf, indexById, itemsWithIds } from '@/domain/item/lookup';
 import type { ExplainedSuggestion } from '@/domain/suggestions/reasons';
 import { outfitKey } from '@/domain/suggestions/suggest';
 import { ChoiceSheet } from '@/parts/fields/ChoiceSheet';

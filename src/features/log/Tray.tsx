@@ -4,9 +4,9 @@ import Plus from 'lucide-react-native/icons/plus';
 import { useMemo, useState, type ReactElement } from 'react';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 
-import { inDressingOrder } from '@/domain/collage';
-import { itemName } from '@/domain/item';
-import { idsOf, itemsWithIds } from '@/domain/itemLookup';
+import { itemName } from '@/domain/item/item';
+import { idsOf, itemsWithIds } from '@/domain/item/lookup';
+import { inDressingOrder } from '@/domain/outfit/collage';
 import type { Habits } from '@/domain/suggestions/habits';
 import { nextItemOffer } from '@/domain/suggestions/nextItems';
 import { MainPiece } from '@/parts/outfit/MainPiece';

@@ -2,7 +2,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import type { Item } from '@/domain/item';
+import type { Item } from '@/domain/item/item';
 import { Photo } from '@/parts/photo/Photo';
 import { Icon } from '@/ui/Icon';
 import { themedStyles, TOUCH_TARGET } from '@/ui/theme';

@@ -1,8 +1,8 @@
 import { useCallback, useMemo } from 'react';
 
-import type { Item } from '@/domain/item';
-import { indexById, itemsWithIds } from '@/domain/itemLookup';
-import type { Outfit } from '@/domain/outfit';
+import type { Item } from '@/domain/item/item';
+import { indexById, itemsWithIds } from '@/domain/item/lookup';
+import type { Outfit } from '@/domain/outfit/outfit';
 import { toggled } from '@/domain/toggle';
 import { haptics } from '@/ui/haptics';
 

@@ -5,7 +5,7 @@ import { AppState } from 'react-native';
 
 import { keepLogDraft } from '@/data/outfits/draft';
 import type { Day } from '@/domain/day';
-import type { Outfit } from '@/domain/outfit';
+import type { Outfit } from '@/domain/outfit/outfit';
 import { todayNow, useToday } from '@/state/today';
 import { useStore } from '@/state/useStore';
 import { toast } from '@/ui/toast';

@@ -1,12 +1,12 @@
 import { useMemo, useState } from 'react';
 
-import type { Item } from '@/domain/item';
-import { idsOf, indexById, itemsWithIds } from '@/domain/itemLookup';
+import type { Item } from '@/domain/item/item';
+import { idsOf, indexById, itemsWithIds } from '@/domain/item/lookup';
+import type { Tag } from '@/domain/item/tag';
 import type { Habits } from '@/domain/suggestions/habits';
 import { competes } from '@/domain/suggestions/pairing';
 import { explain, type ExplainedSuggestion } from '@/domain/suggestions/reasons';
 import { suggestOutfits, type Suggestion } from '@/domain/suggestions/suggest';
-import type { Tag } from '@/domain/tag';
 import { useFormat } from '@/state/locale';
 import { useTags } from '@/state/wardrobe';
 

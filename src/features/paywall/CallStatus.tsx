@@ -9,7 +9,7 @@ import { Notice } from '@/ui/Notice';
 import { Text } from '@/ui/Text';
 import { useColors } from '@/ui/theme';
 
-import type { CallState } from './useStoreCall';
+import type { CallState } from './useBillingCall';
 
 const STILL_WAITING = 'The store is slow to answer.';
 

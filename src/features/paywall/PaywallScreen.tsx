@@ -3,7 +3,7 @@ import X from 'lucide-react-native/icons/x';
 import { useState, type ReactElement } from 'react';
 import { useWindowDimensions } from 'react-native';
 
-import { PLANS, type PlanId } from '@/domain/entitlement';
+import { SUBSCRIPTIONS, type PlanId } from '@/domain/billing/entitlement';
 import { useEntitlement } from '@/state/entitlement';
 import { Button, IconButton } from '@/ui/Button';
 import { Column } from '@/ui/layout';
@@ -47,7 +47,7 @@ export function PaywallScreen(): ReactElement {
   const footer = (
     <PaywallFooter
       checkout={checkout}
-      summary={billingSummary(PLANS[planId], offerOf(planId))}
+      summary={billingSummary(SUBSCRIPTIONS[planId], offerOf(planId))}
       subscribe={{
         variant: samples ? 'secondary' : 'primary',
         disabled: planId === heldPlan,

@@ -2,7 +2,7 @@ import Circle from 'lucide-react-native/icons/circle';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import type { ReactElement } from 'react';
 
-import type { Plan } from '@/domain/entitlement';
+import type { Plan } from '@/domain/billing/entitlement';
 import { Icon } from '@/ui/Icon';
 import { Column, Row } from '@/ui/layout';
 import { Text } from '@/ui/Text';

@@ -16,13 +16,13 @@ import { CallStatus } from './CallStatus';
 import { describePlan } from './planStatus';
 import { SELLER } from './seller';
 import { TestStore } from './TestStore';
-import { useStoreCall } from './useStoreCall';
+import { useBillingCall } from './useBillingCall';
 
 export function PlanSection(): ReactElement {
   const entitlement = useEntitlement();
   const today = useToday();
   const format = useFormat();
-  const call = useStoreCall();
+  const call = useBillingCall();
 
   const { isPremium, expiresAt } = entitlement;
   const end = SELLER.knowsExpiry && expiresAt !== null ? dayAt(expiresAt, today.timeZone) : null;

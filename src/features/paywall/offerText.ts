@@ -1,5 +1,5 @@
 import type { Offer } from '@/data/ports/entitlementService';
-import type { Plan } from '@/domain/entitlement';
+import type { Plan } from '@/domain/billing/entitlement';
 import { countOf } from '@/domain/text';
 
 const WEEKS_PER_YEAR = 52;

@@ -1,5 +1,5 @@
-import { PLANS, statusOf, type Entitlement } from '@/domain/entitlement';
-import { FREE_LIMITS } from '@/domain/plan';
+import { SUBSCRIPTIONS, statusOf, type Entitlement } from '@/domain/billing/entitlement';
+import { FREE_LIMITS } from '@/domain/billing/limits';
 
 const { items, tags, filters, history } = FREE_LIMITS;
 const FREE_ROOM = `Up to ${items} items, ${tags} tags, ${filters} filters and ${history} days of history.`;
@@ -9,7 +9,7 @@ export function describePlan(
   entitlement: Entitlement,
   lastDay: string | null,
 ): { title: string; detail: string } {
-  const plan = entitlement.plan === 'none' ? '' : `${PLANS[entitlement.plan].title} plan.`;
+  const plan = entitlement.plan === 'none' ? '' : `${SUBSCRIPTIONS[entitlement.plan].title} plan.`;
   switch (statusOf(entitlement)) {
     case 'free':
       return { title: 'Free plan', detail: FREE_ROOM };

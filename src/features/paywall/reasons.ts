@@ -1,4 +1,4 @@
-import { FREE_LIMITS, type Lock } from '@/domain/plan';
+import { FREE_LIMITS, type Lock } from '@/domain/billing/limits';
 
 export interface Reason {
   headline: string;

@@ -1,12 +1,12 @@
 import { useCallback, useEffect, useState } from 'react';
 
 import type { EntitlementService, Offer } from '@/data/ports/entitlementService';
-import { PLANS, type Plan, type PlanId } from '@/domain/entitlement';
+import { SUBSCRIPTIONS, type Plan, type PlanId } from '@/domain/billing/entitlement';
 import { currentEntitlement } from '@/state/entitlement';
 import { haptics } from '@/ui/haptics';
 import { toast } from '@/ui/toast';
 
-import { useStoreCall, type CallState } from './useStoreCall';
+import { useBillingCall, type CallState } from './useBillingCall';
 
 const NOT_BOUGHT = {
   cancelled: 'Purchase canceled. Nothing has changed.',
@@ -36,8 +36,8 @@ export function useCheckout(onDone: () => void): Checkout {
   const [plans, setPlans] = useState<readonly Plan[]>([]);
   const [offers, setOffers] = useState<readonly Offer[] | null>(null);
   const [action, setAction] = useState<'purchase' | 'restore'>('purchase');
-  const prices = useStoreCall();
-  const call = useStoreCall();
+  const prices = useBillingCall();
+  const call = useBillingCall();
 
   const { start: startPrices } = prices;
   const loadPrices = useCallback(() => {
@@ -60,7 +60,7 @@ export function useCheckout(onDone: () => void): Checkout {
     succeed(
       currentEntitlement().plan === planId
         ? 'Premium is on. Thank you.'
-        : `${PLANS[planId].title} starts when your present plan ends.`,
+        : `${SUBSCRIPTIONS[planId].title} starts when your present plan ends.`,
     );
   }
 

@@ -1,6 +1,6 @@
 import { readSampleCounts } from '@/data/samples/reads';
 import { countRows } from '@/data/sql';
-import { roomFor, type Lock } from '@/domain/plan';
+import { roomFor, type Lock } from '@/domain/billing/limits';
 import { useRead } from '@/state/useRead';
 
 /** How many samples take up the limit, when clearing them would make room. Otherwise 0. */

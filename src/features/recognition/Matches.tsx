@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { countUndescribedItems } from '@/data/recognition/reads';
-import type { PreparedPhoto } from '@/domain/photo';
+import type { PreparedPhoto } from '@/domain/photo/photo';
 import type { Descriptor } from '@/domain/recognition/descriptor';
 import { countOf } from '@/domain/text';
 import { SimilarTile } from '@/parts/item/SimilarTile';

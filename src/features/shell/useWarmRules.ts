@@ -1,6 +1,6 @@
 import { useEffect } from 'react';
 
-import { itemRules } from '@/domain/itemInput';
+import { itemRules } from '@/domain/item/input';
 
 const AFTER_LAUNCH_MS = 1200;
 

@@ -2,11 +2,11 @@ import Info from 'lucide-react-native/icons/info';
 import Tags from 'lucide-react-native/icons/tags';
 import type { ReactElement } from 'react';
 
-import { roomFor } from '@/domain/plan';
+import { roomFor } from '@/domain/billing/limits';
 import type { SheetReading } from '@/domain/spreadsheet/reading';
 import type { Table } from '@/domain/spreadsheet/table';
 import { countOf } from '@/domain/text';
-import { distinctTags } from '@/domain/waiting';
+import { distinctTags } from '@/domain/waiting/entry';
 import { useIsPremium } from '@/state/entitlement';
 import { useFormat } from '@/state/locale';
 import { useTags } from '@/state/wardrobe';

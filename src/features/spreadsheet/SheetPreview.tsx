@@ -3,7 +3,7 @@ import { useMemo, useRef, useState, type ReactElement } from 'react';
 
 import { importRows } from '@/data/spreadsheet/commands';
 import { readKnownGarments } from '@/data/spreadsheet/reads';
-import { markOf, priceText } from '@/domain/money';
+import { markOf, priceText } from '@/domain/money/price';
 import { guessColumns } from '@/domain/spreadsheet/columns';
 import { parseDay, type DateOrder } from '@/domain/spreadsheet/dates';
 import { parseSheetPrice, type DecimalMark } from '@/domain/spreadsheet/prices';

@@ -3,7 +3,7 @@ import type { SheetField } from '@/domain/spreadsheet/fields';
 import { columnCells, type Table } from '@/domain/spreadsheet/table';
 import { categoryIn, colorIn } from '@/domain/spreadsheet/words';
 import { capitalize, countOf } from '@/domain/text';
-import type { Arrival } from '@/domain/waiting';
+import type { Arrival } from '@/domain/waiting/entry';
 
 const LONGEST_QUOTE = 80;
 const TRANSLATORS: Partial<Record<SheetField, (cell: string) => string | null>> = {

@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 
 import { renameTag } from '@/data/tags/commands';
-import type { Tag } from '@/domain/tag';
+import type { Tag } from '@/domain/item/tag';
 import { closeOrKeep } from '@/parts/fields/closeOrKeep';
 import { useCommand } from '@/state/useCommand';
 import { Button } from '@/ui/Button';

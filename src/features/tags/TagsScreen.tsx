@@ -5,8 +5,8 @@ import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { createTag, deleteTag } from '@/data/tags/commands';
-import { FREE_LIMITS } from '@/domain/plan';
-import type { Tag } from '@/domain/tag';
+import { FREE_LIMITS } from '@/domain/billing/limits';
+import type { Tag } from '@/domain/item/tag';
 import { countOf } from '@/domain/text';
 import { NewTag } from '@/parts/fields/NewTag';
 import { useIsPremium } from '@/state/entitlement';

@@ -4,7 +4,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { roomFor } from '@/domain/plan';
+import { roomFor } from '@/domain/billing/limits';
 import { isPremiumNow } from '@/state/entitlement';
 import { requestUnlock } from '@/state/unlock';
 import { Button, IconButton } from '@/ui/Button';

@@ -11,7 +11,7 @@ import {
   isSameFilter,
   type Filter,
   type ValueKind,
-} from '@/domain/filters';
+} from '@/domain/item/filters';
 import { capitalize } from '@/domain/text';
 import { Chip, ChipStrip } from '@/ui/Chip';
 

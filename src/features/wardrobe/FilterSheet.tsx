@@ -1,7 +1,7 @@
 import { useMemo, useState, type ReactElement } from 'react';
 
-import { filterLabel, filterOptions, isSameFilter, type ValueKind } from '@/domain/filters';
-import { COLOR_SWATCHES, type Color } from '@/domain/item';
+import { filterLabel, filterOptions, isSameFilter, type ValueKind } from '@/domain/item/filters';
+import { COLOR_SWATCHES, type Color } from '@/domain/item/item';
 import { capitalize, countOf, foldForSearch } from '@/domain/text';
 import { Button } from '@/ui/Button';
 import { Chip, ChipGroup } from '@/ui/Chip';

@@ -2,7 +2,7 @@ import Archive from 'lucide-react-native/icons/archive';
 import SearchX from 'lucide-react-native/icons/search-x';
 import type { ReactElement } from 'react';
 
-import { ARCHIVED } from '@/domain/filters';
+import { ARCHIVED } from '@/domain/item/filters';
 import { Button } from '@/ui/Button';
 import { EmptyState } from '@/ui/EmptyState';
 

@@ -3,7 +3,7 @@ import Check from 'lucide-react-native/icons/check';
 import LockIcon from 'lucide-react-native/icons/lock';
 import { useState, type ReactElement } from 'react';
 
-import { SORT_LOCKS, SORTS, type Sort } from '@/domain/sort';
+import { SORT_LOCKS, SORTS, type Sort } from '@/domain/item/sort';
 import { useIsPremium } from '@/state/entitlement';
 import { IconButton } from '@/ui/Button';
 import { List, ListRow } from '@/ui/Card';

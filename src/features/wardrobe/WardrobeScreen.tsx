@@ -6,8 +6,8 @@ import Settings from 'lucide-react-native/icons/settings';
 import Shirt from 'lucide-react-native/icons/shirt';
 import { useMemo, type ComponentType, type ReactElement, type ReactNode } from 'react';
 
-import type { Item } from '@/domain/item';
-import { FREE_LIMITS } from '@/domain/plan';
+import { FREE_LIMITS } from '@/domain/billing/limits';
+import type { Item } from '@/domain/item/item';
 import { countOf } from '@/domain/text';
 import { ItemGrid } from '@/parts/item/ItemGrid';
 import { useIsPremium } from '@/state/entitlement';

@@ -2,7 +2,7 @@ import { useFocusEffect } from 'expo-router';
 import { useCallback, useState } from 'react';
 import { BackHandler, Platform } from 'react-native';
 
-import type { Item } from '@/domain/item';
+import type { Item } from '@/domain/item/item';
 import { haptics } from '@/ui/haptics';
 
 export interface Selection {

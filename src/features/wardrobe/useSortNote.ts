@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
 
-import { costPerWear, type Item } from '@/domain/item';
-import type { Sort } from '@/domain/sort';
+import { costPerWear, type Item } from '@/domain/item/item';
+import type { Sort } from '@/domain/item/sort';
 import { countOf } from '@/domain/text';
 import { useFormat } from '@/state/locale';
 import { useToday } from '@/state/today';

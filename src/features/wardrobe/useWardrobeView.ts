@@ -1,12 +1,12 @@
 import { useEffect, useMemo, useState } from 'react';
 
-import type { Collection } from '@/domain/collection';
-import { ARCHIVED, filterItems, isSameFilter, type Filter } from '@/domain/filters';
-import type { Item } from '@/domain/item';
-import { roomFor } from '@/domain/plan';
-import { searchItems } from '@/domain/search';
-import { SORT_LOCKS, sortItems, type Sort } from '@/domain/sort';
-import type { Tag } from '@/domain/tag';
+import { roomFor } from '@/domain/billing/limits';
+import { ARCHIVED, filterItems, isSameFilter, type Filter } from '@/domain/item/filters';
+import type { Item } from '@/domain/item/item';
+import { searchItems } from '@/domain/item/search';
+import { SORT_LOCKS, sortItems, type Sort } from '@/domain/item/sort';
+import type { Tag } from '@/domain/item/tag';
+import type { Collection } from '@/domain/outfit/collection';
 import { isPremiumNow, useIsPremium } from '@/state/entitlement';
 import { FIRST_PAGE } from '@/state/firstScreen';
 import { useCurrency } from '@/state/preferences';

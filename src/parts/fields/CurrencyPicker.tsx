@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { CURRENCY_CODES } from '@/domain/currency';
+import { CURRENCY_CODES } from '@/domain/money/currency';
 import { useFormat, useLocale } from '@/state/locale';
 import { ListRow } from '@/ui/Card';
 

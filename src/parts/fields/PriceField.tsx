@@ -2,7 +2,7 @@ import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, TextInput } from 'react-native';
 
-import { priceText } from '@/domain/money';
+import { priceText } from '@/domain/money/price';
 import { FieldFrame, useFieldStyles } from '@/ui/Field';
 import { Icon } from '@/ui/Icon';
 import { Row } from '@/ui/layout';

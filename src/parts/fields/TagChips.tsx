@@ -1,7 +1,7 @@
 import Search from 'lucide-react-native/icons/search';
 import { useState, type ReactElement, type ReactNode } from 'react';
 
-import type { Tag } from '@/domain/tag';
+import type { Tag } from '@/domain/item/tag';
 import { useFormat } from '@/state/locale';
 import { Button } from '@/ui/Button';
 import { ListRow } from '@/ui/Card';

@@ -1,8 +1,8 @@
 import type { Day } from '@/domain/day';
-import { plainDigits } from '@/domain/digits';
 import type { FieldMessages } from '@/domain/errors';
-import { itemProblems, type ItemInput } from '@/domain/itemInput';
-import { LONGEST_PRICE, parsePrice, priceText, type Price } from '@/domain/money';
+import { itemProblems, type ItemInput } from '@/domain/item/input';
+import { plainDigits } from '@/domain/money/digits';
+import { LONGEST_PRICE, parsePrice, priceText, type Price } from '@/domain/money/price';
 
 import { UNFINISHED_DATE } from './dateFieldProps';
 import { newTagProblem, type TagChoice } from './tagChoice';

@@ -1,6 +1,6 @@
 import type { Store } from '@/data/store';
 import { findOrCreateTag } from '@/data/tags/commands';
-import { tagNameRule } from '@/domain/tagInput';
+import { tagNameRule } from '@/domain/item/tagInput';
 import { problemsIn } from '@/domain/validate';
 
 /** The tags that a form has chosen. A name that is typed counts without "Add tag". */

@@ -1,5 +1,5 @@
-import type { ItemFields } from '@/domain/item';
-import { latestPurchaseDay } from '@/domain/itemInput';
+import { latestPurchaseDay } from '@/domain/item/input';
+import type { ItemFields } from '@/domain/item/item';
 import { useLocale } from '@/state/locale';
 import { useCurrency } from '@/state/preferences';
 import { useToday } from '@/state/today';

@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import { useCallback, useMemo, type ReactElement } from 'react';
 
-import { newSince, unwornState, type Item } from '@/domain/item';
+import { newSince, unwornState, type Item } from '@/domain/item/item';
 import { capitalize } from '@/domain/text';
 import { useToday } from '@/state/today';
 

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { itemName, type Item } from '@/domain/item';
+import { itemName, type Item } from '@/domain/item/item';
 import { ListRow, type ListRowProps } from '@/ui/Card';
 import { themedStyles, TILE_ASPECT } from '@/ui/theme';
 

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
-import type { Item } from '@/domain/item';
+import type { Item } from '@/domain/item/item';
 import { useTextScale } from '@/ui/textScale';
 import { space } from '@/ui/theme';
 

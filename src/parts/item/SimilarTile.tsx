@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import type { Item } from '@/domain/item';
+import type { Item } from '@/domain/item/item';
 import { countOf } from '@/domain/text';
 
 import { openItem } from './ItemGrid';

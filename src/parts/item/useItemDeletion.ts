@@ -1,7 +1,7 @@
 import { deleteItems } from '@/data/items/commands';
 import { readDeletionImpact, type DeletionImpact } from '@/data/items/deletionImpact';
-import { itemName, type Item } from '@/domain/item';
-import { idsOf } from '@/domain/itemLookup';
+import { itemName, type Item } from '@/domain/item/item';
+import { idsOf } from '@/domain/item/lookup';
 import { countOf, quotedNames } from '@/domain/text';
 import { useCommand } from '@/state/useCommand';
 import { ask } from '@/ui/dialog/ask';

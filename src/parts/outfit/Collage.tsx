@@ -1,9 +1,9 @@
 import { memo, type ReactElement } from 'react';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
 
-import { inDressingOrder, layOutCollage } from '@/domain/collage';
-import { itemName, type Item } from '@/domain/item';
-import type { PhotoVariant } from '@/domain/photo';
+import { itemName, type Item } from '@/domain/item/item';
+import { inDressingOrder, layOutCollage } from '@/domain/outfit/collage';
+import type { PhotoVariant } from '@/domain/photo/photo';
 import { RADIUS, themedStyles, TILE_ASPECT } from '@/ui/theme';
 
 import { Photo } from '../photo/Photo';

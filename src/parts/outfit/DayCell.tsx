@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { Day } from '@/domain/day';
-import type { WornOutfit } from '@/domain/outfit';
+import type { WornOutfit } from '@/domain/outfit/outfit';
 import { useFormat } from '@/state/locale';
 import { Icon } from '@/ui/Icon';
 import { Text } from '@/ui/Text';

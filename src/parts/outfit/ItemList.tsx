@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import type { Item } from '@/domain/item';
+import type { Item } from '@/domain/item/item';
 import { capitalize } from '@/domain/text';
 import { List } from '@/ui/Card';
 

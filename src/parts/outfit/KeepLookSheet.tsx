@@ -3,8 +3,8 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { createCollection } from '@/data/collections/commands';
-import { isActive, type Item } from '@/domain/item';
-import { idsOf } from '@/domain/itemLookup';
+import { isActive, type Item } from '@/domain/item/item';
+import { idsOf } from '@/domain/item/lookup';
 import { toast } from '@/ui/toast';
 
 import { Collage } from './Collage';

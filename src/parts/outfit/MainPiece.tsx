@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
 
-import { inDressingOrder } from '@/domain/collage';
-import type { Item } from '@/domain/item';
+import type { Item } from '@/domain/item/item';
+import { inDressingOrder } from '@/domain/outfit/collage';
 
 import { Photo } from '../photo/Photo';
 

@@ -3,9 +3,9 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { isDayLocked } from '@/domain/billing/limits';
 import { addMonths, type Day, type Month } from '@/domain/day';
-import { daysOfMonth, weeksOf } from '@/domain/monthGrid';
-import { isDayLocked } from '@/domain/plan';
+import { daysOfMonth, weeksOf } from '@/domain/outfit/monthGrid';
 import { capitalize } from '@/domain/text';
 import { useIsPremium } from '@/state/entitlement';
 import { useFormat, useLocale } from '@/state/locale';

@@ -2,8 +2,8 @@ import SearchX from 'lucide-react-native/icons/search-x';
 import { useMemo, useState, type ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
-import { CATEGORIES, isActive, type Category, type Item } from '@/domain/item';
-import { searchItems } from '@/domain/search';
+import { CATEGORIES, isActive, type Category, type Item } from '@/domain/item/item';
+import { searchItems } from '@/domain/item/search';
 import { capitalize } from '@/domain/text';
 import { useCatalog, useTags } from '@/state/wardrobe';
 import { Button } from '@/ui/Button';

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 
-import { moveCorner, moveCrop, type Corner } from '@/domain/photoEdit';
-import type { Rect, Size } from '@/domain/photoSize';
+import { moveCorner, moveCrop, type Corner } from '@/domain/photo/edit';
+import type { Rect, Size } from '@/domain/photo/size';
 import { palettes, themedStyles, TOUCH_TARGET } from '@/ui/theme';
 
 import { arrowKeys } from './arrowKeys';

@@ -5,9 +5,9 @@ import { StyleSheet, View } from 'react-native';
 
 import { editPhoto } from '@/device/imaging';
 import { describeFailure } from '@/domain/errors';
-import type { PhotoEdit, PreparedPhoto } from '@/domain/photo';
-import { isNoEdit, NO_EDIT, turnClockwise } from '@/domain/photoEdit';
-import { fitInside, turnedSize, type Size } from '@/domain/photoSize';
+import { isNoEdit, NO_EDIT, turnClockwise } from '@/domain/photo/edit';
+import type { PhotoEdit, PreparedPhoto } from '@/domain/photo/photo';
+import { fitInside, turnedSize, type Size } from '@/domain/photo/size';
 import { Button } from '@/ui/Button';
 import { Row } from '@/ui/layout';
 import { Notice } from '@/ui/Notice';

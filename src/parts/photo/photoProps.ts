@@ -1,6 +1,6 @@
 import type { StyleProp, ViewStyle } from 'react-native';
 
-import type { PhotoVariant } from '@/domain/photo';
+import type { PhotoVariant } from '@/domain/photo/photo';
 
 export type PhotoFit = 'cover' | 'contain';
 

@@ -2,7 +2,7 @@ import { useRef, useState } from 'react';
 
 import type { PickedPhoto } from '@/data/ports/photoPicker';
 import { describeFailure } from '@/domain/errors';
-import type { PreparedPhoto } from '@/domain/photo';
+import type { PreparedPhoto } from '@/domain/photo/photo';
 
 export interface PhotoChoice {
   /** The new photo, not yet stored. */

@@ -1,5 +1,5 @@
-import { clamp } from '@/domain/photoEdit';
-import { fitInside, type Size } from '@/domain/photoSize';
+import { clamp } from '@/domain/photo/edit';
+import { fitInside, type Size } from '@/domain/photo/size';
 
 export interface Point {
   x: number;

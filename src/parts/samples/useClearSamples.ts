@@ -1,6 +1,6 @@
 import { readSampleUse, type Clearing, type SampleUse } from '@/data/samples/clear';
 import { clearSamples } from '@/data/samples/commands';
-import { itemName } from '@/domain/item';
+import { itemName } from '@/domain/item/item';
 import { countOf, quotedNames } from '@/domain/text';
 import { resetMemory } from '@/state/reset';
 import { useCommand } from '@/state/useCommand';

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import type { Item } from '@/domain/item';
+import type { Item } from '@/domain/item/item';
 import { ItemCollections } from '@/features/collections/ItemCollections';
 import { WearHistory } from '@/features/insights/WearHistory';
 import { ItemScreen } from '@/features/item/ItemScreen';

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 
 import { daysBetween, type Day } from '@/domain/day';
 import { costPerWearOverTime } from '@/domain/insights/wearHistory';
-import type { Item } from '@/domain/item';
+import type { Item } from '@/domain/item/item';
 import { useFormat } from '@/state/locale';
 import { Curve } from '@/ui/charts/Curve';
 import { Column, Row } from '@/ui/layout';

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { readDaysWorn } from '@/data/insights/reads';
 import { monthOf, weekdayOf, type Day } from '@/domain/day';
-import { itemName } from '@/domain/item';
+import { itemName } from '@/domain/item/item';
 import { countOf } from '@/domain/text';
 import { MissingItem } from '@/parts/item/MissingItem';
 import { PremiumScreen } from '@/parts/PremiumScreen';

@@ -2,7 +2,7 @@ import { Redirect, useLocalSearchParams } from 'expo-router';
 import Shirt from 'lucide-react-native/icons/shirt';
 import { useMemo, type ReactElement } from 'react';
 
-import { isActive } from '@/domain/item';
+import { isActive } from '@/domain/item/item';
 import { countOf } from '@/domain/text';
 import { ItemGrid } from '@/parts/item/ItemGrid';
 import { ItemRow } from '@/parts/item/ItemRow';

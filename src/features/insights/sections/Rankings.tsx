@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { costFinding, mostWornFinding } from '@/domain/insights/findings';
 import { bothEnds } from '@/domain/insights/rankings';
 import { costPerWearText } from '@/domain/insights/wording';
-import type { Item } from '@/domain/item';
+import type { Item } from '@/domain/item/item';
 import { openItem } from '@/parts/item/ItemGrid';
 import { ItemRow } from '@/parts/item/ItemRow';
 import { ItemTile } from '@/parts/item/ItemTile';

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { NEW_FOR_DAYS, type Item } from '@/domain/item';
+import { NEW_FOR_DAYS, type Item } from '@/domain/item/item';
 import { countOf } from '@/domain/text';
 import { ItemStrip } from '@/parts/item/ItemStrip';
 import { useToday } from '@/state/today';

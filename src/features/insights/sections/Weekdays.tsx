@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 import { weekdayFinding } from '@/domain/insights/findings';
 import { weekdayHabits } from '@/domain/insights/weekdays';
-import { itemName, type Item } from '@/domain/item';
+import { itemName, type Item } from '@/domain/item/item';
 import { countOf } from '@/domain/text';
 import { Photo } from '@/parts/photo/Photo';
 import { useFormat, useLocale } from '@/state/locale';

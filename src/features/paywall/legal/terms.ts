@@ -1,5 +1,5 @@
-import { GRACE_DAYS, PLANS } from '@/domain/entitlement';
-import { FREE_LIMITS } from '@/domain/plan';
+import { GRACE_DAYS, SUBSCRIPTIONS } from '@/domain/billing/entitlement';
+import { FREE_LIMITS } from '@/domain/billing/limits';
 
 import { CONTACT, type LegalPage } from './legalPage';
 
@@ -12,7 +12,7 @@ export const TERMS: LegalPage = {
     'The free plan': `You can keep ${items} items and ${tags} tags, combine ${filters} filters, and see the last ${history} days of outfits, for as long as you like.`,
     Premium:
       'Premium lifts those limits and adds cost per wear, wear history, charts, the declutter review and the capsule builder. It is a weekly or yearly subscription, sold by the App Store or Google Play at the price shown before you confirm.',
-    'Trial and renewal': `The weekly plan starts with ${PLANS.weekly.trialDays} free days if the store finds you eligible, and is then billed each week. Either plan renews automatically until you cancel.`,
+    'Trial and renewal': `The weekly plan starts with ${SUBSCRIPTIONS.weekly.trialDays} free days if the store finds you eligible, and is then billed each week. Either plan renews automatically until you cancel.`,
     'Canceling and refunds':
       'Cancel in Settings, under Manage subscription, at least 24 hours before the trial or period ends. You keep Premium until then. Removing the app does not cancel. Ask for refunds from the store that billed you.',
     'Without a connection': `Premium lasts through the period you paid for and ${GRACE_DAYS} days more. After that, the app needs to reach the store once to learn of your renewal.`,

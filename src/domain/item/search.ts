@@ -1,0 +1,57 @@
+import { foldForSearch } from '../text';
+import type { Item } from './item';
+import type { Tag } from './tag';
+
+/** Punctuation, symbols and emoji. Each counts as a word of its own. */
+const SIGNS =
+  /[!-/:-@[-`{-~\u00a1-\u00bf\u2010-\u2bff\u3001-\u3004\u3008-\u3020]|[\ud83c-\ud83e]./g;
+/** Thai to Khmer, kana and Chinese characters. Korean compounds have no spaces either. */
+const WITHOUT_SPACES = /[\u0e00-\u109f\u1100-\u11ff\u1780-\u17ff\u3040-\u30ff\u3400-\u9fff]/;
+const SHORTEST_INSIDE_MATCH = 4;
+
+/** Folded, with a space on both sides of every word. */
+function spaced(text: string): string {
+  return ` ${foldForSearch(text).replace(/\s/g, ' ').replace(SIGNS, ' $& ').trim()} `;
+}
+
+const searchable = new WeakMap<Item | Tag, string>();
+
+function textOf(entry: Item | Tag): string {
+  let text = searchable.get(entry);
+  if (text === undefined) {
+    text = spaced(
+      'category' in entry
+        ? `${entry.name} ${entry.brand} ${entry.size} ${entry.category} ${entry.color ?? ''}`
+        : entry.name,
+    );
+    searchable.set(entry, text);
+  }
+  return text;
+}
+
+function matcher(needle: string, tags: readonly Tag[]): (item: Item) => boolean {
+  const tagIds = new Set(tags.filter((tag) => textOf(tag).includes(needle)).map((tag) => tag.id));
+  return (item) =>
+    textOf(item).includes(needle) || (tagIds.size > 0 && item.tagIds.some((id) => tagIds.has(id)));
+}
+
+/** A short word matches only at the start of one, so "red" finds no flared jeans. */
+function needleFor(word: string): string {
+  const matchesInside = word.length >= SHORTEST_INSIDE_MATCH || WITHOUT_SPACES.test(word);
+  return `${matchesInside ? '' : ' '}${spaced(word).trim()}`;
+}
+
+/** The items that match every typed word, in any field or tag. Whole-word matches come first. */
+export function searchItems(items: Item[], tags: readonly Tag[], query: string): Item[] {
+  const words = foldForSearch(query).split(/\s+/).filter(Boolean);
+  if (words.length === 0) return items;
+  const inPart = words.map((word) => matcher(needleFor(word), tags));
+  const inWhole = words.map((word) => matcher(spaced(word), tags));
+  const whole: Item[] = [];
+  const partial: Item[] = [];
+  for (const item of items) {
+    if (!inPart.every((matches) => matches(item))) continue;
+    (inWhole.every((matches) => matches(item)) ? whole : partial).push(item);
+  }
+  return whole.concat(partial);
+}

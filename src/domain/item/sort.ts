@@ -1,0 +1,55 @@
+import type { Lock } from '../billing/limits';
+import { costPerWear, type Item } from './item';
+
+export const SORTS = [
+  'newest',
+  'most-worn',
+  'least-worn',
+  'last-worn',
+  'price',
+  'cost-per-wear',
+] as const;
+export type Sort = (typeof SORTS)[number];
+
+/** The sorts that need a subscription. */
+export const SORT_LOCKS: Readonly<Partial<Record<Sort, Lock>>> = {
+  'most-worn': 'sort-by-wears',
+  'least-worn': 'sort-by-wears',
+  'cost-per-wear': 'cost-per-wear',
+};
+
+function descending(a: string, b: string): number {
+  return a === b ? 0 : a < b ? 1 : -1;
+}
+
+/** Highest first. Currencies are never compared: `currency` leads and the others follow in turn. */
+function byAmount(
+  items: Item[],
+  currency: string,
+  amountOf: (item: Item) => number | null,
+): Item[] {
+  const group = (item: Item): string => (item.currency === currency ? '' : item.currency);
+  const priced = items
+    .filter((item) => item.priceCents !== null)
+    .map((item) => ({ item, group: group(item), amount: amountOf(item) ?? 0 }))
+    .sort((a, b) => descending(b.group, a.group) || b.amount - a.amount);
+  return [...priced.map(({ item }) => item), ...items.filter((item) => item.priceCents === null)];
+}
+
+/** Takes items newest first, which is also the order of ties. */
+export function sortItems(items: Item[], sort: Sort, currency: string): Item[] {
+  switch (sort) {
+    case 'newest':
+      return items;
+    case 'most-worn':
+      return [...items].sort((a, b) => b.wearCount - a.wearCount);
+    case 'least-worn':
+      return [...items].sort((a, b) => a.wearCount - b.wearCount);
+    case 'last-worn':
+      return [...items].sort((a, b) => descending(a.lastWorn ?? '', b.lastWorn ?? ''));
+    case 'price':
+      return byAmount(items, currency, (item) => item.priceCents);
+    case 'cost-per-wear':
+      return byAmount(items, currency, costPerWear);
+  }
+}

@@ -1,0 +1,12 @@
+import { type } from 'arktype';
+
+import { accepted, boundedText } from '../validate';
+import { COLLECTION_NAME_LENGTH } from './collection';
+
+export const collectionNameRule = boundedText('A name', COLLECTION_NAME_LENGTH, 'Type a name.');
+const collection = type({ name: collectionNameRule });
+
+/** The trimmed name, or `InvalidInput`. */
+export function checkCollectionName(name: string): string {
+  return accepted(collection({ name })).name;
+}

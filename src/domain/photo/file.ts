@@ -1,0 +1,55 @@
+import { imageDimensionsFromData, type ImageType } from 'image-dimensions';
+
+import { UserError } from '../errors';
+import { isWholeImage, sizeHeader } from './imageStructure';
+import { MAX_PHOTO_BYTES, MAX_PHOTO_PIXELS } from './photo';
+import type { Size } from './size';
+
+/** Refuses a file by its length alone, before any of it is read. */
+export function checkPhotoLength(name: string, byteLength: number): void {
+  if (byteLength > MAX_PHOTO_BYTES) {
+    throw new UserError(
+      `“${name}” is larger than ${MAX_PHOTO_BYTES / 2 ** 20} MB. Choose a smaller photo.`,
+    );
+  }
+}
+
+/** A file's format, and its size before any orientation is applied. */
+export interface PhotoHeader extends Size {
+  type: ImageType;
+}
+
+/** Decoding takes up to four bytes a pixel, so photos past a 50 MP camera's take turns. */
+export function isHugePhoto({ width, height }: Size): boolean {
+  return width * height > 52_000_000;
+}
+
+/** Refuses what should never reach a decoder. */
+export function checkPhotoFile(name: string, bytes: Uint8Array): PhotoHeader {
+  const header = imageDimensionsFromData(sizeHeader(bytes));
+  if (!header) {
+    throw new UserError(
+      `“${name}” is not a readable photo. Choose a JPEG, PNG, WebP, HEIC, AVIF or GIF file.`,
+    );
+  }
+  if (header.width * header.height > MAX_PHOTO_PIXELS) {
+    throw new UserError(
+      `“${name}” has more than ${MAX_PHOTO_PIXELS / 1e6} megapixels. Choose a smaller photo.`,
+    );
+  }
+  if (!isWholeImage(header.type, bytes)) {
+    throw new UserError(
+      `“${name}” is not a readable photo: part of the file is missing or damaged.`,
+    );
+  }
+  return header;
+}
+
+/** Explains why a file that passed the checks could not be decoded. */
+export function undecodablePhoto(name: string, type: ImageType, cause: unknown): UserError {
+  const message =
+    type === 'heic' || type === 'avif'
+      ? `“${name}” is in ${type.toUpperCase()} format, which can’t be opened here. Export it as a JPEG and choose that.`
+      : `“${name}” is not a readable photo. The file may be damaged.`;
+  return new UserError(message, { cause });
+}

@@ -1,0 +1,107 @@
+import type { Day } from '../day';
+import type { ArchiveReason, Category, Color, ItemFields } from '../item/item';
+import type { Guess, Ranked } from '../recognition/guess';
+import { foldCase } from '../text';
+
+/** What is known of a garment that is not an item yet. Its tags may not exist yet either. */
+export interface WaitingFields extends Omit<ItemFields, 'category' | 'tagIds'> {
+  category: Category | null;
+  tagNames: string[];
+}
+
+/** A garment as it enters the waiting list. */
+export interface Arrival extends WaitingFields {
+  /** The photo's file, or the file that a spreadsheet names for it. */
+  fileName: string;
+  /** Tells "no color" from a color not given yet. */
+  colorChosen: boolean;
+  archiveReason: ArchiveReason | null;
+  archivedOn: Day | null;
+}
+
+/** `category` and `color` hold only what the user said. `standing` fills in the guesses. */
+export interface WaitingItem extends Arrival {
+  id: string;
+  photoId: string | null;
+  guess: Guess | null;
+  /** An item, or an earlier entry, was made from the same photo. */
+  isRepeat: boolean;
+}
+
+export const FILE_NAME_LENGTH = 1000;
+
+export function blankArrival(currency: string): Arrival {
+  return {
+    fileName: '',
+    name: '',
+    category: null,
+    color: null,
+    colorChosen: false,
+    brand: '',
+    size: '',
+    priceCents: null,
+    currency,
+    purchaseDate: null,
+    earlierWears: 0,
+    favorite: false,
+    tagNames: [],
+    archiveReason: null,
+    archivedOn: null,
+  };
+}
+
+/** The category and color that saving would give: the user's choice, or else the best guess. */
+export function standing(item: WaitingItem): { category: Category | null; color: Color | null } {
+  return {
+    category: item.category ?? item.guess?.category.choices[0] ?? null,
+    color: item.colorChosen ? item.color : (item.guess?.color.choices[0] ?? null),
+  };
+}
+
+/** The fields that rest on an unsure guess. */
+export function doubts(item: WaitingItem): { category: boolean; color: boolean } {
+  return {
+    category: item.category === null && item.guess?.category.sure === false,
+    color: !item.colorChosen && item.guess?.color.sure === false,
+  };
+}
+
+/** The best other choice where a guess was unsure. Once it is taken, the first guess is offered. */
+export function runnersUp(item: WaitingItem): { category?: Category; color?: Color } {
+  const other = <T>(ranked: Ranked<T> | undefined, present: T | null): T | undefined =>
+    ranked?.sure === false ? ranked.choices.find((choice) => choice !== present) : undefined;
+  const { category, color } = standing(item);
+  return {
+    category: other(item.guess?.category, category),
+    color: other(item.guess?.color, color),
+  };
+}
+
+export function wantsGuess(item: WaitingItem): boolean {
+  const isOpen = item.category === null || !item.colorChosen;
+  return isOpen && item.photoId !== null && item.guess === null;
+}
+
+/** What keeps an entry from being saved. Its date can lie ahead after travel westward. */
+export function lacking(item: WaitingItem, today: Day): 'photo' | 'category' | 'date' | null {
+  if (item.photoId === null) return 'photo';
+  if (standing(item).category === null) return 'category';
+  return item.purchaseDate !== null && item.purchaseDate > today ? 'date' : null;
+}
+
+/** Unsure guesses first. A corrected one keeps its place, so nothing moves under the finger. */
+export function inReviewOrder(items: readonly WaitingItem[]): WaitingItem[] {
+  const wasUnsure = ({ guess }: WaitingItem): boolean =>
+    guess !== null && !(guess.category.sure && guess.color.sure);
+  return [...items.filter(wasUnsure), ...items.filter((item) => !wasUnsure(item))];
+}
+
+/** Each tag once, in its first spelling, leaving out those in `except`. */
+export function distinctTags(names: readonly string[], except: readonly string[] = []): string[] {
+  const seen = new Set(except.map(foldCase));
+  return [...new Set(names)].filter((name) => {
+    const isNew = !seen.has(foldCase(name));
+    seen.add(foldCase(name));
+    return isNew;
+  });
+}

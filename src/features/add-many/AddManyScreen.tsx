@@ -1,0 +1,186 @@
+import { router } from 'expo-router';
+import Images from 'lucide-react-native/icons/images';
+import { useCallback, useMemo, useState, type ReactElement } from 'react';
+import { useWindowDimensions } from 'react-native';
+
+import { changeWaiting, removeWaiting } from '@/data/waiting/commands';
+import type { PendingPhoto } from '@/data/waiting/intake';
+import { describeFailure } from '@/domain/errors';
+import { countOf } from '@/domain/text';
+import { toggled } from '@/domain/toggle';
+import { lacking, wantsGuess, type WaitingItem } from '@/domain/waiting/entry';
+import { PhotoSourceButtons } from '@/parts/photo/PhotoSourceButtons';
+import { TileGrid } from '@/parts/TileGrid';
+import { useToday } from '@/state/today';
+import { useCommand } from '@/state/useCommand';
+import { useStore } from '@/state/useStore';
+import { useTags } from '@/state/wardrobe';
+import { Button } from '@/ui/Button';
+import { ask } from '@/ui/dialog/ask';
+import { EmptyState } from '@/ui/EmptyState';
+import { Row } from '@/ui/layout';
+import { Screen } from '@/ui/Screen';
+import { useSignal } from '@/ui/signal';
+import { toast } from '@/ui/toast';
+
+import { EntrySheet } from './EntrySheet';
+import { IntakeProgress, MissedPhotos } from './IntakeStatus';
+import { intakeState, takeIn } from './photoIntake';
+import { PhotoLoop } from './PhotoLoop';
+import { useGuessing } from './useGuessing';
+import { useSaveAll } from './useSaveAll';
+import { useWaiting } from './useWaiting';
+import { WaitingNotices } from './WaitingNotices';
+import { PendingTile, WaitingTile, type TileActions } from './WaitingTile';
+
+/** Below this height the photo buttons scroll with the grid, to leave it room. */
+const SHORT_SCREEN = 640;
+const NONE: ReadonlySet<string> = new Set();
+const idsOf = (entries: readonly WaitingItem[]): Set<string> =>
+  new Set(entries.map(({ id }) => id));
+
+export function AddManyScreen(): ReactElement {
+  const store = useStore();
+  const today = useToday().day;
+  const command = useCommand();
+  const { saveAll, busy } = useSaveAll();
+  const isShort = useWindowDimensions().height < SHORT_SCREEN;
+  const tags = useTags();
+  const intake = useSignal(intakeState);
+  const { entries, isLoaded } = useWaiting();
+  const isReading = intake.pending.length > 0;
+  // Reading comes first: until then a photo would not survive a restart.
+  const tried = useGuessing(entries, isReading);
+  const [selectedIds, setSelectedIds] = useState(NONE);
+  const [editedIds, setEditedIds] = useState(NONE);
+  const [isLooping, setLooping] = useState(false);
+
+  const selected = entries.filter(({ id }) => selectedIds.has(id));
+  const edited = entries.filter(({ id }) => editedIds.has(id));
+  const isSelecting = selected.length > 0;
+  const ready = entries.filter((entry) => lacking(entry, today) === null).length;
+  const tiles = useMemo(
+    () => [...entries, ...intake.pending.filter((photo) => photo.entryId === undefined)],
+    [entries, intake.pending],
+  );
+
+  const actions = useMemo<TileActions>(
+    () => ({
+      open: (id) => setEditedIds(new Set([id])),
+      toggle: (id) => setSelectedIds((ids) => new Set(toggled([...ids], id))),
+      // Taps on several tiles in quick succession all count, so this is no `useCommand`.
+      change: (id, changes) =>
+        void changeWaiting(store, [id], changes).catch((error) =>
+          toast(describeFailure(error), { error: true }),
+        ),
+    }),
+    [store],
+  );
+  const renderTile = useCallback(
+    (tile: WaitingItem | PendingPhoto) =>
+      'photoId' in tile ? (
+        <WaitingTile
+          entry={tile}
+          today={today}
+          isAnalyzing={wantsGuess(tile) && !tried.has(tile.photoId ?? '')}
+          selected={isSelecting ? selectedIds.has(tile.id) : undefined}
+          actions={actions}
+        />
+      ) : (
+        <PendingTile fileName={tile.fileName} />
+      ),
+    [today, tried, isSelecting, selectedIds, actions],
+  );
+
+  async function remove(chosen: readonly WaitingItem[]): Promise<void> {
+    const choice = await ask({
+      title: `Remove ${countOf(chosen.length, 'garment')} from this list?`,
+      message: 'Your gallery and your wardrobe stay as they are.',
+      choices: ['Remove'],
+      destructive: 'Remove',
+    });
+    if (choice) await command.run((store) => removeWaiting(store, [...idsOf(chosen)]));
+  }
+
+  const sources = <PhotoSourceButtons many onPicked={(photos) => takeIn(store, photos)} />;
+  const footer = isSelecting ? (
+    <Row>
+      <Button label="Cancel" variant="quiet" onPress={() => setSelectedIds(NONE)} />
+      <Button grow label="Remove" variant="danger" onPress={() => remove(selected)} />
+      <Button grow label="Edit" onPress={() => setEditedIds(selectedIds)} />
+    </Row>
+  ) : (
+    (!isShort || tiles.length > 0) && (
+      <>
+        {!isShort && sources}
+        {tiles.length > 0 && <Button label="Save all" busy={busy} onPress={saveAll} />}
+      </>
+    )
+  );
+  const counts = isSelecting ? `${selected.length} selected` : `${ready} of ${tiles.length} ready`;
+
+  return (
+    <Screen
+      title="Add many"
+      subtitle={tiles.length > 0 ? counts : undefined}
+      width="wide"
+      scroll={false}
+      actions={
+        selected.length < entries.length && (
+          <Button
+            label="Select all"
+            variant="quiet"
+            onPress={() => setSelectedIds(idsOf(entries))}
+          />
+        )
+      }
+      toolbar={isReading && <IntakeProgress intake={intake} />}
+      footer={footer}
+    >
+      <TileGrid
+        data={tiles}
+        renderTile={renderTile}
+        header={
+          <WaitingNotices
+            entries={entries}
+            failures={intake.failures}
+            onStartLoop={() => setLooping(true)}
+            onSelect={(chosen) => setSelectedIds(idsOf(chosen))}
+          >
+            {isShort && sources}
+            <MissedPhotos missed={intake.missed} />
+          </WaitingNotices>
+        }
+        empty={isLoaded ? <NothingWaiting /> : undefined}
+      />
+      {edited.length > 0 && tags && (
+        <EntrySheet
+          entries={edited}
+          tags={tags}
+          onRemove={() => remove(edited)}
+          onApplied={() => setSelectedIds(NONE)}
+          onClose={() => setEditedIds(NONE)}
+        />
+      )}
+      {isLooping && (
+        <PhotoLoop entries={entries} intake={intake} onClose={() => setLooping(false)} />
+      )}
+    </Screen>
+  );
+}
+
+function NothingWaiting(): ReactElement {
+  return (
+    <EmptyState
+      icon={Images}
+      title="A whole closet at once"
+      message="Pick any number of photos, or shoot one after another. Category and color are filled in for you to check."
+    >
+      <Button
+        label="Start from a spreadsheet"
+        variant="quiet"
+        onPress={() => router.push('/import')}
+      />
+    </EmptyState>
+  );
+}

@@ -1,0 +1,79 @@
+import Camera from 'lucide-react-native/icons/camera';
+import Copy from 'lucide-react-native/icons/copy';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { pickNamedPhotos } from '@/device/namedPhotos';
+import { countOf } from '@/domain/text';
+import type { WaitingItem } from '@/domain/waiting/entry';
+import { CopyingStatus } from '@/parts/photo/CopyingStatus';
+import { useReturnedPhotos } from '@/parts/photo/returnedPhotos';
+import { useCommand } from '@/state/useCommand';
+import { useStore } from '@/state/useStore';
+import { Button } from '@/ui/Button';
+import { Column } from '@/ui/layout';
+import { Notice } from '@/ui/Notice';
+import { space } from '@/ui/theme';
+
+import { IntakeFailures } from './IntakeStatus';
+import { takeIn } from './photoIntake';
+
+interface WaitingNoticesProps {
+  entries: readonly WaitingItem[];
+  failures: readonly string[];
+  onStartLoop: () => void;
+  onSelect: (entries: readonly WaitingItem[]) => void;
+  /** Goes above the notices. */
+  children: ReactNode;
+}
+
+/** What needs the user's attention, above the grid. */
+export function WaitingNotices({
+  entries,
+  failures,
+  onStartLoop,
+  onSelect,
+  children,
+}: WaitingNoticesProps): ReactElement {
+  const bare = entries.filter((entry) => entry.photoId === null);
+  const repeats = entries.filter((entry) => entry.isRepeat);
+  const namesFiles = bare.some((entry) => entry.fileName !== '');
+  const store = useStore();
+  useReturnedPhotos(
+    ({ entryId }) => entryId !== undefined,
+    ({ errand, photos }) => takeIn(store, photos, errand.entryId),
+  );
+  const command = useCommand();
+  const openFiles = () => command.run(async () => takeIn(store, (await pickNamedPhotos?.()) ?? []));
+  const hint = namesFiles
+    ? ` ${pickNamedPhotos ? 'Open' : 'Choose'} the files that your spreadsheet names, or go one by one.`
+    : '';
+  return (
+    <Column gap="sm" style={styles.notices}>
+      {children}
+      <IntakeFailures failures={failures} />
+      {bare.length > 0 && (
+        <Notice
+          icon={Camera}
+          message={`${countOf(bare.length, 'garment needs', 'garments need')} a photo.${hint}`}
+        >
+          {namesFiles && pickNamedPhotos && (
+            <Button label="Open Files" variant="quiet" busy={command.busy} onPress={openFiles} />
+          )}
+          <Button label="One by one" variant="quiet" onPress={onStartLoop} />
+        </Notice>
+      )}
+      {command.busy && <CopyingStatus many />}
+      {repeats.length > 0 && (
+        <Notice
+          icon={Copy}
+          message={`${countOf(repeats.length, 'photo was', 'photos were')} already added.`}
+        >
+          <Button label="Select duplicates" variant="quiet" onPress={() => onSelect(repeats)} />
+        </Notice>
+      )}
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({ notices: { paddingBottom: space.sm } });

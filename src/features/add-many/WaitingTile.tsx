@@ -1,0 +1,163 @@
+import Camera from 'lucide-react-native/icons/camera';
+import Hourglass from 'lucide-react-native/icons/hourglass';
+import { memo, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import type { WaitingChanges } from '@/data/waiting/commands';
+import type { Day } from '@/domain/day';
+import { COLOR_SWATCHES } from '@/domain/item/item';
+import { capitalize } from '@/domain/text';
+import { doubts, lacking, runnersUp, type WaitingItem } from '@/domain/waiting/entry';
+import { SelectionMark, TileFrame } from '@/parts/item/ItemTile';
+import { Photo } from '@/parts/photo/Photo';
+import { Badge } from '@/ui/Badge';
+import { Chip } from '@/ui/Chip';
+import { Icon } from '@/ui/Icon';
+import { Text } from '@/ui/Text';
+import { palettes, RADIUS, space, TILE_ASPECT, TOUCH_TARGET } from '@/ui/theme';
+import { Touchable } from '@/ui/Touchable';
+
+import { entryLooks, entryName } from './entryText';
+
+const NEEDS = { photo: 'No photo', category: 'No category', date: 'Check date' };
+
+/** Keep these stable, so that untouched tiles skip drawing. */
+export interface TileActions {
+  open: (id: string) => void;
+  toggle: (id: string) => void;
+  change: (id: string, changes: WaitingChanges) => void;
+}
+
+interface WaitingTileProps {
+  entry: WaitingItem;
+  today: Day;
+  isAnalyzing: boolean;
+  /** True or false makes the whole tile a checkbox. */
+  selected: boolean | undefined;
+  actions: TileActions;
+}
+
+export const WaitingTile = memo(function WaitingTile({
+  entry,
+  today,
+  isAnalyzing,
+  selected,
+  actions,
+}: WaitingTileProps): ReactElement {
+  const { id, photoId } = entry;
+  const name = entryName(entry);
+  const looks = entryLooks(entry).join(', ') || (isAnalyzing ? 'Looking…' : '');
+  const unsure = doubts(entry);
+  const need = isAnalyzing ? null : lacking(entry, today);
+  const flags = [
+    need && NEEDS[need],
+    (unsure.category || unsure.color) && 'Unsure',
+    entry.isRepeat && 'Duplicate',
+  ].filter((flag) => typeof flag === 'string');
+  const { category: otherCategory, color: otherColor } = runnersUp(entry);
+  const isSelecting = selected !== undefined;
+
+  return (
+    <View role="group" aria-label={name}>
+      <Touchable
+        testID="waiting-item"
+        role={isSelecting ? 'checkbox' : 'button'}
+        aria-checked={selected}
+        aria-busy={isAnalyzing || undefined}
+        label={[name, looks, ...flags].filter(Boolean).join(', ')}
+        onPress={() => (isSelecting ? actions.toggle(id) : actions.open(id))}
+        onLongPress={() => actions.toggle(id)}
+        style={styles.tile}
+      >
+        <TileFrame>
+          {photoId === null ? (
+            <Icon icon={Camera} tone="muted" size={28} />
+          ) : (
+            <Photo photoId={photoId} variant="thumb" style={StyleSheet.absoluteFill} />
+          )}
+          {selected ? <SelectionMark /> : <View style={styles.circle} />}
+        </TileFrame>
+        <Text variant="caption" tone="muted" numberOfLines={1}>
+          {name}
+        </Text>
+        <Text variant="captionStrong">{looks}</Text>
+        <View style={styles.flags}>
+          {flags.map((flag) => (
+            <Badge key={flag} text={flag} />
+          ))}
+        </View>
+      </Touchable>
+      {!isSelecting && (
+        <Touchable label="Select" onPress={() => actions.toggle(id)} style={styles.corner}>
+          {null}
+        </Touchable>
+      )}
+      {otherCategory && (
+        <Chip
+          label={`${capitalize(otherCategory)}?`}
+          onPress={() => actions.change(id, { category: otherCategory })}
+        />
+      )}
+      {otherColor && (
+        <Chip
+          label={`${capitalize(otherColor)}?`}
+          swatch={COLOR_SWATCHES[otherColor]}
+          onPress={() => actions.change(id, { color: otherColor })}
+        />
+      )}
+    </View>
+  );
+});
+
+/** A picked file that is still being read. */
+export const PendingTile = memo(function PendingTile({
+  fileName,
+}: {
+  fileName: string;
+}): ReactElement {
+  return (
+    <View accessible testID="waiting-item" role="group" aria-busy aria-label={fileName}>
+      <TileFrame>
+        {/* A screenful of spinners would take processor time from the decoders. */}
+        <Icon icon={Hourglass} tone="muted" size={24} />
+      </TileFrame>
+      <Text variant="caption" tone="muted" numberOfLines={1}>
+        {fileName}
+      </Text>
+      <Text variant="captionStrong">Reading…</Text>
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  tile: { borderRadius: RADIUS },
+  flags: {
+    position: 'absolute',
+    width: '100%',
+    aspectRatio: TILE_ASPECT,
+    padding: space.xs,
+    paddingRight: 0,
+    gap: space.xs,
+    justifyContent: 'flex-end',
+  },
+  circle: {
+    position: 'absolute',
+    right: 6,
+    top: 6,
+    width: 24,
+    height: 24,
+    borderRadius: 12,
+    // It lies on a photo, which is the same in both schemes.
+    borderWidth: 2,
+    borderColor: palettes.light.surface,
+    backgroundColor: palettes.light.scrim,
+  },
+  corner: {
+    position: 'absolute',
+    right: 0,
+    top: 0,
+    width: TOUCH_TARGET,
+    height: TOUCH_TARGET,
+    borderRadius: RADIUS,
+  },
+});

@@ -1,0 +1,149 @@
+import type { LucideIcon } from 'lucide-react-native';
+import Archive from 'lucide-react-native/icons/archive';
+import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
+import FolderInput from 'lucide-react-native/icons/folder-input';
+import Heart from 'lucide-react-native/icons/heart';
+import HeartOff from 'lucide-react-native/icons/heart-off';
+import Tag from 'lucide-react-native/icons/tag';
+import Trash from 'lucide-react-native/icons/trash-2';
+import { useState, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { recategorizeItems, retagItems } from '@/data/items/bulkCommands';
+import { setFavorite } from '@/data/items/commands';
+import type { Store } from '@/data/store';
+import { isActive, type Item } from '@/domain/item/item';
+import { countOf } from '@/domain/text';
+import { CategoryField } from '@/parts/fields/choices';
+import { ArchiveSheet } from '@/parts/item/ArchiveSheet';
+import { useItemDeletion } from '@/parts/item/useItemDeletion';
+import { useArchiving } from '@/state/useArchiving';
+import { useCommand } from '@/state/useCommand';
+import { Icon } from '@/ui/Icon';
+import { Row } from '@/ui/layout';
+import { Sheet } from '@/ui/Sheet';
+import { Text, type Tone } from '@/ui/Text';
+import { RADIUS, space, TOUCH_TARGET } from '@/ui/theme';
+import { toast } from '@/ui/toast';
+import { Touchable, type TouchableProps } from '@/ui/Touchable';
+
+import { RetagSheet } from './RetagSheet';
+
+interface BulkActionsProps {
+  items: Item[];
+  onDone: () => void;
+}
+
+/** What can be done to the selected items. Each action is one transaction. */
+export function BulkActions({ items, onDone }: BulkActionsProps): ReactElement {
+  const command = useCommand();
+  const { archive, bringBack } = useArchiving();
+  const deleteItems = useItemDeletion();
+  const [sheet, setSheet] = useState<'tags' | 'category' | 'archive' | null>(null);
+  const close = (): void => setSheet(null);
+  const disabled = items.length === 0;
+  const active = items.filter(isActive);
+  const areArchived = !disabled && active.length === 0;
+  const areFavorites = !disabled && items.every((item) => item.favorite);
+
+  async function apply(
+    verb: string,
+    change: (store: Store, ids: string[]) => Promise<void>,
+  ): Promise<void> {
+    const ids = items.map((item) => item.id);
+    if (!(await command.run((store) => change(store, ids))).ok) return;
+    close();
+    toast(`${verb} ${countOf(ids.length, 'item')}`);
+    onDone();
+  }
+
+  async function finishAfter(action: Promise<boolean>): Promise<void> {
+    if (!(await action)) return;
+    close();
+    onDone();
+  }
+
+  return (
+    <Row gap="none" wrap>
+      <Action label="Tag" icon={Tag} disabled={disabled} onPress={() => setSheet('tags')} />
+      <Action
+        label="Move"
+        icon={FolderInput}
+        disabled={disabled}
+        onPress={() => setSheet('category')}
+      />
+      <Action
+        label={areFavorites ? 'Unfavorite' : 'Favorite'}
+        icon={areFavorites ? HeartOff : Heart}
+        disabled={disabled}
+        onPress={() => apply('Updated', (store, ids) => setFavorite(store, ids, !areFavorites))}
+      />
+      <Action
+        label={areArchived ? 'Return' : 'Archive'}
+        icon={areArchived ? ArchiveRestore : Archive}
+        disabled={disabled}
+        onPress={() => (areArchived ? finishAfter(bringBack(items)) : setSheet('archive'))}
+      />
+      <Action
+        label="Delete"
+        icon={Trash}
+        tone="danger"
+        disabled={disabled}
+        onPress={() => finishAfter(deleteItems(items))}
+      />
+      {sheet === 'tags' && (
+        <RetagSheet
+          items={items}
+          onApply={(changes) => apply('Updated', (store, ids) => retagItems(store, ids, changes))}
+          onClose={close}
+        />
+      )}
+      {sheet === 'category' && (
+        <Sheet title={`Move ${countOf(items.length, 'item')}`} onClose={close}>
+          <CategoryField
+            value={null}
+            onChange={(category) =>
+              void apply('Moved', (store, ids) => recategorizeItems(store, ids, category))
+            }
+          />
+        </Sheet>
+      )}
+      {sheet === 'archive' && (
+        <ArchiveSheet
+          // Items that are archived already keep their reason and date.
+          onChoose={(reason) => finishAfter(archive(active, reason))}
+          onClose={close}
+        />
+      )}
+    </Row>
+  );
+}
+
+function Action({
+  icon,
+  tone,
+  ...props
+}: Omit<TouchableProps, 'children'> & { icon: LucideIcon; tone?: Tone }): ReactElement {
+  return (
+    <Touchable style={styles.action} {...props}>
+      <Icon icon={icon} tone={tone} size={22} />
+      <Text variant="caption" tone={tone} maxFontSizeMultiplier={1.3} style={styles.label}>
+        {props.label}
+      </Text>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  // Five labels share one line, as in the tab bar.
+  label: { fontSize: 13, lineHeight: 18 },
+  action: {
+    flexGrow: 1,
+    minWidth: TOUCH_TARGET,
+    minHeight: TOUCH_TARGET,
+    gap: space.xs,
+    borderRadius: RADIUS,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+});

@@ -2,10 +2,11 @@ const MAY_IMPORT = {
   domain: [],
   ui: [],
   data: ['domain'],
+  text: ['domain', 'data'],
   device: ['domain', 'data'],
-  state: ['domain', 'data', 'device', 'ui'],
-  parts: ['domain', 'data', 'device', 'ui', 'state'],
-  features: ['domain', 'data', 'device', 'ui', 'state', 'parts'],
+  state: ['domain', 'data', 'text', 'device', 'ui'],
+  parts: ['domain', 'data', 'text', 'device', 'ui', 'state'],
+  features: ['domain', 'data', 'text', 'device', 'ui', 'state', 'parts'],
 };
 
 const layerRules = Object.entries(MAY_IMPORT).map(([layer, lower]) => ({
@@ -28,7 +29,7 @@ module.exports = {
       name: 'domain-and-data-run-in-node',
       severity: 'error',
       from: { path: '^src/(domain|data)/' },
-      to: { path: 'node_modules/(react|expo|@expo)' },
+      to: { path: 'node_modules/(react|expo|@expo|@lingui)' },
     },
     { name: 'no-cycles', severity: 'error', from: {}, to: { circular: true } },
     { name: 'no-utils-drawer', severity: 'error', from: {}, to: { path: '^src/.*/utils?[/.]' } },

@@ -1,4 +1,5 @@
 import js from '@eslint/js';
+import lingui from 'eslint-plugin-lingui';
 import reactHooks from 'eslint-plugin-react-hooks';
 import { defineConfig, globalIgnores } from 'eslint/config';
 import tseslint from 'typescript-eslint';
@@ -85,6 +86,23 @@ export default defineConfig(
           message: 'Import lucide-react-native/icons/<name>, or every icon is bundled.',
         },
         { name: 'date-fns', message: 'Import date-fns/<function>, or all of it is bundled.' },
+      ],
+    },
+  },
+  {
+    files: ['src/{app,features,parts,state,text,ui}/**/*.{ts,tsx}'],
+    plugins: { lingui },
+    rules: {
+      'lingui/t-call-in-function': 'error',
+      'lingui/no-expression-in-message': 'error',
+      'lingui/no-unlocalized-strings': [
+        'error',
+        {
+          useTsTypes: true,
+          // Words with no capital or space are ids, paths and style values.
+          ignore: ['^(?![A-Z])\\S*$', '^[^\\p{L}]*$', '^[A-Z0-9_]+$', '^rgba?\\('],
+          ignoreFunctions: ['Error', 'console.*', 'StyleSheet.create', 'themedStyles'],
+        },
       ],
     },
   },

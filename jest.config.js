@@ -11,9 +11,16 @@ module.exports = {
       testMatch: ['<rootDir>/tests/**/*.test.ts'],
       testPathIgnorePatterns: ['\\.native\\.test\\.'],
       moduleNameMapper: alias,
-      transform: { '\\.m?[jt]s$': '@swc/jest' },
+      transform: {
+        // Only Babel expands the message macros.
+        'src/(text|features|parts)/.*\\.ts$': 'babel-jest',
+        '\\.m?[jt]s$': '@swc/jest',
+      },
       transformIgnorePatterns: [`/node_modules/(?!(${esmOnly})/)`],
-      setupFiles: ['<rootDir>/tests/support/seedProperties.ts'],
+      setupFiles: [
+        '<rootDir>/tests/support/seedProperties.ts',
+        '<rootDir>/tests/support/english.ts',
+      ],
     },
     {
       displayName: 'phone',
@@ -28,7 +35,10 @@ module.exports = {
       transformIgnorePatterns: [
         `/node_modules/(?!(${esmOnly}|react-native.*|@react-native.*|expo.*|@expo.*|@shopify|standard-navigation)/)`,
       ],
-      setupFiles: ['<rootDir>/tests/support/seedProperties.ts'],
+      setupFiles: [
+        '<rootDir>/tests/support/seedProperties.ts',
+        '<rootDir>/tests/support/english.ts',
+      ],
     },
   ],
 };

@@ -1,8 +1,8 @@
 import { expect, type Page } from '@playwright/test';
 
 import type { Store } from '@/data/store';
+import { COLOR_SWATCHES } from '@/domain/item/choices';
 import type { ItemInput } from '@/domain/item/input';
-import { COLOR_SWATCHES } from '@/domain/item/item';
 
 import { exportBytes } from '../../tests/support/backups';
 import { smallPhoto } from '../../tests/support/smallPhoto';

@@ -4,7 +4,7 @@ import path from 'node:path';
 
 import Papa from 'papaparse';
 
-import { CATEGORIES, type Category } from '@/domain/item/item';
+import { CATEGORIES, type Category } from '@/domain/item/choices';
 
 export const SPLITS = ['test', 'tune', 'train', 'all'] as const;
 export type Split = (typeof SPLITS)[number];

@@ -1,5 +1,5 @@
 import type { Recognizer } from '@/data/ports/recognizer';
-import { CATEGORIES } from '@/domain/item/item';
+import { CATEGORIES } from '@/domain/item/choices';
 import type { Analysis } from '@/domain/recognition/analysis';
 import { closest } from '@/domain/recognition/descriptor';
 import { guess, type Example } from '@/domain/recognition/guess';

@@ -1,5 +1,5 @@
 import { addDays, weekdayOf, type Day } from '@/domain/day';
-import type { Category } from '@/domain/item/item';
+import type { Category } from '@/domain/item/choices';
 
 import type { Chance } from './chance';
 import type { Season } from './kinds';

@@ -1,5 +1,5 @@
 import type { SampleKey } from '@/data/samples/garments';
-import type { Color } from '@/domain/item/item';
+import type { Color } from '@/domain/item/choices';
 
 export type Season = 'summer' | 'winter';
 

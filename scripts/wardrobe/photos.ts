@@ -5,7 +5,7 @@ import sharp, { type Sharp } from 'sharp';
 
 import { SAMPLE_GARMENTS } from '@/data/samples/garments';
 import { UserError } from '@/domain/errors';
-import { COLOR_SWATCHES } from '@/domain/item/item';
+import { COLOR_SWATCHES } from '@/domain/item/choices';
 import {
   JPEG_QUALITY,
   PHOTO_LONG_EDGE,

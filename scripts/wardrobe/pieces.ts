@@ -1,11 +1,8 @@
 import { SAMPLE_GARMENTS, SAMPLE_TAGS } from '@/data/samples/garments';
 import { addDays, type Day } from '@/domain/day';
-import {
-  ARCHIVE_REASONS,
-  type ArchiveReason,
-  type Color,
-  type ItemFields,
-} from '@/domain/item/item';
+import { ARCHIVE_REASONS, type ArchiveReason, type Color } from '@/domain/item/choices';
+import { blankFields } from '@/domain/item/fields';
+import type { ItemFields } from '@/domain/item/item';
 import { capitalize } from '@/domain/text';
 
 import type { Chance } from './chance';
@@ -64,13 +61,13 @@ function makePiece(today: Day, daysAgo: number, isFirstBatch: boolean, chance: C
       ? { on: addDays(addedOn, chance.between(30, daysAgo)), reason: chance.pick(ARCHIVE_REASONS) }
       : null,
     fields: {
+      ...blankFields('USD'),
       category,
       color,
       name: chance.happens(0.06) ? '' : capitalize(`${style}${color} ${kind.noun}`),
       brand: chance.pick(BRANDS),
       size: sizeOf(kind, chance),
       priceCents: chance.happens(0.85) ? paid : null,
-      currency: 'USD',
       purchaseDate: chance.happens(0.7) ? addDays(addedOn, -daysOwnedBefore) : null,
       earlierWears: isFirstBatch && chance.happens(0.3) ? Math.round(appeal * 60) : 0,
       favorite: appeal > 0.8,

@@ -6,6 +6,7 @@ import { inTransaction, list } from './sql';
 export const PHOTO_COLUMNS = [
   ['items', 'photo_id'],
   ['items', 'original_photo_id'],
+  ['more_photos', 'photo_id'],
   ['waiting_items', 'photo_id'],
 ] as const;
 

@@ -1,3 +1,5 @@
+import { t } from '@lingui/core/macro';
+
 import {
   DayTaken,
   deleteOutfit,
@@ -76,9 +78,12 @@ export function useOutfitCommands(shownFields?: readonly string[]): OutfitComman
     const choice = await ask({
       title: `${format.recentDay(taken.date, today)} already has an outfit`,
       message: `It has ${countOf(taken.itemIds.length, 'item')}.${warning} If you changed clothes, you can keep both.`,
-      choices: ['Replace', 'Add to it'],
+      choices: [
+        { id: 'replace', label: t`Replace` },
+        { id: 'add', label: t`Add to it` },
+      ],
     });
-    return choice && (choice === 'Replace' ? 'replace' : 'add');
+    return choice;
   }
 
   async function save(write: Write, done: string, newNote = ''): Promise<boolean> {

@@ -5,7 +5,8 @@ import {
   type Standing,
 } from '@/data/items/commands';
 import type { Store } from '@/data/store';
-import type { ArchiveReason, Item } from '@/domain/item/item';
+import type { ArchiveReason } from '@/domain/item/choices';
+import type { Item } from '@/domain/item/item';
 import { idsOf } from '@/domain/item/lookup';
 import { countOf } from '@/domain/text';
 

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { usePreventRemove } from 'expo-router';
 import { useState } from 'react';
 
@@ -12,8 +13,7 @@ export function useLeaveGuard(isChanged: boolean): () => void {
     void ask({
       title: 'Discard your changes?',
       message: 'What you entered here has not been saved.',
-      choices: ['Discard'],
-      destructive: 'Discard',
+      choices: [{ id: 'discard', label: t`Discard`, destructive: true }],
       cancelLabel: 'Keep editing',
     }).then((choice) => {
       if (choice === null) return;

@@ -1,4 +1,4 @@
-import { recategorizeItems, retagItems } from '@/data/items/bulkCommands';
+import { editItems, retagItems } from '@/data/items/bulkCommands';
 import { readCatalog } from '@/data/items/reads';
 import { createTag } from '@/data/tags/commands';
 
@@ -18,7 +18,7 @@ test('a bulk edit changes the chosen items, keeps their other tags, and leaves t
   await addItem(store, { tagIds: [old] });
 
   await retagItems(store, ids, { add: [fresh], remove: [old] });
-  await recategorizeItems(store, ids, 'bag');
+  await editItems(store, ids, { category: 'bag' });
   const items = await store.read(readCatalog);
   expect(items.map((item) => [item.category, new Set(item.tagIds)])).toEqual([
     ['top', new Set([old])],

@@ -5,9 +5,10 @@ import {
   filterOptions,
   type Filter,
 } from '@/domain/item/filters';
-import { itemName, type Item } from '@/domain/item/item';
-import { searchItems } from '@/domain/item/search';
+import type { Item } from '@/domain/item/item';
 import { sortItems, type Sort } from '@/domain/item/sort';
+import { itemName } from '@/text/itemName';
+import { searchItems } from '@/text/search';
 
 import { anItem } from '../support/items';
 
@@ -56,15 +57,15 @@ describe('filters', () => {
     anItem({ name: 'c', color: 'green', brand: 'Peak', size: 'm' }),
     anItem({ name: 'd', color: 'blue', status: 'archived' }),
   ];
-  const blue: Filter = { kind: 'color', value: 'blue' };
-  const red: Filter = { kind: 'color', value: 'red' };
+  const blue: Filter = { by: 'color', value: 'blue' };
+  const red: Filter = { by: 'color', value: 'red' };
   test.each<[Filter[], string]>([
     [[], 'abc'],
     [[blue, red], 'ab'],
-    [[blue, red, { kind: 'category', value: 'dress' }], 'b'],
-    [[{ kind: 'brand', value: 'Zara' }], 'ab'],
-    [[{ kind: 'size', value: 'M' }], 'bc'],
-    [[{ kind: 'tag', value: 'work' }], 'a'],
+    [[blue, red, { by: 'category', value: 'dress' }], 'b'],
+    [[{ by: 'brand', value: 'Zara' }], 'ab'],
+    [[{ by: 'size', value: 'M' }], 'bc'],
+    [[{ by: 'tag', value: 'work' }], 'a'],
     [[FAVORITES], 'a'],
     [[ARCHIVED, blue], 'd'],
   ])('%j shows %s', (filters, shown) => {

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 
 import { addMonths, monthOf, weekdayOf } from '@/domain/day';
-import { CATEGORIES } from '@/domain/item/item';
+import { CATEGORIES } from '@/domain/item/choices';
 import { layOutCollage } from '@/domain/outfit/collage';
 import { daysOfMonth, weeksOf } from '@/domain/outfit/monthGrid';
 

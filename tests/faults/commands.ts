@@ -2,7 +2,7 @@ import { dismissReminder, recordExport } from '@/data/backup/reminder';
 import * as collections from '@/data/collections/commands';
 import { keepItem, undoKeep } from '@/data/declutter/commands';
 import { deleteAllData } from '@/data/deleteAllData';
-import { recategorizeItems, retagItems } from '@/data/items/bulkCommands';
+import { editItems, retagItems } from '@/data/items/bulkCommands';
 import * as items from '@/data/items/commands';
 import {
   deleteOutfit,
@@ -54,7 +54,7 @@ export const SWEPT_COMMANDS: Record<string, SweptCommand> = {
   returnToWardrobe: (store, { coat }) => items.returnToWardrobe(store, [coat]),
   restoreStandings: (store, { coat }) => items.restoreStandings(store, [{ id: coat, archiveReason: null, archivedOn: null }]),
   deleteItems: (store, { shirt, jeans }) => items.deleteItems(store, [shirt, jeans]),
-  recategorizeItems: (store, { shirt, jeans }) => recategorizeItems(store, [shirt, jeans], 'bag'),
+  editItems: (store, { shirt, jeans }) => editItems(store, [shirt, jeans], { category: 'bag' }),
   retagItems: (store, { shirt, jeans, summer, work }) => retagItems(store, [shirt, jeans], { add: [summer], remove: [work] }),
 
   'addWaitingPhotos (new)': (store) => addWaitingPhotos(store, [incoming], 'USD'),

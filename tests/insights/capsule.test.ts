@@ -2,7 +2,8 @@ import { countByCategory } from '@/domain/capsule/balance';
 import { measureCoverage } from '@/domain/capsule/coverage';
 import { hasEnoughHistory, proposeCapsule } from '@/domain/capsule/propose';
 import { gatherMaterial, YEAR_PARTS, type CapsuleMaterial } from '@/domain/capsule/scope';
-import type { Category, Item } from '@/domain/item/item';
+import type { Category } from '@/domain/item/choices';
+import type { Item } from '@/domain/item/item';
 
 import { anItem } from '../support/items';
 import { outfit, wardrobeOf, wornEvery } from './wardrobes';

@@ -3,7 +3,8 @@ import fc from 'fast-check';
 import { countByCategory, type Balance } from '@/domain/capsule/balance';
 import { measureCoverage, rankAdditions } from '@/domain/capsule/coverage';
 import { MIN_CAPSULE_DAYS, proposeCapsule } from '@/domain/capsule/propose';
-import { CATEGORIES, type Item } from '@/domain/item/item';
+import { CATEGORIES } from '@/domain/item/choices';
+import type { Item } from '@/domain/item/item';
 import { idsOf } from '@/domain/item/lookup';
 
 import { anItem } from '../support/items';

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 
-import type { Category } from '@/domain/item/item';
+import type { Category } from '@/domain/item/choices';
 import type { Analysis } from '@/domain/recognition/analysis';
 import { closest, lookSimilarity } from '@/domain/recognition/descriptor';
 import { guess } from '@/domain/recognition/guess';

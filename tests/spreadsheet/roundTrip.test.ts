@@ -10,7 +10,7 @@ import { readTags } from '@/data/tags/reads';
 import { addWaitingPhotos } from '@/data/waiting/arrivals';
 import { readWaiting } from '@/data/waiting/reads';
 import { saveWaiting } from '@/data/waiting/save';
-import { CATEGORIES, COLORS } from '@/domain/item/item';
+import { CATEGORIES, COLORS } from '@/domain/item/choices';
 import { itemsCsv, outfitLogCsv } from '@/domain/spreadsheet/exports';
 
 import { anItem, itemInput } from '../support/items';

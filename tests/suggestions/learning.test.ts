@@ -1,6 +1,7 @@
 import { addDays, weekdayOf } from '@/domain/day';
 import { createFormat } from '@/domain/format';
-import type { Category, Item } from '@/domain/item/item';
+import type { Category } from '@/domain/item/choices';
+import type { Item } from '@/domain/item/item';
 import type { Habits } from '@/domain/suggestions/habits';
 import { nextItemOffer } from '@/domain/suggestions/nextItems';
 import { proposePacking } from '@/domain/suggestions/packing';

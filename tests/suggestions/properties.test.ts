@@ -2,7 +2,8 @@ import fc from 'fast-check';
 
 import { daysBetween } from '@/domain/day';
 import { createFormat } from '@/domain/format';
-import { CATEGORIES, COLORS, isActive, type Category, type Item } from '@/domain/item/item';
+import { CATEGORIES, COLORS, type Category } from '@/domain/item/choices';
+import { isActive, type Item } from '@/domain/item/item';
 import { outfitCount, type Outfit } from '@/domain/outfit/outfit';
 import type { Habits } from '@/domain/suggestions/habits';
 import { nextItemOffer } from '@/domain/suggestions/nextItems';

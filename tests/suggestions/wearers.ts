@@ -1,5 +1,6 @@
 import { addDays, weekdayOf, type Day } from '@/domain/day';
-import { COLORS, type Category, type Item } from '@/domain/item/item';
+import { COLORS, type Category } from '@/domain/item/choices';
+import type { Item } from '@/domain/item/item';
 import type { Outfit } from '@/domain/outfit/outfit';
 import { seededRandom } from '@/domain/seededRandom';
 

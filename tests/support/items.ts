@@ -1,21 +1,9 @@
+import { blankFields } from '@/domain/item/fields';
 import type { ItemInput } from '@/domain/item/input';
 import type { Item } from '@/domain/item/item';
 
 export function itemInput(fields: Partial<ItemInput> = {}): ItemInput {
-  return {
-    name: '',
-    category: 'top',
-    color: null,
-    brand: '',
-    size: '',
-    priceCents: null,
-    currency: 'USD',
-    purchaseDate: null,
-    earlierWears: 0,
-    favorite: false,
-    tagIds: [],
-    ...fields,
-  };
+  return { ...blankFields('USD'), category: 'top', tagIds: [], ...fields };
 }
 
 /** An item for pure rules, without a database. */

@@ -1,7 +1,8 @@
 import { type } from 'arktype';
 
+import { ARCHIVE_REASONS } from '@/domain/item/choices';
+import { FIELD_NAMES, FIELDS } from '@/domain/item/fields';
 import { itemRules } from '@/domain/item/input';
-import { ARCHIVE_REASONS } from '@/domain/item/item';
 import { tagNameRule } from '@/domain/item/tagInput';
 import { COLLECTION_KINDS } from '@/domain/outfit/collection';
 import { collectionNameRule } from '@/domain/outfit/collectionInput';
@@ -20,18 +21,16 @@ const json = type('string.json.parse');
 const jsonOf = (shape: type.Any) =>
   text.narrow((stored, ctx) => shape.allows(json(stored)) || ctx.mustBe(shape.description));
 
+const fieldColumns = FIELD_NAMES.map((name): [string, type.Any] => {
+  const { type: fieldType, column } = FIELDS[name];
+  if (fieldType === 'flag') return [column, flag];
+  return [column, fieldType === 'choices' ? jsonOf(itemRules[name]) : itemRules[name]];
+});
+
 const garmentColumns = {
+  ...Object.fromEntries(fieldColumns),
   photo_fingerprint: text.or('null'),
   import_key: text.or('null'),
-  name: itemRules.name,
-  color: itemRules.color,
-  brand: itemRules.brand,
-  size: itemRules.size,
-  price_cents: itemRules.priceCents,
-  currency: itemRules.currency,
-  purchase_date: itemRules.purchaseDate,
-  earlier_wears: itemRules.earlierWears,
-  favorite: flag,
   archive_reason: type.enumerated(...ARCHIVE_REASONS, null),
   archived_on: calendarDay.or('null'),
   created_at: timestamp,
@@ -44,12 +43,12 @@ export const BACKUP_TABLES = {
     ...garmentColumns,
     photo_id: id,
     original_photo_id: id.or('null'),
-    category: itemRules.category,
     status: type("'active' | 'archived'"),
     is_sample: flag,
     sample_wears: itemRules.earlierWears.or('null'),
     updated_at: timestamp,
   },
+  more_photos: { item_id: id, position: type('number.integer >= 0'), photo_id: id },
   tags: { id, name: tagNameRule, folded_name: text, is_sample: flag, created_at: timestamp },
   item_tags: { item_id: id, tag_id: id },
   outfits: { id, date: calendarDay, note: noteRule, is_sample_note: flag, created_at: timestamp },

@@ -1,15 +1,20 @@
-import type { Category } from '@/domain/item/item';
+import type { GarmentFields } from '@/domain/item/fields';
 
 import { LIST, list } from '../sql';
 import type { Store } from '../store';
+import { setFields } from './columns';
 import { changeItems, linkTags } from './commands';
 
-export function recategorizeItems(
+/** Sets the given fields on each item, and leaves the others as they are. */
+export function editItems(
   store: Store,
   ids: readonly string[],
-  category: Category,
+  changes: Partial<GarmentFields>,
 ): Promise<void> {
-  return store.write((tx) => changeItems(tx, ids, { category }));
+  return store.write(async (tx) => {
+    await changeItems(tx, ids, {});
+    await setFields(tx, 'items', ids, changes);
+  });
 }
 
 /** Adds and removes tags by id. Each item keeps its others. */

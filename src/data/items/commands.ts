@@ -1,11 +1,13 @@
 import { InvalidInput, UserError } from '@/domain/errors';
+import type { ArchiveReason } from '@/domain/item/choices';
 import { checkItem, latestPurchaseDay, type ItemInput } from '@/domain/item/input';
-import type { ArchiveReason, Item, ItemFields } from '@/domain/item/item';
+import type { Item, ItemFields } from '@/domain/item/item';
 import type { PreparedPhoto } from '@/domain/photo/photo';
 
 import { requireRoom } from '../limits';
 import { insertRows, LIST, list, selectJson, updateRows, type Row } from '../sql';
 import { stagePhotos, type Store, type Transaction } from '../store';
+import { fieldColumns } from './columns';
 import { readFingerprint } from './photos';
 import { readItem } from './reads';
 
@@ -21,21 +23,6 @@ export interface NewItem {
   importKey?: string | null;
   isSample?: boolean;
   createdAt?: number;
-}
-
-function fieldColumns(fields: ItemFields): Row {
-  return {
-    name: fields.name,
-    category: fields.category,
-    color: fields.color,
-    brand: fields.brand,
-    size: fields.size,
-    price_cents: fields.priceCents,
-    currency: fields.currency,
-    purchase_date: fields.purchaseDate,
-    earlier_wears: fields.earlierWears,
-    favorite: fields.favorite,
-  };
 }
 
 /** Takes `[itemId, tagId]` pairs. A tag or item deleted in the meantime is skipped. */

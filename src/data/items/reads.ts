@@ -1,27 +1,20 @@
+import { FIELDS, type FieldsLike } from '@/domain/item/fields';
 import type { Item } from '@/domain/item/item';
 
 import type { Sql, SqlValue } from '../ports/database';
 import { LIST, list, selectJson } from '../sql';
+import { FIELD_EXPRESSIONS, jsonFlag, jsonObject } from './columns';
 
 /** Each field of an `Item` that SQLite gives, with the expression for it. */
-const FIELDS = {
+const EXPRESSIONS = {
   id: 'id',
-  name: 'name',
+  ...FIELD_EXPRESSIONS,
   photoId: 'photo_id',
   originalPhotoId: 'original_photo_id',
-  category: 'category',
-  color: 'color',
-  brand: 'brand',
-  size: 'size',
-  priceCents: 'price_cents',
-  currency: 'currency',
-  purchaseDate: 'purchase_date',
-  earlierWears: 'earlier_wears',
-  favorite: "json(iif(favorite, 'true', 'false'))",
   status: 'status',
   archiveReason: 'archive_reason',
   archivedOn: 'archived_on',
-  isSample: "json(iif(is_sample, 'true', 'false'))",
+  isSample: jsonFlag('is_sample'),
   createdAt: 'created_at',
   updatedAt: 'updated_at',
   tagIds: '(SELECT json_group_array(tag_id) FROM item_tags WHERE item_id = item.id)',
@@ -31,9 +24,7 @@ const FIELDS = {
               WHERE item_id = item.id)`,
 } satisfies Record<keyof Item, string>;
 
-const ITEM_JSON = `json_object(${Object.entries(FIELDS)
-  .map(([field, expression]) => `'${field}', ${expression}`)
-  .join(', ')})`;
+const ITEM_JSON = jsonObject(EXPRESSIONS);
 
 function selectItems(db: Sql, where: string, params: SqlValue[], limit = -1): Promise<Item[]> {
   return selectJson(
@@ -62,8 +53,9 @@ export async function readItem(db: Sql, id: string): Promise<Item | null> {
   return (await readItems(db, [id]))[0] ?? null;
 }
 
-/** The brands or sizes typed before, most used first. */
-export function readTypedValues(db: Sql, column: 'brand' | 'size'): Promise<string[]> {
+/** What a text field holds on the user's items, most used first. */
+export function readTypedValues(db: Sql, name: FieldsLike<{ repeats: true }>): Promise<string[]> {
+  const { column } = FIELDS[name];
   return selectJson(
     db,
     `SELECT json_group_array(${column}) FROM

@@ -1,3 +1,5 @@
+import { kindsFromNames } from './002-kindsFromNames';
+
 /**
  * Marks what the samples made up. `sample_wears` holds an item's made-up earlier wears, so a sample
  * without it comes from format 1, whose wears and looks cannot be told from the user's. That format
@@ -19,4 +21,29 @@ WHERE note IN ('Lunch with Maya', 'Presentation day', 'Gallery opening', 'Walk a
   AND id IN (SELECT outfit_id FROM outfit_items JOIN items ON items.id = item_id WHERE items.is_sample);
 `;
 
-export const DETAILS = SAMPLE_MARKS;
+const FIELD_COLUMNS = [
+  'kind TEXT',
+  "more_colors TEXT NOT NULL DEFAULT '[]'",
+  'pattern TEXT',
+  'warmth TEXT',
+  'dressiness TEXT',
+  "place TEXT NOT NULL DEFAULT ''",
+  'source TEXT',
+  "notes TEXT NOT NULL DEFAULT ''",
+];
+
+const GARMENT_FIELDS = ['items', 'waiting_items'].flatMap((table) => [
+  ...FIELD_COLUMNS.map((column) => `ALTER TABLE ${table} ADD COLUMN ${column};`),
+  kindsFromNames(table),
+]);
+
+const MORE_PHOTOS = `
+CREATE TABLE more_photos (
+  item_id TEXT NOT NULL REFERENCES items (id) ON DELETE CASCADE,
+  position INTEGER NOT NULL,
+  photo_id TEXT NOT NULL,
+  PRIMARY KEY (item_id, position)
+) STRICT, WITHOUT ROWID;
+`;
+
+export const DETAILS = [SAMPLE_MARKS, ...GARMENT_FIELDS, MORE_PHOTOS].join('');

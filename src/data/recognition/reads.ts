@@ -1,4 +1,4 @@
-import type { Category } from '@/domain/item/item';
+import type { Category } from '@/domain/item/choices';
 import { LIKENESS_LENGTH, type Descriptor } from '@/domain/recognition/descriptor';
 import type { Example } from '@/domain/recognition/guess';
 import { MODEL_ID } from '@/domain/recognition/network';

@@ -1,5 +1,6 @@
 import { LimitError } from '@/domain/billing/limits';
 import { addDays, MS_PER_DAY } from '@/domain/day';
+import { blankFields } from '@/domain/item/fields';
 import type { PreparedPhoto } from '@/domain/photo/photo';
 import { foldCase } from '@/domain/text';
 
@@ -56,6 +57,7 @@ async function insertGarments(tx: Transaction, samples: Sample[], currency: stri
       isSample: true,
       createdAt: tx.now - daysAgo * MS_PER_DAY,
       input: {
+        ...blankFields(currency),
         ...{ name, category, color, brand, size, favorite, earlierWears, currency },
         priceCents: samplePriceCents(garment, currency),
         purchaseDate: addDays(tx.today.day, -daysAgo - daysOwnedBefore),

@@ -1,4 +1,4 @@
-import type { Category, Color } from '@/domain/item/item';
+import type { Category, Color } from '@/domain/item/choices';
 
 export const SAMPLE_TAGS = ['work', 'weekend', 'evening'] as const;
 export type SampleTag = (typeof SAMPLE_TAGS)[number];

@@ -3,6 +3,7 @@ import type { SheetRow } from '@/domain/spreadsheet/reading';
 import { importKey, newRows } from '@/domain/spreadsheet/repeats';
 import type { Arrival } from '@/domain/waiting/entry';
 
+import { HAS_NO_FIELD } from '../items/columns';
 import { insertRows } from '../sql';
 import type { Store, Transaction } from '../store';
 import { arrivalRow, WAITING_ONLY, type StoredPhoto } from '../waiting/arrivals';
@@ -16,9 +17,7 @@ async function claimPhotos(
 ): Promise<Map<Arrival, StoredPhoto>> {
   const photos = await tx.all<StoredPhoto & { id: string; file_name: string; is_bare: number }>(
     `SELECT id, file_name, photo_id, photo_fingerprint,
-       category IS NULL AND NOT color_chosen AND name || brand || size = '' AND tag_names = '[]'
-         AND price_cents IS NULL AND purchase_date IS NULL AND NOT earlier_wears AND NOT favorite
-         AS is_bare
+       NOT color_chosen AND tag_names = '[]' AND ${HAS_NO_FIELD} AS is_bare
      FROM waiting_items WHERE import_key IS NULL AND photo_id IS NOT NULL ORDER BY rowid`,
   );
   const claimed = new Map<Arrival, StoredPhoto>();

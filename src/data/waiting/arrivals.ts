@@ -2,6 +2,7 @@ import { photoMatcher } from '@/domain/photo/match';
 import type { PreparedPhoto } from '@/domain/photo/photo';
 import { blankArrival, FILE_NAME_LENGTH, type Arrival } from '@/domain/waiting/entry';
 
+import { fieldColumns } from '../items/columns';
 import { CURRENCY, readPreference } from '../preferences';
 import { insertRows, selectJson, updateRows, type Row } from '../sql';
 import { stagePhotos, type Store, type Transaction } from '../store';
@@ -25,17 +26,8 @@ export function arrivalRow(
     photo_id: photo?.photo_id ?? null,
     photo_fingerprint: photo?.photo_fingerprint ?? null,
     import_key: importKey,
-    name: arrival.name,
-    category: arrival.category,
-    color: arrival.color,
+    ...fieldColumns(arrival),
     color_chosen: arrival.colorChosen,
-    brand: arrival.brand,
-    size: arrival.size,
-    price_cents: arrival.priceCents,
-    currency: arrival.currency,
-    purchase_date: arrival.purchaseDate,
-    earlier_wears: arrival.earlierWears,
-    favorite: arrival.favorite,
     tag_names: JSON.stringify(arrival.tagNames),
     archive_reason: arrival.archiveReason,
     archived_on: arrival.archivedOn,

@@ -1,15 +1,12 @@
-import { checkItem, itemRules } from '@/domain/item/input';
-import type { ItemFields } from '@/domain/item/item';
 import { checkTagName } from '@/domain/item/tagInput';
 import type { Recognition } from '@/domain/recognition/guess';
-import { blankArrival, distinctTags, type WaitingFields } from '@/domain/waiting/entry';
+import { distinctTags, type WaitingFields } from '@/domain/waiting/entry';
 
+import { setFields } from '../items/columns';
 import { putDescriptors } from '../recognition/describePhotos';
 import { LIST, list, updateRows } from '../sql';
 import type { Store, Transaction } from '../store';
 import { WAITING_ONLY } from './arrivals';
-
-const columnOf = (field: string): string => field.replace(/[A-Z]/g, '_$&').toLowerCase();
 
 /** Fields to set. Tags are added and removed, so that each entry keeps its others. */
 export type WaitingChanges = Partial<Omit<WaitingFields, 'tagNames'>> & {
@@ -43,17 +40,8 @@ export function changeWaiting(
   { addTags = [], removeTags = [], ...changes }: WaitingChanges,
 ): Promise<void> {
   return store.write(async (tx) => {
-    const input = { ...blankArrival('USD'), category: 'other' as const, tagIds: [], ...changes };
-    const fields = checkItem(input, tx.today.day);
-    const keys = (Object.keys(itemRules) as Exclude<keyof ItemFields, 'tagIds'>[]).filter(
-      (key) => key in changes,
-    );
-    if (keys.length > 0) {
-      await updateRows(tx, 'waiting_items', ids, {
-        ...Object.fromEntries(keys.map((key) => [columnOf(key), fields[key]])),
-        ...(keys.includes('color') && { color_chosen: true }),
-      });
-    }
+    await setFields(tx, 'waiting_items', ids, changes);
+    if ('color' in changes) await updateRows(tx, 'waiting_items', ids, { color_chosen: true });
     if (addTags.length + removeTags.length > 0) {
       await changeTags(tx, ids, addTags.map(checkTagName), removeTags);
     }

@@ -1,4 +1,4 @@
-import { CATEGORIES, type Category } from '../item/item';
+import { CATEGORIES, type Category } from '../item/choices';
 
 export type PerCategory = Record<Category, number>;
 

@@ -1,4 +1,4 @@
-import { CATEGORIES, type Category } from '../item/item';
+import { CATEGORIES, type Category } from '../item/choices';
 import { perCategory, type Balance } from './balance';
 
 export interface Piece {

@@ -1,5 +1,6 @@
 import type { Format } from '../format';
-import { itemName, type Category, type Item } from '../item/item';
+import type { Category } from '../item/choices';
+import { itemName, type Item } from '../item/item';
 import { capitalize, countOf } from '../text';
 import { standout, type ColorKey, type Share } from './shares';
 import type { Spending } from './spending';

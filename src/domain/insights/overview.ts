@@ -1,5 +1,6 @@
 import type { Today } from '../day';
-import { isActive, type Category, type Item } from '../item/item';
+import type { Category } from '../item/choices';
+import { isActive, type Item } from '../item/item';
 import { idleItems, longestUnwornFirst, recentlyWornItems, unwornItems } from './idle';
 import { costRanking, wearRanking } from './rankings';
 import { categoryShares, colorShares, type ColorKey, type Share } from './shares';

@@ -1,4 +1,5 @@
-import { CATEGORIES, COLORS, type Category, type Color, type Item } from '../item/item';
+import { CATEGORIES, COLORS, type Category, type Color } from '../item/choices';
+import type { Item } from '../item/item';
 
 export type ColorKey = Color | 'none';
 

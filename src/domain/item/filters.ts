@@ -1,20 +1,22 @@
-import { capitalize, foldCase } from '../text';
-import { CATEGORIES, COLORS, isActive, type Item } from './item';
+import { foldCase } from '../text';
+import { FIELDS, type FieldsThatAre } from './fields';
+import { isActive, type Item } from './item';
 import type { Tag } from './tag';
+import { valuesIn } from './values';
 
-export type ValueKind = 'category' | 'color' | 'brand' | 'size' | 'tag';
+export type FilteredField = FieldsThatAre<'filtered'>;
 
 /** One active chip. */
 export interface Filter {
-  kind: ValueKind | 'favorite' | 'archived';
+  by: FilteredField | 'tag' | 'favorite' | 'archived';
   value: string;
 }
 
-export const FAVORITES: Filter = { kind: 'favorite', value: '' };
-export const ARCHIVED: Filter = { kind: 'archived', value: '' };
+export const FAVORITES: Filter = { by: 'favorite', value: '' };
+export const ARCHIVED: Filter = { by: 'archived', value: '' };
 
 export function isSameFilter(a: Filter, b: Filter): boolean {
-  return a.kind === b.kind && a.value === b.value;
+  return a.by === b.by && a.value === b.value;
 }
 
 /** Thousands of items share a few brands and sizes, so each spelling is folded once. */
@@ -26,59 +28,47 @@ function cachedFold(): (text: string) => string {
   };
 }
 
-/** Chips of one kind widen the result and different kinds narrow it. */
-export function filterItems(items: readonly Item[], filters: readonly Filter[]): Item[] {
+function testFor(by: Filter['by'], values: string[]): (item: Item) => boolean {
+  if (by === 'archived') return (item) => !isActive(item);
+  if (by === 'favorite') return (item) => item.favorite;
+  if (by === 'tag') return (item) => item.tagIds.some((id) => values.includes(id));
   const fold = cachedFold();
-  const wanted = (kind: Filter['kind']): string[] =>
-    filters.filter((filter) => filter.kind === kind).map((filter) => filter.value);
-  const [categories, colors, tagIds] = [wanted('category'), wanted('color'), wanted('tag')];
-  const [brands, sizes] = [wanted('brand').map(fold), wanted('size').map(fold)];
-  const onlyFavorites = wanted('favorite').length > 0;
-  const showsActive = wanted('archived').length === 0;
-  return items.filter(
-    (item) =>
-      isActive(item) === showsActive &&
-      (!onlyFavorites || item.favorite) &&
-      (categories.length === 0 || categories.includes(item.category)) &&
-      (colors.length === 0 || colors.includes(item.color ?? '')) &&
-      (brands.length === 0 || brands.includes(fold(item.brand))) &&
-      (sizes.length === 0 || sizes.includes(fold(item.size))) &&
-      (tagIds.length === 0 || item.tagIds.some((id) => tagIds.includes(id))),
-  );
+  const wanted = values.map(fold);
+  const isWanted = (value: string): boolean => wanted.includes(fold(value));
+  return (item) => valuesIn(item, by).some(isWanted);
 }
 
-export function filterLabel(filter: Filter, tags: readonly Tag[]): string {
-  if (filter.kind === 'tag') return tags.find((tag) => tag.id === filter.value)?.name ?? '';
-  return filter.kind === 'brand' || filter.kind === 'size'
-    ? filter.value
-    : capitalize(filter.value);
+/** Chips for one field widen the result, and chips for different ones narrow it. */
+export function filterItems(items: readonly Item[], filters: readonly Filter[]): Item[] {
+  const groups = new Map<Filter['by'], string[]>();
+  for (const { by, value } of filters) groups.set(by, [...(groups.get(by) ?? []), value]);
+  let shown = groups.has('archived') ? [...items] : items.filter(isActive);
+  for (const [by, values] of groups) shown = shown.filter(testFor(by, values));
+  return shown;
 }
 
-/** Each brand or size once, however it was capitalized, the most common first. */
-function typedValues(items: readonly Item[], kind: 'brand' | 'size'): string[] {
+/** Each value in use once, however it was capitalized, the most common first. */
+function valuesInUse(items: readonly Item[], name: FilteredField): string[] {
   const fold = cachedFold();
   const groups = new Map<string, { value: string; count: number }>();
-  for (const { [kind]: value } of items) {
-    if (value === '') continue;
-    const count = (groups.get(fold(value))?.count ?? 0) + 1;
-    // The oldest item comes last, so its spelling stays put as others are added.
-    groups.set(fold(value), { value, count });
+  for (const item of items) {
+    for (const value of valuesIn(item, name)) {
+      const count = (groups.get(fold(value))?.count ?? 0) + 1;
+      // The oldest item comes last, so its spelling stays put as others are added.
+      groups.set(fold(value), { value, count });
+    }
   }
   return [...groups.values()].sort((a, b) => b.count - a.count).map((group) => group.value);
 }
 
-/** The chips on offer for one kind. */
+/** The chips on offer for one field, or for tags. */
 export function filterOptions(
-  kind: ValueKind,
+  by: FilteredField | 'tag',
   items: readonly Item[],
   tags: readonly Tag[],
 ): Filter[] {
-  const values = {
-    category: () => CATEGORIES,
-    color: () => COLORS,
-    brand: () => typedValues(items, 'brand'),
-    size: () => typedValues(items, 'size'),
-    tag: () => tags.map((tag) => tag.id),
-  }[kind]();
-  return values.map((value) => ({ kind, value }));
+  if (by === 'tag') return tags.map(({ id }) => ({ by, value: id }));
+  const spec = FIELDS[by];
+  const values: readonly string[] = 'options' in spec ? spec.options : valuesInUse(items, by);
+  return values.map((value) => ({ by, value }));
 }

@@ -1,67 +1,10 @@
 import { addDays, startOfDay, type Day, type Today } from '../day';
 import { capitalize } from '../text';
+import type { ArchiveReason, Category } from './choices';
+import type { GarmentFields } from './fields';
 
-export const CATEGORIES = [
-  'top',
-  'bottom',
-  'dress',
-  'outerwear',
-  'shoes',
-  'bag',
-  'accessory',
-  'other',
-] as const;
-export type Category = (typeof CATEGORIES)[number];
-
-export const COLORS = [
-  'black',
-  'white',
-  'gray',
-  'beige',
-  'brown',
-  'red',
-  'orange',
-  'yellow',
-  'green',
-  'blue',
-  'purple',
-  'pink',
-] as const;
-export type Color = (typeof COLORS)[number];
-
-export const COLOR_SWATCHES: Readonly<Record<Color, string>> = {
-  black: '#1C1B1A',
-  white: '#FFFFFF',
-  gray: '#9A9896',
-  beige: '#DCC9A8',
-  brown: '#7A5236',
-  red: '#B9352F',
-  orange: '#E2833A',
-  yellow: '#EBC74A',
-  green: '#4C7F55',
-  blue: '#3C66A6',
-  purple: '#7B5AA6',
-  pink: '#E9A3B8',
-};
-
-export const ARCHIVE_REASONS = ['donated', 'sold', 'discarded'] as const;
-export type ArchiveReason = (typeof ARCHIVE_REASONS)[number];
-
-export const ITEM_LENGTHS = { name: 60, brand: 40, size: 10 } as const;
-export const MAX_EARLIER_WEARS = 99_999;
-
-/** What the user says about a garment. */
-export interface ItemFields {
-  name: string;
+export interface ItemFields extends GarmentFields {
   category: Category;
-  color: Color | null;
-  brand: string;
-  size: string;
-  priceCents: number | null;
-  currency: string;
-  purchaseDate: Day | null;
-  earlierWears: number;
-  favorite: boolean;
   tagIds: string[];
 }
 

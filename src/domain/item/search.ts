@@ -16,23 +16,20 @@ function spaced(text: string): string {
 
 const searchable = new WeakMap<Item | Tag, string>();
 
-function textOf(entry: Item | Tag): string {
+function textOf<Entry extends Item | Tag>(entry: Entry, wordsOf: (entry: Entry) => string): string {
   let text = searchable.get(entry);
-  if (text === undefined) {
-    text = spaced(
-      'category' in entry
-        ? `${entry.name} ${entry.brand} ${entry.size} ${entry.category} ${entry.color ?? ''}`
-        : entry.name,
-    );
-    searchable.set(entry, text);
-  }
+  if (text === undefined) searchable.set(entry, (text = spaced(wordsOf(entry))));
   return text;
 }
 
-function matcher(needle: string, tags: readonly Tag[]): (item: Item) => boolean {
-  const tagIds = new Set(tags.filter((tag) => textOf(tag).includes(needle)).map((tag) => tag.id));
+type WordsOf = (item: Item) => string;
+
+function matcher(needle: string, tags: readonly Tag[], wordsOf: WordsOf): (item: Item) => boolean {
+  const matching = tags.filter((tag) => textOf(tag, ({ name }) => name).includes(needle));
+  const tagIds = new Set(matching.map((tag) => tag.id));
   return (item) =>
-    textOf(item).includes(needle) || (tagIds.size > 0 && item.tagIds.some((id) => tagIds.has(id)));
+    textOf(item, wordsOf).includes(needle) ||
+    (tagIds.size > 0 && item.tagIds.some((id) => tagIds.has(id)));
 }
 
 /** A short word matches only at the start of one, so "red" finds no flared jeans. */
@@ -42,11 +39,16 @@ function needleFor(word: string): string {
 }
 
 /** The items that match every typed word, in any field or tag. Whole-word matches come first. */
-export function searchItems(items: Item[], tags: readonly Tag[], query: string): Item[] {
+export function searchIn(
+  items: Item[],
+  tags: readonly Tag[],
+  query: string,
+  wordsOf: WordsOf,
+): Item[] {
   const words = foldForSearch(query).split(/\s+/).filter(Boolean);
   if (words.length === 0) return items;
-  const inPart = words.map((word) => matcher(needleFor(word), tags));
-  const inWhole = words.map((word) => matcher(spaced(word), tags));
+  const inPart = words.map((word) => matcher(needleFor(word), tags, wordsOf));
+  const inWhole = words.map((word) => matcher(spaced(word), tags, wordsOf));
   const whole: Item[] = [];
   const partial: Item[] = [];
   for (const item of items) {

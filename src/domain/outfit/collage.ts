@@ -1,4 +1,5 @@
-import type { Category, Item } from '../item/item';
+import type { Category } from '../item/choices';
+import type { Item } from '../item/item';
 
 /** Left, top, width and height, in percent of the collage. */
 export type Frame = readonly [number, number, number, number];

@@ -1,4 +1,4 @@
-import type { Color } from '../item/item';
+import type { Color } from '../item/choices';
 
 /** Blue is here for denim and navy. */
 const NEUTRALS: readonly Color[] = ['black', 'white', 'gray', 'beige', 'brown', 'blue'];

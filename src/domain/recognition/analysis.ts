@@ -1,4 +1,4 @@
-import type { Category, Color } from '../item/item';
+import type { Category, Color } from '../item/choices';
 import { describe, type Descriptor } from './descriptor';
 import { closeUp, maskOverPhoto, viewOf, wholePhoto, type Framing } from './framing';
 import { readOutput, type Odds, type Reading, type RunNetwork } from './network';

@@ -1,4 +1,4 @@
-import { CATEGORIES, COLORS, type Category, type Color } from '../item/item';
+import { CATEGORIES, COLORS, type Category, type Color } from '../item/choices';
 import { LOOK_LENGTH, SHAPE_LENGTH, type Odds, type Reading } from './network';
 
 /**

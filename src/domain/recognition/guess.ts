@@ -1,4 +1,4 @@
-import { CATEGORIES, COLORS, type Category, type Color } from '../item/item';
+import { CATEGORIES, COLORS, type Category, type Color } from '../item/choices';
 import type { Analysis } from './analysis';
 import { shapeAffinity, type Descriptor } from './descriptor';
 import type { Odds } from './network';

@@ -1,4 +1,4 @@
-import { COLORS, type Category, type Color } from '../item/item';
+import { COLORS, type Category, type Color } from '../item/choices';
 import type { Plane } from './pixels';
 
 /** Runs assets/model/garments.tflite on one view. training/export.py defines both layouts. */

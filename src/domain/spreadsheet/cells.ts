@@ -1,8 +1,9 @@
 import type { Type } from 'arktype';
 
 import type { Day } from '../day';
+import { ARCHIVE_REASONS, type ArchiveReason } from '../item/choices';
+import { FIELDS, type FieldsLike } from '../item/fields';
 import { itemRules } from '../item/input';
-import { ARCHIVE_REASONS, ITEM_LENGTHS, type ArchiveReason } from '../item/item';
 import { tagNameRule } from '../item/tagInput';
 import { currencyOfMark } from '../money/currency';
 import { plainDigits } from '../money/digits';
@@ -55,14 +56,14 @@ function checked<Key extends keyof Arrival & keyof typeof itemRules>(
   return problem === undefined ? { values: { [key]: value } } : { problem };
 }
 
-function textReader(key: keyof typeof ITEM_LENGTHS): CellReader {
+function textReader(key: FieldsLike<{ type: 'text' }>): CellReader {
   return (cell) => {
     const text = cell.replace(/\s+/g, (gap) => (/[\n\t\u00a0]/.test(gap) ? ' ' : gap));
     const [problem] = Object.values(problemsIn(itemRules[key](text)));
     if (problem === undefined) return { values: { [key]: text } };
     // The start of a name still names the garment. The start of a size is another size.
     if (key === 'size') return { problem };
-    const start = [...text.normalize('NFC')].slice(0, ITEM_LENGTHS[key]).join('').trim();
+    const start = [...text.normalize('NFC')].slice(0, FIELDS[key].limit).join('').trim();
     return { values: { [key]: start }, problem: `${problem} The start is kept.` };
   };
 }

@@ -1,4 +1,4 @@
-import { CATEGORIES, COLORS, type Category, type Color } from '../item/item';
+import { CATEGORIES, COLORS, type Category, type Color } from '../item/choices';
 import { LONGEST_VALUE } from './csv';
 import { plainWords } from './fields';
 

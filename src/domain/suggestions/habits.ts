@@ -1,5 +1,6 @@
 import { weekdayOf, type Day } from '../day';
-import { CATEGORIES, isActive, type Category, type Item } from '../item/item';
+import { CATEGORIES, type Category } from '../item/choices';
+import { isActive, type Item } from '../item/item';
 import { indexById, type ItemsById } from '../item/lookup';
 import type { Outfit } from '../outfit/outfit';
 import { indexHistory, totalWeight, type History, type PastOutfit } from './history';

@@ -1,4 +1,5 @@
-import { isActive, type Category, type Item } from '../item/item';
+import type { Category } from '../item/choices';
+import { isActive, type Item } from '../item/item';
 import type { Habits } from './habits';
 import { competes, learnPairing } from './pairing';
 import { best } from './ranking';

@@ -1,4 +1,5 @@
-import type { Category, Item } from '../item/item';
+import type { Category } from '../item/choices';
+import type { Item } from '../item/item';
 import { outfitCount } from '../outfit/outfit';
 import type { Habits } from './habits';
 import { learnPairing } from './pairing';

@@ -1,4 +1,5 @@
-import type { Category, Item } from '../item/item';
+import type { Category } from '../item/choices';
+import type { Item } from '../item/item';
 import { colorHarmony, type Harmony } from '../outfit/colorHarmony';
 import type { Habits } from './habits';
 import { totalWeight } from './history';

@@ -1,4 +1,5 @@
-import { CATEGORIES, type Category, type Item } from '../item/item';
+import { CATEGORIES, type Category } from '../item/choices';
+import type { Item } from '../item/item';
 import type { Habits } from './habits';
 import { competes } from './pairing';
 

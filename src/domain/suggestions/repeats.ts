@@ -1,4 +1,5 @@
-import type { Category, Item } from '../item/item';
+import type { Category } from '../item/choices';
+import type { Item } from '../item/item';
 import type { History, PastOutfit } from './history';
 
 const JUST_WORN_DAYS = 2;

@@ -1,5 +1,6 @@
 import { dayNumber } from '../day';
-import { isActive, type Category, type Item } from '../item/item';
+import type { Category } from '../item/choices';
+import { isActive, type Item } from '../item/item';
 import { idsOf } from '../item/lookup';
 import { seededRandom } from '../seededRandom';
 import type { Habits } from './habits';

@@ -1,11 +1,11 @@
 import type { Day } from '../day';
-import type { ArchiveReason, Category, Color, ItemFields } from '../item/item';
+import type { ArchiveReason, Category, Color } from '../item/choices';
+import { blankFields, type GarmentFields } from '../item/fields';
 import type { Guess, Ranked } from '../recognition/guess';
 import { foldCase } from '../text';
 
 /** What is known of a garment that is not an item yet. Its tags may not exist yet either. */
-export interface WaitingFields extends Omit<ItemFields, 'category' | 'tagIds'> {
-  category: Category | null;
+export interface WaitingFields extends GarmentFields {
   tagNames: string[];
 }
 
@@ -32,18 +32,9 @@ export const FILE_NAME_LENGTH = 1000;
 
 export function blankArrival(currency: string): Arrival {
   return {
+    ...blankFields(currency),
     fileName: '',
-    name: '',
-    category: null,
-    color: null,
     colorChosen: false,
-    brand: '',
-    size: '',
-    priceCents: null,
-    currency,
-    purchaseDate: null,
-    earlierWears: 0,
-    favorite: false,
     tagNames: [],
     archiveReason: null,
     archivedOn: null,

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { router } from 'expo-router';
 import Images from 'lucide-react-native/icons/images';
 import { useCallback, useMemo, useState, type ReactElement } from 'react';
@@ -96,8 +97,7 @@ export function AddManyScreen(): ReactElement {
     const choice = await ask({
       title: `Remove ${countOf(chosen.length, 'garment')} from this list?`,
       message: 'Your gallery and your wardrobe stay as they are.',
-      choices: ['Remove'],
-      destructive: 'Remove',
+      choices: [{ id: 'remove', label: t`Remove`, destructive: true }],
     });
     if (choice) await command.run((store) => removeWaiting(store, [...idsOf(chosen)]));
   }

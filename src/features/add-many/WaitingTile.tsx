@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 
 import type { WaitingChanges } from '@/data/waiting/commands';
 import type { Day } from '@/domain/day';
-import { COLOR_SWATCHES } from '@/domain/item/item';
+import { COLOR_SWATCHES } from '@/domain/item/choices';
 import { capitalize } from '@/domain/text';
 import { doubts, lacking, runnersUp, type WaitingItem } from '@/domain/waiting/entry';
 import { SelectionMark, TileFrame } from '@/parts/item/ItemTile';

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { router } from 'expo-router';
 
 import { saveWaiting, type SaveOutcome } from '@/data/waiting/save';
@@ -20,7 +21,10 @@ function askAboutTags({ pastTagLimit, extraTags }: SaveOutcome) {
   return ask({
     title: 'Too many tags for the free plan',
     message: `It holds ${FREE_LIMITS.tags} tags, which leaves no room for ${list}. ${countOf(pastTagLimit, 'garment is', 'garments are')} still waiting for that reason.`,
-    choices: ['See plans', 'Save without them'],
+    choices: [
+      { id: 'plans', label: t`See plans` },
+      { id: 'leave-off', label: t`Save without them` },
+    ],
     cancelLabel: 'Keep waiting',
   });
 }
@@ -38,8 +42,8 @@ export function useSaveAll(): { saveAll: () => Promise<void>; busy: boolean } {
       if (await requestUnlock('items')) return save('wait', saved);
     } else if (pastTagLimit > 0) {
       const choice = await askAboutTags(outcome.value);
-      if (choice === 'Save without them') return save('leave-off', saved);
-      if (choice === 'See plans' && (await requestUnlock('tags'))) return save('wait', saved);
+      if (choice === 'leave-off') return save('leave-off', saved);
+      if (choice === 'plans' && (await requestUnlock('tags'))) return save('wait', saved);
     }
 
     if (saved > 0) {

@@ -9,7 +9,7 @@ import Trash from 'lucide-react-native/icons/trash-2';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { recategorizeItems, retagItems } from '@/data/items/bulkCommands';
+import { editItems, retagItems } from '@/data/items/bulkCommands';
 import { setFavorite } from '@/data/items/commands';
 import type { Store } from '@/data/store';
 import { isActive, type Item } from '@/domain/item/item';
@@ -103,7 +103,7 @@ export function BulkActions({ items, onDone }: BulkActionsProps): ReactElement {
           <CategoryField
             value={null}
             onChange={(category) =>
-              void apply('Moved', (store, ids) => recategorizeItems(store, ids, category))
+              void apply('Moved', (store, ids) => editItems(store, ids, { category }))
             }
           />
         </Sheet>

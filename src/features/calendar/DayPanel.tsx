@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { router } from 'expo-router';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Plus from 'lucide-react-native/icons/plus';
@@ -42,8 +43,7 @@ export function DayPanel({ day, onShowDay }: DayPanelProps): ReactElement {
     const choice = await ask({
       title: 'Delete this outfit?',
       message: `${format.day(day, 'long')} will be empty. The clothes stay in your wardrobe.`,
-      choices: ['Delete'],
-      destructive: 'Delete',
+      choices: [{ id: 'delete', label: t`Delete`, destructive: true }],
     });
     if (choice) await commands.remove(day);
   };

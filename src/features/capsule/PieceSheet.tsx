@@ -7,9 +7,10 @@ import { useState, type ReactElement } from 'react';
 import { dropPiece, togglePin, type CapsuleDraft } from '@/domain/capsule/draft';
 import { hasEnoughHistory } from '@/domain/capsule/propose';
 import { shareText, wearsText } from '@/domain/insights/wording';
-import { itemName, type Item } from '@/domain/item/item';
+import type { Item } from '@/domain/item/item';
 import { ItemRow } from '@/parts/item/ItemRow';
 import { useFormat } from '@/state/locale';
+import { itemName } from '@/text/itemName';
 import { List, ListRow } from '@/ui/Card';
 import { Sheet } from '@/ui/Sheet';
 

@@ -3,7 +3,8 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { hasEnoughHistory } from '@/domain/capsule/propose';
 import { CATEGORY_GROUPS } from '@/domain/insights/findings';
-import { CATEGORIES, type Item } from '@/domain/item/item';
+import { CATEGORIES } from '@/domain/item/choices';
+import type { Item } from '@/domain/item/item';
 import { countOf } from '@/domain/text';
 import { ItemTile } from '@/parts/item/ItemTile';
 import { Column } from '@/ui/layout';

@@ -1,7 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
 
 import { CATEGORY_GROUPS } from '@/domain/insights/findings';
-import { CATEGORIES, type Item } from '@/domain/item/item';
+import { CATEGORIES } from '@/domain/item/choices';
+import type { Item } from '@/domain/item/item';
 import { Column } from '@/ui/layout';
 import { Text } from '@/ui/Text';
 

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { router } from 'expo-router';
 import Pencil from 'lucide-react-native/icons/pencil';
 import SearchX from 'lucide-react-native/icons/search-x';
@@ -47,8 +48,7 @@ function Actions({ collection: { id, kind, name } }: { collection: OpenCollectio
     const choice = await ask({
       title: `Delete “${name}”?`,
       message: 'The clothes stay in your wardrobe.',
-      choices: ['Delete'],
-      destructive: 'Delete',
+      choices: [{ id: 'delete', label: t`Delete`, destructive: true }],
     });
     if (choice && (await run((store) => deleteCollection(store, id))).ok) goBack();
   };

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import Shirt from 'lucide-react-native/icons/shirt';
 import { useCallback, useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -50,8 +51,7 @@ export function ItemPickerSheet({
       !isChanged ||
       (await ask({
         title: 'Discard what you picked?',
-        choices: ['Discard'],
-        destructive: 'Discard',
+        choices: [{ id: 'discard', label: t`Discard`, destructive: true }],
         cancelLabel: 'Keep picking',
       }));
     if (mayLeave) onClose();

@@ -2,7 +2,7 @@ import Check from 'lucide-react-native/icons/check';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { ARCHIVE_REASONS } from '@/domain/item/item';
+import { ARCHIVE_REASONS } from '@/domain/item/choices';
 import { Button } from '@/ui/Button';
 import { Column, Row } from '@/ui/layout';
 

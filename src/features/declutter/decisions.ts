@@ -1,7 +1,8 @@
 import { keepItem, undoKeep } from '@/data/declutter/commands';
 import { archiveItems, returnToWardrobe } from '@/data/items/commands';
 import type { Store } from '@/data/store';
-import { isActive, type ArchiveReason, type Item } from '@/domain/item/item';
+import type { ArchiveReason } from '@/domain/item/choices';
+import { isActive, type Item } from '@/domain/item/item';
 import { idsOf, indexById, itemsWithIds } from '@/domain/item/lookup';
 
 export type Verdict = 'kept' | 'skipped' | ArchiveReason;

@@ -4,13 +4,14 @@ import type { ReactElement } from 'react';
 
 import { readCompanions } from '@/data/insights/reads';
 import { timesText } from '@/domain/insights/wording';
-import { itemName, type Item } from '@/domain/item/item';
+import type { Item } from '@/domain/item/item';
 import { countOf } from '@/domain/text';
 import { ItemStrip } from '@/parts/item/ItemStrip';
 import { useIsPremium } from '@/state/entitlement';
 import { useFormat } from '@/state/locale';
 import { requestUnlock } from '@/state/unlock';
 import { useRead } from '@/state/useRead';
+import { itemName } from '@/text/itemName';
 import { List, ListRow, Section } from '@/ui/Card';
 import { Icon } from '@/ui/Icon';
 

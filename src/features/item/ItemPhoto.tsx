@@ -1,10 +1,11 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { itemName, newSince, unwornState, type Item } from '@/domain/item/item';
+import { newSince, unwornState, type Item } from '@/domain/item/item';
 import { Photo } from '@/parts/photo/Photo';
 import { PhotoViewer } from '@/parts/photo/PhotoViewer';
 import { useToday } from '@/state/today';
+import { itemName } from '@/text/itemName';
 import { Badge } from '@/ui/Badge';
 import { MAX_WIDTH, RADIUS, space, themedStyles, TILE_ASPECT } from '@/ui/theme';
 import { Touchable } from '@/ui/Touchable';

@@ -4,12 +4,13 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import type { ComponentType, ReactElement } from 'react';
 
 import { setFavorite } from '@/data/items/commands';
-import { itemName, type Item } from '@/domain/item/item';
+import type { Item } from '@/domain/item/item';
 import { ARCHIVE_ICONS } from '@/parts/item/ArchiveSheet';
 import { MissingItem } from '@/parts/item/MissingItem';
 import { useFormat } from '@/state/locale';
 import { useCommand } from '@/state/useCommand';
 import { useItem } from '@/state/wardrobe';
+import { itemName } from '@/text/itemName';
 import { Button, IconButton } from '@/ui/Button';
 import { Column, Row } from '@/ui/layout';
 import { Notice } from '@/ui/Notice';

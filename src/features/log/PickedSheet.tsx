@@ -1,9 +1,10 @@
 import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
 
-import { itemName, type Item } from '@/domain/item/item';
+import type { Item } from '@/domain/item/item';
 import { inDressingOrder } from '@/domain/outfit/collage';
 import { ItemRow } from '@/parts/item/ItemRow';
+import { itemName } from '@/text/itemName';
 import { Button } from '@/ui/Button';
 import { List } from '@/ui/Card';
 import { Icon } from '@/ui/Icon';

@@ -6,12 +6,13 @@ import X from 'lucide-react-native/icons/x';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { itemName, type Item } from '@/domain/item/item';
+import type { Item } from '@/domain/item/item';
 import { idsOf, indexById, itemsWithIds } from '@/domain/item/lookup';
 import type { ExplainedSuggestion } from '@/domain/suggestions/reasons';
 import { outfitKey } from '@/domain/suggestions/suggest';
 import { ChoiceSheet } from '@/parts/fields/ChoiceSheet';
 import { useCollections, useTags } from '@/state/wardrobe';
+import { itemName } from '@/text/itemName';
 import { Chip, ChipStrip } from '@/ui/Chip';
 import { haptics } from '@/ui/haptics';
 import { Column } from '@/ui/layout';

@@ -4,12 +4,12 @@ import Plus from 'lucide-react-native/icons/plus';
 import { useMemo, useState, type ReactElement } from 'react';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 
-import { itemName } from '@/domain/item/item';
 import { idsOf, itemsWithIds } from '@/domain/item/lookup';
 import { inDressingOrder } from '@/domain/outfit/collage';
 import type { Habits } from '@/domain/suggestions/habits';
 import { nextItemOffer } from '@/domain/suggestions/nextItems';
 import { MainPiece } from '@/parts/outfit/MainPiece';
+import { itemName } from '@/text/itemName';
 import { Column, Row } from '@/ui/layout';
 import { Text } from '@/ui/Text';
 import { space, themedStyles, TILE_ASPECT, TOUCH_TARGET } from '@/ui/theme';

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import LifeBuoy from 'lucide-react-native/icons/life-buoy';
 import type { ReactElement } from 'react';
 
@@ -51,7 +52,11 @@ export function RecoveryScreen({ error, onRetry }: RecoveryScreenProps): ReactEl
   async function startOver(): Promise<null> {
     const title = 'Start with an empty wardrobe?';
     if (
-      await ask({ title, message: SET_ASIDE, choices: ['Start over'], destructive: 'Start over' })
+      await ask({
+        title,
+        message: SET_ASIDE,
+        choices: [{ id: 'start-over', label: t`Start over`, destructive: true }],
+      })
     ) {
       await withNewStore(() => Promise.resolve());
       onRetry();

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import Pencil from 'lucide-react-native/icons/pencil';
 import TagIcon from 'lucide-react-native/icons/tag';
 import Trash from 'lucide-react-native/icons/trash';
@@ -38,8 +39,7 @@ export function TagsScreen(): ReactElement {
     const choice = await ask({
       title: `Delete the tag “${name}”?`,
       message: `It is on ${countOf(itemCount, 'item')}. No item is deleted.`,
-      choices: ['Delete'],
-      destructive: 'Delete',
+      choices: [{ id: 'delete', label: t`Delete`, destructive: true }],
     });
     if (choice) await command.run((store) => deleteTag(store, id));
   }

@@ -7,30 +7,29 @@ import { useState, type ReactElement } from 'react';
 import {
   ARCHIVED,
   FAVORITES,
-  filterLabel,
   isSameFilter,
   type Filter,
-  type ValueKind,
+  type FilteredField,
 } from '@/domain/item/filters';
-import { capitalize } from '@/domain/text';
 import { Chip, ChipStrip } from '@/ui/Chip';
 
 import { FilterSheet } from './FilterSheet';
+import { filterLabel, filterTitle } from './filterText';
 import type { WardrobeView } from './useWardrobeView';
 
 /** With more tags than this, they move into a sheet like the other kinds. */
 const TAGS_IN_STRIP = 6;
 
 export function FilterChips({ view }: { view: WardrobeView }): ReactElement {
-  const [openKind, setOpenKind] = useState<ValueKind | null>(null);
+  const [openKind, setOpenKind] = useState<FilteredField | 'tag' | null>(null);
   const { filters, tags } = view;
 
-  const opener = (kind: ValueKind): ReactElement => {
-    const chosen = filters.filter((filter) => filter.kind === kind);
+  const opener = (kind: FilteredField | 'tag'): ReactElement => {
+    const chosen = filters.filter((filter) => filter.by === kind);
     const labels = chosen.map((filter) => filterLabel(filter, tags)).join(', ');
     return (
       <Chip
-        label={chosen.length > 0 ? `${capitalize(kind)}: ${labels}` : capitalize(kind)}
+        label={chosen.length > 0 ? `${filterTitle(kind)}: ${labels}` : filterTitle(kind)}
         selected={chosen.length > 0}
         trailingIcon={ChevronDown}
         onPress={() => setOpenKind(kind)}
@@ -39,7 +38,7 @@ export function FilterChips({ view }: { view: WardrobeView }): ReactElement {
   };
   const toggle = (filter: Filter, label: string, icon: typeof Heart): ReactElement => (
     <Chip
-      key={filter.kind + filter.value}
+      key={filter.by + filter.value}
       role="checkbox"
       label={label}
       icon={icon}
@@ -58,7 +57,7 @@ export function FilterChips({ view }: { view: WardrobeView }): ReactElement {
         {toggle(FAVORITES, 'Favorites', Heart)}
         {tags.length > TAGS_IN_STRIP
           ? opener('tag')
-          : tags.map((tag) => toggle({ kind: 'tag', value: tag.id }, tag.name, TagIcon))}
+          : tags.map((tag) => toggle({ by: 'tag', value: tag.id }, tag.name, TagIcon))}
         {toggle(ARCHIVED, 'Archived', Archive)}
       </ChipStrip>
       {openKind && <FilterSheet kind={openKind} view={view} onClose={() => setOpenKind(null)} />}

@@ -1,21 +1,22 @@
 import { useMemo, useState, type ReactElement } from 'react';
 
-import { filterLabel, filterOptions, isSameFilter, type ValueKind } from '@/domain/item/filters';
-import { COLOR_SWATCHES, type Color } from '@/domain/item/item';
-import { capitalize, countOf, foldForSearch } from '@/domain/text';
+import { COLOR_SWATCHES, type Color } from '@/domain/item/choices';
+import { filterOptions, isSameFilter, type FilteredField } from '@/domain/item/filters';
+import { countOf, foldForSearch } from '@/domain/text';
 import { Button } from '@/ui/Button';
 import { Chip, ChipGroup } from '@/ui/Chip';
 import { Field } from '@/ui/Field';
 import { Sheet } from '@/ui/Sheet';
 import { Text } from '@/ui/Text';
 
+import { filterLabel, filterTitle } from './filterText';
 import type { WardrobeView } from './useWardrobeView';
 
 /** Past this many, the rest are found by typing. */
 const MOST_OPTIONS = 30;
 
 interface FilterSheetProps {
-  kind: ValueKind;
+  kind: FilteredField | 'tag';
   view: WardrobeView;
   onClose: () => void;
 }
@@ -29,12 +30,12 @@ export function FilterSheet({ kind, view, onClose }: FilterSheetProps): ReactEle
     .slice(0, MOST_OPTIONS);
   // An active chip is always on show, or it could not be turned off.
   const otherActive = filters.filter(
-    (filter) => filter.kind === kind && !matches.some((match) => isSameFilter(match, filter)),
+    (filter) => filter.by === kind && !matches.some((match) => isSameFilter(match, filter)),
   );
   const shown = [...matches, ...otherActive];
   return (
     <Sheet
-      title={capitalize(kind)}
+      title={filterTitle(kind)}
       onClose={onClose}
       footer={
         <Button label={`Show ${countOf(view.items?.length ?? 0, 'item')}`} onPress={onClose} />

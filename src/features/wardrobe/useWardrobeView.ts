@@ -3,7 +3,6 @@ import { useEffect, useMemo, useState } from 'react';
 import { roomFor } from '@/domain/billing/limits';
 import { ARCHIVED, filterItems, isSameFilter, type Filter } from '@/domain/item/filters';
 import type { Item } from '@/domain/item/item';
-import { searchItems } from '@/domain/item/search';
 import { SORT_LOCKS, sortItems, type Sort } from '@/domain/item/sort';
 import type { Tag } from '@/domain/item/tag';
 import type { Collection } from '@/domain/outfit/collection';
@@ -13,6 +12,7 @@ import { useCurrency } from '@/state/preferences';
 import { requestUnlock } from '@/state/unlock';
 import { useRead } from '@/state/useRead';
 import { useCatalog, useTags } from '@/state/wardrobe';
+import { searchItems } from '@/text/search';
 
 /** Lets the first photos appear before the whole catalog is read. */
 const CATALOG_DELAY_MS = 150;
@@ -64,7 +64,7 @@ export function useWardrobeView(collection: Collection | undefined): WardrobeVie
   const filters = useMemo(
     () =>
       chosenFilters
-        .filter(({ kind, value }) => kind !== 'tag' || tags.some((tag) => tag.id === value))
+        .filter(({ by, value }) => by !== 'tag' || tags.some((tag) => tag.id === value))
         .slice(0, roomFor('filters', 0, isPremium)),
     [chosenFilters, tags, isPremium],
   );

@@ -1,3 +1,5 @@
+import { t } from '@lingui/core/macro';
+
 import type { Contents } from '@/data/backup/contents';
 import { stopIfCancelled } from '@/data/backup/job';
 import { checkBackup, restoreBackup, type CheckedBackup } from '@/data/backup/restore';
@@ -58,7 +60,14 @@ export async function importBackup(
     stopIfCancelled(checking);
     steps.pause();
     const title = 'Import this backup?';
-    if (!(await ask({ title, message, choices: ['Import'], destructive: 'Import' }))) return false;
+    if (
+      !(await ask({
+        title,
+        message,
+        choices: [{ id: 'import', label: t`Import`, destructive: true }],
+      }))
+    )
+      return false;
     const restoring = steps.begin('Restoring');
     await target.withStore((store) => restoreBackup(store, backup, restoring));
     return true;

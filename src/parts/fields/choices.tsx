@@ -2,7 +2,13 @@ import Check from 'lucide-react-native/icons/check';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { CATEGORIES, COLOR_SWATCHES, COLORS, type Category, type Color } from '@/domain/item/item';
+import {
+  CATEGORIES,
+  COLOR_SWATCHES,
+  COLORS,
+  type Category,
+  type Color,
+} from '@/domain/item/choices';
 import type { Ranked } from '@/domain/recognition/guess';
 import { capitalize } from '@/domain/text';
 import { Badge } from '@/ui/Badge';

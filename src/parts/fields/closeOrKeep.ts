@@ -1,3 +1,5 @@
+import { t } from '@lingui/core/macro';
+
 import { ask } from '@/ui/dialog/ask';
 
 /** Closes a sheet. If something in it has changed, it first offers to `keep` that. */
@@ -9,9 +11,11 @@ export async function closeOrKeep(
   if (!isChanged) return close();
   const choice = await ask({
     title: 'Keep your changes?',
-    choices: ['Keep', 'Discard'],
-    destructive: 'Discard',
+    choices: [
+      { id: 'keep', label: t`Keep` },
+      { id: 'discard', label: t`Discard`, destructive: true },
+    ],
   });
-  if (choice === 'Keep') await keep();
-  else if (choice === 'Discard') close();
+  if (choice === 'keep') await keep();
+  else if (choice === 'discard') close();
 }

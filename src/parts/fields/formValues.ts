@@ -1,5 +1,6 @@
 import type { Day } from '@/domain/day';
 import type { FieldMessages } from '@/domain/errors';
+import { blankFields, fieldsOf } from '@/domain/item/fields';
 import { itemProblems, type ItemInput } from '@/domain/item/input';
 import { plainDigits } from '@/domain/money/digits';
 import { LONGEST_PRICE, parsePrice, priceText, type Price } from '@/domain/money/price';
@@ -23,33 +24,19 @@ export interface FormContext {
 }
 
 export function blankValues(currency: string): FormValues {
-  return {
-    name: '',
-    category: null,
-    color: null,
-    brand: '',
-    size: '',
-    price: '',
-    currency,
-    purchaseDate: null,
-    earlierWears: '',
-    favorite: false,
-    tagIds: [],
-    newTag: '',
-  };
+  return valuesOf({ ...blankFields(currency), tagIds: [] }, currency, '.');
 }
 
 /** An item keeps the currency it was priced in. One without a price takes `currency`. */
 export function valuesOf(item: ItemInput, currency: string, decimalSeparator: string): FormValues {
-  const { name, category, color, brand, size, purchaseDate, favorite, tagIds } = item;
+  const { priceCents, earlierWears, ...plain } = fieldsOf(item);
   return {
-    ...blankValues(currency),
-    ...{ name, category, color, brand, size, purchaseDate, favorite, tagIds },
-    ...(item.priceCents !== null && {
-      price: priceText(item.priceCents, decimalSeparator),
-      currency: item.currency,
-    }),
-    earlierWears: item.earlierWears === 0 ? '' : String(item.earlierWears),
+    ...plain,
+    price: priceCents === null ? '' : priceText(priceCents, decimalSeparator),
+    currency: priceCents === null ? currency : item.currency,
+    earlierWears: earlierWears === 0 ? '' : String(earlierWears),
+    tagIds: item.tagIds,
+    newTag: '',
   };
 }
 

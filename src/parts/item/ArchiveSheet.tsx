@@ -3,7 +3,7 @@ import HandCoins from 'lucide-react-native/icons/hand-coins';
 import Recycle from 'lucide-react-native/icons/recycle';
 import type { ReactElement } from 'react';
 
-import { ARCHIVE_REASONS, type ArchiveReason } from '@/domain/item/item';
+import { ARCHIVE_REASONS, type ArchiveReason } from '@/domain/item/choices';
 import { capitalize } from '@/domain/text';
 import { List, ListRow } from '@/ui/Card';
 import { Sheet } from '@/ui/Sheet';

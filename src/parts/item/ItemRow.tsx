@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 
-import { itemName, type Item } from '@/domain/item/item';
+import type { Item } from '@/domain/item/item';
+import { itemName } from '@/text/itemName';
 import { ListRow, type ListRowProps } from '@/ui/Card';
 import { themedStyles, TILE_ASPECT } from '@/ui/theme';
 

@@ -3,7 +3,8 @@ import Heart from 'lucide-react-native/icons/heart';
 import { memo, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { itemName, type Item } from '@/domain/item/item';
+import type { Item } from '@/domain/item/item';
+import { itemName } from '@/text/itemName';
 import { Badge } from '@/ui/Badge';
 import { Icon } from '@/ui/Icon';
 import { Text } from '@/ui/Text';

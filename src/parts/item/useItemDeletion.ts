@@ -1,9 +1,12 @@
+import { t } from '@lingui/core/macro';
+
 import { deleteItems } from '@/data/items/commands';
 import { readDeletionImpact, type DeletionImpact } from '@/data/items/deletionImpact';
-import { itemName, type Item } from '@/domain/item/item';
+import type { Item } from '@/domain/item/item';
 import { idsOf } from '@/domain/item/lookup';
 import { countOf, quotedNames } from '@/domain/text';
 import { useCommand } from '@/state/useCommand';
+import { itemName } from '@/text/itemName';
 import { ask } from '@/ui/dialog/ask';
 import { toast } from '@/ui/toast';
 
@@ -38,8 +41,7 @@ export function useItemDeletion(): (items: readonly Item[]) => Promise<boolean> 
           await store.read((db) => readDeletionImpact(db, ids)),
           only !== undefined,
         ),
-        choices: ['Delete'],
-        destructive: 'Delete',
+        choices: [{ id: 'delete', label: t`Delete`, destructive: true }],
       });
       if (choice === null) return false;
       await deleteItems(store, ids);

@@ -1,9 +1,10 @@
 import { memo, type ReactElement } from 'react';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
 
-import { itemName, type Item } from '@/domain/item/item';
+import type { Item } from '@/domain/item/item';
 import { inDressingOrder, layOutCollage } from '@/domain/outfit/collage';
 import type { PhotoVariant } from '@/domain/photo/photo';
+import { itemName } from '@/text/itemName';
 import { RADIUS, themedStyles, TILE_ASPECT } from '@/ui/theme';
 
 import { Photo } from '../photo/Photo';

@@ -2,10 +2,11 @@ import SearchX from 'lucide-react-native/icons/search-x';
 import { useMemo, useState, type ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
-import { CATEGORIES, isActive, type Category, type Item } from '@/domain/item/item';
-import { searchItems } from '@/domain/item/search';
+import { CATEGORIES, type Category } from '@/domain/item/choices';
+import { isActive, type Item } from '@/domain/item/item';
 import { capitalize } from '@/domain/text';
 import { useCatalog, useTags } from '@/state/wardrobe';
+import { searchItems } from '@/text/search';
 import { Button } from '@/ui/Button';
 import { Chip } from '@/ui/Chip';
 import { EmptyState } from '@/ui/EmptyState';

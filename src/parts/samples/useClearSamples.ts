@@ -1,9 +1,11 @@
+import { t } from '@lingui/core/macro';
+
 import { readSampleUse, type Clearing, type SampleUse } from '@/data/samples/clear';
 import { clearSamples } from '@/data/samples/commands';
-import { itemName } from '@/domain/item/item';
 import { countOf, quotedNames } from '@/domain/text';
 import { resetMemory } from '@/state/reset';
 import { useCommand } from '@/state/useCommand';
+import { itemName } from '@/text/itemName';
 import { ask } from '@/ui/dialog/ask';
 
 const TITLE = 'Clear the samples?';
@@ -20,10 +22,15 @@ async function askAboutUnmarked({ items, days, collections, mixedDays }: SampleU
       mixedDays > 0 &&
         `Your own clothes are in ${mixedDays} of those days. They stay there, unless you clear those days too.`,
     ),
-    choices: mixedDays > 0 ? ['Clear', 'Clear those days too'] : ['Clear'],
-    destructive: 'Clear those days too',
+    choices:
+      mixedDays > 0
+        ? [
+            { id: 'all', label: t`Clear` },
+            { id: 'with-days', label: t`Clear those days too`, destructive: true },
+          ]
+        : [{ id: 'all', label: t`Clear` }],
   });
-  return choice && (choice === 'Clear' ? 'all' : 'with-days');
+  return choice;
 }
 
 /** Null if the user backs out. Nothing is asked when none of their work would go. */
@@ -40,10 +47,15 @@ async function askAbout(use: SampleUse): Promise<Clearing | null> {
       items.length > 0 && 'You can keep them as your own, without their made-up wears.',
       notes > 0 && `Your ${countOf(notes, 'note')} on made-up days will go with those days.`,
     ),
-    choices: items.length > 0 ? ['Keep them', 'Clear'] : ['Clear'],
-    destructive: 'Clear',
+    choices:
+      items.length > 0
+        ? [
+            { id: 'keep-used', label: t`Keep them` },
+            { id: 'all', label: t`Clear`, destructive: true },
+          ]
+        : [{ id: 'all', label: t`Clear`, destructive: true }],
   });
-  return choice && (choice === 'Clear' ? 'all' : 'keep-used');
+  return choice;
 }
 
 /** `clearSamples` gives true once they are gone. */

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { Alert, Dimensions, type AlertButton } from 'react-native';
 
 import { guardLastTouch, noteTouch } from '../tapGuard/guardedSpot';
@@ -12,24 +13,23 @@ function guardDialogsPlace(): void {
   guardLastTouch();
 }
 
-/** Gives the choice, or null when cancelled. */
-export function ask<const Choice extends string>({
+/** Gives the choice's id, or null when cancelled. */
+export function ask<const Id extends string>({
   title,
   message,
   choices,
-  destructive,
-  cancelLabel = 'Cancel',
-}: Question<Choice>): Promise<Choice | null> {
+  cancelLabel = t`Cancel`,
+}: Question<Id>): Promise<Id | null> {
   return new Promise((resolve) => {
-    const answer = (choice: Choice | null): void => {
+    const answer = (choice: Id | null): void => {
       guardDialogsPlace();
       resolve(choice);
     };
     const cancel = (): void => answer(null);
-    const buttons = choices.map((text): AlertButton => ({
-      text,
-      style: text === destructive ? 'destructive' : 'default',
-      onPress: () => answer(text),
+    const buttons = choices.map(({ id, label, destructive }): AlertButton => ({
+      text: label,
+      style: destructive ? 'destructive' : 'default',
+      onPress: () => answer(id),
     }));
     Alert.alert(
       title,

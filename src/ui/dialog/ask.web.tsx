@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import type { ReactElement } from 'react';
 import { Modal, ScrollView, View } from 'react-native';
 
@@ -13,17 +14,15 @@ const open = createSignal<(Question<string> & { answer: (choice: string | null) 
   null,
 );
 
-/** Gives the choice, or null when cancelled. */
-export function ask<const Choice extends string>(
-  question: Question<Choice>,
-): Promise<Choice | null> {
+/** Gives the choice's id, or null when cancelled. */
+export function ask<const Id extends string>(question: Question<Id>): Promise<Id | null> {
   open.get()?.answer(null);
   return new Promise((resolve) => {
     open.set({
       ...question,
       answer: (choice) => {
         open.set(null);
-        resolve(choice as Choice | null);
+        resolve(choice as Id | null);
       },
     });
   });
@@ -34,7 +33,7 @@ export function DialogHost(): ReactElement | null {
   const question = useSignal(open);
   useGuardOnChange(question);
   if (question === null) return null;
-  const { title, message, choices, destructive, cancelLabel = 'Cancel', answer } = question;
+  const { title, message, choices, cancelLabel = t`Cancel`, answer } = question;
   return (
     <Modal transparent aria-label={title} onRequestClose={() => answer(null)}>
       <View style={styles.scrim}>
@@ -51,12 +50,12 @@ export function DialogHost(): ReactElement | null {
           <Column gap="sm" style={styles.buttons}>
             <Button label={cancelLabel} variant="quiet" onPress={() => answer(null)} />
             <Column gap="sm">
-              {choices.map((choice, index) => (
+              {choices.map(({ id, label, destructive }, index) => (
                 <Button
-                  key={choice}
-                  label={choice}
-                  variant={choice === destructive ? 'danger' : index ? 'secondary' : 'primary'}
-                  onPress={() => answer(choice)}
+                  key={id}
+                  label={label}
+                  variant={destructive ? 'danger' : index ? 'secondary' : 'primary'}
+                  onPress={() => answer(id)}
                 />
               ))}
             </Column>

@@ -1,9 +1,14 @@
-export interface Question<Choice extends string> {
+export interface Choice<Id extends string> {
+  id: Id;
+  /** A verb. */
+  label: string;
+  destructive?: boolean;
+}
+
+export interface Question<Id extends string> {
   title: string;
   message?: string;
-  /** One or two verbs, beside Cancel. Android's dialogs hold no more. */
-  choices: readonly [Choice] | readonly [Choice, Choice];
-  /** The choice that destroys something. */
-  destructive?: NoInfer<Choice>;
+  /** One or two, beside Cancel. Android's dialogs hold no more. */
+  choices: readonly [Choice<Id>] | readonly [Choice<Id>, Choice<Id>];
   cancelLabel?: string;
 }

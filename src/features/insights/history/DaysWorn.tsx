@@ -4,13 +4,13 @@ import { StyleSheet, View } from 'react-native';
 
 import { readDaysWorn } from '@/data/insights/reads';
 import { monthOf, weekdayOf, type Day } from '@/domain/day';
-import { itemName } from '@/domain/item/item';
 import { countOf } from '@/domain/text';
 import { MissingItem } from '@/parts/item/MissingItem';
 import { PremiumScreen } from '@/parts/PremiumScreen';
 import { useFormat } from '@/state/locale';
 import { useRead } from '@/state/useRead';
 import { useItem } from '@/state/wardrobe';
+import { itemName } from '@/text/itemName';
 import { Button } from '@/ui/Button';
 import { ListRow } from '@/ui/Card';
 import { VirtualGrid } from '@/ui/grid/VirtualGrid';

@@ -12,7 +12,8 @@ import { colorKey } from '@/domain/insights/shares';
 import { classifyUse, USE_NAMES, USES } from '@/domain/insights/spending';
 import { wornOnWeekday } from '@/domain/insights/weekdays';
 import { costPerWearText, wearsText } from '@/domain/insights/wording';
-import { CATEGORIES, COLORS, type Item } from '@/domain/item/item';
+import { CATEGORIES, COLORS } from '@/domain/item/choices';
+import type { Item } from '@/domain/item/item';
 import type { Outfit } from '@/domain/outfit/outfit';
 
 import { unwornNote, wearsNote } from '../notes';

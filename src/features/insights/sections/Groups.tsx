@@ -8,7 +8,7 @@ import {
   colorGroup,
 } from '@/domain/insights/findings';
 import { standout, type ColorKey, type Share } from '@/domain/insights/shares';
-import { COLOR_SWATCHES, type Category } from '@/domain/item/item';
+import { COLOR_SWATCHES, type Category } from '@/domain/item/choices';
 import { countOf } from '@/domain/text';
 import { useFormat } from '@/state/locale';
 import { Column } from '@/ui/layout';

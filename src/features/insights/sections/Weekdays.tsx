@@ -3,11 +3,12 @@ import { View } from 'react-native';
 
 import { weekdayFinding } from '@/domain/insights/findings';
 import { weekdayHabits } from '@/domain/insights/weekdays';
-import { itemName, type Item } from '@/domain/item/item';
+import type { Item } from '@/domain/item/item';
 import { countOf } from '@/domain/text';
 import { Photo } from '@/parts/photo/Photo';
 import { useFormat, useLocale } from '@/state/locale';
 import { useOutfits } from '@/state/wardrobe';
+import { itemName } from '@/text/itemName';
 import { Pillar } from '@/ui/charts/Pillar';
 import { Row } from '@/ui/layout';
 import { space, themedStyles, TILE_ASPECT } from '@/ui/theme';

@@ -1,0 +1,15 @@
+const { formatter } = require('@lingui/format-po');
+
+module.exports = {
+  sourceLocale: 'en',
+  locales: ['en'],
+  catalogs: [
+    {
+      path: '<rootDir>/src/text/locales/{locale}',
+      include: ['<rootDir>/src'],
+      exclude: ['**/*.d.ts'],
+    },
+  ],
+  // Without them, moving code leaves the catalog as it is.
+  format: formatter({ origins: false }),
+};

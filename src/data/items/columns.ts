@@ -1,0 +1,56 @@
+import { FIELD_NAMES, FIELDS, mapFields, type GarmentFields } from '@/domain/item/fields';
+import { checkChanges } from '@/domain/item/input';
+
+import { LIST, list, updateRows, type Row } from '../sql';
+import type { Transaction } from '../store';
+
+/** Makes a condition or a flag's column a JSON boolean. */
+export const jsonFlag = (condition: string): string => `json(iif(${condition}, 'true', 'false'))`;
+
+/** The expression that gives each field as JSON, in `items` and `waiting_items` alike. */
+export const FIELD_EXPRESSIONS = mapFields(({ type, column }) => {
+  if (type === 'flag') return jsonFlag(column);
+  return type === 'choices' ? `json(${column})` : column;
+});
+
+/** True of a row in which nothing has been filled in. */
+export const HAS_NO_FIELD = FIELD_NAMES.filter((name) => name !== 'currency')
+  .map((name) => {
+    const { type, column } = FIELDS[name];
+    return type === 'price' ? `${column} IS NULL` : `ifnull(${column}, '') IN ('', '[]', 0)`;
+  })
+  .join(' AND ');
+
+export function jsonObject(expressions: Readonly<Record<string, string>>): string {
+  const pairs = Object.entries(expressions).map(([key, expression]) => `'${key}', ${expression}`);
+  return `json_object(${pairs.join(', ')})`;
+}
+
+/** The columns for whichever fields are given. */
+export function fieldColumns(fields: Partial<GarmentFields>): Row {
+  const row: Record<string, Row[string]> = {};
+  for (const name of FIELD_NAMES) {
+    const value = fields[name];
+    if (value === undefined) continue;
+    row[FIELDS[name].column] = Array.isArray(value) ? JSON.stringify(value) : value;
+  }
+  return row;
+}
+
+/** Checks some fields and sets them on each garment. One that changes category loses its kind. */
+export async function setFields(
+  tx: Transaction,
+  table: 'items' | 'waiting_items',
+  ids: readonly string[],
+  changes: Partial<GarmentFields>,
+): Promise<void> {
+  const checked = checkChanges(changes, tx.today.day);
+  if (checked.category) {
+    await tx.run(`UPDATE ${table} SET kind = NULL WHERE id IN ${LIST} AND category IS NOT ?`, [
+      list(ids),
+      checked.category,
+    ]);
+  }
+  const columns = fieldColumns(checked);
+  if (Object.keys(columns).length > 0) await updateRows(tx, table, ids, columns);
+}

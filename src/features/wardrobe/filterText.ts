@@ -1,0 +1,16 @@
+import { t } from '@lingui/core/macro';
+
+import type { Filter, FilteredField } from '@/domain/item/filters';
+import type { Tag } from '@/domain/item/tag';
+import { fieldLabel } from '@/text/fields';
+import { valueLabel } from '@/text/fieldValues';
+
+export function filterTitle(by: FilteredField | 'tag'): string {
+  return by === 'tag' ? t`Tag` : fieldLabel(by);
+}
+
+export function filterLabel({ by, value }: Filter, tags: readonly Tag[]): string {
+  if (by === 'tag') return tags.find((tag) => tag.id === value)?.name ?? '';
+  if (by === 'favorite') return t`Favorites`;
+  return by === 'archived' ? t`Archived` : valueLabel(by, value);
+}

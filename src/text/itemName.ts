@@ -1,0 +1,36 @@
+import { t } from '@lingui/core/macro';
+
+import type { ItemFields } from '@/domain/item/item';
+import { capitalize } from '@/domain/text';
+
+import { categoryLabel, colorLabel, optionLabel } from './fields';
+import { kindLabel } from './kinds';
+
+type Named = Pick<ItemFields, 'name' | 'color' | 'pattern' | 'kind' | 'category'>;
+
+/** "Jeans" loses its capital inside a name, and "T-shirt" or "UGG boots" does not. */
+function inSentence(label: string): string {
+  return /^.[^A-Z-]/.test(label) ? label.charAt(0).toLowerCase() + label.slice(1) : label;
+}
+
+function nounOf({ kind, category }: Named): string {
+  if (kind !== null) return kindLabel(kind);
+  return category === 'other' ? t`Item` : categoryLabel(category);
+}
+
+function nameFromLooks(item: Named): string {
+  const kind = inSentence(nounOf(item));
+  const color = item.color && inSentence(colorLabel(item.color));
+  const pattern =
+    item.pattern === 'plain'
+      ? null
+      : item.pattern && inSentence(optionLabel('pattern', item.pattern));
+  if (color && pattern) return t`${color} ${pattern} ${kind}`;
+  if (pattern) return t`${pattern} ${kind}`;
+  return color ? t`${color} ${kind}` : kind;
+}
+
+/** Its own name, or else one such as "Blue striped shirt". */
+export function itemName(item: Named): string {
+  return item.name === '' ? capitalize(nameFromLooks(item)) : item.name;
+}

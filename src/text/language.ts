@@ -1,0 +1,6 @@
+import { i18n } from '@lingui/core';
+
+import { messages } from './locales/en.po';
+import './pluralRules';
+
+i18n.loadAndActivate({ locale: 'en', messages });

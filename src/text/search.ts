@@ -1,0 +1,22 @@
+import { fieldsThatAre } from '@/domain/item/fields';
+import type { Item } from '@/domain/item/item';
+import { searchIn } from '@/domain/item/search';
+import type { Tag } from '@/domain/item/tag';
+import { valuesIn } from '@/domain/item/values';
+
+import { valueLabel } from './fieldValues';
+
+const SEARCHED = fieldsThatAre('searched');
+
+function wordsOf(item: Item): string {
+  let words = '';
+  for (const name of SEARCHED) {
+    for (const value of valuesIn(item, name)) words += ` ${valueLabel(name, value)}`;
+  }
+  return words;
+}
+
+/** Searches all of each item's text and choices, as the user reads them. */
+export function searchItems(items: Item[], tags: readonly Tag[], query: string): Item[] {
+  return searchIn(items, tags, query, wordsOf);
+}

@@ -3,7 +3,7 @@ import type { Sql } from '@/data/ports/database';
 import { countRows } from '@/data/sql';
 import type { Store } from '@/data/store';
 import { readTags } from '@/data/tags/reads';
-import { loadPhotoUri } from '@/device/photoUri';
+import { loadPhotoUri } from '@/device/photo/uri';
 import type { Item } from '@/domain/item/item';
 import type { Tag } from '@/domain/item/tag';
 

@@ -1,7 +1,7 @@
 import { t } from '@lingui/core/macro';
 
 import type { Delivery, OutgoingFile } from '@/data/ports/files';
-import { saveToFolder, shareFile } from '@/device/files';
+import { saveToFolder, shareFile } from '@/device/files/files';
 import { ask } from '@/ui/dialog/ask';
 
 /** Hands a file to the user, asking how where there are two ways. Null if they back out. */

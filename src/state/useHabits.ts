@@ -7,6 +7,7 @@ import type { Outfit } from '@/domain/outfit/outfit';
 import { learnHabits, type Habits } from '@/domain/suggestions/habits';
 import { REMEMBERED_OUTFITS } from '@/domain/suggestions/history';
 
+import { onReset } from './reset';
 import { useRead } from './useRead';
 
 interface Facts {
@@ -17,6 +18,7 @@ interface Facts {
 
 // One answer for all screens. Each day has its own read, so the outfits also stand for the day.
 let learned: (Facts & { habits: Habits }) | undefined;
+onReset(() => (learned = undefined));
 
 function knownHabits({ catalog, outfits }: Facts): Habits | undefined {
   return learned?.catalog === catalog && learned.outfits === outfits ? learned.habits : undefined;

@@ -2,7 +2,7 @@ import { randomBytes } from 'node:crypto';
 
 import fc from 'fast-check';
 
-import { blobReader } from '@/device/blobReader';
+import { blobReader } from '@/device/files/blobReader';
 
 const CHUNK = 50_000;
 const content = randomBytes(50 * CHUNK);

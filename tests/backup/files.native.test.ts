@@ -3,7 +3,13 @@ import { shareAsync } from 'expo-sharing';
 import { Platform } from 'react-native';
 
 import type { OutgoingFile } from '@/data/ports/files';
-import { eraseExports, pickFile, saveToFolder, shareFile, sweepExports } from '@/device/files';
+import {
+  eraseExports,
+  pickFile,
+  saveToFolder,
+  shareFile,
+  sweepExports,
+} from '@/device/files/files';
 
 // The file system is the in-memory one that expo-file-system ships for tests.
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
@@ -110,7 +116,8 @@ describe('saving to a folder', () => {
     jest.resetModules();
     jest.doMock('expo-file-system', () => fileSystem);
     jest.doMock('react-native', () => ({ Platform: { OS: 'android' } }));
-    return jest.requireActual<typeof import('@/device/files')>('@/device/files').saveToFolder!;
+    return jest.requireActual<typeof import('@/device/files/files')>('@/device/files/files')
+      .saveToFolder!;
   }
 
   test('is left to the share sheet on iOS', () => {

@@ -4,7 +4,7 @@ import { LAST_EXPORT, UNCONFIRMED_EXPORT } from '@/data/backup/reminder';
 import type { OutgoingFile } from '@/data/ports/files';
 import { readPreference } from '@/data/preferences';
 import { createStoreGate, type StoreGate } from '@/data/storeGate';
-import * as files from '@/device/files';
+import * as files from '@/device/files/files';
 import { sendBackup } from '@/features/backup/sendBackup';
 import { createJobRunner } from '@/parts/backup/jobRunner';
 
@@ -14,11 +14,11 @@ let mockGate: StoreGate;
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 jest.mock('@/state/storeGate', () => ({ storeGate: () => mockGate }));
 jest.mock('@/ui/dialog/ask', () => ({ ask: async () => 'Save to a folder' }));
-jest.mock('@/device/files', () => ({
+jest.mock('@/device/files/files', () => ({
   __esModule: true,
-  ...jest.requireActual<object>('@/device/files'),
+  ...jest.requireActual<object>('@/device/files/files'),
 }));
-jest.mock('@/device/backupTools', () => ({
+jest.mock('@/device/files/backupTools', () => ({
   backupTools:
     jest.requireActual<typeof import('../support/backups')>('../support/backups').nodeBackupTools,
 }));

@@ -1,7 +1,7 @@
 import { createHash, randomBytes } from 'node:crypto';
 
-import { sha256 as onPhone } from '@/device/sha256.native';
-import { sha256 as inBrowser } from '@/device/sha256.web';
+import { sha256 as onPhone } from '@/device/files/sha256.native';
+import { sha256 as inBrowser } from '@/device/files/sha256.web';
 
 jest.mock('expo-crypto', () => ({
   CryptoDigestAlgorithm: { SHA256: 'SHA-256' },

@@ -1,4 +1,5 @@
 import { archiveItems, deleteItems } from '@/data/items/commands';
+import { readLiveCatalog } from '@/data/items/liveCatalog';
 import { readItem } from '@/data/items/reads';
 import {
   DayTaken,
@@ -10,7 +11,7 @@ import {
 } from '@/data/outfits/commands';
 import { readOutfits, readOutfitsBefore } from '@/data/outfits/reads';
 import { LimitError } from '@/domain/billing/limits';
-import { addDays } from '@/domain/day';
+import { addDays, MS_PER_DAY } from '@/domain/day';
 
 import { addItem, testStore, TODAY } from '../support/testStore';
 
@@ -174,4 +175,18 @@ test('undo leaves a day that has changed since', async () => {
   await log(TODAY, [b], 'add');
   await expect(undoDayChanges(store, changes)).rejects.toThrow('has changed since');
   expect(await outfits()).toEqual([outfit(TODAY, [a, b])]);
+});
+
+test('a wear that travel put in the future is not the last one until its day', async () => {
+  const { store, world, a, log } = await threeItems();
+  const lastWorn = async () =>
+    (await store.read(readLiveCatalog)).find(({ id }) => id === a)?.lastWorn;
+  await log(TODAY, [a]);
+  expect(await lastWorn()).toBe(TODAY);
+  world.now -= MS_PER_DAY;
+  expect(await lastWorn()).toBeNull();
+  await log(YESTERDAY, [a]);
+  expect(await lastWorn()).toBe(YESTERDAY);
+  world.now += MS_PER_DAY;
+  expect(await lastWorn()).toBe(TODAY);
 });

@@ -1,6 +1,6 @@
 import { Directory, File, Paths } from 'expo-file-system';
 
-import { editPhoto, preparePhoto } from '@/device/imaging';
+import { editPhoto, preparePhoto } from '@/device/photo/imaging';
 
 import {
   cutOutPng,

@@ -6,7 +6,7 @@ import { PERMISSIONS, request } from 'react-native-permissions';
 
 import type { PickedPhoto } from '@/data/ports/photoPicker';
 import { sweepLeftovers } from '@/device/launch';
-import { pickPhotos } from '@/device/photoPicker';
+import { pickPhotos } from '@/device/photo/picker';
 import { PhotoSourceButtons } from '@/parts/photo/PhotoSourceButtons';
 
 jest.mock('react-native-permissions', () =>

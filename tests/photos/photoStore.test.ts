@@ -2,8 +2,8 @@ import 'fake-indexeddb/auto';
 
 import { resolveObjectURL } from 'node:buffer';
 
-import { photoStore } from '@/device/photoStore.web';
-import { knownPhotoUri, loadPhotoUri } from '@/device/photoUri.web';
+import { photoStore } from '@/device/photo/store.web';
+import { knownPhotoUri, loadPhotoUri } from '@/device/photo/uri.web';
 
 import { memoryPhotos } from '../support/memoryPhotos';
 import { describePhotoStore } from './photoStoreSuite';
@@ -18,6 +18,17 @@ test('the browser is asked once to keep its storage', async () => {
   await photoStore.write('a', 'full', Uint8Array.of(1));
   await photoStore.write('a', 'thumb', Uint8Array.of(1));
   expect(persist).toHaveBeenCalledTimes(1);
+});
+
+test('every change is flushed, and files written at once share a flush', async () => {
+  const transaction = jest.spyOn(IDBDatabase.prototype, 'transaction');
+  const ids = ['x', 'y', 'z'];
+  await Promise.all(ids.map((id) => photoStore.write(id, 'full', Uint8Array.of(1))));
+  await photoStore.remove(ids);
+  expect(transaction.mock.calls).toEqual(
+    Array(2).fill(['files', 'readwrite', { durability: 'strict' }]),
+  );
+  transaction.mockRestore();
 });
 
 test('a removed photo can no longer be shown', async () => {

@@ -1,9 +1,9 @@
 import { File, Paths } from 'expo-file-system';
 
-import { preparePhoto } from '@/device/imaging';
-import { pickNamedPhotos } from '@/device/namedPhotos';
+import { preparePhoto } from '@/device/photo/imaging';
+import { pickNamedPhotos } from '@/device/photo/namedPhotos';
 
-jest.mock('@/device/imaging', () => ({ preparePhoto: jest.fn() }));
+jest.mock('@/device/photo/imaging', () => ({ preparePhoto: jest.fn() }));
 
 const answer = (result: File[] | null) =>
   jest.spyOn(File, 'pickFileAsync').mockResolvedValue({ result, canceled: !result } as never);

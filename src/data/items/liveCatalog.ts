@@ -20,7 +20,10 @@ const CHANGE_LOG = `CREATE TEMP TABLE IF NOT EXISTS changed_items (id TEXT);${CH
   ([event, table, id]) => `
   CREATE TEMP TRIGGER IF NOT EXISTS log_${event}_${table} AFTER ${event} ON main.${table}
     BEGIN INSERT INTO changed_items VALUES (${id}); END;`,
-).join('')}`;
+).join('')}
+  CREATE TEMP TRIGGER IF NOT EXISTS log_new_day AFTER UPDATE ON today BEGIN
+    INSERT INTO changed_items SELECT item_id FROM wears WHERE date > min(old.day, new.day);
+  END;`;
 
 /** Past this many, reading everything again is as quick. */
 const MOST_CHANGES = 500;

@@ -3,6 +3,7 @@ import type { Item } from '@/domain/item/item';
 
 import type { Sql, SqlValue } from '../ports/database';
 import { LIST, list, selectJson } from '../sql';
+import { TODAY } from '../wears';
 import { FIELD_EXPRESSIONS, jsonFlag, jsonObject } from './columns';
 
 /** Each field of an `Item` that SQLite gives, with the expression for it. */
@@ -18,10 +19,9 @@ const EXPRESSIONS = {
   createdAt: 'created_at',
   updatedAt: 'updated_at',
   tagIds: '(SELECT json_group_array(tag_id) FROM item_tags WHERE item_id = item.id)',
-  loggedWears: '(SELECT count(*) FROM outfit_items WHERE item_id = item.id)',
-  wearCount: 'earlier_wears + (SELECT count(*) FROM outfit_items WHERE item_id = item.id)',
-  lastWorn: `(SELECT max(date) FROM outfit_items JOIN outfits ON outfits.id = outfit_id
-              WHERE item_id = item.id)`,
+  loggedWears: 'logged_wears',
+  wearCount: 'earlier_wears + logged_wears',
+  lastWorn: `(SELECT max(date) FROM wears WHERE item_id = item.id AND date <= ${TODAY})`,
 } satisfies Record<keyof Item, string>;
 
 const ITEM_JSON = jsonObject(EXPRESSIONS);
@@ -30,7 +30,8 @@ function selectItems(db: Sql, where: string, params: SqlValue[], limit = -1): Pr
   return selectJson(
     db,
     `SELECT json_group_array(${ITEM_JSON})
-     FROM (SELECT * FROM items WHERE ${where} ORDER BY created_at DESC, rowid DESC LIMIT ?) AS item`,
+     FROM (SELECT *, (SELECT count(*) FROM wears WHERE item_id = items.id) AS logged_wears
+           FROM items WHERE ${where} ORDER BY created_at DESC, rowid DESC LIMIT ?) AS item`,
     [...params, limit],
   );
 }

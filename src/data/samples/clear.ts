@@ -7,6 +7,7 @@ import type { Sql } from '../ports/database';
 import { putPreference, readPreference } from '../preferences';
 import { selectJson } from '../sql';
 import type { Transaction } from '../store';
+import { removeTags } from '../tags/commands';
 
 const SAMPLES = '(SELECT id FROM items WHERE is_sample)';
 const DAYS_WITH_SAMPLES = `(SELECT outfit_id FROM outfit_items WHERE item_id IN ${SAMPLES})`;
@@ -74,8 +75,9 @@ export async function removeSamples(tx: Transaction, clearing: Clearing): Promis
     tx,
     await selectJson<string[]>(tx, `SELECT json_group_array(id) FROM ${SAMPLES}`),
   );
-  await tx.exec(`
-    DELETE FROM tags WHERE is_sample AND id NOT IN (SELECT tag_id FROM item_tags);
-    UPDATE tags SET is_sample = false WHERE is_sample`);
+  const unused =
+    'SELECT json_group_array(id) FROM tags WHERE is_sample AND id NOT IN (SELECT tag_id FROM item_tags)';
+  await removeTags(tx, await selectJson<string[]>(tx, unused));
+  await tx.run('UPDATE tags SET is_sample = false WHERE is_sample');
   await dropDraftOfSamples(tx);
 }

@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import { useEffect } from 'react';
 
 import { releaseAll } from '@/data/waiting/intake';
-import { onPhotosDropped } from '@/device/droppedPhotos';
+import { onPhotosDropped } from '@/device/photo/droppedPhotos';
 import { isRestoring } from '@/parts/backup/backupJob';
 import { useStore } from '@/state/useStore';
 import { toast } from '@/ui/toast';

@@ -5,7 +5,7 @@ import { todayOn } from '@/data/ports/clock';
 import { setPreference } from '@/data/preferences';
 import { isOutOfSpace } from '@/data/storageError';
 import type { Store } from '@/data/store';
-import { backupTools } from '@/device/backupTools';
+import { backupTools } from '@/device/files/backupTools';
 import { UserError } from '@/domain/errors';
 import { countOf } from '@/domain/text';
 import type { OpenQuestion, Steps } from '@/parts/backup/jobRunner';

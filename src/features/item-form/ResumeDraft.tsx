@@ -4,7 +4,7 @@ import { useEffect, useLayoutEffect } from 'react';
 import { readPreference, setPreference } from '@/data/preferences';
 import type { Store } from '@/data/store';
 import { browserTab } from '@/device/launch';
-import { abandonPick } from '@/device/photoPicker';
+import { abandonPick } from '@/device/photo/picker';
 import { returnInterruptedPhotos } from '@/parts/photo/returnedPhotos';
 import { useStore } from '@/state/useStore';
 

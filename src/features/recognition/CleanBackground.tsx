@@ -5,7 +5,7 @@ import type { ReactElement } from 'react';
 
 import { restoreOriginalPhoto, saveCutOut } from '@/data/recognition/commands';
 import type { Store } from '@/data/store';
-import { editPhoto } from '@/device/imaging';
+import { editPhoto } from '@/device/photo/imaging';
 import { UserError } from '@/domain/errors';
 import type { Item } from '@/domain/item/item';
 import type { PhotoEdit } from '@/domain/photo/photo';

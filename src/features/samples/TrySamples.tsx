@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 
 import { addSamples } from '@/data/samples/commands';
 import { openSamplePhotos } from '@/data/samples/photos';
-import { readBundledFile } from '@/device/bundledFile';
+import { readBundledFile } from '@/device/files/bundledFile';
 import { useCurrency } from '@/state/preferences';
 import { useCommand } from '@/state/useCommand';
 import { Button } from '@/ui/Button';

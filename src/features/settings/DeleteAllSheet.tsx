@@ -3,8 +3,8 @@ import { useState, type ReactElement } from 'react';
 
 import { LAST_EXPORT } from '@/data/backup/reminder';
 import { deleteAllData } from '@/data/deleteAllData';
-import { eraseCopies } from '@/device/eraseCopies';
-import { eraseExports } from '@/device/files';
+import { eraseCopies } from '@/device/files/eraseCopies';
+import { eraseExports } from '@/device/files/files';
 import { backupJob } from '@/parts/backup/backupJob';
 import { usePreference } from '@/state/preferences';
 import { storeGate } from '@/state/storeGate';

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 
-import { pickFile } from '@/device/files';
+import { pickFile } from '@/device/files/files';
 import { describeFailure } from '@/domain/errors';
 import { checkSheetSize, readTable, type Table } from '@/domain/spreadsheet/table';
 import { createSignal } from '@/ui/signal';

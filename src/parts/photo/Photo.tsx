@@ -2,7 +2,7 @@ import ImageOff from 'lucide-react-native/icons/image-off';
 import { useEffect, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { knownPhotoUri, loadPhotoUri } from '@/device/photoUri';
+import { knownPhotoUri, loadPhotoUri } from '@/device/photo/uri';
 import { Icon } from '@/ui/Icon';
 
 import type { PhotoProps } from './photoProps';

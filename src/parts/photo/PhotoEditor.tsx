@@ -3,7 +3,7 @@ import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import { useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { editPhoto } from '@/device/imaging';
+import { editPhoto } from '@/device/photo/imaging';
 import { describeFailure } from '@/domain/errors';
 import { isNoEdit, NO_EDIT, turnClockwise } from '@/domain/photo/edit';
 import type { PhotoEdit, PreparedPhoto } from '@/domain/photo/photo';

@@ -1,7 +1,7 @@
 import CameraIcon from 'lucide-react-native/icons/camera';
 import { useEffect, useRef, useState, type CSSProperties, type ReactElement } from 'react';
 
-import { captureFrame } from '@/device/camera.web';
+import { captureFrame } from '@/device/photo/camera.web';
 import { Button } from '@/ui/Button';
 import { Text } from '@/ui/Text';
 

@@ -1,5 +1,5 @@
 import type { Errand } from '@/data/ports/photoPicker';
-import { pickPhotos } from '@/device/photoPicker';
+import { pickPhotos } from '@/device/photo/picker';
 
 import type { Camera, CameraOptions } from './camera';
 

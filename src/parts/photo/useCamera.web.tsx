@@ -1,6 +1,6 @@
 import { useState } from 'react';
 
-import { closeCamera, openCamera } from '@/device/camera.web';
+import { closeCamera, openCamera } from '@/device/photo/camera.web';
 
 import type { Camera, CameraOptions } from './camera';
 import { Viewfinder } from './Viewfinder.web';

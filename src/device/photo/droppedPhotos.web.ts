@@ -1,6 +1,6 @@
 import type { PickedPhoto } from '@/data/ports/photoPicker';
 
-import { photosFromFiles } from './photoPicker.web';
+import { photosFromFiles } from './picker.web';
 
 /** Listens for files dropped or pasted on the page, until the result is called. */
 export function onPhotosDropped(listener: (photos: PickedPhoto[]) => void): () => void {

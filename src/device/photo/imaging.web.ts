@@ -4,14 +4,14 @@ import type { EditPhoto } from '@/data/ports/photoPicker';
 import { UserError } from '@/domain/errors';
 import type { PreparedPhoto } from '@/domain/photo/photo';
 
-import type { ImagingJob, ImagingReply } from './photo/imagingWorker.web';
+import type { ImagingJob, ImagingReply } from './imagingWorker.web';
 
 // Each job holds one decoded photo, so this also bounds memory.
 const fewAtOnce = pLimit(3);
 const idle: Worker[] = [];
 
 function startWorker(): Worker {
-  return new Worker(new URL('./photo/imagingWorker.web', window.location.href));
+  return new Worker(new URL('./imagingWorker.web', window.location.href));
 }
 
 function ask(worker: Worker, job: ImagingJob): Promise<ImagingReply> {

@@ -1,6 +1,6 @@
 import type { PhotoVariant } from '@/domain/photo/photo';
 
-import { photoFileName, photoFolder } from './photo/photoFiles.native';
+import { photoFileName, photoFolder } from './photoFiles.native';
 
 // Read once: every tile asks at every render, and the property is a native call.
 const folderUri = photoFolder.uri.replace(/\/$/, '');

@@ -1,7 +1,7 @@
 import type { PickedPhoto } from '@/data/ports/photoPicker';
 import { UserError } from '@/domain/errors';
 
-import { photosFromFiles } from './photoPicker.web';
+import { photosFromFiles } from './picker.web';
 
 /** The back camera's live picture, or null if the user or the browser refused it. */
 export async function openCamera(): Promise<MediaStream | null> {

@@ -1,6 +1,6 @@
 import type { PhotoVariant } from '@/domain/photo/photo';
 
-import { blobKey, readBlob } from './photo/blobs.web';
+import { blobKey, readBlob } from './blobs.web';
 
 // Several screens of tiles. Revoking an address does not blank a picture that is already drawn.
 const MAX_URIS = 600;

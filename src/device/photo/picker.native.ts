@@ -19,8 +19,8 @@ import type {
 import { UserError } from '@/domain/errors';
 
 import { preparePhoto } from './imaging.native';
-import { lostShots, whileCameraIsOpen } from './photo/lostShots.native';
-import { holdCopy, releaseCopy, sweepPickerCopies } from './photo/pickerCopies.native';
+import { lostShots, whileCameraIsOpen } from './lostShots.native';
+import { holdCopy, releaseCopy, sweepPickerCopies } from './pickerCopies.native';
 
 /** The picker never asks: iOS would show a black camera, and Android a vague error. */
 async function openCamera(errand: Errand): Promise<ImagePickerResponse> {

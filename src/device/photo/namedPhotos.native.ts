@@ -7,7 +7,7 @@ import { UserError } from '@/domain/errors';
 import { checkPhotoLength } from '@/domain/photo/file';
 
 import { preparePhoto } from './imaging.native';
-import { documentCopyFolder } from './photo/pickerCopies.native';
+import { documentCopyFolder } from './pickerCopies.native';
 
 function photoFrom(copy: File, temporary: File | Directory): PickedPhoto {
   return {

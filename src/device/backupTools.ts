@@ -1,6 +1,0 @@
-import type { BackupTools } from '@/data/ports/backupTools';
-
-import { openScratchDatabase } from './database';
-import { sha256 } from './sha256';
-
-export const backupTools: BackupTools = { openScratch: openScratchDatabase, sha256 };

@@ -1,0 +1,11 @@
+import { UnfinishedDeletion } from '@/data/deleteAllData';
+
+import { deleteOtherDatabases } from '../database/database';
+import { sweepLeftovers } from '../launch';
+
+/** The rest of "Delete all data": what the device keeps besides the store. */
+export async function eraseCopies(): Promise<void> {
+  const outcomes = await Promise.allSettled([deleteOtherDatabases(), sweepLeftovers()]);
+  const failure = outcomes.find((outcome) => outcome.status === 'rejected');
+  if (failure) throw new UnfinishedDeletion('some old copies of it', failure.reason);
+}

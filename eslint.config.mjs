@@ -30,6 +30,22 @@ const MISSING_ON_HERMES = [
   'Segmenter',
   'RelativeTimeFormat',
 ];
+const TEXT_NAME = String.raw`/^(aria-label|label|title|subtitle|message|hint|detail|footnote|placeholder|text|\w+Label)$/`;
+const WORD = String.raw`:matches(Literal[value=/^[a-z]+$/][raw=/^\W/], TemplateLiteral[quasis.0.value.raw=/^[a-z]+$/])`;
+const SHOWN = [
+  `JSXAttribute[name.name=${TEXT_NAME}] > JSXExpressionContainer`,
+  'JSXElement > JSXExpressionContainer',
+];
+/** Where a single lowercase word is read by the user, and so is not an id. */
+const SHOWN_WORDS = [
+  'JSXText[value=/[a-z]/]',
+  `JSXAttribute[name.name=${TEXT_NAME}] > ${WORD}`,
+  `Property[key.name=${TEXT_NAME}]:not(CallExpression[callee.name=/^(t|msg)$/] > * > *) > ${WORD}.value`,
+  ...SHOWN.flatMap((place) => [
+    `${place} > ${WORD}`,
+    `${place} > :matches(ConditionalExpression, LogicalExpression) > ${WORD}`,
+  ]),
+];
 
 export default defineConfig(
   globalIgnores(['dist', '.cache', '.expo', 'android', 'ios', 'test-results', 'expo-env.d.ts']),
@@ -95,13 +111,35 @@ export default defineConfig(
     rules: {
       'lingui/t-call-in-function': 'error',
       'lingui/no-expression-in-message': 'error',
+      'no-restricted-syntax': [
+        'error',
+        ...SHOWN_WORDS.map((selector) => ({ selector, message: 'Put this text in the catalog.' })),
+      ],
       'lingui/no-unlocalized-strings': [
         'error',
         {
           useTsTypes: true,
           // Words with no capital or space are ids, paths and style values.
-          ignore: ['^(?![A-Z])\\S*$', '^[^\\p{L}]*$', '^[A-Z0-9_]+$', '^rgba?\\('],
+          ignore: ['^(?![A-Z])\\S*$', '^[A-Z0-9_]+$', '^(rgba?|min|repeat)\\('],
+          ignoreNames: ['fontFamily', 'SERIF', 'overflow', 'cssText', 'd', 'transform', 'testID'],
           ignoreFunctions: ['Error', 'console.*', 'StyleSheet.create', 'themedStyles'],
+        },
+      ],
+    },
+  },
+  {
+    files: ['src/{domain,data}/**/*.ts'],
+    // The samples' names and notes are stored, like the user's own.
+    ignores: ['src/data/samples/**'],
+    plugins: { lingui },
+    rules: {
+      'lingui/no-unlocalized-strings': [
+        'error',
+        {
+          // SQL and words to be read are at home here, so only what starts like a sentence counts.
+          ignore: ['^(?!(A|[A-Z][a-z]+) [a-z]|[A-Z][a-z]+[.?!]$)'],
+          ignoreNames: ['headings'],
+          ignoreFunctions: ['Error', 'RangeError', 'console.*'],
         },
       ],
     },

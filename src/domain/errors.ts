@@ -1,16 +1,31 @@
-/** A failure whose message is written for the user and names its cause. */
-export class UserError extends Error {}
+import type { FieldProblems, Problem } from './problems/problem';
 
-export type FieldMessages = Readonly<Record<string, string>>;
+/** A failure with a known cause. `text/failures` words it, and its `message` is for logs. */
+export class UserError extends Error {
+  readonly problem: Problem;
 
-/** Refused input, with a message for each bad field. */
-export class InvalidInput extends UserError {
-  constructor(readonly fields: FieldMessages) {
-    super(Object.values(fields).join(' '));
+  constructor(problem: Problem | string, options?: ErrorOptions) {
+    super(typeof problem === 'string' ? problem : JSON.stringify(problem), options);
+    this.problem = typeof problem === 'string' ? { code: 'worded', text: problem } : problem;
   }
 }
 
-export function describeFailure(error: unknown): string {
-  if (error instanceof UserError) return error.message;
-  return `Something went wrong: ${error instanceof Error ? error.message : String(error)}`;
+export type FieldMessages = Readonly<Record<string, string>>;
+
+/** Refused input, with a problem for each bad field. */
+export class InvalidInput extends UserError {
+  constructor(readonly fields: FieldProblems) {
+    super({ code: 'invalid-input', fields });
+  }
+}
+
+/** What the system or a library said. */
+export function detailOf(error: unknown): string {
+  return error instanceof Error ? error.message : String(error);
+}
+
+export function problemOf(error: unknown): Problem {
+  return error instanceof UserError
+    ? error.problem
+    : { code: 'unexpected', detail: detailOf(error) };
 }

@@ -1,32 +1,57 @@
 import { type, type Type } from 'arktype';
 
 import { isDay } from './day';
-import { InvalidInput, type FieldMessages } from './errors';
+import { InvalidInput } from './errors';
+import type { InputProblem } from './problems/input';
+import type { FieldProblems } from './problems/problem';
 import { characterCount } from './text';
 
 // arktype is large. Only commands and forms import it, which keeps it out of the launch.
 
-/** Trimmed text of at most `limit` characters. `emptyMessage` makes it required. */
-export function boundedText(label: string, limit: number, emptyMessage?: string): Type<string> {
+declare module 'arktype' {
+  interface ArkEnv {
+    meta(): { refusal?: InputProblem };
+  }
+}
+
+/** What a rule hands to arktype's `reject` or `error`. */
+export function refusal(problem: InputProblem): {
+  message: string;
+  meta: { refusal: InputProblem };
+} {
+  return { message: problem.code, meta: { refusal: problem } };
+}
+
+/** Trimmed text within the limit that `tooLong` names. `whenEmpty` makes it required. */
+export function boundedText(
+  tooLong: Extract<InputProblem, { limit: number }>,
+  whenEmpty?: InputProblem,
+): Type<string> {
   return type('string').pipe((raw, ctx) => {
     const text = raw.trim();
-    if (text === '' && emptyMessage !== undefined) return ctx.error({ message: emptyMessage });
-    if (characterCount(text) <= limit) return text;
-    return ctx.error({ message: `${label} can have at most ${limit} characters.` });
+    if (text === '' && whenEmpty) return ctx.error(refusal(whenEmpty));
+    return characterCount(text) <= tooLong.limit ? text : ctx.error(refusal(tooLong));
   }) as unknown as Type<string>;
 }
 
 export const calendarDay = type('string').narrow(
-  (text, ctx) => isDay(text) || ctx.reject({ message: 'That is not a date on the calendar.' }),
+  (text, ctx) => isDay(text) || ctx.reject(refusal({ code: 'not-a-day' })),
 );
 
-/** The first message of each bad field in a validator's result. */
-export function problemsIn(result: unknown): FieldMessages {
-  const fields: Record<string, string> = {};
+/** The first problem of each bad field in a validator's result. */
+export function problemsIn(result: unknown): FieldProblems {
+  const fields: Record<string, InputProblem> = {};
   if (result instanceof type.errors) {
-    for (const error of result) fields[String(error.path[0])] ??= error.message;
+    for (const { path, meta } of result) {
+      fields[String(path[0])] ??= meta?.refusal ?? { code: 'invalid-value' };
+    }
   }
   return fields;
+}
+
+/** What a single value's rule found, if anything. */
+export function problemIn(result: unknown): InputProblem | undefined {
+  return Object.values(problemsIn(result))[0];
 }
 
 /** A validator's output, or `InvalidInput`. */

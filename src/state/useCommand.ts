@@ -2,7 +2,8 @@ import { useRef, useState } from 'react';
 
 import type { Store } from '@/data/store';
 import { LimitError } from '@/domain/billing/limits';
-import { describeFailure, InvalidInput, type FieldMessages } from '@/domain/errors';
+import { InvalidInput, type FieldMessages } from '@/domain/errors';
+import { describeFailure, describeFields } from '@/text/failures';
 import { toast } from '@/ui/toast';
 
 import { requestUnlock } from './unlock';
@@ -40,7 +41,7 @@ export function useCommand(shownFields: readonly string[] = []): Command {
       const isShown =
         error instanceof InvalidInput &&
         Object.keys(error.fields).every((field) => shownFields.includes(field));
-      setFields(isShown ? error.fields : {});
+      setFields(isShown ? describeFields(error.fields) : {});
       if (!isShown) toast(describeFailure(error), { error: true });
       return { ok: false };
     }

@@ -1,5 +1,5 @@
 import type { Store } from '@/data/store';
-import { describeFailure } from '@/domain/errors';
+import { describeFailure } from '@/text/failures';
 import { toast } from '@/ui/toast';
 
 import { useStore } from './useStore';

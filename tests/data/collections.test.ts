@@ -11,6 +11,7 @@ import { readCatalog } from '@/data/items/reads';
 import { LimitError } from '@/domain/billing/limits';
 import { COLLECTION_KINDS } from '@/domain/outfit/collection';
 
+import { failureOf, refusedFields } from '../support/failures';
 import { addItem, testStore } from '../support/testStore';
 
 async function twoItems() {
@@ -30,17 +31,17 @@ test('a collection is created, renamed and deleted without touching its items', 
   await deleteCollection(store, id);
   expect(await all()).toEqual([]);
   expect(await store.read(readCatalog)).toEqual(catalog);
-  await expect(renameCollection(store, id, 'Gone')).rejects.toThrow('deleted');
+  expect(await failureOf(renameCollection(store, id, 'Gone'))).toMatch('deleted');
 });
 
 test('a name is required and limited, and only a packing list may be empty', async () => {
   const { store, all, a } = await twoItems();
   const look = (name: string, itemIds: string[]) =>
     createCollection(store, { kind: 'look', name, itemIds });
-  await expect(look('  ', [a])).rejects.toMatchObject({ fields: { name: 'Type a name.' } });
-  await expect(look('x'.repeat(41), [a])).rejects.toThrow('at most 40');
-  await expect(look('Nothing', [])).rejects.toThrow('at least one');
-  await expect(setCollectionItems(store, await look('One', [a]), [])).rejects.toThrow(
+  expect(await refusedFields(look('  ', [a]))).toEqual({ name: 'Type a name.' });
+  expect(await failureOf(look('x'.repeat(41), [a]))).toMatch('at most 40');
+  expect(await failureOf(look('Nothing', []))).toMatch('at least one');
+  expect(await failureOf(setCollectionItems(store, await look('One', [a]), []))).toMatch(
     'at least one',
   );
   await createCollection(store, { kind: 'packing', name: 'Rome', itemIds: [] });

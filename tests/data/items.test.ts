@@ -7,6 +7,7 @@ import { saveCutOut } from '@/data/recognition/commands';
 import { createTag, deleteTag } from '@/data/tags/commands';
 import type { ItemInput } from '@/domain/item/input';
 
+import { failureOf, refusedFields } from '../support/failures';
 import { itemInput } from '../support/items';
 import { addItem, fakePhoto, testStore, TODAY } from '../support/testStore';
 
@@ -39,11 +40,15 @@ test.each<[Partial<ItemInput>, string, string]>([
   [{ priceCents: 100_000_001 }, 'priceCents', 'between 0 and 1,000,000'],
   [{ purchaseDate: '2026-06-16' }, 'purchaseDate', 'future'],
   [{ purchaseDate: '2026-02-30' }, 'purchaseDate', 'not a date'],
-  [{ earlierWears: 1.5 }, 'earlierWears', 'whole number'],
+  [{ earlierWears: 1.5 }, 'earlierWears', 'Earlier wears must be a whole number from 0 to 99,999.'],
+  [{ notes: 'x'.repeat(1001) }, 'notes', '“Notes” can have at most 1,000 characters.'],
+  [{ moreColors: ['red', 'blue', 'pink'] }, 'moreColors', 'at most 2 choices'],
+  [{ kind: `own:${'x'.repeat(99)}` }, 'kind', 'A kind can have at most'],
+  [{ currency: 'dollars' }, 'currency', 'three-letter code'],
 ])('%j is refused and leaves nothing behind', async (fields, field, message) => {
   const { store, photos } = await testStore();
-  await expect(addItem(store, fields)).rejects.toMatchObject({
-    fields: { [field]: expect.stringContaining(message) },
+  expect(await refusedFields(addItem(store, fields))).toEqual({
+    [field]: expect.stringContaining(message),
   });
   expect(await store.read(readCatalog)).toEqual([]);
   expect(photos.files.size).toBe(0);
@@ -51,7 +56,7 @@ test.each<[Partial<ItemInput>, string, string]>([
 
 test('a photo is required', async () => {
   const { store } = await testStore();
-  await expect(saveItem(store, 'a', itemInput(), null)).rejects.toThrow('Add a photo');
+  expect(await failureOf(saveItem(store, 'a', itemInput(), null))).toMatch('Add a photo');
 });
 
 test('length limits count characters', async () => {
@@ -139,7 +144,7 @@ test('a full disk saves nothing and says so', async () => {
   const fill = async () => {
     for (; saved < 500; saved++) await addItem(store, { name: 'x'.repeat(60) });
   };
-  await expect(fill()).rejects.toThrow('Storage is full');
+  expect(await failureOf(fill())).toMatch('Storage is full');
   expect(await store.read(readCatalog)).toHaveLength(saved);
   expect(photos.files.size).toBe(saved * 2);
 });

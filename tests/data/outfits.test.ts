@@ -13,6 +13,7 @@ import { readOutfits, readOutfitsBefore } from '@/data/outfits/reads';
 import { LimitError } from '@/domain/billing/limits';
 import { addDays, MS_PER_DAY } from '@/domain/day';
 
+import { failureOf, refusedFields } from '../support/failures';
 import { addItem, testStore, TODAY } from '../support/testStore';
 
 const YESTERDAY = addDays(TODAY, -1);
@@ -77,8 +78,8 @@ test('adding to a day joins items and notes, and counts each item once', async (
 test('notes too long to join are refused by name, and the day is unchanged', async () => {
   const { log, outfits, a, b } = await threeItems();
   await log(TODAY, [a], 'ask', 'x'.repeat(150));
-  await expect(log(TODAY, [b], 'add', 'y'.repeat(60))).rejects.toMatchObject({
-    fields: { note: expect.stringContaining('Together') },
+  expect(await refusedFields(log(TODAY, [b], 'add', 'y'.repeat(60)))).toEqual({
+    note: expect.stringContaining('Together'),
   });
   expect(await outfits()).toEqual([outfit(TODAY, [a], 'x'.repeat(150))]);
 });
@@ -87,12 +88,12 @@ test('bad outfits are refused with the cause', async () => {
   const { store, log, outfits, a, b, c } = await threeItems();
   await archiveItems(store, [b], 'sold');
   await deleteItems(store, [c]);
-  await expect(log(TODAY, [])).rejects.toThrow('at least one item');
-  await expect(log(addDays(TODAY, 1), [a])).rejects.toThrow('future');
-  await expect(log('2026-02-30', [a])).rejects.toThrow('not a date');
-  await expect(log(TODAY, [a], 'ask', 'x'.repeat(201))).rejects.toThrow('at most 200');
-  await expect(log(TODAY, [a, b])).rejects.toThrow('B is no longer in your wardrobe');
-  await expect(log(TODAY, [a, c])).rejects.toThrow('deleted');
+  expect(await failureOf(log(TODAY, []))).toMatch('at least one item');
+  expect(await failureOf(log(addDays(TODAY, 1), [a]))).toMatch('future');
+  expect(await failureOf(log('2026-02-30', [a]))).toMatch('not a date');
+  expect(await failureOf(log(TODAY, [a], 'ask', 'x'.repeat(201)))).toMatch('at most 200');
+  expect(await failureOf(log(TODAY, [a, b]))).toMatch('B is no longer in your wardrobe');
+  expect(await failureOf(log(TODAY, [a, c]))).toMatch('deleted');
   expect(await outfits()).toEqual([]);
   await log(TODAY, [a], 'ask', '👗'.repeat(200));
   expect(await outfits()).toHaveLength(1);
@@ -115,7 +116,7 @@ test('an outfit moves with its note and archived items, and asks about a taken d
   await archiveItems(store, [b], 'sold');
   await moveOutfit(store, TODAY, YESTERDAY, 'ask');
   await expect(moveOutfit(store, YESTERDAY, earlier, 'ask')).rejects.toThrow(DayTaken);
-  await expect(moveOutfit(store, YESTERDAY, addDays(TODAY, 1), 'ask')).rejects.toThrow('future');
+  expect(await failureOf(moveOutfit(store, YESTERDAY, addDays(TODAY, 1), 'ask'))).toMatch('future');
   expect(await outfits()).toEqual([outfit(earlier, [c]), outfit(YESTERDAY, [a, b], 'Party')]);
   await moveOutfit(store, YESTERDAY, earlier, 'add');
   expect(await outfits()).toEqual([outfit(earlier, [a, b, c], 'Party')]);
@@ -137,7 +138,7 @@ test('the free plan writes to today and the 29 days before, and loses nothing ol
 test('evening: at 20:25 in New York, the day in London is still in the future', async () => {
   const now = Date.parse('2026-06-16T00:25:00Z');
   const { log, outfits, a } = await threeItems({ now, timeZone: 'America/New_York' });
-  await expect(log('2026-06-16', [a])).rejects.toThrow('future');
+  expect(await failureOf(log('2026-06-16', [a]))).toMatch('future');
   await log('2026-06-15', [a]);
   expect(await outfits()).toEqual([outfit('2026-06-15', [a])]);
 });
@@ -173,7 +174,7 @@ test('undo leaves a day that has changed since', async () => {
   const { store, a, b, log, outfits } = await threeItems();
   const changes = await log(TODAY, [a]);
   await log(TODAY, [b], 'add');
-  await expect(undoDayChanges(store, changes)).rejects.toThrow('has changed since');
+  expect(await failureOf(undoDayChanges(store, changes))).toMatch('has changed since');
   expect(await outfits()).toEqual([outfit(TODAY, [a, b])]);
 });
 

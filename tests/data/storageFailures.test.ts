@@ -16,6 +16,7 @@ import { addDays } from '@/domain/day';
 
 import { exportBytes, restoreBytes } from '../support/backups';
 import { fillEveryTable } from '../support/everyTable';
+import { failureOf } from '../support/failures';
 import { openNodeDatabase } from '../support/nodeDatabase';
 import { storedState } from '../support/storedState';
 import { addItem, fakePhoto, testStore, TODAY } from '../support/testStore';
@@ -61,7 +62,7 @@ test('"Delete all data" says when photos are left, and a second try removes them
   const { store, photos } = await testStore();
   await fillEveryTable(store);
   jest.spyOn(photos, 'remove').mockRejectedValueOnce(new Error('busy'));
-  await expect(deleteAllData(store)).rejects.toThrow('some photos could not be erased');
+  expect(await failureOf(deleteAllData(store))).toMatch('some photos could not be erased');
   expect(photos.files.size).toBe(10);
   await deleteAllData(store);
   expect(photos.files.size).toBe(0);
@@ -110,7 +111,7 @@ test('on a full disk a save says so, writes nothing, and works once there is roo
     await addItem(store);
     return fill();
   };
-  await expect(fill()).rejects.toThrow('Storage is full, so nothing was saved.');
+  expect(await failureOf(fill())).toMatch('Storage is full, so nothing was saved.');
   expect(await storedState(database, photos)).toEqual(before);
 
   await database.exec('PRAGMA max_page_count = 10000');
@@ -178,7 +179,7 @@ describe('a database that cannot be used', () => {
   test('is not inferred from the user’s own words', async () => {
     const { store } = await testStore();
     await createTag(store, 'not a database');
-    await expect(createTag(store, 'not a database')).rejects.toThrow('already have');
+    expect(await failureOf(createTag(store, 'not a database'))).toMatch('already have');
     await expect(createTag(store, 'Wool')).resolves.toEqual(expect.any(String));
   });
 });

@@ -8,6 +8,7 @@ import { readWaiting } from '@/data/waiting/reads';
 import { saveWaiting } from '@/data/waiting/save';
 import { LimitError } from '@/domain/billing/limits';
 
+import { failureOf } from '../support/failures';
 import { readCsv } from '../support/sheets';
 import { addItem, fakePhoto, testStore } from '../support/testStore';
 
@@ -18,13 +19,13 @@ test.each([
 ])('tags: after "%s", "%s" is refused as a duplicate', async (first, second) => {
   const { store } = await testStore();
   await createTag(store, first);
-  await expect(createTag(store, second)).rejects.toThrow(`already have a tag called “${first}”`);
+  expect(await failureOf(createTag(store, second))).toMatch(`already have a tag called “${first}”`);
 });
 
 test('a name is trimmed and has 1 to 24 characters', async () => {
   const { store } = await testStore();
-  await expect(createTag(store, '  ')).rejects.toThrow('Type a name');
-  await expect(createTag(store, 'x'.repeat(25))).rejects.toThrow('at most 24');
+  expect(await failureOf(createTag(store, '  '))).toMatch('Type a name');
+  expect(await failureOf(createTag(store, 'x'.repeat(25)))).toMatch('at most 24');
   await createTag(store, ` ${'🌞'.repeat(24)} `);
   expect(await store.read(readTags)).toMatchObject([{ name: '🌞'.repeat(24) }]);
 });
@@ -34,7 +35,7 @@ test('a tag can change case but not take another tag’s name', async () => {
   const work = await createTag(store, 'work');
   await createTag(store, 'gym');
   await renameTag(store, work, 'Work');
-  await expect(renameTag(store, work, 'GYM')).rejects.toThrow('already have');
+  expect(await failureOf(renameTag(store, work, 'GYM'))).toMatch('already have');
   expect(await store.read(readTags)).toMatchObject([{ name: 'gym' }, { name: 'Work' }]);
 });
 
@@ -53,7 +54,7 @@ test('a typed name finds its tag, also at the limit, and otherwise makes one', a
   expect(ids[5]).toBe(ids[0]);
   expect(await store.read(readTags)).toHaveLength(5);
   await expect(findOrCreateTag(store, 'f')).rejects.toThrow(LimitError);
-  await expect(findOrCreateTag(store, 'x'.repeat(25))).rejects.toThrow('at most 24');
+  expect(await failureOf(findOrCreateTag(store, 'x'.repeat(25)))).toMatch('at most 24');
 });
 
 describe('while garments wait', () => {

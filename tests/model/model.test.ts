@@ -239,7 +239,10 @@ async function summaryOf({ database, photos }: App): Promise<ReturnType<typeof n
   };
 }
 
-async function outcome(run: () => unknown, refusal: new () => Error): Promise<string> {
+async function outcome(
+  run: () => unknown,
+  refusal: new (problem: never) => Error,
+): Promise<string> {
   try {
     await run();
     return 'done';

@@ -3,6 +3,7 @@ import { createIntake, IDLE_INTAKE } from '@/data/waiting/intake';
 import { readWaiting } from '@/data/waiting/reads';
 import { intakeStorage } from '@/data/waiting/unread';
 import { UserError } from '@/domain/errors';
+import { describeProblem } from '@/text/failures';
 
 import { fakePhoto, testStore } from '../support/testStore';
 
@@ -17,7 +18,7 @@ async function setUp(count: number) {
       seen.mostHeld = Math.max(seen.mostHeld, ++seen.read - seen.released);
       // Later files often finish first.
       for (let turns = 3 - (at % 3); turns > 0; turns--) await turn();
-      if (at === 1) throw new UserError('“1.jpg” is not a photo.');
+      if (at === 1) throw new UserError({ code: 'photo-changed' });
       return fakePhoto();
     },
     release: async () => void seen.released++,
@@ -36,7 +37,7 @@ test('files arrive in order, a few at a time, and an unreadable one is named and
   await done;
   await turn();
   expect(await waiting()).toEqual(files.map(({ name }) => name).filter((name) => name !== '1.jpg'));
-  expect(seen.state).toEqual({ ...IDLE_INTAKE, failures: ['“1.jpg” is not a photo.'] });
+  expect(seen.state).toEqual({ ...IDLE_INTAKE, failures: [{ code: 'photo-changed' }] });
   expect(seen.released).toBe(100);
   expect(seen.mostHeld).toBeLessThan(20);
 });
@@ -61,7 +62,9 @@ test('full storage stops the queue and says where', async () => {
   photos.write = () => Promise.reject(new Error('ENOSPC'));
   await intake.add(files.slice(2));
   expect(seen.state.pending).toEqual([]);
-  expect(seen.state.failures).toEqual([expect.stringMatching(/stopped at “2.jpg”.*full/)]);
+  expect(seen.state.failures.map(describeProblem)).toEqual([
+    expect.stringMatching(/stopped at “2.jpg”.*full/),
+  ]);
   expect(await waiting()).toEqual([]);
 });
 

@@ -12,7 +12,7 @@ function writeCollections<T>(store: Store, work: (tx: Transaction) => Promise<T>
 
 async function requireCollection(tx: Transaction, id: string): Promise<CollectionKind> {
   const kind = await scalar<CollectionKind>(tx, 'SELECT kind FROM collections WHERE id = ?', [id]);
-  if (kind === undefined) throw new UserError('That has been deleted.');
+  if (kind === undefined) throw new UserError({ code: 'collection-deleted' });
   return kind;
 }
 
@@ -31,7 +31,7 @@ async function putMembers(tx: Transaction, id: string, itemIds: readonly string[
   );
   const hasItems = await scalar(tx, 'SELECT 1 FROM collection_items WHERE collection_id = ?', [id]);
   if (!hasItems && kind !== 'packing') {
-    throw new InvalidInput({ itemIds: 'Pick at least one item that is in your wardrobe.' });
+    throw new InvalidInput({ itemIds: { code: 'active-items-required' } });
   }
 }
 

@@ -11,8 +11,6 @@ import { fieldColumns } from './columns';
 import { readFingerprint } from './photos';
 import { readItem } from './reads';
 
-export const PHOTO_REQUIRED = 'Add a photo of the item.';
-
 /** An item to insert whose photo is stored or staged. */
 export interface NewItem {
   id: string;
@@ -74,7 +72,7 @@ export function saveItem(
     async (tx) => {
       const before = await readItem(tx, id);
       if (before === null) {
-        if (photo === null) throw new InvalidInput({ photo: PHOTO_REQUIRED });
+        if (photo === null) throw new InvalidInput({ photo: { code: 'photo-required' } });
         return insertItems(tx, [{ id, input, photoId, photoFingerprint: photo.fingerprint }]);
       }
       const fields = checkItem(input, latestPurchaseDay(before, tx.today.day));
@@ -107,7 +105,7 @@ export async function changeItems(
   columns: Row,
 ): Promise<void> {
   const changed = await updateRows(tx, 'items', ids, { ...columns, updated_at: tx.now });
-  if (changed === 0 && ids.length > 0) throw new UserError('That item has been deleted.');
+  if (changed === 0 && ids.length > 0) throw new UserError({ code: 'item-deleted' });
 }
 
 export function setFavorite(

@@ -1,6 +1,6 @@
 import { isDay, type Day } from '@/domain/day';
 import { InvalidInput, UserError } from '@/domain/errors';
-import { isActive, itemName } from '@/domain/item/item';
+import { isActive } from '@/domain/item/item';
 import { checkOutfit } from '@/domain/outfit/input';
 import { NOTE_LENGTH, type Outfit } from '@/domain/outfit/outfit';
 import { characterCount } from '@/domain/text';
@@ -22,16 +22,14 @@ export type WhenTaken = 'ask' | 'replace' | 'add';
 
 export class DayTaken extends UserError {
   constructor(readonly outfit: Outfit) {
-    super('That day already has an outfit.');
+    super({ code: 'day-taken' });
   }
 }
 
 function joinedNotes(first: string, second: string): string {
   const note = [...new Set([first, second])].filter((text) => text !== '').join(' · ');
   if (characterCount(note) <= NOTE_LENGTH) return note;
-  throw new InvalidInput({
-    note: `Together the two notes are over ${NOTE_LENGTH} characters. Shorten one first.`,
-  });
+  throw new InvalidInput({ note: { code: 'joined-notes-too-long', limit: NOTE_LENGTH } });
 }
 
 /** A made-up note gives way to one that the user wrote. */
@@ -57,11 +55,9 @@ function entryFor({ note, itemIds }: Outfit, edited: DayEntry | null): DayEntry 
 /** Archived items may stay in the outfit that has them, or move with it, but join no other. */
 async function requireWearable(tx: Transaction, ids: string[], worn: string[]): Promise<void> {
   const items = await readItems(tx, ids);
-  if (items.length < ids.length) throw new UserError('One of those items has been deleted.');
+  if (items.length < ids.length) throw new UserError({ code: 'one-item-deleted' });
   const archived = items.find((item) => !isActive(item) && !worn.includes(item.id));
-  if (archived) {
-    throw new InvalidInput({ itemIds: `${itemName(archived)} is no longer in your wardrobe.` });
-  }
+  if (archived) throw new InvalidInput({ itemIds: { code: 'item-archived', item: archived } });
 }
 
 async function putEntry(
@@ -74,7 +70,7 @@ async function putEntry(
   const before = await readDayEntry(tx, date);
   // An outfit already there lies in the future only through travel, and stays editable.
   if (before === null && date > tx.today.day) {
-    throw new InvalidInput({ date: 'An outfit cannot be logged for a future day.' });
+    throw new InvalidInput({ date: { code: 'outfit-in-future' } });
   }
   requireOpenDay(tx, date);
   const worn = Object.keys(before?.wears ?? {});
@@ -127,9 +123,9 @@ export function moveOutfit(
   whenTaken: WhenTaken,
 ): Promise<DayChange[]> {
   return store.write(async (tx) => {
-    if (!isDay(to)) throw new InvalidInput({ date: 'That is not a date on the calendar.' });
+    if (!isDay(to)) throw new InvalidInput({ date: { code: 'not-a-day' } });
     const entry = await readDayEntry(tx, from);
-    if (entry === null) throw new UserError('That outfit has been deleted.');
+    if (entry === null) throw new UserError({ code: 'outfit-deleted' });
     if (from === to) return [];
     const left = await dropEntry(tx, from);
     return [left, await putEntry(tx, to, entry, whenTaken, Object.keys(entry.wears))];
@@ -145,7 +141,7 @@ export function undoDayChanges(store: Store, changes: readonly DayChange[]): Pro
   return store.write(async (tx) => {
     for (const { date, before, after } of changes) {
       if (!isSameEntry(await readDayEntry(tx, date), await withoutDeleted(tx, after))) {
-        throw new UserError('That day has changed since, so it was left as it is.');
+        throw new UserError({ code: 'day-changed' });
       }
       await writeDayEntry(tx, date, await withoutDeleted(tx, before));
     }

@@ -17,7 +17,7 @@ async function nameColumns(
     'SELECT name FROM tags WHERE folded_name = ? AND id <> ?',
     [foldCase(name), id],
   );
-  if (twin) throw new InvalidInput({ name: `You already have a tag called “${twin.name}”.` });
+  if (twin) throw new InvalidInput({ name: { code: 'tag-taken', name: twin.name } });
   return { name, folded_name: foldCase(name) };
 }
 

@@ -1,5 +1,6 @@
-import { describeFailure } from '@/domain/errors';
+import { problemOf } from '@/domain/errors';
 import type { PreparedPhoto } from '@/domain/photo/photo';
+import type { Problem } from '@/domain/problems/problem';
 
 import type { PickedPhoto } from '../ports/photoPicker';
 import type { IncomingPhoto } from './arrivals';
@@ -20,8 +21,8 @@ export interface IntakeState {
   pending: readonly PendingPhoto[];
   /** How many were picked since the queue was last empty. */
   total: number;
-  /** One message for each file that was skipped. */
-  failures: readonly string[];
+  /** One for each file that was skipped. */
+  failures: readonly Problem[];
   /** Names of the files that were still unread when the app last closed. */
   missed: readonly string[];
 }
@@ -50,13 +51,13 @@ export interface Intake {
 interface Job extends PendingPhoto {
   picked: PickedPhoto;
   reading?: Promise<void>;
-  result?: { photo: PreparedPhoto } | { failure: string };
+  result?: { photo: PreparedPhoto } | { failure: Problem };
 }
 
 function read(job: Job): Promise<void> {
   return (job.reading ??= job.picked.prepare().then(
     (photo) => void (job.result = { photo }),
-    (error) => void (job.result = { failure: describeFailure(error) }),
+    (error) => void (job.result = { failure: problemOf(error) }),
   ));
 }
 
@@ -137,8 +138,8 @@ export function createIntake(
       await (photos.length > 0 ? storage.save(photos, unreadNames()) : noteUnread());
     } catch (error) {
       // Storage that refused these would refuse the rest.
-      const stop = `Adding stopped at “${photos[0]?.fileName}”. ${describeFailure(error)}`;
-      failures = [...failures, stop];
+      const fileName = photos[0]?.fileName ?? '';
+      failures = [...failures, { code: 'adding-stopped', fileName, reason: problemOf(error) }];
       cancel();
     }
     saving.splice(0).forEach(release);

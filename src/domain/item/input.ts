@@ -1,10 +1,12 @@
 import { type, type Type } from 'arktype';
 
 import type { Day } from '../day';
-import { InvalidInput, type FieldMessages } from '../errors';
+import { InvalidInput } from '../errors';
 import { MAX_PRICE_CENTS } from '../money/price';
+import type { InputProblem } from '../problems/input';
+import type { FieldProblems } from '../problems/problem';
 import { characterCount } from '../text';
-import { accepted, boundedText, calendarDay, problemsIn } from '../validate';
+import { accepted, boundedText, calendarDay, problemsIn, refusal } from '../validate';
 import { CATEGORIES, type Category } from './choices';
 import {
   blankFields,
@@ -20,41 +22,46 @@ import { categoryOfKind, isBuiltInKind, kindWithin, OWN_KIND_LENGTH } from './ki
 /** An item's fields before they are checked. */
 export type ItemInput = Omit<ItemFields, 'category'> & { category: Category | null };
 
-const wholeNumberUpTo = (most: number, message: string) =>
+const wholeNumberUpTo = (most: number, problem: InputProblem) =>
   type('number').narrow(
     (value, ctx) =>
-      (Number.isInteger(value) && value >= 0 && value <= most) || ctx.reject({ message }),
+      (Number.isInteger(value) && value >= 0 && value <= most) || ctx.reject(refusal(problem)),
   );
 
 const kindRule = type('string').narrow((kind, ctx) => {
   const [, ownName] = /^own:(\S.*)$/.exec(kind) ?? [];
   return (
     (ownName === undefined ? isBuiltInKind(kind) : characterCount(ownName) <= OWN_KIND_LENGTH) ||
-    ctx.reject({ message: `A kind can have at most ${OWN_KIND_LENGTH} characters.` })
+    ctx.reject(refusal({ code: 'kind-too-long', limit: OWN_KIND_LENGTH }))
   );
 });
 
-function ruleFor(spec: FieldSpec, name: FieldName): type.Any {
+function ruleFor(spec: FieldSpec, field: FieldName): type.Any {
   switch (spec.type) {
     case 'text':
-      return boundedText(`A ${name}`, spec.limit);
+      return boundedText({ code: 'field-too-long', field, limit: spec.limit });
     case 'choice':
       return type.enumerated(...spec.options, null);
     case 'choices':
       return type
         .enumerated(...spec.options)
         .array()
-        .atMostLength(spec.most);
+        .narrow(
+          (chosen, ctx) =>
+            chosen.length <= spec.most ||
+            ctx.reject(refusal({ code: 'too-many-choices', field, most: spec.most })),
+        );
     case 'count':
-      return wholeNumberUpTo(spec.most, 'Earlier wears must be a whole number from 0 to 99,999.');
+      return wholeNumberUpTo(spec.most, { code: 'count-out-of-range', field, most: spec.most });
     case 'kind':
       return kindRule.or('null');
     case 'price':
-      return wholeNumberUpTo(MAX_PRICE_CENTS, 'A price must be between 0 and 1,000,000.').or(
-        'null',
-      );
+      return wholeNumberUpTo(MAX_PRICE_CENTS, {
+        code: 'price-out-of-range',
+        mostCents: MAX_PRICE_CENTS,
+      }).or('null');
     case 'currency':
-      return type(/^[A-Z]{3}$/).configure({ message: 'A currency is a three-letter code.' });
+      return type(/^[A-Z]{3}$/).configure({ refusal: { code: 'not-a-currency' } });
     case 'day':
       return calendarDay.or('null');
     case 'flag':
@@ -65,7 +72,7 @@ function ruleFor(spec: FieldSpec, name: FieldName): type.Any {
 /** Each field's own rule, for forms, spreadsheets and backups alike. */
 export const itemRules = {
   ...(mapFields(ruleFor) as { [Name in FieldName]: Type<GarmentFields[Name]> }),
-  category: type.enumerated(...CATEGORIES).configure({ message: 'Choose a category.' }),
+  category: type.enumerated(...CATEGORIES).configure({ refusal: { code: 'category-required' } }),
   tagIds: type('string[]'),
 };
 
@@ -76,16 +83,16 @@ export function latestPurchaseDay(stored: ItemFields | undefined, today: Day): D
   return stored?.purchaseDate && stored.purchaseDate > today ? stored.purchaseDate : today;
 }
 
-function problemsWith(input: ItemInput, result: unknown, latestDay: Day): FieldMessages {
+function problemsWith(input: ItemInput, result: unknown, latestDay: Day): FieldProblems {
   const inFuture = input.purchaseDate !== null && input.purchaseDate > latestDay;
   return {
-    ...(inFuture && { purchaseDate: 'A purchase date cannot be in the future.' }),
+    ...(inFuture && { purchaseDate: { code: 'purchase-in-future' } }),
     ...problemsIn(result),
   };
 }
 
 /** What is wrong with each bad field. `latestDay` is the last allowed purchase date. */
-export function itemProblems(input: ItemInput, latestDay: Day): FieldMessages {
+export function itemProblems(input: ItemInput, latestDay: Day): FieldProblems {
   return problemsWith(input, itemFields(input), latestDay);
 }
 

@@ -1,15 +1,15 @@
 import { type } from 'arktype';
 
-import { accepted, boundedText, calendarDay } from '../validate';
+import { accepted, boundedText, calendarDay, refusal } from '../validate';
 import { NOTE_LENGTH, type Outfit } from './outfit';
 
-export const noteRule = boundedText('A note', NOTE_LENGTH);
+export const noteRule = boundedText({ code: 'note-too-long', limit: NOTE_LENGTH });
 
 const outfit = type({
   date: calendarDay,
   note: noteRule,
   itemIds: type('string[]').narrow(
-    (ids, ctx) => ids.length > 0 || ctx.reject({ message: 'Pick at least one item.' }),
+    (ids, ctx) => ids.length > 0 || ctx.reject(refusal({ code: 'items-required' })),
   ),
 });
 

@@ -8,7 +8,7 @@ import { tagNameRule } from '../item/tagInput';
 import { currencyOfMark } from '../money/currency';
 import { plainDigits } from '../money/digits';
 import { foldForSearch } from '../text';
-import { problemsIn } from '../validate';
+import { problemIn } from '../validate';
 import { FILE_NAME_LENGTH, type Arrival } from '../waiting/entry';
 import { LONGEST_CELL, LONGEST_VALUE, splitList } from './csv';
 import { parseDay, type DateOrder } from './dates';
@@ -43,8 +43,16 @@ const REASON_WORDS: Readonly<Record<ArchiveReason, RegExp>> = {
   discarded: /^(?:discarded|trashed|thrown (?:away|out)|worn out)$/,
 };
 
+function wording(result: unknown): string | undefined {
+  const problem = problemIn(result);
+  if (problem === undefined) return undefined;
+  return 'limit' in problem
+    ? `It can have at most ${problem.limit} characters.`
+    : 'Not from 0 to 1,000,000.';
+}
+
 function ruleBroken(rule: Type<unknown>, value: unknown): string | undefined {
-  return rule.allows(value) ? undefined : Object.values(problemsIn(rule(value)))[0];
+  return rule.allows(value) ? undefined : wording(rule(value));
 }
 
 function checked<Key extends keyof Arrival & keyof typeof itemRules>(
@@ -59,7 +67,7 @@ function checked<Key extends keyof Arrival & keyof typeof itemRules>(
 function textReader(key: FieldsLike<{ type: 'text' }>): CellReader {
   return (cell) => {
     const text = cell.replace(/\s+/g, (gap) => (/[\n\t\u00a0]/.test(gap) ? ' ' : gap));
-    const [problem] = Object.values(problemsIn(itemRules[key](text)));
+    const problem = wording(itemRules[key](text));
     if (problem === undefined) return { values: { [key]: text } };
     // The start of a name still names the garment. The start of a size is another size.
     if (key === 'size') return { problem };
@@ -111,7 +119,7 @@ const READERS: Readonly<Record<SheetField, CellReader>> = {
   },
   tags: (cell) => {
     const names = splitList(cell);
-    const problems = names.map((name) => Object.values(problemsIn(tagNameRule(name)))[0]);
+    const problems = names.map((name) => wording(tagNameRule(name)));
     return {
       values: { tagNames: names.filter((_, index) => problems[index] === undefined) },
       problem: problems.find((problem) => problem !== undefined),

@@ -6,7 +6,6 @@ import { useWindowDimensions } from 'react-native';
 
 import { changeWaiting, removeWaiting } from '@/data/waiting/commands';
 import type { PendingPhoto } from '@/data/waiting/intake';
-import { describeFailure } from '@/domain/errors';
 import { countOf } from '@/domain/text';
 import { toggled } from '@/domain/toggle';
 import { lacking, wantsGuess, type WaitingItem } from '@/domain/waiting/entry';
@@ -17,6 +16,7 @@ import { useToday } from '@/state/today';
 import { useCommand } from '@/state/useCommand';
 import { useStore } from '@/state/useStore';
 import { useTags } from '@/state/wardrobe';
+import { describeFailure } from '@/text/failures';
 import { Button } from '@/ui/Button';
 import { ask } from '@/ui/dialog/ask';
 import { EmptyState } from '@/ui/EmptyState';

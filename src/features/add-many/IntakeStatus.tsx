@@ -4,6 +4,7 @@ import { useState, type ReactElement } from 'react';
 import type { IntakeState } from '@/data/waiting/intake';
 import { countOf } from '@/domain/text';
 import { useStore } from '@/state/useStore';
+import { describeProblem } from '@/text/failures';
 import { Button, IconButton } from '@/ui/Button';
 import { Column, Row } from '@/ui/layout';
 import { Notice } from '@/ui/Notice';
@@ -35,7 +36,7 @@ export function IntakeFailures({ failures }: Pick<IntakeState, 'failures'>): Rea
   if (failures.length === 0) return null;
   const heading = failures.length > 1 ? [`${countOf(failures.length, 'file')} were skipped.`] : [];
   return (
-    <Notice error message={[...heading, ...failures].join('\n')}>
+    <Notice error message={[...heading, ...failures.map(describeProblem)].join('\n')}>
       <IconButton
         label="Dismiss"
         icon={X}

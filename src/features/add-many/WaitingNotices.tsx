@@ -4,6 +4,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { pickNamedPhotos } from '@/device/photo/namedPhotos';
+import type { Problem } from '@/domain/problems/problem';
 import { countOf } from '@/domain/text';
 import type { WaitingItem } from '@/domain/waiting/entry';
 import { CopyingStatus } from '@/parts/photo/CopyingStatus';
@@ -18,7 +19,7 @@ import { takeIn } from './photoIntake';
 
 interface WaitingNoticesProps {
   entries: readonly WaitingItem[];
-  failures: readonly string[];
+  failures: readonly Problem[];
   onStartLoop: () => void;
   onSelect: (entries: readonly WaitingItem[]) => void;
   /** Goes above the notices. */

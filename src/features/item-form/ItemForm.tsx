@@ -2,7 +2,7 @@ import { useIsFocused } from 'expo-router';
 import { produce } from 'immer';
 import { useEffect, useState, type ReactElement } from 'react';
 
-import { PHOTO_REQUIRED, saveItem } from '@/data/items/commands';
+import { saveItem } from '@/data/items/commands';
 import { readStoredPhoto } from '@/data/items/photos';
 import type { Item } from '@/domain/item/item';
 import { CategoryField, ColorField } from '@/parts/fields/choices';
@@ -14,6 +14,7 @@ import { usePhotoChoice } from '@/parts/photo/usePhotoChoice';
 import { useCommand } from '@/state/useCommand';
 import { useLeaveGuard } from '@/state/useLeaveGuard';
 import { useStore } from '@/state/useStore';
+import { describeProblem } from '@/text/failures';
 import { Button } from '@/ui/Button';
 import { haptics } from '@/ui/haptics';
 import { Row } from '@/ui/layout';
@@ -60,7 +61,8 @@ export function ItemForm({ edited, copied, draft, ...props }: ItemFormProps): Re
     setValues((before) => produce(before, (next) => void recipe(next)));
   const check = (shown: FormValues, hasPhoto: boolean) => {
     const { input, problems } = readValues(shown, context);
-    return { input, problems: hasPhoto ? problems : { photo: PHOTO_REQUIRED, ...problems } };
+    const photo = describeProblem({ code: 'photo-required' });
+    return { input, problems: hasPhoto ? problems : { photo, ...problems } };
   };
   const hasPhoto = choice.photo !== null || choice.isPreparing || storedId !== undefined;
   const problems = hasTried ? check(guesses.values, hasPhoto).problems : {};

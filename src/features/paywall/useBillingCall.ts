@@ -1,8 +1,8 @@
 import { useCallback, useRef, useState } from 'react';
 
 import type { EntitlementService } from '@/data/ports/entitlementService';
-import { describeFailure } from '@/domain/errors';
 import { entitlementService } from '@/state/entitlement';
+import { describeFailure } from '@/text/failures';
 
 const SLOW_AFTER_MS = 10_000;
 

@@ -2,9 +2,9 @@ import { router } from 'expo-router';
 import Unplug from 'lucide-react-native/icons/unplug';
 import { useEffect, type ReactElement } from 'react';
 
-import { describeFailure } from '@/domain/errors';
 import { queryClient } from '@/state/queryClient';
 import { session, type Session } from '@/state/session';
+import { describeFailure } from '@/text/failures';
 import { Button } from '@/ui/Button';
 import { EmptyState } from '@/ui/EmptyState';
 import { Notice } from '@/ui/Notice';

@@ -1,8 +1,8 @@
 import { useState } from 'react';
 
 import { pickFile } from '@/device/files/files';
-import { describeFailure } from '@/domain/errors';
 import { checkSheetSize, readTable, type Table } from '@/domain/spreadsheet/table';
+import { describeFailure } from '@/text/failures';
 import { createSignal } from '@/ui/signal';
 
 export interface ChosenSheet {

@@ -1,7 +1,7 @@
 import { AccessibilityInfo } from 'react-native';
 
 import { Cancelled, type Job } from '@/data/backup/job';
-import { describeFailure } from '@/domain/errors';
+import { describeFailure } from '@/text/failures';
 import { createSignal, type Signal } from '@/ui/signal';
 
 /** An outcome that only the user can settle. */

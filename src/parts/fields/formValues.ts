@@ -4,6 +4,7 @@ import { blankFields, fieldsOf } from '@/domain/item/fields';
 import { itemProblems, type ItemInput } from '@/domain/item/input';
 import { plainDigits } from '@/domain/money/digits';
 import { LONGEST_PRICE, parsePrice, priceText, type Price } from '@/domain/money/price';
+import { describeFields } from '@/text/failures';
 
 import { UNFINISHED_DATE } from './dateFieldProps';
 import { newTagProblem, type TagChoice } from './tagChoice';
@@ -75,7 +76,7 @@ export function readValues(
   return {
     input,
     problems: {
-      ...itemProblems(input, context.latestDay),
+      ...describeFields(itemProblems(input, context.latestDay)),
       ...(price === null &&
         typedPrice.trim() !== '' && {
           priceCents: notAPrice(typedPrice.trim(), context.decimalSeparator),

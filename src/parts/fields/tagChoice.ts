@@ -1,7 +1,8 @@
 import type { Store } from '@/data/store';
 import { findOrCreateTag } from '@/data/tags/commands';
 import { tagNameRule } from '@/domain/item/tagInput';
-import { problemsIn } from '@/domain/validate';
+import { problemIn } from '@/domain/validate';
+import { describeProblem } from '@/text/failures';
 
 /** The tags that a form has chosen. A name that is typed counts without "Add tag". */
 export interface TagChoice {
@@ -10,7 +11,8 @@ export interface TagChoice {
 }
 
 export function newTagProblem(newTag: string): string | undefined {
-  return newTag.trim() === '' ? undefined : Object.values(problemsIn(tagNameRule(newTag)))[0];
+  const problem = newTag.trim() === '' ? undefined : problemIn(tagNameRule(newTag));
+  return problem && describeProblem(problem);
 }
 
 /** The tags to save, with the typed one found or made. Run it as a command: it can meet a limit. */

@@ -4,10 +4,10 @@ import { useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { editPhoto } from '@/device/photo/imaging';
-import { describeFailure } from '@/domain/errors';
 import { isNoEdit, NO_EDIT, turnClockwise } from '@/domain/photo/edit';
 import type { PhotoEdit, PreparedPhoto } from '@/domain/photo/photo';
 import { fitInside, turnedSize, type Size } from '@/domain/photo/size';
+import { describeFailure } from '@/text/failures';
 import { Button } from '@/ui/Button';
 import { Row } from '@/ui/layout';
 import { Notice } from '@/ui/Notice';

@@ -6,7 +6,7 @@ import { Platform } from 'react-native';
 
 import type { Errand, PhotoSource, PickedPhoto } from '@/data/ports/photoPicker';
 import { pickPhotos } from '@/device/photo/picker';
-import { describeFailure } from '@/domain/errors';
+import { describeFailure } from '@/text/failures';
 import { Button } from '@/ui/Button';
 import { Column, Row } from '@/ui/layout';
 import { Notice } from '@/ui/Notice';

@@ -1,8 +1,8 @@
 import { useRef, useState } from 'react';
 
 import type { PickedPhoto } from '@/data/ports/photoPicker';
-import { describeFailure } from '@/domain/errors';
 import type { PreparedPhoto } from '@/domain/photo/photo';
+import { describeFailure } from '@/text/failures';
 
 export interface PhotoChoice {
   /** The new photo, not yet stored. */

@@ -1,0 +1,18 @@
+import type { InputProblem } from './input';
+import type { RecordProblem } from './record';
+import type { SpreadsheetProblem } from './spreadsheet';
+
+/** Problems that wrap another, or have no area. */
+export type GeneralProblem =
+  | { code: 'unexpected'; detail: string }
+  | { code: 'invalid-input'; fields: FieldProblems }
+  | { code: 'adding-stopped'; fileName: string; reason: Problem }
+  | { code: 'worded'; text: string };
+
+/**
+ * What went wrong, as a code and plain values, so that it can cross to a worker and be worded in
+ * any language. Each area has its texts in the file of the same name in `text/problems`.
+ */
+export type Problem = GeneralProblem | InputProblem | RecordProblem | SpreadsheetProblem;
+
+export type FieldProblems = Readonly<Record<string, InputProblem>>;

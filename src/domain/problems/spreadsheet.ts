@@ -1,0 +1,2 @@
+/** Why a spreadsheet cannot be read. */
+export type SpreadsheetProblem = never;

@@ -1,8 +1,10 @@
+import { t } from '@lingui/core/macro';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, TextInput } from 'react-native';
 
 import { priceText } from '@/domain/money/price';
+import { fieldLabel } from '@/text/fields';
 import { FieldFrame, useFieldStyles } from '@/ui/Field';
 import { Icon } from '@/ui/Icon';
 import { Row } from '@/ui/layout';
@@ -10,45 +12,44 @@ import { Text } from '@/ui/Text';
 import { space } from '@/ui/theme';
 import { Touchable } from '@/ui/Touchable';
 
+import type { ControlProps, KeyboardProps } from './controlProps';
 import { CurrencyPicker } from './CurrencyPicker';
-import { readPrice, type FormContext, type FormValues } from './formValues';
-
-type TypedPrice = Pick<FormValues, 'price' | 'currency'>;
-
-interface PriceFieldProps {
-  value: TypedPrice;
-  context: FormContext;
-  error?: string;
-  onChange: (changes: Partial<TypedPrice>) => void;
-}
+import { readPrice } from './formValues';
 
 /** An amount beside the currency that it will be saved in. */
-export function PriceField({ value, context, error, onChange }: PriceFieldProps): ReactElement {
+export function PriceField({
+  values,
+  context,
+  change,
+  error,
+  keyboard,
+}: ControlProps & { keyboard: KeyboardProps }): ReactElement {
   const fieldStyles = useFieldStyles();
   const [isChoosing, setChoosing] = useState(false);
-  const price = readPrice(value, context);
-  const currency = price?.currency ?? value.currency;
+  const price = readPrice(values, context);
+  const currency = price?.currency ?? values.currency;
 
   const choose = (code: string): void => {
     // A typed sign would overrule the choice, so it goes.
     const bare = price?.currency && { price: priceText(price.cents, context.decimalSeparator) };
-    onChange({ currency: code, ...bare });
+    change((draft) => Object.assign(draft, { currency: code, ...bare }));
     setChoosing(false);
   };
   return (
-    <FieldFrame label="Price" hint="For the cost per wear." error={error}>
+    <FieldFrame label={fieldLabel('priceCents')} hint={t`For the cost per wear.`} error={error}>
       <Row gap="sm">
         <TextInput
-          aria-label="Price"
+          aria-label={fieldLabel('priceCents')}
           aria-invalid={error !== undefined}
           autoComplete="off"
           inputMode="decimal"
-          value={value.price}
-          onChangeText={(typed) => onChange({ price: typed })}
+          value={values.price}
+          onChangeText={(typed) => change((draft) => (draft.price = typed))}
+          {...keyboard}
           style={[fieldStyles.input, styles.amount, error !== undefined && fieldStyles.invalid]}
         />
         <Touchable
-          label={`Currency, ${currency}`}
+          label={t`Currency, ${currency}`}
           style={[fieldStyles.input, styles.currency]}
           onPress={() => setChoosing(true)}
         >

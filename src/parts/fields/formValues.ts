@@ -1,19 +1,37 @@
+import { t } from '@lingui/core/macro';
+
+import type { OwnKinds } from '@/data/items/ownKinds';
 import type { Day } from '@/domain/day';
-import type { FieldMessages } from '@/domain/errors';
-import { blankFields, fieldsOf } from '@/domain/item/fields';
+import {
+  blankFields,
+  changedFields,
+  FIELD_NAMES,
+  FIELDS,
+  fieldsOf,
+  type FieldName,
+  type FieldsLike,
+  type GarmentFields,
+} from '@/domain/item/fields';
 import { itemProblems, type ItemInput } from '@/domain/item/input';
 import { plainDigits } from '@/domain/money/digits';
 import { LONGEST_PRICE, parsePrice, priceText, type Price } from '@/domain/money/price';
 import { describeFields } from '@/text/failures';
 
 import { UNFINISHED_DATE } from './dateFieldProps';
+import { chosenKind } from './kindChoice';
 import { newTagProblem, type TagChoice } from './tagChoice';
 
+type CountName = FieldsLike<{ type: 'count' }>;
+
 /** The form as typed: its numbers are still text. */
-export interface FormValues extends Omit<ItemInput, 'priceCents' | 'earlierWears'>, TagChoice {
+export interface FormValues
+  extends Omit<GarmentFields, 'priceCents' | CountName>, Record<CountName, string>, TagChoice {
   price: string;
-  earlierWears: string;
+  newKind: string;
 }
+
+/** A message for each bad field. */
+export type FormProblems = Partial<Record<FieldName | 'newTag' | 'photo', string>>;
 
 /** What the form is read with. */
 export interface FormContext {
@@ -22,21 +40,33 @@ export interface FormContext {
   ownCurrency: string;
   /** The last allowed purchase date. */
   latestDay: Day;
+  ownKinds: OwnKinds;
+}
+
+const COUNT_NAMES = FIELD_NAMES.filter((name) => FIELDS[name].type === 'count') as CountName[];
+
+function mapCounts<T>(make: (name: CountName) => T): Record<CountName, T> {
+  return Object.fromEntries(COUNT_NAMES.map((name) => [name, make(name)])) as Record<CountName, T>;
 }
 
 export function blankValues(currency: string): FormValues {
-  return valuesOf({ ...blankFields(currency), tagIds: [] }, currency, '.');
+  return valuesOf(blankFields(currency), currency, '.');
 }
 
-/** An item keeps the currency it was priced in. One without a price takes `currency`. */
-export function valuesOf(item: ItemInput, currency: string, decimalSeparator: string): FormValues {
-  const { priceCents, earlierWears, ...plain } = fieldsOf(item);
+/** A garment keeps the currency it was priced in. One without a price takes `currency`. */
+export function valuesOf(
+  garment: GarmentFields & { tagIds?: string[] },
+  currency: string,
+  decimalSeparator: string,
+): FormValues {
+  const { priceCents, ...plain } = fieldsOf(garment);
   return {
     ...plain,
+    ...mapCounts((name) => (garment[name] === 0 ? '' : String(garment[name]))),
     price: priceCents === null ? '' : priceText(priceCents, decimalSeparator),
-    currency: priceCents === null ? currency : item.currency,
-    earlierWears: earlierWears === 0 ? '' : String(earlierWears),
-    tagIds: item.tagIds,
+    currency: priceCents === null ? currency : garment.currency,
+    newKind: '',
+    tagIds: garment.tagIds ?? [],
     newTag: '',
   };
 }
@@ -50,9 +80,16 @@ export function readPrice(
 }
 
 function notAPrice(typed: string, decimalSeparator: string): string {
-  const quoted = typed.length > LONGEST_PRICE ? 'That' : `“${typed}”`;
   const example = priceText(2450, decimalSeparator);
-  return `${quoted} is not a price. Type an amount from 0 to 1,000,000, such as ${example}.`;
+  return typed.length > LONGEST_PRICE
+    ? t`That is not a price. Type an amount from 0 to 1,000,000, such as ${example}.`
+    : t`“${typed}” is not a price. Type an amount from 0 to 1,000,000, such as ${example}.`;
+}
+
+/** What is no count comes out negative, for the field's rule to refuse. */
+function readCount(typed: string): number {
+  const digits = plainDigits(typed.trim());
+  return /^\d*$/.test(digits) ? Number(digits) : -1;
 }
 
 /**
@@ -62,29 +99,52 @@ function notAPrice(typed: string, decimalSeparator: string): string {
 export function readValues(
   values: FormValues,
   context: FormContext,
-): { input: ItemInput; problems: FieldMessages } {
-  const { price: typedPrice, earlierWears, newTag, ...plain } = values;
+): { input: ItemInput; problems: FormProblems } {
   const price = readPrice(values, context);
-  const wears = plainDigits(earlierWears.trim());
-  const input = {
-    ...plain,
+  const fields = fieldsOf({
+    ...values,
+    ...mapCounts((name) => readCount(values[name])),
+    ...chosenKind(values, context),
     priceCents: price?.cents ?? null,
-    currency: price?.currency ?? plain.currency,
-    earlierWears: /^\d*$/.test(wears) ? Number(wears) : -1,
-  };
-  const tagProblem = newTagProblem(newTag);
-  return {
-    input,
-    problems: {
-      ...describeFields(itemProblems(input, context.latestDay)),
-      ...(price === null &&
-        typedPrice.trim() !== '' && {
-          priceCents: notAPrice(typedPrice.trim(), context.decimalSeparator),
-        }),
-      ...(plain.purchaseDate === UNFINISHED_DATE && {
-        purchaseDate: 'Give a day, month and year that are on the calendar, or clear the date.',
-      }),
-      ...(tagProblem !== undefined && { newTag: tagProblem }),
-    },
-  };
+    currency: price?.currency ?? values.currency,
+  });
+  const input = { ...fields, tagIds: values.tagIds };
+
+  const problems: FormProblems = { ...describeFields(itemProblems(input, context.latestDay)) };
+  if (price === null && values.price.trim() !== '') {
+    problems.priceCents = notAPrice(values.price.trim(), context.decimalSeparator);
+  }
+  for (const name of FIELD_NAMES) {
+    if (FIELDS[name].type !== 'day' || input[name] !== UNFINISHED_DATE) continue;
+    problems[name] = t`Give a day, month and year that are on the calendar, or clear the date.`;
+  }
+  const tagProblem = newTagProblem(values.newTag);
+  if (tagProblem !== undefined) problems.newTag = tagProblem;
+  return { input, problems };
+}
+
+/**
+ * The fields that differ between two states of a form, for `editItems` or `changeWaiting`, and
+ * what is wrong with them. A price comes with its currency, and a kind with its category.
+ */
+export function readChanges(
+  before: FormValues,
+  after: FormValues,
+  context: FormContext,
+): { changes: Partial<GarmentFields>; problems: FormProblems } {
+  const was = readValues(before, context);
+  const { input, problems } = readValues(after, context);
+  const changed = new Set(changedFields(was.input, input));
+  if (input.priceCents === null) changed.delete('currency');
+  else if (changed.has('priceCents') || changed.has('currency')) {
+    changed.add('priceCents').add('currency');
+  }
+  if (input.kind !== null && (changed.has('kind') || changed.has('category'))) {
+    changed.add('kind').add('category');
+  }
+  // What was wrong before and is left alone is not saved: several garments may have no one category.
+  for (const name of FIELD_NAMES) {
+    if (name in was.problems && !changed.has(name)) delete problems[name];
+  }
+  return { changes: Object.fromEntries([...changed].map((name) => [name, input[name]])), problems };
 }

@@ -2,13 +2,14 @@ import { InvalidInput, UserError } from '@/domain/errors';
 import type { ArchiveReason } from '@/domain/item/choices';
 import { checkItem, latestPurchaseDay, type ItemInput } from '@/domain/item/input';
 import type { Item, ItemFields } from '@/domain/item/item';
+import type { MorePhoto } from '@/domain/item/morePhotos';
 import type { PreparedPhoto } from '@/domain/photo/photo';
 
 import { requireRoom } from '../limits';
 import { insertRows, LIST, list, selectJson, updateRows, type Row } from '../sql';
 import { stagePhotos, type Store, type Transaction } from '../store';
 import { fieldColumns } from './columns';
-import { readFingerprint } from './photos';
+import { readFingerprint, setMorePhotos } from './photos';
 import { readItem } from './reads';
 
 /** An item to insert whose photo is stored or staged. */
@@ -57,45 +58,62 @@ export async function insertItems(tx: Transaction, items: readonly NewItem[]): P
   );
 }
 
+async function putItem(
+  tx: Transaction,
+  id: string,
+  input: ItemInput,
+  photo: { id: string; fingerprint: string } | null,
+): Promise<void> {
+  const before = await readItem(tx, id);
+  if (before === null) {
+    if (photo === null) throw new InvalidInput({ photo: { code: 'photo-required' } });
+    return insertItems(tx, [{ id, input, photoId: photo.id, photoFingerprint: photo.fingerprint }]);
+  }
+  const fields = checkItem(input, latestPurchaseDay(before, tx.today.day));
+  // Turning or cropping a cut-out keeps the photo that it was cut from.
+  const isRetouched = photo && photo.fingerprint === (await readFingerprint(tx, before.photoId));
+  await changeItems(tx, [id], {
+    ...fieldColumns(fields),
+    ...(photo && {
+      photo_id: photo.id,
+      original_photo_id: isRetouched ? before.originalPhotoId : null,
+      photo_fingerprint: photo.fingerprint,
+      // A sample that gets the user's own photo is theirs from then on.
+      is_sample: before.isSample && Boolean(isRetouched),
+    }),
+  });
+  await tx.run('DELETE FROM item_tags WHERE item_id = ?', [id]);
+  await linkTags(
+    tx,
+    fields.tagIds.map((tagId) => [id, tagId] as const),
+  );
+}
+
 /**
  * Adds the item with this id, or changes it. The form chooses the id when it opens, so saving
- * twice gives one item. A null photo keeps the present one.
+ * twice gives one item. A null photo keeps the present one, and so do absent `morePhotos`.
  */
 export function saveItem(
   store: Store,
   id: string,
   input: ItemInput,
   photo: PreparedPhoto | null,
+  morePhotos?: readonly MorePhoto[],
 ): Promise<void> {
-  const photoId = store.newId();
+  const staged = new Map<string, PreparedPhoto>();
+  const stage = (prepared: PreparedPhoto): string => {
+    const photoId = store.newId();
+    staged.set(photoId, prepared);
+    return photoId;
+  };
+  const main = photo && { id: stage(photo), fingerprint: photo.fingerprint };
+  const moreIds = morePhotos?.map((more) => (typeof more === 'string' ? more : stage(more)));
   return store.write(
     async (tx) => {
-      const before = await readItem(tx, id);
-      if (before === null) {
-        if (photo === null) throw new InvalidInput({ photo: { code: 'photo-required' } });
-        return insertItems(tx, [{ id, input, photoId, photoFingerprint: photo.fingerprint }]);
-      }
-      const fields = checkItem(input, latestPurchaseDay(before, tx.today.day));
-      // Turning or cropping a cut-out keeps the photo that it was cut from.
-      const isRetouched =
-        photo && photo.fingerprint === (await readFingerprint(tx, before.photoId));
-      await changeItems(tx, [id], {
-        ...fieldColumns(fields),
-        ...(photo && {
-          photo_id: photoId,
-          original_photo_id: isRetouched ? before.originalPhotoId : null,
-          photo_fingerprint: photo.fingerprint,
-          // A sample that gets the user's own photo is theirs from then on.
-          is_sample: before.isSample && Boolean(isRetouched),
-        }),
-      });
-      await tx.run('DELETE FROM item_tags WHERE item_id = ?', [id]);
-      await linkTags(
-        tx,
-        fields.tagIds.map((tagId) => [id, tagId] as const),
-      );
+      await putItem(tx, id, input, main);
+      if (moreIds) await setMorePhotos(tx, id, moreIds, staged);
     },
-    photo ? { photos: stagePhotos(new Map([[photoId, photo]])) } : {},
+    staged.size > 0 ? { photos: stagePhotos(staged) } : {},
   );
 }
 

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import Lock from 'lucide-react-native/icons/lock';
 import type { ReactElement } from 'react';
 
@@ -26,8 +27,8 @@ export function PremiumScreen({
   if (useIsPremium()) return children;
   return (
     <Screen title={title}>
-      <EmptyState icon={Lock} title="Part of Premium" message={pitch}>
-        <Button label="Unlock" onPress={() => requestUnlock(feature)} />
+      <EmptyState icon={Lock} title={t`Part of Premium`} message={pitch}>
+        <Button label={t`Unlock`} onPress={() => requestUnlock(feature)} />
       </EmptyState>
     </Screen>
   );

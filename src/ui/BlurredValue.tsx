@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { useId, type ReactElement } from 'react';
 import { View } from 'react-native';
 import Svg, { FeGaussianBlur, Filter, G, Rect } from 'react-native-svg';
@@ -9,7 +10,7 @@ export function BlurredValue(): ReactElement {
   const colors = useColors();
   const id = `blur${useId().replace(/\W/g, '')}`;
   return (
-    <View accessible role="img" aria-label="Locked">
+    <View accessible role="img" aria-label={t`Locked`}>
       <Svg width={80} height={28}>
         <Filter id={id} x="-20%" y="-60%" width="140%" height="220%">
           <FeGaussianBlur stdDeviation={3} />

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import Search from 'lucide-react-native/icons/search';
 import X from 'lucide-react-native/icons/x';
 import type { ReactElement, ReactNode } from 'react';
@@ -69,13 +70,13 @@ interface SearchFieldProps {
   placeholder?: string;
 }
 
-export function SearchField({ placeholder = 'Search', ...props }: SearchFieldProps): ReactElement {
+export function SearchField({ placeholder = t`Search`, ...props }: SearchFieldProps): ReactElement {
   const styles = useFieldStyles();
   const colors = useColors();
   return (
     <View style={styles.search}>
       <TextInput
-        aria-label="Search"
+        aria-label={t`Search`}
         autoCapitalize="none"
         autoComplete="off"
         autoCorrect={false}
@@ -90,7 +91,7 @@ export function SearchField({ placeholder = 'Search', ...props }: SearchFieldPro
       </View>
       {props.value !== '' && (
         <IconButton
-          label="Clear text"
+          label={t`Clear text`}
           icon={X}
           tone="muted"
           style={styles.clear}

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { router } from 'expo-router';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import type { ComponentRef, ReactElement, ReactNode, Ref } from 'react';
@@ -69,7 +70,7 @@ export function Screen({
             kind === 'pushed' ? styles.pushedHeader : styles.tabHeader,
           ]}
         >
-          {kind === 'pushed' && <IconButton label="Back" icon={ChevronLeft} onPress={goBack} />}
+          {kind === 'pushed' && <IconButton label={t`Back`} icon={ChevronLeft} onPress={goBack} />}
           <View style={styles.titles}>
             <Text variant={kind === 'tab' ? 'display' : 'title'} level={1}>
               {title}

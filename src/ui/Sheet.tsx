@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import X from 'lucide-react-native/icons/x';
 import type { ReactElement, ReactNode } from 'react';
 import {
@@ -58,7 +59,7 @@ export function Sheet({
             <Text variant="title" level={2} style={styles.fill}>
               {title}
             </Text>
-            <IconButton label="Close" icon={X} tone="muted" onPress={onClose} />
+            <IconButton label={t`Close`} icon={X} tone="muted" onPress={onClose} />
           </Row>
           {scroll ? (
             <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>

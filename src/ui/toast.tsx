@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import X from 'lucide-react-native/icons/x';
 import { useEffect, useId, type ReactElement } from 'react';
 import { AccessibilityInfo, Keyboard, View } from 'react-native';
@@ -71,7 +72,9 @@ export function ToastHost(): ReactElement | null {
             </Text>
           </Touchable>
         )}
-        {error && <IconButton label="Dismiss" icon={X} tone="background" onPress={dismissToast} />}
+        {error && (
+          <IconButton label={t`Dismiss`} icon={X} tone="background" onPress={dismissToast} />
+        )}
       </View>
     </View>
   );

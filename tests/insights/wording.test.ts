@@ -1,14 +1,14 @@
 import { createFormat } from '@/domain/format';
+import { bothEnds, costRanking } from '@/domain/insights/rankings';
+import { categoryShares, colorShares } from '@/domain/insights/shares';
+import { weekdayHabits } from '@/domain/insights/weekdays';
 import {
   categoryFinding,
   colorFinding,
   costFinding,
   weekdayFinding,
-} from '@/domain/insights/findings';
-import { bothEnds, costRanking } from '@/domain/insights/rankings';
-import { categoryShares, colorShares } from '@/domain/insights/shares';
-import { weekdayHabits } from '@/domain/insights/weekdays';
-import { shareText } from '@/domain/insights/wording';
+} from '@/features/insights/findingText';
+import { shareText } from '@/text/figures';
 
 import { anItem } from '../support/items';
 import { wardrobeOf, wornEvery } from './wardrobes';

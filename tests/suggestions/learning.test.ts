@@ -7,6 +7,7 @@ import { nextItemOffer } from '@/domain/suggestions/nextItems';
 import { proposePacking } from '@/domain/suggestions/packing';
 import { explain } from '@/domain/suggestions/reasons';
 import { suggestOutfits } from '@/domain/suggestions/suggest';
+import { reasonText } from '@/features/log/reasonText';
 
 import { anItem } from '../support/items';
 import { DAY, habitsOf, idsOf, NO_WISHES, worn } from './dressFor';
@@ -15,9 +16,10 @@ const pieces = (category: Category, ...ids: string[]): Item[] =>
   ids.map((id) => anItem({ id, name: id, category }));
 const days = (count: number): number[] => Array.from({ length: count }, (_, index) => index + 1);
 const suggest = (habits: Habits) =>
-  explain(habits, suggestOutfits(habits, NO_WISHES), createFormat('en-US')).map(
-    ({ items, reason }) => ({ ids: idsOf(items), reason }),
-  );
+  explain(habits, suggestOutfits(habits, NO_WISHES)).map(({ items, reason }) => ({
+    ids: idsOf(items),
+    reason: reasonText(reason, createFormat('en-US')),
+  }));
 
 const wardrobe = [
   ...pieces('top', 'shirt', 'tee', 'knit', 'blouse'),

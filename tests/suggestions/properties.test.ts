@@ -10,6 +10,7 @@ import { nextItemOffer } from '@/domain/suggestions/nextItems';
 import { proposePacking } from '@/domain/suggestions/packing';
 import { explain } from '@/domain/suggestions/reasons';
 import { suggestOutfits } from '@/domain/suggestions/suggest';
+import { reasonText } from '@/features/log/reasonText';
 
 import { anItem } from '../support/items';
 import { DAY, habitsOf, idsOf, NO_WISHES, worn } from './dressFor';
@@ -69,10 +70,10 @@ function expectWearable(items: readonly Item[]): void {
 test(
   'suggestions are wearable, active, different and explained, and exist if any outfit does',
   holds((world) => {
-    const suggestions = explain(world.habits, suggested(world), createFormat('en-US'));
+    const suggestions = explain(world.habits, suggested(world));
     for (const { items, reason } of suggestions) {
       expectWearable(items);
-      expect(reason).not.toBe('');
+      expect(reasonText(reason, createFormat('en-US'))).not.toBe('');
     }
     expect(new Set(suggestions.map(({ items }) => idsOf(items).join())).size).toBe(
       suggestions.length,

@@ -6,7 +6,6 @@ export interface Plan {
   id: PlanId;
   /** The same in both stores. */
   productId: string;
-  title: string;
   period: 'week' | 'year';
   trialDays: number;
 }
@@ -15,14 +14,12 @@ export const SUBSCRIPTIONS: Readonly<Record<PlanId, Plan>> = {
   yearly: {
     id: 'yearly',
     productId: 'wardrobe.premium.yearly',
-    title: 'Yearly',
     period: 'year',
     trialDays: 0,
   },
   weekly: {
     id: 'weekly',
     productId: 'wardrobe.premium.weekly',
-    title: 'Weekly',
     period: 'week',
     trialDays: 3,
   },

@@ -1,4 +1,13 @@
-import { addDays, dayAt, dayNumber, MS_PER_DAY, startOfDay, type Day, type Today } from '../day';
+import {
+  addDays,
+  dayAt,
+  dayNumber,
+  daysBetween,
+  MS_PER_DAY,
+  startOfDay,
+  type Day,
+  type Today,
+} from '../day';
 import { newSince, unwornState, type Item } from '../item/item';
 
 export const IDLE_DAYS = 90;
@@ -14,6 +23,20 @@ export function unwornFor(days: number, today: Today): (item: Item) => boolean {
 /** The day of the last logged wear, or else the day the item was added. */
 export function unwornSince(item: Item, today: Today): Day {
   return item.lastWorn ?? dayAt(item.createdAt, today.timeZone);
+}
+
+export interface Span {
+  unit: 'day' | 'month' | 'year';
+  count: number;
+}
+
+/** How long an item has lain, in the largest unit that does not hide much. */
+export function unwornSpan(item: Item, today: Today): Span {
+  const days = daysBetween(unwornSince(item, today), today.day);
+  if (days < 90) return { unit: 'day', count: days };
+  const years = days / 365.25;
+  if (years < 2) return { unit: 'month', count: Math.round(years * 12) };
+  return { unit: 'year', count: Math.floor(years) };
 }
 
 export function longestUnwornFirst(items: readonly Item[]): Item[] {

@@ -6,12 +6,6 @@ export const USES = ['in-use', 'idle', 'unworn'] as const;
 /** Worn lately, worn only longer ago, or not worn at all. */
 export type Use = (typeof USES)[number];
 
-export const USE_NAMES: Readonly<Record<Use, string>> = {
-  'in-use': 'In use',
-  idle: 'Idle for 90+ days',
-  unworn: 'Not worn yet',
-};
-
 /** What the priced items of one currency cost. Amounts are hundredths. */
 export interface Spending {
   currency: string;

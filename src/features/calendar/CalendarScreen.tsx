@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
@@ -32,13 +33,13 @@ export function CalendarScreen(): ReactElement {
   return (
     <Screen
       kind="tab"
-      title="Calendar"
+      title={t`Calendar`}
       width={isWide ? 'wide' : 'reading'}
       actions={
         day === today && month === monthOf(today) ? (
           <YesterdayOffer />
         ) : (
-          <Button label="Today" variant="quiet" onPress={() => show(today)} />
+          <Button label={t`Today`} variant="quiet" onPress={() => show(today)} />
         )
       }
     >

@@ -36,13 +36,15 @@ export function DayPanel({ day, onShowDay }: DayPanelProps): ReactElement {
   // The month is read already, so a tap on a day needs no read of its own.
   const { first, last } = daysOfMonth(monthOf(day));
   const outfits = useWornOutfits(first, last);
-  const outfit = outfits?.find(({ date }) => date === day);
+  const outfit = outfits?.find((worn) => worn.date === day);
   const commands = useOutfitCommands();
+
+  const date = format.day(day, 'long');
 
   const remove = async (): Promise<void> => {
     const choice = await ask({
-      title: 'Delete this outfit?',
-      message: `${format.day(day, 'long')} will be empty. The clothes stay in your wardrobe.`,
+      title: t`Delete this outfit?`,
+      message: t`${date} will be empty. The clothes stay in your wardrobe.`,
       choices: [{ id: 'delete', label: t`Delete`, destructive: true }],
     });
     if (choice) await commands.remove(day);
@@ -52,12 +54,16 @@ export function DayPanel({ day, onShowDay }: DayPanelProps): ReactElement {
     <Column gap="xs">
       <Row gap="none" style={styles.heading}>
         <Text variant="heading" level={3} aria-live="polite" style={styles.title}>
-          {capitalize(format.day(day, 'long'))}
+          {capitalize(date)}
         </Text>
         {outfit && (
           <>
-            <IconButton label="Edit" icon={Pencil} onPress={() => router.push(`/outfit/${day}`)} />
-            <IconButton label="Delete" icon={Trash} onPress={remove} />
+            <IconButton
+              label={t`Edit`}
+              icon={Pencil}
+              onPress={() => router.push(`/outfit/${day}`)}
+            />
+            <IconButton label={t`Delete`} icon={Trash} onPress={remove} />
           </>
         )}
       </Row>
@@ -65,7 +71,7 @@ export function DayPanel({ day, onShowDay }: DayPanelProps): ReactElement {
       {isLocked && <UnlockHistoryButton />}
       {outfits && !outfit && !isLocked && day <= today && (
         <Button
-          label={day === today ? 'Log today’s outfit' : 'Log this day'}
+          label={day === today ? t`Log today’s outfit` : t`Log this day`}
           icon={Plus}
           onPress={() => router.navigate({ pathname: '/log', params: { date: day } })}
         />

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import Bookmark from 'lucide-react-native/icons/bookmark';
 import CalendarSync from 'lucide-react-native/icons/calendar-sync';
 import Repeat from 'lucide-react-native/icons/repeat';
@@ -46,18 +47,18 @@ export function WornOutfitView({ outfit, onShowDay }: WornOutfitViewProps): Reac
         <Collage items={outfit.items} style={styles.collage} />
         <Column gap="none" align="flex-start" grow>
           {isWearable && outfit.date !== today && (
-            <Button label="Wear again today" icon={Repeat} variant="quiet" onPress={wearAgain} />
+            <Button label={t`Wear again today`} icon={Repeat} variant="quiet" onPress={wearAgain} />
           )}
           {isWearable && (
             <Button
-              label="Keep as a look"
+              label={t`Keep as a look`}
               icon={Bookmark}
               variant="quiet"
               onPress={() => setSheet('look')}
             />
           )}
           <Button
-            label="Change date"
+            label={t`Change date`}
             icon={CalendarSync}
             variant="quiet"
             onPress={() => setSheet('move')}
@@ -69,7 +70,7 @@ export function WornOutfitView({ outfit, onShowDay }: WornOutfitViewProps): Reac
       {sheet === 'look' && <KeepLookSheet items={outfit.items} onClose={close} />}
       {sheet === 'move' && (
         <DaySheet
-          title="Move to which day?"
+          title={t`Move to which day?`}
           day={outfit.date}
           onChoose={(day) => void move(day)}
           onClose={close}

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
@@ -19,7 +20,7 @@ export function YesterdayOffer(): ReactElement | null {
   if (!isOpen) return null;
   return (
     <Button
-      label="Log yesterday"
+      label={t`Log yesterday`}
       variant="quiet"
       onPress={() => router.navigate({ pathname: '/log', params: { date } })}
     />

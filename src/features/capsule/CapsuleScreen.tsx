@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { router } from 'expo-router';
 import Layers from 'lucide-react-native/icons/layers';
 import Plus from 'lucide-react-native/icons/plus';
@@ -26,8 +27,6 @@ import { PieceSheet } from './PieceSheet';
 import { SaveCapsule } from './SaveCapsule';
 import { useCapsule } from './useCapsule';
 
-const TITLE = 'Capsule builder';
-
 interface BuilderProps {
   catalog: Item[];
   outfits: Outfit[];
@@ -42,29 +41,32 @@ function Builder({ catalog, outfits, tags }: BuilderProps): ReactElement {
   const { request, draft, pieces } = capsule;
   const open = pieces.find((item) => item.id === openId);
   const tagName = tags.find((tag) => tag.id === request.tagId)?.name;
-  const occasion = tagName ?? (request.months ? monthsName(request.months, format) : 'Everyday');
+  const occasion = capitalize(
+    tagName ?? (request.months ? monthsName(request.months, format) : ''),
+  );
+  const { size } = request;
   const isChanged = draft.pinnedIds.length + draft.droppedIds.length > 0;
 
   return (
     <Screen
-      title={TITLE}
+      title={t`Capsule builder`}
       actions={
         <>
           {isChanged && (
             <IconButton
-              label="Clear my changes"
+              label={t`Clear my changes`}
               icon={RotateCcw}
               onPress={() => capsule.propose({ pinnedIds: [], droppedIds: [] })}
             />
           )}
-          <IconButton label="Add a piece" icon={Plus} onPress={() => setAdding(true)} />
+          <IconButton label={t`Add a piece`} icon={Plus} onPress={() => setAdding(true)} />
         </>
       }
       toolbar={<Choices capsule={capsule} tags={tags} />}
       footer={
         <SaveCapsule
           pieces={pieces}
-          suggestedName={`${capitalize(occasion)} capsule`}
+          suggestedName={occasion ? t`${occasion} capsule` : t`Everyday capsule`}
           isChanged={isChanged}
         />
       }
@@ -72,13 +74,11 @@ function Builder({ catalog, outfits, tags }: BuilderProps): ReactElement {
       <Column>
         <Figures capsule={capsule} tagName={tagName} />
         {capsule.isEdited ? (
-          <Notice message={`Find the best ${request.size} around your changes.`}>
-            <Button label="Propose again" variant="quiet" onPress={() => capsule.propose()} />
+          <Notice message={t`Find the best ${size} around your changes.`}>
+            <Button label={t`Propose again`} variant="quiet" onPress={() => capsule.propose()} />
           </Notice>
         ) : (
-          <Text variant="caption" tone="muted">
-            Tap a piece to pin, swap or drop it.
-          </Text>
+          <Text variant="caption" tone="muted">{t`Tap a piece to pin, swap or drop it.`}</Text>
         )}
       </Column>
       <Pieces capsule={capsule} onPress={(item) => setOpenId(item.id)} />
@@ -92,12 +92,12 @@ function OpenBuilder(): ReactElement {
   const catalog = useCatalog();
   const outfits = useOutfits();
   const tags = useTags();
-  if (!catalog || !outfits || !tags) return <Screen title={TITLE} />;
+  if (!catalog || !outfits || !tags) return <Screen title={t`Capsule builder`} />;
   if (catalog.some(isActive)) return <Builder catalog={catalog} outfits={outfits} tags={tags} />;
   return (
-    <Screen title={TITLE}>
-      <EmptyState icon={Layers} title="A capsule starts with your clothes">
-        <Button label="Go to your clothes" onPress={() => router.navigate('/')} />
+    <Screen title={t`Capsule builder`}>
+      <EmptyState icon={Layers} title={t`A capsule starts with your clothes`}>
+        <Button label={t`Go to your clothes`} onPress={() => router.navigate('/')} />
       </EmptyState>
     </Screen>
   );
@@ -107,8 +107,8 @@ export function CapsuleScreen(): ReactElement {
   return (
     <PremiumScreen
       feature="capsule"
-      title={TITLE}
-      pitch="Find the few pieces that make most of the outfits you really wear."
+      title={t`Capsule builder`}
+      pitch={t`Find the few pieces that make most of the outfits you really wear.`}
     >
       <OpenBuilder />
     </PremiumScreen>

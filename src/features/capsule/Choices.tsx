@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { useState, type ReactElement } from 'react';
 
@@ -7,8 +8,10 @@ import type { Format } from '@/domain/format';
 import type { Tag } from '@/domain/item/tag';
 import { ChoiceSheet, type ChoiceSheetProps } from '@/parts/fields/ChoiceSheet';
 import { useFormat } from '@/state/locale';
+import { pieceCount } from '@/text/counts';
 import { Chip, ChipStrip } from '@/ui/Chip';
 
+import type { MonthRange } from './figureText';
 import type { Capsule } from './useCapsule';
 
 /** A chip that shows the present choice and opens the others. */
@@ -29,10 +32,15 @@ function Choice<T>(props: Omit<ChoiceSheetProps<T>, 'onClose'>): ReactElement {
   );
 }
 
+export function monthRange(months: readonly number[], format: Format): MonthRange {
+  const nameOf = (month = 0): string =>
+    format.month(`2000-${String(month + 1).padStart(2, '0')}`, 'short');
+  return { from: nameOf(months[0]), to: nameOf(months.at(-1)) };
+}
+
 export function monthsName(months: readonly number[], format: Format): string {
-  return [months[0], months.at(-1)]
-    .map((month = 0) => format.month(`2000-${String(month + 1).padStart(2, '0')}`, 'short'))
-    .join(' to ');
+  const { from, to } = monthRange(months, format);
+  return t({ message: `${from} to ${to}`, context: 'months' });
 }
 
 export function Choices({ capsule, tags }: { capsule: Capsule; tags: Tag[] }): ReactElement {
@@ -42,15 +50,15 @@ export function Choices({ capsule, tags }: { capsule: Capsule; tags: Tag[] }): R
   return (
     <ChipStrip>
       <Choice
-        title="Size"
-        options={CAPSULE_SIZES.map((size) => ({ value: size, label: `${size} pieces` }))}
+        title={t({ message: 'Size', context: 'number of pieces' })}
+        options={CAPSULE_SIZES.map((size) => ({ value: size, label: pieceCount(size) }))}
         value={request.size}
         onChange={(size) => propose({ size })}
       />
       <Choice
-        title="Part of the year"
+        title={t`Part of the year`}
         options={[
-          { value: null, label: 'All year' },
+          { value: null, label: t`All year` },
           ...YEAR_PARTS.map((months) => ({ value: months, label: monthsName(months, format) })),
         ]}
         value={request.months}
@@ -58,9 +66,9 @@ export function Choices({ capsule, tags }: { capsule: Capsule; tags: Tag[] }): R
       />
       {usedTags.length > 0 && (
         <Choice
-          title="Tag"
+          title={t`Tag`}
           options={[
-            { value: null, label: 'Any tag' },
+            { value: null, label: t`Any tag` },
             ...usedTags.map(({ id, name }) => ({ value: id, label: name })),
           ]}
           value={request.tagId}

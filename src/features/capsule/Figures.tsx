@@ -1,15 +1,17 @@
+import { plural, t } from '@lingui/core/macro';
 import type { ReactElement } from 'react';
 
-import { hasEnoughHistory, MIN_CAPSULE_DAYS } from '@/domain/capsule/propose';
-import { shareText } from '@/domain/insights/wording';
+import { hasEnoughHistory } from '@/domain/capsule/propose';
 import { outfitCount } from '@/domain/outfit/outfit';
-import { countOf } from '@/domain/text';
 import { useFormat } from '@/state/locale';
+import { shareText } from '@/text/figures';
+import { sentences } from '@/text/lists';
 import { Card } from '@/ui/Card';
 import { ShareRing } from '@/ui/charts/ShareRing';
 import { Text } from '@/ui/Text';
 
-import { monthsName } from './Choices';
+import { monthRange } from './Choices';
+import { coverageText, shortHistoryText } from './figureText';
 import type { Capsule } from './useCapsule';
 
 /** What the capsule achieves, and which days that is measured against. */
@@ -24,40 +26,48 @@ export function Figures({
   const { material, pieces, coverage, request } = capsule;
   const days = material.days.length;
   const outfits = outfitCount(pieces);
-  const combinations = outfits > 0 && `They combine into ${countOf(outfits, 'outfit')}.`;
-  const when = request.months ? ` from ${monthsName(request.months, format)}` : '';
+  const combinations =
+    outfits > 0 &&
+    plural(outfits, { one: 'They combine into # outfit.', other: 'They combine into # outfits.' });
+  const range = request.months && monthRange(request.months, format);
+  const { daysWithArchived } = material;
 
   if (!hasEnoughHistory(material)) {
-    const logged = `${countOf(days, 'logged day')}${when}${tagName ? ` with “${tagName}”` : ''}${material.daysWithArchived > 0 ? ' in clothes you still own' : ''}`;
+    const history = shortHistoryText({
+      days,
+      range,
+      tag: tagName,
+      hasArchived: daysWithArchived > 0,
+    });
     return (
       <Card>
-        <Text variant="title">Too little history, so this capsule starts from your favorites.</Text>
+        <Text variant="title">{t`Too little history, so this capsule starts from your favorites.`}</Text>
         <Text variant="detail" tone="muted">
-          {`It is balanced across categories. There ${days === 1 ? 'is' : 'are'} ${logged}; from ${MIN_CAPSULE_DAYS} on, it follows what you really wear. ${combinations || ''}`}
+          {sentences(history, combinations)}
         </Text>
       </Card>
     );
   }
 
   const figure = shareText(coverage.days / days, format);
-  const subject = pieces.length === 1 ? 'This piece covers' : `These ${pieces.length} pieces cover`;
-  const notes = [
+  const covered = format.number(coverage.days);
+  const notes = sentences(
     combinations,
-    tagName && `Only what you wore from the tag “${tagName}” is counted.`,
-    material.daysWithArchived > 0 &&
-      `Items you no longer own are left out of ${countOf(material.daysWithArchived, 'day')}.`,
-  ].filter(Boolean);
+    tagName && t`Only what you wore from the tag “${tagName}” is counted.`,
+    daysWithArchived > 0 &&
+      t`Items you no longer own are left out of ${plural(daysWithArchived, { one: '# day', other: '# days' })}.`,
+  );
   return (
     <Card>
       <ShareRing
         share={coverage.days / days}
         figure={figure}
-        finding={`${subject} ${figure} of your logged days${when}.`}
-        detail={`The whole outfit on ${format.number(coverage.days)} of ${format.number(days)} days`}
+        finding={coverageText(pieces.length, figure, range)}
+        detail={t`The whole outfit on ${covered} of ${plural(days, { one: '# day', other: '# days' })}`}
       />
-      {notes.length > 0 && (
+      {notes !== '' && (
         <Text variant="caption" tone="muted">
-          {notes.join(' ')}
+          {notes}
         </Text>
       )}
     </Card>

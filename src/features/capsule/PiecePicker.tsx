@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useCallback, useMemo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -5,11 +6,11 @@ import { StyleSheet, View } from 'react-native';
 import { rankAdditions } from '@/domain/capsule/coverage';
 import { addPiece, swapPiece } from '@/domain/capsule/draft';
 import { hasEnoughHistory } from '@/domain/capsule/propose';
-import { shareText } from '@/domain/insights/wording';
 import type { Item } from '@/domain/item/item';
 import { ItemGrid } from '@/parts/item/ItemGrid';
 import { useItemFinder } from '@/parts/outfit/useItemFinder';
 import { useFormat } from '@/state/locale';
+import { shareText } from '@/text/figures';
 import { itemName } from '@/text/itemName';
 import { EmptyState } from '@/ui/EmptyState';
 import { Sheet } from '@/ui/Sheet';
@@ -37,7 +38,10 @@ export function PiecePicker({ capsule, outgoing, onClose }: PiecePickerProps): R
   }, [material, draft, outgoing]);
   const finder = useItemFinder(useMemo(() => [...daysWith.keys()], [daysWith]));
   const noteFor = useCallback(
-    (item: Item) => `Covers ${shareText((daysWith.get(item) ?? 0) / material.days.length, format)}`,
+    (item: Item) => {
+      const share = shareText((daysWith.get(item) ?? 0) / material.days.length, format);
+      return t`Covers ${share}`;
+    },
     [daysWith, material, format],
   );
 
@@ -46,12 +50,9 @@ export function PiecePicker({ capsule, outgoing, onClose }: PiecePickerProps): R
     onClose();
   }
 
+  const name = outgoing && itemName(outgoing);
   return (
-    <Sheet
-      title={outgoing ? `Swap ${itemName(outgoing)} for` : 'Add a piece'}
-      scroll={false}
-      onClose={onClose}
-    >
+    <Sheet title={name ? t`Swap ${name} for` : t`Add a piece`} scroll={false} onClose={onClose}>
       <View style={styles.search}>{finder.controls}</View>
       <ItemGrid
         {...finder.grid}
@@ -59,7 +60,7 @@ export function PiecePicker({ capsule, outgoing, onClose }: PiecePickerProps): R
         noteFor={hasEnoughHistory(material) ? noteFor : undefined}
         onPress={choose}
         empty={
-          finder.grid.empty ?? <EmptyState icon={SearchX} title="Nothing else to choose from" />
+          finder.grid.empty ?? <EmptyState icon={SearchX} title={t`Nothing else to choose from`} />
         }
       />
     </Sheet>

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
 import CircleMinus from 'lucide-react-native/icons/circle-minus';
 import Pin from 'lucide-react-native/icons/pin';
@@ -6,10 +7,11 @@ import { useState, type ReactElement } from 'react';
 
 import { dropPiece, togglePin, type CapsuleDraft } from '@/domain/capsule/draft';
 import { hasEnoughHistory } from '@/domain/capsule/propose';
-import { shareText, wearsText } from '@/domain/insights/wording';
 import type { Item } from '@/domain/item/item';
 import { ItemRow } from '@/parts/item/ItemRow';
 import { useFormat } from '@/state/locale';
+import { wearCount } from '@/text/counts';
+import { shareText } from '@/text/figures';
 import { itemName } from '@/text/itemName';
 import { List, ListRow } from '@/ui/Card';
 import { Sheet } from '@/ui/Sheet';
@@ -32,6 +34,7 @@ export function PieceSheet({ capsule, item, onClose }: PieceSheetProps): ReactEl
   const { draft, coverage, material } = capsule;
   const isPinned = draft.pinnedIds.includes(item.id);
   const daysWithout = coverage.days - (coverage.daysByItem.get(item.id) ?? 0);
+  const rest = shareText(daysWithout / material.days.length, format);
   const apply = (edited: CapsuleDraft): void => {
     capsule.edit(edited);
     onClose();
@@ -39,28 +42,28 @@ export function PieceSheet({ capsule, item, onClose }: PieceSheetProps): ReactEl
   return (
     <Sheet title={itemName(item)} onClose={onClose}>
       <List>
-        <ItemRow item={item} detail={wearsText(item.wearCount, format)} />
+        <ItemRow item={item} detail={wearCount(item.wearCount)} />
       </List>
       <List>
         <ListRow
-          title={isPinned ? 'Unpin' : 'Pin'}
-          detail={isPinned ? 'Let the next proposal decide.' : 'Keep it in every new proposal.'}
+          title={isPinned ? t`Unpin` : t({ message: 'Pin', context: 'verb' })}
+          detail={isPinned ? t`Let the next proposal decide.` : t`Keep it in every new proposal.`}
           icon={isPinned ? PinOff : Pin}
           trailing={null}
           onPress={() => apply(togglePin(draft, item.id))}
         />
         <ListRow
-          title="Swap"
-          detail="Choose another from its category."
+          title={t`Swap`}
+          detail={t`Choose another from its category.`}
           icon={ArrowLeftRight}
           onPress={() => setSwapping(true)}
         />
         <ListRow
-          title="Drop"
+          title={t({ message: 'Drop', context: 'leave out of a capsule' })}
           detail={
             hasEnoughHistory(material)
-              ? `The rest cover ${shareText(daysWithout / material.days.length, format)} of your days.`
-              : 'Leave it out of this capsule.'
+              ? t`The rest cover ${rest} of your days.`
+              : t`Leave it out of this capsule.`
           }
           icon={CircleMinus}
           trailing={null}

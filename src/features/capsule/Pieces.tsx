@@ -1,12 +1,13 @@
+import { t } from '@lingui/core/macro';
 import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { hasEnoughHistory } from '@/domain/capsule/propose';
-import { CATEGORY_GROUPS } from '@/domain/insights/findings';
 import { CATEGORIES } from '@/domain/item/choices';
 import type { Item } from '@/domain/item/item';
-import { countOf } from '@/domain/text';
 import { ItemTile } from '@/parts/item/ItemTile';
+import { dayCount } from '@/text/counts';
+import { categoryGroupLabel } from '@/text/fields';
 import { Column } from '@/ui/layout';
 import { Text } from '@/ui/Text';
 import { MAX_WIDTH, space } from '@/ui/theme';
@@ -27,7 +28,7 @@ export function Pieces({
   const width = Math.min(useWindowDimensions().width, MAX_WIDTH.reading);
   const columns = Math.max(3, Math.floor(width / LEAST_TILE_WIDTH));
   const noteFor = (item: Item): string | undefined =>
-    hasEnoughHistory(material) ? countOf(coverage.daysByItem.get(item.id) ?? 0, 'day') : undefined;
+    hasEnoughHistory(material) ? dayCount(coverage.daysByItem.get(item.id) ?? 0) : undefined;
   return (
     <Column gap="sm" aria-busy={capsule.isBusy} style={capsule.isBusy && styles.busy}>
       {CATEGORIES.map((category) => {
@@ -36,7 +37,7 @@ export function Pieces({
         return (
           <Column key={category} gap="sm">
             <Text variant="label" level={2}>
-              {CATEGORY_GROUPS[category]} · {members.length}
+              {categoryGroupLabel(category)} · {members.length}
             </Text>
             <View style={styles.grid}>
               {members.map((item) => (
@@ -48,7 +49,7 @@ export function Pieces({
                     testID="capsule-piece"
                     item={item}
                     note={noteFor(item)}
-                    badge={draft.pinnedIds.includes(item.id) ? 'Pinned' : undefined}
+                    badge={draft.pinnedIds.includes(item.id) ? t`Pinned` : undefined}
                     onPress={onPress}
                   />
                 </View>

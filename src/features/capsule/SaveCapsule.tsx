@@ -1,10 +1,11 @@
+import { t } from '@lingui/core/macro';
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 
 import { createCollection } from '@/data/collections/commands';
 import type { Item } from '@/domain/item/item';
 import { idsOf } from '@/domain/item/lookup';
-import { NameSheet } from '@/parts/outfit/NameSheet';
+import { NameSheet } from '@/parts/NameSheet';
 import { useLeaveGuard } from '@/state/useLeaveGuard';
 import { Button } from '@/ui/Button';
 import { haptics } from '@/ui/haptics';
@@ -21,11 +22,15 @@ export function SaveCapsule({ pieces, suggestedName, isChanged }: SaveCapsulePro
   const [isNaming, setNaming] = useState(false);
   return (
     <>
-      <Button label="Save capsule" disabled={pieces.length === 0} onPress={() => setNaming(true)} />
+      <Button
+        label={t`Save capsule`}
+        disabled={pieces.length === 0}
+        onPress={() => setNaming(true)}
+      />
       {isNaming && (
         <NameSheet
-          title="Name this capsule"
-          confirmLabel="Save"
+          title={t`Name this capsule`}
+          confirmLabel={t`Save`}
           initialName={suggestedName}
           save={(store, name) =>
             createCollection(store, { kind: 'capsule', name, itemIds: idsOf(pieces) })

@@ -1,9 +1,9 @@
+import { plural, t } from '@lingui/core/macro';
 import { useState, type ReactElement } from 'react';
 
 import { setCollectionItems } from '@/data/collections/commands';
 import { isActive } from '@/domain/item/item';
 import type { Collection, OpenCollection } from '@/domain/outfit/collection';
-import { countOf } from '@/domain/text';
 import { TileGrid } from '@/parts/TileGrid';
 import { useCommand } from '@/state/useCommand';
 import { Button } from '@/ui/Button';
@@ -30,21 +30,25 @@ function AddCollectionSheet({ list, onClose }: AddCollectionSheetProps): ReactEl
   const renderTile = (source: OpenCollection): ReactElement => {
     const missing = source.items.filter(
       (item) => isActive(item) && !list.itemIds.includes(item.id),
-    );
+    ).length;
     const itemIds = [...list.itemIds, ...source.itemIds];
     return (
       <CollectionTile
         collection={source}
-        note={missing.length === 0 ? '✓ On the list' : `Adds ${countOf(missing.length, 'piece')}`}
+        note={
+          missing === 0
+            ? t`✓ On the list`
+            : plural(missing, { one: 'Adds # piece', other: 'Adds # pieces' })
+        }
         onPress={() => run((store) => setCollectionItems(store, list.id, itemIds))}
       />
     );
   };
   return (
     <Sheet
-      title="Add a look or capsule"
+      title={t`Add a look or capsule`}
       scroll={false}
-      footer={<Button label="Done" onPress={onClose} />}
+      footer={<Button label={t`Done`} onPress={onClose} />}
       onClose={onClose}
     >
       {sources && (
@@ -55,8 +59,8 @@ function AddCollectionSheet({ list, onClose }: AddCollectionSheetProps): ReactEl
           empty={
             <EmptyState
               icon={KINDS.look.icon}
-              title="No looks or capsules yet"
-              message="Keep an outfit as a look from the Log or the Calendar."
+              title={t`No looks or capsules yet`}
+              message={t`Keep an outfit as a look from the Log or the Calendar.`}
             />
           }
         />
@@ -69,7 +73,7 @@ export function AddCollectionButton({ list }: { list: Collection }): ReactElemen
   const [isOpen, setOpen] = useState(false);
   return (
     <>
-      <Button label="Look or capsule" variant="secondary" grow onPress={() => setOpen(true)} />
+      <Button label={t`Look or capsule`} variant="secondary" grow onPress={() => setOpen(true)} />
       {isOpen && <AddCollectionSheet list={list} onClose={() => setOpen(false)} />}
     </>
   );

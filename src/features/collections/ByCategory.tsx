@@ -1,8 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
 
-import { CATEGORY_GROUPS } from '@/domain/insights/findings';
 import { CATEGORIES } from '@/domain/item/choices';
 import type { Item } from '@/domain/item/item';
+import { categoryGroupLabel } from '@/text/fields';
 import { Column } from '@/ui/layout';
 import { Text } from '@/ui/Text';
 
@@ -18,7 +18,7 @@ export function ByCategory({ items, children }: ByCategoryProps): ReactNode {
     return (
       <Column key={category} gap="sm">
         <Text variant="heading" level={2}>
-          {CATEGORY_GROUPS[category]}
+          {categoryGroupLabel(category)}
         </Text>
         {children(group)}
       </Column>

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { useState, type ReactElement } from 'react';
 
 import { setCollectionItems } from '@/data/collections/commands';
@@ -8,6 +9,8 @@ import { FieldError } from '@/ui/Field';
 
 import { ItemPickerSheet } from './ItemPickerSheet';
 
+const doneLabel = (count: number): string => t`Done (${count})`;
+
 export function ChooseItemsButton({ collection }: { collection: Collection }): ReactElement {
   const [isOpen, setOpen] = useState(false);
   const { run, busy, fields } = useCommand(['itemIds']);
@@ -17,7 +20,7 @@ export function ChooseItemsButton({ collection }: { collection: Collection }): R
   };
   return (
     <>
-      <Button label="Choose items" variant="secondary" grow onPress={() => setOpen(true)} />
+      <Button label={t`Choose items`} variant="secondary" grow onPress={() => setOpen(true)} />
       {isOpen && (
         <ItemPickerSheet
           title={collection.name}
@@ -26,11 +29,7 @@ export function ChooseItemsButton({ collection }: { collection: Collection }): R
           footer={(itemIds) => (
             <>
               {itemIds.length === 0 && <FieldError message={fields.itemIds} />}
-              <Button
-                label={`Done (${itemIds.length})`}
-                busy={busy}
-                onPress={() => save(itemIds)}
-              />
+              <Button label={doneLabel(itemIds.length)} busy={busy} onPress={() => save(itemIds)} />
             </>
           )}
         />

@@ -10,12 +10,12 @@ import { deleteCollection, renameCollection } from '@/data/collections/commands'
 import { isActive, type Item } from '@/domain/item/item';
 import { inDressingOrder } from '@/domain/outfit/collage';
 import type { OpenCollection } from '@/domain/outfit/collection';
-import { capitalize } from '@/domain/text';
+import { NameSheet } from '@/parts/NameSheet';
 import { Collage } from '@/parts/outfit/Collage';
 import { ItemList } from '@/parts/outfit/ItemList';
-import { NameSheet } from '@/parts/outfit/NameSheet';
 import { useOutfitCommands } from '@/state/outfits';
 import { useCommand } from '@/state/useCommand';
+import { label } from '@/text/label';
 import { Button, IconButton } from '@/ui/Button';
 import { Section } from '@/ui/Card';
 import { ask } from '@/ui/dialog/ask';
@@ -37,7 +37,13 @@ function WearTodayButton({ items }: { items: readonly Item[] }): ReactElement {
     if (date !== null) router.dismissTo({ pathname: '/calendar', params: { date } });
   };
   return (
-    <Button label="Wear today" grow busy={busy} disabled={!items.some(isActive)} onPress={wear} />
+    <Button
+      label={t`Wear today`}
+      grow
+      busy={busy}
+      disabled={!items.some(isActive)}
+      onPress={wear}
+    />
   );
 }
 
@@ -46,20 +52,20 @@ function Actions({ collection: { id, kind, name } }: { collection: OpenCollectio
   const { run } = useCommand();
   const remove = async (): Promise<void> => {
     const choice = await ask({
-      title: `Delete “${name}”?`,
-      message: 'The clothes stay in your wardrobe.',
+      title: t`Delete “${name}”?`,
+      message: t`The clothes stay in your wardrobe.`,
       choices: [{ id: 'delete', label: t`Delete`, destructive: true }],
     });
     if (choice && (await run((store) => deleteCollection(store, id))).ok) goBack();
   };
   return (
     <>
-      <IconButton label="Rename" icon={Pencil} onPress={() => setRenaming(true)} />
-      <IconButton label="Delete" icon={Trash} onPress={remove} />
+      <IconButton label={t`Rename`} icon={Pencil} onPress={() => setRenaming(true)} />
+      <IconButton label={t`Delete`} icon={Trash} onPress={remove} />
       {isRenaming && (
         <NameSheet
-          title={`Rename this ${KINDS[kind].one}`}
-          confirmLabel="Save"
+          title={label(KINDS[kind].rename)}
+          confirmLabel={t`Save`}
           initialName={name}
           save={(store, typed) => renameCollection(store, id, typed)}
           onClose={() => setRenaming(false)}
@@ -74,10 +80,10 @@ export function CollectionScreen({ id }: { id: string }): ReactElement {
   const collection = found?.[0];
   if (collection === undefined) {
     return (
-      <Screen title="Collections">
+      <Screen title={t`Collections`}>
         {found && (
-          <EmptyState icon={SearchX} title="This one has been deleted">
-            <Button label="See the others" onPress={() => router.dismissTo('/collections')} />
+          <EmptyState icon={SearchX} title={t`This one has been deleted`}>
+            <Button label={t`See the others`} onPress={() => router.dismissTo('/collections')} />
           </EmptyState>
         )}
       </Screen>
@@ -90,7 +96,7 @@ export function CollectionScreen({ id }: { id: string }): ReactElement {
   return (
     <Screen
       title={name}
-      subtitle={`${capitalize(KINDS[kind].one)} · ${summarize(collection)}`}
+      subtitle={`${label(KINDS[kind].one)} · ${summarize(collection)}`}
       actions={<Actions collection={collection} />}
       footer={
         <Row wrap>
@@ -99,7 +105,7 @@ export function CollectionScreen({ id }: { id: string }): ReactElement {
           {kind === 'packing' && <AddCollectionButton list={collection} />}
           {kind === 'capsule' && (
             <Button
-              label="Show in Wardrobe"
+              label={t`Show in Wardrobe`}
               grow
               onPress={() => router.dismissTo({ pathname: '/', params: { collection: id } })}
             />
@@ -116,7 +122,10 @@ export function CollectionScreen({ id }: { id: string }): ReactElement {
       )}
       {kind === 'packing' && <PackingList list={collection} active={active} />}
       {archived.length > 0 && (
-        <Section title="Archived" footnote="These are left out until they return to your wardrobe.">
+        <Section
+          title={t`Archived`}
+          footnote={t`These are left out until they return to your wardrobe.`}
+        >
           <ItemList items={archived} />
         </Section>
       )}

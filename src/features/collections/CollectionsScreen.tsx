@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { router } from 'expo-router';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactElement } from 'react';
@@ -8,12 +9,12 @@ import {
   type CollectionKind,
   type OpenCollection,
 } from '@/domain/outfit/collection';
-import { capitalize } from '@/domain/text';
-import { NameSheet } from '@/parts/outfit/NameSheet';
+import { NameSheet } from '@/parts/NameSheet';
 import { TileGrid } from '@/parts/TileGrid';
+import { label } from '@/text/label';
 import { Button } from '@/ui/Button';
-import { Chip, ChipGroup } from '@/ui/Chip';
 import { EmptyState } from '@/ui/EmptyState';
+import { RadioGroup } from '@/ui/RadioGroup';
 import { Screen } from '@/ui/Screen';
 
 import { CollectionTile } from './CollectionTile';
@@ -36,25 +37,21 @@ export function CollectionsScreen(): ReactElement {
 
   return (
     <Screen
-      title="Collections"
+      title={t`Collections`}
       width="wide"
       scroll={false}
       toolbar={
-        <ChipGroup role="radiogroup" aria-label="Kind">
-          {COLLECTION_KINDS.map((one) => (
-            <Chip
-              key={one}
-              role="radio"
-              label={capitalize(KINDS[one].many)}
-              selected={one === kind}
-              onPress={() => setKind(one)}
-            />
-          ))}
-        </ChipGroup>
+        <RadioGroup
+          label={t({ message: 'Kind', context: 'of collection' })}
+          options={COLLECTION_KINDS}
+          labelOf={(one) => label(KINDS[one].many)}
+          value={kind}
+          onChange={setKind}
+        />
       }
       footer={
         <Button
-          label={words.create}
+          label={label(words.create)}
           icon={Plus}
           onPress={() => (kind === 'capsule' ? router.push('/capsule') : setCreating(true))}
         />
@@ -66,16 +63,20 @@ export function CollectionsScreen(): ReactElement {
           renderTile={renderTile}
           viewKey={kind}
           empty={
-            <EmptyState icon={words.icon} title={`No ${words.many} yet`} message={words.purpose} />
+            <EmptyState
+              icon={words.icon}
+              title={label(words.none)}
+              message={label(words.purpose)}
+            />
           }
         />
       )}
       {isCreating && kind === 'look' && <NewLookSheet onClose={close} />}
       {isCreating && kind === 'packing' && (
         <NameSheet
-          title={words.create}
-          confirmLabel="Create"
-          placeholder="Weekend in Lisbon"
+          title={label(words.create)}
+          confirmLabel={t`Create`}
+          placeholder={t`Weekend in Lisbon`}
           save={(store, name) => createCollection(store, { kind, name, itemIds: [] })}
           onSaved={(id) => router.push(`/collections/${id}`)}
           onClose={close}

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { router } from 'expo-router';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import { useState, type ReactElement } from 'react';
@@ -5,8 +6,8 @@ import { StyleSheet, View } from 'react-native';
 
 import { isActive, type Item } from '@/domain/item/item';
 import type { OpenCollection } from '@/domain/outfit/collection';
-import { capitalize } from '@/domain/text';
 import { TileGrid } from '@/parts/TileGrid';
+import { label } from '@/text/label';
 import { Button } from '@/ui/Button';
 import { Section } from '@/ui/Card';
 import { Sheet } from '@/ui/Sheet';
@@ -19,36 +20,33 @@ import { useOpenCollections } from './useOpenCollections';
 const SHOWN = 6;
 
 const renderTile = (collection: OpenCollection) => (
-  <CollectionTile collection={collection} note={capitalize(KINDS[collection.kind].one)} />
+  <CollectionTile collection={collection} note={label(KINDS[collection.kind].one)} />
 );
 
 /** For Item detail: a way to dress around the item, and the collections that have it. */
 export function ItemCollections({ item }: { item: Item }): ReactElement {
   const collections = useOpenCollections({ itemId: item.id }) ?? [];
   const [isOpen, setOpen] = useState(false);
+  const count = collections.length;
   const title = collections.every(({ kind }) => kind === 'look')
-    ? 'In your looks'
-    : 'In your collections';
+    ? t`In your looks`
+    : t`In your collections`;
   return (
     <>
       {isActive(item) && (
         <Button
-          label="Style this"
+          label={t`Style this`}
           icon={Sparkles}
           variant="secondary"
           onPress={() => router.dismissTo({ pathname: '/log', params: { style: item.id } })}
         />
       )}
-      {collections.length > 0 && (
+      {count > 0 && (
         <Section
           title={title}
           action={
-            collections.length > SHOWN && (
-              <Button
-                label={`See all ${collections.length}`}
-                variant="quiet"
-                onPress={() => setOpen(true)}
-              />
+            count > SHOWN && (
+              <Button label={t`See all ${count}`} variant="quiet" onPress={() => setOpen(true)} />
             )
           }
         >

@@ -50,16 +50,16 @@ export function ItemPickerSheet({
     const mayLeave =
       !isChanged ||
       (await ask({
-        title: 'Discard what you picked?',
+        title: t`Discard what you picked?`,
         choices: [{ id: 'discard', label: t`Discard`, destructive: true }],
-        cancelLabel: 'Keep picking',
+        cancelLabel: t`Keep picking`,
       }));
     if (mayLeave) onClose();
   };
   return (
     <Sheet title={title} scroll={false} footer={footer(pickedIds)} onClose={() => void leave()}>
       {catalog && onOffer.length === 0 ? (
-        <EmptyState icon={Shirt} title="Add some clothes to your wardrobe first" />
+        <EmptyState icon={Shirt} title={t`Add some clothes to your wardrobe first`} />
       ) : (
         <>
           <View style={styles.controls}>{finder.controls}</View>

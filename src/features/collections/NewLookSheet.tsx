@@ -1,7 +1,9 @@
+import { t } from '@lingui/core/macro';
 import { useState, type ReactElement } from 'react';
 
 import { createCollection } from '@/data/collections/commands';
 import { useCommand } from '@/state/useCommand';
+import { label } from '@/text/label';
 import { Button } from '@/ui/Button';
 import { Field, FieldError } from '@/ui/Field';
 
@@ -17,21 +19,21 @@ export function NewLookSheet({ onClose }: { onClose: () => void }): ReactElement
   };
   return (
     <ItemPickerSheet
-      title={KINDS.look.create}
+      title={label(KINDS.look.create)}
       initialIds={[]}
       onClose={onClose}
       footer={(itemIds) => (
         <>
           <Field
-            label="Name"
+            label={t`Name`}
             enterKeyHint="done"
-            placeholder="Office Monday"
+            placeholder={t`Office Monday`}
             value={name}
             error={fields.name}
             onChangeText={setName}
           />
           {itemIds.length === 0 && <FieldError message={fields.itemIds} />}
-          <Button label="Create" busy={busy} onPress={() => create(itemIds)} />
+          <Button label={t`Create`} busy={busy} onPress={() => create(itemIds)} />
         </>
       )}
     />

@@ -1,3 +1,4 @@
+import { plural, t } from '@lingui/core/macro';
 import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
 import { useMemo, useState, type ReactElement } from 'react';
@@ -11,7 +12,6 @@ import { inDressingOrder } from '@/domain/outfit/collage';
 import type { Collection } from '@/domain/outfit/collection';
 import { outfitCount } from '@/domain/outfit/outfit';
 import { MAX_TRIP_DAYS, proposePacking } from '@/domain/suggestions/packing';
-import { countOf } from '@/domain/text';
 import { ItemGrid } from '@/parts/item/ItemGrid';
 import { useToday } from '@/state/today';
 import { useCommand } from '@/state/useCommand';
@@ -27,13 +27,17 @@ const USUAL_TRIP_DAYS = 5;
 
 function describe(listed: readonly Item[], added: readonly Item[], days: number): string {
   const outfits = outfitCount([...listed, ...added]);
-  const made = countOf(outfits, 'outfit');
+
   if (outfits === 0)
-    return 'An outfit takes a top and a bottom, or a dress. Add some to your wardrobe.';
-  if (outfits < days) return `Your whole wardrobe makes ${made}, so some days will repeat.`;
-  if (added.length === 0) return `The list already makes ${made}.`;
-  const pieces = countOf(added.length, listed.length > 0 ? 'more piece' : 'piece');
-  return `With ${pieces} you have ${made}.`;
+    return t`An outfit takes a top and a bottom, or a dress. Add some to your wardrobe.`;
+  if (outfits < days)
+    return t`Your whole wardrobe makes ${plural(outfits, { one: '# outfit', other: '# outfits' })}, so some days will repeat.`;
+  if (added.length === 0)
+    return t`The list already makes ${plural(outfits, { one: '# outfit', other: '# outfits' })}.`;
+  const pieces = added.length;
+  return listed.length > 0
+    ? t`With ${plural(pieces, { one: '# more piece', other: '# more pieces' })} you have ${plural(outfits, { one: '# outfit', other: '# outfits' })}.`
+    : t`With ${plural(pieces, { one: '# piece', other: '# pieces' })} you have ${plural(outfits, { one: '# outfit', other: '# outfits' })}.`;
 }
 
 interface PackForDaysSheetProps {
@@ -58,17 +62,22 @@ export function PackForDaysSheet({ list, onClose }: PackForDaysSheetProps): Reac
   };
   return (
     <Sheet
-      title={`Pack for ${countOf(days, 'day')}`}
+      title={plural(days, { one: 'Pack for # day', other: 'Pack for # days' })}
       scroll={false}
       footer={
-        <Button label="Add to the list" busy={busy} disabled={added.length === 0} onPress={add} />
+        <Button
+          label={t`Add to the list`}
+          busy={busy}
+          disabled={added.length === 0}
+          onPress={add}
+        />
       }
       onClose={onClose}
     >
       <Column gap="xs" style={styles.controls}>
         <Row justify="center">
           <IconButton
-            label="Fewer days"
+            label={t`Fewer days`}
             repeats
             icon={Minus}
             disabled={days === 1}
@@ -78,7 +87,7 @@ export function PackForDaysSheet({ list, onClose }: PackForDaysSheetProps): Reac
             {days}
           </Text>
           <IconButton
-            label="More days"
+            label={t`More days`}
             repeats
             icon={Plus}
             disabled={days === MAX_TRIP_DAYS}

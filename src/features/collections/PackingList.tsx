@@ -1,3 +1,4 @@
+import { plural, t } from '@lingui/core/macro';
 import Circle from 'lucide-react-native/icons/circle';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Luggage from 'lucide-react-native/icons/luggage';
@@ -7,7 +8,6 @@ import { setPacked } from '@/data/collections/commands';
 import type { Item } from '@/domain/item/item';
 import type { Collection } from '@/domain/outfit/collection';
 import { outfitCount } from '@/domain/outfit/outfit';
-import { countOf } from '@/domain/text';
 import { ItemRow } from '@/parts/item/ItemRow';
 import { useCommand } from '@/state/useCommand';
 import { Button } from '@/ui/Button';
@@ -47,9 +47,9 @@ function PackingRow({ list, item }: { list: Collection; item: Item }): ReactElem
 }
 
 function headline(active: readonly Item[]): string {
-  if (active.length === 0) return 'What are you taking?';
-  const verb = active.length === 1 ? 'makes' : 'make';
-  return `${countOf(active.length, 'piece')} ${verb} ${countOf(outfitCount(active), 'outfit')}`;
+  if (active.length === 0) return t`What are you taking?`;
+  const [pieces, outfits] = [active.length, outfitCount(active)];
+  return t`${plural(pieces, { one: '# piece makes', other: '# pieces make' })} ${plural(outfits, { one: '# outfit', other: '# outfits' })}`;
 }
 
 export function PackingList({ list, active }: { list: Collection; active: Item[] }): ReactElement {
@@ -62,15 +62,17 @@ export function PackingList({ list, active }: { list: Collection; active: Item[]
         <Text variant="title" level={2} aria-live="polite">
           {headline(active)}
         </Text>
-        {active.length > 0 && <ProgressBar label="Packed" share={packed.length / active.length} />}
+        {active.length > 0 && (
+          <ProgressBar label={t`Packed`} share={packed.length / active.length} />
+        )}
         {active.length === 0 && (
-          <Text variant="detail" tone="muted">
-            Say how long you are away and get the fewest pieces that give a different outfit each
-            day, or choose your own below.
-          </Text>
+          <Text
+            variant="detail"
+            tone="muted"
+          >{t`Say how long you are away and get the fewest pieces that give a different outfit each day, or choose your own below.`}</Text>
         )}
         <Button
-          label="Pack for a number of days"
+          label={t`Pack for a number of days`}
           icon={Luggage}
           variant={active.length === 0 ? 'primary' : 'secondary'}
           onPress={() => setProposing(true)}
@@ -87,7 +89,7 @@ export function PackingList({ list, active }: { list: Collection; active: Item[]
       </ByCategory>
       {packed.length > 0 && (
         <Button
-          label="Untick everything"
+          label={t`Untick everything`}
           variant="quiet"
           onPress={() => run((store) => setPacked(store, list.id, list.itemIds, false))}
         />

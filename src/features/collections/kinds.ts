@@ -1,3 +1,5 @@
+import type { MessageDescriptor } from '@lingui/core';
+import { msg, t } from '@lingui/core/macro';
 import type { LucideIcon } from 'lucide-react-native';
 import Bookmark from 'lucide-react-native/icons/bookmark';
 import Layers from 'lucide-react-native/icons/layers';
@@ -5,52 +7,63 @@ import Luggage from 'lucide-react-native/icons/luggage';
 
 import { isActive } from '@/domain/item/item';
 import type { CollectionKind, OpenCollection } from '@/domain/outfit/collection';
-import { outfitCount } from '@/domain/outfit/outfit';
-import { countOf } from '@/domain/text';
+import { outfitCount as countOutfits } from '@/domain/outfit/outfit';
+import { outfitCount, pieceCount } from '@/text/counts';
 
 interface KindWords {
-  one: string;
-  many: string;
+  one: MessageDescriptor;
+  many: MessageDescriptor;
   icon: LucideIcon;
+  none: MessageDescriptor;
   /** What they are for, when there are none yet. */
-  purpose: string;
-  create: string;
+  purpose: MessageDescriptor;
+  create: MessageDescriptor;
+  rename: MessageDescriptor;
 }
 
 export const KINDS: Readonly<Record<CollectionKind, KindWords>> = {
   look: {
-    one: 'look',
-    many: 'looks',
+    one: msg({ message: 'Look', context: 'a saved outfit' }),
+    many: msg`Looks`,
+    none: msg`No looks yet`,
+    rename: msg`Rename this look`,
     icon: Bookmark,
-    purpose: 'Keep an outfit that works, and wear it again in two taps.',
-    create: 'New look',
+    purpose: msg`Keep an outfit that works, and wear it again in two taps.`,
+    create: msg`New look`,
   },
   capsule: {
-    one: 'capsule',
-    many: 'capsules',
+    one: msg`Capsule`,
+    many: msg`Capsules`,
+    none: msg`No capsules yet`,
+    rename: msg`Rename this capsule`,
     icon: Layers,
-    purpose: 'A few pieces that all go together, chosen from what you really wear.',
-    create: 'Build a capsule',
+    purpose: msg`A few pieces that all go together, chosen from what you really wear.`,
+    create: msg`Build a capsule`,
   },
   packing: {
-    one: 'packing list',
-    many: 'packing lists',
+    one: msg`Packing list`,
+    many: msg`Packing lists`,
+    none: msg`No packing lists yet`,
+    rename: msg`Rename this packing list`,
     icon: Luggage,
-    purpose: 'Take the fewest pieces for a trip, and tick them off as they go in the bag.',
-    create: 'New packing list',
+    purpose: msg`Take the fewest pieces for a trip, and tick them off as they go in the bag.`,
+    create: msg`New packing list`,
   },
 };
 
 /** A few words on what a collection holds. Archived items do not count. */
 export function summarize({ kind, items, packedIds }: OpenCollection): string {
   const active = items.filter(isActive);
-  if (active.length === 0) return items.length === 0 ? 'Empty' : 'All archived';
+  if (active.length === 0) return items.length === 0 ? t`Empty` : t`All archived`;
   switch (kind) {
     case 'look':
-      return countOf(active.length, 'piece');
+      return pieceCount(active.length);
     case 'capsule':
-      return countOf(outfitCount(active), 'outfit');
-    case 'packing':
-      return `${active.filter(({ id }) => packedIds.includes(id)).length} of ${active.length} packed`;
+      return outfitCount(countOutfits(active));
+    case 'packing': {
+      const packed = active.filter(({ id }) => packedIds.includes(id)).length;
+      const total = active.length;
+      return t`${packed} of ${total} packed`;
+    }
   }
 }

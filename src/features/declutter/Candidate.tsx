@@ -1,16 +1,15 @@
+import { plural, t } from '@lingui/core/macro';
 import { useMemo, type ReactElement } from 'react';
 import { useWindowDimensions } from 'react-native';
 
 import type { DeclutterReview } from '@/data/declutter/reads';
-import { daysBetween } from '@/domain/day';
 import { wornInstead } from '@/domain/declutter/candidates';
-import { unwornSince } from '@/domain/insights/idle';
-import { costPerWearText, spanText, wearsText } from '@/domain/insights/wording';
 import type { Item } from '@/domain/item/item';
 import { ItemStrip } from '@/parts/item/ItemStrip';
 import { Photo } from '@/parts/photo/Photo';
 import { useFormat } from '@/state/locale';
 import { useToday } from '@/state/today';
+import { costPerWearText } from '@/text/figures';
 import { itemName } from '@/text/itemName';
 import { Badge } from '@/ui/Badge';
 import { Column, Row } from '@/ui/layout';
@@ -19,15 +18,10 @@ import { Text } from '@/ui/Text';
 import { useTextScale } from '@/ui/textScale';
 import { MAX_WIDTH, RADIUS, themedStyles, TILE_ASPECT } from '@/ui/theme';
 
+import { unwornReason } from './unwornReason';
+
 const ALTERNATIVES = 6;
 const PHOTO_SHARE_OF_WIDTH = 0.46;
-
-function reasonFor(item: Item, unwornDays: number): string {
-  const span = spanText(unwornDays);
-  if (item.lastWorn !== null) return `Not worn for ${span}.`;
-  if (item.wearCount > 0) return `No wear logged in ${span}.`;
-  return `Added ${span} ago, and never worn.`;
-}
 
 /** One item and the evidence about it. */
 export function Candidate({ item, review }: { item: Item; review: DeclutterReview }): ReactElement {
@@ -42,7 +36,7 @@ export function Candidate({ item, review }: { item: Item; review: DeclutterRevie
     [item, review, today],
   );
   const cost = costPerWearText(item, format);
-  const neverLogged = item.wearCount === 0 ? 'Never' : 'Not logged';
+  const neverLogged = item.wearCount === 0 ? t`Never` : t`Not logged`;
   return (
     <Column gap="lg">
       <Row gap="lg" wrap>
@@ -54,39 +48,39 @@ export function Candidate({ item, review }: { item: Item; review: DeclutterRevie
           style={[styles.photo, { width: photoWidth }]}
         />
         <Column gap="sm" aria-live="polite" style={[styles.words, { flexBasis }]}>
-          {item.favorite && <Badge text="Favorite" />}
+          {item.favorite && <Badge text={t`Favorite`} />}
           <Text variant="title" level={2}>
             {itemName(item)}
           </Text>
           {item.brand !== '' && <Text variant="label">{item.brand}</Text>}
           <Text variant="detail" tone="muted">
-            {reasonFor(item, daysBetween(unwornSince(item, today), today.day))}
+            {unwornReason(item, today)}
           </Text>
         </Column>
       </Row>
       <Stats
         stats={[
-          { label: 'Last worn', value: item.lastWorn ? format.day(item.lastWorn) : neverLogged },
-          { label: 'Wears', value: format.number(item.wearCount) },
+          { label: t`Last worn`, value: item.lastWorn ? format.day(item.lastWorn) : neverLogged },
+          { label: t`Wears`, value: format.number(item.wearCount) },
           {
-            label: cost !== null && item.wearCount === 0 ? 'Price, not worn yet' : 'Cost per wear',
-            value: cost ?? 'No price',
+            label:
+              cost !== null && item.wearCount === 0 ? t`Price, not worn yet` : t`Cost per wear`,
+            value: cost ?? t`No price`,
           },
         ]}
       />
       <Column gap="sm">
-        <Text variant="label" level={3}>
-          Worn instead
-        </Text>
+        <Text variant="label" level={3}>{t`Worn instead`}</Text>
         {instead.length === 0 ? (
-          <Text variant="detail" tone="muted">
-            You have worn nothing else from its category in that time.
-          </Text>
+          <Text
+            variant="detail"
+            tone="muted"
+          >{t`You have worn nothing else from its category in that time.`}</Text>
         ) : (
           <ItemStrip
-            entries={instead.map((other) => ({
-              item: other.item,
-              note: `${wearsText(other.count, format)} since`,
+            entries={instead.map(({ item, count }) => ({
+              item,
+              note: plural(count, { one: '# wear since', other: '# wears since' }),
             }))}
           />
         )}

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import { useEffect, useRef, useState, type ReactElement } from 'react';
@@ -20,8 +21,6 @@ import { Summary } from './Summary';
 import { useDeclutterReview } from './useDeclutterReview';
 import { Verdicts } from './Verdicts';
 
-const TITLE = 'Declutter';
-
 function Review({ review }: { review: DeclutterReview }): ReactElement {
   const command = useCommand();
   const scroll = useRef<ScrollHandle>(null);
@@ -34,6 +33,7 @@ function Review({ review }: { review: DeclutterReview }): ReactElement {
   );
   const total = decisions.length + waiting.length;
   const item = isFinished ? undefined : waiting[0];
+  const position = decisions.length + 1;
   const last = decisions.at(-1);
   useEffect(() => scroll.current?.scrollTo({ y: 0, animated: false }), [item?.id]);
 
@@ -51,23 +51,23 @@ function Review({ review }: { review: DeclutterReview }): ReactElement {
 
   return (
     <Screen
-      title={TITLE}
-      subtitle={item && `${decisions.length + 1} of ${total}`}
+      title={t`Declutter`}
+      subtitle={item && t`${position} of ${total}`}
       scrollRef={scroll}
       actions={
         last && (
           <>
-            <IconButton label="Undo" icon={Undo2} repeats onPress={() => undo(last)} />
-            {item && <Button label="Finish" variant="quiet" onPress={() => setFinished(true)} />}
+            <IconButton label={t`Undo`} icon={Undo2} repeats onPress={() => undo(last)} />
+            {item && <Button label={t`Finish`} variant="quiet" onPress={() => setFinished(true)} />}
           </>
         )
       }
-      toolbar={item && <ProgressBar label="Reviewed" share={decisions.length / total} />}
+      toolbar={item && <ProgressBar label={t`Reviewed`} share={decisions.length / total} />}
       footer={
         item ? (
           <Verdicts onDecide={(verdict) => decide({ item, verdict })} />
         ) : (
-          <Button label="Done" onPress={goBack} />
+          <Button label={t`Done`} onPress={goBack} />
         )
       }
     >
@@ -79,16 +79,16 @@ function Review({ review }: { review: DeclutterReview }): ReactElement {
 
 function OpenReview(): ReactElement {
   const review = useDeclutterReview();
-  if (review === undefined) return <Screen title={TITLE} />;
+  if (review === undefined) return <Screen title={t`Declutter`} />;
   if (review.candidates.length > 0) return <Review review={review} />;
   return (
-    <Screen title={TITLE}>
+    <Screen title={t`Declutter`}>
       <EmptyState
         icon={Sparkles}
-        title="Nothing to review"
-        message={`Items come up here when they were never worn, or have sat for ${IDLE_DAYS} days in their own season.`}
+        title={t`Nothing to review`}
+        message={t`Items come up here when they were never worn, or have sat for ${IDLE_DAYS} days in their own season.`}
       >
-        <Button label="Done" onPress={goBack} />
+        <Button label={t`Done`} onPress={goBack} />
       </EmptyState>
       <OutOfSeason items={review.outOfSeason} />
     </Screen>
@@ -99,8 +99,8 @@ export function DeclutterScreen(): ReactElement {
   return (
     <PremiumScreen
       feature="declutter"
-      title={TITLE}
-      pitch="Go through what you no longer wear, one item at a time, with the facts at hand."
+      title={t`Declutter`}
+      pitch={t`Go through what you no longer wear, one item at a time, with the facts at hand.`}
     >
       <OpenReview />
     </PremiumScreen>

@@ -1,14 +1,20 @@
+import { msg, t } from '@lingui/core/macro';
 import Check from 'lucide-react-native/icons/check';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { ARCHIVE_REASONS } from '@/domain/item/choices';
+import { label } from '@/text/label';
 import { Button } from '@/ui/Button';
 import { Column, Row } from '@/ui/layout';
 
 import type { Verdict } from './decisions';
 
-const VERBS = { donated: 'Donate', sold: 'Sell', discarded: 'Discard' };
+const VERBS = {
+  donated: msg`Donate`,
+  sold: msg`Sell`,
+  discarded: msg({ message: 'Discard', context: 'a garment' }),
+};
 
 export function Verdicts({ onDecide }: { onDecide: (verdict: Verdict) => unknown }): ReactElement {
   const decide = (verdict: Verdict) => (): unknown => onDecide(verdict);
@@ -18,7 +24,7 @@ export function Verdicts({ onDecide }: { onDecide: (verdict: Verdict) => unknown
         {ARCHIVE_REASONS.map((reason) => (
           <Button
             key={reason}
-            label={VERBS[reason]}
+            label={label(VERBS[reason])}
             variant="secondary"
             style={styles.third}
             onPress={decide(reason)}
@@ -26,8 +32,13 @@ export function Verdicts({ onDecide }: { onDecide: (verdict: Verdict) => unknown
         ))}
       </Row>
       <Row wrap>
-        <Button label="Skip" variant="quiet" style={styles.skip} onPress={decide('skipped')} />
-        <Button label="Keep" icon={Check} grow onPress={decide('kept')} />
+        <Button label={t`Skip`} variant="quiet" style={styles.skip} onPress={decide('skipped')} />
+        <Button
+          label={t({ message: 'Keep', context: 'a garment' })}
+          icon={Check}
+          grow
+          onPress={decide('kept')}
+        />
       </Row>
     </Column>
   );

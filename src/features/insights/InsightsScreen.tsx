@@ -1,3 +1,4 @@
+import { plural, t } from '@lingui/core/macro';
 import { router } from 'expo-router';
 import ChartPie from 'lucide-react-native/icons/chart-pie';
 import { useDeferredValue, useMemo, type ReactElement } from 'react';
@@ -24,8 +25,6 @@ import { WearRanking } from './sections/Rankings';
 import { RecentShare } from './sections/RecentShare';
 import { Idle, JustAdded, NeverWorn } from './sections/Unworn';
 import { Weekdays } from './sections/Weekdays';
-
-const NEEDS_OUTFITS = 'Log outfits to see insights.';
 
 interface SectionsProps {
   basic: BasicInsights;
@@ -93,10 +92,10 @@ function Overview({
     return (
       <EmptyState
         icon={ChartPie}
-        title={NEEDS_OUTFITS}
-        message="Add a few clothes and note what you wear. The patterns show up here."
+        title={t`Log outfits to see insights.`}
+        message={t`Add a few clothes and note what you wear. The patterns show up here.`}
       >
-        <Button label="Go to your clothes" onPress={() => router.navigate('/')} />
+        <Button label={t`Go to your clothes`} onPress={() => router.navigate('/')} />
       </EmptyState>
     );
   }
@@ -105,17 +104,20 @@ function Overview({
       <Stats
         variant="display"
         stats={[
-          { label: owned === 1 ? 'Item' : 'Items', value: format.number(owned) },
+          { label: plural(owned, { one: 'Item', other: 'Items' }), value: format.number(owned) },
           {
-            label: loggedDays === 1 ? 'Day logged' : 'Days logged',
+            label: plural(loggedDays, { one: 'Day logged', other: 'Days logged' }),
             value: format.number(loggedDays),
           },
-          { label: wears === 1 ? 'Wear logged' : 'Wears logged', value: format.number(wears) },
+          {
+            label: plural(wears, { one: 'Wear logged', other: 'Wears logged' }),
+            value: format.number(wears),
+          },
         ]}
       />
       {loggedDays === 0 && (
-        <Notice icon={ChartPie} message={NEEDS_OUTFITS}>
-          <Button label="Log today" variant="quiet" onPress={() => router.navigate('/log')} />
+        <Notice icon={ChartPie} message={t`Log outfits to see insights.`}>
+          <Button label={t`Log today`} variant="quiet" onPress={() => router.navigate('/log')} />
         </Notice>
       )}
       <Sections basic={basic} hasOutfits={loggedDays > 0} />
@@ -129,7 +131,7 @@ export function InsightsScreen(): ReactElement {
   const loggedDays = useRead(['logged-days'], readLoggedDayCount);
   const basic = useMemo(() => catalog && basicInsights(catalog, today), [catalog, today]);
   return (
-    <Screen kind="tab" title="Insights">
+    <Screen kind="tab" title={t`Insights`}>
       {basic && loggedDays !== undefined && <Overview basic={basic} loggedDays={loggedDays} />}
     </Screen>
   );

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
@@ -8,10 +9,8 @@ import { Touchable } from '@/ui/Touchable';
 /** `what` tells the many "See all" of a screen apart for a screen reader. */
 export function SeeAll({ what, onPress }: { what: string; onPress: () => void }): ReactElement {
   return (
-    <Touchable label={`See all: ${what}`} onPress={onPress} style={styles.target}>
-      <Text variant="label" tone="accent">
-        See all
-      </Text>
+    <Touchable label={t`See all: ${what}`} onPress={onPress} style={styles.target}>
+      <Text variant="label" tone="accent">{t`See all`}</Text>
     </Touchable>
   );
 }

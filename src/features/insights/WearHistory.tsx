@@ -1,21 +1,21 @@
+import { t } from '@lingui/core/macro';
 import History from 'lucide-react-native/icons/history';
 import Lock from 'lucide-react-native/icons/lock';
 import type { ReactElement } from 'react';
 
 import { readCompanions } from '@/data/insights/reads';
-import { timesText } from '@/domain/insights/wording';
 import type { Item } from '@/domain/item/item';
-import { countOf } from '@/domain/text';
 import { ItemStrip } from '@/parts/item/ItemStrip';
 import { useIsPremium } from '@/state/entitlement';
-import { useFormat } from '@/state/locale';
 import { requestUnlock } from '@/state/unlock';
 import { useRead } from '@/state/useRead';
-import { itemName } from '@/text/itemName';
+import { dayCount } from '@/text/counts';
+import { label } from '@/text/label';
 import { List, ListRow, Section } from '@/ui/Card';
 import { Icon } from '@/ui/Icon';
 
 import { ChartCard } from './ChartCard';
+import { companionFinding } from './findingText';
 import { CostOverTime } from './history/CostOverTime';
 import { HISTORY_PITCH, LatestDays, useDaysWorn } from './history/DaysWorn';
 import { WearsByMonth } from './history/WearsByMonth';
@@ -23,21 +23,14 @@ import { WearsByMonth } from './history/WearsByMonth';
 const COMPANIONS = 6;
 
 function Companions({ itemId }: { itemId: string }): ReactElement | null {
-  const format = useFormat();
   const companions = useRead(['companions', itemId], (db) =>
     readCompanions(db, itemId, COMPANIONS),
   );
   const closest = companions?.[0];
   if (companions === undefined || closest === undefined) return null;
   return (
-    <ChartCard
-      level={3}
-      title="Most often worn with"
-      finding={`Paired with ${itemName(closest.item)} ${timesText(closest.count, format)}.`}
-    >
-      <ItemStrip
-        entries={companions.map(({ item, count }) => ({ item, note: countOf(count, 'day') }))}
-      />
+    <ChartCard level={3} title={t`Most often worn with`} finding={companionFinding(closest)}>
+      <ItemStrip entries={companions.map(({ item, count }) => ({ item, note: dayCount(count) }))} />
     </ChartCard>
   );
 }
@@ -46,7 +39,7 @@ function OpenHistory({ item }: { item: Item }): ReactElement | null {
   const days = useDaysWorn(item.id);
   if (days === undefined || days.length === 0) return null;
   return (
-    <Section title="Wear history">
+    <Section title={t`Wear history`}>
       <WearsByMonth key={item.id} days={days} />
       <CostOverTime item={item} days={days} />
       <Companions itemId={item.id} />
@@ -63,9 +56,9 @@ export function WearHistory({ item }: { item: Item }): ReactElement | null {
     return (
       <List>
         <ListRow
-          title="Wear history"
-          label="Wear history, locked"
-          detail={HISTORY_PITCH}
+          title={t`Wear history`}
+          label={t`Wear history, locked`}
+          detail={label(HISTORY_PITCH)}
           icon={History}
           trailing={<Icon icon={Lock} tone="muted" size={18} />}
           onPress={() => requestUnlock('wear-history')}

@@ -1,15 +1,24 @@
-import { daysBetween, type Today } from '@/domain/day';
-import type { Format } from '@/domain/format';
-import { unwornSince } from '@/domain/insights/idle';
-import { spanText, wearsText } from '@/domain/insights/wording';
+import { plural, t } from '@lingui/core/macro';
+
+import type { Today } from '@/domain/day';
+import { unwornSpan } from '@/domain/insights/idle';
 import type { Item } from '@/domain/item/item';
+import { wearCount } from '@/text/counts';
 
 // The line under an item's name, the same in a preview and in its full list.
 
 export function unwornNote(item: Item, today: Today): string {
-  return `For ${spanText(daysBetween(unwornSince(item, today), today.day))}`;
+  const { unit, count } = unwornSpan(item, today);
+  switch (unit) {
+    case 'day':
+      return plural(count, { one: 'For # day', other: 'For # days' });
+    case 'month':
+      return plural(count, { one: 'For # month', other: 'For # months' });
+    case 'year':
+      return plural(count, { one: 'For # year', other: 'For # years' });
+  }
 }
 
-export function wearsNote(item: Item, format: Format): string {
-  return item.wearCount === 0 ? 'not worn yet' : wearsText(item.wearCount, format);
+export function wearsNote(item: Item): string {
+  return item.wearCount === 0 ? t`not worn yet` : wearCount(item.wearCount);
 }

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useState, type ReactElement } from 'react';
@@ -24,25 +25,25 @@ export function DaySelector({ day, onChange }: DaySelectorProps): ReactElement {
   const [isOpen, setOpen] = useState(false);
   const openDay = useOpenDay(onChange);
   const isThisYear = day.slice(0, 4) === today.slice(0, 4);
-  const text =
+  const date =
     isThisYear && daysBetween(day, today) > 1
       ? format.day(day, 'short')
       : format.recentDay(day, today);
   return (
     <>
       <IconButton
-        label="Previous day"
+        label={t`Previous day`}
         repeats
         icon={ChevronLeft}
         onPress={() => openDay(addDays(day, -1))}
       />
-      <Touchable label={`Date, ${text}`} onPress={() => setOpen(true)} style={styles.date}>
+      <Touchable label={t`Date, ${date}`} onPress={() => setOpen(true)} style={styles.date}>
         <Text variant="heading" tone="accent" center aria-live="polite" maxFontSizeMultiplier={1.4}>
-          {text}
+          {date}
         </Text>
       </Touchable>
       <IconButton
-        label="Next day"
+        label={t`Next day`}
         repeats
         icon={ChevronRight}
         disabled={day >= today}
@@ -50,7 +51,7 @@ export function DaySelector({ day, onChange }: DaySelectorProps): ReactElement {
       />
       {isOpen && (
         <DaySheet
-          title="Which day?"
+          title={t`Which day?`}
           day={day}
           onChoose={(chosen) => {
             setOpen(false);

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { router } from 'expo-router';
 import { produce } from 'immer';
 import CalendarX from 'lucide-react-native/icons/calendar-x';
@@ -28,8 +29,6 @@ import { SAVE_BAR_FIELDS, SaveBar } from './SaveBar';
 import { Tray } from './Tray';
 import { useDraft, type EditFields } from './useDraft';
 
-const TITLE = 'Edit outfit';
-
 function Editor({ outfit, catalog }: { outfit: Outfit; catalog: Item[] }): ReactElement {
   const format = useFormat();
   // What was worn comes first, archived or not.
@@ -59,7 +58,7 @@ function Editor({ outfit, catalog }: { outfit: Outfit; catalog: Item[] }): React
   };
   return (
     <Screen
-      title={TITLE}
+      title={t`Edit outfit`}
       subtitle={format.day(outfit.date, 'full')}
       width="wide"
       scroll={false}
@@ -81,17 +80,18 @@ export function EditDayScreen({ day }: { day: Day }): ReactElement {
   const catalog = useCatalog();
   const isLocked = isDayLocked(day, useToday().day, useIsPremium());
   const outfit = outfits?.[0];
+  const freeDays = FREE_LIMITS.history;
   if (outfit && catalog) return <Editor outfit={outfit} catalog={catalog} />;
   return (
-    <Screen title={TITLE}>
+    <Screen title={t`Edit outfit`}>
       {isLocked && (
-        <EmptyState icon={CalendarX} title={`The free plan keeps ${FREE_LIMITS.history} days open`}>
+        <EmptyState icon={CalendarX} title={t`The free plan keeps ${freeDays} days open`}>
           <UnlockHistoryButton />
         </EmptyState>
       )}
       {!isLocked && outfits?.length === 0 && (
-        <EmptyState icon={CalendarX} title="No outfit to edit on that day">
-          <Button label="Open the calendar" onPress={() => router.dismissTo('/calendar')} />
+        <EmptyState icon={CalendarX} title={t`No outfit to edit on that day`}>
+          <Button label={t`Open the calendar`} onPress={() => router.dismissTo('/calendar')} />
         </EmptyState>
       )}
     </Screen>

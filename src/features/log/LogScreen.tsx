@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { router, useFocusEffect } from 'expo-router';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import Shirt from 'lucide-react-native/icons/shirt';
@@ -88,11 +89,12 @@ function Log({ resumed }: { resumed: Outfit | null }): ReactElement {
     <NoSuggestions />
   );
   const hasClothes = wearable.length > 0;
+  const dayName = format.day(day, 'long');
   return (
     <Screen
       kind="tab"
-      title="Log"
-      subtitle={isLogged ? 'Already logged' : format.weekday(weekdayOf(day))}
+      title={t`Log`}
+      subtitle={isLogged ? t`Already logged` : format.weekday(weekdayOf(day))}
       width="wide"
       scroll={false}
       actions={<DaySelector day={day} onChange={chooseDay} />}
@@ -101,8 +103,8 @@ function Log({ resumed }: { resumed: Outfit | null }): ReactElement {
         hasClothes && (
           <>
             {day !== today && (
-              <Notice icon={CalendarClock} message={`For ${format.day(day, 'long')}`}>
-                <Button label="Use today" variant="quiet" onPress={() => chooseDay(today)} />
+              <Notice icon={CalendarClock} message={t`For ${dayName}`}>
+                <Button label={t`Use today`} variant="quiet" onPress={() => chooseDay(today)} />
               </Notice>
             )}
             <Tray draft={draft} habits={habits} locks={selected && suggestions} />
@@ -122,10 +124,10 @@ function Log({ resumed }: { resumed: Outfit | null }): ReactElement {
       {catalog && !hasClothes && (
         <EmptyState
           icon={Shirt}
-          title="Nothing to wear yet"
-          message="Add a few clothes, and logging a day takes two taps."
+          title={t`Nothing to wear yet`}
+          message={t`Add a few clothes, and logging a day takes two taps.`}
         >
-          <Button label="Go to your clothes" onPress={() => router.navigate('/')} />
+          <Button label={t`Go to your clothes`} onPress={() => router.navigate('/')} />
         </EmptyState>
       )}
     </Screen>
@@ -137,6 +139,6 @@ export function LogScreen(): ReactElement {
     fresh: true,
     areas: [],
   });
-  if (resumed === undefined) return <Screen kind="tab" title="Log" width="wide" />;
+  if (resumed === undefined) return <Screen kind="tab" title={t`Log`} width="wide" />;
   return <Log resumed={resumed} />;
 }

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
 
@@ -11,6 +12,8 @@ import { Icon } from '@/ui/Icon';
 import { Sheet } from '@/ui/Sheet';
 
 import type { Draft } from './useDraft';
+
+const takeOffLabel = (name: string): string => t`Take off ${name}`;
 
 /** Everything picked, since in a long grid most of it is out of sight. */
 export function PickedSheet({
@@ -28,16 +31,16 @@ export function PickedSheet({
     draft.items.length === 1 ? startOver() : draft.toggle(item);
   return (
     <Sheet
-      title="Your outfit"
+      title={t`Your outfit`}
       onClose={onClose}
-      footer={<Button label="Start over" variant="secondary" onPress={startOver} />}
+      footer={<Button label={t`Start over`} variant="secondary" onPress={startOver} />}
     >
       <List>
         {inDressingOrder(draft.items).map((item) => (
           <ItemRow
             key={item.id}
             item={item}
-            label={`Take off ${itemName(item)}`}
+            label={takeOffLabel(itemName(item))}
             trailing={<Icon icon={X} tone="muted" />}
             onPress={() => takeOff(item)}
           />

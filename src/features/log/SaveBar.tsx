@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import Bookmark from 'lucide-react-native/icons/bookmark';
 import { useState, type ReactElement } from 'react';
 import { Keyboard, StyleSheet, TextInput } from 'react-native';
@@ -41,23 +42,23 @@ export function SaveBar({ draft, problems, busy, onSave }: SaveBarProps): ReactE
       <FieldError message={noteProblem ?? itemsProblem} />
       <Row gap="none">
         <TextInput
-          aria-label="Note"
+          aria-label={t`Note`}
           aria-invalid={noteProblem !== undefined}
           autoComplete="off"
           enterKeyHint="done"
-          placeholder="Note"
+          placeholder={t`Note`}
           placeholderTextColor={colors.muted}
           value={draft.note}
           onChangeText={(note) => draft.change({ note })}
           style={[fieldStyles.input, styles.note, noteProblem !== undefined && fieldStyles.invalid]}
         />
         <IconButton
-          label="Keep as a look"
+          label={t`Keep as a look`}
           icon={Bookmark}
           disabled={!draft.items.some(isActive)}
           onPress={() => setKeeping(true)}
         />
-        <Button label="Save" busy={busy} onPress={save} style={styles.save} />
+        <Button label={t`Save`} busy={busy} onPress={save} style={styles.save} />
       </Row>
       {isKeeping && <KeepLookSheet items={draft.items} onClose={() => setKeeping(false)} />}
     </>

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
@@ -5,11 +6,14 @@ import type { ExplainedSuggestion } from '@/domain/suggestions/reasons';
 import { SUGGESTED_OUTFITS } from '@/domain/suggestions/suggest';
 import { SelectionMark } from '@/parts/item/ItemTile';
 import { Collage, describeItems } from '@/parts/outfit/Collage';
+import { useFormat } from '@/state/locale';
 import { Column, Row } from '@/ui/layout';
 import { Text } from '@/ui/Text';
 import { RADIUS, space, themedStyles } from '@/ui/theme';
 import { useTextScale } from '@/ui/textScale';
 import { Touchable } from '@/ui/Touchable';
+
+import { reasonText } from './reasonText';
 
 interface SuggestionCardsProps {
   outfits: readonly ExplainedSuggestion[] | undefined;
@@ -38,13 +42,14 @@ function Reason({ text }: { text: string | undefined }) {
 }
 
 function Card({ outfit, selected }: { outfit?: ExplainedSuggestion; selected?: boolean }) {
+  const format = useFormat();
   return (
     <Column gap="xs">
       <View>
         <Collage items={outfit?.items ?? []} />
         {selected && <SelectionMark />}
       </View>
-      <Reason text={outfit?.reason} />
+      <Reason text={reasonText(outfit?.reason, format)} />
     </Column>
   );
 }
@@ -55,6 +60,7 @@ export function SuggestionCards({
   selected,
   onPress,
 }: SuggestionCardsProps): ReactElement {
+  const format = useFormat();
   const styles = useStyles();
   return (
     <Row align="flex-start" aria-busy={outfits === undefined} style={styles.cards}>
@@ -66,7 +72,7 @@ export function SuggestionCards({
             testID="suggestion"
             role="checkbox"
             aria-checked={outfit === selected}
-            label={`${outfit.reason}: ${describeItems(outfit.items)}`}
+            label={`${reasonText(outfit.reason, format)}: ${describeItems(outfit.items)}`}
             onPress={() => onPress(outfit)}
             style={styles.card}
           >
@@ -80,9 +86,11 @@ export function SuggestionCards({
       })}
       {outfits?.length === 0 && (
         <View style={styles.none}>
-          <Text variant="detail" tone="muted" center>
-            Nothing in your wardrobe completes that outfit. Unlock a piece to see others.
-          </Text>
+          <Text
+            variant="detail"
+            tone="muted"
+            center
+          >{t`Nothing in your wardrobe completes that outfit. Unlock a piece to see others.`}</Text>
         </View>
       )}
     </Row>

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import Bookmark from 'lucide-react-native/icons/bookmark';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import Lock from 'lucide-react-native/icons/lock';
@@ -33,6 +34,8 @@ interface SuggestionPanelProps {
   wearable: readonly Item[];
 }
 
+const unlockLabel = (name: string): string => t`Unlock ${name}`;
+
 /** Three outfits, the ways to steer them, and the newest saved looks. */
 export function SuggestionPanel({
   suggestions,
@@ -48,6 +51,7 @@ export function SuggestionPanel({
     .map((look) => ({ ...look, items: itemsWithIds(indexById(wearable), look.itemIds) }))
     .filter(({ items }) => items.length > 0);
   const { locked, tag } = suggestions;
+  const tagName = tag?.name;
 
   const isPicked = (items: readonly Item[]): boolean => outfitKey(items) === outfitKey(draft.items);
   const pick = (items: readonly Item[]): void => {
@@ -62,21 +66,19 @@ export function SuggestionPanel({
 
   return (
     <Column gap="xs" style={styles.panel}>
-      <Text variant="label" level={2}>
-        Suggested outfits
-      </Text>
+      <Text variant="label" level={2}>{t`Suggested outfits`}</Text>
       <SuggestionCards
         outfits={suggestions.outfits}
         selected={selected}
         onPress={({ items }) => pick(items)}
       />
       <ChipStrip>
-        <Chip label="Shuffle" repeats icon={Shuffle} onPress={shuffle} />
+        <Chip label={t`Shuffle`} repeats icon={Shuffle} onPress={shuffle} />
         {locked.map((item) => (
           <Chip
             key={item.id}
             label={itemName(item)}
-            aria-label={`Unlock ${itemName(item)}`}
+            aria-label={unlockLabel(itemName(item))}
             icon={Lock}
             trailingIcon={X}
             onPress={() => suggestions.buildAround(idsOf(locked.filter((one) => one !== item)))}
@@ -84,7 +86,7 @@ export function SuggestionPanel({
         ))}
         {(tags.length > 0 || tag) && (
           <Chip
-            label={tag ? `Tag: ${tag.name}` : 'Any tag'}
+            label={tagName === undefined ? t`Any tag` : t`Tag: ${tagName}`}
             trailingIcon={ChevronDown}
             selected={tag !== undefined}
             onPress={() => setChoosingTag(true)}
@@ -103,10 +105,10 @@ export function SuggestionPanel({
       </ChipStrip>
       {isChoosingTag && (
         <ChoiceSheet
-          title="Dress for"
-          hint="Suggestions keep to pieces with this tag, wherever a category has one."
+          title={t`Dress for`}
+          hint={t`Suggestions keep to pieces with this tag, wherever a category has one.`}
           options={[
-            { value: null, label: 'Anything' },
+            { value: null, label: t`Anything` },
             ...tags.map(({ id, name }) => ({ value: id, label: name })),
           ]}
           value={tag?.id ?? null}
@@ -120,9 +122,11 @@ export function SuggestionPanel({
 
 export function NoSuggestions(): ReactElement {
   return (
-    <Text variant="caption" tone="muted" style={styles.panel}>
-      Once you have a top and a bottom, or a dress, outfits are suggested here.
-    </Text>
+    <Text
+      variant="caption"
+      tone="muted"
+      style={styles.panel}
+    >{t`Once you have a top and a bottom, or a dress, outfits are suggested here.`}</Text>
   );
 }
 

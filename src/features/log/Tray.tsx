@@ -1,3 +1,4 @@
+import { plural, t } from '@lingui/core/macro';
 import Lock from 'lucide-react-native/icons/lock';
 import LockOpen from 'lucide-react-native/icons/lock-open';
 import Plus from 'lucide-react-native/icons/plus';
@@ -30,6 +31,9 @@ interface TrayProps {
   locks?: Pick<Suggestions, 'locked' | 'toggleLock'>;
 }
 
+const lockLabel = (name: string): string => t`Lock ${name}`;
+const pickLabel = (name: string): string => t`Also pick ${name}`;
+
 /** The outfit so far and what could come next. It lies below the grid, so a pick moves no tile. */
 export function Tray({ draft, habits, locks }: TrayProps): ReactElement | null {
   const isShort = useWindowDimensions().height < ROOMY_HEIGHT;
@@ -42,16 +46,20 @@ export function Tray({ draft, habits, locks }: TrayProps): ReactElement | null {
     [habits, offerFor, items],
   );
 
-  if (isShort && items.length === 0) return null;
+  const count = items.length;
+  if (isShort && count === 0) return null;
 
-  let caption = items.length > 0 ? 'Goes with it' : 'Likely first picks';
-  if (locks) caption = 'Lock, then shuffle';
-  else if (offer.length === 0) caption = items.length > 0 ? 'Ready to save' : 'Tap what you wore';
+  let caption = count > 0 ? t`Goes with it` : t`Likely first picks`;
+  if (locks) caption = t`Lock, then shuffle`;
+  else if (offer.length === 0) caption = count > 0 ? t`Ready to save` : t`Tap what you wore`;
 
   return (
     <Row gap="md" align="flex-end">
-      {items.length > 0 && (
-        <Touchable label={`${items.length} picked, review`} onPress={() => setReviewing(true)}>
+      {count > 0 && (
+        <Touchable
+          label={plural(count, { one: '# picked, review', other: '# picked, review' })}
+          onPress={() => setReviewing(true)}
+        >
           <MainPiece items={items} style={styles.picked} />
           <View style={styles.count}>
             <Text
@@ -60,7 +68,7 @@ export function Tray({ draft, habits, locks }: TrayProps): ReactElement | null {
               maxFontSizeMultiplier={1.3}
               style={styles.digits}
             >
-              {items.length}
+              {count}
             </Text>
           </View>
         </Touchable>
@@ -80,7 +88,7 @@ export function Tray({ draft, habits, locks }: TrayProps): ReactElement | null {
                 <TrayPiece
                   key={item.id}
                   item={item}
-                  label={`Lock ${itemName(item)}`}
+                  label={lockLabel(itemName(item))}
                   icon={locks.locked.includes(item) ? Lock : LockOpen}
                   checked={locks.locked.includes(item)}
                   onPress={() => locks.toggleLock(item)}
@@ -90,7 +98,7 @@ export function Tray({ draft, habits, locks }: TrayProps): ReactElement | null {
                 <TrayPiece
                   key={item.id}
                   item={item}
-                  label={`Also pick ${itemName(item)}`}
+                  label={pickLabel(itemName(item))}
                   icon={Plus}
                   onPress={() => draft.toggle(item)}
                 />

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { useFocusEffect } from 'expo-router';
 import { produce } from 'immer';
 import { useCallback, useEffect, useRef, useState } from 'react';
@@ -83,8 +84,8 @@ export function useLogDraft(resumed: Outfit | null): LogDraft {
       const note = draft?.date === date ? draft.note : '';
       setState({ draft: { date, note, itemIds: [itemId] }, chosenDay: null });
       if (draft === null) return;
-      const action = { label: 'Undo', onPress: () => setState({ draft, chosenDay: null }) };
-      toast('Started a new outfit', { action });
+      const action = { label: t`Undo`, onPress: () => setState({ draft, chosenDay: null }) };
+      toast(t`Started a new outfit`, { action });
     },
     clear: () => setState({ draft: null, chosenDay: null }),
   };

@@ -7,7 +7,6 @@ import type { Habits } from '@/domain/suggestions/habits';
 import { competes } from '@/domain/suggestions/pairing';
 import { explain, type ExplainedSuggestion } from '@/domain/suggestions/reasons';
 import { suggestOutfits, type Suggestion } from '@/domain/suggestions/suggest';
-import { useFormat } from '@/state/locale';
 import { useTags } from '@/state/wardrobe';
 
 /** What the suggestions on screen were made from. */
@@ -44,7 +43,6 @@ export interface Suggestions {
 }
 
 export function useSuggestions(habits: Habits | undefined, wearable: readonly Item[]): Suggestions {
-  const format = useFormat();
   const [deal, setDeal] = useState(FIRST_DEAL);
   const [lockedIds, setLockedIds] = useState(FIRST_DEAL.lockedIds);
   const tag = useTags()?.find(({ id }) => id === deal.tagId);
@@ -53,10 +51,10 @@ export function useSuggestions(habits: Habits | undefined, wearable: readonly It
 
   const outfits = useMemo(() => {
     if (habits === undefined) return undefined;
-    if (deal === FIRST_DEAL) return explain(habits, openingOutfits(habits), format);
+    if (deal === FIRST_DEAL) return explain(habits, openingOutfits(habits));
     const request = { ...deal, tagId, locked: itemsWithIds(habits.itemsById, deal.lockedIds) };
-    return explain(habits, suggestOutfits(habits, request), format);
-  }, [habits, deal, tagId, format]);
+    return explain(habits, suggestOutfits(habits, request));
+  }, [habits, deal, tagId]);
 
   const dealAgain = (changes: Partial<Deal>): void => {
     const next = { ...deal, lockedIds, passedOver: [], ...changes };

@@ -1,7 +1,9 @@
+import { msg, t } from '@lingui/core/macro';
 import { useRef, useState, type ReactElement } from 'react';
 import { Image, ScrollView, useWindowDimensions, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
+import { label } from '@/text/label';
 import { Button } from '@/ui/Button';
 import { Row } from '@/ui/layout';
 import { useReducedMotion } from '@/ui/reducedMotion';
@@ -17,20 +19,22 @@ import privacy from '../../../assets/onboarding/privacy.png';
 const SLIDES = [
   {
     picture: catalog,
-    title: 'Everything you own, at a glance',
-    text: 'Photograph a garment and the app fills in its category and color. Add a whole closet in one sitting.',
+    title: msg`Everything you own, at a glance`,
+    text: msg`Photograph a garment and the app fills in its category and color. Add a whole closet in one sitting.`,
   },
   {
     picture: log,
-    title: 'See what you really wear',
-    text: 'Log each day’s outfit in two taps. Over time you learn what earns its place and what can go.',
+    title: msg`See what you really wear`,
+    text: msg`Log each day’s outfit in two taps. Over time you learn what earns its place and what can go.`,
   },
   {
     picture: privacy,
-    title: 'Yours alone',
-    text: 'Your photos are never uploaded, not even to a cloud backup. It all works offline, so export a backup now and then.',
+    title: msg`Yours alone`,
+    text: msg`Your photos are never uploaded, not even to a cloud backup. It all works offline, so export a backup now and then.`,
   },
 ];
+
+const slideLabel = (position: number, total: number): string => t`Slide ${position} of ${total}`;
 
 export function Onboarding({ onStart }: { onStart: () => unknown }): ReactElement {
   const styles = useStyles();
@@ -51,17 +55,17 @@ export function Onboarding({ onStart }: { onStart: () => unknown }): ReactElemen
       >
         {SLIDES.map(({ picture, title, text }, index) => (
           <ScrollView
-            key={title}
+            key={title.id}
             tabIndex={0}
             style={{ width }}
             contentContainerStyle={styles.slide}
           >
             <Image aria-hidden source={picture} resizeMode="contain" style={styles.picture} />
             <Text variant="display" level={index === 0 ? 1 : 2} center>
-              {title}
+              {label(title)}
             </Text>
             <Text tone="muted" center>
-              {text}
+              {label(text)}
             </Text>
           </ScrollView>
         ))}
@@ -69,9 +73,9 @@ export function Onboarding({ onStart }: { onStart: () => unknown }): ReactElemen
       <Row gap="none" role="tablist">
         {SLIDES.map(({ title }, index) => (
           <Touchable
-            key={title}
+            key={title.id}
             role="tab"
-            label={`Slide ${index + 1} of ${SLIDES.length}`}
+            label={slideLabel(index + 1, SLIDES.length)}
             aria-selected={index === current}
             style={styles.dotTarget}
             onPress={() => pager.current?.scrollTo({ x: index * width, animated })}
@@ -81,7 +85,7 @@ export function Onboarding({ onStart }: { onStart: () => unknown }): ReactElemen
         ))}
       </Row>
       <View style={[styles.footer, { width }]}>
-        <Button label="Start" onPress={onStart} />
+        <Button label={t`Start`} onPress={onStart} />
       </View>
     </SafeAreaView>
   );

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Info from 'lucide-react-native/icons/info';
 import { useEffect, type ReactElement } from 'react';
@@ -11,8 +12,6 @@ import { useColors } from '@/ui/theme';
 
 import type { CallState } from './useBillingCall';
 
-const STILL_WAITING = 'The store is slow to answer.';
-
 interface CallStatusProps {
   state: CallState;
   onCancel: () => void;
@@ -21,7 +20,8 @@ interface CallStatusProps {
 /** How a call to the store is going, once there is something to say. */
 export function CallStatus({ state, onCancel }: CallStatusProps): ReactElement | null {
   const colors = useColors();
-  const message = 'message' in state ? state.message : state.phase === 'slow' && STILL_WAITING;
+  const message =
+    'message' in state ? state.message : state.phase === 'slow' && t`The store is slow to answer.`;
   useEffect(() => {
     if (message) AccessibilityInfo.announceForAccessibility(message);
   }, [message]);
@@ -37,11 +37,11 @@ export function CallStatus({ state, onCancel }: CallStatusProps): ReactElement |
   }
   return (
     <Row>
-      <ActivityIndicator aria-label="Waiting for the store" color={colors.accent} />
+      <ActivityIndicator aria-label={t`Waiting for the store`} color={colors.accent} />
       <Column grow role="status">
         <Text variant="detail">{message}</Text>
       </Column>
-      <Button label="Cancel" variant="secondary" onPress={onCancel} />
+      <Button label={t`Cancel`} variant="secondary" onPress={onCancel} />
     </Row>
   );
 }

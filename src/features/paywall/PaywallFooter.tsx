@@ -1,6 +1,8 @@
+import { t } from '@lingui/core/macro';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
+import { label } from '@/text/label';
 import { Button, type ButtonProps } from '@/ui/Button';
 import { Column, Row } from '@/ui/layout';
 import { Text } from '@/ui/Text';
@@ -23,7 +25,7 @@ export function PaywallFooter({ checkout, summary, subscribe }: PaywallFooterPro
       <Column gap="none">
         {SELLER.warning !== null && (
           <Text variant="captionStrong" center>
-            {SELLER.warning}
+            {label(SELLER.warning)}
           </Text>
         )}
         <Text variant="caption" center>
@@ -31,21 +33,26 @@ export function PaywallFooter({ checkout, summary, subscribe }: PaywallFooterPro
         </Text>
       </Column>
       <Column gap="none">
-        <Button label="Subscribe" busy={checkout.awaited === 'purchase'} {...subscribe} />
+        <Button label={t`Subscribe`} busy={checkout.awaited === 'purchase'} {...subscribe} />
         <Row wrap justify="center">
           <Button
-            label="Restore"
+            label={t({ message: 'Restore', context: 'purchases' })}
             variant="quiet"
             busy={checkout.awaited === 'restore'}
             onPress={checkout.restore}
           />
           <Button
-            label="Privacy"
+            label={t`Privacy`}
             role="link"
             variant="quiet"
             onPress={() => router.push('/privacy')}
           />
-          <Button label="Terms" role="link" variant="quiet" onPress={() => router.push('/terms')} />
+          <Button
+            label={t`Terms`}
+            role="link"
+            variant="quiet"
+            onPress={() => router.push('/terms')}
+          />
         </Row>
       </Column>
     </>

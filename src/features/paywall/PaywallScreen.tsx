@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { useLocalSearchParams } from 'expo-router';
 import X from 'lucide-react-native/icons/x';
 import { useState, type ReactElement } from 'react';
@@ -5,6 +6,8 @@ import { useWindowDimensions } from 'react-native';
 
 import { SUBSCRIPTIONS, type PlanId } from '@/domain/billing/entitlement';
 import { useEntitlement } from '@/state/entitlement';
+import { label } from '@/text/label';
+import { sentences } from '@/text/lists';
 import { Button, IconButton } from '@/ui/Button';
 import { Column } from '@/ui/layout';
 import { Notice } from '@/ui/Notice';
@@ -60,8 +63,8 @@ export function PaywallScreen(): ReactElement {
     <Screen
       testID="paywall"
       kind="alone"
-      title="Premium"
-      actions={<IconButton label="Close" icon={X} onPress={goBack} />}
+      title={t`Premium`}
+      actions={<IconButton label={t`Close`} icon={X} onPress={goBack} />}
       footer={room >= ROOM_FOR.pinnedFooter && footer}
     >
       {samples !== undefined && (
@@ -69,15 +72,19 @@ export function PaywallScreen(): ReactElement {
           {samples === 0 && room >= ROOM_FOR.rail && <Rail />}
           <Column gap="xs">
             <Text variant="display" level={2}>
-              {reason.headline}
+              {label(reason.headline)}
             </Text>
             <Text variant="detail" tone="muted">
-              {reason.detail}
+              {label(reason.detail)}
             </Text>
           </Column>
           {samples > 0 && <SamplesOffer count={samples} onCleared={exit} />}
           <Benefits />
-          <Column gap="sm" role="radiogroup" aria-label="Plan">
+          <Column
+            gap="sm"
+            role="radiogroup"
+            aria-label={t({ message: 'Plan', context: 'subscription' })}
+          >
             {checkout.plans.map((plan) => {
               const offer = offerOf(plan.id);
               const note = offer ? offerNote(offer, offers) : null;
@@ -86,7 +93,7 @@ export function PaywallScreen(): ReactElement {
                   key={plan.id}
                   plan={plan}
                   price={offer?.price}
-                  note={plan.id === heldPlan ? 'Your plan' : note}
+                  note={plan.id === heldPlan ? t`Your plan` : note}
                   selected={plan.id === planId}
                   onPress={() => setPlanId(plan.id)}
                 />
@@ -94,13 +101,16 @@ export function PaywallScreen(): ReactElement {
             })}
           </Column>
           {checkout.lacksPrices && (
-            <Notice message="Prices come from the store, which needs a connection.">
-              <Button label="Load prices" variant="quiet" onPress={checkout.loadPrices} />
+            <Notice message={t`Prices come from the store, which needs a connection.`}>
+              <Button label={t`Load prices`} variant="quiet" onPress={checkout.loadPrices} />
             </Notice>
           )}
           {room < ROOM_FOR.pinnedFooter && footer}
           <Text variant="caption" tone="muted">
-            {SELLER.smallPrint} If Premium ends, nothing you entered is deleted.
+            {sentences(
+              label(SELLER.smallPrint),
+              t`If Premium ends, nothing you entered is deleted.`,
+            )}
           </Text>
         </Column>
       )}

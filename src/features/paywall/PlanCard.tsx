@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import Circle from 'lucide-react-native/icons/circle';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import type { ReactElement } from 'react';
@@ -8,6 +9,8 @@ import { Column, Row } from '@/ui/layout';
 import { Text } from '@/ui/Text';
 import { RADIUS, space, themedStyles } from '@/ui/theme';
 import { Touchable } from '@/ui/Touchable';
+
+import { planTitle, pricePerPeriod } from './offerText';
 
 interface PlanCardProps {
   plan: Plan;
@@ -20,19 +23,21 @@ interface PlanCardProps {
 /** The billed amount is the largest text, as both stores require. */
 export function PlanCard({ plan, price, note, selected, onPress }: PlanCardProps): ReactElement {
   const styles = useStyles();
-  const period = `per ${plan.period}`;
+  const period = plan.period === 'week' ? t`per week` : t`per year`;
   return (
     <Touchable
       role="radio"
       aria-checked={selected}
-      label={[plan.title, price && `${price} ${period}`, note].filter(Boolean).join(', ')}
+      label={[planTitle(plan.id), price && pricePerPeriod(price, plan), note]
+        .filter(Boolean)
+        .join(', ')}
       onPress={onPress}
       style={[styles.card, selected && styles.selected]}
     >
       <Icon icon={selected ? CircleCheck : Circle} tone={selected ? 'accent' : 'muted'} size={22} />
       <Row grow wrap justify="space-between">
         <Column gap="none" style={styles.shrink}>
-          <Text variant="heading">{plan.title}</Text>
+          <Text variant="heading">{planTitle(plan.id)}</Text>
           {note !== null && (
             <Text variant="captionStrong" tone="accent">
               {note}

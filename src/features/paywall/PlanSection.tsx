@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { router } from 'expo-router';
 import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
 import BadgeCheck from 'lucide-react-native/icons/badge-check';
@@ -36,7 +37,7 @@ export function PlanSection(): ReactElement {
     });
 
   return (
-    <Section title="Plan">
+    <Section title={t({ message: 'Plan', context: 'subscription' })}>
       <List>
         <ListRow
           testID="plan-status"
@@ -44,11 +45,11 @@ export function PlanSection(): ReactElement {
           {...describePlan(entitlement, lastDay)}
         />
         <ListRow
-          title={isPremium ? 'Change plan' : 'Get Premium'}
+          title={isPremium ? t`Change plan` : t`Get Premium`}
           icon={isPremium ? ArrowLeftRight : Sparkles}
           onPress={() => router.push('/paywall')}
         />
-        <ListRow title="Manage subscription" icon={CreditCard} onPress={manage} />
+        <ListRow title={t`Manage subscription`} icon={CreditCard} onPress={manage} />
       </List>
       <CallStatus state={call.state} onCancel={() => call.cancel()} />
       <TestStore />

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import type { ReactElement } from 'react';
 
 import { useClearSamples } from '@/parts/samples/useClearSamples';
@@ -20,10 +21,9 @@ export function SamplesOffer({ count, onCleared }: SamplesOfferProps): ReactElem
   return (
     <Card>
       <Text variant="detail">
-        Samples take up {count} of those places. Clear the sample wardrobe to carry on for free.
-        What you added yourself stays.
+        {t`Samples take up ${count} of those places. Clear the sample wardrobe to carry on for free. What you added yourself stays.`}
       </Text>
-      <Button label="Clear samples" busy={busy} onPress={clear} />
+      <Button label={t`Clear samples`} busy={busy} onPress={clear} />
     </Card>
   );
 }

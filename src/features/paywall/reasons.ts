@@ -1,57 +1,63 @@
+import type { MessageDescriptor } from '@lingui/core';
+import { msg } from '@lingui/core/macro';
+
 import { FREE_LIMITS, type Lock } from '@/domain/billing/limits';
 
 export interface Reason {
-  headline: string;
-  detail: string;
+  headline: MessageDescriptor;
+  detail: MessageDescriptor;
 }
 
 const { items, tags, filters, history } = FREE_LIMITS;
 
 const REASONS: Record<Lock, Reason> = {
   items: {
-    headline: 'Room for all you own',
-    detail: `The free plan holds ${items} items, archived ones included.`,
+    headline: msg`Room for all you own`,
+    detail: msg`The free plan holds ${items} items, archived ones included.`,
   },
-  tags: { headline: 'Tag it your way', detail: `The free plan holds ${tags} tags.` },
+  tags: { headline: msg`Tag it your way`, detail: msg`The free plan holds ${tags} tags.` },
   filters: {
-    headline: 'Find the exact piece',
-    detail: `The free plan combines ${filters} filters at a time.`,
+    headline: msg`Find the exact piece`,
+    detail: msg`The free plan combines ${filters} filters at a time.`,
   },
   history: {
-    headline: 'Look back further',
-    detail: `The free plan shows the last ${history} days of history. Older outfits are kept.`,
+    headline: msg`Look back further`,
+    detail: msg`The free plan shows the last ${history} days of history. Older outfits are kept.`,
   },
   'cost-per-wear': {
-    headline: 'See what earns its keep',
-    detail: 'Cost per wear is part of Premium.',
+    headline: msg`See what earns its keep`,
+    detail: msg`Cost per wear is part of Premium.`,
   },
   'sort-by-wears': {
-    headline: 'Rank what you wear',
-    detail: 'Sorting by wears or cost per wear is part of Premium.',
+    headline: msg`Rank what you wear`,
+    detail: msg`Sorting by wears or cost per wear is part of Premium.`,
   },
   insights: {
-    headline: 'See how you dress',
-    detail: 'Charts, rankings and habits are part of Premium.',
+    headline: msg`See how you dress`,
+    detail: msg`Charts, rankings and habits are part of Premium.`,
   },
   'wear-history': {
-    headline: 'Every day you wore it',
-    detail: 'An item’s wear history is part of Premium.',
+    headline: msg`Every day you wore it`,
+    detail: msg`An item’s wear history is part of Premium.`,
   },
   declutter: {
-    headline: 'Let go with confidence',
-    detail: 'The declutter review is part of Premium.',
+    headline: msg`Let go with confidence`,
+    detail: msg`The declutter review is part of Premium.`,
   },
-  capsule: { headline: 'Build your capsule', detail: 'The capsule builder is part of Premium.' },
+  capsule: {
+    headline: msg`Build your capsule`,
+    detail: msg`The capsule builder is part of Premium.`,
+  },
 };
 
 const NO_REASON: Reason = {
-  headline: 'Your whole wardrobe',
-  detail: 'No limits, and as private as ever.',
+  headline: msg`Your whole wardrobe`,
+  detail: msg`No limits, and as private as ever.`,
 };
 
 export const CHANGING_PLAN: Reason = {
-  headline: 'You have Premium',
-  detail: 'A new plan replaces the one you have. You never pay for both.',
+  headline: msg`You have Premium`,
+  detail: msg`A new plan replaces the one you have. You never pay for both.`,
 };
 
 /** The address is anyone's to type, so an unknown lock is no lock. */

@@ -1,21 +1,23 @@
+import { msg, t } from '@lingui/core/macro';
 import { useCallback, useEffect, useState } from 'react';
 
 import type { EntitlementService, Offer } from '@/data/ports/entitlementService';
-import { SUBSCRIPTIONS, type Plan, type PlanId } from '@/domain/billing/entitlement';
+import type { Plan, PlanId } from '@/domain/billing/entitlement';
 import { currentEntitlement } from '@/state/entitlement';
+import { label } from '@/text/label';
 import { haptics } from '@/ui/haptics';
 import { toast } from '@/ui/toast';
 
+import { planTitle } from './offerText';
 import { useBillingCall, type CallState } from './useBillingCall';
 
 const NOT_BOUGHT = {
-  cancelled: 'Purchase canceled. Nothing has changed.',
-  refused: 'The store did not complete the purchase. Nothing has changed.',
-  pending: 'The store is waiting for approval or payment. Your plan starts once it has it.',
+  cancelled: msg`Purchase canceled. Nothing has changed.`,
+  refused: msg`The store did not complete the purchase. Nothing has changed.`,
+  pending: msg`The store is waiting for approval or payment. Your plan starts once it has it.`,
 };
-const NOTHING_TO_RESTORE = 'The store has no active subscription for this account.';
-const STOPPED_WAITING =
-  'Stopped waiting. If the store still goes through with it, you will get Premium.';
+const NOTHING_TO_RESTORE = msg`The store has no active subscription for this account.`;
+const STOPPED_WAITING = msg`Stopped waiting. If the store still goes through with it, you will get Premium.`;
 
 export interface Checkout {
   plans: readonly Plan[];
@@ -56,18 +58,19 @@ export function useCheckout(onDone: () => void): Checkout {
 
   async function purchase(service: EntitlementService, planId: PlanId): Promise<string | void> {
     const outcome = await service.purchase(planId);
-    if (outcome !== 'purchased') return NOT_BOUGHT[outcome];
+    if (outcome !== 'purchased') return label(NOT_BOUGHT[outcome]);
+    const plan = planTitle(planId);
     succeed(
       currentEntitlement().plan === planId
-        ? 'Premium is on. Thank you.'
-        : `${SUBSCRIPTIONS[planId].title} starts when your present plan ends.`,
+        ? t`Premium is on. Thank you.`
+        : t`${plan} starts when your present plan ends.`,
     );
   }
 
   async function restore(service: EntitlementService): Promise<string | void> {
     await service.restore();
-    if (!currentEntitlement().isPremium) return NOTHING_TO_RESTORE;
-    succeed('Premium is restored.');
+    if (!currentEntitlement().isPremium) return label(NOTHING_TO_RESTORE);
+    succeed(t`Premium is restored.`);
   }
 
   function begin(next: typeof action, work: Parameters<typeof call.start>[0]): void {
@@ -89,7 +92,7 @@ export function useCheckout(onDone: () => void): Checkout {
     restore: () => begin('restore', restore),
     cancel() {
       prices.cancel();
-      call.cancel(STOPPED_WAITING);
+      call.cancel(label(STOPPED_WAITING));
     },
   };
 }

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import type { ReactElement } from 'react';
 
 import { hasSamples } from '@/data/samples/reads';
@@ -13,12 +14,12 @@ export function SamplesBanner(): ReactElement | null {
   if (!isShown) return null;
 
   async function clear(): Promise<void> {
-    if (await clearSamples()) toast('Samples cleared');
+    if (await clearSamples()) toast(t`Samples cleared`);
   }
 
   return (
-    <Notice message="Showing samples">
-      <Button variant="quiet" label="Clear samples" busy={busy} onPress={clear} />
+    <Notice message={t`Showing samples`}>
+      <Button variant="quiet" label={t`Clear samples`} busy={busy} onPress={clear} />
     </Notice>
   );
 }

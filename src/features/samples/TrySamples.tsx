@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import type { ReactElement } from 'react';
 
 import { addSamples } from '@/data/samples/commands';
@@ -18,5 +19,5 @@ export function TrySamples(): ReactElement | null {
     run(async (store) =>
       addSamples(store, currency, openSamplePhotos(await readBundledFile(archive))),
     );
-  return <Button variant="quiet" label="Try a sample wardrobe" busy={busy} onPress={add} />;
+  return <Button variant="quiet" label={t`Try a sample wardrobe`} busy={busy} onPress={add} />;
 }

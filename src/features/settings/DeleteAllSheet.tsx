@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 
@@ -9,13 +10,12 @@ import { backupJob } from '@/parts/backup/backupJob';
 import { usePreference } from '@/state/preferences';
 import { storeGate } from '@/state/storeGate';
 import { useCommand } from '@/state/useCommand';
+import { sentences } from '@/text/lists';
 import { Button } from '@/ui/Button';
 import { Field } from '@/ui/Field';
 import { Sheet } from '@/ui/Sheet';
 import { Text } from '@/ui/Text';
 import { toast } from '@/ui/toast';
-
-const CONFIRMATION = 'DELETE';
 
 async function eraseEverything(): Promise<void> {
   await backupJob.stop();
@@ -29,6 +29,10 @@ async function eraseEverything(): Promise<void> {
 
 export function DeleteAllSheet({ onClose }: { onClose: () => void }): ReactElement {
   const [typed, setTyped] = useState('');
+  const word = t({
+    message: 'DELETE',
+    comment: 'Typed to confirm. In capitals, if there are any.',
+  });
   const command = useCommand();
   const hasNoExport = usePreference(LAST_EXPORT) === null;
   const deleteAll = async (): Promise<void> => {
@@ -36,29 +40,33 @@ export function DeleteAllSheet({ onClose }: { onClose: () => void }): ReactEleme
     if (!deleted.ok) return;
     onClose();
     router.dismissTo('/');
-    toast('All data deleted');
+    toast(t`All data deleted`);
   };
   return (
     <Sheet
-      title="Delete all data?"
+      title={t`Delete all data?`}
       onClose={onClose}
       footer={
         <Button
-          label="Delete"
+          label={t`Delete`}
           variant="danger"
-          disabled={typed.trim().toUpperCase() !== CONFIRMATION}
+          disabled={typed.trim().toUpperCase() !== word}
           busy={command.busy}
           onPress={deleteAll}
         />
       }
     >
       <Text variant="detail" tone="muted">
-        Every item, photo, tag, outfit and collection is erased from this device. Only a backup that
-        you exported can bring them back{hasNoExport && ', and none is on record'}. A subscription
-        stays.
+        {sentences(
+          t`Every item, photo, tag, outfit and collection is erased from this device.`,
+          hasNoExport
+            ? t`Only a backup that you exported can bring them back, and none is on record.`
+            : t`Only a backup that you exported can bring them back.`,
+          t`A subscription stays.`,
+        )}
       </Text>
       <Field
-        label={`Type ${CONFIRMATION} to confirm`}
+        label={t`Type ${word} to confirm`}
         autoCapitalize="characters"
         autoCorrect={false}
         value={typed}

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { router } from 'expo-router';
 import Coins from 'lucide-react-native/icons/coins';
 import FileText from 'lucide-react-native/icons/file-text';
@@ -24,14 +25,14 @@ export function SettingsScreen({ plan, transfer }: SettingsScreenProps): ReactEl
   const [sheet, setSheet] = useState<'currency' | 'delete' | null>(null);
   const close = (): void => setSheet(null);
   return (
-    <Screen title="Settings">
+    <Screen title={t`Settings`}>
       {plan}
-      <Section title="Wardrobe">
+      <Section title={t`Wardrobe`}>
         <List>
-          <ListRow title="Tags" icon={TagIcon} onPress={() => router.push('/tags')} />
+          <ListRow title={t`Tags`} icon={TagIcon} onPress={() => router.push('/tags')} />
           <ListRow
-            title="Currency"
-            detail="For new prices"
+            title={t`Currency`}
+            detail={t`For new prices`}
             value={currency}
             icon={Coins}
             onPress={() => setSheet('currency')}
@@ -39,14 +40,19 @@ export function SettingsScreen({ plan, transfer }: SettingsScreenProps): ReactEl
         </List>
       </Section>
       {transfer}
-      <Section title="About">
+      <Section title={t`About`}>
         <List>
-          <ListRow title="Privacy" icon={ShieldCheck} onPress={() => router.push('/privacy')} />
-          <ListRow title="Terms" icon={FileText} onPress={() => router.push('/terms')} />
+          <ListRow title={t`Privacy`} icon={ShieldCheck} onPress={() => router.push('/privacy')} />
+          <ListRow title={t`Terms`} icon={FileText} onPress={() => router.push('/terms')} />
         </List>
       </Section>
       <List>
-        <ListRow title="Delete all data" icon={Trash} danger onPress={() => setSheet('delete')} />
+        <ListRow
+          title={t`Delete all data`}
+          icon={Trash}
+          danger
+          onPress={() => setSheet('delete')}
+        />
       </List>
       {sheet === 'currency' && currency && <CurrencySheet currency={currency} onClose={close} />}
       {sheet === 'delete' && <DeleteAllSheet onClose={close} />}

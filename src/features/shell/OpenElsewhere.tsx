@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import AppWindow from 'lucide-react-native/icons/app-window';
 import type { ReactElement } from 'react';
 
@@ -6,11 +7,11 @@ import { Screen } from '@/ui/Screen';
 
 export function OpenElsewhere(): ReactElement {
   return (
-    <Screen kind="alone" title="Wardrobe">
+    <Screen kind="alone" title={t`Wardrobe`}>
       <EmptyState
         icon={AppWindow}
-        title="Already open in another tab"
-        message="Your wardrobe works in one tab at a time. Close the other one and it opens here by itself."
+        title={t`Already open in another tab`}
+        message={t`Your wardrobe works in one tab at a time. Close the other one and it opens here by itself.`}
       />
     </Screen>
   );

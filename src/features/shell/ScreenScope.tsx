@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -30,8 +31,8 @@ export function ScreenScope({ kind, title, children }: ScreenScopeProps): ReactE
         <Screen kind={kind} title={title}>
           <EmptyState
             icon={ArchiveRestore}
-            title="Restoring your backup"
-            message="Keep the app open. Nothing is replaced until the very end."
+            title={t`Restoring your backup`}
+            message={t`Keep the app open. Nothing is replaced until the very end.`}
           />
         </Screen>
       )}

@@ -1,3 +1,4 @@
+import { msg } from '@lingui/core/macro';
 import type { BottomTabBarProps } from 'expo-router/js-tabs';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import ChartPie from 'lucide-react-native/icons/chart-pie';
@@ -6,16 +7,17 @@ import Shirt from 'lucide-react-native/icons/shirt';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { label } from '@/text/label';
 import { Icon } from '@/ui/Icon';
 import { Text } from '@/ui/Text';
 import { space, themedStyles } from '@/ui/theme';
 import { Touchable } from '@/ui/Touchable';
 
 export const TABS = [
-  { name: 'index', title: 'Wardrobe', icon: LayoutGrid },
-  { name: 'log', title: 'Log', icon: Shirt },
-  { name: 'calendar', title: 'Calendar', icon: CalendarDays },
-  { name: 'insights', title: 'Insights', icon: ChartPie },
+  { name: 'index', title: msg`Wardrobe`, icon: LayoutGrid },
+  { name: 'log', title: msg`Log`, icon: Shirt },
+  { name: 'calendar', title: msg`Calendar`, icon: CalendarDays },
+  { name: 'insights', title: msg`Insights`, icon: ChartPie },
 ];
 
 /** A bar at the bottom, or a rail at the side of a wide window. */
@@ -40,7 +42,7 @@ export function TabBar({
             <Touchable
               key={name}
               role="tab"
-              label={title}
+              label={label(title)}
               aria-selected={isCurrent}
               style={[styles.tab, isRail ? styles.railTab : styles.barTab]}
               onPress={() => route && navigateToTab(route.key)}
@@ -55,7 +57,7 @@ export function TabBar({
                 maxFontSizeMultiplier={1.3}
                 style={styles.title}
               >
-                {title}
+                {label(title)}
               </Text>
             </Touchable>
           );

@@ -3,6 +3,8 @@ import { Tabs } from 'expo-router/js-tabs';
 import type { ReactElement, ReactNode } from 'react';
 import { Platform, useWindowDimensions, View, type ViewStyle } from 'react-native';
 
+import { label } from '@/text/label';
+
 import { TabBar, TABS } from './TabBar';
 
 const RAIL_FROM_WIDTH = 840;
@@ -23,7 +25,7 @@ export function TabsLayout(): ReactElement {
       screenOptions={{ headerShown: false, tabBarPosition: isRail ? 'left' : 'bottom' }}
     >
       {TABS.map(({ name, title }) => (
-        <Tabs.Screen key={name} name={name} options={{ title }} />
+        <Tabs.Screen key={name} name={name} options={{ title: label(title) }} />
       ))}
     </Tabs>
   );

@@ -1,19 +1,20 @@
-import { t } from '@lingui/core/macro';
+import { plural, t } from '@lingui/core/macro';
 import Pencil from 'lucide-react-native/icons/pencil';
 import TagIcon from 'lucide-react-native/icons/tag';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { createTag, deleteTag } from '@/data/tags/commands';
+import { createTag, deleteTag, renameTag } from '@/data/tags/commands';
 import { FREE_LIMITS } from '@/domain/billing/limits';
 import type { Tag } from '@/domain/item/tag';
-import { countOf } from '@/domain/text';
 import { NewTag } from '@/parts/fields/NewTag';
+import { NameSheet } from '@/parts/NameSheet';
 import { useIsPremium } from '@/state/entitlement';
 import { useCommand } from '@/state/useCommand';
 import { useLeaveGuard } from '@/state/useLeaveGuard';
 import { useTags } from '@/state/wardrobe';
+import { itemCount } from '@/text/counts';
 import { Button, IconButton } from '@/ui/Button';
 import { ListRow } from '@/ui/Card';
 import { ask } from '@/ui/dialog/ask';
@@ -23,7 +24,8 @@ import { Row } from '@/ui/layout';
 import { Screen } from '@/ui/Screen';
 import { space, themedStyles } from '@/ui/theme';
 
-import { RenameSheet } from './RenameSheet';
+const renameLabel = (name: string): string => t`Rename ${name}`;
+const deleteLabel = (name: string): string => t`Delete ${name}`;
 
 export function TagsScreen(): ReactElement {
   const styles = useStyles();
@@ -33,12 +35,12 @@ export function TagsScreen(): ReactElement {
   const [renamed, setRenamed] = useState<Tag | null>(null);
   const [newTag, setNewTag] = useState('');
   useLeaveGuard(newTag.trim() !== '');
-  if (tags === undefined) return <Screen title="Tags" />;
+  if (tags === undefined) return <Screen title={t`Tags`} />;
 
-  async function confirmDelete({ id, name, itemCount }: Tag): Promise<void> {
+  async function confirmDelete({ id, name, itemCount: items }: Tag): Promise<void> {
     const choice = await ask({
-      title: `Delete the tag “${name}”?`,
-      message: `It is on ${countOf(itemCount, 'item')}. No item is deleted.`,
+      title: t`Delete the tag “${name}”?`,
+      message: t`It is on ${plural(items, { one: '# item', other: '# items' })}. No item is deleted.`,
       choices: [{ id: 'delete', label: t`Delete`, destructive: true }],
     });
     if (choice) await command.run((store) => deleteTag(store, id));
@@ -48,16 +50,16 @@ export function TagsScreen(): ReactElement {
     <View style={styles.row}>
       <ListRow
         title={tag.name}
-        detail={countOf(tag.itemCount, 'item')}
+        detail={itemCount(tag.itemCount)}
         trailing={
           <Row gap="none" style={styles.actions}>
             <IconButton
-              label={`Rename ${tag.name}`}
+              label={renameLabel(tag.name)}
               icon={Pencil}
               onPress={() => setRenamed(tag)}
             />
             <IconButton
-              label={`Delete ${tag.name}`}
+              label={deleteLabel(tag.name)}
               icon={Trash}
               tone="danger"
               onPress={() => confirmDelete(tag)}
@@ -67,23 +69,36 @@ export function TagsScreen(): ReactElement {
       />
     </View>
   );
+  const [count, limit] = [tags.length, FREE_LIMITS.tags];
   return (
     <Screen
-      title="Tags"
-      subtitle={isPremium ? countOf(tags.length, 'tag') : `${tags.length}/${FREE_LIMITS.tags} tags`}
-      scroll={tags.length === 0}
+      title={t`Tags`}
+      subtitle={
+        isPremium ? plural(count, { one: '# tag', other: '# tags' }) : t`${count}/${limit} tags`
+      }
+      scroll={count === 0}
       footer={<NewTag Opener={Button} name={newTag} onChangeName={setNewTag} add={createTag} />}
     >
-      {tags.length === 0 ? (
+      {count === 0 ? (
         <EmptyState
           icon={TagIcon}
-          title="No tags yet"
-          message="Tags group clothes your way: by season, occasion or material."
+          title={t`No tags yet`}
+          message={t`Tags group clothes your way: by season, occasion or material.`}
         />
       ) : (
         <VirtualGrid data={tags} columns={1} renderCell={renderTag} />
       )}
-      {renamed && <RenameSheet tag={renamed} onClose={() => setRenamed(null)} />}
+      {renamed && (
+        <NameSheet
+          title={t`Rename tag`}
+          confirmLabel={t`Rename`}
+          fieldLabel={t`Tag name`}
+          autoCapitalize="none"
+          initialName={renamed.name}
+          save={(store, name) => renameTag(store, renamed.id, name)}
+          onClose={() => setRenamed(null)}
+        />
+      )}
     </Screen>
   );
 }

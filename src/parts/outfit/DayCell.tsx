@@ -1,3 +1,4 @@
+import { msg } from '@lingui/core/macro';
 import Lock from 'lucide-react-native/icons/lock';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -5,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import type { Day } from '@/domain/day';
 import type { WornOutfit } from '@/domain/outfit/outfit';
 import { useFormat } from '@/state/locale';
+import { label } from '@/text/label';
 import { Icon } from '@/ui/Icon';
 import { Text } from '@/ui/Text';
 import { space, themedStyles, TILE_ASPECT } from '@/ui/theme';
@@ -14,6 +16,11 @@ import { describeItems } from './Collage';
 import { MainPiece } from './MainPiece';
 
 const CELL_RADIUS = 8;
+const STATES = {
+  today: msg({ message: 'today', context: 'a day in the calendar' }),
+  locked: msg({ message: 'locked', context: 'a day in the calendar' }),
+  selected: msg({ message: 'selected', context: 'a day in the calendar' }),
+};
 
 interface DayCellProps {
   day: Day;
@@ -39,17 +46,17 @@ export function DayCell({
   const isToday = day === today;
   // Travel westward can leave an outfit in the future, and it must stay within reach.
   const isAhead = day > today && outfit === undefined;
-  const label = [
+  const facts = [
     format.day(day, 'full'),
-    isToday && 'today',
-    locked && 'locked',
+    isToday && label(STATES.today),
+    locked && label(STATES.locked),
     outfit && describeItems(outfit.items),
-    selected && 'selected',
+    selected && label(STATES.selected),
   ];
   return (
     <Touchable
       testID={testID}
-      label={label.filter(Boolean).join(', ')}
+      label={facts.filter(Boolean).join(', ')}
       disabled={isAhead}
       repeats
       onPress={() => onPress(day)}

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
 import type { Item } from '@/domain/item/item';
-import { capitalize } from '@/domain/text';
+import { archiveLabel } from '@/text/fields';
 import { List } from '@/ui/Card';
 
 import { ItemRow } from '../item/ItemRow';
@@ -14,7 +14,7 @@ export function ItemList({ items }: { items: readonly Item[] }): ReactElement {
         <ItemRow
           key={item.id}
           item={item}
-          detail={item.archiveReason ? capitalize(item.archiveReason) : item.brand || undefined}
+          detail={item.archiveReason ? archiveLabel(item.archiveReason) : item.brand || undefined}
         />
       ))}
     </List>

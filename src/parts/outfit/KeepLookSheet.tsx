@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
@@ -7,8 +8,8 @@ import { isActive, type Item } from '@/domain/item/item';
 import { idsOf } from '@/domain/item/lookup';
 import { toast } from '@/ui/toast';
 
+import { NameSheet } from '../NameSheet';
 import { Collage } from './Collage';
-import { NameSheet } from './NameSheet';
 
 interface KeepLookSheetProps {
   items: readonly Item[];
@@ -19,15 +20,18 @@ export function KeepLookSheet({ items, onClose }: KeepLookSheetProps): ReactElem
   const wearable = items.filter(isActive);
   return (
     <NameSheet
-      title="Keep as a look"
-      confirmLabel="Keep"
-      placeholder="Office Monday"
+      title={t`Keep as a look`}
+      confirmLabel={t({ message: 'Keep', context: 'save as a look' })}
+      placeholder={t`Office Monday`}
       save={(store, name) =>
         createCollection(store, { kind: 'look', name, itemIds: idsOf(wearable) })
       }
       onSaved={(id) =>
-        toast('Kept with your looks', {
-          action: { label: 'View', onPress: () => router.push(`/collections/${id}`) },
+        toast(t`Kept with your looks`, {
+          action: {
+            label: t({ message: 'View', context: 'verb' }),
+            onPress: () => router.push(`/collections/${id}`),
+          },
         })
       }
       onClose={onClose}

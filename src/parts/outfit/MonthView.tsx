@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement } from 'react';
@@ -50,13 +51,13 @@ export function MonthView({
           {capitalize(format.month(month))}
         </Text>
         <IconButton
-          label="Previous month"
+          label={t`Previous month`}
           repeats
           icon={ChevronLeft}
           onPress={() => onChangeMonth(addMonths(month, -1))}
         />
         <IconButton
-          label="Next month"
+          label={t`Next month`}
           repeats
           icon={ChevronRight}
           onPress={() => onChangeMonth(addMonths(month, 1))}

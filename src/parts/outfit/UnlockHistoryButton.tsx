@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import Lock from 'lucide-react-native/icons/lock';
 import type { ReactElement } from 'react';
 
@@ -7,7 +8,7 @@ import { Button } from '@/ui/Button';
 export function UnlockHistoryButton(): ReactElement {
   return (
     <Button
-      label="Unlock older days"
+      label={t`Unlock older days`}
       icon={Lock}
       variant="secondary"
       onPress={() => requestUnlock('history')}

@@ -1,11 +1,12 @@
+import { t } from '@lingui/core/macro';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useMemo, useState, type ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { CATEGORIES, type Category } from '@/domain/item/choices';
 import { isActive, type Item } from '@/domain/item/item';
-import { capitalize } from '@/domain/text';
 import { useCatalog, useTags } from '@/state/wardrobe';
+import { categoryLabel } from '@/text/fields';
 import { searchItems } from '@/text/search';
 import { Button } from '@/ui/Button';
 import { Chip } from '@/ui/Chip';
@@ -30,8 +31,8 @@ function NoMatches(props: { query: string; category: Category | null; onClear: (
   );
   const areArchived = searchItems(archived, useTags() ?? [], query).length > 0;
   return (
-    <EmptyState icon={SearchX} title={areArchived ? 'Only archived items match' : 'No matches'}>
-      <Button label="Show everything" variant="secondary" onPress={onClear} />
+    <EmptyState icon={SearchX} title={areArchived ? t`Only archived items match` : t`No matches`}>
+      <Button label={t`Show everything`} variant="secondary" onPress={onClear} />
     </EmptyState>
   );
 }
@@ -67,7 +68,7 @@ export function useItemFinder(items: Item[]): ItemFinder {
           <Chip
             key={one}
             role="checkbox"
-            label={capitalize(one)}
+            label={categoryLabel(one)}
             selected={one === category}
             onPress={() => setCategory(one === category ? null : one)}
           />

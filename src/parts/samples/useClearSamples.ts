@@ -1,34 +1,31 @@
-import { t } from '@lingui/core/macro';
+import { plural, t } from '@lingui/core/macro';
 
 import { readSampleUse, type Clearing, type SampleUse } from '@/data/samples/clear';
 import { clearSamples } from '@/data/samples/commands';
-import { countOf, quotedNames } from '@/domain/text';
 import { resetMemory } from '@/state/reset';
 import { useCommand } from '@/state/useCommand';
 import { itemName } from '@/text/itemName';
+import { quotedNames, sentences } from '@/text/lists';
 import { ask } from '@/ui/dialog/ask';
 
-const TITLE = 'Clear the samples?';
-
-const sentences = (...parts: (string | false)[]): string => parts.filter(Boolean).join(' ');
-
 async function askAboutUnmarked({ items, days, collections, mixedDays }: SampleUse) {
+  const [count, names] = [items.length, quotedNames(collections)];
   const choice = await ask({
-    title: TITLE,
+    title: t`Clear the samples?`,
     message: sentences(
-      'These samples are from an earlier version, which cannot tell what you did from what it made up.',
-      `All ${items.length} go, with any changes and their wears on ${countOf(days, 'day')}.`,
-      collections.length > 0 && `They also leave ${quotedNames(collections)}.`,
+      t`These samples are from an earlier version, which cannot tell what you did from what it made up.`,
+      t`All ${count} go, with any changes and their wears on ${plural(days, { one: '# day', other: '# days' })}.`,
+      collections.length > 0 && t`They also leave ${names}.`,
       mixedDays > 0 &&
-        `Your own clothes are in ${mixedDays} of those days. They stay there, unless you clear those days too.`,
+        t`Your own clothes are in ${mixedDays} of those days. They stay there, unless you clear those days too.`,
     ),
     choices:
       mixedDays > 0
         ? [
-            { id: 'all', label: t`Clear` },
+            { id: 'all', label: t({ message: 'Clear', context: 'remove the samples' }) },
             { id: 'with-days', label: t`Clear those days too`, destructive: true },
           ]
-        : [{ id: 'all', label: t`Clear` }],
+        : [{ id: 'all', label: t({ message: 'Clear', context: 'remove the samples' }) }],
   });
   return choice;
 }
@@ -38,22 +35,38 @@ async function askAbout(use: SampleUse): Promise<Clearing | null> {
   if (use.isUnmarked) return askAboutUnmarked(use);
   const { items, days, collections, notes } = use;
   if (items.length + notes === 0) return 'all';
+  const [itemNames, collectionNames] = [quotedNames(items.map(itemName)), quotedNames(collections)];
   const choice = await ask({
-    title: TITLE,
+    title: t`Clear the samples?`,
     message: sentences(
-      items.length > 0 && `You have changed or used ${quotedNames(items.map(itemName))}.`,
-      days > 0 && `Clearing also removes their wears from ${countOf(days, 'day')} that you logged.`,
-      collections.length > 0 && `It takes them out of ${quotedNames(collections)}.`,
-      items.length > 0 && 'You can keep them as your own, without their made-up wears.',
-      notes > 0 && `Your ${countOf(notes, 'note')} on made-up days will go with those days.`,
+      items.length > 0 && t`You have changed or used ${itemNames}.`,
+      days > 0 &&
+        t`Clearing also removes their wears from ${plural(days, { one: '# day', other: '# days' })} that you logged.`,
+      collections.length > 0 && t`It takes them out of ${collectionNames}.`,
+      items.length > 0 && t`You can keep them as your own, without their made-up wears.`,
+      notes > 0 &&
+        plural(notes, {
+          one: 'Your # note on made-up days will go with those days.',
+          other: 'Your # notes on made-up days will go with those days.',
+        }),
     ),
     choices:
       items.length > 0
         ? [
             { id: 'keep-used', label: t`Keep them` },
-            { id: 'all', label: t`Clear`, destructive: true },
+            {
+              id: 'all',
+              label: t({ message: 'Clear', context: 'remove the samples' }),
+              destructive: true,
+            },
           ]
-        : [{ id: 'all', label: t`Clear`, destructive: true }],
+        : [
+            {
+              id: 'all',
+              label: t({ message: 'Clear', context: 'remove the samples' }),
+              destructive: true,
+            },
+          ],
   });
   return choice;
 }

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import type { ReactElement } from 'react';
 
 import { daysBetween, type Day } from '@/domain/day';
@@ -25,12 +26,14 @@ export function CostOverTime({ item, days }: { item: Item; days: Day[] }): React
     ({ day, cents }) =>
       [(LAST_STEP_AT * daysBetween(first.day, day)) / span, cents / first.cents] as const,
   );
-  const [from, to] = [first, last].map(({ cents }) => format.money(cents, item.currency));
+  const from = format.money(first.cents, item.currency);
+  const to = format.money(last.cents, item.currency);
+  const [firstDay, lastDay] = [format.day(first.day), format.day(last.day)];
   return (
-    <ChartCard level={3} title="Cost over time" finding={`Down from ${from} a wear to ${to}.`}>
+    <ChartCard level={3} title={t`Cost over time`} finding={t`Down from ${from} a wear to ${to}.`}>
       <Column gap="xs">
         <Curve
-          label={`${from} a wear on ${format.day(first.day)}, falling to ${to} on ${format.day(last.day)}`}
+          label={t`${from} a wear on ${firstDay}, falling to ${to} on ${lastDay}`}
           points={[...points, [1, last.cents / first.cents]]}
         />
         <Row aria-hidden justify="space-between" wrap>

@@ -1,16 +1,18 @@
+import { msg, plural, t } from '@lingui/core/macro';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useMemo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { readDaysWorn } from '@/data/insights/reads';
 import { monthOf, weekdayOf, type Day } from '@/domain/day';
-import { countOf } from '@/domain/text';
 import { MissingItem } from '@/parts/item/MissingItem';
 import { PremiumScreen } from '@/parts/PremiumScreen';
 import { useFormat } from '@/state/locale';
 import { useRead } from '@/state/useRead';
 import { useItem } from '@/state/wardrobe';
+import { dayCount } from '@/text/counts';
 import { itemName } from '@/text/itemName';
+import { label } from '@/text/label';
 import { Button } from '@/ui/Button';
 import { ListRow } from '@/ui/Card';
 import { VirtualGrid } from '@/ui/grid/VirtualGrid';
@@ -20,7 +22,7 @@ import { space } from '@/ui/theme';
 
 import { CardRows, ChartCard } from '../ChartCard';
 
-export const HISTORY_PITCH = 'Every day worn, the falling cost, and what it goes with.';
+export const HISTORY_PITCH = msg`Every day worn, the falling cost, and what it goes with.`;
 const LATEST = 3;
 
 /** Oldest first. */
@@ -41,13 +43,10 @@ function DayRow({ day }: { day: Day }): ReactElement {
 
 export function LatestDays({ itemId, days }: { itemId: string; days: Day[] }): ReactElement {
   const format = useFormat();
-  const first = days[0];
+  const first = days[0] && format.day(days[0]);
+  const count = days.length;
   return (
-    <ChartCard
-      level={3}
-      title="Days worn"
-      finding={first && `First logged on ${format.day(first)}.`}
-    >
+    <ChartCard level={3} title={t`Days worn`} finding={first && t`First logged on ${first}.`}>
       <CardRows>
         {days
           .slice(-LATEST)
@@ -56,9 +55,9 @@ export function LatestDays({ itemId, days }: { itemId: string; days: Day[] }): R
             <DayRow key={day} day={day} />
           ))}
       </CardRows>
-      {days.length > LATEST && (
+      {count > LATEST && (
         <Button
-          label={`See all ${days.length} days`}
+          label={plural(count, { one: 'See # day', other: 'See all # days' })}
           variant="secondary"
           onPress={() => router.navigate(`/insights/days/${itemId}`)}
         />
@@ -101,8 +100,8 @@ function AllDays({ itemId }: { itemId: string }): ReactElement {
   if (item === null) return <MissingItem />;
   return (
     <Screen
-      title="Days worn"
-      subtitle={item && days && `${itemName(item)} · ${countOf(days.length, 'day')}`}
+      title={t`Days worn`}
+      subtitle={item && days && `${itemName(item)} · ${dayCount(days.length)}`}
       scroll={false}
     >
       <VirtualGrid data={newestFirst} columns={1} renderCell={renderDay} />
@@ -113,7 +112,7 @@ function AllDays({ itemId }: { itemId: string }): ReactElement {
 export function DaysWornScreen(): ReactElement {
   const { id } = useLocalSearchParams<{ id: string }>();
   return (
-    <PremiumScreen feature="wear-history" title="Days worn" pitch={HISTORY_PITCH}>
+    <PremiumScreen feature="wear-history" title={t`Days worn`} pitch={label(HISTORY_PITCH)}>
       <AllDays itemId={id} />
     </PremiumScreen>
   );

@@ -1,9 +1,9 @@
+import { t } from '@lingui/core/macro';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useState, type ReactElement } from 'react';
 
 import { addMonths, monthOf, type Day } from '@/domain/day';
-import { monthsFinding } from '@/domain/insights/findings';
 import { wearsByMonth } from '@/domain/insights/wearHistory';
 import { useFormat } from '@/state/locale';
 import { useToday } from '@/state/today';
@@ -13,6 +13,7 @@ import { Column, Row } from '@/ui/layout';
 import { Text } from '@/ui/Text';
 
 import { ChartCard } from '../ChartCard';
+import { monthsFinding } from '../findingText';
 
 /** Twelve months at a time. `days` is oldest first. */
 export function WearsByMonth({ days }: { days: Day[] }): ReactElement {
@@ -24,9 +25,10 @@ export function WearsByMonth({ days }: { days: Day[] }): ReactElement {
   const first = addMonths(last, -11);
   const hasEarlier = monthOf(days[0] ?? today) < first;
   const months = wearsByMonth(days, last);
+  const [from, to] = [format.month(first), format.month(last)];
   const most = Math.max(...months.map(({ wears }) => wears));
   return (
-    <ChartCard level={3} title="Wears by month" finding={monthsFinding(months, format)}>
+    <ChartCard level={3} title={t`Wears by month`} finding={monthsFinding(months, format)}>
       <Row
         accessible
         role="img"
@@ -43,7 +45,7 @@ export function WearsByMonth({ days }: { days: Day[] }): ReactElement {
       <Row gap="none">
         {(hasEarlier || yearsBack > 0) && (
           <IconButton
-            label="Earlier year"
+            label={t`Earlier year`}
             icon={ChevronLeft}
             disabled={!hasEarlier}
             onPress={() => setYearsBack(yearsBack + 1)}
@@ -51,12 +53,12 @@ export function WearsByMonth({ days }: { days: Day[] }): ReactElement {
         )}
         <Column grow>
           <Text variant="caption" tone="muted" center>
-            {format.month(first)} to {format.month(last)}
+            {t({ message: `${from} to ${to}`, context: 'months' })}
           </Text>
         </Column>
         {(hasEarlier || yearsBack > 0) && (
           <IconButton
-            label="Later year"
+            label={t`Later year`}
             icon={ChevronRight}
             disabled={yearsBack === 0}
             onPress={() => setYearsBack(yearsBack - 1)}

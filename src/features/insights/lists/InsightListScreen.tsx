@@ -1,15 +1,16 @@
+import { t } from '@lingui/core/macro';
 import { Redirect, useLocalSearchParams } from 'expo-router';
 import Shirt from 'lucide-react-native/icons/shirt';
 import { useMemo, type ReactElement } from 'react';
 
 import { isActive } from '@/domain/item/item';
-import { countOf } from '@/domain/text';
 import { ItemGrid } from '@/parts/item/ItemGrid';
 import { ItemRow } from '@/parts/item/ItemRow';
 import { PremiumScreen } from '@/parts/PremiumScreen';
 import { useFormat } from '@/state/locale';
 import { useToday } from '@/state/today';
 import { useCatalog, useOutfits } from '@/state/wardrobe';
+import { itemCount } from '@/text/counts';
 import { Button } from '@/ui/Button';
 import { EmptyState } from '@/ui/EmptyState';
 import { VirtualGrid } from '@/ui/grid/VirtualGrid';
@@ -20,8 +21,8 @@ import { findList, type InsightList, type ListContent } from './definitions';
 function Entries({ items, detail, value }: ListContent): ReactElement {
   if (items.length === 0) {
     return (
-      <EmptyState icon={Shirt} title="No items here">
-        <Button label="Go back" variant="secondary" onPress={goBack} />
+      <EmptyState icon={Shirt} title={t`No items here`}>
+        <Button label={t`Go back`} variant="secondary" onPress={goBack} />
       </EmptyState>
     );
   }
@@ -47,7 +48,7 @@ function OpenList({ list }: { list: InsightList }): ReactElement {
   return (
     <Screen
       title={list.title}
-      subtitle={content && countOf(content.items.length, 'item')}
+      subtitle={content && itemCount(content.items.length)}
       scroll={false}
       width={content?.value ? 'reading' : 'wide'}
     >
@@ -68,7 +69,7 @@ export function InsightListScreen(): ReactElement {
     <PremiumScreen
       feature="insights"
       title={list.title}
-      pitch="See what you really wear, what it costs you, and what sits unworn."
+      pitch={t`See what you really wear, what it costs you, and what sits unworn.`}
     >
       <OpenList list={list} />
     </PremiumScreen>

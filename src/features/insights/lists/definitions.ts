@@ -1,6 +1,7 @@
+import { t } from '@lingui/core/macro';
+
 import type { Today } from '@/domain/day';
 import type { Format } from '@/domain/format';
-import { CATEGORY_GROUPS, colorGroup } from '@/domain/insights/findings';
 import {
   idleItems,
   longestUnwornFirst,
@@ -9,13 +10,16 @@ import {
 } from '@/domain/insights/idle';
 import { costRanking, wearRanking } from '@/domain/insights/rankings';
 import { colorKey } from '@/domain/insights/shares';
-import { classifyUse, USE_NAMES, USES } from '@/domain/insights/spending';
+import { classifyUse, USES } from '@/domain/insights/spending';
 import { wornOnWeekday } from '@/domain/insights/weekdays';
-import { costPerWearText, wearsText } from '@/domain/insights/wording';
 import { CATEGORIES, COLORS } from '@/domain/item/choices';
 import type { Item } from '@/domain/item/item';
 import type { Outfit } from '@/domain/outfit/outfit';
+import { wearCount } from '@/text/counts';
+import { categoryGroupLabel } from '@/text/fields';
+import { costPerWearText } from '@/text/figures';
 
+import { colorGroup, spendingGroup } from '../groupNames';
 import { unwornNote, wearsNote } from '../notes';
 
 export interface ListSource {
@@ -46,27 +50,27 @@ function byAge(items: Item[], today: Today): ListContent {
   return { items, detail: (item) => unwornNote(item, today) };
 }
 
-function byWears(items: Item[], format: Format): ListContent {
-  return { items, value: (item) => wearsNote(item, format) };
+function byWears(items: Item[]): ListContent {
+  return { items, value: wearsNote };
 }
 
 function byCost(items: Item[], format: Format): ListContent {
   return {
     items,
-    detail: (item) => wearsNote(item, format),
+    detail: wearsNote,
     value: (item) => costPerWearText(item, format) ?? '',
   };
 }
 
 const LISTS = {
   'never-worn': () => ({
-    title: 'Never worn',
+    title: t`Never worn`,
     isFree: true,
     content: ({ active, today }) =>
       byAge(longestUnwornFirst(unwornItems(active, 'never-worn', today)), today),
   }),
   new: () => ({
-    title: 'Just added',
+    title: t`Just added`,
     isFree: true,
     content: ({ active, today }) => ({ items: unwornItems(active, 'new', today) }),
   }),
@@ -74,7 +78,7 @@ const LISTS = {
     const category = CATEGORIES.find((key) => key === of);
     return (
       category && {
-        title: CATEGORY_GROUPS[category],
+        title: categoryGroupLabel(category),
         isFree: true,
         content: ({ active }) => ({ items: active.filter((item) => item.category === category) }),
       }
@@ -89,20 +93,20 @@ const LISTS = {
       }
     );
   },
-  'most-worn': (_, format) => ({
-    title: 'Most worn',
-    content: ({ active }) => byWears(wearRanking(active), format),
+  'most-worn': () => ({
+    title: t`Most worn`,
+    content: ({ active }) => byWears(wearRanking(active)),
   }),
-  'least-worn': (_, format) => ({
-    title: 'Least worn',
-    content: ({ active }) => byWears(wearRanking(active).reverse(), format),
+  'least-worn': () => ({
+    title: t`Least worn`,
+    content: ({ active }) => byWears(wearRanking(active).reverse()),
   }),
   'best-value': (currency, format) => ({
-    title: 'Lowest cost per wear',
+    title: t`Lowest cost per wear`,
     content: ({ active }) => byCost(costRanking(active, currency), format),
   }),
   'highest-cost': (currency, format) => ({
-    title: 'Highest cost per wear',
+    title: t`Highest cost per wear`,
     content: ({ active }) => byCost(costRanking(active, currency).reverse(), format),
   }),
   spending: (of, format) => {
@@ -110,7 +114,7 @@ const LISTS = {
     const use = USES.find((key) => key === name);
     return (
       use && {
-        title: USE_NAMES[use],
+        title: spendingGroup(use),
         content: ({ active, today }) => {
           const classify = classifyUse(today);
           const items = active
@@ -119,7 +123,7 @@ const LISTS = {
             .sort((a, b) => (b.priceCents ?? 0) - (a.priceCents ?? 0));
           return {
             items,
-            detail: (item) => wearsNote(item, format),
+            detail: wearsNote,
             value: (item) => format.money(item.priceCents ?? 0, item.currency),
           };
         },
@@ -128,25 +132,26 @@ const LISTS = {
   },
   weekday: (of, format) => {
     if (!/^[0-6]$/.test(of)) return undefined;
+    const weekday = format.weekday(+of);
     return {
-      title: `Worn on ${format.weekday(+of)}`,
+      title: t`Worn on ${weekday}`,
       needsOutfits: true,
       content: ({ active, outfits }) => {
         const worn = wornOnWeekday(active, outfits, +of);
         const counts = new Map(worn.map(({ item, count }) => [item, count]));
         return {
           items: [...counts.keys()],
-          value: (item) => wearsText(counts.get(item) ?? 0, format),
+          value: (item) => wearCount(counts.get(item) ?? 0),
         };
       },
     };
   },
   idle: () => ({
-    title: 'Not worn in 90+ days',
+    title: t`Not worn in 90+ days`,
     content: ({ active, today }) => byAge(idleItems(active, today), today),
   }),
   recent: () => ({
-    title: 'Worn in the last 90 days',
+    title: t`Worn in the last 90 days`,
     content: ({ active, today }) => ({ items: recentlyWornItems(active, today) }),
   }),
 } satisfies Record<string, Definition>;

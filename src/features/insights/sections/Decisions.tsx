@@ -1,3 +1,4 @@
+import { msg, t } from '@lingui/core/macro';
 import { router } from 'expo-router';
 import ArrowRight from 'lucide-react-native/icons/arrow-right';
 import Layers from 'lucide-react-native/icons/layers';
@@ -7,6 +8,7 @@ import type { ReactElement } from 'react';
 
 import { useIsPremium } from '@/state/entitlement';
 import { requestUnlock } from '@/state/unlock';
+import { label } from '@/text/label';
 import { Icon } from '@/ui/Icon';
 import { Row } from '@/ui/layout';
 import { Text } from '@/ui/Text';
@@ -18,16 +20,20 @@ const TOOLS = [
   {
     feature: 'declutter',
     icon: PackageOpen,
-    title: 'Declutter review',
-    detail: 'Keep or let go, one item at a time.',
+    title: msg`Declutter review`,
+    detail: msg`Keep or let go, one item at a time.`,
   },
   {
     feature: 'capsule',
     icon: Layers,
-    title: 'Capsule builder',
-    detail: 'The few pieces that dress most days.',
+    title: msg`Capsule builder`,
+    detail: msg`The few pieces that dress most days.`,
   },
 ] as const;
+
+function toolName(title: string, detail: string, isOpen: boolean): string {
+  return isOpen ? t`${title}. ${detail}` : t`${title}. ${detail} Locked.`;
+}
 
 /** The ways from the figures to a decision. */
 export function Decisions(): ReactElement {
@@ -42,7 +48,7 @@ export function Decisions(): ReactElement {
       {TOOLS.map(({ feature, icon, title, detail }) => (
         <Touchable
           key={feature}
-          label={`${title}. ${detail}${isPremium ? '' : ' Locked.'}`}
+          label={toolName(label(title), label(detail), isPremium)}
           onPress={() => open(feature)}
           style={[styles.tool, { flexBasis }]}
         >
@@ -50,9 +56,9 @@ export function Decisions(): ReactElement {
             <Icon icon={icon} tone="accent" size={26} />
             <Icon icon={isPremium ? ArrowRight : Lock} tone="accent" size={18} />
           </Row>
-          <Text variant="label">{title}</Text>
+          <Text variant="label">{label(title)}</Text>
           <Text variant="caption" tone="muted">
-            {detail}
+            {label(detail)}
           </Text>
         </Touchable>
       ))}

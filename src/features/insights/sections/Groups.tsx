@@ -1,21 +1,18 @@
+import { plural, t } from '@lingui/core/macro';
 import type { ReactElement } from 'react';
 
-import {
-  CATEGORY_GROUPS,
-  categoryCountFinding,
-  categoryFinding,
-  colorFinding,
-  colorGroup,
-} from '@/domain/insights/findings';
 import { standout, type ColorKey, type Share } from '@/domain/insights/shares';
 import { COLOR_SWATCHES, type Category } from '@/domain/item/choices';
-import { countOf } from '@/domain/text';
 import { useFormat } from '@/state/locale';
+import { itemCount } from '@/text/counts';
+import { categoryGroupLabel } from '@/text/fields';
 import { Column } from '@/ui/layout';
 import { useColors } from '@/ui/theme';
 
 import { BarRow } from '../BarRow';
 import { ChartCard } from '../ChartCard';
+import { categoryCountFinding, categoryFinding, colorFinding } from '../findingText';
+import { colorGroup } from '../groupNames';
 import { openList } from '../lists/openList';
 import { ShareChart } from './ShareChart';
 
@@ -24,13 +21,14 @@ const TINT_STEP = 0.72;
 
 export function ColorShares({ shares }: { shares: Share<ColorKey>[] }): ReactElement {
   const colors = useColors();
+  const count = shares.length;
   return (
-    <ChartCard title="Colors" finding={colorFinding(shares, useFormat())}>
+    <ChartCard title={t`Colors`} finding={colorFinding(shares, useFormat())}>
       <ShareChart
         shares={shares}
         nameOf={colorGroup}
         paintOf={(key) => ({ fill: key === 'none' ? colors.tile : COLOR_SWATCHES[key] })}
-        moreLabel={`Show all ${shares.length} colors`}
+        moreLabel={plural(count, { one: 'Show # color', other: 'Show all # colors' })}
         onOpen={(key) => openList('color', key)}
       />
     </ChartCard>
@@ -41,10 +39,10 @@ export function CategoryShares({ shares }: { shares: Share<Category>[] }): React
   const colors = useColors();
   const lead = standout(shares)?.key;
   return (
-    <ChartCard title="Categories" finding={categoryFinding(shares, useFormat())}>
+    <ChartCard title={t`Categories`} finding={categoryFinding(shares, useFormat())}>
       <ShareChart
         shares={shares}
-        nameOf={(key) => CATEGORY_GROUPS[key]}
+        nameOf={categoryGroupLabel}
         paintOf={(key, rank) =>
           key === lead
             ? { fill: colors.accent }
@@ -63,13 +61,13 @@ export function CategoryCounts({ shares }: { shares: Share<Category>[] }): React
   const format = useFormat();
   const most = Math.max(...shares.map((share) => share.items));
   return (
-    <ChartCard title="Categories" finding={categoryCountFinding(shares, format)}>
+    <ChartCard title={t`Categories`} finding={categoryCountFinding(shares, format)}>
       <Column gap="none">
         {shares.map(({ key, items }) => (
           <BarRow
             key={key}
-            name={CATEGORY_GROUPS[key]}
-            label={`${CATEGORY_GROUPS[key]}: ${countOf(items, 'item')}`}
+            name={categoryGroupLabel(key)}
+            label={`${categoryGroupLabel(key)}: ${itemCount(items)}`}
             figures={[format.number(items)]}
             bars={[{ length: items / most, fill: colors.accent }]}
             onPress={() => openList('category', key)}

@@ -1,15 +1,18 @@
+import { plural, t } from '@lingui/core/macro';
 import { useState, type ReactElement } from 'react';
 
-import { spendingFinding } from '@/domain/insights/findings';
 import type { PremiumInsights } from '@/domain/insights/overview';
-import { USE_NAMES, USES } from '@/domain/insights/spending';
+import { USES } from '@/domain/insights/spending';
 import { useFormat } from '@/state/locale';
-import { Chip, ChipGroup } from '@/ui/Chip';
+import { sentences } from '@/text/lists';
 import { Column } from '@/ui/layout';
+import { RadioGroup } from '@/ui/RadioGroup';
 import { useColors } from '@/ui/theme';
 
 import { BarRow } from '../BarRow';
 import { ChartCard } from '../ChartCard';
+import { spendingFinding } from '../findingText';
+import { spendingGroup } from '../groupNames';
 import { openList } from '../lists/openList';
 import { CostRanking } from './Rankings';
 
@@ -26,38 +29,40 @@ export function Money({ money, itemCount }: MoneyProps): ReactElement {
   const spending = money.find((entry) => entry.currency === chosen) ?? money[0];
   if (spending === undefined) {
     return (
-      <ChartCard title="Cost" finding="Give your items a price to see what each wear costs." />
+      <ChartCard
+        title={t`Cost`}
+        finding={t`Give your items a price to see what each wear costs.`}
+      />
     );
   }
   const { currency, total, byUse, items } = spending;
-  const priced = `Counts the ${format.number(items)} of your ${format.number(itemCount)} items with a price in ${currency}.`;
-  const others = money.length > 1 ? ' Other currencies are counted separately.' : '';
+  const priced = format.number(items);
+  const footnote = sentences(
+    t`Counts the ${priced} of your ${plural(itemCount, { one: '# item', other: '# items' })} with a price in ${currency}.`,
+    money.length > 1 && t`Other currencies are counted separately.`,
+  );
   return (
     <>
       <ChartCard
-        title="Cost"
+        title={t`Cost`}
         finding={spendingFinding(spending, format)}
-        footnote={items < itemCount ? `${priced}${others}` : undefined}
+        footnote={items < itemCount ? footnote : undefined}
       >
         {money.length > 1 && (
-          <ChipGroup role="radiogroup" aria-label="Currency">
-            {money.map((entry) => (
-              <Chip
-                key={entry.currency}
-                role="radio"
-                label={entry.currency}
-                selected={entry === spending}
-                onPress={() => setChosen(entry.currency)}
-              />
-            ))}
-          </ChipGroup>
+          <RadioGroup
+            label={t`Currency`}
+            options={money.map((entry) => entry.currency)}
+            labelOf={(code) => code}
+            value={currency}
+            onChange={setChosen}
+          />
         )}
         <Column gap="none">
           {USES.map((use) => (
             <BarRow
               key={use}
-              name={USE_NAMES[use]}
-              label={`${USE_NAMES[use]}: ${format.money(byUse[use], currency)}`}
+              name={spendingGroup(use)}
+              label={`${spendingGroup(use)}: ${format.money(byUse[use], currency)}`}
               figures={[format.money(byUse[use], currency)]}
               bars={[
                 {

@@ -1,17 +1,18 @@
+import { t } from '@lingui/core/macro';
 import type { ReactElement } from 'react';
 
-import { costFinding, mostWornFinding } from '@/domain/insights/findings';
 import { bothEnds } from '@/domain/insights/rankings';
-import { costPerWearText } from '@/domain/insights/wording';
 import type { Item } from '@/domain/item/item';
 import { openItem } from '@/parts/item/ItemGrid';
 import { ItemRow } from '@/parts/item/ItemRow';
 import { ItemTile } from '@/parts/item/ItemTile';
 import { useFormat } from '@/state/locale';
+import { costPerWearText } from '@/text/figures';
 import { Column, Row } from '@/ui/layout';
 import { Text } from '@/ui/Text';
 
 import { CardRows, ChartCard } from '../ChartCard';
+import { costFinding, mostWornFinding } from '../findingText';
 import { openList } from '../lists/openList';
 import { wearsNote } from '../notes';
 import { SeeAll } from '../SeeAll';
@@ -42,26 +43,30 @@ function End({ title, items, onSeeAll, draw }: EndProps): ReactElement | null {
 }
 
 export function WearRanking({ ranking }: { ranking: Item[] }): ReactElement | null {
-  const format = useFormat();
   const { first, last } = bothEnds(ranking, PODIUM);
   if (first[0] === undefined) return null;
   const tiles = (items: Item[]): ReactElement => (
     <Row align="flex-start">
       {Array.from({ length: PODIUM }, (_, place) => items[place]).map((item, place) => (
         <Column key={item?.id ?? place} grow>
-          {item && <ItemTile item={item} note={wearsNote(item, format)} onPress={openItem} />}
+          {item && <ItemTile item={item} note={wearsNote(item)} onPress={openItem} />}
         </Column>
       ))}
     </Row>
   );
   return (
     <ChartCard
-      title="Wears"
-      finding={mostWornFinding(first[0], format)}
-      footnote="Among the items you have worn at least once."
+      title={t`Wears`}
+      finding={mostWornFinding(first[0])}
+      footnote={t`Among the items you have worn at least once.`}
     >
-      <End title="Most worn" items={first} draw={tiles} onSeeAll={() => openList('most-worn')} />
-      <End title="Least worn" items={last} draw={tiles} onSeeAll={() => openList('least-worn')} />
+      <End title={t`Most worn`} items={first} draw={tiles} onSeeAll={() => openList('most-worn')} />
+      <End
+        title={t`Least worn`}
+        items={last}
+        draw={tiles}
+        onSeeAll={() => openList('least-worn')}
+      />
     </ChartCard>
   );
 }
@@ -81,7 +86,7 @@ export function CostRanking({
         <ItemRow
           key={item.id}
           item={item}
-          detail={wearsNote(item, format)}
+          detail={wearsNote(item)}
           value={costPerWearText(item, format) ?? ''}
           trailing={null}
         />
@@ -89,15 +94,15 @@ export function CostRanking({
     </CardRows>
   );
   return (
-    <ChartCard title="Cost per wear" finding={costFinding(ranking, format)}>
+    <ChartCard title={t`Cost per wear`} finding={costFinding(ranking, format)}>
       <End
-        title="Lowest"
+        title={t({ message: 'Lowest', context: 'cost per wear' })}
         items={first}
         draw={rows}
         onSeeAll={() => openList('best-value', currency)}
       />
       <End
-        title="Highest"
+        title={t({ message: 'Highest', context: 'cost per wear' })}
         items={last}
         draw={rows}
         onSeeAll={() => openList('highest-cost', currency)}

@@ -1,9 +1,9 @@
+import { plural, t } from '@lingui/core/macro';
 import type { ReactElement } from 'react';
 
 import { IDLE_DAYS } from '@/domain/insights/idle';
-import { shareText } from '@/domain/insights/wording';
-import { countOf } from '@/domain/text';
 import { useFormat } from '@/state/locale';
+import { shareText } from '@/text/figures';
 import { Card } from '@/ui/Card';
 import { ShareRing } from '@/ui/charts/ShareRing';
 import { Touchable } from '@/ui/Touchable';
@@ -17,9 +17,11 @@ interface RecentShareProps {
 }
 
 export function RecentShare({ share, worn, owned }: RecentShareProps): ReactElement {
-  const figure = shareText(share, useFormat());
-  const finding = `You wore ${figure} of your clothes in the last ${IDLE_DAYS} days.`;
-  const detail = `${worn} of ${countOf(owned, 'item')}`;
+  const format = useFormat();
+  const figure = shareText(share, format);
+  const count = format.number(worn);
+  const finding = t`You wore ${figure} of your clothes in the last ${IDLE_DAYS} days.`;
+  const detail = plural(owned, { one: `${count} of # item`, other: `${count} of # items` });
   return (
     <Touchable label={`${finding} ${detail}: ${figure}`} onPress={() => openList('recent')}>
       <Card>

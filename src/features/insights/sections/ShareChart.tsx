@@ -1,8 +1,10 @@
+import { msg, t } from '@lingui/core/macro';
 import { useState, type ReactElement } from 'react';
 
 import { standout, type Share } from '@/domain/insights/shares';
-import { shareText } from '@/domain/insights/wording';
 import { useFormat } from '@/state/locale';
+import { shareText } from '@/text/figures';
+import { label } from '@/text/label';
 import { Button } from '@/ui/Button';
 import { Donut } from '@/ui/charts/Donut';
 import { Column, Row } from '@/ui/layout';
@@ -23,10 +25,26 @@ interface ShareChartProps<Key extends string> {
 }
 
 const MEASURES = [
-  { field: 'itemShare', title: 'What you own', heading: 'Own', tone: 'muted' },
-  { field: 'wearShare', title: 'What you wear', heading: 'Wear', tone: 'accent' },
+  {
+    field: 'itemShare',
+    title: msg`What you own`,
+    heading: msg({ message: 'Own', context: 'column: share owned' }),
+    tone: 'muted',
+  },
+  {
+    field: 'wearShare',
+    title: msg`What you wear`,
+    heading: msg({ message: 'Wear', context: 'column: share worn' }),
+    tone: 'accent',
+  },
 ] as const;
 const FIRST_ROWS = 5;
+
+function describeRow(group: string, [owned = '', worn]: readonly string[]): string {
+  return worn === undefined
+    ? t`${group}: ${owned} of what you own`
+    : t`${group}: ${owned}, ${worn} of what you own and what you wear`;
+}
 
 /** Owned beside worn, as two pies and as paired bars. */
 export function ShareChart<Key extends string>({
@@ -42,8 +60,12 @@ export function ShareChart<Key extends string>({
   const [isExpanded, setExpanded] = useState(moreLabel === undefined);
   const lead = standout(shares);
   const hasWears = shares.some((share) => share.wears > 0);
-  const measures = MEASURES.slice(0, hasWears ? 2 : 1);
-  const meaning = measures.map(({ title }) => title.toLowerCase()).join(' and ');
+  const measures = MEASURES.slice(0, hasWears ? 2 : 1).map((measure) => ({
+    ...measure,
+    title: label(measure.title),
+    heading: label(measure.heading),
+  }));
+
   const longest = Math.max(...shares.flatMap((share) => [share.itemShare, share.wearShare]));
   const groups = shares.map((share, rank) => ({
     share,
@@ -94,7 +116,7 @@ export function ShareChart<Key extends string>({
             <BarRow
               key={share.key}
               name={heading}
-              label={`${heading}: ${figures.join(', ')} of ${meaning}`}
+              label={describeRow(heading, figures)}
               paint={paint}
               figures={figures}
               bars={measures.map(({ field, tone }) => ({

@@ -1,7 +1,7 @@
+import { plural, t } from '@lingui/core/macro';
 import type { ReactElement } from 'react';
 
 import { NEW_FOR_DAYS, type Item } from '@/domain/item/item';
-import { countOf } from '@/domain/text';
 import { ItemStrip } from '@/parts/item/ItemStrip';
 import { useToday } from '@/state/today';
 import { Section } from '@/ui/Card';
@@ -49,13 +49,17 @@ function Shelf({ title, list, items, summary, badge, testID }: ShelfProps): Reac
 }
 
 export function NeverWorn({ items }: { items: Item[] }): ReactElement {
+  const count = items.length;
   const summary =
-    items.length === 0
-      ? `Nothing here. An item appears once it has gone unworn for over ${NEW_FOR_DAYS} days.`
-      : `${countOf(items.length, 'item')} to wear, donate or sell.`;
+    count === 0
+      ? t`Nothing here. An item appears once it has gone unworn for over ${NEW_FOR_DAYS} days.`
+      : plural(count, {
+          one: '# item to wear, donate or sell.',
+          other: '# items to wear, donate or sell.',
+        });
   return (
     <Shelf
-      title="Never worn"
+      title={t`Never worn`}
       list="never-worn"
       testID="never-worn"
       items={items}
@@ -65,15 +69,23 @@ export function NeverWorn({ items }: { items: Item[] }): ReactElement {
 }
 
 export function JustAdded({ items }: { items: Item[] }): ReactElement | null {
-  if (items.length === 0) return null;
-  const summary = `${countOf(items.length, 'item')} waiting for a first outing.`;
-  return <Shelf title="Just added" list="new" badge="New" items={items} summary={summary} />;
+  const count = items.length;
+  if (count === 0) return null;
+  const summary = plural(count, {
+    one: '# item waiting for a first outing.',
+    other: '# items waiting for a first outing.',
+  });
+  return <Shelf title={t`Just added`} list="new" badge={t`New`} items={items} summary={summary} />;
 }
 
 export function Idle({ items }: { items: Item[] }): ReactElement {
+  const count = items.length;
   const summary =
-    items.length === 0
-      ? 'Nothing has sat unworn for that long.'
-      : `${countOf(items.length, 'item')}, the longest unworn first.`;
-  return <Shelf title="Not worn in 90+ days" list="idle" items={items} summary={summary} />;
+    count === 0
+      ? t`Nothing has sat unworn for that long.`
+      : plural(count, {
+          one: '# item, the longest unworn first.',
+          other: '# items, the longest unworn first.',
+        });
+  return <Shelf title={t`Not worn in 90+ days`} list="idle" items={items} summary={summary} />;
 }

@@ -1,10 +1,9 @@
+import { plural, t } from '@lingui/core/macro';
 import { useMemo, type ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { weekdayFinding } from '@/domain/insights/findings';
 import { weekdayHabits } from '@/domain/insights/weekdays';
 import type { Item } from '@/domain/item/item';
-import { countOf } from '@/domain/text';
 import { Photo } from '@/parts/photo/Photo';
 import { useFormat, useLocale } from '@/state/locale';
 import { useOutfits } from '@/state/wardrobe';
@@ -15,7 +14,16 @@ import { space, themedStyles, TILE_ASPECT } from '@/ui/theme';
 import { Touchable } from '@/ui/Touchable';
 
 import { ChartCard } from '../ChartCard';
+import { weekdayFinding } from '../findingText';
 import { openList } from '../lists/openList';
+
+function describeDay(weekday: string, days: number, typical: Item | undefined): string {
+  if (typical === undefined) {
+    return t`${weekday}: ${plural(days, { one: '# day logged', other: '# days logged' })}`;
+  }
+  const name = itemName(typical);
+  return t`${weekday}: ${plural(days, { one: '# day logged', other: '# days logged' })}, typically ${name}`;
+}
 
 export function Weekdays({ items }: { items: Item[] }): ReactElement | null {
   const styles = useStyles();
@@ -30,15 +38,15 @@ export function Weekdays({ items }: { items: Item[] }): ReactElement | null {
   const most = Math.max(...habits.map((habit) => habit.days));
   return (
     <ChartCard
-      title="Weekdays"
+      title={t`Weekdays`}
       finding={weekdayFinding(habits, format)}
-      footnote="Days logged, and the item most typical of each weekday."
+      footnote={t`Days logged, and the item most typical of each weekday.`}
     >
       <Row gap="none" align="stretch">
         {habits.map(({ weekday, days, signature }) => (
           <Touchable
             key={weekday}
-            label={`${format.weekday(weekday, 'short')}: ${countOf(days, 'day')} logged${signature ? `, typically ${itemName(signature.item)}` : ''}`}
+            label={describeDay(format.weekday(weekday, 'short'), days, signature?.item)}
             onPress={() => openList('weekday', weekday)}
             style={styles.day}
           >

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 
+import { label } from '@/text/label';
 import { Column } from '@/ui/layout';
 import { Screen } from '@/ui/Screen';
 import { Text } from '@/ui/Text';
@@ -8,14 +9,14 @@ import type { LegalPage } from './legalPage';
 
 export function LegalScreen({ page }: { page: LegalPage }): ReactElement {
   return (
-    <Screen title={page.title}>
-      <Text variant="title">{page.summary}</Text>
-      {Object.entries(page.sections).map(([heading, text]) => (
-        <Column key={heading} gap="xs">
+    <Screen title={label(page.title)}>
+      <Text variant="title">{label(page.summary)}</Text>
+      {page.sections.map(([heading, text]) => (
+        <Column key={heading.id} gap="xs">
           <Text variant="heading" level={2}>
-            {heading}
+            {label(heading)}
           </Text>
-          <Text selectable>{text}</Text>
+          <Text selectable>{label(text)}</Text>
         </Column>
       ))}
     </Screen>

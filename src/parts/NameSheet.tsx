@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { useState, type ReactElement, type ReactNode } from 'react';
 
 import type { Store } from '@/data/store';
@@ -6,23 +7,29 @@ import { Button } from '@/ui/Button';
 import { Field } from '@/ui/Field';
 import { Sheet } from '@/ui/Sheet';
 
+import { closeOrKeep } from './fields/closeOrKeep';
+
 interface NameSheetProps<T> {
   title: string;
   confirmLabel: string;
+  fieldLabel?: string;
   initialName?: string;
   placeholder?: string;
+  autoCapitalize?: 'none';
   save: (store: Store, name: string) => Promise<T>;
   onSaved?: (result: T) => void;
   onClose: () => void;
   children?: ReactNode;
 }
 
-/** Asks for a collection's name, and closes once it is saved. */
+/** Asks for a name, and closes once it is saved. What was typed is not dropped without a question. */
 export function NameSheet<T>({
   title,
   confirmLabel,
+  fieldLabel = t`Name`,
   initialName = '',
   placeholder,
+  autoCapitalize,
   save,
   onSaved,
   onClose,
@@ -39,15 +46,16 @@ export function NameSheet<T>({
   return (
     <Sheet
       title={title}
-      onClose={onClose}
+      onClose={() => void closeOrKeep(name.trim() !== initialName, confirm, onClose)}
       footer={<Button label={confirmLabel} busy={command.busy} onPress={confirm} />}
     >
       {children}
       <Field
-        label="Name"
+        label={fieldLabel}
         autoFocus
         selectTextOnFocus
         enterKeyHint="done"
+        autoCapitalize={autoCapitalize}
         placeholder={placeholder}
         value={name}
         error={command.fields.name}

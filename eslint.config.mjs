@@ -119,9 +119,14 @@ export default defineConfig(
         'error',
         {
           useTsTypes: true,
-          // Words with no capital or space are ids, paths and style values.
-          ignore: ['^(?![A-Z])\\S*$', '^[A-Z0-9_]+$', '^(rgba?|min|repeat)\\('],
-          ignoreNames: ['fontFamily', 'SERIF', 'overflow', 'cssText', 'd', 'transform', 'testID'],
+          ignore: [
+            // Words with no capital or space are ids, paths and style values.
+            '^(?![A-Z])\\S*$',
+            '^[A-Z0-9_]+$',
+            // CSS and SVG paths.
+            '^(rgba?|min|repeat)\\(|^position: |, serif$|^M\\d',
+          ],
+          ignoreNames: ['fontFamily', 'SERIF', 'overflow', 'd', 'transform', 'testID'],
           ignoreFunctions: ['Error', 'console.*', 'StyleSheet.create', 'themedStyles'],
         },
       ],

@@ -4,7 +4,7 @@ import { useRead } from '@/state/useRead';
 
 /** Collections with their items, newest first. */
 export function useOpenCollections(filter: CollectionFilter = {}): OpenCollection[] | undefined {
-  return useRead(['open collections', filter], (db) => readOpenCollections(db, filter), {
+  return useRead(['open-collections', filter], (db) => readOpenCollections(db, filter), {
     areas: ['wardrobe', 'collections'],
   });
 }

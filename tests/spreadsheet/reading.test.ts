@@ -1,6 +1,8 @@
 import { withField } from '@/domain/spreadsheet/columns';
 import { parseDay } from '@/domain/spreadsheet/dates';
-import { categoryIn, colorIn } from '@/domain/spreadsheet/words';
+import { categoryIn } from '@/domain/spreadsheet/nouns';
+import { colorsIn } from '@/domain/spreadsheet/optionWords';
+import { describeProblem } from '@/text/failures';
 
 import { readCsv } from '../support/sheets';
 import { TODAY } from '../support/testStore';
@@ -10,23 +12,33 @@ describe('columns', () => {
     [
       'words under a heading of money or dates',
       'Item,Cost,Bought,Price\nTee,cheap,New,\nCoat,pricy,Thrifted,80',
-      ['name', null, null, 'price'],
+      ['name', null, 'source', 'priceCents'],
     ],
     [
       'a type broader than the category',
       'Name,Type,Category,Counter,Photo\nA,Clothing,Jeans,3,img/a.jpg\nB,Shoes,Boots,0,img/b.jpg',
-      ['name', null, 'category', 'wears', 'photo'],
+      ['name', null, 'category', 'earlierWears', 'photo'],
     ],
     [
       'lookalikes',
       'Item ID,Item name,Last worn,Cost per wear,Brand name,purchaseDate\n7,Tee,2024-01-02,$1.50,Acme,2020-01-02',
       [null, 'name', null, null, 'brand', 'purchaseDate'],
     ],
+    [
+      'headings that only hold the word for a detail',
+      'Name,Place of purchase,Price notes,Origin,Notes\nTee,Paris,On sale,Italy,Soft',
+      ['name', null, null, null, 'notes'],
+    ],
+    [
+      'no headings, and a value that could be one',
+      'Blue shirt,Tops,Print\nRed skirt,Skirts,Plain',
+      ['name', 'category', null],
+    ],
     ['an apostrophe', 'Nom,Date d’achat\nPull,45232', ['name', 'purchaseDate']],
     [
       'no headings',
       'Blue shirt,Tops,navy,M,$20,2024-01-02\nRed skirt,Skirts,wine,S,$35,2024-03-04',
-      ['name', 'category', 'color', 'size', 'price', 'purchaseDate'],
+      ['name', 'category', 'color', 'size', 'priceCents', 'purchaseDate'],
     ],
     [
       'unknown headings',
@@ -67,7 +79,7 @@ test.each([
   ['Dark olive', 'green'],
   ['off-white', 'white'],
   ['multi', null],
-])('the color %j is %s', (cell, color) => expect(colorIn(cell)).toBe(color));
+])('the color %j is %s', (cell, color) => expect(colorsIn(cell)[0] ?? null).toBe(color));
 
 describe('dates', () => {
   test.each([
@@ -126,7 +138,7 @@ describe('prices', () => {
   test('a column of exponents, other digits and gifts is found and read', () => {
     expect(readCsv('Name,Cost\nA,4.55E+01\nB,۴۵\nC,free\nD,10²')).toMatchObject({
       items: [4550, 4500, 0, null].map((priceCents) => ({ priceCents })),
-      problems: [{ cell: '10²', message: 'Not a price.' }],
+      problems: [{ cell: '10²', problem: { code: 'cell-not-a-price' } }],
     });
   });
 
@@ -142,7 +154,7 @@ describe('prices', () => {
     ['Price in kes\n45', 'USD', ['KES']],
     ['TOP PRICE\n45', 'USD', ['USD']],
   ])('%j keeps its currency for a user with %s', (text, currency, currencies) => {
-    const fields = ['price', 'currency'] as const;
+    const fields = ['priceCents', 'currency'] as const;
     const { items } = readCsv(text, { currency, fields });
     expect(items.map((item) => item.currency)).toEqual(currencies);
   });
@@ -161,16 +173,16 @@ test('every cell that cannot be read is reported, and the rest of its row is kep
     { name: 'x'.repeat(60), category: null, size: '', priceCents: null, tagNames: ['ok'] },
   ]);
   expect(problems.every((problem) => problem.row === 4)).toBe(true);
-  expect(problems.map((problem) => problem.message)).toEqual(
+  expect(problems.map(({ problem }) => describeProblem(problem))).toEqual(
     [
-      'at most 60',
       'category',
       'color',
-      'at most 10',
+      'at most 60 characters. The start is kept.',
       '1,000,000',
+      'at most 10',
       'future',
-      'at most 24',
       'Not a count',
+      'at most 24',
     ].map((words) => expect.stringContaining(words) as string),
   );
 });

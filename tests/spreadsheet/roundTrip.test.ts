@@ -10,33 +10,70 @@ import { readTags } from '@/data/tags/reads';
 import { addWaitingPhotos } from '@/data/waiting/arrivals';
 import { readWaiting } from '@/data/waiting/reads';
 import { saveWaiting } from '@/data/waiting/save';
-import { CATEGORIES, COLORS } from '@/domain/item/choices';
+import { ARCHIVE_REASONS } from '@/domain/item/choices';
+import { fieldsOf, mapFields, type FieldSpec, type GarmentFields } from '@/domain/item/fields';
+import { checkItem } from '@/domain/item/input';
+import {
+  BUILT_IN_KINDS,
+  categoryOfKind,
+  isBuiltInKind,
+  OWN_KIND_LENGTH,
+  ownKind,
+} from '@/domain/item/kinds';
 import { itemsCsv, outfitLogCsv } from '@/domain/spreadsheet/exports';
+import { SHEET_WORDS } from '@/text/sheetWords';
 
 import { anItem, itemInput } from '../support/items';
 import { readCsv } from '../support/sheets';
-import { addItem, fakePhoto, testStore } from '../support/testStore';
+import { addItem, fakePhoto, testStore, TODAY } from '../support/testStore';
 
-const PIECES = [...`=+-@',;|"é👕a7 `, 'n/a', 'Total', 'Name'];
-const text = (most: number) =>
+const STYLE = { words: SHEET_WORDS, decimalSeparator: '.' };
+const PIECES = [...`=+-@',;|"“”é👕a7² `, 'n/a', 'Total', 'Name', 'jeans', 'Tee', 'Top', 'No kind'];
+const text = (most: number, pieces = PIECES) =>
   fc
-    .array(fc.constantFrom(...PIECES), { maxLength: 6 })
-    .map((pieces) => [...pieces.join('')].slice(0, most).join('').trim());
-const garment = fc.record({
-  name: text(60),
-  brand: text(40),
-  size: text(10),
-  category: fc.constantFrom(...CATEGORIES),
-  color: fc.constantFrom(null, ...COLORS),
+    .array(fc.constantFrom(...pieces), { maxLength: 6 })
+    .map((chosen) => [...chosen.join('')].slice(0, most).join('').trim());
+
+function anyValue(spec: FieldSpec): fc.Arbitrary<unknown> {
+  switch (spec.type) {
+    case 'text':
+      return text(spec.limit, spec.lines ? [...PIECES, '\n', '\n\n', '\t'] : PIECES);
+    case 'choice':
+      return fc.constantFrom(null, ...spec.options);
+    case 'choices':
+      return fc.shuffledSubarray([...spec.options], { maxLength: spec.most });
+    case 'count':
+      return fc.nat(spec.most);
+    case 'kind':
+      return fc.oneof(
+        fc.constant(null),
+        fc.constantFrom(...BUILT_IN_KINDS),
+        text(OWN_KIND_LENGTH).filter(Boolean).map(ownKind),
+      );
+    case 'price':
+      return fc.option(fc.nat(100_000_000));
+    case 'currency':
+      return fc.constantFrom('USD', 'JPY', 'KES', 'ALL', 'DEM');
+    case 'day':
+      return fc.constantFrom(null, '2020-10-07');
+    case 'flag':
+      return fc.boolean();
+  }
+}
+
+/** Any value in every field of the table, as saving would keep them. */
+const fields = fc.record(mapFields(anyValue)).map((values) => {
+  const given = values as GarmentFields;
+  const { kind } = given;
+  const category = kind && isBuiltInKind(kind) ? categoryOfKind(kind) : (given.category ?? 'top');
+  return { ...fieldsOf(checkItem(itemInput({ ...given, category }), TODAY)), category };
+});
+const extras = fc.record({
   colorChosen: fc.constant(true),
-  priceCents: fc.option(fc.nat(100_000_000)),
-  currency: fc.constantFrom('USD', 'JPY', 'KES', 'ALL', 'DEM'),
-  purchaseDate: fc.constantFrom(null, '2020-10-07'),
-  earlierWears: fc.nat(99_999),
-  favorite: fc.boolean(),
-  archiveReason: fc.constantFrom(null, 'sold' as const),
+  archiveReason: fc.constantFrom(null, ...ARCHIVE_REASONS),
   tagNames: fc.uniqueArray(text(24).filter(Boolean), { maxLength: 3 }).map((names) => names.sort()),
 });
+const garment = fc.tuple(fields, extras).map(([own, more]) => ({ ...own, ...more }));
 
 test('any export reads back with the same values, and no cell of it is a formula', () => {
   fc.assert(
@@ -48,7 +85,11 @@ test('any export reads back with the same values, and no cell of it is a formula
           g.tagNames.map((id) => ({ id, name: id, itemCount: 1 })),
         );
         const items = garments.map((g) => anItem({ ...g, id: 'item', tagIds: g.tagNames }));
-        const csv = itemsCsv(items, tags, { decimalSeparator: mark, withCostPerWear: true });
+        const csv = itemsCsv(items, tags, {
+          ...STYLE,
+          decimalSeparator: mark,
+          withCostPerWear: true,
+        });
         expect(readCsv(csv, { currency: 'CHF' })).toMatchObject({
           items: garments,
           problems: [],
@@ -63,28 +104,55 @@ test('any export reads back with the same values, and no cell of it is a formula
   );
 });
 
+test('every built-in kind reads back from its label, with or without a category', () => {
+  const labels = BUILT_IN_KINDS.map((kind) => SHEET_WORDS.value('kind', kind));
+  expect(readCsv(['Kind', ...labels].join('\n')).items).toMatchObject(
+    BUILT_IN_KINDS.map((kind) => ({ kind, category: categoryOfKind(kind) })),
+  );
+});
+
+test('a kind is spelled out only where it could be misread, and what follows it stays blank', () => {
+  const items = [
+    anItem({ kind: 'sweater' }),
+    anItem({ kind: 'own:Kimono' }),
+    anItem({ kind: 'own:Jumper' }),
+    anItem({ name: 'Old faithful' }),
+    anItem({ name: 'Tee' }),
+  ];
+  const csv = itemsCsv(items, [], { ...STYLE, withCostPerWear: false });
+  expect(Papa.parse(csv, { header: true, skipEmptyLines: true }).data).toMatchObject(
+    ['Sweater', 'Kimono', '“Jumper”', '', 'No kind'].map((Kind) => ({
+      Kind,
+      Warmth: '',
+      Dressiness: '',
+    })),
+  );
+});
+
 test('cost per wear is exported only when asked for, and wears always', () => {
   const items = [anItem({ name: 'Tee', priceCents: 6000, earlierWears: 1, loggedWears: 2 })];
   const row = (withCostPerWear: boolean) =>
-    Papa.parse(itemsCsv(items, [], { decimalSeparator: '.', withCostPerWear }), { header: true })
-      .data[0];
+    Papa.parse(itemsCsv(items, [], { ...STYLE, withCostPerWear }), { header: true }).data[0];
   expect(row(true)).toMatchObject({ 'Wear count': '3', 'Cost per wear': '20.00' });
   expect(row(false)).not.toHaveProperty('Cost per wear');
 });
 
 test('the outfit log has a row for each wear, and a note stays text', () => {
-  const items = [anItem({ id: 'a', color: 'blue' }), anItem({ id: 'b', name: 'Écharpe' })];
+  const items = [
+    anItem({ id: 'a', color: 'blue', kind: 'shirt' }),
+    anItem({ id: 'b', name: 'Écharpe' }),
+  ];
   const outfit = { date: '2026-06-01', note: '=1+1\nrain', itemIds: ['a', 'b'] };
-  expect(outfitLogCsv([outfit], items, '.')).toBe(
-    '\ufeffDate,Item,Category,Color,Brand,Note\r\n' +
-      `2026-06-01,Blue top,Top,Blue,,"'=1+1\nrain"\r\n` +
-      `2026-06-01,Écharpe,Top,,,"'=1+1\nrain"\r\n`,
+  expect(outfitLogCsv([outfit], items, STYLE)).toBe(
+    '\ufeffDate,Item,Category,Color,Brand,Note,Kind\r\n' +
+      `2026-06-01,Blue shirt,Top,Blue,,"'=1+1\nrain",Shirt\r\n` +
+      `2026-06-01,Écharpe,Top,,,"'=1+1\nrain",\r\n`,
   );
 });
 
 const exported = async (store: Store) =>
   itemsCsv(await store.read(readCatalog), await store.read(readTags), {
-    decimalSeparator: '.',
+    ...STYLE,
     withCostPerWear: false,
   });
 const givePhoto = (store: Store, fileName: string) =>
@@ -93,7 +161,15 @@ const givePhoto = (store: Store, fileName: string) =>
 test('an export and its photos give the same item in another wardrobe, and nothing in its own', async () => {
   const [{ store: from }, { store: to }] = await Promise.all([testStore(), testStore()]);
   const tagIds = [await createTag(from, 'work, mostly')];
-  const id = await addItem(from, { name: '=Sac', earlierWears: 4, priceCents: 1900, tagIds });
+  const id = await addItem(from, {
+    name: '=Sac',
+    kind: 'own:Kimono',
+    moreColors: ['red'],
+    notes: '- Silk\n- Dry clean',
+    earlierWears: 4,
+    priceCents: 1900,
+    tagIds,
+  });
   await archiveItems(from, [id], 'donated');
   const csv = await exported(from);
   const { rows } = readCsv(csv);
@@ -122,4 +198,11 @@ test('importing a file again adds only its new rows, whatever became of the othe
   expect(await importRows(store, readCsv(`${csv}Tee,Top,1,`).rows)).toBe(1);
   expect(await importRows(store, readCsv(csv).rows, 'add')).toBe(3);
   expect(await store.read(readWaiting)).toHaveLength(6);
+});
+
+test('garments without names are told apart by their kinds', async () => {
+  const { store } = await testStore();
+  await addItem(store, { name: '', category: 'bottom', kind: 'jeans', color: 'blue' });
+  expect(await importRows(store, readCsv('Kind,Color\nJeans,Blue').rows)).toBe(0);
+  expect(await importRows(store, readCsv('Kind,Color\nSkirt,Blue').rows)).toBe(1);
 });

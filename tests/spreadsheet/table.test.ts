@@ -4,6 +4,7 @@ import Papa from 'papaparse';
 import { splitRows } from '@/domain/spreadsheet/splitRows';
 import { checkSheetSize, readTable } from '@/domain/spreadsheet/table';
 
+import { failureOf } from '../support/failures';
 import { readCsv } from '../support/sheets';
 
 const ROWS = [
@@ -84,7 +85,7 @@ test('rows that are no items are listed under their own numbers', () => {
 test('a cell of any length is flagged without holding up the rest', () => {
   const { items, problems } = readCsv(`Name,Price\nTee,5\nCoat,1${' '.repeat(2 ** 20)}x`);
   expect(items).toHaveLength(2);
-  expect(problems).toMatchObject([{ row: 3, message: 'Too long to read.' }]);
+  expect(problems).toMatchObject([{ row: 3, problem: { code: 'cell-too-long' } }]);
 });
 
 test('a row with more cells than headings is flagged', () => {
@@ -97,21 +98,27 @@ test.each([
   ['a workbook', Uint8Array.from([0x50, 0x4b, 3, 4, 20, 0, 6, 0])],
   ['Windows text', Buffer.from(CLEAN, 'latin1')],
   ['UTF-16', Buffer.from('Name\nTee', 'utf16le')],
-])('%s is refused with how to save it', (_, bytes) => {
-  expect(() => readTable('closet.xlsx', bytes)).toThrow(/closet\.xlsx.*Save As.*CSV UTF-8/);
+])('%s is refused with how to save it', async (_, bytes) => {
+  expect(await failureOf(() => readTable('closet.xlsx', bytes))).toMatch(
+    /closet\.xlsx.*Save As.*CSV UTF-8/,
+  );
 });
 
-test('an unclosed quotation mark is refused instead of swallowing rows', () => {
-  expect(() => readCsv('Name,Size\nTee,M\n"Jeans,32\nCoat,L')).toThrow(/Row 3 .* not closed/);
+test('an unclosed quotation mark is refused instead of swallowing rows', async () => {
+  expect(await failureOf(() => readCsv('Name,Size\nTee,M\n"Jeans,32\nCoat,L'))).toMatch(
+    /Row 3 .* not closed/,
+  );
   expect(readCsv('Name,Size\nJeans,32"\nCoat,L').items).toMatchObject([{ size: '32"' }, {}]);
 });
 
-test('a name that starts with a quoted word is kept as typed', () => {
+test('a name that starts with a quoted word is kept as typed', async () => {
   expect(readCsv('Name,Price\n"Lucky" jeans,45\n"Coat" ,€30').items).toMatchObject([
     { name: '"Lucky" jeans', priceCents: 4500, currency: 'USD' },
     { name: 'Coat', priceCents: 3000, currency: 'EUR' },
   ]);
-  expect(() => readCsv('Name,Size\n"Jeans,32\nCoat,"L, XL"')).toThrow(/Row 2 .* not closed/);
+  expect(await failureOf(() => readCsv('Name,Size\n"Jeans,32\nCoat,"L, XL"'))).toMatch(
+    /Row 2 .* not closed/,
+  );
 });
 
 test('whatever Papa Parse writes is split into the same cells and row numbers', () => {
@@ -158,8 +165,8 @@ test.each([
   ['2,000 columns', () => 'a,'.repeat(2_000_000)],
   ['a million cells', () => `a${','.repeat(1999)}a\n`.repeat(501)],
   ['500,000 quotation marks', () => `"a${'""'.repeat(500_001)}"`],
-])('a file with more than %s is refused', (limit, rest) => {
-  expect(() => readCsv(`Name,Size\n${rest()}`)).toThrow(`more than ${limit}`);
+])('a file with more than %s is refused', async (limit, rest) => {
+  expect(await failureOf(() => readCsv(`Name,Size\n${rest()}`))).toMatch(`more than ${limit}`);
 });
 
 test('a known heading is found in the last of 2,000 columns', () => {
@@ -167,14 +174,14 @@ test('a known heading is found in the last of 2,000 columns', () => {
   expect(items).toMatchObject([{ name: 'Tee', priceCents: 4000 }]);
 });
 
-test.each(['', '\n,,\n', 'Name,Color\n'])('%j has no rows', (text) => {
-  expect(() => readCsv(text)).toThrow('no rows');
+test.each(['', '\n,,\n', 'Name,Color\n'])('%j has no rows', async (text) => {
+  expect(await failureOf(() => readCsv(text))).toMatch('no rows');
 });
 
-test('the limits are 20 MB and 50,000 rows', () => {
+test('the limits are 20 MB and 50,000 rows', async () => {
   const sheet = (count: number) => Buffer.from(`Name\n${'Tee\n'.repeat(count)}`);
   expect(readTable('a.csv', sheet(50_000)).rows).toHaveLength(50_000);
-  expect(() => readTable('a.csv', sheet(50_001))).toThrow('50,000 rows');
+  expect(await failureOf(() => readTable('a.csv', sheet(50_001)))).toMatch('50,000 rows');
   expect(() => checkSheetSize('a.csv', 20 * 2 ** 20)).not.toThrow();
-  expect(() => checkSheetSize('a.csv', 20 * 2 ** 20 + 1)).toThrow('20 MB');
+  expect(await failureOf(() => checkSheetSize('a.csv', 20 * 2 ** 20 + 1))).toMatch('20 MB');
 });

@@ -1,4 +1,4 @@
-import { itemsCsv, outfitLogCsv } from '@/domain/spreadsheet/exports';
+import { itemsCsv, outfitLogCsv, type SheetStyle } from '@/domain/spreadsheet/exports';
 
 import { readCatalog } from '../items/reads';
 import { readOutfits } from '../outfits/reads';
@@ -7,22 +7,22 @@ import type { OutgoingFile } from '../ports/files';
 import type { Store } from '../store';
 import { readTags } from '../tags/reads';
 
-export type SheetKind = 'items' | 'outfits';
+export type SheetName = 'items' | 'outfits';
 
 /** All of it on every plan. Only the cost-per-wear column is premium. */
 export async function exportSheet(
   store: Store,
-  kind: SheetKind,
-  decimalSeparator: string,
+  sheet: SheetName,
+  style: SheetStyle,
 ): Promise<OutgoingFile> {
   const text = await store.read(async (db) => {
     const items = await readCatalog(db);
-    if (kind === 'outfits') return outfitLogCsv(await readOutfits(db), items, decimalSeparator);
-    const options = { decimalSeparator, withCostPerWear: store.isPremium() };
+    if (sheet === 'outfits') return outfitLogCsv(await readOutfits(db), items, style);
+    const options = { ...style, withCostPerWear: store.isPremium() };
     return itemsCsv(items.reverse(), await readTags(db), options);
   });
   return {
-    name: `wardrobe-${kind}-${todayOn(store.clock).day}.csv`,
+    name: `wardrobe-${sheet}-${todayOn(store.clock).day}.csv`,
     kind: 'spreadsheet',
     writeTo: (write) => write(new TextEncoder().encode(text)),
   };

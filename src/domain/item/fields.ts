@@ -17,7 +17,7 @@ type Use = 'searched' | 'filtered' | 'shared' | 'more';
 export type FieldSpec = FieldType & {
   /** In `items` and `waiting_items` alike. */
   column: string;
-  /** The export's heading, then others as people write them, the surest first. */
+  /** In a spreadsheet: the export's heading, then others as people write them, the surest first. */
   headings: string;
   uses: readonly Use[];
 };
@@ -34,7 +34,7 @@ export const FIELDS = {
   },
   kind: {
     type: 'kind', column: 'kind', uses: ['searched', 'filtered', 'shared'],
-    headings: 'Kind',
+    headings: 'Kind, subcategory, sub category, subtype, sub type, type',
   },
   color: {
     type: 'choice', options: COLORS, column: 'color', uses: ['searched', 'filtered', 'shared'],
@@ -74,11 +74,11 @@ export const FIELDS = {
   },
   moreColors: {
     type: 'choices', options: COLORS, most: 2, column: 'more_colors', uses: ['searched', 'shared', 'more'],
-    headings: 'More colors, other colors, second color, secondary color',
+    headings: 'More colors, more colours, other colors, other colours, second color, second colour, secondary color, secondary colour, color 2, colour 2',
   },
   pattern: {
     type: 'choice', options: PATTERNS, column: 'pattern', uses: ['searched', 'filtered', 'shared', 'more'],
-    headings: 'Pattern, print',
+    headings: 'Pattern, print, motif, muster',
   },
   warmth: {
     type: 'choice', options: WARMTHS, column: 'warmth', uses: ['searched', 'filtered', 'shared', 'more'],
@@ -94,11 +94,11 @@ export const FIELDS = {
   },
   source: {
     type: 'choice', options: SOURCES, column: 'source', uses: ['searched', 'filtered', 'shared', 'more'],
-    headings: 'Source, origin',
+    headings: 'Source, origin, bought, acquired',
   },
   notes: {
     type: 'text', limit: 1000, lines: true, column: 'notes', uses: ['searched', 'more'],
-    headings: 'Notes, note, comments, comment, remarks',
+    headings: 'Notes, note, comments, comment, remarks, notizen, notas',
   },
 } as const satisfies Record<string, FieldSpec>;
 

@@ -1,26 +1,35 @@
 import type { Type } from 'arktype';
 
 import type { Day } from '../day';
-import { ARCHIVE_REASONS, type ArchiveReason } from '../item/choices';
-import { FIELDS, type FieldsLike } from '../item/fields';
+import { ARCHIVE_REASONS, type ArchiveReason, type Category } from '../item/choices';
+import { mapFields, type FieldName, type FieldsLike, type FieldSpec } from '../item/fields';
 import { itemRules } from '../item/input';
+import type { Kind } from '../item/kinds';
 import { tagNameRule } from '../item/tagInput';
 import { currencyOfMark } from '../money/currency';
 import { plainDigits } from '../money/digits';
+import type { InputProblem } from '../problems/input';
+import type { CellFault } from '../problems/spreadsheet';
 import { foldForSearch } from '../text';
 import { problemIn } from '../validate';
 import { FILE_NAME_LENGTH, type Arrival } from '../waiting/entry';
-import { LONGEST_CELL, LONGEST_VALUE, splitList } from './csv';
+import { LONGEST_CELL, LONGEST_VALUE, saysNothing, splitList } from './csv';
 import { parseDay, type DateOrder } from './dates';
-import type { SheetField } from './fields';
+import { SHEET_SPECS, takesAnyText, type SheetField } from './fields';
+import { kindOfCell } from './kindCell';
+import { categoryIn, kindIn } from './nouns';
+import { colorsIn, optionFinder } from './optionWords';
 import { parseSheetPrice, type DecimalMark } from './prices';
-import { categoryIn, colorIn } from './words';
+import { entriesIn } from './words';
 
-/** What a cell is read with: the facts of its column and of the user's device. */
+/** What a cell is read with: the facts of its row, of its column and of the user's device. */
 export interface CellContext {
   today: Day;
   /** What a shared sign such as `$` may mean, the likeliest first. */
   currencies: readonly string[];
+  category: Category | null;
+  /** The column is a "Subcategory" or the like, and no real "Kind". */
+  isGrouping?: boolean;
   dateOrder: DateOrder;
   decimalMark: DecimalMark;
 }
@@ -28,14 +37,18 @@ export interface CellContext {
 /** What a cell gives, and what was wrong with it. A cell can do both. */
 export interface CellReading {
   values?: Partial<Arrival>;
-  problem?: string;
+  /** What a grouping such as "Trousers" implies. A name such as "Mom jeans" says more. */
+  likelyKind?: Kind | null;
+  problem?: CellFault;
 }
 
 type CellReader = (cell: string, context: CellContext) => CellReading;
+type ChoiceField = FieldsLike<{ options: unknown }>;
 
-const NOTHING = /^(?:[-–—?]*|n\/a|none|null|nan|unknown|#n\/a)$/i;
 const YES = /^(?:yes|y|true|1|x|oui|ja|si|wahr|vrai|fav\w*|[★⭐♥❤✓✔✅]\ufe0f?)$/;
 const NO = /^(?:no|n|false|0|non|nein|falsch|faux)$/;
+const NO_COLOR = /^no colou?r$/i;
+const COUNT = /^(\d{1,3}(?:[.,\s]\d{3})+|\d+)(?:[.,]0{1,2})?\s*(?:x|times?|wears?)?$/i;
 const IN_WARDROBE = /^(?:active|owned|keep|kept|current|in use)$/;
 const REASON_WORDS: Readonly<Record<ArchiveReason, RegExp>> = {
   donated: /^(?:donated|given away|gave away)$/,
@@ -43,83 +56,118 @@ const REASON_WORDS: Readonly<Record<ArchiveReason, RegExp>> = {
   discarded: /^(?:discarded|trashed|thrown (?:away|out)|worn out)$/,
 };
 
-function wording(result: unknown): string | undefined {
-  const problem = problemIn(result);
-  if (problem === undefined) return undefined;
-  return 'limit' in problem
-    ? `It can have at most ${problem.limit} characters.`
-    : 'Not from 0 to 1,000,000.';
+function ruleBroken(name: FieldName, value: unknown): InputProblem | undefined {
+  const rule: Type<unknown> = itemRules[name];
+  return problemIn(rule(value));
 }
 
-function ruleBroken(rule: Type<unknown>, value: unknown): string | undefined {
-  return rule.allows(value) ? undefined : wording(rule(value));
+function checked(name: FieldName, value: unknown): CellReading {
+  const problem = ruleBroken(name, value);
+  return problem === undefined ? { values: { [name]: value } } : { problem };
 }
 
-function checked<Key extends keyof Arrival & keyof typeof itemRules>(
-  key: Key,
-  value: Arrival[Key] | null,
-  whenUnread: string,
-): CellReading {
-  const problem = value === null ? whenUnread : ruleBroken(itemRules[key], value);
-  return problem === undefined ? { values: { [key]: value } } : { problem };
-}
-
-function textReader(key: FieldsLike<{ type: 'text' }>): CellReader {
+function textReader(name: FieldName, spec: Extract<FieldSpec, { type: 'text' }>): CellReader {
   return (cell) => {
-    const text = cell.replace(/\s+/g, (gap) => (/[\n\t\u00a0]/.test(gap) ? ' ' : gap));
-    const problem = wording(itemRules[key](text));
-    if (problem === undefined) return { values: { [key]: text } };
+    const text = spec.lines
+      ? cell
+      : cell.replace(/\s+/g, (gap) => (/[\n\t\u00a0]/.test(gap) ? ' ' : gap));
+    const reason = ruleBroken(name, text);
+    if (reason === undefined) return { values: { [name]: text } };
     // The start of a name still names the garment. The start of a size is another size.
-    if (key === 'size') return { problem };
-    const start = [...text.normalize('NFC')].slice(0, FIELDS[key].limit).join('').trim();
-    return { values: { [key]: start }, problem: `${problem} The start is kept.` };
+    if (name === 'size') return { problem: reason };
+    const start = [...text.normalize('NFC')].slice(0, spec.limit).join('').trim();
+    return { values: { [name]: start }, problem: { code: 'cell-start-kept', reason } };
   };
 }
 
-function dayReader(key: 'purchaseDate' | 'archivedOn'): CellReader {
+function optionReader(field: ChoiceField, type: 'choice' | 'choices'): CellReader {
+  const optionsIn = optionFinder(field);
+  return (cell) => {
+    const found = optionsIn(cell);
+    if (found.length === 0) return { problem: { code: 'cell-not-an-option', field } };
+    return checked(field, type === 'choice' ? found[0] : found);
+  };
+}
+
+function dayReader(key: keyof Arrival): CellReader {
   return (cell, { dateOrder, today }) => {
     const day = parseDay(cell, dateOrder, today);
-    if (day === null) return { problem: 'Not a date with a day, month and year.' };
-    return day > today ? { problem: 'This date is in the future.' } : { values: { [key]: day } };
+    if (day === null) return { problem: { code: 'cell-not-a-day' } };
+    return day > today ? { problem: { code: 'cell-in-future' } } : { values: { [key]: day } };
   };
 }
 
-function parseCount(cell: string): number | null {
-  const [, digits] =
-    /^(\d{1,3}(?:[.,\s]\d{3})+|\d+)(?:[.,]0{1,2})?\s*(?:x|times?|wears?)?$/i.exec(cell) ?? [];
-  return digits === undefined ? null : Number(digits.replace(/\D/g, ''));
+/** In a row that has no category yet, the kind brings one. */
+const readKind: CellReader = (cell, context) => {
+  const category = context.category ?? categoryIn(cell);
+  const kind = kindOfCell(cell, category);
+  const { values, problem } = kind === undefined ? {} : checked('kind', kind);
+  if (values && context.isGrouping) return { values: { category }, likelyKind: kind };
+  return { values: category === null ? values : { ...values, category }, problem };
+};
+
+function readerByType(spec: FieldSpec, name: FieldName): CellReader {
+  switch (spec.type) {
+    case 'text':
+      return textReader(name, spec);
+    case 'choice':
+    case 'choices':
+      return optionReader(name as ChoiceField, spec.type);
+    case 'count':
+      return (cell) => {
+        const [, digits] = COUNT.exec(plainDigits(cell)) ?? [];
+        if (digits === undefined) return { problem: { code: 'cell-not-a-count' } };
+        return checked(name, Number(digits.replace(/\D/g, '')));
+      };
+    case 'kind':
+      return readKind;
+    case 'price':
+      return (cell, { decimalMark, currencies }) => {
+        const price = parseSheetPrice(cell, decimalMark, currencies);
+        if (price === null) return { problem: { code: 'cell-not-a-price' } };
+        const { values, problem } = checked(name, price.cents);
+        if (values === undefined) return { problem };
+        return { values: price.currency ? { ...values, currency: price.currency } : values };
+      };
+    case 'currency':
+      return (cell, { currencies }) =>
+        checked(name, currencyOfMark(cell, currencies) ?? cell.toUpperCase());
+    case 'day':
+      return dayReader(name);
+    case 'flag':
+      return (cell) => {
+        const word = foldForSearch(cell);
+        if (YES.test(word) || NO.test(word)) return { values: { [name]: YES.test(word) } };
+        return { problem: { code: 'cell-not-a-flag' } };
+      };
+  }
 }
 
 const READERS: Readonly<Record<SheetField, CellReader>> = {
-  name: textReader('name'),
-  brand: textReader('brand'),
-  size: textReader('size'),
-  category: (cell) => checked('category', categoryIn(cell), 'Not a category the app knows.'),
+  ...mapFields(readerByType),
+  category: (cell) => {
+    const category = categoryIn(cell);
+    if (category === null) return { problem: { code: 'cell-not-a-category' } };
+    // "Coats and jackets" does not say which.
+    const likelyKind = entriesIn(cell).length === 1 ? kindIn(cell, category) : null;
+    return { values: { category }, likelyKind };
+  },
   color: (cell) => {
-    const color = colorIn(cell);
-    if (color !== null || /^no colou?r$/i.test(cell))
-      return { values: { color, colorChosen: true } };
-    return { problem: 'Not a color the app knows.' };
+    const [color = null, ...moreColors] = colorsIn(cell);
+    if (color === null && !NO_COLOR.test(cell)) {
+      return { problem: { code: 'cell-not-an-option', field: 'color' } };
+    }
+    return { values: { color, colorChosen: true, ...(moreColors.length > 0 && { moreColors }) } };
   },
-  price: (cell, { decimalMark, currencies }) => {
-    const price = parseSheetPrice(cell, decimalMark, currencies);
-    const { values, problem } = checked('priceCents', price?.cents ?? null, 'Not a price.');
-    if (values === undefined) return { problem };
-    return { values: price?.currency ? { ...values, currency: price.currency } : values };
-  },
-  currency: (cell, { currencies }) =>
-    checked('currency', currencyOfMark(cell, currencies) ?? cell.toUpperCase(), ''),
-  purchaseDate: dayReader('purchaseDate'),
-  removedOn: dayReader('archivedOn'),
-  wears: (cell) => checked('earlierWears', parseCount(plainDigits(cell)), 'Not a count.'),
-  favorite: (cell) => {
-    const word = foldForSearch(cell);
-    const favorite = YES.test(word) || (NO.test(word) ? false : null);
-    return checked('favorite', favorite, 'Not a yes or a no.');
+  // Not checked here, since the row adds them to those of its Color cell and keeps what fits.
+  moreColors: (cell) => {
+    const moreColors = colorsIn(cell);
+    if (moreColors.length > 0) return { values: { moreColors } };
+    return { problem: { code: 'cell-not-an-option', field: 'moreColors' } };
   },
   tags: (cell) => {
     const names = splitList(cell);
-    const problems = names.map((name) => wording(tagNameRule(name)));
+    const problems = names.map((name) => problemIn(tagNameRule(name)));
     return {
       values: { tagNames: names.filter((_, index) => problems[index] === undefined) },
       problem: problems.find((problem) => problem !== undefined),
@@ -129,25 +177,23 @@ const READERS: Readonly<Record<SheetField, CellReader>> = {
     const word = foldForSearch(cell);
     const archiveReason = ARCHIVE_REASONS.find((reason) => REASON_WORDS[reason].test(word));
     if (archiveReason) return { values: { archiveReason } };
-    return IN_WARDROBE.test(word)
-      ? { values: {} }
-      : { problem: 'Not active, donated, sold or discarded.' };
+    return IN_WARDROBE.test(word) ? { values: {} } : { problem: { code: 'cell-not-a-status' } };
   },
+  removedOn: dayReader('archivedOn'),
   photo: (cell) =>
     cell.length > FILE_NAME_LENGTH
-      ? { problem: 'Not a file name.' }
+      ? { problem: { code: 'cell-not-a-file-name' } }
       : { values: { fileName: cell } },
 };
 
-/** Fields that take any text, so a cell's look says nothing about them. */
-export const TEXT_FIELDS: ReadonlySet<SheetField> = new Set(['name', 'brand', 'size', 'tags']);
-
 /** An empty cell, or one that says it is empty, gives neither values nor a problem. */
 export function readCell(field: SheetField, cell: string, context: CellContext): CellReading {
-  const longest = TEXT_FIELDS.has(field) || field === 'photo' ? LONGEST_CELL : LONGEST_VALUE;
-  if (cell.length > longest) return { problem: 'Too long to read.' };
-  if (TEXT_FIELDS.has(field)) return cell === '' ? {} : READERS[field](cell, context);
-  if (NOTHING.test(cell)) return {};
+  const { type } = SHEET_SPECS[field];
+  const isText = takesAnyText(field);
+  const longest = isText || type === 'photo' ? LONGEST_CELL : LONGEST_VALUE;
+  if (cell.length > longest) return { problem: { code: 'cell-too-long' } };
+  if (isText ? cell === '' : saysNothing(cell)) return {};
   // Normalizing turns full-width digits and signs into plain ones. It would make a price of 10².
-  return READERS[field](field === 'price' ? cell : cell.normalize('NFKC'), context);
+  const isKeptAsTyped = isText || type === 'price' || type === 'kind';
+  return READERS[field](isKeptAsTyped ? cell : cell.normalize('NFKC'), context);
 }

@@ -1,6 +1,8 @@
 import type { Day } from '../day';
-import { readCell, TEXT_FIELDS, type CellContext } from './cells';
-import { EXACT_HEADING, headingScores, isLookalike, SHEET_FIELDS, type SheetField } from './fields';
+import { readCell, type CellContext } from './cells';
+import { isRare, SHEET_FIELDS, takesAnyText, type SheetField } from './fields';
+import { EXACT_HEADING, headingScores, isLookalike, OWN_HEADING } from './headings';
+import { kindIn } from './nouns';
 import { columnCells, type Table } from './table';
 
 /** The field of each column, or null for one that is not imported. */
@@ -45,16 +47,31 @@ function likeness(
     // Any heading can stand over dates or money ("Repaired", "Tailoring"), and is believed.
     case 'purchaseDate':
       return hasMeaning || cells.some((cell) => /^\d+$/.test(cell)) ? 0 : readable();
-    case 'price':
+    case 'priceCents':
       return hasMeaning || !cells.some((cell) => /\D/.test(cell)) ? 0 : readable();
     default:
       return 0;
   }
 }
 
+/** The share of a column that must be readable for its heading to be believed. */
+function leastFit(field: SheetField, headingScore: number, hasKinds: boolean): number {
+  if (headingScore < EXACT_HEADING || isRare(field)) return 0.5;
+  // A column of kinds gives the categories too, so another must do better than its heading.
+  if (field === 'category') return hasKinds ? 0.5 : 0;
+  // Unknown words under "Color" are still colors. Words under "Cost" are no prices.
+  return field === 'color' ? 0 : 0.01;
+}
+
 /** Guesses each column from its heading and its values. */
 export function guessColumns(table: Table, today: Day): ColumnFields {
-  const context: CellContext = { today, currencies: [], dateOrder: 'day-first', decimalMark: '.' };
+  const context: CellContext = {
+    today,
+    currencies: [],
+    category: null,
+    dateOrder: 'day-first',
+    decimalMark: '.',
+  };
   const all = table.headings.map((heading, index) => ({
     index,
     heading,
@@ -65,13 +82,14 @@ export function guessColumns(table: Table, today: Day): ColumnFields {
     ...all.filter(isNamed).slice(0, MOST_GUESSED),
     ...all.filter((column) => !isNamed(column)).slice(0, MOST_GUESSED),
   ]
+    .filter(({ heading }) => !isLookalike(heading))
     .sort((a, b) => a.index - b.index)
     .map((column) => ({ ...column, cells: columnCells(table, column.index, SAMPLE_SIZE) }));
   const fields: (SheetField | null)[] = all.map(() => null);
   const assignBest = (score: (column: (typeof columns)[number], field: SheetField) => number) => {
     const open = SHEET_FIELDS.filter((field) => !fields.includes(field));
     const candidates = columns
-      .filter(({ index, heading }) => fields[index] === null && !isLookalike(heading))
+      .filter(({ index }) => fields[index] === null)
       .flatMap((column) => open.map((field) => ({ ...column, field, score: score(column, field) })))
       .filter((candidate) => candidate.score > 0)
       .sort((a, b) => b.score - a.score);
@@ -80,20 +98,30 @@ export function guessColumns(table: Table, today: Day): ColumnFields {
     }
   };
 
+  assignBest(({ scores, cells }, field) =>
+    Number(field === 'kind' && scores.kind === OWN_HEADING && cells.length > 0),
+  );
+  const hasKinds = fields.includes('kind');
+
   assignBest(({ scores, cells }, field) => {
     const named = scores[field];
-    if (named === undefined || cells.length === 0) return 0;
+    if (named === undefined || cells.length === 0 || field === 'kind') return 0;
     if (field === 'name') return named + 3 * share(cells, (cell) => WORDS.test(cell));
-    const readable = TEXT_FIELDS.has(field) ? 1 : (fit(field, cells, context) ?? 0);
-    // Unknown words under "Color" are still colors. Words under "Cost" are no prices.
-    const isKnown = named >= EXACT_HEADING;
-    const least = isKnown ? (field === 'color' || field === 'category' ? 0 : 0.01) : 0.5;
-    return readable >= least ? named + 3 * readable : 0;
+    const readable = takesAnyText(field) ? 1 : (fit(field, cells, context) ?? 0);
+    return readable >= leastFit(field, named, hasKinds) ? named + 3 * readable : 0;
+  });
+
+  // "Type" or "Subcategory" beside the categories can be finer than they are, or broader.
+  assignBest(({ scores, cells }, field) => {
+    if (field !== 'kind' || scores.kind === undefined) return 0;
+    const known = share(cells, (cell) => kindIn(cell, null) !== null);
+    return known >= 0.5 ? known : 0;
   });
 
   const knowsHeadings = fields.some((field) => field !== null);
   assignBest(({ heading, cells, scores }, field) => {
     if (cells.length === 0 || Object.keys(scores).length > 0) return 0;
+    if (field === 'category' && hasKinds) return 0;
     const score = likeness(field, cells, context, knowsHeadings && heading !== '');
     return score > 0.75 ? score : 0;
   });

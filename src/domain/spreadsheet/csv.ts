@@ -9,6 +9,13 @@ export const LONGEST_CELL = 4000;
 /** Of a heading, a date, a count, a color and the like. */
 export const LONGEST_VALUE = 200;
 
+const NOTHING = /^(?:[-–—?]*|n\/a|none|null|nan|unknown|#n\/a)$/i;
+
+/** An empty cell, or one that says it is empty. */
+export function saysNothing(cell: string): boolean {
+  return NOTHING.test(cell);
+}
+
 // Quoted cells stay whole in a program that guesses another separator.
 const quotes = (cell: string): boolean => /[,;\t]/.test(cell);
 

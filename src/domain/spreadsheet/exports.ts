@@ -1,68 +1,127 @@
-import { costPerWear, itemName, type Item } from '../item/item';
+import type { ArchiveReason } from '../item/choices';
+import { mapFields, type FieldName, type FieldSpec } from '../item/fields';
+import { costPerWear, type Item } from '../item/item';
+import { isBuiltInKind } from '../item/kinds';
+import { indexById, itemsWithIds } from '../item/lookup';
 import type { Tag } from '../item/tag';
 import { markOf } from '../money/price';
 import type { Outfit } from '../outfit/outfit';
-import { capitalize } from '../text';
 import { joinList, writeCsv } from './csv';
-import { FIELD_LABELS } from './fields';
+import { SHEET_FIELDS, type SheetField } from './fields';
+import { asTyped, kindOfCell } from './kindCell';
+import { kindIn } from './nouns';
+
+type ItemColumn = SheetField | 'lastWorn' | 'costPerWear';
+export type SheetColumn = ItemColumn | 'date' | 'item' | 'note';
+
+/** Every word that an export writes. */
+export interface SheetWords {
+  heading(column: SheetColumn): string;
+  /** Of an option or a kind. */
+  value(field: FieldName, value: string): string;
+  /** For where the import would fill a blank. */
+  none(field: 'color' | 'kind'): string;
+  flag(isSet: boolean): string;
+  status(reason: ArchiveReason | null): string;
+  itemName(item: Item): string;
+}
+
+export interface SheetStyle {
+  words: SheetWords;
+  decimalSeparator: string;
+}
+
+type CellWriter = (item: Item) => string;
+
+/** People's formulas count on these places, so any other field follows them. */
+// prettier-ignore
+const FIXED_COLUMNS: readonly ItemColumn[] = [
+  'name', 'category', 'color', 'brand', 'size', 'priceCents', 'currency', 'purchaseDate', 'tags',
+  'favorite', 'earlierWears', 'lastWorn', 'costPerWear', 'status', 'removedOn', 'photo',
+];
+const ITEM_COLUMNS = [...new Set([...FIXED_COLUMNS, ...SHEET_FIELDS])];
 
 /** Where a comma marks decimals, Excel expects semicolons between cells. */
-function delimiterFor(decimalSeparator: string): string {
-  return decimalSeparator === ',' ? ';' : ',';
+function csvOf(columns: readonly SheetColumn[], rows: string[][], style: SheetStyle): string {
+  const headings = columns.map((column) => style.words.heading(column));
+  return writeCsv([headings, ...rows], style.decimalSeparator === ',' ? ';' : ',');
+}
+
+function amount(cents: number | null, { decimalSeparator }: SheetStyle): string {
+  return cents === null ? '' : (cents / 100).toFixed(2).replace('.', markOf(decimalSeparator));
+}
+
+function writerByType(spec: FieldSpec, name: FieldName, style: SheetStyle): CellWriter {
+  const { words } = style;
+  const label = (value: string | null): string => (value === null ? '' : words.value(name, value));
+  switch (spec.type) {
+    case 'text':
+    case 'count':
+    case 'currency':
+    case 'day':
+      return (item) => String(item[name] ?? '');
+    case 'choice':
+    case 'kind':
+      return (item) => label(item[name] as string | null);
+    case 'choices':
+      return (item) => joinList((item[name] as string[]).map(label));
+    case 'price':
+      return (item) => amount(item[name] as number | null, style);
+    case 'flag':
+      return (item) => words.flag(item[name] === true);
+  }
+}
+
+function fieldWriters(style: SheetStyle): Record<FieldName, CellWriter> {
+  return mapFields((spec, name) => writerByType(spec, name, style));
+}
+
+/** Keeps the import from taking a kind from the name, or an own kind for a built-in one. */
+function exactKind({ kind, name, category }: Item, words: SheetWords): string {
+  if (kind === null) return kindIn(name, category) === null ? '' : words.none('kind');
+  const label = words.value('kind', kind);
+  return isBuiltInKind(kind) || kindOfCell(label, category) === kind ? label : asTyped(label);
 }
 
 /** Every item, in the order given. The import reads this back with the same values. */
 export function itemsCsv(
   items: readonly Item[],
   tags: readonly Tag[],
-  options: { decimalSeparator: string; withCostPerWear: boolean },
+  style: SheetStyle & { withCostPerWear: boolean },
 ): string {
+  const { words } = style;
   const tagNames = new Map(tags.map((tag) => [tag.id, tag.name]));
-  const amount = (cents: number | null): string =>
-    cents === null ? '' : (cents / 100).toFixed(2).replace('.', markOf(options.decimalSeparator));
-  const columns: Record<string, (item: Item) => string> = {
-    [FIELD_LABELS.name]: (item) => item.name,
-    [FIELD_LABELS.category]: (item) => capitalize(item.category),
-    [FIELD_LABELS.color]: (item) => capitalize(item.color ?? 'no color'),
-    [FIELD_LABELS.brand]: (item) => item.brand,
-    [FIELD_LABELS.size]: (item) => item.size,
-    [FIELD_LABELS.price]: (item) => amount(item.priceCents),
-    [FIELD_LABELS.currency]: (item) => item.currency,
-    [FIELD_LABELS.purchaseDate]: (item) => item.purchaseDate ?? '',
-    [FIELD_LABELS.tags]: (item) =>
-      joinList(item.tagIds.flatMap((id) => tagNames.get(id) ?? []).sort()),
-    [FIELD_LABELS.favorite]: (item) => (item.favorite ? 'Yes' : 'No'),
-    [FIELD_LABELS.wears]: (item) => String(item.wearCount),
-    'Last worn': (item) => item.lastWorn ?? '',
-    ...(options.withCostPerWear && { 'Cost per wear': (item) => amount(costPerWear(item)) }),
-    [FIELD_LABELS.status]: (item) => capitalize(item.archiveReason ?? 'active'),
-    [FIELD_LABELS.removedOn]: (item) => item.archivedOn ?? '',
-    [FIELD_LABELS.photo]: (item) => `${item.photoId}.jpg`,
+  const fields = fieldWriters(style);
+  const writers: Record<ItemColumn, CellWriter> = {
+    ...fields,
+    kind: (item) => exactKind(item, words),
+    color: (item) => fields.color(item) || words.none('color'),
+    earlierWears: (item) => String(item.wearCount),
+    tags: (item) => joinList(item.tagIds.flatMap((id) => tagNames.get(id) ?? []).sort()),
+    lastWorn: (item) => item.lastWorn ?? '',
+    costPerWear: (item) => amount(costPerWear(item), style),
+    status: (item) => words.status(item.archiveReason),
+    removedOn: (item) => item.archivedOn ?? '',
+    photo: (item) => `${item.photoId}.jpg`,
   };
-  const cells = Object.values(columns);
-  return writeCsv(
-    [Object.keys(columns), ...items.map((item) => cells.map((cell) => cell(item)))],
-    delimiterFor(options.decimalSeparator),
-  );
+  const columns = ITEM_COLUMNS.filter((one) => one !== 'costPerWear' || style.withCostPerWear);
+  const rows = items.map((item) => columns.map((column) => writers[column](item)));
+  return csvOf(columns, rows, style);
 }
 
 /** One row for each item worn on each day, which is the shape that pivot tables take. */
 export function outfitLogCsv(
   outfits: readonly Outfit[],
   items: readonly Item[],
-  decimalSeparator: string,
+  style: SheetStyle,
 ): string {
-  const described = new Map(
-    items.map((item) => [
-      item.id,
-      [itemName(item), capitalize(item.category), capitalize(item.color ?? ''), item.brand],
-    ]),
-  );
+  const { category, color, brand, kind } = fieldWriters(style);
+  const itemsById = indexById(items);
   const rows = outfits.flatMap(({ date, note, itemIds }) =>
-    itemIds.map((id) => [date, ...(described.get(id) ?? []), note]),
+    itemsWithIds(itemsById, itemIds).map((item) => {
+      const name = style.words.itemName(item);
+      return [date, name, category(item), color(item), brand(item), note, kind(item)];
+    }),
   );
-  return writeCsv(
-    [['Date', 'Item', 'Category', 'Color', 'Brand', 'Note'], ...rows],
-    delimiterFor(decimalSeparator),
-  );
+  return csvOf(['date', 'item', 'category', 'color', 'brand', 'note', 'kind'], rows, style);
 }

@@ -3,7 +3,7 @@ import type { SheetRow } from './reading';
 
 type Identity = Pick<
   WaitingFields,
-  'name' | 'category' | 'color' | 'brand' | 'size' | 'priceCents' | 'purchaseDate'
+  'name' | 'category' | 'kind' | 'color' | 'brand' | 'size' | 'priceCents' | 'purchaseDate'
 >;
 
 /** An item or a waiting entry, with the key of the row that it came from, if any. */
@@ -23,9 +23,13 @@ export function importKey(cells: readonly string[]): string {
   return `${(first >>> 0).toString(36)}-${(second >>> 0).toString(36)}`;
 }
 
-function identity(garment: Identity): string {
+/** A kind stands in for a missing name, unless the sheet could not have said it. */
+function identity(garment: Identity, tellsKinds: boolean): string {
   const { name, category, color, brand, size, priceCents, purchaseDate } = garment;
-  return [name, category, color, brand, size, priceCents, purchaseDate].join('\0').toLowerCase();
+  const kind = tellsKinds && name === '' ? garment.kind : null;
+  return [name, kind, category, color, brand, size, priceCents, purchaseDate]
+    .join('\0')
+    .toLowerCase();
 }
 
 /** Pairs each row with at most one garment of the same key, and gives those left of both. */
@@ -55,5 +59,7 @@ export function newRows(rows: readonly SheetRow[], known: readonly KnownGarment[
     (row) => importKey(row.cells),
     (garment) => garment.importKey,
   );
-  return unpaired(unkeyed, unclaimed, (row) => identity(row.item), identity)[0];
+  const tellsKinds = rows.some(({ item }) => item.name === '' && item.kind !== null);
+  const keyOf = (garment: Identity): string => identity(garment, tellsKinds);
+  return unpaired(unkeyed, unclaimed, (row) => keyOf(row.item), keyOf)[0];
 }

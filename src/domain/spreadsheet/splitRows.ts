@@ -1,5 +1,6 @@
+import type { SheetLimit } from '../problems/spreadsheet';
 import { LONGEST_CELL, unguarded } from './csv';
-import { SHEET_LIMITS, type SheetLimit } from './limits';
+import { SHEET_LIMITS } from './limits';
 
 // Papa Parse is not used to read: it builds every empty row, cannot stop within a row, and takes
 // a name such as `"Lucky" jeans` for a quote that is never closed.
@@ -62,10 +63,10 @@ export function splitRows(
   function readQuoted(): string {
     const quotesBefore = quoteCount;
     let close = text.indexOf('"', at + 1);
-    while (close !== -1 && text[close + 1] === '"' && ++quoteCount <= quotes.most) {
+    while (close !== -1 && text[close + 1] === '"' && ++quoteCount <= quotes) {
       close = text.indexOf('"', close + 2);
     }
-    if (close === -1 || quoteCount > quotes.most) {
+    if (close === -1 || quoteCount > quotes) {
       stop = close === -1 ? 'open-quote' : 'quotes';
       return '';
     }
@@ -86,10 +87,10 @@ export function splitRows(
     const cells: string[] = [];
     let column = 0;
     while (stop === undefined) {
-      if (cellCount + column >= cellLimit.most) stop = 'cells';
+      if (cellCount + column >= cellLimit) stop = 'cells';
       const cell = (text[at] === '"' ? readQuoted() : readPlain()).trim();
       if (cell !== '') {
-        if (column >= columns.most) stop = 'columns';
+        if (column >= columns) stop = 'columns';
         else while (cells.length < column) cells.push('');
         cells.push(tidied(cell));
       }
@@ -110,7 +111,7 @@ export function splitRows(
   while (stop === undefined && rows.length < limit) {
     if (nextContent < at) nextContent = endOf(nothing, text, at);
     if (nextContent === text.length) break;
-    if (++number > lines.most) stop = 'lines';
+    if (++number > lines) stop = 'lines';
     const end = nextRowIfEmpty();
     if (end !== -1) at = end;
     else {

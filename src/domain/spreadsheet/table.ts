@@ -1,8 +1,10 @@
 import { UserError } from '../errors';
-import { EXACT_HEADING, headingScores } from './fields';
+import { isRare, type SheetField } from './fields';
+import { EXACT_HEADING, headingScores } from './headings';
 import { SHEET_LIMITS, tooLarge } from './limits';
+import { categoryIn } from './nouns';
+import { colorsIn } from './optionWords';
 import { splitRows, type TableRow } from './splitRows';
-import { categoryIn, colorIn } from './words';
 
 /** How far down the headings are looked for. */
 const TOP_ROWS = 30;
@@ -24,7 +26,7 @@ export interface Table {
 
 /** Takes the size alone, so that a huge file is refused before it is read. */
 export function checkSheetSize(fileName: string, size: number): void {
-  if (size > SHEET_LIMITS.bytes.most) throw tooLarge(fileName, 'bytes');
+  if (size > SHEET_LIMITS.bytes) throw tooLarge(fileName, 'bytes');
 }
 
 function decode(fileName: string, bytes: Uint8Array): string {
@@ -34,9 +36,7 @@ function decode(fileName: string, bytes: Uint8Array): string {
   } catch {
     // Falls through to the same advice as any other file that is not text.
   }
-  throw new UserError(
-    `“${fileName}” is not UTF-8 text. In Excel, choose Save As and then “CSV UTF-8”. In Google Sheets or Numbers, download or export it as CSV.`,
-  );
+  throw new UserError({ code: 'sheet-not-text', fileName });
 }
 
 /** Counts the fields that a row names. A known heading counts for more than one within a phrase. */
@@ -44,7 +44,11 @@ function headingWeight({ cells }: TableRow): number {
   const weights = new Map<string, number>();
   for (const cell of cells.slice(0, 100).filter(({ length }) => length <= 40)) {
     const [best] = Object.entries(headingScores(cell)).sort(([, a], [, b]) => b - a);
-    if (best) weights.set(best[0], Math.max(weights.get(best[0]) ?? 0, Math.floor(best[1]) || 0.7));
+    if (best === undefined) continue;
+    const [field, score] = best as [SheetField, number];
+    // "Print" or "Storage" may as well be a value.
+    const weight = score >= EXACT_HEADING && !isRare(field) ? EXACT_HEADING : 0.7;
+    weights.set(field, Math.max(weights.get(field) ?? 0, weight));
   }
   return [...weights.values()].reduce((sum, weight) => sum + weight, 0);
 }
@@ -80,7 +84,9 @@ function findStart(rows: readonly TableRow[]): { headings: string[]; start: numb
   // No heading is known. The first full row is an item if it reads like one.
   const first = top.findIndex((row) => !isTitle(row));
   const cells = top[first]?.cells ?? [];
-  const isItem = cells.some((cell) => /^\W?\d/.test(cell) || (categoryIn(cell) ?? colorIn(cell)));
+  const isItem = cells.some(
+    (cell) => /^\W?\d/.test(cell) || (categoryIn(cell) ?? colorsIn(cell)[0]),
+  );
   return isItem ? { headings: [], start: first } : { headings: cells, start: first + 1 };
 }
 
@@ -88,18 +94,16 @@ function findStart(rows: readonly TableRow[]): { headings: string[]; start: numb
 export function readTable(fileName: string, bytes: Uint8Array): Table {
   checkSheetSize(fileName, bytes.length);
   const text = decode(fileName, bytes);
-  const limit = SHEET_LIMITS.rows.most + TOP_ROWS + 1;
+  const limit = SHEET_LIMITS.rows + TOP_ROWS + 1;
   const { rows: all, stop, lastRow } = splitRows(text, findDelimiter(text), limit);
   if (stop === 'open-quote') {
-    throw new UserError(
-      `Row ${lastRow} of “${fileName}” has a quotation mark (") that is not closed, so the rows after it cannot be told apart. Close or remove it.`,
-    );
+    throw new UserError({ code: 'sheet-open-quote', fileName, row: lastRow });
   }
   if (stop !== undefined) throw tooLarge(fileName, stop);
   const width = all.reduce((widest, row) => Math.max(widest, row.cells.length), 0);
 
   const { headings, start } = findStart(all);
-  if (all.length - start > SHEET_LIMITS.rows.most) throw tooLarge(fileName, 'rows');
+  if (all.length - start > SHEET_LIMITS.rows) throw tooLarge(fileName, 'rows');
   const isItem = ({ cells }: TableRow): boolean =>
     !(cells.length === headings.length && cells.every((cell, at) => cell === headings[at])) &&
     !cells.every((cell) => RULE.test(cell)) &&
@@ -107,7 +111,7 @@ export function readTable(fileName: string, bytes: Uint8Array): Table {
   const rows: TableRow[] = [];
   const skipped = all.slice(0, headings.length > 0 ? start - 1 : start);
   for (const row of all.slice(start)) (isItem(row) ? rows : skipped).push(row);
-  if (rows.length === 0) throw new UserError(`“${fileName}” has no rows of items.`);
+  if (rows.length === 0) throw new UserError({ code: 'sheet-empty', fileName });
   return {
     headings: Array.from({ length: width }, (_, index) => headings[index] ?? ''),
     headingCount: headings.length,

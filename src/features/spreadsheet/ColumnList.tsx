@@ -1,17 +1,19 @@
+import { t } from '@lingui/core/macro';
 import { useState, type ReactElement } from 'react';
 
 import { withField, type ColumnFields } from '@/domain/spreadsheet/columns';
-import { FIELD_LABELS, SHEET_FIELDS, type SheetField } from '@/domain/spreadsheet/fields';
+import { SHEET_FIELDS, type SheetField } from '@/domain/spreadsheet/fields';
 import type { Table } from '@/domain/spreadsheet/table';
-import { Chip, ChipGroup } from '@/ui/Chip';
+import { columnLabel } from '@/text/sheetWords';
 import { FieldFrame } from '@/ui/Field';
+import { RadioGroup } from '@/ui/RadioGroup';
 import { Sheet } from '@/ui/Sheet';
 import { Text } from '@/ui/Text';
 
 import { LongList } from './LongList';
 import { columnName, columnSample } from './previewText';
 
-const labelOf = (field: SheetField | null): string => (field ? FIELD_LABELS[field] : 'Left out');
+const labelOf = (field: SheetField | null): string => (field ? columnLabel(field) : t`Left out`);
 
 interface ColumnListProps {
   table: Table;
@@ -25,38 +27,36 @@ export function ColumnList({ table, fields, onChange }: ColumnListProps): ReactE
   return (
     <>
       <LongList
-        title="Columns"
-        footnote="Tap a column to change what it is read as."
+        title={t`Columns`}
+        footnote={t`Tap a column to change what it is read as.`}
         entries={fields.map((field, column) => ({ field, column }))}
         shown={20}
         rowFor={({ field, column }) => ({
           title: columnName(table, column),
-          detail: columnSample(table, column, field, 2).join(' · ') || 'Empty',
+          detail:
+            columnSample(table, column, field, 2).join(' · ') ||
+            t({ message: 'Empty', context: 'column' }),
           value: labelOf(field),
           onPress: () => setOpen(column),
         })}
       />
       {open !== null && (
         <Sheet title={columnName(table, open)} onClose={() => setOpen(null)}>
-          <FieldFrame label="Read this column as">
-            <ChipGroup role="radiogroup" aria-label="Read this column as">
-              {[...SHEET_FIELDS, null].map((field) => (
-                <Chip
-                  key={field}
-                  role="radio"
-                  label={labelOf(field)}
-                  selected={field === fields[open]}
-                  onPress={() => {
-                    onChange(withField(fields, open, field));
-                    setOpen(null);
-                  }}
-                />
-              ))}
-            </ChipGroup>
+          <FieldFrame label={t`Read this column as`}>
+            <RadioGroup
+              label={t`Read this column as`}
+              options={[...SHEET_FIELDS, null]}
+              labelOf={labelOf}
+              value={fields[open]}
+              onChange={(field) => {
+                onChange(withField(fields, open, field));
+                setOpen(null);
+              }}
+            />
           </FieldFrame>
-          <FieldFrame label="It holds">
+          <FieldFrame label={t`It holds`}>
             <Text variant="detail" tone="muted">
-              {columnSample(table, open, fields[open] ?? null, 100).join('\n') || 'Nothing'}
+              {columnSample(table, open, fields[open] ?? null, 100).join('\n') || t`Nothing`}
             </Text>
           </FieldFrame>
         </Sheet>

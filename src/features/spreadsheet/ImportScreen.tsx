@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
 import { useEffect, type ReactElement } from 'react';
 
@@ -20,14 +21,14 @@ export function ImportScreen(): ReactElement | null {
   if (currency === undefined) return null;
   if (sheet) return <SheetPreview sheet={sheet} currency={currency} />;
   return (
-    <Screen title="Spreadsheet">
+    <Screen title={t`Spreadsheet`}>
       {error !== undefined && <Notice error message={error} />}
       <EmptyState
         icon={FileSpreadsheet}
-        title="Bring your own list"
-        message="Save it as CSV, with one garment in each row. You will see how it is read before anything is added."
+        title={t`Bring your own list`}
+        message={t`Save it as CSV, with one garment in each row. You will see how it is read before anything is added.`}
       >
-        <Button label="Choose a file" onPress={choose} />
+        <Button label={t`Choose a file`} onPress={choose} />
       </EmptyState>
     </Screen>
   );

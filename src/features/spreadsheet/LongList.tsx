@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 
@@ -41,14 +42,14 @@ export function LongList<T>({
       </View>
     );
   };
-  const seeAll = `See all ${format.number(entries.length)}`;
+  const count = format.number(entries.length);
   return (
     <Section
       title={title}
       footnote={footnote}
       action={
         entries.length > shown && (
-          <Button label={seeAll} variant="quiet" onPress={() => setOpen(true)} />
+          <Button label={t`See all ${count}`} variant="quiet" onPress={() => setOpen(true)} />
         )
       }
     >

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 
 import { Card } from '@/ui/Card';
-import { Chip, ChipGroup } from '@/ui/Chip';
 import { FieldFrame, type Labelled } from '@/ui/Field';
+import { RadioGroup } from '@/ui/RadioGroup';
 
 interface QuestionProps<Answer> extends Labelled {
   answers: readonly Answer[];
@@ -22,17 +22,13 @@ export function Question<Answer extends string>({
   return (
     <Card>
       <FieldFrame {...frame}>
-        <ChipGroup role="radiogroup" aria-label={frame.label}>
-          {answers.map((answer) => (
-            <Chip
-              key={answer}
-              role="radio"
-              label={labelFor(answer)}
-              selected={answer === value}
-              onPress={() => onChange(answer)}
-            />
-          ))}
-        </ChipGroup>
+        <RadioGroup
+          label={frame.label}
+          options={answers}
+          labelOf={labelFor}
+          value={value}
+          onChange={onChange}
+        />
       </FieldFrame>
     </Card>
   );

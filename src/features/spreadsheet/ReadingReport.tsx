@@ -1,19 +1,28 @@
+import { plural, t } from '@lingui/core/macro';
 import Info from 'lucide-react-native/icons/info';
 import Tags from 'lucide-react-native/icons/tags';
 import type { ReactElement } from 'react';
 
 import { roomFor } from '@/domain/billing/limits';
-import type { SheetReading } from '@/domain/spreadsheet/reading';
+import type { CellProblem, SheetReading } from '@/domain/spreadsheet/reading';
 import type { Table } from '@/domain/spreadsheet/table';
-import { countOf } from '@/domain/text';
 import { distinctTags } from '@/domain/waiting/entry';
 import { useIsPremium } from '@/state/entitlement';
 import { useFormat } from '@/state/locale';
 import { useTags } from '@/state/wardrobe';
+import { describeProblem } from '@/text/failures';
+import type { ListRowProps } from '@/ui/Card';
 import { Notice } from '@/ui/Notice';
 
 import { LongList } from './LongList';
 import { arrivalSummary, clipped, columnName } from './previewText';
+
+const rowName = (number: number): string => t`Row ${number}`;
+
+function problemRow(table: Table, { row, column, cell, problem }: CellProblem): ListRowProps {
+  const [text, heading, why] = [clipped(cell), columnName(table, column), describeProblem(problem)];
+  return { title: t`“${text}”`, detail: t`Row ${row}, ${heading}. ${why}` };
+}
 
 /** What the user should know before importing: limits, guesses and unread cells. */
 export function ReadingWarnings({
@@ -25,33 +34,41 @@ export function ReadingWarnings({
 }): ReactElement {
   const tags = useTags() ?? [];
   const room = roomFor('tags', tags.length, useIsPremium());
-  const newTags = distinctTags(
+  const { categoriesFromNames, problems } = reading;
+  const problemCount = problems.length;
+  const newTagCount = distinctTags(
     reading.rows.flatMap((row) => row.item.tagNames),
     tags.map((tag) => tag.name),
-  );
+  ).length;
   return (
     <>
-      {newTags.length > room && (
+      {newTagCount > room && (
         <Notice
           icon={Tags}
-          message={`This file has ${countOf(newTags.length, 'new tag')} and the free plan has room for ${room}. All are kept for now, and you decide when you save.`}
+          message={plural(newTagCount, {
+            one: `This file has # new tag and the free plan has room for ${room}. All are kept for now, and you decide when you save.`,
+            other: `This file has # new tags and the free plan has room for ${room}. All are kept for now, and you decide when you save.`,
+          })}
         />
       )}
-      {reading.categoriesFromNames > 0 && (
+      {categoriesFromNames > 0 && (
         <Notice
           icon={Info}
-          message={`The category of ${countOf(reading.categoriesFromNames, 'row')} was taken from the name.`}
+          message={plural(categoriesFromNames, {
+            one: 'The category of # row was taken from the name.',
+            other: 'The category of # rows was taken from the name.',
+          })}
         />
       )}
       <LongList
-        title={`${countOf(reading.problems.length, 'cell')} could not be read`}
-        footnote="The rest of each row is kept."
-        entries={reading.problems}
-        shown={10}
-        rowFor={({ row, column, cell, message }) => ({
-          title: `“${clipped(cell)}”`,
-          detail: `Row ${row}, ${columnName(table, column)}. ${message}`,
+        title={plural(problemCount, {
+          one: '# cell could not be read',
+          other: '# cells could not be read',
         })}
+        footnote={t`The rest of each row is kept.`}
+        entries={problems}
+        shown={10}
+        rowFor={(problem) => problemRow(table, problem)}
       />
     </>
   );
@@ -63,22 +80,22 @@ export function ReadRows({ reading }: { reading: SheetReading }): ReactElement {
   return (
     <>
       <LongList
-        title="Rows"
+        title={t`Rows`}
         entries={reading.rows}
         shown={10}
         rowFor={({ number, item }) => ({
-          title: item.name || `Row ${number}`,
+          title: item.name || rowName(number),
           detail: arrivalSummary(item, format),
         })}
       />
       <LongList
-        title="Rows left out"
-        footnote="Titles, totals, and rows with nothing in the chosen columns."
+        title={t`Rows left out`}
+        footnote={t`Titles, totals, and rows with nothing in the chosen columns.`}
         entries={reading.skipped}
         shown={3}
         rowFor={({ number, cells }) => ({
           title: clipped(cells.filter(Boolean).join(', ')),
-          detail: `Row ${number}`,
+          detail: rowName(number),
         })}
       />
     </>

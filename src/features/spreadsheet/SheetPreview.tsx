@@ -1,3 +1,4 @@
+import { plural, t } from '@lingui/core/macro';
 import { router } from 'expo-router';
 import { useMemo, useRef, useState, type ReactElement } from 'react';
 
@@ -8,7 +9,6 @@ import { guessColumns } from '@/domain/spreadsheet/columns';
 import { parseDay, type DateOrder } from '@/domain/spreadsheet/dates';
 import { parseSheetPrice, type DecimalMark } from '@/domain/spreadsheet/prices';
 import { newRows } from '@/domain/spreadsheet/repeats';
-import { countOf } from '@/domain/text';
 import { useFormat, useLocale } from '@/state/locale';
 import { useToday } from '@/state/today';
 import { useCommand } from '@/state/useCommand';
@@ -24,8 +24,10 @@ import { Question } from './Question';
 import { ReadingWarnings, ReadRows } from './ReadingReport';
 import { useSheetReading } from './useSheetReading';
 
-const DATE_ORDERS = { 'day-first': 'Day first', 'month-first': 'Month first' };
-const REPEAT_CHOICES = { skip: 'Skip them', add: 'Add them again' };
+function orderLabel(order: DateOrder, day: string | null): string {
+  if (day === null) return order === 'day-first' ? t`Day first` : t`Month first`;
+  return order === 'day-first' ? t`Day first: ${day}` : t`Month first: ${day}`;
+}
 
 export function SheetPreview({
   sheet: { name, table },
@@ -62,7 +64,7 @@ export function SheetPreview({
     }
     const added = await command.run((store) => importRows(store, rows, repeats));
     if (!added.ok) return;
-    if (added.value === 0) toast('Nothing new in this file');
+    if (added.value === 0) toast(t`Nothing new in this file`);
     router.dismissTo('/add-many');
   }
 
@@ -79,33 +81,38 @@ export function SheetPreview({
   );
   const dayLabel = (cell: string, order: DateOrder): string => {
     const day = parseDay(cell, order, today);
-    return day === null ? DATE_ORDERS[order] : `${DATE_ORDERS[order]}: ${format.day(day)}`;
+    return orderLabel(order, day && format.day(day));
   };
+  const rowCount = rows.length;
   return (
     <Screen
-      title="Check your spreadsheet"
-      subtitle={progress === null ? `${countOf(rows.length, 'row')} in ${name}` : `Reading ${name}`}
+      title={t`Check your spreadsheet`}
+      subtitle={
+        progress === null
+          ? plural(rowCount, { one: `# row in ${name}`, other: `# rows in ${name}` })
+          : t`Reading ${name}`
+      }
       scrollRef={scroll}
       footer={
         progress === null ? (
           <Button
-            label="Import"
+            label={t`Import`}
             disabled={rows.length === 0}
             busy={command.busy}
             onPress={confirm}
           />
         ) : (
-          <ProgressBar label="Reading the spreadsheet" share={progress} />
+          <ProgressBar label={t`Reading the spreadsheet`} share={progress} />
         )
       }
     >
       {ambiguousDate !== null && (
         <Question
-          label={`Which date is ${ambiguousDate}?`}
-          hint="Your answer goes for every date that could be read both ways."
+          label={t`Which date is ${ambiguousDate}?`}
+          hint={t`Your answer goes for every date that could be read both ways.`}
           error={
             wasStopped && isUnanswered
-              ? 'Choose whether the day or the month comes first.'
+              ? t`Choose whether the day or the month comes first.`
               : undefined
           }
           answers={['day-first', 'month-first']}
@@ -116,7 +123,7 @@ export function SheetPreview({
       )}
       {ambiguousPrice !== null && (
         <Question
-          label={`How much is ${ambiguousPrice}?`}
+          label={t`How much is ${ambiguousPrice}?`}
           answers={['.', ',']}
           labelFor={(mark) =>
             priceText(parseSheetPrice(ambiguousPrice, mark)?.cents ?? 0, localMark)
@@ -127,9 +134,12 @@ export function SheetPreview({
       )}
       {repeatCount > 0 && (
         <Question
-          label={`${countOf(repeatCount, 'row is', 'rows are')} already in your wardrobe or waiting`}
+          label={plural(repeatCount, {
+            one: '# row is already in your wardrobe or waiting',
+            other: '# rows are already in your wardrobe or waiting',
+          })}
           answers={['skip', 'add']}
-          labelFor={(choice) => REPEAT_CHOICES[choice]}
+          labelFor={(choice) => (choice === 'skip' ? t`Skip them` : t`Add them again`)}
           value={repeats}
           onChange={setRepeats}
         />

@@ -1,13 +1,15 @@
+import { t } from '@lingui/core/macro';
 import { router } from 'expo-router';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import FileInput from 'lucide-react-native/icons/file-input';
 import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
 import type { ReactElement } from 'react';
 
-import { exportSheet, type SheetKind } from '@/data/spreadsheet/exports';
+import { exportSheet, type SheetName } from '@/data/spreadsheet/exports';
 import { useLocale } from '@/state/locale';
 import { sendFile } from '@/state/sendFile';
 import { useCommand } from '@/state/useCommand';
+import { SHEET_WORDS } from '@/text/sheetWords';
 import { List, ListRow, Section } from '@/ui/Card';
 import { Notice } from '@/ui/Notice';
 
@@ -17,29 +19,30 @@ export function SpreadsheetSection(): ReactElement {
   const { decimalSeparator } = useLocale();
   const command = useCommand();
   const { choose, error } = useSheetChooser();
-  const share = (kind: SheetKind) =>
+  const share = (sheet: SheetName) =>
     command.run(async (store) => {
-      await sendFile('Export as CSV', await exportSheet(store, kind, decimalSeparator));
+      const file = await exportSheet(store, sheet, { words: SHEET_WORDS, decimalSeparator });
+      await sendFile(t`Export as CSV`, file);
     });
 
   return (
-    <Section title="Spreadsheets" footnote="CSV files for Excel, Numbers and Google Sheets.">
+    <Section title={t`Spreadsheets`} footnote={t`CSV files for Excel, Numbers and Google Sheets.`}>
       <List>
         <ListRow
-          title="Export spreadsheet"
-          detail="Every item, with its wear count"
+          title={t`Export spreadsheet`}
+          detail={t`Every item, with its wear count`}
           icon={FileSpreadsheet}
           onPress={() => share('items')}
         />
         <ListRow
-          title="Export outfit log"
-          detail="What you wore, day by day"
+          title={t`Export outfit log`}
+          detail={t`What you wore, day by day`}
           icon={CalendarDays}
           onPress={() => share('outfits')}
         />
         <ListRow
-          title="Import spreadsheet"
-          detail="Add items from your own list"
+          title={t`Import spreadsheet`}
+          detail={t`Add items from your own list`}
           icon={FileInput}
           onPress={async () => (await choose()) && router.push('/import')}
         />

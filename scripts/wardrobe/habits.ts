@@ -2,7 +2,7 @@ import { addDays, weekdayOf, type Day } from '@/domain/day';
 import type { Category } from '@/domain/item/choices';
 
 import type { Chance } from './chance';
-import type { Season } from './kinds';
+import type { Season } from './designs';
 import type { Piece } from './pieces';
 
 interface WornOutfit {
@@ -24,7 +24,7 @@ function seasonOf(day: Day): Season | null {
 function suitability(piece: Piece, day: Day): number {
   if (piece.archived && piece.archived.on <= day) return 0;
   const season = seasonOf(day);
-  const isOutOfSeason = season !== null && (piece.kind.season ?? season) !== season;
+  const isOutOfSeason = season !== null && (piece.design.season ?? season) !== season;
   const occasion = weekdayOf(day) % 6 === 0 ? 'weekend' : 'work';
   return piece.appeal * (isOutOfSeason ? 0.02 : 1) * (piece.tags.includes(occasion) ? 1 : 0.4);
 }

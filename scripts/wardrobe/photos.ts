@@ -35,7 +35,7 @@ async function prepare(image: Sharp, fingerprint: string): Promise<PreparedPhoto
   return { full, thumb, fingerprint };
 }
 
-function draw({ kind: { key }, color }: Piece): Sharp {
+function draw({ design: { key }, color }: Piece): Sharp {
   const dye = mix(COLOR_SWATCHES[color], '#B8B0A4', 0.12);
   return photograph(key, DRAWN_WIDTH, color === SAMPLE_GARMENTS[key].color ? undefined : dye);
 }
@@ -53,7 +53,7 @@ export async function photosFor(pieces: Piece[], folder?: string): Promise<Prepa
   return Promise.all(
     pieces.map((piece, index) => {
       const file = files[index % files.length];
-      const name = file ? path.basename(file) : `${piece.color} ${piece.kind.key}`;
+      const name = file ? path.basename(file) : `${piece.color} ${piece.design.key}`;
       const photo = prepared.get(name) ?? prepare(file ? sharp(file) : draw(piece), name);
       prepared.set(name, photo);
       return photo;

@@ -1,19 +1,19 @@
-import { SAMPLE_GARMENTS, SAMPLE_TAGS } from '@/data/samples/garments';
+import { SAMPLE_GARMENTS, SAMPLE_TAGS, sampleFields } from '@/data/samples/garments';
 import { addDays, type Day } from '@/domain/day';
 import { ARCHIVE_REASONS, type ArchiveReason, type Color } from '@/domain/item/choices';
 import { blankFields } from '@/domain/item/fields';
 import type { ItemFields } from '@/domain/item/item';
 import { capitalize } from '@/domain/text';
 
-import type { Chance } from './chance';
-import { KINDS, type Kind } from './kinds';
+import { seededChance, type Chance } from './chance';
+import { DESIGNS, type Design } from './designs';
 
 /** Five, so that a generated wardrobe of 30 items is within the free plan. */
 export const TAGS = [...SAMPLE_TAGS, 'summer', 'winter'] as const;
 
 /** A generated garment, with what decides when it gets worn. */
 export interface Piece {
-  kind: Kind;
+  design: Design;
   color: Color;
   fields: Omit<ItemFields, 'tagIds'>;
   tags: readonly (typeof TAGS)[number][];
@@ -23,7 +23,7 @@ export interface Piece {
   appeal: number;
 }
 
-const KINDS_BY_SHARE = KINDS.flatMap((kind) => Array<Kind>(kind.share).fill(kind));
+const DESIGNS_BY_SHARE = DESIGNS.flatMap((design) => Array<Design>(design.share).fill(design));
 const STYLES = 'Classic Everyday Vintage Relaxed Weekend Soft Italian Favorite Café Smart'.split(
   ' ',
 );
@@ -31,20 +31,37 @@ const BRANDS = [
   ...new Set(Object.values(SAMPLE_GARMENTS).map(({ brand }) => brand)),
   ...['Écru Atelier', 'Nordvik', 'Juniper & Co', 'Common Thread', 'O’Dell’s', 'Kōbō', '', ''],
 ];
+const PLACES = ['Bedroom closet', 'Dresser', 'Hall closet', 'Under the bed'];
+const SOURCES_BY_SHARE = ['new', 'new', 'new', 'second-hand', 'second-hand', 'gift'] as const;
+const NOTES = ['Runs small.', 'Bought in Lisbon.', 'Mended once.\nThe receipt is in the drawer.'];
 const SHORTEST_HISTORY_DAYS = 120;
 /** The share of a wardrobe that is cataloged on the first day. */
 const FIRST_BATCH = 0.3;
 
-function sizeOf({ key }: Kind, chance: Chance): string {
+function sizeOf({ key }: Design, chance: Chance): string {
   const { category, size } = SAMPLE_GARMENTS[key];
   if (size === '') return '';
   return chance.pick(category === 'shoes' ? ['7.5', '8', '8', '8.5'] : ['S', 'M', 'M', 'M', 'L']);
 }
 
+/** The looks are those of the drawing. Few people fill in the rest for every garment. */
+function detailsOf({ key }: Design, chance: Chance): Partial<Piece['fields']> {
+  const { kind, pattern, moreColors, warmth, dressiness } = sampleFields(
+    SAMPLE_GARMENTS[key],
+    'USD',
+  );
+  return {
+    ...{ kind, pattern, moreColors, warmth, dressiness },
+    place: chance.happens(0.3) ? chance.pick(PLACES) : '',
+    source: chance.happens(0.4) ? chance.pick(SOURCES_BY_SHARE) : null,
+    notes: chance.happens(0.1) ? chance.pick(NOTES) : '',
+  };
+}
+
 function makePiece(today: Day, daysAgo: number, isFirstBatch: boolean, chance: Chance): Piece {
-  const kind = chance.pick(KINDS_BY_SHARE);
-  const { category, price, tags } = SAMPLE_GARMENTS[kind.key];
-  const color = chance.pick(kind.colors);
+  const design = chance.pick(DESIGNS_BY_SHARE);
+  const { category, price, tags } = SAMPLE_GARMENTS[design.key];
+  const color = chance.pick(design.colors);
   const appeal = chance.happens(0.1) ? 0 : 0.05 + 0.95 * chance.fraction() ** 2;
   const addedOn = addDays(today, -daysAgo);
   const style = chance.happens(0.7) ? `${chance.pick(STYLES)} ` : '';
@@ -52,11 +69,11 @@ function makePiece(today: Day, daysAgo: number, isFirstBatch: boolean, chance: C
   const daysOwnedBefore = isFirstBatch ? chance.between(10, 1500) : chance.between(0, 6);
   const isArchived = daysAgo > 60 && chance.happens(0.08);
   return {
-    kind,
+    design,
     color,
     appeal,
     addedOn,
-    tags: [...tags, ...(kind.season ? [kind.season] : [])].filter(() => chance.happens(0.7)),
+    tags: [...tags, ...(design.season ? [design.season] : [])].filter(() => chance.happens(0.7)),
     archived: isArchived
       ? { on: addDays(addedOn, chance.between(30, daysAgo)), reason: chance.pick(ARCHIVE_REASONS) }
       : null,
@@ -64,9 +81,9 @@ function makePiece(today: Day, daysAgo: number, isFirstBatch: boolean, chance: C
       ...blankFields('USD'),
       category,
       color,
-      name: chance.happens(0.06) ? '' : capitalize(`${style}${color} ${kind.noun}`),
+      name: chance.happens(0.06) ? '' : capitalize(`${style}${color} ${design.noun}`),
       brand: chance.pick(BRANDS),
-      size: sizeOf(kind, chance),
+      size: sizeOf(design, chance),
       priceCents: chance.happens(0.85) ? paid : null,
       purchaseDate: chance.happens(0.7) ? addDays(addedOn, -daysOwnedBefore) : null,
       earlierWears: isFirstBatch && chance.happens(0.3) ? Math.round(appeal * 60) : 0,
@@ -78,8 +95,11 @@ function makePiece(today: Day, daysAgo: number, isFirstBatch: boolean, chance: C
 /** Oldest first: one batch before the history begins, then a steady trickle. */
 export function makePieces(count: number, today: Day, days: number, chance: Chance): Piece[] {
   const span = Math.max(days, SHORTEST_HISTORY_DAYS);
+  // With chances of their own, more details change no name, price or outfit.
+  const detailChance = seededChance(count);
   return Array.from({ length: count }, (_, index) => {
     const progress = Math.max(0, (index / count - FIRST_BATCH) / (1 - FIRST_BATCH));
-    return makePiece(today, Math.ceil(span * (1 - progress)), progress === 0, chance);
+    const piece = makePiece(today, Math.ceil(span * (1 - progress)), progress === 0, chance);
+    return { ...piece, fields: { ...piece.fields, ...detailsOf(piece.design, detailChance) } };
   });
 }

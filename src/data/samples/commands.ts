@@ -1,6 +1,5 @@
 import { LimitError } from '@/domain/billing/limits';
 import { addDays, MS_PER_DAY } from '@/domain/day';
-import { blankFields } from '@/domain/item/fields';
 import type { PreparedPhoto } from '@/domain/photo/photo';
 import { foldCase } from '@/domain/text';
 
@@ -15,7 +14,7 @@ import {
   SAMPLE_GARMENTS,
   SAMPLE_KEYS,
   SAMPLE_TAGS,
-  samplePriceCents,
+  sampleFields,
   type SampleKey,
   type SampleTag,
 } from './garments';
@@ -47,7 +46,7 @@ async function insertGarments(tx: Transaction, samples: Sample[], currency: stri
   const tagIds = await provideTags(tx);
   const items = samples.map(({ key, id, photoId, photo }, index): NewItem => {
     const garment = SAMPLE_GARMENTS[key];
-    const { name, category, color, brand, size, favorite = false, earlierWears = 0 } = garment;
+    const { earlierWears = 0 } = garment;
     const daysAgo = garment.addedDaysAgo ?? HISTORY_DAYS + index;
     const daysOwnedBefore = garment.addedDaysAgo === undefined ? earlierWears * 9 + index : 0;
     return {
@@ -57,9 +56,7 @@ async function insertGarments(tx: Transaction, samples: Sample[], currency: stri
       isSample: true,
       createdAt: tx.now - daysAgo * MS_PER_DAY,
       input: {
-        ...blankFields(currency),
-        ...{ name, category, color, brand, size, favorite, earlierWears, currency },
-        priceCents: samplePriceCents(garment, currency),
+        ...sampleFields(garment, currency),
         purchaseDate: addDays(tx.today.day, -daysAgo - daysOwnedBefore),
         tagIds: garment.tags.flatMap((tag) => tagIds.get(tag) ?? []),
       },

@@ -3,8 +3,8 @@ import type { Color } from '@/domain/item/choices';
 
 export type Season = 'summer' | 'winter';
 
-/** A kind of garment. Its category, occasions and typical price are the sample's of that key. */
-export interface Kind {
+/** A garment that comes in several colors. Its drawing, kind and price are the sample's of that key. */
+export interface Design {
   key: SampleKey;
   noun: string;
   /** How many of these a wardrobe of about a hundred has. */
@@ -14,7 +14,7 @@ export interface Kind {
 }
 
 // prettier-ignore
-export const KINDS: readonly Kind[] = [
+export const DESIGNS: readonly Design[] = [
   { key: 'tee', noun: 'tee', share: 11, colors: ['white', 'black', 'gray', 'green', 'orange', 'pink'], season: 'summer' },
   { key: 'oxford', noun: 'shirt', share: 8, colors: ['blue', 'pink', 'green', 'gray'] },
   { key: 'blouse', noun: 'blouse', share: 5, colors: ['pink', 'white', 'black', 'purple'] },

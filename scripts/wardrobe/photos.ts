@@ -4,7 +4,6 @@ import path from 'node:path';
 import sharp, { type Sharp } from 'sharp';
 
 import { SAMPLE_GARMENTS } from '@/data/samples/garments';
-import { UserError } from '@/domain/errors';
 import { COLOR_SWATCHES } from '@/domain/item/choices';
 import {
   JPEG_QUALITY,
@@ -42,7 +41,7 @@ function draw({ design: { key }, color }: Piece): Sharp {
 
 async function listPhotos(folder: string): Promise<string[]> {
   const names = (await readdir(folder)).filter((name) => /\.(jpe?g|png|webp)$/i.test(name));
-  if (names.length === 0) throw new UserError(`${folder} has no JPEG, PNG or WebP files.`);
+  if (names.length === 0) throw new Error(`${folder} has no JPEG, PNG or WebP files.`);
   return names.sort().map((name) => path.join(folder, name));
 }
 

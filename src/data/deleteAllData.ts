@@ -8,10 +8,8 @@ import type { Store } from './store';
 
 /** The rows are gone, but not every file is. Deleting again takes up the rest. */
 export class UnfinishedDeletion extends UserError {
-  constructor(what: string, cause?: unknown) {
-    super(`Your wardrobe is deleted, but ${what} could not be erased. Press Delete to try again.`, {
-      cause,
-    });
+  constructor(left: 'photos' | 'copies', cause?: unknown) {
+    super({ code: 'deletion-unfinished', left }, { cause });
   }
 }
 
@@ -26,5 +24,5 @@ export async function deleteAllData(store: Store): Promise<void> {
   const isErased = await store
     .read(async (db) => (await countRows(db, 'photo_trash')) === 0)
     .catch(() => false);
-  if (!isErased) throw new UnfinishedDeletion('some photos');
+  if (!isErased) throw new UnfinishedDeletion('photos');
 }

@@ -1,4 +1,4 @@
-import { UserError } from '@/domain/errors';
+import { detailOf, UserError } from '@/domain/errors';
 
 import type { Sql } from './ports/database';
 import { scalar } from './sql';
@@ -8,7 +8,7 @@ const OUT_OF_SPACE = /disk is full|disk I\/O|SQLITE_FULL|quota|ENOSPC|no space|e
 const DAMAGED =
   /disk image is malformed|malformed database|not a database|unsupported file format/i;
 
-/** A message for the user may quote their own text, so only its cause counts. */
+/** A refusal may quote the user's own text, so only its cause counts. */
 function reportOf(error: unknown): string {
   return String(error instanceof UserError ? error.cause : error);
 }
@@ -31,12 +31,12 @@ export async function confirmDamage(db: Sql, error: unknown): Promise<unknown> {
   );
 }
 
-/** Says why a write failed, in the user's words. */
 export function explainFailedWrite(error: unknown): UserError {
   if (error instanceof UserError) return error;
-  const detail = error instanceof Error ? error.message : String(error);
-  const message = isOutOfSpace(error)
-    ? 'Storage is full, so nothing was saved. Free up some space and try again.'
-    : `Nothing was saved, because storage failed: ${detail}`;
-  return new UserError(message, { cause: error });
+  return new UserError(
+    isOutOfSpace(error)
+      ? { code: 'storage-full' }
+      : { code: 'storage-failed', detail: detailOf(error) },
+    { cause: error },
+  );
 }

@@ -2,6 +2,7 @@ import type { Today } from '@/domain/day';
 import type { PreparedPhoto } from '@/domain/photo/photo';
 
 import { connect, type Repair } from './connection';
+import { createListeners } from './listeners';
 import { emptyTrash, listAsTrash, takeUsedOffTrash } from './photoTrash';
 import { todayOn, type Clock } from './ports/clock';
 import type { Database, Sql } from './ports/database';
@@ -52,6 +53,8 @@ export interface WriteOptions {
 export interface Store extends Omit<StorePorts, 'database' | 'reserve' | 'repair'> {
   read<T>(work: (db: Database) => Promise<T>): Promise<T>;
   write<T>(work: (tx: Transaction) => Promise<T>, options?: WriteOptions): Promise<T>;
+  /** Waits for all that is queued. Like a read, it rejects if the database is damaged. */
+  caughtUp(): Promise<void>;
   onCommit(listener: (touched?: readonly Area[]) => void): () => void;
   /** For damage that could not be repaired. It mostly shows once a read or write reaches it. */
   onDamage(listener: (error: unknown) => void): () => void;
@@ -75,14 +78,11 @@ export async function openStore({
   repair,
   ...ports
 }: StorePorts): Promise<Store> {
-  const damageListeners = new Set<(error: unknown) => void>();
-  const listeners = new Set<(touched?: readonly Area[]) => void>();
-  const announce = (touched?: readonly Area[]): void => {
-    for (const listener of listeners) listener(touched);
-  };
+  const damages = createListeners<unknown>();
+  const commits = createListeners<readonly Area[] | undefined>();
   const connection = connect(database, ports.clock, repair, {
-    onRepair: announce,
-    onDamage: (error) => damageListeners.forEach((listener) => listener(error)),
+    onRepair: () => commits.emit(undefined),
+    onDamage: damages.emit,
   });
   await connection.use(() => Promise.resolve());
   const spareRoom = keepSpareRoom(reserve);
@@ -149,16 +149,11 @@ export async function openStore({
           })
           .catch((error: unknown) => Promise.reject(explainFailedWrite(error)))
           .finally(tidy);
-        announce(touches);
+        commits.emit(touches);
         return result;
       }),
-    onCommit(listener) {
-      listeners.add(listener);
-      return () => listeners.delete(listener);
-    },
-    onDamage(listener) {
-      damageListeners.add(listener);
-      return () => damageListeners.delete(listener);
-    },
+    caughtUp: () => enqueue(() => connection.use(() => Promise.resolve())),
+    onCommit: commits.add,
+    onDamage: damages.add,
   };
 }

@@ -7,7 +7,7 @@ import type { Store } from './store';
 
 export class WardrobeReplaced extends UserError {
   constructor() {
-    super('That change was not saved, because the wardrobe it was for has been replaced.');
+    super({ code: 'wardrobe-replaced' });
   }
 }
 
@@ -41,6 +41,7 @@ export function createStoreGate(store: Store, onReplaced: () => void): StoreGate
         const db = lent;
         return db ? oneReadAtATime(() => work(db)) : afterReplacing(() => store.read(work));
       },
+      caughtUp: () => handle.read(() => Promise.resolve()),
       write: (work, options) =>
         afterReplacing(() =>
           handle === current ? store.write(work, options) : Promise.reject(new WardrobeReplaced()),

@@ -1,4 +1,4 @@
-import { dayNumber, daysBetween, MS_PER_DAY, type Day, type Month } from './day';
+import { dayNumber, MS_PER_DAY, type Day, type Month } from './day';
 
 const DAY_STYLES = {
   /** Jan 6 */
@@ -25,8 +25,6 @@ const A_SUNDAY = dayNumber('2023-01-01');
 /** Dates, numbers and money as one locale writes them. */
 export interface Format {
   day(day: Day, style?: keyof typeof DAY_STYLES): string;
-  /** "Today", "Yesterday", or the date. */
-  recentDay(day: Day, today: Day): string;
   month(month: Month, style?: keyof typeof MONTH_STYLES): string;
   /** 0 is Sunday. */
   weekday(weekday: number, style?: 'long' | 'short' | 'narrow'): string;
@@ -67,8 +65,6 @@ export function createFormat(locale: string): Format {
   return {
     compare: (a, b) => (collator ??= new Intl.Collator(locale, { numeric: true })).compare(a, b),
     day: (day, style = 'medium') => date(dayNumber(day), DAY_STYLES[style]),
-    recentDay: (day, today) =>
-      ['Today', 'Yesterday'][daysBetween(day, today)] ?? date(dayNumber(day), DAY_STYLES.medium),
     month: (month, style = 'full') => date(dayNumber(`${month}-01`), MONTH_STYLES[style]),
     weekday: (weekday, style = 'long') => date(A_SUNDAY + weekday, { weekday: style }),
     money: (cents, currency) => number(cents / 100, { style: 'currency', currency }),

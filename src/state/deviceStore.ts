@@ -33,7 +33,7 @@ export function withNewStore(fill: (store: Store) => Promise<void>): Promise<voi
     const store = await openDeviceStore(database);
     await fill(store);
     // Waits for the launch cleanup, so that the connection can be closed.
-    await store.read(() => Promise.resolve());
+    await store.caughtUp();
   });
 }
 

@@ -1,11 +1,12 @@
 import { AppState } from 'react-native';
 
 import { readLocale } from '@/device/locale';
-import { createFormat, type Format } from '@/domain/format';
+import { createFormat } from '@/domain/format';
 import type { Locale } from '@/domain/locale';
+import { withWords, type WordedFormat } from '@/text/format';
 import { createSignal, useSignal } from '@/ui/signal';
 
-const withFormat = (locale: Locale) => ({ locale, format: createFormat(locale.tag) });
+const withFormat = (locale: Locale) => ({ locale, format: withWords(createFormat(locale.tag)) });
 const current = createSignal(withFormat(readLocale()));
 
 // Android keeps the app running while its language or region changes.
@@ -20,10 +21,10 @@ export function useLocale(): Locale {
   return useSignal(current).locale;
 }
 
-export function currentFormat(): Format {
+export function currentFormat(): WordedFormat {
   return current.get().format;
 }
 
-export function useFormat(): Format {
+export function useFormat(): WordedFormat {
   return useSignal(current).format;
 }

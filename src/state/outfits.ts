@@ -1,4 +1,4 @@
-import { t } from '@lingui/core/macro';
+import { plural, t } from '@lingui/core/macro';
 
 import {
   DayTaken,
@@ -18,7 +18,7 @@ import type { Day } from '@/domain/day';
 import { isActive, type Item } from '@/domain/item/item';
 import { idsOf } from '@/domain/item/lookup';
 import type { Outfit, WornOutfit } from '@/domain/outfit/outfit';
-import { countOf } from '@/domain/text';
+import { sentences } from '@/text/lists';
 import { ask } from '@/ui/dialog/ask';
 import { haptics } from '@/ui/haptics';
 
@@ -70,20 +70,33 @@ export function useOutfitCommands(shownFields?: readonly string[]): OutfitComman
   const offerUndo = useUndo();
   const format = useFormat();
   const today = useToday().day;
-  const nameOf = (day: Day): string => (day === today ? 'today' : format.day(day, 'long'));
 
-  async function askAbout(taken: Outfit, newNote: string): Promise<WhenTaken | null> {
-    const losesNote = taken.note !== '' && taken.note !== newNote.trim();
-    const warning = losesNote ? ` Replacing it also erases its note, “${taken.note}”.` : '';
-    const choice = await ask({
-      title: `${format.recentDay(taken.date, today)} already has an outfit`,
-      message: `It has ${countOf(taken.itemIds.length, 'item')}.${warning} If you changed clothes, you can keep both.`,
+  function loggedFor(date: Day): string {
+    const day = format.day(date, 'long');
+    return date === today ? t`Logged for today` : t`Logged for ${day}`;
+  }
+
+  function movedTo(date: Day): string {
+    const day = format.day(date, 'long');
+    return date === today ? t`Moved to today` : t`Moved to ${day}`;
+  }
+
+  function askAbout({ date, note, itemIds }: Outfit, newNote: string): Promise<WhenTaken | null> {
+    const day = format.recentDay(date, today);
+    const count = itemIds.length;
+    const losesNote = note !== '' && note !== newNote.trim();
+    return ask({
+      title: t`${day} already has an outfit`,
+      message: sentences(
+        plural(count, { one: 'It has # item.', other: 'It has # items.' }),
+        losesNote && t`Replacing it also erases its note, “${note}”.`,
+        t`If you changed clothes, you can keep both.`,
+      ),
       choices: [
         { id: 'replace', label: t`Replace` },
         { id: 'add', label: t`Add to it` },
       ],
     });
-    return choice;
   }
 
   async function save(write: Write, done: string, newNote = ''): Promise<boolean> {
@@ -110,7 +123,13 @@ export function useOutfitCommands(shownFields?: readonly string[]): OutfitComman
   async function wearToday(items: readonly Item[]): Promise<Day | null> {
     const outfit = forToday(items.filter(isActive));
     const leftOut = items.length - outfit.itemIds.length;
-    const done = `Logged for today${leftOut ? `, without ${countOf(leftOut, 'archived item')}` : ''}`;
+    const done =
+      leftOut === 0
+        ? t`Logged for today`
+        : plural(leftOut, {
+            one: 'Logged for today, without # archived item',
+            other: 'Logged for today, without # archived items',
+          });
     const isSaved = await save((store, whenTaken) => logOutfit(store, outfit, whenTaken), done);
     return isSaved ? outfit.date : null;
   }
@@ -120,20 +139,16 @@ export function useOutfitCommands(shownFields?: readonly string[]): OutfitComman
     fields,
     wearToday,
     addToToday: (item) =>
-      save((store) => logOutfit(store, forToday([item]), 'add'), 'Logged for today'),
+      save((store) => logOutfit(store, forToday([item]), 'add'), t`Logged for today`),
     log: (outfit) =>
       save(
         (store, whenTaken) => logDraft(store, outfit, whenTaken),
-        `Logged for ${nameOf(outfit.date)}`,
+        loggedFor(outfit.date),
         outfit.note,
       ),
-    edit: (outfit) => save((store) => editOutfit(store, outfit), 'Outfit changed'),
+    edit: (outfit) => save((store) => editOutfit(store, outfit), t`Outfit changed`),
     move: ({ date, note }, to) =>
-      save(
-        (store, whenTaken) => moveOutfit(store, date, to, whenTaken),
-        `Moved to ${nameOf(to)}`,
-        note,
-      ),
-    remove: (day) => save((store) => deleteOutfit(store, day), 'Outfit deleted'),
+      save((store, whenTaken) => moveOutfit(store, date, to, whenTaken), movedTo(to), note),
+    remove: (day) => save((store) => deleteOutfit(store, day), t`Outfit deleted`),
   };
 }

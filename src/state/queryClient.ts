@@ -4,13 +4,12 @@ import type { Area, Store } from '@/data/store';
 
 notifyManager.setScheduler((notify) => queueMicrotask(notify));
 
-/** Reads come from the device and go stale only through a commit. */
+/** Reads come from the device and go stale only through a commit. Unused ones go after 5 minutes. */
 export const queryClient = new QueryClient({
   defaultOptions: {
     queries: {
       networkMode: 'always',
       staleTime: Infinity,
-      gcTime: Infinity,
       retry: false,
       structuralSharing: false,
       throwOnError: true,

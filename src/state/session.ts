@@ -51,7 +51,7 @@ export async function openSession(): Promise<void> {
     followCommits(store);
     await prefetchFirstScreen(store);
     // Throws if those first reads found damage.
-    await store.read(() => Promise.resolve());
+    await store.caughtUp();
     session.set({ state: 'ready', store, onboarded });
     // What cannot be swept now goes at the next launch.
     sweepLeftovers().catch(() => undefined);

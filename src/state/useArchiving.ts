@@ -1,3 +1,5 @@
+import { plural } from '@lingui/core/macro';
+
 import {
   archiveItems,
   restoreStandings,
@@ -8,7 +10,6 @@ import type { Store } from '@/data/store';
 import type { ArchiveReason } from '@/domain/item/choices';
 import type { Item } from '@/domain/item/item';
 import { idsOf } from '@/domain/item/lookup';
-import { countOf } from '@/domain/text';
 
 import { useCommand } from './useCommand';
 import { useUndo } from './useUndo';
@@ -30,13 +31,15 @@ export function useArchiving(): Archiving {
   }
 
   return {
-    archive: (items, reason) =>
-      change(`Archived ${countOf(items.length, 'item')}`, (store) =>
-        archiveItems(store, idsOf(items), reason),
-      ),
-    bringBack: (items) =>
-      change(`Returned ${countOf(items.length, 'item')}`, (store) =>
-        returnToWardrobe(store, idsOf(items)),
-      ),
+    archive(items, reason) {
+      const count = items.length;
+      const done = plural(count, { one: 'Archived # item', other: 'Archived # items' });
+      return change(done, (store) => archiveItems(store, idsOf(items), reason));
+    },
+    bringBack(items) {
+      const count = items.length;
+      const done = plural(count, { one: 'Returned # item', other: 'Returned # items' });
+      return change(done, (store) => returnToWardrobe(store, idsOf(items)));
+    },
   };
 }

@@ -7,7 +7,6 @@ import type { Outfit } from '@/domain/outfit/outfit';
 import { learnHabits, type Habits } from '@/domain/suggestions/habits';
 import { REMEMBERED_OUTFITS } from '@/domain/suggestions/history';
 
-import { onReset } from './reset';
 import { useRead } from './useRead';
 
 interface Facts {
@@ -16,17 +15,19 @@ interface Facts {
   day: Day;
 }
 
-// One answer for all screens. Each day has its own read, so the outfits also stand for the day.
-let learned: (Facts & { habits: Habits }) | undefined;
-onReset(() => (learned = undefined));
+// One answer for all screens, which goes when its read does. Each day has its own read, so the
+// outfits also stand for the day.
+const learned = new WeakMap<Outfit[], { catalog: Item[]; habits: Habits }>();
 
 function knownHabits({ catalog, outfits }: Facts): Habits | undefined {
-  return learned?.catalog === catalog && learned.outfits === outfits ? learned.habits : undefined;
+  const known = learned.get(outfits);
+  return known?.catalog === catalog ? known.habits : undefined;
 }
 
 function habitsFrom(facts: Facts): Habits {
-  const habits = knownHabits(facts) ?? learnHabits(facts.catalog, facts.outfits, facts.day);
-  learned = { ...facts, habits };
+  const { catalog, outfits, day } = facts;
+  const habits = knownHabits(facts) ?? learnHabits(catalog, outfits, day);
+  learned.set(outfits, { catalog, habits });
   return habits;
 }
 

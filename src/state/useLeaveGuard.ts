@@ -11,10 +11,10 @@ export function useLeaveGuard(isChanged: boolean): () => void {
 
   const stopPreventing = usePreventRemove(isChanged && !isReleased, ({ repeat }) => {
     void ask({
-      title: 'Discard your changes?',
-      message: 'What you entered here has not been saved.',
+      title: t`Discard your changes?`,
+      message: t`What you entered here has not been saved.`,
       choices: [{ id: 'discard', label: t`Discard`, destructive: true }],
-      cancelLabel: 'Keep editing',
+      cancelLabel: t`Keep editing`,
     }).then((choice) => {
       if (choice === null) return;
       setReleased(true);

@@ -44,10 +44,11 @@ export function useRead<T>(
 ): T | undefined {
   const store = useStore();
   const isFocused = useIsFocused();
-  return useQuery({
+  const query = {
     ...queryFor(store, fresh ? [...key, 'fresh'] : key, read, areas),
-    enabled,
-    subscribed: fresh || isFocused,
     ...(fresh && { gcTime: 0 }),
-  }).data;
+  };
+  // A screen behind another follows nothing. This keeps its answer from being evicted meanwhile.
+  useQuery({ ...query, enabled: false, throwOnError: false, notifyOnChangeProps: [] });
+  return useQuery({ ...query, enabled, subscribed: fresh || isFocused }).data;
 }

@@ -1,3 +1,5 @@
+import { t } from '@lingui/core/macro';
+
 import type { Store } from '@/data/store';
 import { describeFailure } from '@/text/failures';
 import { toast } from '@/ui/toast';
@@ -12,9 +14,9 @@ export function useUndo(): OfferUndo {
   return (done, undo) => {
     const onPress = (): Promise<void> =>
       undo(store).then(
-        () => toast('Undone'),
+        () => toast(t`Undone`),
         (error: unknown) => toast(describeFailure(error), { error: true }),
       );
-    toast(done, { action: { label: 'Undo', onPress } });
+    toast(done, { action: { label: t`Undo`, onPress } });
   };
 }

@@ -3,26 +3,36 @@ import { t } from '@lingui/core/macro';
 import { problemOf, type FieldMessages } from '@/domain/errors';
 import type { FieldProblems, GeneralProblem, Problem } from '@/domain/problems/problem';
 
+import { shownFileName } from './fileName';
+import { BACKUP_TEXTS } from './problems/backup';
+import { BILLING_TEXTS } from './problems/billing';
 import { INPUT_TEXTS } from './problems/input';
+import { PHOTO_TEXTS } from './problems/photo';
 import { RECORD_TEXTS } from './problems/record';
 import { SPREADSHEET_TEXTS } from './problems/spreadsheet';
+import { STORAGE_TEXTS } from './problems/storage';
 import { textFrom, type Texts } from './problems/texts';
 
 const GENERAL_TEXTS: Texts<GeneralProblem> = {
   unexpected: ({ detail }) => t`Something went wrong: ${detail}`,
   'invalid-input': ({ fields }) => Object.values(fields).map(describeProblem).join(' '),
   'adding-stopped': ({ fileName, reason }) => {
+    const name = shownFileName(fileName);
     const why = describeProblem(reason);
-    return t`Adding stopped at “${fileName}”. ${why}`;
+    return t`Adding stopped at “${name}”. ${why}`;
   },
   worded: ({ text }) => text,
 };
 
 const TEXTS: Texts<Problem> = {
   ...GENERAL_TEXTS,
+  ...BACKUP_TEXTS,
+  ...BILLING_TEXTS,
   ...INPUT_TEXTS,
+  ...PHOTO_TEXTS,
   ...RECORD_TEXTS,
   ...SPREADSHEET_TEXTS,
+  ...STORAGE_TEXTS,
 };
 
 export function describeProblem(problem: Problem): string {

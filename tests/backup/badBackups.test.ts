@@ -11,6 +11,7 @@ import { UserError } from '@/domain/errors';
 
 import { exportBytes, fileOf, nodeBackupTools, restoreBytes } from '../support/backups';
 import { fillEveryTable } from '../support/everyTable';
+import { failureOf } from '../support/failures';
 import { openNodeDatabase } from '../support/nodeDatabase';
 import { portableState, storedState } from '../support/storedState';
 import { addItem, fakePhoto, testStore } from '../support/testStore';
@@ -111,6 +112,7 @@ const BAD_BACKUPS: [string, Spoil, string | RegExp][] = [
   ['a computed column', withSql('ALTER TABLE tags ADD COLUMN big ANY AS (zeroblob(9))'), 'the app never writes'],
   ['an unknown category', withSql("UPDATE items SET category = 'hat'"), 'the item “Linen shirt 👕” has an invalid category'],
   ['a negative price', withSql('UPDATE items SET price_cents = -1 WHERE rowid = 2'), 'the item “Jeans” has an invalid price.'],
+  ['an unknown warmth', withSql("UPDATE items SET warmth = 'hot'"), 'has an invalid value for “Warmth”.'],
   ['a price as text', withoutKeys('items', "UPDATE items SET price_cents = 'free'"), 'invalid price.'],
   ['a long name', withSql(`UPDATE items SET name = '${'x'.repeat(61)}'`), 'one of its items has an invalid name'],
   ['a currency that is no code', withSql("UPDATE items SET currency = 'dollars'"), 'invalid currency'],
@@ -139,9 +141,9 @@ test.each(BAD_BACKUPS)('%s is refused, and the wardrobe is untouched', async (_,
   const { store, database, photos } = await testStore();
   await addItem(store);
   const before = await storedState(database, photos);
-  const refusal = restoreBytes(store, await spoil(good));
-  await expect(refusal).rejects.toThrow(error);
-  await expect(refusal).rejects.not.toThrow(/_|\.(db|json|jpg)|\b(table|row|column|checksum)/);
+  const refusal = await failureOf(restoreBytes(store, await spoil(good)));
+  expect(refusal).toMatch(error);
+  expect(refusal).not.toMatch(/_|\.(db|json|jpg)|\b(table|row|column|checksum)/);
   expect(await storedState(database, photos)).toEqual(before);
 });
 
@@ -161,7 +163,7 @@ describe('a backup of format 1', () => {
 
   test('with a text file for a photo is refused', async () => {
     const file = fileOf(await withPhoto(strToU8('no photo\n'))(released));
-    await expect(checkBackup(nodeBackupTools, file)).rejects.toThrow('is not a picture');
+    expect(await failureOf(checkBackup(nodeBackupTools, file))).toMatch('is not a picture');
   });
 });
 
@@ -177,8 +179,8 @@ describe('an export never writes what an import refuses', () => {
     ['manifestBytes', 'its list of contents is larger than'],
   ] as const)('past the limit on %s, both give the same cause', async (limit, cause) => {
     jest.replaceProperty(limits, limit, 2);
-    await expect(checkBackup(nodeBackupTools, fileOf(good))).rejects.toThrow(cause);
-    await expect(exportBytes(source.store)).rejects.toThrow(
+    expect(await failureOf(checkBackup(nodeBackupTools, fileOf(good)))).toMatch(cause);
+    expect(await failureOf(exportBytes(source.store))).toMatch(
       new RegExp(`too large for a backup: .*${cause}`),
     );
   });
@@ -201,7 +203,9 @@ test('a directory past the limit is refused without being read', async () => {
   const end = Buffer.from(good.subarray(-22));
   end.writeUInt32LE(LIMITS.zipDirectoryBytes + 1, 12);
   const read = jest.fn(async () => end);
-  await expect(checkBackup(nodeBackupTools, { size: 2e9, read })).rejects.toThrow('too many files');
+  expect(await failureOf(checkBackup(nodeBackupTools, { size: 2e9, read }))).toMatch(
+    'too many files',
+  );
   expect(read).toHaveBeenCalledTimes(1);
 });
 
@@ -210,7 +214,9 @@ test('a file that changes after its check is still refused', async () => {
   const backup = await checkBackup(nodeBackupTools, fileOf(bytes));
   bytes.write('full of skirt', bytes.indexOf('full of shirt'));
   const { store, photos } = await testStore();
-  await expect(restoreBackup(store, backup)).rejects.toThrow('has changed since it was exported');
+  expect(await failureOf(restoreBackup(store, backup))).toMatch(
+    'has changed since it was exported',
+  );
   expect(photos.files.size).toBe(0);
 });
 

@@ -2,6 +2,7 @@ import { StoreUnreachable } from '@/data/ports/entitlementService';
 import { EVENT_WAIT_MS } from '@/device/billing/checkout';
 import { FREE, SUBSCRIPTIONS, statusOf } from '@/domain/billing/entitlement';
 
+import { failureOf } from '../support/failures';
 import { BILLING_GRACE, DAY } from './fakeAccount';
 import { FakeIap, type PhonePlatform } from './fakeIap';
 import { launch, PACKAGE_NAME, settle } from './phone';
@@ -32,8 +33,8 @@ describe.each(['ios', 'android'] as const)('on %s', (platform) => {
   test('a store with nothing on sale says so', async () => {
     const { service, iap } = await phone(platform);
     iap.onSale = [];
-    await expect(service.getOffers()).rejects.toThrow('no subscriptions on sale');
-    await expect(service.purchase('yearly')).rejects.toThrow('no subscriptions on sale');
+    expect(await failureOf(service.getOffers())).toMatch('no subscriptions on sale');
+    expect(await failureOf(service.purchase('yearly'))).toMatch('no subscriptions on sale');
   });
 
   test('a trial starts free and turns into a paid week', async () => {
@@ -220,7 +221,7 @@ describe.each(['ios', 'android'] as const)('on %s', (platform) => {
     const before = cache.current();
     iap.connection = outage;
     for (const call of [service.getOffers(), service.purchase('yearly'), service.restore()]) {
-      await expect(call).rejects.toThrow("Can't reach the store, try again");
+      expect(await failureOf(call)).toMatch("Can't reach the store, try again");
     }
     account.advance(6 * DAY - 1);
     const relaunched = (await launch(iap, storage)).cache;

@@ -1,5 +1,6 @@
 import { FREE, statusOf } from '@/domain/billing/entitlement';
 
+import { failureOf } from '../support/failures';
 import { BILLING_GRACE, DAY } from './fakeAccount';
 import { FakeIap } from './fakeIap';
 import { launch, settle } from './phone';
@@ -53,7 +54,7 @@ describe('the App Store', () => {
     const iap = new FakeIap('ios');
     const { service } = await launch(iap);
     iap.restoreFails = 'user-cancelled';
-    await expect(service.restore()).rejects.toThrow('Restore was canceled');
+    expect(await failureOf(service.restore())).toMatch('Restore was canceled');
   });
 });
 

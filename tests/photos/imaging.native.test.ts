@@ -2,6 +2,7 @@ import { Directory, File, Paths } from 'expo-file-system';
 
 import { editPhoto, preparePhoto } from '@/device/photo/imaging';
 
+import { failureOf } from '../support/failures';
 import {
   cutOutPng,
   describeJpeg,
@@ -53,15 +54,15 @@ test('location: neither stored file has metadata', async () => {
 });
 
 test('not a photo: the message names the file', async () => {
-  await expect(prepare(firstHalf(await quartered().jpeg().toBuffer()))).rejects.toThrow(
+  expect(await failureOf(prepare(firstHalf(await quartered().jpeg().toBuffer())))).toMatch(
     '“coat.jpg” is not',
   );
-  await expect(prepare(await heicShell())).rejects.toThrow('“coat.jpg” is in HEIC format');
+  expect(await failureOf(prepare(await heicShell()))).toMatch('“coat.jpg” is in HEIC format');
 });
 
 test('a copy cut short by a full disk is reported, not stored', async () => {
   device.isDiskFull = true;
-  await expect(prepare(await quartered().jpeg().toBuffer())).rejects.toThrow('Storage is full');
+  expect(await failureOf(prepare(await quartered().jpeg().toBuffer()))).toMatch('Storage is full');
 });
 
 test('an edit turns, then crops', async () => {

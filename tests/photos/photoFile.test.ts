@@ -6,6 +6,7 @@ import { checkPhotoFile, checkPhotoLength } from '@/domain/photo/file';
 import { jpegOrientation, withoutMetadata } from '@/domain/photo/jpeg';
 import { MAX_PHOTO_BYTES } from '@/domain/photo/photo';
 
+import { failureOf } from '../support/failures';
 import {
   firstHalf,
   heicShell,
@@ -36,7 +37,7 @@ test.each(Object.entries(FILES))(
       height: 320,
     });
     for (let length = 0; length < file.length; length += 7) {
-      expect(() => checkPhotoFile('coat', file.subarray(0, length))).toThrow(
+      expect(await failureOf(() => checkPhotoFile('coat', file.subarray(0, length)))).toMatch(
         /“coat” is not a readable/,
       );
     }
@@ -50,11 +51,15 @@ test('not a photo: half a JPEG is refused though its EXIF preview is whole', asy
   exif.writeUInt16BE(exif.length - 2, 2);
   const file = Buffer.concat([photo.subarray(0, 2), exif, photo.subarray(2)]);
   expect(checkPhotoFile('a.jpg', file).width).toBe(2400);
-  expect(() => checkPhotoFile('a.jpg', firstHalf(file))).toThrow(/part of the file is missing/);
+  expect(await failureOf(() => checkPhotoFile('a.jpg', firstHalf(file)))).toMatch(
+    /part of the file is missing/,
+  );
 });
 
-test('not a photo: text is refused by name', () => {
-  expect(() => checkPhotoFile('notes.jpg', Buffer.from('Buy socks'))).toThrow(/“notes.jpg” is not/);
+test('not a photo: text is refused by name', async () => {
+  expect(await failureOf(() => checkPhotoFile('notes.jpg', Buffer.from('Buy socks')))).toMatch(
+    /“notes.jpg” is not/,
+  );
 });
 
 test('a motion photo is accepted', async () => {
@@ -63,10 +68,12 @@ test('a motion photo is accepted', async () => {
 
 test('the limits are 100 MB and 200 megapixels', async () => {
   expect(() => checkPhotoLength('a.jpg', MAX_PHOTO_BYTES)).not.toThrow();
-  expect(() => checkPhotoLength('a.jpg', MAX_PHOTO_BYTES + 1)).toThrow(/“a.jpg” .* 100 MB/);
+  expect(await failureOf(() => checkPhotoLength('a.jpg', MAX_PHOTO_BYTES + 1))).toMatch(
+    /“a.jpg” .* 100 MB/,
+  );
   const [atLimit, past] = [await pngClaiming(20_000, 10_000), await pngClaiming(20_001, 10_000)];
   expect(checkPhotoFile('a.png', atLimit).width).toBe(20_000);
-  expect(() => checkPhotoFile('a.png', past)).toThrow(/“a.png” .* 200 megapixels/);
+  expect(await failureOf(() => checkPhotoFile('a.png', past))).toMatch(/“a.png” .* 200 megapixels/);
 });
 
 test('a damaged file is accepted or refused, and never crashes the reader', async () => {
@@ -134,7 +141,7 @@ const PADDED: Record<string, (times: number) => Promise<Buffer>> = {
 test.each(Object.entries(PADDED))('some %s are accepted, and millions refused', async (_, make) => {
   expect(checkPhotoFile('a', await make(500))).toMatchObject({ width: 240, height: 320 });
   const absurd = await make(2_000_000);
-  expect(() => checkPhotoFile('a', absurd)).toThrow(/“a” is not a readable photo/);
+  expect(await failureOf(() => checkPhotoFile('a', absurd))).toMatch(/“a” is not a readable photo/);
 });
 
 test('a JPEG with 20 MB of metadata before the picture is accepted, and stripped', async () => {

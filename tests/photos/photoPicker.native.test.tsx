@@ -9,6 +9,8 @@ import { sweepLeftovers } from '@/device/launch';
 import { pickPhotos } from '@/device/photo/picker';
 import { PhotoSourceButtons } from '@/parts/photo/PhotoSourceButtons';
 
+import { failureOf } from '../support/failures';
+
 jest.mock('react-native-permissions', () =>
   jest.requireActual<object>('react-native-permissions/mock'),
 );
@@ -98,11 +100,11 @@ describe.each([
 
   test('a missing camera and a failed picker are explained', async () => {
     jest.mocked(request).mockResolvedValue('unavailable');
-    await expect(pickPhotos('camera', { errand })).rejects.toThrow('No camera was found');
+    expect(await failureOf(pickPhotos('camera', { errand }))).toMatch('No camera was found');
     jest
       .mocked(launchImageLibrary)
       .mockResolvedValue({ errorCode: 'others', errorMessage: 'Busy' });
-    await expect(pickPhotos('gallery', { errand })).rejects.toThrow(
+    expect(await failureOf(pickPhotos('gallery', { errand }))).toMatch(
       'The gallery gave no photo. Busy',
     );
   });

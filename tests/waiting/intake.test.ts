@@ -18,7 +18,7 @@ async function setUp(count: number) {
       seen.mostHeld = Math.max(seen.mostHeld, ++seen.read - seen.released);
       // Later files often finish first.
       for (let turns = 3 - (at % 3); turns > 0; turns--) await turn();
-      if (at === 1) throw new UserError({ code: 'photo-changed' });
+      if (at === 1) throw new UserError({ code: 'not-a-photo', name: '1.jpg' });
       return fakePhoto();
     },
     release: async () => void seen.released++,
@@ -37,7 +37,10 @@ test('files arrive in order, a few at a time, and an unreadable one is named and
   await done;
   await turn();
   expect(await waiting()).toEqual(files.map(({ name }) => name).filter((name) => name !== '1.jpg'));
-  expect(seen.state).toEqual({ ...IDLE_INTAKE, failures: [{ code: 'photo-changed' }] });
+  expect(seen.state).toEqual({
+    ...IDLE_INTAKE,
+    failures: [{ code: 'not-a-photo', name: '1.jpg' }],
+  });
   expect(seen.released).toBe(100);
   expect(seen.mostHeld).toBeLessThan(20);
 });

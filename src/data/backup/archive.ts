@@ -12,7 +12,7 @@ import {
   manifestHead,
   manifestRule,
   MEGABYTE,
-  nounOfFile,
+  partOfFile,
   type Manifest,
 } from './format';
 import { requireFileWithin } from './limits';
@@ -32,10 +32,6 @@ function requireWithin(entry: ZipEntry, name: string): void {
   requireFileWithin(name, Math.max(entry.size, entry.packedSize), OversizedBackup);
 }
 
-const spoiled = (name: string, fault: string, cause?: unknown): DamagedBackup =>
-  new DamagedBackup(`${nounOfFile(name)} ${fault}`, cause);
-const ALTERED = 'has changed since it was exported';
-
 /** Zipping an unzipped backup again may put it inside a folder and add __MACOSX. */
 function findManifest(entries: readonly ZipEntry[]): ZipEntry {
   const [first, second] = entries.filter(
@@ -49,20 +45,20 @@ async function readManifest(file: ReadableFile, entry: ZipEntry): Promise<Manife
   requireWithin(entry, MANIFEST_FILE);
   const bytes = await readZipEntry(file, entry);
   if (bytes === null || crc32(bytes) !== entry.crc) {
-    throw spoiled(MANIFEST_FILE, ALTERED);
+    throw new DamagedBackup({ code: 'part-altered', part: 'manifest' });
   }
   let json: unknown;
   try {
     json = JSON.parse(strFromU8(bytes));
   } catch (error) {
-    throw spoiled(MANIFEST_FILE, 'cannot be read', error);
+    throw new DamagedBackup({ code: 'manifest-unreadable' }, error);
   }
   if (!manifestHead.allows(json)) throw new NotABackup();
   if (json.schemaVersion > SCHEMA_VERSION) {
     throw new NewerSchemaError(json.schemaVersion, SCHEMA_VERSION);
   }
   const manifest = manifestRule(json);
-  if (manifest instanceof type.errors) throw spoiled(MANIFEST_FILE, 'is incomplete');
+  if (manifest instanceof type.errors) throw new DamagedBackup({ code: 'manifest-incomplete' });
   return manifest;
 }
 
@@ -82,7 +78,7 @@ export async function openArchive(tools: BackupTools, file: ReadableFile): Promi
     unpackedBytes += Math.max(entry.size, entry.packedSize);
   }
   if (unpackedBytes > LIMITS.expansion * Math.max(file.size, MEGABYTE)) {
-    throw new OversizedBackup(`it unpacks to more than ${LIMITS.expansion} times its size`);
+    throw new OversizedBackup({ code: 'expansion', times: LIMITS.expansion });
   }
 
   const offsetOf = (name: string): number => entriesByName.get(name)?.offset ?? 0;
@@ -91,10 +87,11 @@ export async function openArchive(tools: BackupTools, file: ReadableFile): Promi
     inZipOrder: (files) => [...files].sort((a, b) => offsetOf(a.name) - offsetOf(b.name)),
     async read(name) {
       const entry = entriesByName.get(name);
-      if (entry === undefined) throw spoiled(name, 'is missing');
+      const part = partOfFile(name);
+      if (entry === undefined) throw new DamagedBackup({ code: 'part-missing', part });
       const bytes = await readZipEntry(file, entry);
       if (bytes === null || (await checksumOf(tools, bytes)) !== manifest.files[name]) {
-        throw spoiled(name, ALTERED);
+        throw new DamagedBackup({ code: 'part-altered', part });
       }
       return bytes;
     },

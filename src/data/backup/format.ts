@@ -1,6 +1,7 @@
 import { type } from 'arktype';
 
 import type { PhotoVariant } from '@/domain/photo/photo';
+import type { BackupPart } from '@/domain/problems/backup';
 
 import type { BackupTools } from '../ports/backupTools';
 import type { Database } from '../ports/database';
@@ -9,10 +10,9 @@ export const FORMAT = 'wardrobe-inventory-backup';
 export const MANIFEST_FILE = 'manifest.json';
 export const DATABASE_FILE = 'wardrobe.db';
 
-/** What a refusal calls one of a backup's files. */
-export function nounOfFile(name: string): string {
-  if (name === MANIFEST_FILE) return 'its list of contents';
-  return name === DATABASE_FILE ? 'its catalog' : 'one of its photos';
+export function partOfFile(name: string): BackupPart {
+  if (name === MANIFEST_FILE) return 'manifest';
+  return name === DATABASE_FILE ? 'catalog' : 'photo';
 }
 
 export const MEGABYTE = 1024 * 1024;

@@ -9,7 +9,7 @@ export interface Job {
 
 export class Cancelled extends UserError {
   constructor() {
-    super('Canceled. Nothing was changed.');
+    super({ code: 'job-canceled' });
   }
 }
 

@@ -1,25 +1,26 @@
 import { UserError } from '@/domain/errors';
+import type { BackupExcess, BackupFault } from '@/domain/problems/backup';
 
 export class NotABackup extends UserError {
   constructor() {
-    super('This file is not a Wardrobe Inventory backup. Choose a zip made with “Export backup”.');
+    super({ code: 'not-a-backup' });
   }
 }
 
 export class DamagedBackup extends UserError {
-  constructor(fault: string, cause?: unknown) {
-    super(`This backup is damaged: ${fault}. Nothing was changed.`, { cause });
+  constructor(fault: BackupFault, cause?: unknown) {
+    super({ code: 'backup-damaged', fault }, { cause });
   }
 }
 
 export class OversizedBackup extends UserError {
-  constructor(excess: string) {
-    super(`This backup is too large to restore: ${excess}. Nothing was changed.`);
+  constructor(excess: BackupExcess) {
+    super({ code: 'backup-too-large', excess });
   }
 }
 
 export class OversizedWardrobe extends UserError {
-  constructor(excess: string) {
-    super(`This wardrobe is too large for a backup: ${excess}. No backup was made.`);
+  constructor(excess: BackupExcess) {
+    super({ code: 'wardrobe-too-large', excess });
   }
 }

@@ -40,8 +40,7 @@ export async function checkBackup(
   await pipeline(listed, job, async (photo) => {
     const bytes = await archive.read(photo.name);
     if (tools.isPhoto(bytes)) return;
-    if (!isRuinedPhoto(bytes, schemaVersion))
-      throw new DamagedBackup('one of its photos is not a picture');
+    if (!isRuinedPhoto(bytes, schemaVersion)) throw new DamagedBackup({ code: 'not-a-picture' });
     lost.add(photo);
   });
   const photos = listed.filter((photo) => !lost.has(photo));

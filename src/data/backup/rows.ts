@@ -13,7 +13,6 @@ import { readContents, type Contents } from './contents';
 import { withScratch } from './format';
 import { stopIfCancelled, type Job } from './job';
 import { requireRowsWithin } from './limits';
-import { COLUMN_NOUNS, ROW_NOUNS } from './nouns';
 import { DamagedBackup, OversizedBackup } from './refusals';
 import { BACKUP_TABLE_NAMES, BACKUP_TABLES, type BackupTable } from './tables';
 
@@ -28,12 +27,14 @@ export interface CheckedRows {
 const ROWS_PER_READ = 5000;
 
 /** Rules that span columns or tables, each with the rows that break it. */
-export const BROKEN_RULES = {
-  'an item is marked as both archived and in the wardrobe': `items
-    WHERE (status = 'active') <> (archive_reason IS NULL)
-       OR (status = 'active') <> (archived_on IS NULL)`,
-  'an outfit has no items': 'outfits WHERE id NOT IN (SELECT outfit_id FROM outfit_items)',
-};
+export const BROKEN_RULES = [
+  {
+    code: 'archived-and-active',
+    rows: `items WHERE (status = 'active') <> (archive_reason IS NULL)
+                    OR (status = 'active') <> (archived_on IS NULL)`,
+  },
+  { code: 'empty-outfit', rows: 'outfits WHERE id NOT IN (SELECT outfit_id FROM outfit_items)' },
+] as const;
 
 /** Views, triggers, virtual tables and computed columns would run the file's own SQL. */
 async function requirePlainTables(db: Sql): Promise<void> {
@@ -43,7 +44,7 @@ async function requirePlainTables(db: Sql): Promise<void> {
       `SELECT 1 FROM sqlite_schema WHERE type NOT IN ('table', 'index') OR NOT ifnull(rootpage, 0)`,
     )) ??
     (await scalar(db, 'SELECT 1 FROM sqlite_schema AS t, pragma_table_xinfo(t.name) WHERE hidden'));
-  if (holdsCode) throw new DamagedBackup('its catalog holds something that the app never writes');
+  if (holdsCode) throw new DamagedBackup({ code: 'catalog-holds-code' });
 }
 
 export async function storedRows(
@@ -71,14 +72,10 @@ export function withFoldedName(tag: Row): Row {
   return { ...tag, folded_name: foldCase(String(tag.name)) };
 }
 
-const oneOf = (table: BackupTable): string => `one of its ${ROW_NOUNS[table][1]}`;
-
 function invalidRow(table: BackupTable, row: Row, problems: type.errors): DamagedBackup {
   const columns = Object.keys(problemsIn(problems));
-  const isNamed = row.name && !columns.includes('name');
-  const subject = isNamed ? `the ${ROW_NOUNS[table][0]} “${row.name}”` : oneOf(table);
-  const noun = COLUMN_NOUNS[String(columns[0])];
-  return new DamagedBackup(`${subject} ${noun ? `has an invalid ${noun}` : 'is not valid'}`);
+  const name = typeof row.name === 'string' && !columns.includes('name') ? row.name : undefined;
+  return new DamagedBackup({ code: 'invalid-row', table, column: String(columns[0]), name });
 }
 
 async function readTable(db: Sql, table: BackupTable, job: Job): Promise<Row[]> {
@@ -95,7 +92,7 @@ async function readTable(db: Sql, table: BackupTable, job: Job): Promise<Row[]> 
 async function readTables(db: Sql, schemaVersion: number, job: Job): Promise<TableRows> {
   await requirePlainTables(db);
   if ((await scalar(db, 'PRAGMA user_version')) !== schemaVersion) {
-    throw new DamagedBackup('its parts come from different versions of the app');
+    throw new DamagedBackup({ code: 'mixed-versions' });
   }
   await migrate(db);
   await requireRowsWithin(db, OversizedBackup);
@@ -113,16 +110,16 @@ async function rehearse(db: Sql, tables: TableRows): Promise<CheckedRows> {
   await migrate(db);
   for (const [table, rows] of tables) {
     await insertRows(db, table, rows).catch((error: unknown) => {
-      throw new DamagedBackup(`${oneOf(table)} is in it twice`, error);
+      throw new DamagedBackup({ code: 'repeated-row', table }, error);
     });
   }
   const orphan = await scalar<BackupTable>(
     db,
     'SELECT "table" FROM pragma_foreign_key_check LIMIT 1',
   );
-  if (orphan) throw new DamagedBackup(`${oneOf(orphan)} belongs to something that is not there`);
-  for (const [fault, rows] of Object.entries(BROKEN_RULES)) {
-    if (await scalar(db, `SELECT 1 FROM ${rows} LIMIT 1`)) throw new DamagedBackup(fault);
+  if (orphan) throw new DamagedBackup({ code: 'orphaned-row', table: orphan });
+  for (const { code, rows } of BROKEN_RULES) {
+    if (await scalar(db, `SELECT 1 FROM ${rows} LIMIT 1`)) throw new DamagedBackup({ code });
   }
   return { tables, contents: await readContents(db), photoIds: await readPhotoIds(db) };
 }
@@ -138,7 +135,7 @@ export async function checkRows(
     readTables(db, schemaVersion, job),
   ).catch((error: unknown) => {
     if (error instanceof UserError) throw error;
-    throw new DamagedBackup('its catalog cannot be read', error);
+    throw new DamagedBackup({ code: 'catalog-unreadable' }, error);
   });
   return withScratch(tools, undefined, (db) => rehearse(db, tables));
 }

@@ -45,7 +45,7 @@ async function readDirectory(file: ReadableFile): Promise<Uint8Array> {
   while (end >= 0 && u32(end) !== SIGNATURE.end) end--;
   if (end < 0) {
     const isZip = file.size >= 4 && fieldsOf(await file.read(0, 4)).u32(0) === SIGNATURE.local;
-    throw isZip ? new DamagedBackup('the end of the file is missing') : new NotABackup();
+    throw isZip ? new DamagedBackup({ code: 'cut-short' }) : new NotABackup();
   }
 
   let [size, offset] = [u32(end + 12), u32(end + 16)];
@@ -55,7 +55,7 @@ async function readDirectory(file: ReadableFile): Promise<Uint8Array> {
     [size, offset] = [end64.u64(40), end64.u64(48)];
   }
   if (offset + size > file.size) throw new RangeError('The directory lies outside the file.');
-  if (size > LIMITS.zipDirectoryBytes) throw new OversizedBackup('it holds too many files');
+  if (size > LIMITS.zipDirectoryBytes) throw new OversizedBackup({ code: 'file-count' });
   return file.read(offset, size);
 }
 
@@ -64,9 +64,7 @@ function parseDirectory(directory: Uint8Array): ZipEntry[] {
   const entries: ZipEntry[] = [];
   for (let at = 0; at < directory.length;) {
     if (u32(at) !== SIGNATURE.central) throw new RangeError('An entry has no signature.');
-    if (u16(at + 8) & 1) {
-      throw new UserError('This zip has a password. Unzip it, then zip it again without one.');
-    }
+    if (u16(at + 8) & 1) throw new UserError({ code: 'zip-password' });
     const nameStart = at + HEADER_BYTES.central;
     const extrasStart = nameStart + u16(at + 28);
     const extrasEnd = extrasStart + u16(at + 30);
@@ -98,7 +96,7 @@ export async function listZip(file: ReadableFile): Promise<ZipEntry[]> {
     return parseDirectory(await readDirectory(file));
   } catch (error) {
     if (!(error instanceof RangeError)) throw error;
-    throw new DamagedBackup('its list of files cannot be read', error);
+    throw new DamagedBackup({ code: 'directory-unreadable' }, error);
   }
 }
 
@@ -125,11 +123,7 @@ export async function readZipEntry(
   file: ReadableFile,
   { offset, size, packedSize, method }: ZipEntry,
 ): Promise<Uint8Array | null> {
-  if (method !== STORED && method !== DEFLATED) {
-    throw new UserError(
-      'This zip uses a kind of compression that the app cannot read. Unzip it, then zip it again with the usual settings.',
-    );
-  }
+  if (method !== STORED && method !== DEFLATED) throw new UserError({ code: 'zip-compression' });
   if (offset + HEADER_BYTES.local + packedSize > file.size) return null;
   const span = await file.read(offset, USUAL_HEADER_BYTES + packedSize);
   const { u16, u32 } = fieldsOf(span);

@@ -6,10 +6,10 @@ import {
   withClockAt,
 } from '@/domain/billing/entitlementRecord';
 
+import { createListeners } from '../listeners';
 import type { Clock } from '../ports/clock';
 import type { EntitlementContext, EntitlementService } from '../ports/entitlementService';
 import type { KeyValueStore } from '../ports/keyValueStore';
-import { createListeners } from './listeners';
 
 export const ENTITLEMENT_KEY = 'entitlement';
 

@@ -11,6 +11,7 @@ import {
 } from '@/domain/billing/entitlement';
 import { MS_PER_DAY } from '@/domain/day';
 
+import { createListeners } from '../listeners';
 import {
   StoreUnreachable,
   type EntitlementContext,
@@ -18,7 +19,6 @@ import {
   type EntitlementService,
   type PurchaseOutcome,
 } from '../ports/entitlementService';
-import { createListeners } from './listeners';
 
 const TEST_PRICES: Record<PlanId, number> = { weekly: 1.99, yearly: 29.99 };
 export const SLOW_CHECKOUT_MS = 15_000;

@@ -17,7 +17,7 @@ export function readStoredPhoto(store: Store, photoId: string): Promise<Prepared
     const full = await store.photos.read(photoId, 'full');
     const thumb = await store.photos.read(photoId, 'thumb');
     if (full === null || thumb === null) {
-      throw new UserError('This photo’s file is missing. Take or choose a new photo.');
+      throw new UserError({ code: 'photo-file-missing' });
     }
     return { full, thumb, fingerprint: await readFingerprint(db, photoId) };
   });

@@ -12,9 +12,7 @@ export const SCHEMA_VERSION = MIGRATIONS.length;
 
 export class NewerSchemaError extends UserError {
   constructor(found: number, supported: number) {
-    super(
-      `This data comes from a newer version of the app (format ${found}; this version reads up to ${supported}). Update the app to open it.`,
-    );
+    super({ code: 'newer-format', found, supported });
   }
 }
 

@@ -23,7 +23,7 @@ export type EntitlementEvent =
 
 export class StoreUnreachable extends UserError {
   constructor() {
-    super("Can't reach the store, try again");
+    super({ code: 'store-unreachable' });
   }
 }
 

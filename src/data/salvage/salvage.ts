@@ -71,7 +71,7 @@ async function dropWhatBreaksRules(db: Sql): Promise<void> {
     await addRows(db, table, table === 'tags' ? valid.map(withFoldedName) : valid);
   }
   await db.exec('PRAGMA foreign_keys = ON');
-  for (const rows of Object.values(BROKEN_RULES)) await db.run(`DELETE FROM ${rows}`);
+  for (const { rows } of BROKEN_RULES) await db.run(`DELETE FROM ${rows}`);
 }
 
 function lossesOf(table: BackupTable, found: Gathered, kept: number, sketched: number): Loss[] {

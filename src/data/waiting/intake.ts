@@ -1,6 +1,7 @@
 import { problemOf } from '@/domain/errors';
 import type { PreparedPhoto } from '@/domain/photo/photo';
 import type { Problem } from '@/domain/problems/problem';
+import { readNumberedName, UNNAMED_PHOTO } from '@/domain/standInName';
 
 import type { PickedPhoto } from '../ports/photoPicker';
 import type { IncomingPhoto } from './arrivals';
@@ -71,7 +72,8 @@ function release({ reading, picked }: Job): void {
 }
 
 /** A photo that came without a name is numbered anew in each pick, so any such one stands in. */
-const identity = (name: string): string => name.replace(/^Photo \d+$/, 'Photo');
+const identity = (name: string): string =>
+  readNumberedName(name)?.kind === 'Photo' ? UNNAMED_PHOTO : name;
 
 function notPickedAgain(missed: readonly string[], picked: readonly PickedPhoto[]): string[] {
   const left = [...missed];

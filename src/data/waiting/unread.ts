@@ -23,7 +23,7 @@ export function intakeStorage(store: Store, deviceCurrency: () => string): Intak
         }, options);
       await addWaitingPhotos({ ...store, write }, photos, deviceCurrency());
       // Queues behind the list's refresh, so that a file's tile stays until its photo is there.
-      await store.read(() => Promise.resolve());
+      await store.caughtUp();
     },
   };
 }

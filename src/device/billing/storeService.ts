@@ -1,6 +1,6 @@
 import type { Purchase, PurchaseAndroid } from 'expo-iap';
 
-import { createListeners } from '@/data/billing/listeners';
+import { createListeners } from '@/data/listeners';
 import {
   StoreUnreachable,
   type EntitlementContext,
@@ -20,8 +20,6 @@ import { UserError } from '@/domain/errors';
 
 import { checkOut, failureOf } from './checkout';
 import { fetchSubscriptions, planOf, type Iap, type Storefront } from './storefront';
-
-const NOT_ON_SALE = 'The store has no subscriptions on sale right now. Try again later.';
 
 function outlasts(one: Entitlement, other: Entitlement): boolean {
   return one.isPremium && (!other.isPremium || (one.expiresAt ?? 0) > (other.expiresAt ?? 0));
@@ -113,7 +111,7 @@ export function createStoreService(
 
   async function purchase(plan: Plan): Promise<PurchaseOutcome> {
     const product = (await fetchSubscriptions(iap)).find(({ id }) => id === plan.productId);
-    if (!product) throw new UserError(NOT_ON_SALE);
+    if (!product) throw new UserError({ code: 'nothing-on-sale' });
     const request = await storefront.request(plan, product);
     const result = request ? await checkOut(iap, request) : 'pending';
 
@@ -133,7 +131,7 @@ export function createStoreService(
   async function restore(): Promise<Entitlement> {
     await iap.restorePurchases().catch((error: unknown) => {
       if (failureOf(error) !== 'cancelled') throw error;
-      throw new UserError('Restore was canceled. Nothing has changed.');
+      throw new UserError({ code: 'purchase-restore-canceled' });
     });
     // Play answers from its cache when offline, which must not read as "nothing to restore".
     await fetchSubscriptions(iap);
@@ -157,7 +155,7 @@ export function createStoreService(
           }),
         );
         const onSale = offers.filter((offer) => offer !== null);
-        if (onSale.length === 0) throw new UserError(NOT_ON_SALE);
+        if (onSale.length === 0) throw new UserError({ code: 'nothing-on-sale' });
         return onSale;
       }),
     purchase: (planId) => askStore(() => purchase(SUBSCRIPTIONS[planId])),

@@ -7,5 +7,5 @@ import { sweepLeftovers } from '../launch';
 export async function eraseCopies(): Promise<void> {
   const outcomes = await Promise.allSettled([deleteOtherDatabases(), sweepLeftovers()]);
   const failure = outcomes.find((outcome) => outcome.status === 'rejected');
-  if (failure) throw new UnfinishedDeletion('some old copies of it', failure.reason);
+  if (failure) throw new UnfinishedDeletion('copies', failure.reason);
 }

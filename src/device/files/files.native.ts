@@ -11,6 +11,7 @@ import {
   type OutgoingFile,
   type PickedFile,
 } from '@/data/ports/files';
+import { UNNAMED_FILE } from '@/domain/standInName';
 
 const APPLE_TYPES: Readonly<Record<FileKind, string>> = {
   backup: 'public.zip-archive',
@@ -33,7 +34,7 @@ const exportsFolder = (): Directory => new Directory(Paths.cache, 'exports');
 /** Android gives a document id, such as `primary:Download/closet.csv` or just `msf:123`. */
 function nameOf(file: File): string {
   if (Platform.OS === 'ios') return file.name;
-  return /[^/:]+\.\w+$/.exec(decodeURIComponent(file.uri))?.[0] ?? 'The file';
+  return /[^/:]+\.\w+$/.exec(decodeURIComponent(file.uri))?.[0] ?? UNNAMED_FILE;
 }
 
 /** Null when the user cancels. */

@@ -1,5 +1,6 @@
 import type { PickedPhoto } from '@/data/ports/photoPicker';
 import { UserError } from '@/domain/errors';
+import { UNNAMED_PHOTO } from '@/domain/standInName';
 
 import { photosFromFiles } from './picker.web';
 
@@ -11,10 +12,7 @@ export async function openCamera(): Promise<MediaStream | null> {
     });
   } catch (error) {
     if ((error as Error).name === 'NotAllowedError') return null;
-    throw new UserError(
-      'The camera could not be opened: there is none, it is in use, or permission is turned off. You can still pick a photo from your gallery.',
-      { cause: error },
-    );
+    throw new UserError({ code: 'camera-not-opened' }, { cause: error });
   }
 }
 
@@ -26,5 +24,5 @@ export async function captureFrame(video: HTMLVideoElement): Promise<PickedPhoto
   const canvas = new OffscreenCanvas(video.videoWidth, video.videoHeight);
   canvas.getContext('2d')!.drawImage(video, 0, 0);
   const frame = await canvas.convertToBlob({ type: 'image/jpeg', quality: 0.95 });
-  return photosFromFiles([new File([frame], 'Photo')]);
+  return photosFromFiles([new File([frame], UNNAMED_PHOTO)]);
 }

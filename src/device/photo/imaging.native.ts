@@ -70,7 +70,7 @@ async function readDownsampled(source: File, name: string, type: ImageType): Pro
   const bytes = await copy.bytes().finally(() => copy.delete());
   // On a full disk Android cuts the copy short without an error.
   if (isWholeImage(copyType, bytes)) return bytes;
-  throw new UserError(`Storage is full, so “${name}” could not be read. Free up some space.`);
+  throw new UserError({ code: 'photo-needs-space', name });
 }
 
 function decode(bytes: Uint8Array): Promise<Image> {

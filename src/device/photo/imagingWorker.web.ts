@@ -1,12 +1,16 @@
+import { expose } from 'comlink';
+
 import { UserError } from '@/domain/errors';
 import type { PhotoEdit, PreparedPhoto } from '@/domain/photo/photo';
+import type { Problem } from '@/domain/problems/problem';
 
 import { editOnCanvas, prepareOnCanvas } from './canvasImaging.web';
 
 export type ImagingJob = { file: File } | { photo: PreparedPhoto; edit: PhotoEdit };
-type Outcome = { photo: PreparedPhoto } | { refusal: string } | { failure: string };
+/** A refusal is returned, since a thrown error would cross with only its message. */
+type Outcome = { photo: PreparedPhoto } | { problem: Problem };
 /** A spent worker must be ended. */
-export type ImagingReply = Outcome & { isSpent?: boolean };
+export type RunImaging = (job: ImagingJob) => Promise<Outcome & { isSpent: boolean }>;
 
 let isSpent = false;
 
@@ -29,9 +33,12 @@ async function run(job: ImagingJob): Promise<Outcome> {
         : editOnCanvas(job.photo, job.edit)),
     };
   } catch (error) {
-    return error instanceof UserError ? { refusal: error.message } : { failure: String(error) };
+    if (error instanceof UserError) return { problem: error.problem };
+    const name = 'file' in job ? job.file.name : undefined;
+    return { problem: { code: 'imaging-failed', name, detail: String(error) } };
   }
 }
 
-self.onmessage = async ({ data }: MessageEvent<ImagingJob>) =>
-  self.postMessage({ ...(await run(data)), isSpent } satisfies ImagingReply);
+const runImaging: RunImaging = async (job) => ({ ...(await run(job)), isSpent });
+
+expose(runImaging);

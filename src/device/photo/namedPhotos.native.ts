@@ -5,6 +5,7 @@ import { Platform } from 'react-native';
 import type { PickedPhoto } from '@/data/ports/photoPicker';
 import { UserError } from '@/domain/errors';
 import { checkPhotoLength } from '@/domain/photo/file';
+import { numberedName } from '@/domain/standInName';
 
 import { preparePhoto } from './imaging.native';
 import { documentCopyFolder } from './pickerCopies.native';
@@ -22,7 +23,7 @@ function photoFrom(copy: File, temporary: File | Directory): PickedPhoto {
  * gets the name that the user sees, and only that copy is ever deleted.
  */
 async function copyDocument(document: File, index: number): Promise<PickedPhoto> {
-  const name = `File ${index + 1}`;
+  const name = numberedName('File', index + 1);
   const folder = new Directory(documentCopyFolder(), randomUUID());
   try {
     checkPhotoLength(name, document.size);
@@ -31,8 +32,10 @@ async function copyDocument(document: File, index: number): Promise<PickedPhoto>
     return photoFrom(folder.list()[0] as File, folder);
   } catch (cause) {
     if (folder.exists) folder.delete();
-    const message = `“${name}” could not be copied. Check your connection and free space, then choose it again.`;
-    const failure = cause instanceof UserError ? cause : new UserError(message, { cause });
+    const failure =
+      cause instanceof UserError
+        ? cause
+        : new UserError({ code: 'photo-not-copied', name }, { cause });
     return { name, prepare: () => Promise.reject(failure), release: () => Promise.resolve() };
   }
 }

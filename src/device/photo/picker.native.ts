@@ -17,6 +17,7 @@ import type {
   PickResult,
 } from '@/data/ports/photoPicker';
 import { UserError } from '@/domain/errors';
+import { numberedName, UNNAMED_PHOTO } from '@/domain/standInName';
 
 import { preparePhoto } from './imaging.native';
 import { lostShots, whileCameraIsOpen } from './lostShots.native';
@@ -45,10 +46,8 @@ function openGallery(many: boolean): Promise<ImagePickerResponse> {
 }
 
 function notCopied(name: string): UserError {
-  const cloud = Platform.OS === 'ios' ? 'iCloud' : 'your gallery';
-  return new UserError(
-    `“${name}” could not be downloaded from ${cloud}. Check your connection and free space, then choose it again.`,
-  );
+  const from = Platform.OS === 'ios' ? 'icloud' : 'gallery';
+  return new UserError({ code: 'photo-not-downloaded', name, from });
 }
 
 function toPicked(copy: File, name: string): PickedPhoto {
@@ -75,7 +74,7 @@ async function ask(
     holdCopy(copy, source === 'camera' ? errand : null);
     return toPicked(
       copy,
-      ownName(asset, copy) ?? (all.length > 1 ? `Photo ${index + 1}` : 'Photo'),
+      ownName(asset, copy) ?? (all.length > 1 ? numberedName('Photo', index + 1) : UNNAMED_PHOTO),
     );
   });
   sweepPickerCopies();
@@ -85,9 +84,9 @@ async function ask(
     case 'permission':
       return { outcome: 'denied' };
     case 'camera_unavailable':
-      throw new UserError('No camera was found. You can still pick a photo from your gallery.');
+      throw new UserError({ code: 'no-camera' });
     case 'others':
-      throw new UserError(`The ${source} gave no photo. ${response.errorMessage ?? 'Try again.'}`);
+      throw new UserError({ code: 'picker-failed', source, detail: response.errorMessage });
   }
 }
 
@@ -125,7 +124,7 @@ export async function takeOverPicks(): Promise<InterruptedPick[]> {
   const answers = abandoned.splice(0).map(awaitAnswer);
   const shots = (await lostShots()).splice(0).map(({ errand, copy }) => ({
     errand,
-    photos: copy ? [toPicked(copy, 'Photo')] : [],
+    photos: copy ? [toPicked(copy, UNNAMED_PHOTO)] : [],
   }));
   return [...shots, ...(await Promise.all(answers))];
 }

@@ -11,7 +11,7 @@ export type Lock = CountedLimit | 'history' | PremiumFeature;
 
 export class LimitError extends UserError {
   constructor(readonly lock: Lock) {
-    super('This is past the limits of the free plan.');
+    super({ code: 'past-free-limits' });
   }
 }
 

@@ -8,9 +8,7 @@ import type { Size } from './size';
 /** Refuses a file by its length alone, before any of it is read. */
 export function checkPhotoLength(name: string, byteLength: number): void {
   if (byteLength > MAX_PHOTO_BYTES) {
-    throw new UserError(
-      `“${name}” is larger than ${MAX_PHOTO_BYTES / 2 ** 20} MB. Choose a smaller photo.`,
-    );
+    throw new UserError({ code: 'photo-too-large', name, megabytes: MAX_PHOTO_BYTES / 2 ** 20 });
   }
 }
 
@@ -28,28 +26,27 @@ export function isHugePhoto({ width, height }: Size): boolean {
 export function checkPhotoFile(name: string, bytes: Uint8Array): PhotoHeader {
   const header = imageDimensionsFromData(sizeHeader(bytes));
   if (!header) {
-    throw new UserError(
-      `“${name}” is not a readable photo. Choose a JPEG, PNG, WebP, HEIC, AVIF or GIF file.`,
-    );
+    throw new UserError({ code: 'not-a-photo', name });
   }
   if (header.width * header.height > MAX_PHOTO_PIXELS) {
-    throw new UserError(
-      `“${name}” has more than ${MAX_PHOTO_PIXELS / 1e6} megapixels. Choose a smaller photo.`,
-    );
+    throw new UserError({
+      code: 'photo-too-many-pixels',
+      name,
+      megapixels: MAX_PHOTO_PIXELS / 1e6,
+    });
   }
   if (!isWholeImage(header.type, bytes)) {
-    throw new UserError(
-      `“${name}” is not a readable photo: part of the file is missing or damaged.`,
-    );
+    throw new UserError({ code: 'photo-incomplete', name });
   }
   return header;
 }
 
 /** Explains why a file that passed the checks could not be decoded. */
 export function undecodablePhoto(name: string, type: ImageType, cause: unknown): UserError {
-  const message =
+  return new UserError(
     type === 'heic' || type === 'avif'
-      ? `“${name}” is in ${type.toUpperCase()} format, which can’t be opened here. Export it as a JPEG and choose that.`
-      : `“${name}” is not a readable photo. The file may be damaged.`;
-  return new UserError(message, { cause });
+      ? { code: 'photo-format-unsupported', name, format: type.toUpperCase() }
+      : { code: 'photo-undecodable', name },
+    { cause },
+  );
 }

@@ -20,7 +20,7 @@ async function guessAndStore(store: Store, photoIds: readonly string[]): Promise
   if (recognized.size === 0) return;
   await storeGuesses(store, recognized);
   // Queues behind the list's refresh, so that a tile stays busy until it shows its guess.
-  await store.read(() => Promise.resolve());
+  await store.caughtUp();
 }
 
 /**

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { router } from 'expo-router';
 import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
@@ -13,10 +14,10 @@ export function BackupReminder(): ReactElement | null {
   const isDue = useRead(['backup-reminder'], isReminderDue, { areas: ['wardrobe', 'settings'] });
   if (!isDue) return null;
   return (
-    <Notice message="Recent changes have no backup.">
-      <Button label="Back up" variant="quiet" onPress={() => router.push('/settings')} />
+    <Notice message={t`Recent changes have no backup.`}>
+      <Button label={t`Back up`} variant="quiet" onPress={() => router.push('/settings')} />
       <IconButton
-        label="Hide reminder"
+        label={t`Hide reminder`}
         icon={X}
         tone="muted"
         onPress={() => run(dismissReminder)}

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import Clock from 'lucide-react-native/icons/clock';
 import Download from 'lucide-react-native/icons/download';
 import Share from 'lucide-react-native/icons/share';
@@ -22,7 +23,7 @@ function useLastExport(): string | undefined {
   const today = useToday();
   const instant = usePreference(LAST_EXPORT);
   if (instant === undefined) return undefined;
-  if (instant === null) return 'Never';
+  if (instant === null) return t({ message: 'Never', context: 'last export' });
   return format.recentDay(dayAt(instant, today.timeZone), today.day);
 }
 
@@ -34,7 +35,8 @@ function UnconfirmedExport(): ReactElement | null {
   const madeAt = usePreference(UNCONFIRMED_EXPORT);
   const job = useRunner(backupJob);
   if (typeof madeAt !== 'number' || job.status.state !== 'idle') return null;
-  const message = `Do you have the backup file from ${format.day(dayAt(madeAt, timeZone))}?`;
+  const day = format.day(dayAt(madeAt, timeZone));
+  const message = t`Do you have the backup file from ${day}?`;
   return (
     <JobStatusView job={{ ...job, status: { state: 'asking', ...askIfKept(store, message) } }} />
   );
@@ -49,18 +51,18 @@ export function BackupSection(): ReactElement {
 
   return (
     <Section
-      title="Backup"
-      footnote="Your wardrobe is only on this device, and is left out of iCloud and Google backups. The file is not encrypted: anyone who has it can see your photos."
+      title={t`Backup`}
+      footnote={t`Your wardrobe is only on this device, and is left out of iCloud and Google backups. The file is not encrypted: anyone who has it can see your photos.`}
     >
       <List>
-        <ListRow title="Last export" value={lastExport} icon={Clock} />
+        <ListRow title={t`Last export`} value={lastExport} icon={Clock} />
         <ListRow
-          title="Export backup"
+          title={t`Export backup`}
           icon={Share}
           disabled={isBusy}
           onPress={() => job.run((steps) => sendBackup(store, steps))}
         />
-        <ListRow title="Import backup" icon={Download} disabled={isBusy} onPress={restore} />
+        <ListRow title={t`Import backup`} icon={Download} disabled={isBusy} onPress={restore} />
       </List>
       <UnconfirmedExport />
     </Section>

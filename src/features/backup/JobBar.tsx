@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import X from 'lucide-react-native/icons/x';
 import { useMemo, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
@@ -28,10 +29,10 @@ export function JobBar({ children }: { children: ReactNode }): ReactElement {
     <View style={styles.fill}>
       <SafeAreaInsetsContext value={insetsAbove}>{children}</SafeAreaInsetsContext>
       {isShown && (
-        <View role="region" aria-label="Backup status" style={[styles.bar, safeArea]}>
+        <View role="region" aria-label={t`Backup status`} style={[styles.bar, safeArea]}>
           <View style={styles.column}>
             <JobStatusView job={job}>
-              <IconButton label="Hide message" icon={X} tone="muted" onPress={job.dismiss} />
+              <IconButton label={t`Hide message`} icon={X} tone="muted" onPress={job.dismiss} />
             </JobStatusView>
           </View>
         </View>

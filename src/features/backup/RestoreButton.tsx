@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import type { ReactElement } from 'react';
 
 import { backupJob } from '@/parts/backup/backupJob';
@@ -10,5 +11,5 @@ import { useRestore } from './useRestore';
 export function RestoreButton(): ReactElement {
   const restore = useRestore();
   const isBusy = useSignal(backupJob.status).state === 'running';
-  return <Button label="Restore a backup" variant="quiet" disabled={isBusy} onPress={restore} />;
+  return <Button label={t`Restore a backup`} variant="quiet" disabled={isBusy} onPress={restore} />;
 }

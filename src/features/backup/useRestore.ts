@@ -1,7 +1,9 @@
+import { t } from '@lingui/core/macro';
+
 import { readContents } from '@/data/backup/contents';
 import type { Store } from '@/data/store';
 import { backupJob, isRestoring } from '@/parts/backup/backupJob';
-import { describeContents, importBackup, RESTORED } from '@/parts/backup/importBackup';
+import { describeContents, importBackup } from '@/parts/backup/importBackup';
 import { useFormat } from '@/state/locale';
 import { storeGate } from '@/state/storeGate';
 import { useStore } from '@/state/useStore';
@@ -23,12 +25,12 @@ export function useRestore(): () => Promise<void> {
   async function consequence(): Promise<string> {
     const present = describeContents(await store.read(readContents), format);
     return present === null
-      ? 'Your wardrobe is empty, so there is nothing to replace.'
-      : `It will replace all that is here now: ${present}. This cannot be undone.`;
+      ? t`Your wardrobe is empty, so there is nothing to replace.`
+      : t`It will replace all that is here now: ${present}. This cannot be undone.`;
   }
 
   return () =>
     backupJob.run(async (steps) =>
-      (await importBackup(steps, format, { consequence, withStore })) ? RESTORED : null,
+      (await importBackup(steps, format, { consequence, withStore })) ? t`Backup restored` : null,
     );
 }

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { useQuery } from '@tanstack/react-query';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import WandSparkles from 'lucide-react-native/icons/wand-sparkles';
@@ -25,7 +26,7 @@ async function clean(store: Store, item: Item): Promise<void> {
   const thumb = await store.photos.read(item.photoId, 'thumb');
   const full = await store.photos.read(item.photoId, 'full');
   const tile = thumb && full && (await (await loadRecognizer()).cutOut({ thumb, full }));
-  if (!tile) throw new UserError('This photo could not be read, so it is unchanged.');
+  if (!tile) throw new UserError({ code: 'photo-not-cleaned' });
   await saveCutOut(
     store,
     item,
@@ -50,7 +51,7 @@ export function CleanBackground({ item }: { item: Item }): ReactElement | null {
   return (
     <Button
       variant="quiet"
-      label={isCleaned ? 'Use original photo' : 'Clean background'}
+      label={isCleaned ? t`Use original photo` : t`Clean background`}
       icon={isCleaned ? Undo2 : WandSparkles}
       busy={busy}
       onPress={() =>

@@ -1,10 +1,10 @@
+import { plural, t } from '@lingui/core/macro';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { countUndescribedItems } from '@/data/recognition/reads';
 import type { PreparedPhoto } from '@/domain/photo/photo';
 import type { Descriptor } from '@/domain/recognition/descriptor';
-import { countOf } from '@/domain/text';
 import { SimilarTile } from '@/parts/item/SimilarTile';
 import { PreparedPhotoImage } from '@/parts/photo/PreparedPhotoImage';
 import { useRead } from '@/state/useRead';
@@ -30,21 +30,26 @@ export function Matches({ photo, descriptor }: MatchesProps): ReactElement {
         photo={photo}
         variant="full"
         fit="contain"
-        label="Your photo"
+        label={t`Your photo`}
         style={styles.photo}
       />
       {waiting !== undefined && waiting > 0 && (
         <Notice
-          message={`Still looking through ${countOf(waiting, 'item')}, so the matches may change.`}
+          message={plural(waiting, {
+            one: 'Still looking through # item, so the matches may change.',
+            other: 'Still looking through # items, so the matches may change.',
+          })}
         />
       )}
       {waiting === 0 && items?.length === 0 && (
-        <Notice message="There is nothing to compare it with yet. Add some of your clothes first." />
+        <Notice
+          message={t`There is nothing to compare it with yet. Add some of your clothes first.`}
+        />
       )}
       {items !== undefined && items.length > 0 && (
         <Section
-          title="Your closest items"
-          footnote="Most alike first, by color, print and cut. Similar does not mean the same."
+          title={t`Your closest items`}
+          footnote={t`Most alike first, by color, print and cut. Similar does not mean the same.`}
         >
           <View style={styles.grid}>
             {items.map((item) => (

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import ScanSearch from 'lucide-react-native/icons/scan-search';
 import type { ReactElement } from 'react';
 import { ActivityIndicator } from 'react-native';
@@ -13,8 +14,6 @@ import { useColors } from '@/ui/theme';
 
 import { Matches } from './Matches';
 
-const NO_MODEL = 'The photo could not be compared. Try it again, or restart the app.';
-
 export function SimilarScreen(): ReactElement {
   const colors = useColors();
   const { photo, isPreparing, error, pick } = usePhotoChoice();
@@ -22,25 +21,33 @@ export function SimilarScreen(): ReactElement {
   // Read while the user is still taking the photo.
   useDescribedItems();
   const isBusy = isPreparing || (photo !== null && recognition === undefined);
-  const problem = error ?? (recognition === null ? NO_MODEL : undefined);
+  const problem =
+    error ??
+    (recognition === null
+      ? t`The photo could not be compared. Try it again, or restart the app.`
+      : undefined);
 
   return (
     <Screen
-      title="Do I already own this?"
+      title={t`Do I already own this?`}
       footer={<PhotoSourceButtons onPicked={([picked]) => picked && pick(picked)} />}
     >
       {problem !== undefined && !isBusy && <Notice error message={problem} />}
       {isBusy ? (
         <Column grow justify="center">
-          <ActivityIndicator aria-label="Comparing the photo" size="large" color={colors.accent} />
+          <ActivityIndicator
+            aria-label={t`Comparing the photo`}
+            size="large"
+            color={colors.accent}
+          />
         </Column>
       ) : photo && recognition ? (
         <Matches photo={photo} descriptor={recognition.descriptor} />
       ) : (
         <EmptyState
           icon={ScanSearch}
-          title="Check before you buy"
-          message="Photograph one garment, flat or on its hanger, to see the five closest things you own. The photo is not saved."
+          title={t`Check before you buy`}
+          message={t`Photograph one garment, flat or on its hanger, to see the five closest things you own. The photo is not saved.`}
         />
       )}
     </Screen>

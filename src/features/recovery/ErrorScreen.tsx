@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { router } from 'expo-router';
 import Unplug from 'lucide-react-native/icons/unplug';
 import { useEffect, type ReactElement } from 'react';
@@ -40,14 +41,14 @@ export function ErrorScreen({ error, retry }: ErrorScreenProps): ReactElement {
   }
 
   return (
-    <Screen title="Wardrobe Inventory" kind="alone">
+    <Screen title={t`Wardrobe Inventory`} kind="alone">
       <EmptyState
         icon={Unplug}
-        title="This screen ran into a problem"
-        message="Everything you have saved is still here."
+        title={t`This screen ran into a problem`}
+        message={t`Everything you have saved is still here.`}
       >
-        <Button label="Try again" onPress={() => clearAndRetry(retry)} />
-        <Button label="Back to Wardrobe" variant="secondary" onPress={goHome} />
+        <Button label={t`Try again`} onPress={() => clearAndRetry(retry)} />
+        <Button label={t`Back to Wardrobe`} variant="secondary" onPress={goHome} />
       </EmptyState>
       <Notice error message={describeFailure(error)} />
     </Screen>

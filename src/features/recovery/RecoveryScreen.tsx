@@ -6,7 +6,7 @@ import type { ReactElement } from 'react';
 import { NewerSchemaError } from '@/data/migrations';
 import type { Salvage } from '@/data/salvage/salvage';
 import { isDamage, isOutOfSpace } from '@/data/storageError';
-import { importBackup, RESTORED } from '@/parts/backup/importBackup';
+import { importBackup } from '@/parts/backup/importBackup';
 import { JobStatusView } from '@/parts/backup/JobStatusView';
 import { useJob, type Steps } from '@/parts/backup/useJob';
 import { continueWith, findSalvage, withNewStore } from '@/state/deviceStore';
@@ -21,14 +21,15 @@ import { toast } from '@/ui/toast';
 
 import { describeSalvage } from './describeSalvage';
 
-const SET_ASIDE =
-  'The data that would not open is set aside on this device with its photos, not deleted. The app will no longer show it.';
-const NEWER_SET_ASIDE =
-  'Updating the app would open your wardrobe with nothing lost. If you go on instead, it is set aside, and no version of the app will show it again.';
+function settingAside(isNewer: boolean): string {
+  return isNewer
+    ? t`Updating the app would open your wardrobe with nothing lost. If you go on instead, it is set aside, and no version of the app will show it again.`
+    : t`The data that would not open is set aside on this device with its photos, not deleted. The app will no longer show it.`;
+}
 
 function causeOf(error: unknown): string {
-  if (isDamage(error)) return 'The file that holds your wardrobe is damaged.';
-  if (isOutOfSpace(error)) return 'Storage is full or failing. Free up some space and try again.';
+  if (isDamage(error)) return t`The file that holds your wardrobe is damaged.`;
+  if (isOutOfSpace(error)) return t`Storage is full or failing. Free up some space and try again.`;
   return describeFailure(error);
 }
 
@@ -52,10 +53,10 @@ export function RecoveryScreen({ error: failure, onRetry }: RecoveryScreenProps)
   const error = salvaging.error instanceof NewerSchemaError ? salvaging.error : failure;
   const isNewer = error instanceof NewerSchemaError;
   const busy = job.status.state === 'running' || salvaging.isLoading;
-  const consequence = isNewer ? NEWER_SET_ASIDE : SET_ASIDE;
+  const consequence = settingAside(isNewer);
 
   async function keep(salvaged: Salvage, steps: Steps): Promise<null> {
-    steps.begin('Recovering');
+    steps.begin(t`Recovering`);
     await continueWith(salvaged);
     onRetry();
     return null;
@@ -65,13 +66,13 @@ export function RecoveryScreen({ error: failure, onRetry }: RecoveryScreenProps)
     const target = { consequence: () => Promise.resolve(consequence), withStore: withNewStore };
     if (await importBackup(steps, format, target)) {
       onRetry();
-      toast(RESTORED);
+      toast(t`Backup restored`);
     }
     return null;
   }
 
   async function startOver(): Promise<null> {
-    const title = 'Start with an empty wardrobe?';
+    const title = t`Start with an empty wardrobe?`;
     if (
       await ask({
         title,
@@ -87,18 +88,18 @@ export function RecoveryScreen({ error: failure, onRetry }: RecoveryScreenProps)
 
   function explanation(): { title: string; message: string } {
     if (isNewer) {
-      const message = 'Your wardrobe is safe, and opens as soon as the app is up to date.';
-      return { title: 'Update the app', message };
+      const message = t`Your wardrobe is safe, and opens as soon as the app is up to date.`;
+      return { title: t`Update the app`, message };
     }
-    if (found) return { title: 'What could be saved', message: describeSalvage(found, format) };
-    const title = 'Your wardrobe could not be opened';
-    if (salvaging.isLoading) return { title, message: 'Looking for all that can still be read…' };
-    const message = 'Nothing has been deleted. If you have a backup, you can restore it here.';
+    if (found) return { title: t`What could be saved`, message: describeSalvage(found, format) };
+    const title = t`Your wardrobe could not be opened`;
+    if (salvaging.isLoading) return { title, message: t`Looking for all that can still be read…` };
+    const message = t`Nothing has been deleted. If you have a backup, you can restore it here.`;
     return { title, message };
   }
 
   return (
-    <Screen title="Wardrobe Inventory" kind="alone">
+    <Screen title={t`Wardrobe Inventory`} kind="alone">
       {job.status.state === 'idle' ? (
         <Notice error message={causeOf(error)} />
       ) : (
@@ -107,15 +108,15 @@ export function RecoveryScreen({ error: failure, onRetry }: RecoveryScreenProps)
       <EmptyState icon={LifeBuoy} {...explanation()}>
         {found ? (
           <Button
-            label="Keep what was recovered"
+            label={t`Keep what was recovered`}
             disabled={busy}
             onPress={() => job.run((steps) => keep(found, steps))}
           />
         ) : (
-          <Button label="Try again" disabled={busy} onPress={onRetry} />
+          <Button label={t`Try again`} disabled={busy} onPress={onRetry} />
         )}
         <Button
-          label="Import backup"
+          label={t`Import backup`}
           variant={isNewer ? 'quiet' : 'secondary'}
           disabled={busy}
           onPress={() => job.run(restore)}
@@ -123,7 +124,7 @@ export function RecoveryScreen({ error: failure, onRetry }: RecoveryScreenProps)
         {/* Any other failure may pass, so starting over is not offered for it. */}
         {(isNewer || isDamage(error)) && (
           <Button
-            label="Begin with an empty wardrobe"
+            label={t`Begin with an empty wardrobe`}
             variant="quiet"
             disabled={busy}
             onPress={() => job.run(startOver)}

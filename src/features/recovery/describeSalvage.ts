@@ -1,24 +1,27 @@
-import { ROW_NOUNS } from '@/data/backup/nouns';
+import { t } from '@lingui/core/macro';
+
 import { hasStrandedPhotos } from '@/data/salvage/keepSalvage';
 import type { Loss, Salvage } from '@/data/salvage/salvage';
 import type { Format } from '@/domain/format';
 import { describeContents } from '@/parts/backup/importBackup';
+import { commaList } from '@/text/lists';
+import { ROW_PHRASES } from '@/text/rows';
 
 function describeLoss({ table, count, isOnlyDetail }: Loss, format: Format): string {
-  const [one, many] = ROW_NOUNS[table];
-  if (count === null) return `an unknown number of ${many}`;
-  const rows = `${format.number(count)} ${count === 1 ? one : many}`;
-  return isOnlyDetail ? `some details of ${rows}` : rows;
+  const { counted, uncounted } = ROW_PHRASES[table];
+  if (count === null) return uncounted();
+  const rows = counted(count, format.number(count));
+  return isOnlyDetail ? t`some details of ${rows}` : rows;
 }
 
 /** What was saved and what was not, a paragraph each. */
 export function describeSalvage(found: Salvage, format: Format): string {
   const saved = describeContents(found.contents, format);
-  const lost = found.losses.map((loss) => describeLoss(loss, format)).join(', ');
+  const lost = commaList(found.losses.map((loss) => describeLoss(loss, format)));
   return [
-    saved ? `Recovered: ${saved}.` : 'No item or outfit could be read.',
-    saved && lost && `Not recovered: ${lost}.`,
-    hasStrandedPhotos(found) && 'Photos that lost their item will wait for you to add them again.',
+    saved ? t`Recovered: ${saved}.` : t`No item or outfit could be read.`,
+    saved && lost && t`Not recovered: ${lost}.`,
+    hasStrandedPhotos(found) && t`Photos that lost their item will wait for you to add them again.`,
   ]
     .filter(Boolean)
     .join('\n\n');

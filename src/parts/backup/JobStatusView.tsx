@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
@@ -47,20 +48,23 @@ export function JobStatusView({ job, children }: JobStatusViewProps): ReactEleme
           </Notice>
         </View>
       );
-    case 'running':
+    case 'running': {
+      const step = status.label;
+      const percent = format.percent(status.share);
       return (
         <Row>
           <Column gap="xs" grow>
-            <Text variant="detail">{`${status.label} · ${format.percent(status.share)}`}</Text>
-            <ProgressBar label={status.label} share={status.share} />
+            <Text variant="detail">{t`${step} · ${percent}`}</Text>
+            <ProgressBar label={step} share={status.share} />
             {status.note !== undefined && (
               <Text variant="caption" tone="muted">
                 {status.note}
               </Text>
             )}
           </Column>
-          <Button label="Cancel" variant="quiet" onPress={job.cancel} />
+          <Button label={t`Cancel`} variant="quiet" onPress={job.cancel} />
         </Row>
       );
+    }
   }
 }

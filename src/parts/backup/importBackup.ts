@@ -9,34 +9,39 @@ import { backupTools } from '@/device/files/backupTools';
 import { pickFile } from '@/device/files/files';
 import { dayAt } from '@/domain/day';
 import type { Format } from '@/domain/format';
+import type { RowKind } from '@/domain/problems/backup';
+import { andList, sentences } from '@/text/lists';
+import { ROW_PHRASES } from '@/text/rows';
 import { ask } from '@/ui/dialog/ask';
 
 import type { Steps } from './jobRunner';
 
-export const RESTORED = 'Backup restored';
-
-const NOUNS: readonly (readonly [keyof Contents, one: string, many: string])[] = [
-  ['items', 'item', 'items'],
-  ['outfits', 'outfit', 'outfits'],
-  ['tags', 'tag', 'tags'],
-  ['collections', 'collection', 'collections'],
-  ['waiting', 'item waiting to be saved', 'items waiting to be saved'],
+const LISTED: readonly (readonly [keyof Contents, RowKind])[] = [
+  ['items', 'items'],
+  ['outfits', 'outfits'],
+  ['tags', 'tags'],
+  ['collections', 'collections'],
+  ['waiting', 'waiting_items'],
 ];
 
 /** "3 items, 1 outfit and 2 tags", or null for nothing. */
 export function describeContents(contents: Contents, format: Format): string | null {
-  const parts = NOUNS.filter(([key]) => contents[key] > 0).map(
-    ([key, one, many]) => `${format.number(contents[key])} ${contents[key] === 1 ? one : many}`,
+  const parts = LISTED.filter(([key]) => contents[key] > 0).map(([key, table]) =>
+    ROW_PHRASES[table].counted(contents[key], format.number(contents[key])),
   );
-  const last = parts.pop() ?? null;
-  return parts.length > 0 ? `${parts.join(', ')} and ${last}` : last;
+  return parts.length > 0 ? andList(parts) : null;
 }
 
 function describeBackup(backup: CheckedBackup, format: Format): string {
   const made = format.day(dayAt(backup.exportedAt, clock.timeZone()));
-  const holds = describeContents(backup.contents, format) ?? 'an empty wardrobe';
-  const lost = backup.missingPhotos > 0 ? ` Photos missing from it: ${backup.missingPhotos}.` : '';
-  return `It was made on ${made} and holds ${holds}.${lost}`;
+  const contents = describeContents(backup.contents, format);
+  const missing = backup.missingPhotos;
+  return sentences(
+    contents === null
+      ? t`It was made on ${made} and holds an empty wardrobe.`
+      : t`It was made on ${made} and holds ${contents}.`,
+    missing > 0 && t`Photos missing from it: ${missing}.`,
+  );
 }
 
 export interface RestoreTarget {
@@ -54,12 +59,12 @@ export async function importBackup(
   const file = await pickFile('backup');
   if (file === null) return false;
   try {
-    const checking = steps.begin('Checking the file');
+    const checking = steps.begin(t`Checking the file`);
     const backup = await checkBackup(backupTools, file, checking);
     const message = `${describeBackup(backup, format)}\n\n${await target.consequence()}`;
     stopIfCancelled(checking);
     steps.pause();
-    const title = 'Import this backup?';
+    const title = t`Import this backup?`;
     if (
       !(await ask({
         title,
@@ -68,7 +73,7 @@ export async function importBackup(
       }))
     )
       return false;
-    const restoring = steps.begin('Restoring');
+    const restoring = steps.begin(t`Restoring`);
     await target.withStore((store) => restoreBackup(store, backup, restoring));
     return true;
   } finally {

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { AccessibilityInfo } from 'react-native';
 
 import { Cancelled, type Job } from '@/data/backup/job';
@@ -92,7 +93,7 @@ export function createJobRunner(): Runner {
   function cancel(): void {
     active?.abort();
     const current = status.get();
-    if (current.state === 'running') status.set({ ...current, label: 'Canceling' });
+    if (current.state === 'running') status.set({ ...current, label: t`Canceling` });
   }
 
   return {

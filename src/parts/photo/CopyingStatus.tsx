@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import type { ReactElement } from 'react';
 
 import { Text } from '@/ui/Text';
@@ -6,7 +7,7 @@ import { Text } from '@/ui/Text';
 export function CopyingStatus({ many }: { many: boolean }): ReactElement {
   return (
     <Text variant="detail" tone="muted" center role="status" aria-live="polite">
-      {many ? 'Copying your photos. A large pick can take a few minutes.' : 'Copying your photo…'}
+      {many ? t`Copying your photos. A large pick can take a few minutes.` : t`Copying your photo…`}
     </Text>
   );
 }

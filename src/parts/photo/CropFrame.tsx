@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import type { ReactElement } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 
@@ -29,6 +30,11 @@ const ON_PHOTO = palettes.light.surface;
 /** A phone set to a right-to-left language swaps `left` and `right`, but not the photo's sides. */
 const UNMIRRORED = Platform.select({ native: { direction: 'ltr' } as const });
 
+function cornerLabel({ end, side }: Corner): string {
+  if (end === 'top') return side === 'left' ? t`Crop top left corner` : t`Crop top right corner`;
+  return side === 'left' ? t`Crop bottom left corner` : t`Crop bottom right corner`;
+}
+
 function CornerHandle({
   gestures: { Draggable },
   corner,
@@ -41,15 +47,17 @@ function CornerHandle({
   const inward = { x: corner.side === 'left' ? 1 : -1, y: corner.end === 'top' ? 1 : -1 };
   const x = crop.x + (corner.side === 'left' ? 0 : crop.width);
   const y = crop.y + (corner.end === 'top' ? 0 : crop.height);
+  const across = Math.round(x * 100);
+  const down = Math.round(y * 100);
   return (
     <Draggable
       accessible
       role="slider"
-      aria-label={`Crop ${corner.end} ${corner.side} corner`}
+      aria-label={cornerLabel(corner)}
       aria-valuemin={0}
       aria-valuemax={100}
-      aria-valuenow={Math.round(x * 100)}
-      aria-valuetext={`${Math.round(x * 100)}% across, ${Math.round(y * 100)}% down`}
+      aria-valuenow={across}
+      aria-valuetext={t`${across}% across, ${down}% down`}
       accessibilityActions={[{ name: 'increment' }, { name: 'decrement' }]}
       onAccessibilityAction={({ nativeEvent }) => {
         const step = nativeEvent.actionName === 'increment' ? KEY_STEP : -KEY_STEP;

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import X from 'lucide-react-native/icons/x';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
@@ -20,7 +21,7 @@ interface FullScreenProps {
 /** Gives a photo the whole screen, between a title and its controls. Open while it is mounted. */
 export function FullScreen({
   title,
-  closeLabel = 'Close',
+  closeLabel,
   onClose,
   footer,
   children,
@@ -40,7 +41,7 @@ export function FullScreen({
           <Text variant="title" level={2} maxFontSizeMultiplier={1.4} style={styles.title}>
             {title}
           </Text>
-          <IconButton label={closeLabel} icon={X} onPress={onClose} />
+          <IconButton label={closeLabel ?? t`Close`} icon={X} onPress={onClose} />
         </Row>
         <View style={styles.stage}>{children}</View>
         <Column gap="sm" style={styles.footer}>

@@ -1,5 +1,6 @@
 import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
 
+import { photoToolsMissing } from '@/text/problems/photo';
 import { Notice } from '@/ui/Notice';
 
 import type * as gestures from './gestures';
@@ -20,7 +21,7 @@ export function GestureStage({
     import('./gestures').then(setLoaded, () => setLoaded('failed'));
   }, []);
   if (loaded === 'failed') {
-    return <Notice error message="The photo tools did not load. Reload the app and try again." />;
+    return <Notice error message={photoToolsMissing()} />;
   }
   return loaded ? <loaded.Root>{children(loaded)}</loaded.Root> : null;
 }

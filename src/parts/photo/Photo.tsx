@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import ImageOff from 'lucide-react-native/icons/image-off';
 import { useEffect, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -41,7 +42,7 @@ export function Photo({
   return (
     <View style={[styles.frame, style]}>
       {isMissing ? (
-        <View role="img" aria-label="Photo missing" testID="photo-missing">
+        <View role="img" aria-label={t`Photo missing`} testID="photo-missing">
           <Icon icon={ImageOff} tone="muted" size={24} />
         </View>
       ) : (

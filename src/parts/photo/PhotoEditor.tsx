@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { imageDimensionsFromData } from 'image-dimensions';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import { useMemo, useState, type ReactElement } from 'react';
@@ -38,7 +39,7 @@ function Preview({ gestures, photo, edit, stage, onChange }: PreviewProps): Reac
       <PreparedPhotoImage
         photo={photo}
         variant="full"
-        label="The photo being edited"
+        label={t`The photo being edited`}
         style={[
           styles.photo,
           turnedSize(shown, edit.quarterTurns),
@@ -81,28 +82,28 @@ export function PhotoEditor({ photo, onDone, onCancel }: PhotoEditorProps): Reac
 
   return (
     <FullScreen
-      title="Rotate and crop"
-      closeLabel="Cancel"
+      title={t`Rotate and crop`}
+      closeLabel={t`Cancel`}
       onClose={() => isSaving || onCancel()}
       footer={
         <>
           {failure !== undefined && <Notice error message={failure} />}
           <Row wrap>
             <Button
-              label="Rotate"
+              label={t`Rotate`}
               variant="secondary"
               icon={RotateCw}
               grow
               onPress={() => setEdit(turnClockwise)}
             />
             <Button
-              label="Reset"
+              label={t`Reset`}
               variant="secondary"
               grow
               disabled={isNoEdit(edit)}
               onPress={() => setEdit(NO_EDIT)}
             />
-            <Button label="Done" grow busy={isSaving} onPress={finish} />
+            <Button label={t`Done`} grow busy={isSaving} onPress={finish} />
           </Row>
         </>
       }

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { usePathname } from 'expo-router';
 import CameraIcon from 'lucide-react-native/icons/camera';
 import Images from 'lucide-react-native/icons/images';
@@ -17,12 +18,11 @@ import { CopyingStatus } from './CopyingStatus';
 import { useReturnedPhotos } from './returnedPhotos';
 import { useCamera } from './useCamera';
 
-const DENIED: Record<PhotoSource, string> = {
-  camera:
-    'Camera permission is off. Allow it to photograph your clothes, or pick from your gallery instead. Photos stay on this device.',
-  gallery:
-    'Photo permission is off. Allow it to pick photos of your clothes, or use the camera instead. Photos stay on this device.',
-};
+function denied(source: PhotoSource): string {
+  return source === 'camera'
+    ? t`Camera permission is off. Allow it to photograph your clothes, or pick from your gallery instead. Photos stay on this device.`
+    : t`Photo permission is off. Allow it to pick photos of your clothes, or use the camera instead. Photos stay on this device.`;
+}
 
 /** A phone's gallery answers only once it has copied every photo, whichever screen asked. */
 const galleryIsBusy = createSignal(false);
@@ -60,7 +60,7 @@ export function PhotoSourceButtons({
     try {
       await beforeCamera?.();
       if ((await shoot(errand)) === 'denied')
-        setProblem({ message: DENIED.camera, hasSettings: true });
+        setProblem({ message: denied('camera'), hasSettings: true });
     } catch (error) {
       // A camera that the system has turned off looks like no camera at all.
       setProblem({ message: describeFailure(error), hasSettings: true });
@@ -75,7 +75,7 @@ export function PhotoSourceButtons({
       const result = await pickPhotos('gallery', { many, errand });
       if (result.outcome === 'cancelled') return;
       if (result.outcome === 'denied')
-        return setProblem({ message: DENIED.gallery, hasSettings: true });
+        return setProblem({ message: denied('gallery'), hasSettings: true });
       setProblem(undefined);
       onPicked(result.photos);
     } catch (error) {
@@ -89,7 +89,7 @@ export function PhotoSourceButtons({
     <Column gap="sm">
       <Row wrap>
         <Button
-          label="Take photo"
+          label={t`Take photo`}
           variant="secondary"
           icon={CameraIcon}
           grow
@@ -97,7 +97,7 @@ export function PhotoSourceButtons({
           onPress={takePhoto}
         />
         <Button
-          label="Choose from gallery"
+          label={t`Choose from gallery`}
           variant="secondary"
           icon={Images}
           grow

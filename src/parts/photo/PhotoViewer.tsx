@@ -1,8 +1,10 @@
+import { t } from '@lingui/core/macro';
 import ZoomIn from 'lucide-react-native/icons/zoom-in';
 import ZoomOut from 'lucide-react-native/icons/zoom-out';
 import { useState, type ReactElement, type WheelEvent } from 'react';
 import { Platform, StyleSheet } from 'react-native';
 
+import { useFormat } from '@/state/locale';
 import { IconButton } from '@/ui/Button';
 import { Row } from '@/ui/layout';
 import { Text } from '@/ui/Text';
@@ -25,6 +27,7 @@ interface PhotoViewerProps {
 
 /** A photo on the whole screen. Pinch, double-tap, scroll or use the buttons to zoom. */
 export function PhotoViewer({ photoId, label, onClose }: PhotoViewerProps): ReactElement {
+  const format = useFormat();
   const [view, setView] = useState(WHOLE_PHOTO);
   const [shape, setShape] = useState(1);
   const [stage, setStage] = useState({ width: 1, height: 1 });
@@ -49,11 +52,15 @@ export function PhotoViewer({ photoId, label, onClose }: PhotoViewerProps): Reac
       onClose={onClose}
       footer={
         <Row justify="center" gap="lg">
-          <IconButton label="Zoom out" icon={ZoomOut} onPress={() => change({ scale: 1 / STEP })} />
+          <IconButton
+            label={t`Zoom out`}
+            icon={ZoomOut}
+            onPress={() => change({ scale: 1 / STEP })}
+          />
           <Text variant="label" center style={styles.amount} testID="zoom">
-            {`${Math.round(view.scale * 100)}%`}
+            {format.percent(view.scale)}
           </Text>
-          <IconButton label="Zoom in" icon={ZoomIn} onPress={() => change({ scale: STEP })} />
+          <IconButton label={t`Zoom in`} icon={ZoomIn} onPress={() => change({ scale: STEP })} />
         </Row>
       }
     >

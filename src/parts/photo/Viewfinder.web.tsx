@@ -1,3 +1,4 @@
+import { plural, t } from '@lingui/core/macro';
 import CameraIcon from 'lucide-react-native/icons/camera';
 import { useEffect, useRef, useState, type CSSProperties, type ReactElement } from 'react';
 
@@ -33,21 +34,23 @@ export function Viewfinder({ stream, many, onPicked, onClose }: ViewfinderProps)
 
   return (
     <FullScreen
-      title="Camera"
+      title={t`Camera`}
       onClose={onClose}
       footer={
         <>
           <Text variant="detail" tone="muted" center role="status">
-            {shots === 0 ? 'A plain background and daylight work best.' : `${shots} taken`}
+            {shots === 0
+              ? t`A plain background and daylight work best.`
+              : plural(shots, { one: '# taken', other: '# taken' })}
           </Text>
           <Button
-            label="Capture"
+            label={t`Capture`}
             icon={CameraIcon}
             disabled={phase === 'starting'}
             busy={phase === 'capturing'}
             onPress={capture}
           />
-          {shots > 0 && <Button label="Done" variant="secondary" onPress={onClose} />}
+          {shots > 0 && <Button label={t`Done`} variant="secondary" onPress={onClose} />}
         </>
       }
     >
@@ -56,7 +59,7 @@ export function Viewfinder({ stream, many, onPicked, onClose }: ViewfinderProps)
           video.current = element;
           if (element && element.srcObject !== stream) element.srcObject = stream;
         }}
-        aria-label="What the camera sees"
+        aria-label={t`What the camera sees`}
         autoPlay
         muted
         playsInline

@@ -2,10 +2,19 @@ import { useIsFocused, usePathname } from 'expo-router';
 import { useEffect, useEffectEvent } from 'react';
 
 import type { Errand, InterruptedPick } from '@/data/ports/photoPicker';
+import { releaseAll } from '@/data/waiting/intake';
 import { takeOverPicks } from '@/device/photo/picker';
+import { onReset } from '@/state/reset';
 import { createSignal, useSignal } from '@/ui/signal';
 
 const unclaimed = createSignal<readonly InterruptedPick[]>([]);
+
+// They hold what was typed for the wardrobe that has gone.
+onReset((gone) => {
+  if (gone !== 'wardrobe') return;
+  void releaseAll(unclaimed.get().flatMap(({ photos }) => photos));
+  unclaimed.set([]);
+});
 
 /** Offers the photos of interrupted picks to their screens, and gives the route of the last. */
 export async function returnInterruptedPhotos(): Promise<string | undefined> {

@@ -1,0 +1,91 @@
+import { plural, t } from '@lingui/core/macro';
+
+import type { RowKind } from '@/domain/problems/backup';
+
+interface RowPhrases {
+  /** `number` is the count as it is to be shown. */
+  counted: (count: number, number: string) => string;
+  uncounted: () => string;
+  /** The subject of a sentence about a backup. */
+  oneOf: () => string;
+  /** The same, for rows that have a name. */
+  named?: (name: string) => string;
+}
+
+/** What a person calls the rows of each table. */
+export const ROW_PHRASES: Readonly<Record<RowKind, RowPhrases>> = {
+  items: {
+    counted: (count, number) => plural(count, { one: `${number} item`, other: `${number} items` }),
+    uncounted: () => t`an unknown number of items`,
+    oneOf: () => t`one of its items`,
+    named: (name) => t`the item “${name}”`,
+  },
+  more_photos: {
+    counted: (count, number) =>
+      plural(count, { one: `${number} further photo`, other: `${number} further photos` }),
+    uncounted: () => t`an unknown number of further photos`,
+    oneOf: () => t`one of its further photos`,
+  },
+  tags: {
+    counted: (count, number) => plural(count, { one: `${number} tag`, other: `${number} tags` }),
+    uncounted: () => t`an unknown number of tags`,
+    oneOf: () => t`one of its tags`,
+    named: (name) => t`the tag “${name}”`,
+  },
+  item_tags: {
+    counted: (count, number) =>
+      plural(count, { one: `${number} tag on an item`, other: `${number} tags on items` }),
+    uncounted: () => t`an unknown number of tags on items`,
+    oneOf: () => t`one of its tags on items`,
+  },
+  outfits: {
+    counted: (count, number) =>
+      plural(count, { one: `${number} outfit`, other: `${number} outfits` }),
+    uncounted: () => t`an unknown number of outfits`,
+    oneOf: () => t`one of its outfits`,
+  },
+  outfit_items: {
+    counted: (count, number) =>
+      plural(count, { one: `${number} logged wear`, other: `${number} logged wears` }),
+    uncounted: () => t`an unknown number of logged wears`,
+    oneOf: () => t`one of its logged wears`,
+  },
+  collections: {
+    counted: (count, number) =>
+      plural(count, { one: `${number} collection`, other: `${number} collections` }),
+    uncounted: () => t`an unknown number of collections`,
+    oneOf: () => t`one of its collections`,
+    named: (name) => t`the collection “${name}”`,
+  },
+  collection_items: {
+    counted: (count, number) =>
+      plural(count, {
+        one: `${number} piece in a collection`,
+        other: `${number} pieces in collections`,
+      }),
+    uncounted: () => t`an unknown number of pieces in collections`,
+    oneOf: () => t`one of its pieces in collections`,
+  },
+  kept_items: {
+    counted: (count, number) =>
+      plural(count, { one: `${number} declutter answer`, other: `${number} declutter answers` }),
+    uncounted: () => t`an unknown number of declutter answers`,
+    oneOf: () => t`one of its declutter answers`,
+  },
+  waiting_items: {
+    counted: (count, number) =>
+      plural(count, {
+        one: `${number} item waiting to be saved`,
+        other: `${number} items waiting to be saved`,
+      }),
+    uncounted: () => t`an unknown number of items waiting to be saved`,
+    oneOf: () => t`one of its items waiting to be saved`,
+    named: (name) => t`the item waiting to be saved “${name}”`,
+  },
+  settings: {
+    counted: (count, number) =>
+      plural(count, { one: `${number} setting`, other: `${number} settings` }),
+    uncounted: () => t`an unknown number of settings`,
+    oneOf: () => t`one of its settings`,
+  },
+};

@@ -13,7 +13,7 @@ import { addItem, NOW, testStore } from '../support/testStore';
 let mockGate: StoreGate;
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 jest.mock('@/state/storeGate', () => ({ storeGate: () => mockGate }));
-jest.mock('@/ui/dialog/ask', () => ({ ask: async () => 'Save to a folder' }));
+jest.mock('@/ui/dialog/ask', () => ({ ask: async () => 'folder' }));
 jest.mock('@/device/files/files', () => ({
   __esModule: true,
   ...jest.requireActual<object>('@/device/files/files'),

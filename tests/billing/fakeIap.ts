@@ -6,7 +6,7 @@ import type {
   RequestSubscriptionPropsByPlatforms,
 } from 'expo-iap';
 
-import { createListeners } from '@/data/billing/listeners';
+import { createListeners } from '@/data/listeners';
 import { planOf, type Iap } from '@/device/billing/storefront';
 import type { PlanId } from '@/domain/billing/entitlement';
 

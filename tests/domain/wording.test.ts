@@ -3,6 +3,7 @@ import { createFormat } from '@/domain/format';
 import { describeFailure, describeProblem } from '@/text/failures';
 import { shownFileName } from '@/text/fileName';
 import { withWords } from '@/text/format';
+import '@/text/literalValues';
 
 test('an error’s message gives logs its code and values', () => {
   expect(new UserError({ code: 'not-a-photo', name: 'a.txt' }).message).toBe(

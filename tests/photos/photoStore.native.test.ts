@@ -58,7 +58,7 @@ test('moved storage: every photo loads after the documents folder gets a new pat
   jest.resetModules();
   jest.doMock('expo-file-system', () => fileSystem);
   const { knownPhotoUri } =
-    jest.requireActual<typeof import('@/device/photo/uri')>('@/device/photoUri');
+    jest.requireActual<typeof import('@/device/photo/uri')>('@/device/photo/uri');
 
   const uri = knownPhotoUri('a', 'thumb')!;
   expect(uri).toBe('file:///mock/updated/photos/a.thumb.jpg');

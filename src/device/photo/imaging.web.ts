@@ -19,7 +19,7 @@ function run(job: ImagingJob): Promise<PreparedPhoto> {
   return fewAtOnce(async () => {
     const worker = idle.pop() ?? linkWorker<RunImaging>('imaging', startWorker);
     const reply = await worker
-      .call((runImaging) => runImaging(job))
+      .call(async (runImaging) => runImaging(job))
       .catch((cause: unknown) => {
         const name = 'file' in job ? job.file.name : undefined;
         throw new UserError({ code: 'imaging-failed', name }, { cause });

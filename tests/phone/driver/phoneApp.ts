@@ -124,7 +124,8 @@ export class PhoneApp implements App {
   systemScreen<Kind extends SystemScreenKind>(...kinds: Kind[]): Promise<SystemScreen<Kind>> {
     return this.until(() => {
       const screen = this.phone.systemScreens.at(-1);
-      if (kinds.some((kind) => kind === screen?.kind)) return screen as unknown as SystemScreen<Kind>;
+      if (kinds.some((kind) => kind === screen?.kind))
+        return screen as unknown as SystemScreen<Kind>;
       throw new NotYet(`Expected the system’s ${kinds.join(' or ')} screen.`);
     });
   }
@@ -169,13 +170,13 @@ export class PhoneApp implements App {
     });
   }
 
-  async touch(spot: Point | (() => void), holdMs = PRESS_MS): Promise<void> {
+  async touch(spot: Point | (() => void)): Promise<void> {
     if (typeof spot === 'function') return spot();
     const { loop, app, systemScreens } = this.phone;
     const view = systemScreens.length > 0 ? null : viewAt(app.views, spot);
     if (!view) return;
     sendTouch(app.views, view, 'Start', spot, loop.now);
-    await this.wait(holdMs);
+    await this.wait(PRESS_MS);
     sendTouch(app.views, view, 'End', spot, loop.now);
   }
 

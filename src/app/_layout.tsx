@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { Stack } from 'expo-router';
 import type { ReactElement } from 'react';
 
@@ -36,7 +37,7 @@ function Screens({ store }: { store: Store }): ReactElement {
               {UNSCOPED.includes(route.name) ? (
                 children
               ) : (
-                <ScreenScope kind="pushed" title="Please wait">
+                <ScreenScope kind="pushed" title={t`Please wait`}>
                   {children}
                 </ScreenScope>
               )}
@@ -44,6 +45,8 @@ function Screens({ store }: { store: Store }): ReactElement {
           )}
         >
           <Stack.Screen name="(tabs)" />
+          {/* A swipe there steps to another item, so on iOS only the edge goes back. */}
+          <Stack.Screen name="item/[id]/index" options={{ fullScreenGestureEnabled: false }} />
           <Stack.Screen name="paywall" options={{ presentation: 'modal' }} />
         </Stack>
       </JobBar>

@@ -12,7 +12,7 @@ const LARGE_TEXT_SCALE = 1.4;
 
 export interface TileGridProps<T> extends Pick<
   VirtualGridProps<T>,
-  'data' | 'header' | 'empty' | 'viewKey'
+  'data' | 'isHeading' | 'header' | 'empty' | 'viewKey'
 > {
   /** Keep it stable with `useCallback`: when it changes, every tile is drawn again. */
   renderTile: (entry: T) => ReactElement;
@@ -45,8 +45,7 @@ export function TileGrid<T extends { id: string }>({
 }
 
 const styles = StyleSheet.create({
-  // The bottom leaves room for a floating button.
-  content: { paddingHorizontal: space.md, paddingTop: space.xs, paddingBottom: 88 },
+  content: { paddingHorizontal: space.md, paddingTop: space.xs, paddingBottom: space.xl },
   header: { paddingHorizontal: space.xs },
   cell: { paddingHorizontal: space.xs, paddingBottom: space.md },
 });

@@ -1,3 +1,4 @@
+import { createFormat } from '@/domain/format';
 import {
   ARCHIVED,
   FAVORITES,
@@ -98,7 +99,7 @@ describe('sorting', () => {
     ['price', 'cdab'],
     ['cost-per-wear', 'dcab'],
   ])('by %s gives %s, and never compares currencies', (sort, order) => {
-    expect(names(sortItems(items, sort, 'USD')).join('')).toBe(order);
+    expect(names(sortItems(items, sort, { currency: 'USD', nameOf: itemName, compare: createFormat('en-US').compare })).join('')).toBe(order);
   });
 });
 

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import type { ReactElement } from 'react';
 
 import { CalendarScreen } from '@/features/calendar/CalendarScreen';
@@ -5,7 +6,7 @@ import { TabScope } from '@/features/shell/TabScope';
 
 export default function CalendarRoute(): ReactElement {
   return (
-    <TabScope title="Calendar">
+    <TabScope title={t`Calendar`}>
       <CalendarScreen />
     </TabScope>
   );

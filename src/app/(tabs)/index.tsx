@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import type { ReactElement } from 'react';
 
 import { WaitingBanner } from '@/features/add-many/WaitingBanner';
@@ -13,7 +14,7 @@ import { Column } from '@/ui/layout';
 
 export default function WardrobeRoute(): ReactElement {
   return (
-    <TabScope title="Wardrobe">
+    <TabScope title={t`Wardrobe`}>
       <WardrobeScreen
         banners={
           <>

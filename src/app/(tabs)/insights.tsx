@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import type { ReactElement } from 'react';
 
 import { InsightsScreen } from '@/features/insights/InsightsScreen';
@@ -5,7 +6,7 @@ import { TabScope } from '@/features/shell/TabScope';
 
 export default function InsightsRoute(): ReactElement {
   return (
-    <TabScope title="Insights">
+    <TabScope title={t`Insights`}>
       <InsightsScreen />
     </TabScope>
   );

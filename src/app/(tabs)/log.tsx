@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import type { ReactElement } from 'react';
 
 import { LogScreen } from '@/features/log/LogScreen';
@@ -5,7 +6,7 @@ import { TabScope } from '@/features/shell/TabScope';
 
 export default function LogRoute(): ReactElement {
   return (
-    <TabScope title="Log">
+    <TabScope title={t`Log`}>
       <LogScreen />
     </TabScope>
   );

@@ -6,9 +6,12 @@ import { valuesIn } from './values';
 
 export type FilteredField = FieldsThatAre<'filtered'>;
 
+/** What has values to choose from. */
+export type Facet = FilteredField | 'tag';
+
 /** One active chip. */
 export interface Filter {
-  by: FilteredField | 'tag' | 'favorite' | 'archived';
+  by: Facet | 'favorite' | 'archived';
   value: string;
 }
 
@@ -63,7 +66,7 @@ function valuesInUse(items: readonly Item[], name: FilteredField): string[] {
 
 /** The chips on offer for one field, or for tags. */
 export function filterOptions(
-  by: FilteredField | 'tag',
+  by: Facet,
   items: readonly Item[],
   tags: readonly Tag[],
 ): Filter[] {

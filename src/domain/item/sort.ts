@@ -1,8 +1,13 @@
 import type { Lock } from '../billing/limits';
+import { COLORS } from './choices';
+import { bucketsOf } from './groups';
 import { costPerWear, type Item } from './item';
+import { orderNames, type Compare } from './nameOrder';
 
 export const SORTS = [
   'newest',
+  'name',
+  'color',
   'most-worn',
   'least-worn',
   'last-worn',
@@ -36,11 +41,33 @@ function byAmount(
   return [...priced.map(({ item }) => item), ...items.filter((item) => item.priceCents === null)];
 }
 
+/** What an order depends on, besides the items. */
+export interface SortContext {
+  currency: string;
+  nameOf: (item: Item) => string;
+  compare: Compare;
+}
+
+function byName(items: Item[], { nameOf, compare }: SortContext): Item[] {
+  const named = bucketsOf(items, nameOf);
+  return orderNames(named.keys(), compare).flatMap((name) => named.get(name) ?? []);
+}
+
+function byColor(items: Item[]): Item[] {
+  const colored = bucketsOf(items, (item) => item.color);
+  return [...COLORS, null].flatMap((color) => colored.get(color) ?? []);
+}
+
 /** Takes items newest first, which is also the order of ties. */
-export function sortItems(items: Item[], sort: Sort, currency: string): Item[] {
+export function sortItems(items: Item[], sort: Sort, context: SortContext): Item[] {
+  const { currency } = context;
   switch (sort) {
     case 'newest':
       return items;
+    case 'name':
+      return byName(items, context);
+    case 'color':
+      return byColor(items);
     case 'most-worn':
       return [...items].sort((a, b) => b.wearCount - a.wearCount);
     case 'least-worn':

@@ -1,66 +1,84 @@
+import { t } from '@lingui/core/macro';
 import Archive from 'lucide-react-native/icons/archive';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import Heart from 'lucide-react-native/icons/heart';
 import TagIcon from 'lucide-react-native/icons/tag';
 import { useState, type ReactElement } from 'react';
 
-import {
-  ARCHIVED,
-  FAVORITES,
-  isSameFilter,
-  type Filter,
-  type FilteredField,
-} from '@/domain/item/filters';
+import { fieldsThatAre, type FieldName } from '@/domain/item/fields';
+import { ARCHIVED, FAVORITES, isSameFilter, type Facet, type Filter } from '@/domain/item/filters';
 import { Chip, ChipStrip } from '@/ui/Chip';
 
 import { FilterSheet } from './FilterSheet';
 import { filterLabel, filterTitle } from './filterText';
+import { SortChip } from './SortChip';
 import type { WardrobeView } from './useWardrobeView';
 
-/** With more tags than this, they move into a sheet like the other kinds. */
+/** With more tags than this, they are only in their sheet. */
 const TAGS_IN_STRIP = 6;
 
-export function FilterChips({ view }: { view: WardrobeView }): ReactElement {
-  const [openKind, setOpenKind] = useState<FilteredField | 'tag' | null>(null);
-  const { filters, tags } = view;
+const RARER: readonly FieldName[] = fieldsThatAre('more');
+const MAIN_FIELDS = fieldsThatAre('filtered').filter((name) => !RARER.includes(name));
+const MORE_FIELDS = fieldsThatAre('filtered').filter((name) => RARER.includes(name));
 
-  const opener = (kind: FilteredField | 'tag'): ReactElement => {
-    const chosen = filters.filter((filter) => filter.by === kind);
-    const labels = chosen.map((filter) => filterLabel(filter, tags)).join(', ');
-    return (
+interface SheetChipProps {
+  title: string;
+  facets: readonly Facet[];
+  view: WardrobeView;
+}
+
+/** Opens a sheet of choices, and names those that are on. */
+function SheetChip({ title, facets, view }: SheetChipProps): ReactElement {
+  const [isOpen, setOpen] = useState(false);
+  const chosen = view.filters.filter(({ by }) => facets.some((facet) => facet === by));
+  const choices = chosen.map((filter) => filterLabel(filter, view.tags)).join(', ');
+  return (
+    <>
       <Chip
-        label={chosen.length > 0 ? `${filterTitle(kind)}: ${labels}` : filterTitle(kind)}
+        label={chosen.length > 0 ? t`${title}: ${choices}` : title}
         selected={chosen.length > 0}
         trailingIcon={ChevronDown}
-        onPress={() => setOpenKind(kind)}
+        onPress={() => setOpen(true)}
       />
-    );
-  };
-  const toggle = (filter: Filter, label: string, icon: typeof Heart): ReactElement => (
+      {isOpen && (
+        <FilterSheet title={title} facets={facets} view={view} onClose={() => setOpen(false)} />
+      )}
+    </>
+  );
+}
+
+/** The order, then a chip for each main field, and one for all the others. */
+export function FieldChips({ view }: { view: WardrobeView }): ReactElement {
+  return (
+    <ChipStrip>
+      <SortChip view={view} />
+      {MAIN_FIELDS.map((name) => (
+        <SheetChip key={name} title={filterTitle(name)} facets={[name]} view={view} />
+      ))}
+      <SheetChip title={t`More filters`} facets={MORE_FIELDS} view={view} />
+    </ChipStrip>
+  );
+}
+
+/** Favorites, the archive and tags. The tags' sheet holds those that are past the edge. */
+export function MarkChips({ view }: { view: WardrobeView }): ReactElement {
+  const { filters, tags } = view;
+  const toggle = (filter: Filter, icon: typeof Heart): ReactElement => (
     <Chip
       key={filter.by + filter.value}
       role="checkbox"
-      label={label}
+      label={filterLabel(filter, tags)}
       icon={icon}
       selected={filters.some((other) => isSameFilter(other, filter))}
       onPress={() => view.toggleFilter(filter)}
     />
   );
-
   return (
-    <>
-      <ChipStrip>
-        {opener('category')}
-        {opener('color')}
-        {opener('brand')}
-        {opener('size')}
-        {toggle(FAVORITES, 'Favorites', Heart)}
-        {tags.length > TAGS_IN_STRIP
-          ? opener('tag')
-          : tags.map((tag) => toggle({ by: 'tag', value: tag.id }, tag.name, TagIcon))}
-        {toggle(ARCHIVED, 'Archived', Archive)}
-      </ChipStrip>
-      {openKind && <FilterSheet kind={openKind} view={view} onClose={() => setOpenKind(null)} />}
-    </>
+    <ChipStrip>
+      {toggle(FAVORITES, Heart)}
+      {toggle(ARCHIVED, Archive)}
+      {tags.length > 1 && <SheetChip title={filterTitle('tag')} facets={['tag']} view={view} />}
+      {tags.length <= TAGS_IN_STRIP && tags.map(({ id }) => toggle({ by: 'tag', value: id }, TagIcon))}
+    </ChipStrip>
   );
 }

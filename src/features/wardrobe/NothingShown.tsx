@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import Archive from 'lucide-react-native/icons/archive';
 import SearchX from 'lucide-react-native/icons/search-x';
 import type { ReactElement } from 'react';
@@ -19,10 +20,10 @@ export function NothingShown({ view, onShowEverything }: NothingShownProps): Rea
     return (
       <EmptyState
         icon={Archive}
-        title={view.isNarrowed ? 'Only archived items match' : 'Everything is archived'}
+        title={view.isNarrowed ? t`Only archived items match` : t`Everything is archived`}
       >
         <Button
-          label="Show archived"
+          label={t`Show archived`}
           variant="secondary"
           onPress={() => view.toggleFilter(ARCHIVED)}
         />
@@ -30,8 +31,8 @@ export function NothingShown({ view, onShowEverything }: NothingShownProps): Rea
     );
   }
   return (
-    <EmptyState icon={SearchX} title="No matches" message="Try fewer words or filters.">
-      <Button label="Show everything" variant="secondary" onPress={onShowEverything} />
+    <EmptyState icon={SearchX} title={t`No matches`} message={t`Try fewer words or filters.`}>
+      <Button label={t`Show everything`} variant="secondary" onPress={onShowEverything} />
     </EmptyState>
   );
 }

@@ -1,30 +1,27 @@
+import { plural, t } from '@lingui/core/macro';
 import { router, useLocalSearchParams } from 'expo-router';
 import Bookmark from 'lucide-react-native/icons/bookmark';
-import CircleCheck from 'lucide-react-native/icons/circle-check';
-import ScanSearch from 'lucide-react-native/icons/scan-search';
 import Settings from 'lucide-react-native/icons/settings';
 import Shirt from 'lucide-react-native/icons/shirt';
-import { useMemo, type ComponentType, type ReactElement, type ReactNode } from 'react';
+import type { ComponentType, ReactElement, ReactNode } from 'react';
 
 import { FREE_LIMITS } from '@/domain/billing/limits';
 import type { Item } from '@/domain/item/item';
-import { countOf } from '@/domain/text';
 import { ItemGrid } from '@/parts/item/ItemGrid';
 import { useIsPremium } from '@/state/entitlement';
 import { useCollections, useItemCount } from '@/state/wardrobe';
 import { Button, IconButton } from '@/ui/Button';
 import { EmptyState } from '@/ui/EmptyState';
-import { SearchField } from '@/ui/Field';
-import { Column, Row } from '@/ui/layout';
+import { Column } from '@/ui/layout';
 import { Notice } from '@/ui/Notice';
 import { Screen } from '@/ui/Screen';
 import { space } from '@/ui/theme';
 
 import { AddButtons } from './AddButtons';
-import { FilterChips } from './FilterChips';
+import { FieldChips, MarkChips } from './FilterChips';
 import { NothingShown } from './NothingShown';
-import { SortButton } from './SortButton';
-import { useSelection } from './useSelection';
+import { SearchRow } from './SearchRow';
+import { useSelectedItems, useSelection } from './useSelection';
 import { useSortNote } from './useSortNote';
 import { useWardrobeView } from './useWardrobeView';
 
@@ -37,6 +34,13 @@ interface WardrobeScreenProps {
 }
 
 const leaveCollection = (): void => void router.setParams({ collection: undefined });
+
+const NO_ITEMS: Item[] = [];
+
+function counterText(count: number, isPremium: boolean): string {
+  const limit = FREE_LIMITS.items;
+  return isPremium ? plural(count, { one: '# item', other: '# items' }) : t`${count}/${limit} items`;
+}
 
 export function WardrobeScreen({
   banners,
@@ -53,34 +57,25 @@ export function WardrobeScreen({
   const selection = useSelection();
   const noteFor = useSortNote(view.sort);
   const { items } = view;
-  // Picks add up across searches and filters.
-  const selected = useMemo(
-    () =>
-      selection.ids && (view.catalog ?? items ?? []).filter((item) => selection.ids?.has(item.id)),
-    [view.catalog, items, selection.ids],
-  );
-  const hiddenCount = selected
-    ? selected.length - (items ?? []).filter((item) => selection.ids?.has(item.id)).length
-    : 0;
+  const { selected, hiddenCount } = useSelectedItems(selection, items, view.catalog);
 
+  const title = t`Wardrobe`;
   const links = (
     <>
-      <IconButton label="Collections" icon={Bookmark} onPress={() => router.push('/collections')} />
-      <IconButton label="Settings" icon={Settings} onPress={() => router.push('/settings')} />
+      <Button label={t`Collections`} variant="quiet" onPress={() => router.push('/collections')} />
+      <IconButton label={t`Settings`} icon={Settings} onPress={() => router.push('/settings')} />
     </>
   );
-  if (itemCount === undefined) return <Screen kind="tab" width="wide" title="Wardrobe" />;
-  const counter = isPremium
-    ? countOf(itemCount, 'item')
-    : `${itemCount}/${FREE_LIMITS.items} items`;
+  if (itemCount === undefined) return <Screen kind="tab" width="wide" title={title} />;
+  const counter = counterText(itemCount, isPremium);
   if (itemCount === 0) {
     return (
-      <Screen kind="tab" width="wide" title="Wardrobe" subtitle={counter} actions={links}>
+      <Screen kind="tab" width="wide" title={title} subtitle={counter} actions={links}>
         {banners}
         <EmptyState
           icon={Shirt}
-          title="Add your first item"
-          message="One photo is all it takes. It never leaves this device."
+          title={t`Add your first item`}
+          message={t`One photo is all it takes. It never leaves this device.`}
         >
           <AddButtons itemCount={0} />
           {whenEmpty}
@@ -89,7 +84,9 @@ export function WardrobeScreen({
     );
   }
 
-  const shownCounter = view.isNarrowed && items ? `${items.length} shown · ${counter}` : counter;
+  const shownCount = items?.length ?? 0;
+  const selectedCount = selected?.length ?? 0;
+  const shownCounter = view.isNarrowed && items ? t`${shownCount} shown · ${counter}` : counter;
   const showEverything = (): void => {
     view.clear();
     leaveCollection();
@@ -99,59 +96,48 @@ export function WardrobeScreen({
       kind="tab"
       width="wide"
       scroll={false}
-      title={selected ? `${selected.length} selected` : 'Wardrobe'}
-      subtitle={hiddenCount > 0 ? `${hiddenCount} of them not shown here` : shownCounter}
+      title={selected ? plural(selectedCount, { one: '# selected', other: '# selected' }) : title}
+      subtitle={hiddenCount > 0 ? plural(hiddenCount, { one: '# of them not shown here', other: '# of them not shown here' }) : shownCounter}
       actions={
         selected ? (
           <>
-            <Button label="Select all" variant="quiet" onPress={() => selection.add(items ?? [])} />
-            <Button label="Done" variant="quiet" onPress={selection.stop} />
+            <Button label={t`Select all`} variant="quiet" onPress={() => selection.add(items ?? [])} />
+            <Button label={t`Done`} variant="quiet" onPress={selection.stop} />
           </>
         ) : (
-          <>
-            <IconButton label="Select" icon={CircleCheck} onPress={() => selection.add([])} />
-            {links}
-          </>
+links
         )
       }
       toolbar={
         <>
-          <Row gap="none" style={{ marginRight: -space.md }}>
-            <SearchField value={view.query} onChangeText={view.setQuery} />
-            <IconButton
-              label="Do I already own this?"
-              icon={ScanSearch}
-              onPress={() => router.push('/similar')}
-            />
-            <SortButton sort={view.sort} onChoose={view.chooseSort} />
-          </Row>
-          <FilterChips view={view} />
+          <SearchRow view={view} itemCount={itemCount} onSelect={selected ? undefined : () => selection.add([])} />
+          <FieldChips view={view} />
           {collection && (
             <Notice icon={Bookmark} message={collection.name}>
-              <Button label="Show all" variant="quiet" onPress={leaveCollection} />
+              <Button label={t`Show all`} variant="quiet" onPress={leaveCollection} />
             </Notice>
           )}
         </>
       }
       footer={selected && <SelectionActions items={selected} onDone={selection.stop} />}
     >
-      {items && (
-        <ItemGrid
-          items={items}
-          viewKey={JSON.stringify([view.query, view.filters, view.sort, collection?.id])}
-          header={
-            <Column gap="sm" style={{ paddingBottom: space.sm }}>
-              {banners}
-            </Column>
-          }
-          empty={<NothingShown view={view} onShowEverything={showEverything} />}
-          noteFor={noteFor}
-          selectedIds={selection.ids}
-          onPress={selected && selection.toggle}
-          onLongPress={selection.toggle}
-        />
-      )}
-      {!selected && <AddButtons floating itemCount={itemCount} />}
+      <ItemGrid
+        items={items ?? NO_ITEMS}
+        groups={view.groups}
+        viewKey={JSON.stringify([view.query, view.filters, view.sort, view.grouping, collection?.id])}
+        header={
+          // These chips scroll away, which leaves the grid its room.
+          <Column gap="sm" style={{ marginTop: -space.xs, paddingBottom: space.sm }}>
+            <MarkChips view={view} />
+            {banners}
+          </Column>
+        }
+        empty={items && <NothingShown view={view} onShowEverything={showEverything} />}
+        noteFor={noteFor}
+        selectedIds={selection.ids}
+        onPress={selected && selection.toggle}
+        onLongPress={selection.toggle}
+      />
     </Screen>
   );
 }

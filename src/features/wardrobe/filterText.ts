@@ -1,11 +1,11 @@
 import { t } from '@lingui/core/macro';
 
-import type { Filter, FilteredField } from '@/domain/item/filters';
+import type { Facet, Filter } from '@/domain/item/filters';
 import type { Tag } from '@/domain/item/tag';
 import { fieldLabel } from '@/text/fields';
 import { valueLabel } from '@/text/fieldValues';
 
-export function filterTitle(by: FilteredField | 'tag'): string {
+export function filterTitle(by: Facet): string {
   return by === 'tag' ? t`Tag` : fieldLabel(by);
 }
 

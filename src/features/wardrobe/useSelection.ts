@@ -1,5 +1,5 @@
 import { useFocusEffect } from 'expo-router';
-import { useCallback, useState } from 'react';
+import { useCallback, useMemo, useState } from 'react';
 import { BackHandler, Platform } from 'react-native';
 
 import type { Item } from '@/domain/item/item';
@@ -43,4 +43,19 @@ export function useSelection(): Selection {
     toggle,
     stop: () => setIds(undefined),
   };
+}
+
+/** Picks add up across searches and filters. Those on show come first, in the grid's order. */
+export function useSelectedItems(
+  { ids }: Selection,
+  shown: readonly Item[] | undefined,
+  catalog: readonly Item[] | undefined,
+): { selected?: Item[]; hiddenCount: number } {
+  return useMemo(() => {
+    if (ids === undefined) return { hiddenCount: 0 };
+    const isPicked = (item: Item): boolean => ids.has(item.id);
+    const visible = new Set(shown?.filter(isPicked));
+    const hidden = catalog?.filter((item) => isPicked(item) && !visible.has(item)) ?? [];
+    return { selected: [...visible, ...hidden], hiddenCount: hidden.length };
+  }, [ids, shown, catalog]);
 }

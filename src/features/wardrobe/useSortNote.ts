@@ -1,8 +1,8 @@
+import { plural, t } from '@lingui/core/macro';
 import { useMemo } from 'react';
 
 import { costPerWear, type Item } from '@/domain/item/item';
 import type { Sort } from '@/domain/item/sort';
-import { countOf } from '@/domain/text';
 import { useFormat } from '@/state/locale';
 import { useToday } from '@/state/today';
 
@@ -11,15 +11,17 @@ export function useSortNote(sort: Sort): ((item: Item) => string) | undefined {
   const format = useFormat();
   const today = useToday().day;
   return useMemo(() => {
-    const wears = (item: Item): string => countOf(item.wearCount, 'wear');
+    const wears = ({ wearCount: count }: Item): string => plural(count, { one: '# wear', other: '# wears' });
     const amount = (cents: number | null, item: Item): string =>
-      cents === null ? 'No price' : format.money(cents, item.currency);
+      cents === null ? t`No price` : format.money(cents, item.currency);
     return {
       newest: undefined,
+      name: undefined,
+      color: undefined,
       'most-worn': wears,
       'least-worn': wears,
       'last-worn': (item: Item) =>
-        item.lastWorn === null ? 'Not logged yet' : format.recentDay(item.lastWorn, today),
+        item.lastWorn === null ? t`Not logged yet` : format.recentDay(item.lastWorn, today),
       price: (item: Item) => amount(item.priceCents, item),
       'cost-per-wear': (item: Item) => amount(costPerWear(item), item),
     }[sort];

@@ -2,16 +2,19 @@ import { useEffect, useMemo, useState } from 'react';
 
 import { roomFor } from '@/domain/billing/limits';
 import { ARCHIVED, filterItems, isSameFilter, type Filter } from '@/domain/item/filters';
+import { groupItems, type Grouping, type ItemGroup } from '@/domain/item/groups';
 import type { Item } from '@/domain/item/item';
 import { SORT_LOCKS, sortItems, type Sort } from '@/domain/item/sort';
 import type { Tag } from '@/domain/item/tag';
 import type { Collection } from '@/domain/outfit/collection';
 import { isPremiumNow, useIsPremium } from '@/state/entitlement';
 import { FIRST_PAGE } from '@/state/firstScreen';
+import { useFormat } from '@/state/locale';
 import { useCurrency } from '@/state/preferences';
 import { requestUnlock } from '@/state/unlock';
 import { useRead } from '@/state/useRead';
 import { useCatalog, useTags } from '@/state/wardrobe';
+import { itemName } from '@/text/itemName';
 import { searchItems } from '@/text/search';
 
 /** Lets the first photos appear before the whole catalog is read. */
@@ -19,19 +22,23 @@ const CATALOG_DELAY_MS = 150;
 const NO_TAGS: Tag[] = [];
 
 export interface WardrobeView {
-  /** Undefined until there is something to show. */
+  /** In the grid's order. Undefined until there is something to show. */
   items: Item[] | undefined;
+  /** The same items under their headings, when the grid is grouped. */
+  groups: ItemGroup[] | undefined;
   catalog: Item[] | undefined;
   tags: Tag[];
   query: string;
   filters: Filter[];
   sort: Sort;
+  grouping: Grouping;
   isNarrowed: boolean;
   /** How many archived items would match, when nothing in the wardrobe does. */
   archivedMatches: number;
   setQuery: (query: string) => void;
   toggleFilter: (filter: Filter) => Promise<void>;
   chooseSort: (sort: Sort) => Promise<void>;
+  setGrouping: (grouping: Grouping) => void;
   clear: () => void;
 }
 
@@ -51,7 +58,17 @@ function useCatalogSoon(): { catalog?: Item[]; firstPage?: Item[] } {
   return { catalog, firstPage };
 }
 
-/** The grid's search, filters and sort, within what the plan allows. */
+/** Making up a name takes the catalog of messages, so each item's is made once. */
+function rememberingNames(): (item: Item) => string {
+  const names = new WeakMap<Item, string>();
+  return (item) => {
+    const name = names.get(item) ?? itemName(item);
+    names.set(item, name);
+    return name;
+  };
+}
+
+/** The grid's search, filters, sort and groups, within what the plan allows. */
 export function useWardrobeView(collection: Collection | undefined): WardrobeView {
   const { catalog, firstPage } = useCatalogSoon();
   const tags = useTags() ?? NO_TAGS;
@@ -60,6 +77,9 @@ export function useWardrobeView(collection: Collection | undefined): WardrobeVie
   const [query, setQuery] = useState('');
   const [chosenFilters, setFilters] = useState<Filter[]>([]);
   const [chosenSort, setSort] = useState<Sort>('newest');
+  const [grouping, setGrouping] = useState<Grouping>('none');
+  const { compare } = useFormat();
+  const order = useMemo(() => ({ currency, compare, nameOf: rememberingNames() }), [currency, compare]);
 
   const filters = useMemo(
     () =>
@@ -76,10 +96,16 @@ export function useWardrobeView(collection: Collection | undefined): WardrobeVie
     return members ? catalog?.filter((item) => members.has(item.id)) : catalog;
   }, [catalog, collection]);
   const sorted = useMemo(
-    () => inView && sortItems(filterItems(inView, filters), sort, currency),
-    [inView, filters, sort, currency],
+    () => inView && sortItems(filterItems(inView, filters), sort, order),
+    [inView, filters, sort, order],
   );
   const found = useMemo(() => sorted && searchItems(sorted, tags, query), [sorted, tags, query]);
+  const groups = useMemo(
+    () => (found && grouping !== 'none' ? groupItems(found, grouping, compare) : undefined),
+    [found, grouping, compare],
+  );
+  const items = useMemo(() => groups?.flatMap((group) => group.items) ?? found, [groups, found]);
+  const isPlain = !isNarrowed && sort === 'newest' && grouping === 'none';
   const archivedMatches = useMemo(
     () =>
       inView && found?.length === 0
@@ -89,12 +115,15 @@ export function useWardrobeView(collection: Collection | undefined): WardrobeVie
   );
 
   return {
-    items: found ?? (isNarrowed || sort !== 'newest' ? undefined : firstPage),
+    items: items ?? (isPlain ? firstPage : undefined),
+    groups,
     catalog,
     tags,
     query,
     filters,
     sort,
+    grouping,
+    setGrouping,
     isNarrowed,
     archivedMatches,
     setQuery,

@@ -1,19 +1,30 @@
 import { router } from 'expo-router';
-import { useCallback, useMemo, type ReactElement } from 'react';
+import { useCallback, useEffect, useMemo, useRef, type ReactElement } from 'react';
 
+import type { ItemGroup } from '@/domain/item/groups';
 import { newSince, unwornState, type Item } from '@/domain/item/item';
-import { capitalize } from '@/domain/text';
 import { useToday } from '@/state/today';
+import { archiveLabel } from '@/text/fields';
 
 import { TileGrid, type TileGridProps } from '../TileGrid';
+import { GroupHeading } from './GroupHeading';
+import { handItems } from './handedItems';
 import { ItemTile } from './ItemTile';
 
-export function openItem(item: Pick<Item, 'id'>): void {
-  router.push(`/item/${item.id}`);
+/** Item detail can step through the items that it is opened `among`. */
+export function openItem(item: Pick<Item, 'id'>, among?: readonly Item[]): void {
+  const route = `/item/${item.id}` as const;
+  handItems(route, among);
+  router.push(route);
 }
 
-interface ItemGridProps extends Omit<TileGridProps<Item>, 'data' | 'renderTile'> {
+type Entry = Item | ItemGroup;
+const isGroup = (entry: Entry): entry is ItemGroup => 'items' in entry;
+
+interface ItemGridProps extends Omit<TileGridProps<Item>, 'data' | 'renderTile' | 'isHeading'> {
   items: readonly Item[];
+  /** The same items in the same order, to be shown under headings. */
+  groups?: readonly ItemGroup[];
   /** Opens the item by default. Stable callbacks let untouched tiles skip drawing. */
   onPress?: (item: Item) => void;
   onLongPress?: (item: Item) => void;
@@ -24,7 +35,8 @@ interface ItemGridProps extends Omit<TileGridProps<Item>, 'data' | 'renderTile'>
 
 export function ItemGrid({
   items,
-  onPress = openItem,
+  groups,
+  onPress,
   onLongPress,
   selectedIds,
   noteFor,
@@ -32,25 +44,31 @@ export function ItemGrid({
 }: ItemGridProps): ReactElement {
   const today = useToday();
   const since = useMemo(() => newSince(today), [today]);
-  const renderTile = useCallback(
-    (item: Item) => (
-      <ItemTile
-        testID="item-tile"
-        item={item}
-        onPress={onPress}
-        onLongPress={onLongPress}
-        selected={selectedIds?.has(item.id)}
-        badge={badgeFor(item, selectedIds ? Infinity : since)}
-        note={noteFor?.(item)}
-      />
-    ),
-    [onPress, onLongPress, selectedIds, noteFor, since],
+  const shown = useRef(items);
+  useEffect(() => void (shown.current = items), [items]);
+  const open = useCallback((item: Item) => openItem(item, shown.current), []);
+  const entries = useMemo<readonly Entry[]>(
+    () => groups?.flatMap((group) => [group, ...group.items]) ?? items,
+    [groups, items],
   );
-  return <TileGrid data={items} renderTile={renderTile} {...grid} />;
-}
-
-/** While items are being picked, none is marked as new: the tick is the mark that matters. */
-function badgeFor(item: Item, since: number): string | undefined {
-  if (item.archiveReason !== null) return capitalize(item.archiveReason);
-  return unwornState(item, since) === 'new' ? 'New' : undefined;
+  const renderTile = useCallback(
+    (entry: Entry) =>
+      isGroup(entry) ? (
+        <GroupHeading group={entry} />
+      ) : (
+        <ItemTile
+          testID="item-tile"
+          item={entry}
+          onPress={onPress ?? open}
+          onLongPress={onLongPress}
+          selected={selectedIds?.has(entry.id)}
+          badge={entry.archiveReason === null ? undefined : archiveLabel(entry.archiveReason)}
+          // While items are being picked, the tick is the mark that matters.
+          isNew={!selectedIds && unwornState(entry, since) === 'new'}
+          note={noteFor?.(entry)}
+        />
+      ),
+    [onPress, open, onLongPress, selectedIds, noteFor, since],
+  );
+  return <TileGrid data={entries} renderTile={renderTile} isHeading={groups && isGroup} {...grid} />;
 }

@@ -1,3 +1,4 @@
+import { msg } from '@lingui/core/macro';
 import Check from 'lucide-react-native/icons/check';
 import Heart from 'lucide-react-native/icons/heart';
 import { memo, type ReactElement, type ReactNode } from 'react';
@@ -5,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 
 import type { Item } from '@/domain/item/item';
 import { itemName } from '@/text/itemName';
+import { label } from '@/text/label';
 import { Badge } from '@/ui/Badge';
 import { Icon } from '@/ui/Icon';
 import { Text } from '@/ui/Text';
@@ -13,13 +15,19 @@ import { Touchable } from '@/ui/Touchable';
 
 import { Photo } from '../photo/Photo';
 
+const NEW = msg({ message: 'New', context: 'badge on an item' });
+const FAVORITE = msg({ message: 'favorite', context: 'after the name of an item' });
+
 interface ItemTileProps {
   item: Item;
   onPress: (item: Item) => void;
   onLongPress?: (item: Item) => void;
   /** True or false makes the tile a checkbox. */
   selected?: boolean;
+  /** Over the photo's corner. */
   badge?: string;
+  /** Marked beside the name, off the garment. */
+  isNew?: boolean;
   /** A second line under the name. */
   note?: string;
   testID?: string;
@@ -49,17 +57,24 @@ export const ItemTile = memo(function ItemTile({
   onLongPress,
   selected,
   badge,
+  isNew,
   note,
   testID,
 }: ItemTileProps): ReactElement {
   const styles = useStyles();
   const name = itemName(item);
+  const newMark = isNew && label(NEW);
+  const caption = (
+    <Text variant="caption" numberOfLines={1} style={styles.name}>
+      {name}
+    </Text>
+  );
   return (
     <Touchable
       testID={testID}
       role={selected === undefined ? 'button' : 'checkbox'}
       aria-checked={selected}
-      label={[name, note, badge, item.favorite && 'favorite'].filter(Boolean).join(', ')}
+      label={[name, note, badge, newMark, item.favorite && label(FAVORITE)].filter(Boolean).join(', ')}
       onPress={() => onPress(item)}
       onLongPress={onLongPress && (() => onLongPress(item))}
       style={styles.tile}
@@ -73,9 +88,16 @@ export const ItemTile = memo(function ItemTile({
         )}
         {selected && <SelectionMark />}
       </TileFrame>
-      <Text variant="caption" numberOfLines={1}>
-        {name}
-      </Text>
+      {newMark ? (
+        <View style={styles.caption}>
+          {caption}
+          <Text variant="captionStrong" tone="accent" maxFontSizeMultiplier={1.3} style={styles.new}>
+            {newMark}
+          </Text>
+        </View>
+      ) : (
+        caption
+      )}
       {note !== undefined && (
         <Text variant="caption" tone="muted" numberOfLines={1}>
           {note}
@@ -101,6 +123,9 @@ const useStyles = themedStyles((colors) => ({
     alignItems: 'center',
     justifyContent: 'center',
   },
+  caption: { flexDirection: 'row', alignItems: 'baseline', gap: space.xs },
+  name: { flexShrink: 1 },
+  new: { marginLeft: 'auto', flexShrink: 0, fontSize: 11 },
   badge: { position: 'absolute', left: 6, right: 6, top: 6 },
   heart: {
     position: 'absolute',

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import SearchX from 'lucide-react-native/icons/search-x';
 import type { ReactElement } from 'react';
 
@@ -6,8 +7,8 @@ import { Screen } from '@/ui/Screen';
 
 export function MissingItem(): ReactElement {
   return (
-    <Screen title="Item">
-      <EmptyState icon={SearchX} title="This item is not in your wardrobe" />
+    <Screen title={t`Item`}>
+      <EmptyState icon={SearchX} title={t`This item is not in your wardrobe`} />
     </Screen>
   );
 }

@@ -1,5 +1,5 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { useCallback, useEffect, useRef, type ReactElement } from 'react';
+import { useCallback, useEffect, useMemo, useRef, type ReactElement } from 'react';
 
 import type { VirtualGridProps } from './gridProps';
 
@@ -10,6 +10,7 @@ export function VirtualGrid<T extends { id: string }>({
   data,
   columns,
   renderCell,
+  isHeading,
   header,
   empty,
   viewKey,
@@ -18,9 +19,22 @@ export function VirtualGrid<T extends { id: string }>({
   const list = useRef<FlashListRef<T>>(null);
   useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [viewKey]);
   const renderItem = useCallback(({ item }: { item: T }) => renderCell(item), [renderCell]);
+  const headings = useMemo(
+    () =>
+      isHeading && {
+        getItemType: (entry: T) => (isHeading(entry) ? 'heading' : 'cell'),
+        overrideItemLayout(layout: { span?: number }, entry: T) {
+          layout.span = isHeading(entry) ? columns : 1;
+        },
+      },
+    [isHeading, columns],
+  );
   return (
     <FlashList
+      // Rows that were laid out without headings keep their spans, so the list starts afresh.
+      key={isHeading ? 'headed' : 'plain'}
       ref={list}
+      {...headings}
       data={data}
       numColumns={columns}
       keyExtractor={keyOf}

@@ -1,8 +1,10 @@
 import { measureElement, observeElementRect, useVirtualizer } from '@tanstack/react-virtual';
 import {
   memo,
+  useCallback,
   useDeferredValue,
   useLayoutEffect,
+  useMemo,
   useRef,
   useState,
   type CSSProperties,
@@ -11,13 +13,14 @@ import {
 import { View } from 'react-native';
 
 import type { VirtualGridProps } from './gridProps';
+import { rowsOf } from './rows';
 import { watchScrolling } from './watchScrolling.web';
 
 // FlashList is not used here. In a browser its recycled cells are out of order for the keyboard
 // and screen readers, and it loses its place while another screen hides it.
 
 const SPARE_ROWS = 4;
-const FIRST_GUESS_HEIGHT = 180;
+const FIRST_GUESS_HEIGHTS = { cells: 180, heading: 48 };
 const SCROLLER: CSSProperties = {
   flex: 1,
   minHeight: 0,
@@ -35,22 +38,28 @@ export function VirtualGrid<T extends { id: string }>({
   data,
   columns,
   renderCell,
+  isHeading,
   header,
   empty,
   viewKey = '',
   contentStyle,
 }: VirtualGridProps<T>): ReactElement {
   const scroller = useRef<HTMLDivElement>(null);
-  const rowHeight = useRef(FIRST_GUESS_HEIGHT);
+  const heights = useRef({ ...FIRST_GUESS_HEIGHTS });
+  const layout = useMemo(() => rowsOf(data, columns, isHeading), [data, columns, isHeading]);
+  const { typeAt } = layout;
+  // A height that was measured for one type of row is never taken for the other.
+  const getItemKey = useCallback((index: number) => `${typeAt(index)}${index}`, [typeAt]);
   const [headerHeight, setHeaderHeight] = useState(0);
   // A new view draws what is on screen first, and the rows beyond it afterwards.
   const isSettled = useDeferredValue<string | null>(viewKey, null) === viewKey;
 
   // eslint-disable-next-line react-hooks/incompatible-library -- the project does not use React Compiler
   const virtualizer = useVirtualizer({
-    count: Math.ceil(data.length / columns),
+    count: layout.count,
+    getItemKey,
     getScrollElement: () => scroller.current,
-    estimateSize: () => rowHeight.current,
+    estimateSize: (index) => heights.current[typeAt(index)],
     scrollMargin: headerHeight,
     overscan: isSettled ? SPARE_ROWS : 0,
     useFlushSync: false,
@@ -59,10 +68,11 @@ export function VirtualGrid<T extends { id: string }>({
     // Everything measures zero while the screen is hidden, so the last real size stands.
     observeElementRect: (instance, report) =>
       observeElementRect(instance, (rect) => rect.height > 0 && report(rect)),
-    measureElement: (row, entry, instance) =>
-      entry === undefined
-        ? rowHeight.current
-        : (rowHeight.current = measureElement(row, entry, instance) || rowHeight.current),
+    measureElement: (row, entry, instance) => {
+      const type = typeAt(instance.indexFromElement(row));
+      const measured = entry && measureElement(row, entry, instance);
+      return (heights.current[type] = measured || heights.current[type]);
+    },
   });
 
   useLayoutEffect(() => {
@@ -88,8 +98,7 @@ export function VirtualGrid<T extends { id: string }>({
     <div ref={scroller} style={SCROLLER}>
       <View style={contentStyle}>
         <View
-          onLayout={({ nativeEvent: { layout } }) =>
-            layout.width > 0 && setHeaderHeight(layout.height)
+          onLayout={({ nativeEvent: { layout: box } }) => box.width > 0 && setHeaderHeight(box.height)
           }
         >
           {header}
@@ -97,8 +106,8 @@ export function VirtualGrid<T extends { id: string }>({
         {data.length === 0 && empty}
         <div style={spacer}>
           {rows.map(({ index }) => (
-            <div key={index} ref={virtualizer.measureElement} data-index={index} style={rowStyle}>
-              {data.slice(index * columns, (index + 1) * columns).map((entry) => (
+            <div key={getItemKey(index)} ref={virtualizer.measureElement} data-index={index} style={typeAt(index) === 'heading' ? ROW : rowStyle}>
+              {layout.entriesAt(index).map((entry) => (
                 <Cell key={entry.id} entry={entry} render={renderCell} />
               ))}
             </div>

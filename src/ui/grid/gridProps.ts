@@ -7,6 +7,8 @@ export interface VirtualGridProps<T> {
   columns: number;
   /** Keep it stable with `useCallback`: when it changes, every cell is drawn again. */
   renderCell: (entry: T) => ReactElement;
+  /** Such an entry has a row to itself. Keep it stable too. */
+  isHeading?: (entry: T) => boolean;
   /** Scrolls with the cells. */
   header?: ReactElement;
   empty?: ReactElement;

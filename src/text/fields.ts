@@ -27,6 +27,18 @@ const FIELD_LABELS: Readonly<Record<FieldName, MessageDescriptor>> = {
   notes: msg`Notes`,
 };
 
+/** How Item detail offers a field that is not filled in. */
+const FIELD_OFFERS: Readonly<Partial<Record<FieldName, MessageDescriptor>>> = {
+  kind: msg`Add kind`,
+  color: msg`Add color`,
+  name: msg`Add name`,
+  priceCents: msg`Add price`,
+  brand: msg`Add brand`,
+  size: msg`Add size`,
+  purchaseDate: msg`Add purchase date`,
+  notes: msg`Add notes`,
+};
+
 export type ChoiceField = FieldsLike<{ options: unknown }>;
 export type OptionOf<Name extends ChoiceField> = (typeof FIELDS)[Name]['options'][number];
 
@@ -99,6 +111,11 @@ const ARCHIVE_LABELS: Readonly<Record<ArchiveReason, MessageDescriptor>> = {
 
 export function fieldLabel(name: FieldName): string {
   return label(FIELD_LABELS[name]);
+}
+
+/** "Add price". A rarer field goes by its label, beside a plus sign. */
+export function fieldOffer(name: FieldName): string {
+  return label(FIELD_OFFERS[name] ?? FIELD_LABELS[name]);
 }
 
 export function optionLabel<Name extends ChoiceField>(name: Name, option: OptionOf<Name>): string {

@@ -1,9 +1,12 @@
+import { plural, t } from '@lingui/core/macro';
+import { router } from 'expo-router';
 import type { LucideIcon } from 'lucide-react-native';
 import Archive from 'lucide-react-native/icons/archive';
 import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
-import FolderInput from 'lucide-react-native/icons/folder-input';
 import Heart from 'lucide-react-native/icons/heart';
 import HeartOff from 'lucide-react-native/icons/heart-off';
+import ListChecks from 'lucide-react-native/icons/list-checks';
+import Pencil from 'lucide-react-native/icons/pencil';
 import Tag from 'lucide-react-native/icons/tag';
 import Trash from 'lucide-react-native/icons/trash-2';
 import { useState, type ReactElement } from 'react';
@@ -13,20 +16,19 @@ import { editItems, retagItems } from '@/data/items/bulkCommands';
 import { setFavorite } from '@/data/items/commands';
 import type { Store } from '@/data/store';
 import { isActive, type Item } from '@/domain/item/item';
-import { countOf } from '@/domain/text';
-import { CategoryField } from '@/parts/fields/choices';
 import { ArchiveSheet } from '@/parts/item/ArchiveSheet';
+import { handItems } from '@/parts/item/handedItems';
 import { useItemDeletion } from '@/parts/item/useItemDeletion';
 import { useArchiving } from '@/state/useArchiving';
 import { useCommand } from '@/state/useCommand';
 import { Icon } from '@/ui/Icon';
 import { Row } from '@/ui/layout';
-import { Sheet } from '@/ui/Sheet';
 import { Text, type Tone } from '@/ui/Text';
 import { RADIUS, space, TOUCH_TARGET } from '@/ui/theme';
 import { toast } from '@/ui/toast';
 import { Touchable, type TouchableProps } from '@/ui/Touchable';
 
+import { EditSheet } from './EditSheet';
 import { RetagSheet } from './RetagSheet';
 
 interface BulkActionsProps {
@@ -39,7 +41,7 @@ export function BulkActions({ items, onDone }: BulkActionsProps): ReactElement {
   const command = useCommand();
   const { archive, bringBack } = useArchiving();
   const deleteItems = useItemDeletion();
-  const [sheet, setSheet] = useState<'tags' | 'category' | 'archive' | null>(null);
+  const [sheet, setSheet] = useState<'tags' | 'edit' | 'archive' | null>(null);
   const close = (): void => setSheet(null);
   const disabled = items.length === 0;
   const active = items.filter(isActive);
@@ -47,14 +49,19 @@ export function BulkActions({ items, onDone }: BulkActionsProps): ReactElement {
   const areFavorites = !disabled && items.every((item) => item.favorite);
 
   async function apply(
-    verb: string,
     change: (store: Store, ids: string[]) => Promise<void>,
   ): Promise<void> {
     const ids = items.map((item) => item.id);
     if (!(await command.run((store) => change(store, ids))).ok) return;
     close();
-    toast(`${verb} ${countOf(ids.length, 'item')}`);
+    const count = ids.length;
+    toast(plural(count, { one: 'Updated # item', other: 'Updated # items' }));
     onDone();
+  }
+
+  function fillIn(): void {
+    handItems('/fill-in', items);
+    router.push('/fill-in');
   }
 
   async function finishAfter(action: Promise<boolean>): Promise<void> {
@@ -65,27 +72,23 @@ export function BulkActions({ items, onDone }: BulkActionsProps): ReactElement {
 
   return (
     <Row gap="none" wrap>
-      <Action label="Tag" icon={Tag} disabled={disabled} onPress={() => setSheet('tags')} />
+      <Action label={t`Edit`} icon={Pencil} disabled={disabled} onPress={() => setSheet('edit')} />
+      <Action label={t`Fill in`} icon={ListChecks} disabled={disabled} onPress={fillIn} />
+      <Action label={t({ message: 'Tag', context: 'verb' })} icon={Tag} disabled={disabled} onPress={() => setSheet('tags')} />
       <Action
-        label="Move"
-        icon={FolderInput}
-        disabled={disabled}
-        onPress={() => setSheet('category')}
-      />
-      <Action
-        label={areFavorites ? 'Unfavorite' : 'Favorite'}
+        label={areFavorites ? t`Unfavorite` : t({ message: 'Favorite', context: 'verb' })}
         icon={areFavorites ? HeartOff : Heart}
         disabled={disabled}
-        onPress={() => apply('Updated', (store, ids) => setFavorite(store, ids, !areFavorites))}
+        onPress={() => apply((store, ids) => setFavorite(store, ids, !areFavorites))}
       />
       <Action
-        label={areArchived ? 'Return' : 'Archive'}
+        label={areArchived ? t({ message: 'Return', context: 'to the wardrobe' }) : t({ message: 'Archive', context: 'verb' })}
         icon={areArchived ? ArchiveRestore : Archive}
         disabled={disabled}
         onPress={() => (areArchived ? finishAfter(bringBack(items)) : setSheet('archive'))}
       />
       <Action
-        label="Delete"
+        label={t`Delete`}
         icon={Trash}
         tone="danger"
         disabled={disabled}
@@ -94,19 +97,12 @@ export function BulkActions({ items, onDone }: BulkActionsProps): ReactElement {
       {sheet === 'tags' && (
         <RetagSheet
           items={items}
-          onApply={(changes) => apply('Updated', (store, ids) => retagItems(store, ids, changes))}
+          onApply={(changes) => apply((store, ids) => retagItems(store, ids, changes))}
           onClose={close}
         />
       )}
-      {sheet === 'category' && (
-        <Sheet title={`Move ${countOf(items.length, 'item')}`} onClose={close}>
-          <CategoryField
-            value={null}
-            onChange={(category) =>
-              void apply('Moved', (store, ids) => editItems(store, ids, { category }))
-            }
-          />
-        </Sheet>
+      {sheet === 'edit' && (
+        <EditSheet items={items} onApply={(changes) => apply((store, ids) => editItems(store, ids, changes))} onClose={close} />
       )}
       {sheet === 'archive' && (
         <ArchiveSheet
@@ -135,7 +131,7 @@ function Action({
 }
 
 const styles = StyleSheet.create({
-  // Five labels share one line, as in the tab bar.
+  // Six labels share one line, as in the tab bar.
   label: { fontSize: 13, lineHeight: 18 },
   action: {
     flexGrow: 1,

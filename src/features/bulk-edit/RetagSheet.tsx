@@ -1,7 +1,7 @@
+import { plural, t } from '@lingui/core/macro';
 import { useState, type ReactElement } from 'react';
 
 import type { Item } from '@/domain/item/item';
-import { countOf } from '@/domain/text';
 import { toggled } from '@/domain/toggle';
 import { closeOrKeep } from '@/parts/fields/closeOrKeep';
 import { TagChips } from '@/parts/fields/TagChips';
@@ -38,6 +38,7 @@ export function RetagSheet({ items, onApply, onClose }: RetagSheetProps): ReactE
   const [choices, setChoices] = useState<Choices>({ tagIds: [], newTag: '', removedIds: [] });
   const [hasTried, setTried] = useState(false);
   const { tagIds, newTag, removedIds } = choices;
+  const count = items.length;
   const problem = newTagProblem(newTag);
   const isChanged = tagIds.length + removedIds.length > 0 || newTag.trim() !== '';
 
@@ -59,16 +60,16 @@ export function RetagSheet({ items, onApply, onClose }: RetagSheetProps): ReactE
 
   return (
     <Sheet
-      title={`Tag ${countOf(items.length, 'item')}`}
+      title={plural(count, { one: 'Tag # item', other: 'Tag # items' })}
       onClose={() => void closeOrKeep(isChanged, apply, onClose)}
-      footer={<Button label="Apply" disabled={!isChanged} busy={command.busy} onPress={apply} />}
+      footer={<Button label={t`Apply`} disabled={!isChanged} busy={command.busy} onPress={apply} />}
     >
       <TagsField value={choices} error={hasTried ? problem : undefined} onChange={changeAdded} />
       {removable.length > 0 && (
-        <FieldFrame label="Take off">
+        <FieldFrame label={t`Take off`}>
           <TagChips
-            title="Take off"
-            tags={removable.map(({ id, name }) => ({ id, name: `Remove ${name}` }))}
+            title={t`Take off`}
+            tags={removable.map(({ id, name }) => ({ id, name: t`Remove ${name}` }))}
             chosenIds={removedIds}
             onToggle={toggleRemoved}
           />

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { router } from 'expo-router';
 import Archive from 'lucide-react-native/icons/archive';
 import Copy from 'lucide-react-native/icons/copy';
@@ -24,19 +25,19 @@ export function ItemActions({ item }: { item: Item }): ReactElement {
     <>
       <List>
         <ListRow
-          title="Duplicate"
+          title={t`Duplicate`}
           icon={Copy}
           onPress={() => router.push({ pathname: '/item/new', params: { from: item.id } })}
         />
         {isActive(item) && (
           <ListRow
-            title="Archive"
+            title={t({ message: 'Archive', context: 'verb' })}
             icon={Archive}
             trailing={null}
             onPress={() => setArchiving(true)}
           />
         )}
-        <ListRow title="Delete" icon={Trash} danger trailing={null} onPress={confirmDelete} />
+        <ListRow title={t`Delete`} icon={Trash} danger trailing={null} onPress={confirmDelete} />
       </List>
       {isArchiving && (
         <ArchiveSheet

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
@@ -9,8 +10,6 @@ import { itemName } from '@/text/itemName';
 import { Badge } from '@/ui/Badge';
 import { MAX_WIDTH, RADIUS, space, themedStyles, TILE_ASPECT } from '@/ui/theme';
 import { Touchable } from '@/ui/Touchable';
-
-const UNWORN_BADGES = { new: 'New', 'never-worn': 'Never worn' };
 
 /** The whole photo in a frame of its own shape. A tap shows it full screen. */
 export function ItemPhoto({ item }: { item: Item }): ReactElement {
@@ -25,7 +24,7 @@ export function ItemPhoto({ item }: { item: Item }): ReactElement {
   return (
     <>
       <Touchable
-        label="View photo full screen"
+        label={t`View photo full screen`}
         style={[styles.frame, { height, width: Math.max(120, height * shape) }]}
         onPress={() => setViewing(true)}
       >
@@ -34,7 +33,7 @@ export function ItemPhoto({ item }: { item: Item }): ReactElement {
         <Photo variant="full" {...picture} />
         {unworn && (
           <View style={styles.badge}>
-            <Badge text={UNWORN_BADGES[unworn]} />
+            <Badge text={unworn === 'new' ? t({ message: 'New', context: 'badge on an item' }) : t`Never worn`} />
           </View>
         )}
       </Touchable>

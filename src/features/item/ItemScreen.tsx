@@ -1,9 +1,10 @@
-import { router, useLocalSearchParams } from 'expo-router';
+import { t } from '@lingui/core/macro';
+import { useLocalSearchParams } from 'expo-router';
 import Heart from 'lucide-react-native/icons/heart';
-import Pencil from 'lucide-react-native/icons/pencil';
-import type { ComponentType, ReactElement } from 'react';
+import { Fragment, useState, type ComponentType, type ReactElement } from 'react';
 
 import { setFavorite } from '@/data/items/commands';
+import type { ArchiveReason } from '@/domain/item/choices';
 import type { Item } from '@/domain/item/item';
 import { ARCHIVE_ICONS } from '@/parts/item/ArchiveSheet';
 import { MissingItem } from '@/parts/item/MissingItem';
@@ -11,15 +12,19 @@ import { useFormat } from '@/state/locale';
 import { useCommand } from '@/state/useCommand';
 import { useItem } from '@/state/wardrobe';
 import { itemName } from '@/text/itemName';
-import { Button, IconButton } from '@/ui/Button';
-import { Column, Row } from '@/ui/layout';
+import { IconButton } from '@/ui/Button';
+import { Column } from '@/ui/layout';
 import { Notice } from '@/ui/Notice';
 import { Screen } from '@/ui/Screen';
 
+import { FactSheet, type Fact } from './FactSheet';
 import { ItemActions } from './ItemActions';
 import { ItemFacts } from './ItemFacts';
+import { ItemFooter } from './ItemFooter';
 import { ItemPhoto } from './ItemPhoto';
-import { WearButton } from './WearButton';
+import { MorePhotos } from './MorePhotos';
+import { Swipe } from './Swipe';
+import { useStepping } from './useStepping';
 import { WearStats } from './WearStats';
 
 type ItemPart = ComponentType<{ item: Item }>;
@@ -31,21 +36,38 @@ interface ItemScreenProps {
   Sections: ItemPart;
 }
 
+function removalText(reason: ArchiveReason, day: string): string {
+  switch (reason) {
+    case 'donated':
+      return t`Removed from wardrobe: donated on ${day}`;
+    case 'sold':
+      return t`Removed from wardrobe: sold on ${day}`;
+    case 'discarded':
+      return t`Removed from wardrobe: discarded on ${day}`;
+  }
+}
+
 export function ItemScreen({ PhotoTools, Sections }: ItemScreenProps): ReactElement {
   const { id } = useLocalSearchParams<{ id: string }>();
-  const item = useItem(id);
+  const stepping = useStepping(id);
+  const stored = useItem(id);
+  // The grid's copy stands in while the item is read, so a step never shows an empty screen.
+  const item = stored === undefined ? stepping?.listed : stored;
+  const [edited, setEdited] = useState<Fact>();
   const format = useFormat();
   const command = useCommand();
   if (item === undefined) return <Screen title="" />;
   if (item === null) return <MissingItem />;
+  const { position = 1, count = 1 } = stepping ?? {};
 
   return (
     <Screen
       title={itemName(item)}
+      subtitle={stepping && t`${position} of ${count}`}
       actions={
         <IconButton
           role="checkbox"
-          label="Favorite"
+          label={t`Favorite`}
           aria-checked={item.favorite}
           icon={Heart}
           tone={item.favorite ? 'accent' : 'ink'}
@@ -53,33 +75,28 @@ export function ItemScreen({ PhotoTools, Sections }: ItemScreenProps): ReactElem
           onPress={() => command.run((store) => setFavorite(store, [id], !item.favorite))}
         />
       }
-      footer={
-        <Row wrap>
-          <Button
-            label="Edit"
-            variant="secondary"
-            icon={Pencil}
-            grow
-            onPress={() => router.navigate(`/item/${id}/edit`)}
-          />
-          <WearButton item={item} />
-        </Row>
-      }
+      footer={<ItemFooter item={item} stepping={stepping} />}
     >
-      <Column>
-        {item.archiveReason && item.archivedOn && (
-          <Notice
-            icon={ARCHIVE_ICONS[item.archiveReason]}
-            message={`Removed from wardrobe: ${item.archiveReason} on ${format.day(item.archivedOn)}`}
-          />
-        )}
-        <ItemPhoto item={item} />
-        <PhotoTools item={item} />
-        <WearStats item={item} />
-        <ItemFacts item={item} />
-      </Column>
-      <Sections item={item} />
-      <ItemActions item={item} />
+      <Swipe onPrevious={stepping?.onPrevious} onNext={stepping?.onNext}>
+        <Column key={id}>
+          {item.archiveReason && item.archivedOn && (
+            <Notice
+              icon={ARCHIVE_ICONS[item.archiveReason]}
+              message={removalText(item.archiveReason, format.day(item.archivedOn))}
+            />
+          )}
+          <ItemPhoto item={item} />
+          <MorePhotos item={item} />
+          <PhotoTools item={item} />
+          <WearStats item={item} />
+          <ItemFacts item={item} onEdit={setEdited} />
+        </Column>
+      </Swipe>
+      <Fragment key={id}>
+        <Sections item={item} />
+        <ItemActions item={item} />
+        {edited && <FactSheet item={item} fact={edited} onClose={() => setEdited(undefined)} />}
+      </Fragment>
     </Screen>
   );
 }

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { router } from 'expo-router';
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import Check from 'lucide-react-native/icons/check';
@@ -18,7 +19,7 @@ export function WearButton({ item }: { item: Item }): ReactElement {
   if (!isActive(item)) {
     return (
       <Button
-        label="Return to wardrobe"
+        label={t`Return to wardrobe`}
         icon={Undo}
         grow
         onPress={() => archiving.bringBack([item])}
@@ -28,7 +29,7 @@ export function WearButton({ item }: { item: Item }): ReactElement {
   if (item.lastWorn === today) {
     return (
       <Button
-        label="In today’s outfit"
+        label={t`In today’s outfit`}
         variant="secondary"
         icon={Check}
         grow
@@ -37,6 +38,6 @@ export function WearButton({ item }: { item: Item }): ReactElement {
     );
   }
   return (
-    <Button label="Wore it today" icon={CalendarCheck} grow onPress={() => addToToday(item)} />
+    <Button label={t`Wore it today`} icon={CalendarCheck} grow onPress={() => addToToday(item)} />
   );
 }

@@ -1,3 +1,4 @@
+import { plural, t } from '@lingui/core/macro';
 import LockOpen from 'lucide-react-native/icons/lock-open';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -28,27 +29,28 @@ export function WearStats({ item }: { item: Item }): ReactElement {
   const format = useFormat();
   const today = useToday().day;
   const isPremium = useIsPremium();
+  const { earlierWears } = item;
   const cost = costPerWear(item);
   return (
     <Card>
       <Row wrap gap="lg" align="flex-start">
-        <Stat label="Wears">
+        <Stat label={t`Wears`}>
           <Text variant="title" testID="wear-count">
             {format.number(item.wearCount)}
           </Text>
-          {item.earlierWears > 0 && (
+          {earlierWears > 0 && (
             <Text variant="caption" tone="muted">
-              with {format.number(item.earlierWears)} earlier
+              {plural(earlierWears, { one: 'with # earlier', other: 'with # earlier' })}
             </Text>
           )}
         </Stat>
-        <Stat label="Last worn">
+        <Stat label={t`Last worn`}>
           <Text variant="title">
-            {item.lastWorn === null ? 'Not logged' : format.recentDay(item.lastWorn, today)}
+            {item.lastWorn === null ? t`Not logged` : format.recentDay(item.lastWorn, today)}
           </Text>
         </Stat>
         {cost !== null && (
-          <Stat label="Cost per wear">
+          <Stat label={t`Cost per wear`}>
             <View testID="cost-per-wear">
               {isPremium ? (
                 <Text variant="title">{format.money(cost, item.currency)}</Text>
@@ -57,7 +59,7 @@ export function WearStats({ item }: { item: Item }): ReactElement {
               )}
               {isPremium && item.wearCount === 0 && (
                 <Text variant="caption" tone="muted">
-                  not worn yet
+                  {t`not worn yet`}
                 </Text>
               )}
             </View>
@@ -66,7 +68,7 @@ export function WearStats({ item }: { item: Item }): ReactElement {
       </Row>
       {cost !== null && !isPremium && (
         <Button
-          label="Unlock cost per wear"
+          label={t`Unlock cost per wear`}
           variant="secondary"
           icon={LockOpen}
           onPress={() => requestUnlock('cost-per-wear')}

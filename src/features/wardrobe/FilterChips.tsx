@@ -7,6 +7,7 @@ import { useState, type ReactElement } from 'react';
 
 import { fieldsThatAre, type FieldName } from '@/domain/item/fields';
 import { ARCHIVED, FAVORITES, isSameFilter, type Facet, type Filter } from '@/domain/item/filters';
+import { commaList } from '@/text/lists';
 import { Chip, ChipStrip } from '@/ui/Chip';
 
 import { FilterSheet } from './FilterSheet';
@@ -31,7 +32,7 @@ interface SheetChipProps {
 function SheetChip({ title, facets, view }: SheetChipProps): ReactElement {
   const [isOpen, setOpen] = useState(false);
   const chosen = view.filters.filter(({ by }) => facets.some((facet) => facet === by));
-  const choices = chosen.map((filter) => filterLabel(filter, view.tags)).join(', ');
+  const choices = commaList(chosen.map((filter) => filterLabel(filter, view.tags)));
   return (
     <>
       <Chip

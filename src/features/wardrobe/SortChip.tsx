@@ -11,9 +11,10 @@ import { useIsPremium } from '@/state/entitlement';
 import { fieldLabel } from '@/text/fields';
 import { label } from '@/text/label';
 import { List, ListRow } from '@/ui/Card';
-import { Chip, ChipGroup } from '@/ui/Chip';
+import { Chip } from '@/ui/Chip';
 import { FieldFrame } from '@/ui/Field';
 import { Icon } from '@/ui/Icon';
+import { RadioGroup } from '@/ui/RadioGroup';
 import { Sheet } from '@/ui/Sheet';
 
 import type { WardrobeView } from './useWardrobeView';
@@ -57,20 +58,12 @@ function SortSheet({ view, onClose }: { view: WardrobeView; onClose: () => void 
         })}
       </List>
       <FieldFrame label={t`Group by`}>
-        <ChipGroup role="radiogroup" aria-label={t`Group by`}>
-          {GROUPINGS.map((option) => (
-            <Chip
-              key={option}
-              role="radio"
-              label={groupingLabel(option)}
-              selected={option === view.grouping}
-              onPress={() => {
-                onClose();
-                view.setGrouping(option);
-              }}
-            />
-          ))}
-        </ChipGroup>
+        <RadioGroup label={t`Group by`} options={GROUPINGS} labelOf={groupingLabel} value={view.grouping}
+          onChange={(option) => {
+            onClose();
+            view.setGrouping(option);
+          }}
+        />
       </FieldFrame>
     </Sheet>
   );

@@ -10,6 +10,7 @@ import type { Item } from '@/domain/item/item';
 import { ItemGrid } from '@/parts/item/ItemGrid';
 import { useIsPremium } from '@/state/entitlement';
 import { useCollections, useItemCount } from '@/state/wardrobe';
+import { itemCount as countText } from '@/text/counts';
 import { Button, IconButton } from '@/ui/Button';
 import { EmptyState } from '@/ui/EmptyState';
 import { Column } from '@/ui/layout';
@@ -39,7 +40,7 @@ const NO_ITEMS: Item[] = [];
 
 function counterText(count: number, isPremium: boolean): string {
   const limit = FREE_LIMITS.items;
-  return isPremium ? plural(count, { one: '# item', other: '# items' }) : t`${count}/${limit} items`;
+  return isPremium ? countText(count) : t`${count}/${limit} items`;
 }
 
 export function WardrobeScreen({

@@ -1,0 +1,1 @@
+export { FillInScreen as default } from '@/features/fill-in/FillInScreen';

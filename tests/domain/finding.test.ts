@@ -99,7 +99,15 @@ describe('sorting', () => {
     ['price', 'cdab'],
     ['cost-per-wear', 'dcab'],
   ])('by %s gives %s, and never compares currencies', (sort, order) => {
-    expect(names(sortItems(items, sort, { currency: 'USD', nameOf: itemName, compare: createFormat('en-US').compare })).join('')).toBe(order);
+    expect(
+      names(
+        sortItems(items, sort, {
+          currency: 'USD',
+          nameOf: itemName,
+          compare: createFormat('en-US').compare,
+        }),
+      ).join(''),
+    ).toBe(order);
   });
 });
 

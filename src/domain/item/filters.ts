@@ -65,11 +65,7 @@ function valuesInUse(items: readonly Item[], name: FilteredField): string[] {
 }
 
 /** The chips on offer for one field, or for tags. */
-export function filterOptions(
-  by: Facet,
-  items: readonly Item[],
-  tags: readonly Tag[],
-): Filter[] {
+export function filterOptions(by: Facet, items: readonly Item[], tags: readonly Tag[]): Filter[] {
   if (by === 'tag') return tags.map(({ id }) => ({ by, value: id }));
   const spec = FIELDS[by];
   const values: readonly string[] = 'options' in spec ? spec.options : valuesInUse(items, by);

@@ -15,7 +15,10 @@ export interface ItemGroup {
 }
 
 /** The items of each key, in the order they came in. */
-export function bucketsOf<Key>(items: readonly Item[], keyOf: (item: Item) => Key): Map<Key, Item[]> {
+export function bucketsOf<Key>(
+  items: readonly Item[],
+  keyOf: (item: Item) => Key,
+): Map<Key, Item[]> {
   const buckets = new Map<Key, Item[]>();
   for (const item of items) {
     const key = keyOf(item);

@@ -1,7 +1,12 @@
 export type Compare = (a: string, b: string) => number;
 
 /** Where `name` belongs in `sorted`. It looks at `likely` first. */
-function placeIn(sorted: readonly string[], name: string, likely: number, compare: Compare): number {
+function placeIn(
+  sorted: readonly string[],
+  name: string,
+  likely: number,
+  compare: Compare,
+): number {
   const isAfter = (at: number): boolean => compare(sorted[at] ?? '', name) <= 0;
   let [low, high] = [0, sorted.length];
   if (likely > 0 && !isAfter(likely - 1)) high = likely - 1;

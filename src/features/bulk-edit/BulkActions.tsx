@@ -48,9 +48,7 @@ export function BulkActions({ items, onDone }: BulkActionsProps): ReactElement {
   const areArchived = !disabled && active.length === 0;
   const areFavorites = !disabled && items.every((item) => item.favorite);
 
-  async function apply(
-    change: (store: Store, ids: string[]) => Promise<void>,
-  ): Promise<void> {
+  async function apply(change: (store: Store, ids: string[]) => Promise<void>): Promise<void> {
     const ids = items.map((item) => item.id);
     if (!(await command.run((store) => change(store, ids))).ok) return;
     close();
@@ -74,7 +72,12 @@ export function BulkActions({ items, onDone }: BulkActionsProps): ReactElement {
     <Row gap="none" wrap>
       <Action label={t`Edit`} icon={Pencil} disabled={disabled} onPress={() => setSheet('edit')} />
       <Action label={t`Fill in`} icon={ListChecks} disabled={disabled} onPress={fillIn} />
-      <Action label={t({ message: 'Tag', context: 'verb' })} icon={Tag} disabled={disabled} onPress={() => setSheet('tags')} />
+      <Action
+        label={t({ message: 'Tag', context: 'verb' })}
+        icon={Tag}
+        disabled={disabled}
+        onPress={() => setSheet('tags')}
+      />
       <Action
         label={areFavorites ? t`Unfavorite` : t({ message: 'Favorite', context: 'verb' })}
         icon={areFavorites ? HeartOff : Heart}
@@ -82,7 +85,11 @@ export function BulkActions({ items, onDone }: BulkActionsProps): ReactElement {
         onPress={() => apply((store, ids) => setFavorite(store, ids, !areFavorites))}
       />
       <Action
-        label={areArchived ? t({ message: 'Return', context: 'to the wardrobe' }) : t({ message: 'Archive', context: 'verb' })}
+        label={
+          areArchived
+            ? t({ message: 'Return', context: 'to the wardrobe' })
+            : t({ message: 'Archive', context: 'verb' })
+        }
         icon={areArchived ? ArchiveRestore : Archive}
         disabled={disabled}
         onPress={() => (areArchived ? finishAfter(bringBack(items)) : setSheet('archive'))}
@@ -102,7 +109,11 @@ export function BulkActions({ items, onDone }: BulkActionsProps): ReactElement {
         />
       )}
       {sheet === 'edit' && (
-        <EditSheet items={items} onApply={(changes) => apply((store, ids) => editItems(store, ids, changes))} onClose={close} />
+        <EditSheet
+          items={items}
+          onApply={(changes) => apply((store, ids) => editItems(store, ids, changes))}
+          onClose={close}
+        />
       )}
       {sheet === 'archive' && (
         <ArchiveSheet

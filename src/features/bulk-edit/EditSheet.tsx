@@ -67,7 +67,13 @@ export function EditSheet({ items, onApply, onClose }: EditSheetProps): ReactEle
           )}
           <Row wrap>
             {open && (
-              <Button label={t`All fields`} variant="secondary" icon={ChevronLeft} grow onPress={showAll} />
+              <Button
+                label={t`All fields`}
+                variant="secondary"
+                icon={ChevronLeft}
+                grow
+                onPress={showAll}
+              />
             )}
             <Button label={t`Apply`} grow disabled={!isChanged} onPress={apply} />
           </Row>
@@ -103,7 +109,9 @@ export function EditSheet({ items, onApply, onClose }: EditSheetProps): ReactEle
               key={name}
               title={fieldLabel(name)}
               value={valueOf(name)}
-              trailing={name in edit.changes ? <Icon icon={Check} tone="accent" size={18} /> : undefined}
+              trailing={
+                name in edit.changes ? <Icon icon={Check} tone="accent" size={18} /> : undefined
+              }
               onPress={() => setOpen(name)}
             />
           ))}

@@ -39,13 +39,17 @@ export function FillInScreen(): ReactElement {
     );
   }
   if (hasBegun) {
-    return <Walk items={[first, ...others]} names={OFFERED.filter((name) => chosen.includes(name))} />;
+    return (
+      <Walk items={[first, ...others]} names={OFFERED.filter((name) => chosen.includes(name))} />
+    );
   }
   return (
     <Screen
       title={t`Fill in`}
       subtitle={itemCount(count)}
-      footer={<Button label={t`Begin`} disabled={chosen.length === 0} onPress={() => setBegun(true)} />}
+      footer={
+        <Button label={t`Begin`} disabled={chosen.length === 0} onPress={() => setBegun(true)} />
+      }
     >
       <FieldFrame
         label={t`What do you want to fill in?`}

@@ -76,23 +76,48 @@ export function Walk({ items, names }: WalkProps): ReactElement {
               other: '# items are not saved yet. What you typed is kept.',
             })}
           >
-            <Button label={t`Try again`} variant="quiet" onPress={() => isRight() && answers.saveAll()} />
+            <Button
+              label={t`Try again`}
+              variant="quiet"
+              onPress={() => isRight() && answers.saveAll()}
+            />
           </Notice>
         )
       }
       footer={
         <Row wrap>
-          <Button label={t`Previous`} variant="secondary" repeats disabled={index === 0} onPress={() => step(-1)} />
+          <Button
+            label={t`Previous`}
+            variant="secondary"
+            repeats
+            disabled={index === 0}
+            onPress={() => step(-1)}
+          />
           <Button label={isLast ? t`Done` : t`Next`} grow repeats={!isLast} onPress={next} />
         </Row>
       }
     >
       <View style={styles.stage}>
         {/* The thumbnail loads sooner, and shows until the photo has. */}
-        <Photo photoId={item.photoId} variant="thumb" fit="contain" style={StyleSheet.absoluteFill} />
-        <Photo photoId={item.photoId} variant="full" fit="contain" label={itemName(item)} style={StyleSheet.absoluteFill} />
+        <Photo
+          photoId={item.photoId}
+          variant="thumb"
+          fit="contain"
+          style={StyleSheet.absoluteFill}
+        />
+        <Photo
+          photoId={item.photoId}
+          variant="full"
+          fit="contain"
+          label={itemName(item)}
+          style={StyleSheet.absoluteFill}
+        />
       </View>
-      <ScrollView keyboardShouldPersistTaps="always" style={styles.fields} contentContainerStyle={styles.content}>
+      <ScrollView
+        keyboardShouldPersistTaps="always"
+        style={styles.fields}
+        contentContainerStyle={styles.content}
+      >
         {names.map((name) => {
           const following = typedNames[typedNames.indexOf(name) + 1];
           return (

@@ -4,7 +4,12 @@ import { useRef, useState } from 'react';
 import { editItems } from '@/data/items/bulkCommands';
 import type { Item } from '@/domain/item/item';
 import type { ChangeValues, ControlProps } from '@/parts/fields/controlProps';
-import { readChanges, valuesOf, type FormProblems, type FormValues } from '@/parts/fields/formValues';
+import {
+  readChanges,
+  valuesOf,
+  type FormProblems,
+  type FormValues,
+} from '@/parts/fields/formValues';
 import { useFormContext } from '@/parts/fields/useFormContext';
 import { useCommand } from '@/state/useCommand';
 

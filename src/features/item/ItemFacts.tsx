@@ -69,7 +69,9 @@ export function ItemFacts({ item, onEdit }: ItemFactsProps): ReactElement {
         <ListRow title={t`Added`} value={format.day(dayAt(item.createdAt, timeZone))} />
       </List>
       <ChipGroup>
-        {item.name !== '' && <Chip label={t`Rename`} icon={Pencil} onPress={() => onEdit('name')} />}
+        {item.name !== '' && (
+          <Chip label={t`Rename`} icon={Pencil} onPress={() => onEdit('name')} />
+        )}
         {offers.map((fact) => (
           <Chip
             key={fact}

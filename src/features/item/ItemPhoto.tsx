@@ -33,7 +33,13 @@ export function ItemPhoto({ item }: { item: Item }): ReactElement {
         <Photo variant="full" {...picture} />
         {unworn && (
           <View style={styles.badge}>
-            <Badge text={unworn === 'new' ? t({ message: 'New', context: 'badge on an item' }) : t`Never worn`} />
+            <Badge
+              text={
+                unworn === 'new'
+                  ? t({ message: 'New', context: 'badge on an item' })
+                  : t`Never worn`
+              }
+            />
           </View>
         )}
       </Touchable>

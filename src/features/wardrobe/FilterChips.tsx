@@ -79,7 +79,8 @@ export function MarkChips({ view }: { view: WardrobeView }): ReactElement {
       {toggle(FAVORITES, Heart)}
       {toggle(ARCHIVED, Archive)}
       {tags.length > 1 && <SheetChip title={filterTitle('tag')} facets={['tag']} view={view} />}
-      {tags.length <= TAGS_IN_STRIP && tags.map(({ id }) => toggle({ by: 'tag', value: id }, TagIcon))}
+      {tags.length <= TAGS_IN_STRIP &&
+        tags.map(({ id }) => toggle({ by: 'tag', value: id }, TagIcon))}
     </ChipStrip>
   );
 }

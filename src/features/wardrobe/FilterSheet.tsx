@@ -70,7 +70,10 @@ export function FilterSheet({ title, facets, view, onClose }: FilterSheetProps):
       title={title}
       onClose={onClose}
       footer={
-        <Button label={plural(count, { one: 'Show # item', other: 'Show # items' })} onPress={onClose} />
+        <Button
+          label={plural(count, { one: 'Show # item', other: 'Show # items' })}
+          onPress={onClose}
+        />
       }
     >
       {facets.map((by) =>

@@ -58,7 +58,11 @@ function SortSheet({ view, onClose }: { view: WardrobeView; onClose: () => void 
         })}
       </List>
       <FieldFrame label={t`Group by`}>
-        <RadioGroup label={t`Group by`} options={GROUPINGS} labelOf={groupingLabel} value={view.grouping}
+        <RadioGroup
+          label={t`Group by`}
+          options={GROUPINGS}
+          labelOf={groupingLabel}
+          value={view.grouping}
           onChange={(option) => {
             onClose();
             view.setGrouping(option);

@@ -98,20 +98,35 @@ export function WardrobeScreen({
       width="wide"
       scroll={false}
       title={selected ? plural(selectedCount, { one: '# selected', other: '# selected' }) : title}
-      subtitle={hiddenCount > 0 ? plural(hiddenCount, { one: '# of them not shown here', other: '# of them not shown here' }) : shownCounter}
+      subtitle={
+        hiddenCount > 0
+          ? plural(hiddenCount, {
+              one: '# of them not shown here',
+              other: '# of them not shown here',
+            })
+          : shownCounter
+      }
       actions={
         selected ? (
           <>
-            <Button label={t`Select all`} variant="quiet" onPress={() => selection.add(items ?? [])} />
+            <Button
+              label={t`Select all`}
+              variant="quiet"
+              onPress={() => selection.add(items ?? [])}
+            />
             <Button label={t`Done`} variant="quiet" onPress={selection.stop} />
           </>
         ) : (
-links
+          links
         )
       }
       toolbar={
         <>
-          <SearchRow view={view} itemCount={itemCount} onSelect={selected ? undefined : () => selection.add([])} />
+          <SearchRow
+            view={view}
+            itemCount={itemCount}
+            onSelect={selected ? undefined : () => selection.add([])}
+          />
           <FieldChips view={view} />
           {collection && (
             <Notice icon={Bookmark} message={collection.name}>
@@ -125,7 +140,13 @@ links
       <ItemGrid
         items={items ?? NO_ITEMS}
         groups={view.groups}
-        viewKey={JSON.stringify([view.query, view.filters, view.sort, view.grouping, collection?.id])}
+        viewKey={JSON.stringify([
+          view.query,
+          view.filters,
+          view.sort,
+          view.grouping,
+          collection?.id,
+        ])}
         header={
           // These chips scroll away, which leaves the grid its room.
           <Column gap="sm" style={{ marginTop: -space.xs, paddingBottom: space.sm }}>

@@ -79,7 +79,10 @@ export function useWardrobeView(collection: Collection | undefined): WardrobeVie
   const [chosenSort, setSort] = useState<Sort>('newest');
   const [grouping, setGrouping] = useState<Grouping>('none');
   const { compare } = useFormat();
-  const order = useMemo(() => ({ currency, compare, nameOf: rememberingNames() }), [currency, compare]);
+  const order = useMemo(
+    () => ({ currency, compare, nameOf: rememberingNames() }),
+    [currency, compare],
+  );
 
   const filters = useMemo(
     () =>

@@ -70,5 +70,7 @@ export function ItemGrid({
       ),
     [onPress, open, onLongPress, selectedIds, noteFor, since],
   );
-  return <TileGrid data={entries} renderTile={renderTile} isHeading={groups && isGroup} {...grid} />;
+  return (
+    <TileGrid data={entries} renderTile={renderTile} isHeading={groups && isGroup} {...grid} />
+  );
 }

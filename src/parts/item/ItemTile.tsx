@@ -74,7 +74,9 @@ export const ItemTile = memo(function ItemTile({
       testID={testID}
       role={selected === undefined ? 'button' : 'checkbox'}
       aria-checked={selected}
-      label={[name, note, badge, newMark, item.favorite && label(FAVORITE)].filter(Boolean).join(', ')}
+      label={[name, note, badge, newMark, item.favorite && label(FAVORITE)]
+        .filter(Boolean)
+        .join(', ')}
       onPress={() => onPress(item)}
       onLongPress={onLongPress && (() => onLongPress(item))}
       style={styles.tile}
@@ -91,7 +93,12 @@ export const ItemTile = memo(function ItemTile({
       {newMark ? (
         <View style={styles.caption}>
           {caption}
-          <Text variant="captionStrong" tone="accent" maxFontSizeMultiplier={1.3} style={styles.new}>
+          <Text
+            variant="captionStrong"
+            tone="accent"
+            maxFontSizeMultiplier={1.3}
+            style={styles.new}
+          >
             {newMark}
           </Text>
         </View>

@@ -12,7 +12,8 @@ export function fieldText(garment: GarmentFields, name: FieldName, format: Forma
   if (value === null) return '';
   if (Array.isArray(value)) return commaList(value.map((option) => valueLabel(name, option)));
   if (typeof value === 'boolean') return value ? t`Yes` : '';
-  if (typeof value === 'string') return type === 'day' ? format.day(value) : valueLabel(name, value);
+  if (typeof value === 'string')
+    return type === 'day' ? format.day(value) : valueLabel(name, value);
   if (type === 'price') return format.money(value, garment.currency);
   return value === 0 ? '' : format.number(value);
 }

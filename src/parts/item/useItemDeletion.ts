@@ -14,14 +14,22 @@ import { toast } from '@/ui/toast';
 function takenOutOf({ days, collections }: DeletionImpact, count: number): string {
   const places = andList([
     ...(days > 0 ? [outfitCount(days)] : []),
-    ...(collections > 0 ? [plural(collections, { one: '# look or list', other: '# looks or lists' })] : []),
+    ...(collections > 0
+      ? [plural(collections, { one: '# look or list', other: '# looks or lists' })]
+      : []),
   ]);
-  return plural(count, { one: `It will be taken out of ${places}.`, other: `They will be taken out of ${places}.` });
+  return plural(count, {
+    one: `It will be taken out of ${places}.`,
+    other: `They will be taken out of ${places}.`,
+  });
 }
 
 function emptied({ emptiedDays: days, lostNotes }: DeletionImpact): string {
   if (lostNotes === 0) {
-    return plural(days, { one: 'That empties and deletes # logged day.', other: 'That empties and deletes # logged days.' });
+    return plural(days, {
+      one: 'That empties and deletes # logged day.',
+      other: 'That empties and deletes # logged days.',
+    });
   }
   const notes = plural(lostNotes, { one: '# note', other: '# notes' });
   return plural(days, {
@@ -37,7 +45,11 @@ function describe(impact: DeletionImpact, count: number): string {
   return sentences(
     isInUse && takenOutOf(impact, count),
     impact.emptiedDays > 0 && emptied(impact),
-    lists > 0 && plural(lists, { one: `${names} will be deleted too.`, other: `${names} will be deleted too.` }),
+    lists > 0 &&
+      plural(lists, {
+        one: `${names} will be deleted too.`,
+        other: `${names} will be deleted too.`,
+      }),
     isInUse && t`Archiving keeps all that.`,
     t`This cannot be undone.`,
   );
@@ -52,11 +64,11 @@ export function useItemDeletion(): (items: readonly Item[]) => Promise<boolean> 
     const name = count === 1 && items[0] ? itemName(items[0]) : undefined;
     const deleted = await run(async (store) => {
       const choice = await ask({
-        title: name === undefined ? plural(count, { one: 'Delete # item?', other: 'Delete # items?' }) : t`Delete ${name}?`,
-        message: describe(
-          await store.read((db) => readDeletionImpact(db, ids)),
-          count,
-        ),
+        title:
+          name === undefined
+            ? plural(count, { one: 'Delete # item?', other: 'Delete # items?' })
+            : t`Delete ${name}?`,
+        message: describe(await store.read((db) => readDeletionImpact(db, ids)), count),
         choices: [{ id: 'delete', label: t`Delete`, destructive: true }],
       });
       if (choice === null) return false;

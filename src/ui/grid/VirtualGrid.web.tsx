@@ -98,7 +98,8 @@ export function VirtualGrid<T extends { id: string }>({
     <div ref={scroller} style={SCROLLER}>
       <View style={contentStyle}>
         <View
-          onLayout={({ nativeEvent: { layout: box } }) => box.width > 0 && setHeaderHeight(box.height)
+          onLayout={({ nativeEvent: { layout: box } }) =>
+            box.width > 0 && setHeaderHeight(box.height)
           }
         >
           {header}
@@ -106,7 +107,12 @@ export function VirtualGrid<T extends { id: string }>({
         {data.length === 0 && empty}
         <div style={spacer}>
           {rows.map(({ index }) => (
-            <div key={getItemKey(index)} ref={virtualizer.measureElement} data-index={index} style={typeAt(index) === 'heading' ? ROW : rowStyle}>
+            <div
+              key={getItemKey(index)}
+              ref={virtualizer.measureElement}
+              data-index={index}
+              style={typeAt(index) === 'heading' ? ROW : rowStyle}
+            >
               {layout.entriesAt(index).map((entry) => (
                 <Cell key={entry.id} entry={entry} render={renderCell} />
               ))}

@@ -73,8 +73,10 @@ test('many photos wait through a restart, are saved together and edited together
     await button(page, 'Select all').click();
     await button(page, action).click();
   };
-  await withAll('Move');
+  await withAll('Edit');
+  await button(page, 'Category, Bag').click();
   await radio(page, 'Dress').click();
+  await button(page, 'Apply').click();
   await expect(tiles(page)).toHaveText([/Weekender/, /Green dress/]);
   await withAll('Tag');
   await button(page, 'New tag').click();

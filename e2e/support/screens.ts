@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 
-import { button, chooseFiles, photoFile, tile, tiles } from './app';
+import { button, chooseFiles, photoFile, radio, tile, tiles } from './app';
 
 type Step = (page: Page) => Promise<unknown>;
 
@@ -50,9 +50,16 @@ export const CATALOGING: Tour = {
   wardrobe: [visit('/')],
   'color filter': [press('Color')],
   sort: [closeSheet, press('Sort')],
+  'grouped wardrobe': [(page) => radio(page, 'Kind').click()],
+  'more filters': [press('More filters')],
   selecting: [closeSheet, press('Select'), (page) => tiles(page).first().click()],
-  'free item': [press('Done'), openCoat],
-  'delete prompt': [press('Delete')],
+  'bulk edit': [press('Select all'), press('Edit')],
+  'bulk edit of one field': [press('Brand, Mixed')],
+  'fields to fill in': [closeSheet, press('Fill in')],
+  'filling in': [press('Begin')],
+  'free item': [visit('/'), openCoat],
+  'one fact': [press(/^Price, /)],
+  'delete prompt': [closeSheet, press('Delete')],
   'edit item': [closeSheet, press('Edit')],
   'add item with errors': [visit('/item/new'), press('Save')],
   'photo editor': [pickPhoto, press('Rotate and crop')],

@@ -26,3 +26,17 @@ test('a bulk edit changes the chosen items, keeps their other tags, and leaves t
     ['bag', new Set([kept, fresh])],
   ]);
 });
+
+test('an edit never leaves an item’s main color among its more colors', async () => {
+  const { store } = await testStore();
+  const ids = [
+    await addItem(store, { color: 'red', moreColors: ['white', 'blue'] }),
+    await addItem(store, { color: 'green' }),
+  ];
+  const moreColors = async () => (await store.read(readCatalog)).map((item) => item.moreColors);
+
+  await editItems(store, ids.slice(0, 1), { color: 'blue' });
+  expect(await moreColors()).toEqual([[], ['white']]);
+  await editItems(store, ids, { moreColors: ['pink', 'green'] });
+  expect(await moreColors()).toEqual([['pink'], ['pink', 'green']]);
+});

@@ -7,7 +7,7 @@ import type { ComponentType, ReactElement, ReactNode } from 'react';
 
 import { FREE_LIMITS } from '@/domain/billing/limits';
 import type { Item } from '@/domain/item/item';
-import { ItemGrid } from '@/parts/item/ItemGrid';
+import { ItemGrid, openItem } from '@/parts/item/ItemGrid';
 import { useIsPremium } from '@/state/entitlement';
 import { useCollections, useItemCount } from '@/state/wardrobe';
 import { itemCount as countText } from '@/text/counts';
@@ -86,6 +86,8 @@ export function WardrobeScreen({
   }
 
   const shownCount = items?.length ?? 0;
+  // Just after launch the grid holds only its first page, which is not "all" to select or step through.
+  const isPartial = view.catalog === undefined && shownCount < itemCount;
   const selectedCount = selected?.length ?? 0;
   const shownCounter = view.isNarrowed && items ? t`${shownCount} shown · ${counter}` : counter;
   const showEverything = (): void => {
@@ -112,6 +114,7 @@ export function WardrobeScreen({
             <Button
               label={t`Select all`}
               variant="quiet"
+              disabled={isPartial}
               onPress={() => selection.add(items ?? [])}
             />
             <Button label={t`Done`} variant="quiet" onPress={selection.stop} />
@@ -157,7 +160,7 @@ export function WardrobeScreen({
         empty={items && <NothingShown view={view} onShowEverything={showEverything} />}
         noteFor={noteFor}
         selectedIds={selection.ids}
-        onPress={selected && selection.toggle}
+        onPress={selected ? selection.toggle : isPartial ? openItem : undefined}
         onLongPress={selection.toggle}
       />
     </Screen>

@@ -1,5 +1,4 @@
 import { addDays, startOfDay, type Day, type Today } from '../day';
-import { capitalize } from '../text';
 import type { ArchiveReason, Category } from './choices';
 import type { GarmentFields } from './fields';
 
@@ -28,12 +27,6 @@ export interface Item extends ItemFields {
 
 export function isActive(item: Pick<Item, 'status'>): boolean {
   return item.status === 'active';
-}
-
-export function itemName(item: Pick<Item, 'name' | 'color' | 'category'>): string {
-  if (item.name !== '') return item.name;
-  const kind = item.category === 'other' ? 'item' : item.category;
-  return capitalize(item.color === null ? kind : `${item.color} ${kind}`);
 }
 
 /** In hundredths. An item not worn yet costs its full price. */

@@ -31,6 +31,13 @@ module.exports = {
       from: { path: '^src/(domain|data)/' },
       to: { path: 'node_modules/(react|expo|@expo|@lingui)' },
     },
+    {
+      name: 'scripts-never-import-tests',
+      comment: 'What both need is in scripts/harness.',
+      severity: 'error',
+      from: { path: '^scripts/' },
+      to: { path: '^(tests|e2e)/' },
+    },
     { name: 'no-cycles', severity: 'error', from: {}, to: { circular: true } },
     { name: 'no-utils-drawer', severity: 'error', from: {}, to: { path: '^src/.*/utils?[/.]' } },
     {

@@ -1,10 +1,10 @@
 import AxeBuilder from '@axe-core/playwright';
 import type { Page } from '@playwright/test';
 
+import { setPlan } from '../scripts/harness/plan';
+import { settled, trySamples } from '../scripts/harness/samples';
 import { expect, test } from './support/app';
 import { clippedContent, setTextSize } from './support/clipping';
-import { setPlan } from './support/plan';
-import { settled, trySamples } from './support/samples';
 import { CATALOGING, DRESSING, FIRST_LAUNCH, TOUR_TIME, type Tour } from './support/screens';
 
 const QUIET_MS = 100;

@@ -4,10 +4,10 @@ import { logOutfit } from '@/data/outfits/commands';
 import { createTag } from '@/data/tags/commands';
 import { MS_PER_DAY } from '@/domain/day';
 
+import { setPlan } from '../scripts/harness/plan';
+import { trySamples } from '../scripts/harness/samples';
 import { button, expect, field, tab, test, tile, tiles } from './support/app';
 import { prompt, TODAY } from './support/outfits';
-import { setPlan } from './support/plan';
-import { trySamples } from './support/samples';
 import { seed, seedItem } from './support/seed';
 
 test.beforeEach(({ page }) => page.clock.setFixedTime(`${TODAY}T12:00:00Z`));

@@ -4,6 +4,7 @@ import type { Page } from '@playwright/test';
 import { logOutfit } from '@/data/outfits/commands';
 import { addDays, MS_PER_DAY } from '@/domain/day';
 
+import { setPlan } from '../scripts/harness/plan';
 import {
   addItemByForm,
   button,
@@ -16,7 +17,6 @@ import {
   tile,
   tiles,
 } from './support/app';
-import { setPlan } from './support/plan';
 import { seed, seedItem } from './support/seed';
 
 /** A Wednesday. */

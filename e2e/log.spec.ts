@@ -4,9 +4,9 @@ import { archiveItems } from '@/data/items/commands';
 import { logOutfit } from '@/data/outfits/commands';
 import type { Store } from '@/data/store';
 
+import { setPlan } from '../scripts/harness/plan';
 import { button, checkbox, expect, field, tab, test, tile, tiles } from './support/app';
 import { dayCell, expectWears, prompt, TODAY } from './support/outfits';
-import { setPlan } from './support/plan';
 import { seed, seedItem } from './support/seed';
 
 test.beforeEach(({ page }) => page.clock.setFixedTime(`${TODAY}T12:00:00Z`));

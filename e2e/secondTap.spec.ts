@@ -2,6 +2,7 @@ import { archiveItems } from '@/data/items/commands';
 import { logOutfit } from '@/data/outfits/commands';
 import { MS_PER_DAY } from '@/domain/day';
 
+import { setPlan } from '../scripts/harness/plan';
 import {
   button,
   chooseFiles,
@@ -15,7 +16,6 @@ import {
   tiles,
 } from './support/app';
 import { dayCell, expectWears, prompt, TODAY } from './support/outfits';
-import { setPlan } from './support/plan';
 import { seed, seedItem } from './support/seed';
 import { tapTwice } from './support/taps';
 

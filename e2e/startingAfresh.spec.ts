@@ -2,6 +2,7 @@ import type { Page } from '@playwright/test';
 
 import { createCollection } from '@/data/collections/commands';
 
+import { trySamples } from '../scripts/harness/samples';
 import {
   addItemByForm,
   button,
@@ -17,7 +18,6 @@ import {
 } from './support/app';
 import { holdExport, holdPhotosAfter } from './support/holds';
 import { leavePaywall } from './support/paywall';
-import { trySamples } from './support/samples';
 import { chooseBackup, seed, seedItem } from './support/seed';
 import { countPhotoFiles, downloadBackup, privateFiles } from './support/storage';
 

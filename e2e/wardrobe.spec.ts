@@ -1,5 +1,6 @@
 import { createTag } from '@/data/tags/commands';
 
+import { setPlan } from '../scripts/harness/plan';
 import {
   addItemByForm,
   button,
@@ -12,7 +13,6 @@ import {
   tile,
   tiles,
 } from './support/app';
-import { setPlan } from './support/plan';
 import { seed, seedItem } from './support/seed';
 
 test('search, chips and sorting narrow and order the grid', async ({ page }) => {

@@ -1,5 +1,5 @@
-import { replay } from '../tests/suggestions/replay';
-import { WEARERS } from '../tests/suggestions/wearers';
+import { replay } from './harness/replay';
+import { WEARERS } from './harness/wearers';
 
 const SEEDS = [101, 102, 103, 104, 105, 106, 107, 108];
 const percent = (share: number): string => `${(share * 100).toFixed(1)}%`;

@@ -7,9 +7,9 @@ import { openStore } from '@/data/store';
 import { MS_PER_DAY } from '@/domain/day';
 import { seededRandom } from '@/domain/seededRandom';
 
-import { exportToPath } from '../tests/support/backups';
-import { memoryPhotos } from '../tests/support/memoryPhotos';
-import { openNodeDatabase } from '../tests/support/nodeDatabase';
+import { memoryPhotos } from './harness/memoryPhotos';
+import { nodeTools, writeBackup } from './harness/nodeBackups';
+import { openNodeDatabase } from './harness/nodeDatabase';
 import { generateWardrobe } from './wardrobe/generate';
 
 const USAGE = `Usage: npm run sample -- --items N --days N --out FILE [--seed N] [--photos FOLDER]
@@ -64,7 +64,7 @@ async function main(): Promise<void> {
   const photoFolder = values.photos && fromCaller(values.photos);
   await generateWardrobe(store, { items, days, seed, photoFolder });
   await mkdir(dirname(out), { recursive: true });
-  await exportToPath(store, out);
+  await writeBackup(store, nodeTools, out);
   console.log(`Wrote ${items} items and ${days} days of history to ${out}`);
 }
 

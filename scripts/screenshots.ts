@@ -6,11 +6,10 @@ import { join } from 'node:path';
 import { chromium, type Page } from '@playwright/test';
 import sharp from 'sharp';
 
-import { button, tab, tile } from '../e2e/support/app';
-import { setPlan } from '../e2e/support/plan';
-import { settled, trySamples } from '../e2e/support/samples';
-import { TOUR_TIME } from '../e2e/support/screens';
+import { button, tab, tile } from './harness/app';
 import { findOrInstallBrowser } from './browser';
+import { setPlan } from './harness/plan';
+import { settled, trySamples } from './harness/samples';
 import { DIST, ROOT } from './project';
 import { LOOPBACK, serve } from './web/server';
 import { buildIfNeeded } from './web/webBuild';
@@ -18,6 +17,8 @@ import { buildIfNeeded } from './web/webBuild';
 const FOLDER = join(ROOT, 'docs/screenshots');
 const PHONE = { width: 390, height: 844 };
 const SCALE = 1.5;
+/** Late in a month, so that the calendar is full. */
+const TOUR_TIME = '2026-10-29T08:00:00Z';
 
 const outline = (paint: string): Buffer =>
   Buffer.from(

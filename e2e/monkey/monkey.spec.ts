@@ -9,10 +9,10 @@ import { createTag } from '@/data/tags/commands';
 import { addDays, MS_PER_DAY } from '@/domain/day';
 import { seededRandom } from '@/domain/seededRandom';
 
+import { setPlan } from '../../scripts/harness/plan';
+import { settled } from '../../scripts/harness/samples';
 import { expect, photoFile, test } from '../support/app';
 import { TODAY } from '../support/outfits';
-import { setPlan } from '../support/plan';
-import { settled } from '../support/samples';
 import { seed, seedItem } from '../support/seed';
 import { storedRows } from '../support/storedRows';
 import { tapTwice } from '../support/taps';

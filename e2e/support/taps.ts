@@ -1,6 +1,6 @@
 import type { Locator, Page } from '@playwright/test';
 
-import { settled } from './samples';
+import { settled } from '../../scripts/harness/samples';
 
 /**
  * Taps the same spot twice. The page's clock stands still but for the gap, so the gap is exact on

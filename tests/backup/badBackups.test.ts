@@ -9,10 +9,10 @@ import { LIMITS, MEGABYTE, type Manifest } from '@/data/backup/format';
 import { checkBackup, restoreBackup } from '@/data/backup/restore';
 import { UserError } from '@/domain/errors';
 
+import { openNodeDatabase } from '../../scripts/harness/nodeDatabase';
 import { exportBytes, fileOf, nodeBackupTools, restoreBytes } from '../support/backups';
 import { fillEveryTable } from '../support/everyTable';
 import { failureOf } from '../support/failures';
-import { openNodeDatabase } from '../support/nodeDatabase';
 import { portableState, storedState } from '../support/storedState';
 import { addItem, fakePhoto, testStore } from '../support/testStore';
 

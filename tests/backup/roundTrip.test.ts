@@ -11,9 +11,9 @@ import { deleteItems } from '@/data/items/commands';
 import { readCatalog, readItem } from '@/data/items/reads';
 import { countRows } from '@/data/sql';
 
+import { openNodeDatabase } from '../../scripts/harness/nodeDatabase';
 import { exportBytes, fileOf, nodeBackupTools, restoreBytes } from '../support/backups';
 import { fillEveryTable } from '../support/everyTable';
-import { openNodeDatabase } from '../support/nodeDatabase';
 import { portableState, storedState, tableNames } from '../support/storedState';
 import { addItem, fakePhoto, NOW, testStore } from '../support/testStore';
 

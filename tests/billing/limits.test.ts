@@ -10,7 +10,7 @@ import { readTags } from '@/data/tags/reads';
 import { FREE_LIMITS, LimitError, roomFor, type Lock } from '@/domain/billing/limits';
 import { addDays, MS_PER_DAY } from '@/domain/day';
 
-import { itemInput } from '../support/items';
+import { itemInput } from '../../scripts/harness/items';
 import { addItem, fakePhoto, testStore, TODAY } from '../support/testStore';
 
 const times = <T>(count: number, make: (index: number) => Promise<T>) =>

@@ -7,8 +7,8 @@ import { saveCutOut } from '@/data/recognition/commands';
 import { createTag, deleteTag } from '@/data/tags/commands';
 import type { ItemInput } from '@/domain/item/input';
 
+import { itemInput } from '../../scripts/harness/items';
 import { failureOf, refusedFields } from '../support/failures';
-import { itemInput } from '../support/items';
 import { addItem, fakePhoto, testStore, TODAY } from '../support/testStore';
 
 test('an item comes back as it was saved, trimmed, with its wears', async () => {

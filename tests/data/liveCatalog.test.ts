@@ -10,7 +10,7 @@ import { readTags } from '@/data/tags/reads';
 import { addDays } from '@/domain/day';
 import { UserError } from '@/domain/errors';
 
-import { itemInput } from '../support/items';
+import { itemInput } from '../../scripts/harness/items';
 import { addItem, testStore, TODAY } from '../support/testStore';
 
 test('after any commands, the live catalog is what a full read gives', async () => {

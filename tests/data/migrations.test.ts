@@ -11,9 +11,9 @@ import { insertRows, scalar } from '@/data/sql';
 import { openStore } from '@/data/store';
 import { readTags } from '@/data/tags/reads';
 
+import { openNodeDatabase } from '../../scripts/harness/nodeDatabase';
 import { restoreBytes } from '../support/backups';
 import { fillEveryTable } from '../support/everyTable';
-import { openNodeDatabase } from '../support/nodeDatabase';
 import { storedState } from '../support/storedState';
 import { testStore, TODAY } from '../support/testStore';
 

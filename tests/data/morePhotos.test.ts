@@ -4,8 +4,8 @@ import { readItem } from '@/data/items/reads';
 import type { Store } from '@/data/store';
 import { InvalidInput } from '@/domain/errors';
 
+import { itemInput } from '../../scripts/harness/items';
 import { exportBytes, restoreBytes } from '../support/backups';
-import { itemInput } from '../support/items';
 import { addItem, fakePhoto, testStore } from '../support/testStore';
 
 const idsOf = (store: Store, id: string) => store.read((db) => readMorePhotoIds(db, id));

@@ -16,6 +16,8 @@ import { salvage, type Salvage } from '@/data/salvage/salvage';
 import { countRows, scalar } from '@/data/sql';
 import { openStore } from '@/data/store';
 
+import { memoryPhotos } from '../../scripts/harness/memoryPhotos';
+import { openNodeDatabase } from '../../scripts/harness/nodeDatabase';
 import { exportBytes, fileOf, nodeBackupTools } from '../support/backups';
 import {
   fillManyPages,
@@ -24,8 +26,6 @@ import {
   withZeroedPages,
   type FilePage,
 } from '../support/damage';
-import { memoryPhotos } from '../support/memoryPhotos';
-import { openNodeDatabase } from '../support/nodeDatabase';
 import { portableState } from '../support/storedState';
 import { testStore } from '../support/testStore';
 

@@ -16,7 +16,7 @@ import { LimitError } from '@/domain/billing/limits';
 import { addDays } from '@/domain/day';
 import { newSince, unwornState } from '@/domain/item/item';
 
-import { openNodeDatabase } from '../support/nodeDatabase';
+import { openNodeDatabase } from '../../scripts/harness/nodeDatabase';
 import { addItem, fakePhoto, testStore, TODAY } from '../support/testStore';
 
 const YESTERDAY = addDays(TODAY, -1);

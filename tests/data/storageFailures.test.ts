@@ -14,10 +14,10 @@ import { openStore } from '@/data/store';
 import { createTag } from '@/data/tags/commands';
 import { addDays } from '@/domain/day';
 
+import { openNodeDatabase } from '../../scripts/harness/nodeDatabase';
 import { exportBytes, restoreBytes } from '../support/backups';
 import { fillEveryTable } from '../support/everyTable';
 import { failureOf } from '../support/failures';
-import { openNodeDatabase } from '../support/nodeDatabase';
 import { storedState } from '../support/storedState';
 import { addItem, fakePhoto, testStore, TODAY } from '../support/testStore';
 

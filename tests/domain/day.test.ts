@@ -3,7 +3,7 @@ import fc from 'fast-check';
 import { addDays, addMonths, dayAt, daysBetween, isDay, startOfDay, weekdayOf } from '@/domain/day';
 import { newSince, unwornState } from '@/domain/item/item';
 
-import { anItem } from '../support/items';
+import { anItem } from '../../scripts/harness/items';
 
 test('evening: 20:25 in New York is still that day', () => {
   expect(dayAt(Date.parse('2026-06-16T00:25:00Z'), 'America/New_York')).toBe('2026-06-15');

@@ -11,7 +11,7 @@ import { sortItems, type Sort } from '@/domain/item/sort';
 import { itemName } from '@/text/itemName';
 import { searchItems } from '@/text/search';
 
-import { anItem } from '../support/items';
+import { anItem } from '../../scripts/harness/items';
 
 const names = (items: Item[]) => items.map((item) => item.name);
 

@@ -5,7 +5,7 @@ import { CATEGORIES } from '@/domain/item/choices';
 import { layOutCollage } from '@/domain/outfit/collage';
 import { daysOfMonth, weeksOf } from '@/domain/outfit/monthGrid';
 
-import { anItem } from '../support/items';
+import { anItem } from '../../scripts/harness/items';
 
 test('week start: each day of a month appears once, under its weekday', () => {
   fc.assert(

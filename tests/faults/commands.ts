@@ -27,9 +27,9 @@ import { saveWaiting } from '@/data/waiting/save';
 import { intakeStorage } from '@/data/waiting/unread';
 import type { Guess } from '@/domain/recognition/guess';
 
+import { itemInput } from '../../scripts/harness/items';
 import { restoreBytes } from '../support/backups';
 import type { FilledIds } from '../support/everyTable';
-import { itemInput } from '../support/items';
 import { readCsv } from '../support/sheets';
 import { fakePhoto, TODAY } from '../support/testStore';
 

@@ -3,8 +3,8 @@ import type { PhotoStore } from '@/data/ports/photoStore';
 import { openStore } from '@/data/store';
 import type { PhotoVariant } from '@/domain/photo/photo';
 
-import { memoryPhotos } from '../support/memoryPhotos';
-import { openNodeDatabase } from '../support/nodeDatabase';
+import { memoryPhotos } from '../../scripts/harness/memoryPhotos';
+import { openNodeDatabase } from '../../scripts/harness/nodeDatabase';
 import { storedState } from '../support/storedState';
 import { NOW } from '../support/testStore';
 

@@ -5,7 +5,7 @@ import { gatherMaterial, YEAR_PARTS, type CapsuleMaterial } from '@/domain/capsu
 import type { Category } from '@/domain/item/choices';
 import type { Item } from '@/domain/item/item';
 
-import { anItem } from '../support/items';
+import { anItem } from '../../scripts/harness/items';
 import { outfit, wardrobeOf, wornEvery } from './wardrobes';
 
 const ALL = { tagId: null, months: null };

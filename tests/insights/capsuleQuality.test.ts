@@ -7,7 +7,7 @@ import { CATEGORIES } from '@/domain/item/choices';
 import type { Item } from '@/domain/item/item';
 import { idsOf } from '@/domain/item/lookup';
 
-import { anItem } from '../support/items';
+import { anItem } from '../../scripts/harness/items';
 
 const smallWardrobe = fc.integer({ min: 8, max: 15 }).chain((count) => {
   const index = fc.noBias(fc.nat(count - 1));

@@ -5,7 +5,7 @@ import { addDays, type Day } from '@/domain/day';
 import { planDeclutter, wornInstead, type KeptDays } from '@/domain/declutter/candidates';
 import type { Item } from '@/domain/item/item';
 
-import { anItem } from '../support/items';
+import { anItem } from '../../scripts/harness/items';
 import { addItem, testStore, TODAY } from '../support/testStore';
 import { outfit, wardrobeOf, wornEvery } from './wardrobes';
 

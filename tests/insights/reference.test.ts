@@ -10,7 +10,7 @@ import { costPerWearOverTime, wearsByMonth } from '@/domain/insights/wearHistory
 import { weekdayHabits, wornOnWeekday } from '@/domain/insights/weekdays';
 import type { Item } from '@/domain/item/item';
 
-import { anItem } from '../support/items';
+import { anItem } from '../../scripts/harness/items';
 import { NOW, testStore } from '../support/testStore';
 import { outfit, storeWardrobe } from './wardrobes';
 

@@ -10,7 +10,7 @@ import {
 } from '@/features/insights/findingText';
 import { shareText } from '@/text/figures';
 
-import { anItem } from '../support/items';
+import { anItem } from '../../scripts/harness/items';
 import { wardrobeOf, wornEvery } from './wardrobes';
 
 const format = createFormat('en-US');

@@ -12,9 +12,9 @@ import { createTag, deleteTag } from '@/data/tags/commands';
 import { readTags } from '@/data/tags/reads';
 import { UserError } from '@/domain/errors';
 
+import { itemInput } from '../../scripts/harness/items';
+import { openNodeDatabase } from '../../scripts/harness/nodeDatabase';
 import { exportBytes, restoreBytes } from '../support/backups';
-import { itemInput } from '../support/items';
-import { openNodeDatabase } from '../support/nodeDatabase';
 import { fakePhoto, testStore, TODAY } from '../support/testStore';
 import * as naive from './naiveWardrobe';
 

@@ -5,7 +5,7 @@ import { resolveObjectURL } from 'node:buffer';
 import { photoStore } from '@/device/photo/store.web';
 import { knownPhotoUri, loadPhotoUri } from '@/device/photo/uri.web';
 
-import { memoryPhotos } from '../support/memoryPhotos';
+import { memoryPhotos } from '../../scripts/harness/memoryPhotos';
 import { describePhotoStore } from './photoStoreSuite';
 
 const persist = jest.fn(async () => true);

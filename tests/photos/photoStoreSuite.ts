@@ -2,8 +2,8 @@ import { saveItem, deleteItems } from '@/data/items/commands';
 import type { PhotoStore } from '@/data/ports/photoStore';
 import { openStore } from '@/data/store';
 
-import { itemInput } from '../support/items';
-import { openNodeDatabase } from '../support/nodeDatabase';
+import { itemInput } from '../../scripts/harness/items';
+import { openNodeDatabase } from '../../scripts/harness/nodeDatabase';
 import { fakePhoto, NOW } from '../support/testStore';
 
 const bytesOf = async (reading: Promise<Uint8Array | null>) => {

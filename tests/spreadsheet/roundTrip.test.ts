@@ -23,7 +23,7 @@ import {
 import { itemsCsv, outfitLogCsv } from '@/domain/spreadsheet/exports';
 import { SHEET_WORDS } from '@/text/sheetWords';
 
-import { anItem, itemInput } from '../support/items';
+import { anItem, itemInput } from '../../scripts/harness/items';
 import { readCsv } from '../support/sheets';
 import { addItem, fakePhoto, testStore, TODAY } from '../support/testStore';
 

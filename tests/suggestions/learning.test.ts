@@ -9,7 +9,7 @@ import { explain } from '@/domain/suggestions/reasons';
 import { suggestOutfits } from '@/domain/suggestions/suggest';
 import { reasonText } from '@/features/log/reasonText';
 
-import { anItem } from '../support/items';
+import { anItem } from '../../scripts/harness/items';
 import { DAY, habitsOf, idsOf, NO_WISHES, worn } from './dressFor';
 
 const pieces = (category: Category, ...ids: string[]): Item[] =>

@@ -1,7 +1,7 @@
 import { PHOTO_COLUMNS } from '@/data/photoTrash';
 import type { Sql } from '@/data/ports/database';
 
-import type { MemoryPhotos } from './memoryPhotos';
+import type { MemoryPhotos } from '../../scripts/harness/memoryPhotos';
 
 type Rows = Record<string, unknown>[];
 

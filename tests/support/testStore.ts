@@ -5,9 +5,9 @@ import { openStore, type Store } from '@/data/store';
 import type { ItemInput } from '@/domain/item/input';
 import type { PreparedPhoto } from '@/domain/photo/photo';
 
-import { itemInput } from './items';
-import { memoryPhotos } from './memoryPhotos';
-import { openNodeDatabase } from './nodeDatabase';
+import { itemInput } from '../../scripts/harness/items';
+import { memoryPhotos } from '../../scripts/harness/memoryPhotos';
+import { openNodeDatabase } from '../../scripts/harness/nodeDatabase';
 
 export const TODAY = '2026-06-15';
 export const NOW = Date.parse(`${TODAY}T12:00:00Z`);

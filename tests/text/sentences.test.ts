@@ -10,7 +10,7 @@ import { billingSummary } from '@/features/paywall/offerText';
 import { reasonFor } from '@/features/paywall/reasons';
 import { label } from '@/text/label';
 
-import { anItem } from '../support/items';
+import { anItem } from '../../scripts/harness/items';
 
 const format = createFormat('en-US');
 const today = { day: '2026-07-01', timeZone: 'UTC' };

@@ -4,7 +4,7 @@ import type { Item } from '@/domain/item/item';
 import type { Outfit } from '@/domain/outfit/outfit';
 import { seededRandom } from '@/domain/seededRandom';
 
-import { anItem } from '../support/items';
+import { anItem } from './items';
 
 /** A simulated person. None of these traits is known to the code under test. */
 export interface Wearer {

@@ -2,6 +2,8 @@ import BetterSqlite from 'better-sqlite3';
 
 import type { Database, SqlValue } from '@/data/ports/database';
 
+import { promised } from './promised';
+
 /** What would be garbage on the web must not pass here, except in the tests' own table dumps. */
 function refuseBlobs(sql: string, rows: object[]): object[] {
   if (/^SELECT \* FROM \w+$/.test(sql)) return rows;
@@ -20,11 +22,11 @@ export function openNodeDatabase(source: string | Uint8Array = ':memory:'): Data
   // expo-sqlite starts with foreign keys off, and tests must meet the same default.
   db.pragma('foreign_keys = OFF');
   return {
-    run: async (sql, params = []) => db.prepare(sql).run(...params).changes,
-    all: async <Row>(sql: string, params: SqlValue[] = []) =>
-      refuseBlobs(sql, db.prepare(sql).all(...params) as object[]) as Row[],
-    exec: async (sql) => void db.exec(sql),
-    serialize: async () => new Uint8Array(db.serialize()),
-    close: async () => void db.close(),
+    run: (sql, params = []) => promised(() => db.prepare(sql).run(...params).changes),
+    all: <Row>(sql: string, params: SqlValue[] = []) =>
+      promised(() => refuseBlobs(sql, db.prepare(sql).all(...params) as object[]) as Row[]),
+    exec: (sql) => promised(() => void db.exec(sql)),
+    serialize: () => promised(() => new Uint8Array(db.serialize())),
+    close: () => promised(() => void db.close()),
   };
 }

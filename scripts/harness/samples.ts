@@ -1,6 +1,6 @@
-import type { Page } from '@playwright/test';
+import { expect, type Page } from '@playwright/test';
 
-import { button, expect, start, tile } from './app';
+import { button, start, tile } from './app';
 
 /** Opens a fresh install and fills it with the sample wardrobe. */
 export async function trySamples(page: Page): Promise<void> {

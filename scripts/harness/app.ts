@@ -1,0 +1,22 @@
+import { expect, type Locator, type Page } from '@playwright/test';
+
+type Scope = Page | Locator;
+
+export const button = (scope: Scope, name: string | RegExp) =>
+  scope.getByRole('button', { name, exact: true });
+export const radio = (scope: Scope, name: string) =>
+  scope.getByRole('radio', { name, exact: true });
+export const checkbox = (scope: Scope, name: string) =>
+  scope.getByRole('checkbox', { name, exact: true });
+export const field = (scope: Scope, name: string) =>
+  scope.getByRole('textbox', { name, exact: true });
+export const tab = (page: Page, name: string) => page.getByRole('tab', { name, exact: true });
+export const tiles = (page: Page) => page.getByTestId('item-tile').filter({ visible: true });
+export const tile = (page: Page, name: string) => tiles(page).filter({ hasText: name });
+
+/** Opens a fresh install and finishes onboarding. */
+export async function start(page: Page): Promise<void> {
+  await page.goto('/');
+  await button(page, 'Start').click();
+  await expect(page.getByText('Add your first item')).toBeVisible();
+}

@@ -10,6 +10,7 @@ import {
   shareFile,
   sweepExports,
 } from '@/device/files/files';
+import { UNNAMED_FILE } from '@/domain/standInName';
 
 // The file system is the in-memory one that expo-file-system ships for tests.
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
@@ -60,7 +61,7 @@ describe('picking', () => {
 
   test.each([
     ['primary%3ADownload%2FMy%20closet.csv', 'My closet.csv'],
-    ['msf%3A1000000123', 'The file'],
+    ['msf%3A1000000123', UNNAMED_FILE],
   ])('Android’s document %s is called “%s”', async (id, name) => {
     jest.replaceProperty(Platform, 'OS', 'android');
     const result = { uri: `content://documents/document/${id}`, open: () => ({ size: 0 }) };

@@ -1,5 +1,6 @@
 import { InvalidInput, UserError } from '@/domain/errors';
 import { createFormat } from '@/domain/format';
+import { UNNAMED_FILE } from '@/domain/standInName';
 import { describeFailure, describeProblem } from '@/text/failures';
 import { shownFileName } from '@/text/fileName';
 import { withWords } from '@/text/format';
@@ -21,10 +22,14 @@ test('the user’s own text is never read as a placeholder', () => {
   expect(describeProblem({ code: 'photo-too-many-pixels', name, megapixels: 200 })).toContain(name);
 });
 
-test.each(['Photo', 'Photo 1200', 'File 3', 'The file', 'Photo 007', 'Photo 2.jpg'])(
+test.each(['Photo', 'Photo 1200', 'File 3', 'Photo 007', 'Photo 2.jpg'])(
   'the file name “%s” reads the same in English',
   (name) => expect(shownFileName(name)).toBe(name),
 );
+
+test('a file without a name is called by a stand-in', () => {
+  expect(shownFileName(UNNAMED_FILE)).toBe('The file');
+});
 
 test('the last two days have names', () => {
   const format = withWords(createFormat('en-US'));

@@ -3,8 +3,8 @@ import type { Page } from '@playwright/test';
 import { saveItem } from '@/data/items/commands';
 import { createTag } from '@/data/tags/commands';
 
+import { itemInput } from '../scripts/harness/items';
 import { smallPhoto } from '../tests/support/smallPhoto';
-import { itemInput } from '../tests/support/items';
 import { button, checkbox, expect, field, radio, test, tile, tiles } from './support/app';
 import { seed, seedItem } from './support/seed';
 import { storedRows } from './support/storedRows';

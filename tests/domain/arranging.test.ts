@@ -7,7 +7,7 @@ import { sortItems } from '@/domain/item/sort';
 import { itemName } from '@/text/itemName';
 import { rowsOf } from '@/ui/grid/rows';
 
-import { anItem } from '../support/items';
+import { anItem } from '../../scripts/harness/items';
 
 const { compare } = createFormat('en-US');
 const context = { currency: 'USD', nameOf: itemName, compare };

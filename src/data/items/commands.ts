@@ -1,7 +1,7 @@
 import { InvalidInput, UserError } from '@/domain/errors';
 import type { ArchiveReason } from '@/domain/item/choices';
 import { checkItem, latestPurchaseDay, type ItemInput } from '@/domain/item/input';
-import type { Item, ItemFields } from '@/domain/item/item';
+import type { Item } from '@/domain/item/item';
 import type { MorePhoto } from '@/domain/item/morePhotos';
 import type { PreparedPhoto } from '@/domain/photo/photo';
 

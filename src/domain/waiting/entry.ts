@@ -57,14 +57,25 @@ export function doubts(item: WaitingItem): { category: boolean; color: boolean }
   };
 }
 
-/** The best other choice where a guess was unsure. Once it is taken, the first guess is offered. */
+/** The changes that make an entry's guesses the user's own. */
+export function confirmed(item: WaitingItem): Partial<GarmentFields> {
+  // Setting a category for the first time would drop a kind that came without one.
+  return { kind: item.kind, ...standing(item) };
+}
+
+/**
+ * The best other choice where a guess was unsure. Once it is taken, the first guess is offered,
+ * and once that is confirmed, nothing.
+ */
 export function runnersUp(item: WaitingItem): { category?: Category; color?: Color } {
-  const other = <T>(ranked: Ranked<T> | undefined, present: T | null): T | undefined =>
-    ranked?.sure === false ? ranked.choices.find((choice) => choice !== present) : undefined;
+  const other = <T>(ranked: Ranked<T> | undefined, own: T | null, present: T | null) =>
+    ranked?.sure === false && own !== ranked.choices[0]
+      ? ranked.choices.find((choice) => choice !== present)
+      : undefined;
   const { category, color } = standing(item);
   return {
-    category: other(item.guess?.category, category),
-    color: other(item.guess?.color, color),
+    category: other(item.guess?.category, item.category, category),
+    color: other(item.guess?.color, item.color, color),
   };
 }
 

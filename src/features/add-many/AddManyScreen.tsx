@@ -1,4 +1,4 @@
-import { t } from '@lingui/core/macro';
+import { plural, t } from '@lingui/core/macro';
 import { router } from 'expo-router';
 import Images from 'lucide-react-native/icons/images';
 import { useCallback, useMemo, useState, type ReactElement } from 'react';
@@ -6,7 +6,6 @@ import { useWindowDimensions } from 'react-native';
 
 import { changeWaiting, removeWaiting } from '@/data/waiting/commands';
 import type { PendingPhoto } from '@/data/waiting/intake';
-import { countOf } from '@/domain/text';
 import { toggled } from '@/domain/toggle';
 import { lacking, wantsGuess, type WaitingItem } from '@/domain/waiting/entry';
 import { PhotoSourceButtons } from '@/parts/photo/PhotoSourceButtons';
@@ -25,11 +24,13 @@ import { Screen } from '@/ui/Screen';
 import { useSignal } from '@/ui/signal';
 import { toast } from '@/ui/toast';
 
-import { EntrySheet, type EntryEdits } from './EntrySheet';
+import type { EntryEdits } from './entryForm';
+import { EntrySheet } from './EntrySheet';
 import { IntakeProgress, MissedPhotos } from './IntakeStatus';
 import { intakeState, takeIn } from './photoIntake';
 import { PhotoLoop } from './PhotoLoop';
 import { useGuessing } from './useGuessing';
+import { useNextEntry } from './useNextEntry';
 import { useSaveAll } from './useSaveAll';
 import { useWaiting } from './useWaiting';
 import { WaitingNotices } from './WaitingNotices';
@@ -71,6 +72,7 @@ export function AddManyScreen(): ReactElement {
   const edited = entries.filter(({ id }) => editedIds.has(id));
   if (resumed && isLoaded && edited.length === 0) setResumed(undefined);
   const isSelecting = selected.length > 0;
+  const nextId = useNextEntry(entries, isSelecting ? undefined : edited[0]?.id);
   const ready = entries.filter((entry) => lacking(entry, today) === null).length;
   const tiles = useMemo(
     () => [...entries, ...intake.pending.filter((photo) => photo.entryId === undefined)],
@@ -106,41 +108,53 @@ export function AddManyScreen(): ReactElement {
   );
 
   async function remove(chosen: readonly WaitingItem[]): Promise<void> {
+    const count = chosen.length;
     const choice = await ask({
-      title: `Remove ${countOf(chosen.length, 'garment')} from this list?`,
-      message: 'Your gallery and your wardrobe stay as they are.',
+      title: plural(count, {
+        one: 'Remove # garment from this list?',
+        other: 'Remove # garments from this list?',
+      }),
+      message: t`Your gallery and your wardrobe stay as they are.`,
       choices: [{ id: 'remove', label: t`Remove`, destructive: true }],
     });
     if (choice) await command.run((store) => removeWaiting(store, [...idsOf(chosen)]));
   }
 
+  function openNext(id: string): void {
+    setResumed(undefined);
+    actions.open(id);
+  }
+
   const sources = <PhotoSourceButtons many onPicked={(photos) => takeIn(store, photos)} />;
   const footer = isSelecting ? (
     <Row>
-      <Button label="Cancel" variant="quiet" onPress={() => setSelectedIds(NONE)} />
-      <Button grow label="Remove" variant="danger" onPress={() => remove(selected)} />
-      <Button grow label="Edit" onPress={() => setEditedIds(selectedIds)} />
+      <Button label={t`Cancel`} variant="quiet" onPress={() => setSelectedIds(NONE)} />
+      <Button grow label={t`Remove`} variant="danger" onPress={() => remove(selected)} />
+      <Button grow label={t`Edit`} onPress={() => setEditedIds(selectedIds)} />
     </Row>
   ) : (
     (!isShort || tiles.length > 0) && (
       <>
         {!isShort && sources}
-        {tiles.length > 0 && <Button label="Save all" busy={busy} onPress={saveAll} />}
+        {tiles.length > 0 && <Button label={t`Save all`} busy={busy} onPress={saveAll} />}
       </>
     )
   );
-  const counts = isSelecting ? `${selected.length} selected` : `${ready} of ${tiles.length} ready`;
+  const [selectedCount, total] = [selected.length, tiles.length];
+  const counts = isSelecting
+    ? plural(selectedCount, { one: '# selected', other: '# selected' })
+    : t`${ready} of ${total} ready`;
 
   return (
     <Screen
-      title="Add many"
+      title={t`Add many`}
       subtitle={tiles.length > 0 ? counts : undefined}
       width="wide"
       scroll={false}
       actions={
         selected.length < entries.length && (
           <Button
-            label="Select all"
+            label={t`Select all`}
             variant="quiet"
             onPress={() => setSelectedIds(idsOf(entries))}
           />
@@ -167,10 +181,12 @@ export function AddManyScreen(): ReactElement {
       />
       {edited.length > 0 && tags && (
         <EntrySheet
+          key={[...editedIds].join()}
           resumed={resumed}
           entries={edited}
           tags={tags}
           onRemove={() => remove(edited)}
+          onNext={nextId === undefined ? undefined : () => openNext(nextId)}
           onApplied={() => setSelectedIds(NONE)}
           onClose={() => setEditedIds(NONE)}
         />
@@ -186,11 +202,11 @@ function NothingWaiting(): ReactElement {
   return (
     <EmptyState
       icon={Images}
-      title="A whole closet at once"
-      message="Pick any number of photos, or shoot one after another. Category and color are filled in for you to check."
+      title={t`A whole closet at once`}
+      message={t`Pick any number of photos, or shoot one after another. Category and color are filled in for you to check.`}
     >
       <Button
-        label="Start from a spreadsheet"
+        label={t`Start from a spreadsheet`}
         variant="quiet"
         onPress={() => router.push('/import')}
       />

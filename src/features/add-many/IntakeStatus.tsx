@@ -1,8 +1,8 @@
+import { plural, t } from '@lingui/core/macro';
 import X from 'lucide-react-native/icons/x';
 import { useState, type ReactElement } from 'react';
 
 import type { IntakeState } from '@/data/waiting/intake';
-import { countOf } from '@/domain/text';
 import { useStore } from '@/state/useStore';
 import { describeProblem } from '@/text/failures';
 import { Button, IconButton } from '@/ui/Button';
@@ -11,22 +11,25 @@ import { Notice } from '@/ui/Notice';
 import { ProgressBar } from '@/ui/ProgressBar';
 import { Text } from '@/ui/Text';
 
+import { listWithOthers } from './entryText';
 import { intakeOf } from './photoIntake';
 
 const MOST_NAMED = 3;
 
 export function IntakeProgress({ intake }: { intake: IntakeState }): ReactElement {
   const store = useStore();
-  const done = intake.total - intake.pending.length;
+  const { total } = intake;
+  const done = total - intake.pending.length;
+  const current = done + 1;
   return (
     <Row>
       <Column gap="xs" grow>
         <Text variant="caption" tone="muted">
-          Reading photo {done + 1} of {intake.total}
+          {t`Reading photo ${current} of ${total}`}
         </Text>
-        <ProgressBar label="Reading photos" share={done / intake.total} />
+        <ProgressBar label={t`Reading photos`} share={done / total} />
       </Column>
-      <Button label="Cancel" variant="quiet" onPress={() => intakeOf(store)?.cancel()} />
+      <Button label={t`Cancel`} variant="quiet" onPress={() => intakeOf(store)?.cancel()} />
     </Row>
   );
 }
@@ -34,11 +37,15 @@ export function IntakeProgress({ intake }: { intake: IntakeState }): ReactElemen
 export function IntakeFailures({ failures }: Pick<IntakeState, 'failures'>): ReactElement | null {
   const store = useStore();
   if (failures.length === 0) return null;
-  const heading = failures.length > 1 ? [`${countOf(failures.length, 'file')} were skipped.`] : [];
+  const count = failures.length;
+  const heading =
+    count > 1
+      ? [plural(count, { one: '# file was skipped.', other: '# files were skipped.' })]
+      : [];
   return (
     <Notice error message={[...heading, ...failures.map(describeProblem)].join('\n')}>
       <IconButton
-        label="Dismiss"
+        label={t`Dismiss`}
         icon={X}
         tone="danger"
         onPress={() => intakeOf(store)?.dismissFailures()}
@@ -54,16 +61,20 @@ export function MissedPhotos({ missed }: Pick<IntakeState, 'missed'>): ReactElem
   if (missed.length === 0) return null;
   const named = namesAll ? missed : missed.slice(0, MOST_NAMED);
   const others = missed.length - named.length;
-  const count = countOf(missed.length, 'photo was', 'photos were');
-  const names = `${named.join(', ')}${others > 0 ? ` and ${others} more` : ''}`;
+  const count = missed.length;
+  const names = listWithOthers(named, others);
+  const message = plural(count, {
+    one: `The app closed before # photo was read. Pick again: ${names}.`,
+    other: `The app closed before # photos were read. Pick again: ${names}.`,
+  });
   return (
-    <Notice message={`The app closed before ${count} read. Pick again: ${names}.`}>
+    <Notice message={message}>
       <Row gap="none" justify="flex-end" style={others > 0 && { width: '100%' }}>
         {others > 0 && (
-          <Button label="List them all" variant="quiet" onPress={() => setNamesAll(true)} />
+          <Button label={t`List them all`} variant="quiet" onPress={() => setNamesAll(true)} />
         )}
         <IconButton
-          label="Dismiss"
+          label={t`Dismiss`}
           icon={X}
           tone="muted"
           onPress={() => intakeOf(store)?.dismissMissed()}

@@ -1,3 +1,4 @@
+import { plural, t } from '@lingui/core/macro';
 import { useState, type ReactElement } from 'react';
 
 import type { IntakeState } from '@/data/waiting/intake';
@@ -28,10 +29,15 @@ export function PhotoLoop({ entries, intake, onClose }: PhotoLoopProps): ReactEl
     ({ id, photoId }) => photoId === null && !skipped.has(id) && !taken.has(id),
   );
   const [entry] = left;
+  const count = left.length;
 
   return (
     <Sheet
-      title={entry ? `${left.length} to photograph` : 'That was the last one'}
+      title={
+        entry
+          ? plural(count, { one: '# to photograph', other: '# to photograph' })
+          : t`That was the last one`
+      }
       onClose={onClose}
     >
       <IntakeFailures failures={intake.failures} />
@@ -48,13 +54,13 @@ export function PhotoLoop({ entries, intake, onClose }: PhotoLoopProps): ReactEl
             onPicked={(photos) => takeIn(store, photos, entry.id)}
           />
           <Button
-            label="Skip"
+            label={t`Skip`}
             variant="quiet"
             onPress={() => setSkipped(new Set([...skipped, entry.id]))}
           />
         </>
       ) : (
-        <Button label="Done" onPress={onClose} />
+        <Button label={t`Done`} onPress={onClose} />
       )}
     </Sheet>
   );

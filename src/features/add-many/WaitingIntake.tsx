@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { router } from 'expo-router';
 import { useEffect } from 'react';
 
@@ -18,7 +19,7 @@ export function WaitingIntake(): null {
       onPhotosDropped((photos) => {
         if (isRestoring.get()) {
           void releaseAll(photos);
-          return toast('Those photos were not added. Try again after the restore.', {
+          return toast(t`Those photos were not added. Try again after the restore.`, {
             error: true,
           });
         }

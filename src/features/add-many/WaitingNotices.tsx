@@ -1,3 +1,4 @@
+import { plural, t } from '@lingui/core/macro';
 import Camera from 'lucide-react-native/icons/camera';
 import Copy from 'lucide-react-native/icons/copy';
 import type { ReactElement, ReactNode } from 'react';
@@ -5,10 +6,10 @@ import { StyleSheet } from 'react-native';
 
 import { pickNamedPhotos } from '@/device/photo/namedPhotos';
 import type { Problem } from '@/domain/problems/problem';
-import { countOf } from '@/domain/text';
 import type { WaitingItem } from '@/domain/waiting/entry';
 import { CopyingStatus } from '@/parts/photo/CopyingStatus';
 import { useCommand } from '@/state/useCommand';
+import { sentences } from '@/text/lists';
 import { Button } from '@/ui/Button';
 import { Column } from '@/ui/layout';
 import { Notice } from '@/ui/Notice';
@@ -40,9 +41,10 @@ export function WaitingNotices({
   const command = useCommand();
   const openFiles = () =>
     command.run(async (store) => takeIn(store, (await pickNamedPhotos?.()) ?? []));
-  const hint = namesFiles
-    ? ` ${pickNamedPhotos ? 'Open' : 'Choose'} the files that your spreadsheet names, or go one by one.`
-    : '';
+  const [bareCount, repeatCount] = [bare.length, repeats.length];
+  const hint = pickNamedPhotos
+    ? t`Open the files that your spreadsheet names, or go one by one.`
+    : t`Choose the files that your spreadsheet names, or go one by one.`;
   return (
     <Column gap="sm" style={styles.notices}>
       {children}
@@ -50,21 +52,30 @@ export function WaitingNotices({
       {bare.length > 0 && (
         <Notice
           icon={Camera}
-          message={`${countOf(bare.length, 'garment needs', 'garments need')} a photo.${hint}`}
+          message={sentences(
+            plural(bareCount, {
+              one: '# garment needs a photo.',
+              other: '# garments need a photo.',
+            }),
+            namesFiles && hint,
+          )}
         >
           {namesFiles && pickNamedPhotos && (
-            <Button label="Open Files" variant="quiet" busy={command.busy} onPress={openFiles} />
+            <Button label={t`Open Files`} variant="quiet" busy={command.busy} onPress={openFiles} />
           )}
-          <Button label="One by one" variant="quiet" onPress={onStartLoop} />
+          <Button label={t`One by one`} variant="quiet" onPress={onStartLoop} />
         </Notice>
       )}
       {command.busy && <CopyingStatus many />}
       {repeats.length > 0 && (
         <Notice
           icon={Copy}
-          message={`${countOf(repeats.length, 'photo was', 'photos were')} already added.`}
+          message={plural(repeatCount, {
+            one: '# photo was already added.',
+            other: '# photos were already added.',
+          })}
         >
-          <Button label="Select duplicates" variant="quiet" onPress={() => onSelect(repeats)} />
+          <Button label={t`Select duplicates`} variant="quiet" onPress={() => onSelect(repeats)} />
         </Notice>
       )}
     </Column>

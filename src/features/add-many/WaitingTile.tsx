@@ -1,3 +1,4 @@
+import { msg, t } from '@lingui/core/macro';
 import Camera from 'lucide-react-native/icons/camera';
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import { memo, type ReactElement } from 'react';
@@ -6,10 +7,12 @@ import { StyleSheet, View } from 'react-native';
 import type { WaitingChanges } from '@/data/waiting/commands';
 import type { Day } from '@/domain/day';
 import { COLOR_SWATCHES } from '@/domain/item/choices';
-import { capitalize } from '@/domain/text';
-import { doubts, lacking, runnersUp, type WaitingItem } from '@/domain/waiting/entry';
+import { confirmed, doubts, lacking, runnersUp, type WaitingItem } from '@/domain/waiting/entry';
 import { SelectionMark, TileFrame } from '@/parts/item/ItemTile';
 import { Photo } from '@/parts/photo/Photo';
+import { categoryLabel, colorLabel } from '@/text/fields';
+import { label } from '@/text/label';
+import { commaList } from '@/text/lists';
 import { Badge } from '@/ui/Badge';
 import { Chip } from '@/ui/Chip';
 import { Icon } from '@/ui/Icon';
@@ -19,7 +22,9 @@ import { Touchable } from '@/ui/Touchable';
 
 import { entryLooks, entryName } from './entryText';
 
-const NEEDS = { photo: 'No photo', category: 'No category', date: 'Check date' };
+const NEEDS = { photo: msg`No photo`, category: msg`No category`, date: msg`Check date` };
+
+const asQuestion = (choice: string): string => t`${choice}?`;
 
 /** Keep these stable, so that untouched tiles skip drawing. */
 export interface TileActions {
@@ -46,13 +51,13 @@ export const WaitingTile = memo(function WaitingTile({
 }: WaitingTileProps): ReactElement {
   const { id, photoId } = entry;
   const name = entryName(entry);
-  const looks = entryLooks(entry).join(', ') || (isAnalyzing ? 'Looking…' : '');
-  const unsure = doubts(entry);
+  const looks = commaList(entryLooks(entry)) || (isAnalyzing ? t`Looking…` : '');
+  const isUnsure = Object.values(doubts(entry)).includes(true);
   const need = isAnalyzing ? null : lacking(entry, today);
   const flags = [
-    need && NEEDS[need],
-    (unsure.category || unsure.color) && 'Unsure',
-    entry.isRepeat && 'Duplicate',
+    need && label(NEEDS[need]),
+    isUnsure && t`Unsure`,
+    entry.isRepeat && t({ message: 'Duplicate', context: 'a repeated photo' }),
   ].filter((flag) => typeof flag === 'string');
   const { category: otherCategory, color: otherColor } = runnersUp(entry);
   const isSelecting = selected !== undefined;
@@ -64,7 +69,7 @@ export const WaitingTile = memo(function WaitingTile({
         role={isSelecting ? 'checkbox' : 'button'}
         aria-checked={selected}
         aria-busy={isAnalyzing || undefined}
-        label={[name, looks, ...flags].filter(Boolean).join(', ')}
+        label={commaList([name, looks, ...flags].filter(Boolean))}
         onPress={() => (isSelecting ? actions.toggle(id) : actions.open(id))}
         onLongPress={() => actions.toggle(id)}
         style={styles.tile}
@@ -88,22 +93,26 @@ export const WaitingTile = memo(function WaitingTile({
         </View>
       </Touchable>
       {!isSelecting && (
-        <Touchable label="Select" onPress={() => actions.toggle(id)} style={styles.corner}>
+        <Touchable label={t`Select`} onPress={() => actions.toggle(id)} style={styles.corner}>
           {null}
         </Touchable>
       )}
       {otherCategory && (
         <Chip
-          label={`${capitalize(otherCategory)}?`}
+          label={asQuestion(categoryLabel(otherCategory))}
           onPress={() => actions.change(id, { category: otherCategory })}
         />
       )}
       {otherColor && (
         <Chip
-          label={`${capitalize(otherColor)}?`}
+          label={asQuestion(colorLabel(otherColor))}
           swatch={COLOR_SWATCHES[otherColor]}
           onPress={() => actions.change(id, { color: otherColor })}
         />
+      )}
+      {/* Last, so that no chip moves when it goes. */}
+      {isUnsure && (
+        <Chip label={t`That’s right`} onPress={() => actions.change(id, confirmed(entry))} />
       )}
     </View>
   );
@@ -124,7 +133,7 @@ export const PendingTile = memo(function PendingTile({
       <Text variant="caption" tone="muted" numberOfLines={1}>
         {fileName}
       </Text>
-      <Text variant="captionStrong">Reading…</Text>
+      <Text variant="captionStrong">{t`Reading…`}</Text>
     </View>
   );
 });

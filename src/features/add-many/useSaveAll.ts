@@ -1,32 +1,51 @@
-import { t } from '@lingui/core/macro';
+import { plural, t } from '@lingui/core/macro';
 import { router } from 'expo-router';
 
 import { saveWaiting, type SaveOutcome } from '@/data/waiting/save';
 import { FREE_LIMITS } from '@/domain/billing/limits';
-import { countOf } from '@/domain/text';
 import { requestUnlock } from '@/state/unlock';
 import { useCommand } from '@/state/useCommand';
+import { sentences } from '@/text/lists';
 import { ask } from '@/ui/dialog/ask';
 import { haptics } from '@/ui/haptics';
 import { toast } from '@/ui/toast';
 
+import { listWithOthers } from './entryText';
 import { intakeState } from './photoIntake';
 
 const MOST_TAGS_NAMED = 12;
 
 function askAboutTags({ pastTagLimit, extraTags }: SaveOutcome) {
-  const named = extraTags.slice(0, MOST_TAGS_NAMED).map((name) => `“${name}”`);
-  const others = extraTags.length - named.length;
-  const list = `${named.join(', ')}${others > 0 ? ` and ${others} more` : ''}`;
+  const named = extraTags.slice(0, MOST_TAGS_NAMED).map((name) => t`“${name}”`);
+  const names = listWithOthers(named, extraTags.length - named.length);
+  const limit = FREE_LIMITS.tags;
   return ask({
-    title: 'Too many tags for the free plan',
-    message: `It holds ${FREE_LIMITS.tags} tags, which leaves no room for ${list}. ${countOf(pastTagLimit, 'garment is', 'garments are')} still waiting for that reason.`,
+    title: t`Too many tags for the free plan`,
+    message: sentences(
+      plural(limit, {
+        one: `It holds # tag, which leaves no room for ${names}.`,
+        other: `It holds # tags, which leaves no room for ${names}.`,
+      }),
+      plural(pastTagLimit, {
+        one: '# garment is still waiting for that reason.',
+        other: '# garments are still waiting for that reason.',
+      }),
+    ),
     choices: [
       { id: 'plans', label: t`See plans` },
       { id: 'leave-off', label: t`Save without them` },
     ],
-    cancelLabel: 'Keep waiting',
+    cancelLabel: t`Keep waiting`,
   });
+}
+
+function savedText(saved: number, left: number): string {
+  return left > 0
+    ? plural(saved, {
+        one: `Saved # item, ${left} still waiting`,
+        other: `Saved # items, ${left} still waiting`,
+      })
+    : plural(saved, { one: 'Saved # item', other: 'Saved # items' });
 }
 
 /** Saves what is complete, then takes the user through each limit that held something back. */
@@ -48,9 +67,9 @@ export function useSaveAll(): { saveAll: () => Promise<void>; busy: boolean } {
 
     if (saved > 0) {
       haptics.success();
-      toast(`Saved ${countOf(saved, 'item')}${left > 0 ? `, ${left} still waiting` : ''}`);
+      toast(savedText(saved, left));
     } else if (pastItemLimit + pastTagLimit === 0) {
-      toast('Nothing is ready yet. Each garment needs a photo and a category.');
+      toast(t`Nothing is ready yet. Each garment needs a photo and a category.`);
     }
     const { pending, failures } = intakeState.get();
     if (left + pending.length + failures.length === 0) router.dismissTo('/');

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useEffect, useState, type ReactElement } from 'react';
 
@@ -43,7 +44,8 @@ function NewItem({
   const copied = useItem(copiedId, { fresh: true });
   const currency = useCurrency();
   const { decimalSeparator } = useLocale();
-  if (!hasRoom || !draft || copied === undefined || !currency) return <Screen title="Add item" />;
+  if (!hasRoom || !draft || copied === undefined || !currency)
+    return <Screen title={t`Add item`} />;
 
   return (
     <ItemForm
@@ -56,7 +58,7 @@ function NewItem({
       draft={draft}
       onSaved={(id, then) => {
         if (then === 'open') return router.replace(`/item/${id}`);
-        toast('Added to your wardrobe');
+        toast(t`Added to your wardrobe`);
         onAnother();
       }}
     />

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import Crop from 'lucide-react-native/icons/crop';
 import Shirt from 'lucide-react-native/icons/shirt';
 import { useState, type ReactElement } from 'react';
@@ -38,7 +39,7 @@ export function PhotoField({
   const { photo } = choice;
   const image = {
     fit: 'contain',
-    label: 'Photo of the item',
+    label: t`Photo of the item`,
     style: StyleSheet.absoluteFill,
   } as const;
 
@@ -54,9 +55,9 @@ export function PhotoField({
         {photo && <PreparedPhotoImage photo={photo} variant="full" {...image} />}
         {!photo && storedId && <Photo photoId={storedId} variant="full" {...image} />}
         {choice.isPreparing ? (
-          <ActivityIndicator aria-label="Reading the photo" size="large" color={colors.accent} />
+          <ActivityIndicator aria-label={t`Reading the photo`} size="large" color={colors.accent} />
         ) : hasPhoto ? (
-          <IconButton label="Rotate and crop" icon={Crop} style={styles.edit} onPress={edit} />
+          <IconButton label={t`Rotate and crop`} icon={Crop} style={styles.edit} onPress={edit} />
         ) : (
           <Icon icon={Shirt} tone="muted" size={48} />
         )}

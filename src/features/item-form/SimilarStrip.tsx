@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -14,7 +15,7 @@ export function SimilarStrip({ descriptor }: { descriptor: Descriptor }): ReactE
   const items = useSimilarItems(descriptor, LEAST_SIMILARITY);
   if (!items?.length) return null;
   return (
-    <FieldFrame label="Similar in your wardrobe">
+    <FieldFrame label={t`Similar in your wardrobe`}>
       <ChipStrip>
         {items.map((item) => (
           <View key={item.id} style={styles.tile}>

@@ -1,4 +1,4 @@
-import { useState, type ComponentRef, type ReactElement } from 'react';
+import { useEffect, useState, type ComponentRef, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import type { ScrollHandle } from '@/ui/Screen';
@@ -30,5 +30,9 @@ function createAnchors(): FieldAnchors {
 
 /** Brings the first bad field into view, since Save stays put while the form scrolls. */
 export function useFieldAnchors(): FieldAnchors {
-  return useState(createAnchors)[0];
+  const [anchors] = useState(createAnchors);
+  const [fields, scrollToFirst] = useState<readonly string[]>([]);
+  // A field under "More details" is drawn only along with its error.
+  useEffect(() => anchors.scrollToFirst(fields), [anchors, fields]);
+  return { ...anchors, scrollToFirst };
 }

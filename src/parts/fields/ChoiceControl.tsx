@@ -3,14 +3,14 @@ import type { ReactElement } from 'react';
 
 import { FIELDS, type FieldsLike } from '@/domain/item/fields';
 import { dressinessOf, warmthOf } from '@/domain/item/kinds';
-import { fieldLabel, optionLabel } from '@/text/fields';
+import { fieldLabel, optionLabel, type OptionOf } from '@/text/fields';
+import { RadioGroup } from '@/ui/RadioGroup';
 
 import { ChoiceFrame, type ChoiceFrameProps } from './ChoiceFrame';
 import { ColorPalette } from './ColorPalette';
 import type { ControlProps } from './controlProps';
 import type { FormValues } from './formValues';
 import { chosenKind } from './kindChoice';
-import { RadioChips } from './RadioChips';
 
 type ChoiceName = FieldsLike<{ type: 'choice' }>;
 
@@ -33,6 +33,7 @@ export function ChoiceControl({
   const choose = (value: FormValues[ChoiceName]): void =>
     change((draft) => {
       Object.assign(draft, { [name]: value });
+      if (value === null) draft.cleared.push(name);
       if (name === 'category' && value !== values.category) draft.kind = null;
       if (name === 'color') draft.moreColors = draft.moreColors.filter((color) => color !== value);
     });
@@ -46,12 +47,10 @@ export function ChoiceControl({
       {name === 'color' ? (
         <ColorPalette value={values.color} onChange={choose} />
       ) : (
-        <RadioChips
+        <RadioGroup<OptionOf<ChoiceName>>
           label={fieldLabel(name)}
-          options={FIELDS[name].options.map((value) => ({
-            value,
-            label: optionLabel(name, value),
-          }))}
+          options={FIELDS[name].options}
+          labelOf={(option) => optionLabel<ChoiceName>(name, option)}
           value={shown}
           onChange={choose}
         />

@@ -71,12 +71,12 @@ const styles = StyleSheet.create({
   line: { minHeight: LINE, zIndex: 1 },
   // It reaches up into the gap between fields, and not down over the first options.
   clear: {
-    minHeight: TOUCH_TARGET - space.xs,
+    minHeight: TOUCH_TARGET,
     marginLeft: 'auto',
     marginRight: -space.md,
-    marginTop: -space.lg,
+    marginTop: LINE + space.xs - TOUCH_TARGET,
     marginBottom: -space.xs,
-    paddingTop: space.md,
+    paddingTop: space.lg,
     paddingHorizontal: space.md,
     borderRadius: RADIUS,
     justifyContent: 'center',

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { ListRow } from '@/ui/Card';
-import { Chip, ChipGroup } from '@/ui/Chip';
+import { RadioGroup } from '@/ui/RadioGroup';
 import { Sheet } from '@/ui/Sheet';
 import { Text } from '@/ui/Text';
 
@@ -55,17 +55,13 @@ export function ChoiceSheet<T>({
           {hint}
         </Text>
       )}
-      <ChipGroup role="radiogroup" aria-label={title}>
-        {options.map((option) => (
-          <Chip
-            key={String(option.value)}
-            role="radio"
-            label={option.label}
-            selected={option.value === value}
-            onPress={() => choose(option.value)}
-          />
-        ))}
-      </ChipGroup>
+      <RadioGroup
+        label={title}
+        options={options.map((_, at) => at)}
+        labelOf={(at) => options[at]!.label}
+        value={options.findIndex((option) => option.value === value)}
+        onChange={(at) => choose(options[at]!.value)}
+      />
     </Sheet>
   );
 }

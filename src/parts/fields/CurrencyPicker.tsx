@@ -2,6 +2,8 @@ import type { ReactElement } from 'react';
 
 import { CURRENCY_CODES } from '@/domain/money/currency';
 import { useFormat, useLocale } from '@/state/locale';
+import { fieldLabel } from '@/text/fields';
+import { commaList } from '@/text/lists';
 import { ListRow } from '@/ui/Card';
 
 import { SearchSheet, Tick } from './SearchSheet';
@@ -26,13 +28,13 @@ export function CurrencyPicker({
   const codes = new Set([currency, own, useLocale().currency, ...MOST_USED, ...CURRENCY_CODES]);
   return (
     <SearchSheet
-      title="Currency"
+      title={fieldLabel('currency')}
       options={[...codes].map((id) => ({ id }))}
       textOf={({ id: code }) => `${code} ${format.currencyName(code)}`}
       renderOption={({ id: code }) => (
         <ListRow
           title={code}
-          label={`${code}, ${format.currencyName(code)}`}
+          label={commaList([code, format.currencyName(code)])}
           detail={format.currencyName(code)}
           trailing={code === currency && <Tick />}
           onPress={() => onChoose(code)}

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import X from 'lucide-react-native/icons/x';
 import { useState, type ReactElement } from 'react';
@@ -5,6 +6,7 @@ import { Keyboard, Platform, StyleSheet } from 'react-native';
 
 import { dayAt, dayNumber, MS_PER_DAY, type Day } from '@/domain/day';
 import { useFormat } from '@/state/locale';
+import { commaList } from '@/text/lists';
 import { IconButton } from '@/ui/Button';
 import { FieldFrame, useFieldStyles } from '@/ui/Field';
 import { Row } from '@/ui/layout';
@@ -22,7 +24,7 @@ export function DateField({ value, onChange, latest, ...frame }: DateFieldProps)
   const colors = useColors();
   const format = useFormat();
   const [isOpen, setOpen] = useState(false);
-  const text = value === null ? 'Choose a date' : format.day(value);
+  const text = value === null ? t`Choose a date` : format.day(value);
   const picker = {
     mode: 'date' as const,
     timeZoneName: 'UTC',
@@ -41,7 +43,7 @@ export function DateField({ value, onChange, latest, ...frame }: DateFieldProps)
     <FieldFrame {...frame}>
       <Row gap="none">
         <Touchable
-          label={`${frame.label}, ${text}`}
+          label={commaList([frame.label, text])}
           onPress={open}
           style={[
             fieldStyles.input,
@@ -52,7 +54,7 @@ export function DateField({ value, onChange, latest, ...frame }: DateFieldProps)
           <Text tone={value === null ? 'muted' : 'ink'}>{text}</Text>
         </Touchable>
         {value !== null && (
-          <IconButton label="Clear date" icon={X} tone="muted" onPress={() => onChange(null)} />
+          <IconButton label={t`Clear date`} icon={X} tone="muted" onPress={() => onChange(null)} />
         )}
       </Row>
       {isOpen && value !== null && (

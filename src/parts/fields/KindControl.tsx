@@ -6,9 +6,10 @@ import { kindsOf, type Kind } from '@/domain/item/kinds';
 import { categoryLabel, fieldLabel } from '@/text/fields';
 import { kindLabel } from '@/text/kinds';
 import { Button } from '@/ui/Button';
-import { Chip, ChipGroup } from '@/ui/Chip';
+import { Chip } from '@/ui/Chip';
 import { Field } from '@/ui/Field';
 import { Column, Row } from '@/ui/layout';
+import { RadioGroup } from '@/ui/RadioGroup';
 
 import { ChoiceFrame, type ChoiceFrameProps } from './ChoiceFrame';
 import type { ControlProps } from './controlProps';
@@ -45,6 +46,10 @@ export function KindControl({
     setTried(false);
     change((draft) => Object.assign(draft, filing, { newKind: '' }));
   };
+  const clear = (): void => {
+    close({ kind: null });
+    change((draft) => draft.cleared.push('kind'));
+  };
   const add = (): void => (problem() === undefined ? close(chosen) : setTried(true));
   const movesTo = chosen.category !== category && chosen.category && categoryLabel(chosen.category);
 
@@ -53,21 +58,18 @@ export function KindControl({
       name="kind"
       guess={guess}
       error={isNaming ? undefined : error}
-      onClear={chosen.kind === null ? undefined : () => close({ kind: null })}
+      onClear={chosen.kind === null ? undefined : clear}
     >
-      <ChipGroup role="radiogroup" aria-label={fieldLabel('kind')}>
-        {[...known].map((option) => (
-          <Chip
-            key={option}
-            role="radio"
-            label={kindLabel(option)}
-            selected={option === chosen.kind}
-            // The category may be a guess so far, and choosing one of its kinds confirms it.
-            onPress={() => close({ category, kind: option })}
-          />
-        ))}
+      <RadioGroup
+        label={fieldLabel('kind')}
+        options={[...known]}
+        labelOf={kindLabel}
+        value={chosen.kind}
+        // The category may be a guess so far, and choosing one of its kinds confirms it.
+        onChange={(option) => close({ category, kind: option })}
+      >
         {!isNaming && <Chip label={t`New kind`} icon={Plus} onPress={() => setOpened(true)} />}
-      </ChipGroup>
+      </RadioGroup>
       {isNaming && (
         <Column gap="sm">
           <Field
@@ -78,7 +80,9 @@ export function KindControl({
             hint={movesTo ? t`This kind is under ${movesTo}, so the category changes.` : undefined}
             error={error ?? (hasTried ? problem() : undefined)}
             onFocus={() => setOpened(true)}
-            onChangeText={(typed) => change((draft) => (draft.newKind = typed))}
+            onChangeText={(typed) =>
+              change((draft) => Object.assign(draft, { category, newKind: typed }))
+            }
             onSubmitEditing={add}
           />
           <Row wrap>

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactElement } from 'react';
 
@@ -25,7 +26,7 @@ export function NewTag({ Opener, name, onChangeName, ...props }: NewTagProps): R
   const [triedName, setTriedName] = useState<string>();
   const command = useCommand(['name']);
   if (!isOpened && name === '') {
-    return <Opener label="New tag" icon={Plus} onPress={() => setOpened(true)} />;
+    return <Opener label={t`New tag`} icon={Plus} onPress={() => setOpened(true)} />;
   }
 
   const close = (): void => {
@@ -42,11 +43,11 @@ export function NewTag({ Opener, name, onChangeName, ...props }: NewTagProps): R
   return (
     <Column gap="sm" style={{ width: '100%' }}>
       <Field
-        label="Tag name"
+        label={t`Tag name`}
         autoFocus={isOpened}
         autoCapitalize="none"
         enterKeyHint="done"
-        placeholder="A season, occasion or material"
+        placeholder={t`A season, occasion or material`}
         value={name}
         error={props.error ?? (name === triedName ? command.fields.name : undefined)}
         onFocus={() => setOpened(true)}
@@ -54,8 +55,8 @@ export function NewTag({ Opener, name, onChangeName, ...props }: NewTagProps): R
         onSubmitEditing={() => void add()}
       />
       <Row wrap>
-        <Button label="Add tag" variant="secondary" busy={command.busy} onPress={add} />
-        <Button label="Cancel" variant="quiet" onPress={close} />
+        <Button label={t`Add tag`} variant="secondary" busy={command.busy} onPress={add} />
+        <Button label={t`Cancel`} variant="quiet" onPress={close} />
       </Row>
     </Column>
   );

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import Check from 'lucide-react-native/icons/check';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
@@ -41,7 +42,7 @@ export function SearchSheet<T extends { id: string }>({
         renderCell={renderOption}
         empty={
           <Text tone="muted" center style={{ padding: space.xl }}>
-            No matches
+            {t`No matches`}
           </Text>
         }
       />

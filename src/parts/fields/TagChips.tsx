@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import Search from 'lucide-react-native/icons/search';
 import { useState, type ReactElement, type ReactNode } from 'react';
 
@@ -30,6 +31,7 @@ export function TagChips({ title, tags, chosenIds, ...props }: TagChipsProps): R
   const chosen = new Set(chosenIds);
   const later = tags.slice(MOST_CHIPS).filter(({ id }) => chosen.has(id) || tappedIds.includes(id));
   const shown = [...tags.slice(0, MOST_CHIPS), ...later.slice(0, MOST_CHIPS)];
+  const count = format.number(tags.length);
   const close = (): void => setListing(false);
   return (
     <ChipGroup>
@@ -46,11 +48,7 @@ export function TagChips({ title, tags, chosenIds, ...props }: TagChipsProps): R
         />
       ))}
       {shown.length < tags.length && (
-        <Chip
-          label={`See all ${format.number(tags.length)}`}
-          icon={Search}
-          onPress={() => setListing(true)}
-        />
+        <Chip label={t`See all ${count}`} icon={Search} onPress={() => setListing(true)} />
       )}
       {props.children}
       {isListing && (
@@ -67,7 +65,7 @@ export function TagChips({ title, tags, chosenIds, ...props }: TagChipsProps): R
               onPress={() => props.onToggle(id)}
             />
           )}
-          footer={<Button label="Done" onPress={close} />}
+          footer={<Button label={t`Done`} onPress={close} />}
           onClose={close}
         />
       )}

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import type { ReactElement } from 'react';
 
 import { findOrCreateTag } from '@/data/tags/commands';
@@ -20,9 +21,9 @@ interface TagsFieldProps {
 
 export function TagsField({ value, error, onChange }: TagsFieldProps): ReactElement {
   return (
-    <FieldFrame label="Tags">
+    <FieldFrame label={t`Tags`}>
       <TagChips
-        title="Tags"
+        title={t`Tags`}
         tags={useTags() ?? []}
         chosenIds={value.tagIds}
         onToggle={(id) => onChange(({ tagIds }) => ({ tagIds: toggled(tagIds, id) }))}

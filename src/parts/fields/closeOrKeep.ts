@@ -10,7 +10,7 @@ export async function closeOrKeep(
 ): Promise<void> {
   if (!isChanged) return close();
   const choice = await ask({
-    title: 'Keep your changes?',
+    title: t`Keep your changes?`,
     choices: [
       { id: 'keep', label: t`Keep` },
       { id: 'discard', label: t`Discard`, destructive: true },

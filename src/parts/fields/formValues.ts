@@ -28,6 +28,8 @@ export interface FormValues
   extends Omit<GarmentFields, 'priceCents' | CountName>, Record<CountName, string>, TagChoice {
   price: string;
   newKind: string;
+  /** Clearing a field is a choice too, which no guess may replace. */
+  cleared: FieldName[];
 }
 
 /** A message for each bad field. */
@@ -66,6 +68,7 @@ export function valuesOf(
     price: priceCents === null ? '' : priceText(priceCents, decimalSeparator),
     currency: priceCents === null ? currency : garment.currency,
     newKind: '',
+    cleared: [],
     tagIds: garment.tagIds ?? [],
     newTag: '',
   };

@@ -1,0 +1,60 @@
+import { t } from '@lingui/core/macro';
+import { useState, type ReactElement } from 'react';
+
+import type { PickedPhoto } from '@/data/ports/photoPicker';
+import type { WaitingItem } from '@/domain/waiting/entry';
+import { QuietPhotoButtons } from '@/parts/fields/QuietPhotoButtons';
+import { Photo } from '@/parts/photo/Photo';
+import { PhotoSourceButtons } from '@/parts/photo/PhotoSourceButtons';
+import { useStore } from '@/state/useStore';
+import { Column } from '@/ui/layout';
+import { useSignal } from '@/ui/signal';
+import { RADIUS, themedStyles } from '@/ui/theme';
+
+import type { EntryEdits } from './entryForm';
+import { IntakeFailures } from './IntakeStatus';
+import { intakeState, takeIn } from './photoIntake';
+
+interface EntryPhotoProps {
+  entry: WaitingItem;
+  /** They go along to the camera, in case Android destroys the editor behind it. */
+  edits: EntryEdits;
+}
+
+/** A waiting garment's photo, and the way to its first or a better one. */
+export function EntryPhoto({ entry: { id, photoId }, edits }: EntryPhotoProps): ReactElement {
+  const styles = useStyles();
+  const store = useStore();
+  const { failures } = useSignal(intakeState);
+  const [earlier] = useState(failures);
+  const source = {
+    entry: { entryId: id, edits },
+    onPicked: (photos: PickedPhoto[]) => takeIn(store, photos, id),
+  };
+  return (
+    <Column gap="xs">
+      {photoId === null ? (
+        <PhotoSourceButtons {...source} />
+      ) : (
+        <>
+          <Photo
+            photoId={photoId}
+            variant="thumb"
+            fit="contain"
+            label={t`Photo of the item`}
+            style={styles.photo}
+          />
+          <QuietPhotoButtons
+            labels={{ camera: t`Retake`, gallery: t`Choose another` }}
+            {...source}
+          />
+        </>
+      )}
+      <IntakeFailures failures={failures.filter((failure) => !earlier.includes(failure))} />
+    </Column>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  photo: { height: 168, borderRadius: RADIUS, backgroundColor: colors.tile },
+}));

@@ -28,7 +28,14 @@ export default defineConfig({
     serviceWorkers: 'block',
     actionTimeout: 20_000,
     screenshot: 'only-on-failure',
-    launchOptions: { executablePath: findBrowser(), args: ['--use-fake-device-for-media-stream'] },
+    launchOptions: {
+      executablePath: findBrowser(),
+      args: [
+        // Chromium would load these pages of its own for every test.
+        '--disable-features=WebUIOmniboxPopup,WebUIOmniboxAimPopup,WebUIOmniboxFullPopup',
+        '--use-fake-device-for-media-stream',
+      ],
+    },
   },
   webServer: { command: `npm start -- --port ${port}`, url: baseURL, timeout: 600_000 },
 });

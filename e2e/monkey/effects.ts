@@ -60,6 +60,10 @@ const REQUESTS: [control: RegExp, ...effects: RegExp[]][] = [
   [/^\/collections\/.*\| (?!Wear today)/, /collection/],
   [/^\/add-many .*\| Save all$/, /^-waiting_items$|^\+(items|item_tags)$/, NEW_TAG],
   [/^\/add-many .*\| (Done|Keep|Remove|Choose from gallery|.*\?)$/, /waiting_items/, NEW_TAG],
+  [
+    /^\/(tags|log|calendar|capsule|collections|outfit).*\| Keep your changes\? \| Keep$/,
+    /tag|collection/,
+  ],
   [/^\/settings \| Currency \|/, /settings/],
 ];
 

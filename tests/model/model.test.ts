@@ -3,8 +3,10 @@ import fc from 'fast-check';
 import { createCollection } from '@/data/collections/commands';
 import { readCollections } from '@/data/collections/reads';
 import { deleteAllData } from '@/data/deleteAllData';
+import { editItems } from '@/data/items/bulkCommands';
 import * as items from '@/data/items/commands';
-import { readCatalog } from '@/data/items/reads';
+import { readMorePhotoIds } from '@/data/items/photos';
+import { readCatalog, readItem } from '@/data/items/reads';
 import { deleteOutfit, logOutfit, moveOutfit } from '@/data/outfits/commands';
 import { readOutfits } from '@/data/outfits/reads';
 import { openStore, type Store } from '@/data/store';
@@ -56,6 +58,9 @@ const pastDay = fc.constantFrom(TODAY, '2026-06-14', '2026-05-17', LAST_LOCKED_D
 const day = fc.oneof({ arbitrary: pastDay, weight: 9 }, fc.constant('2026-06-16'));
 const whenTaken = fc.constantFrom('ask', 'replace', 'add');
 
+const UNSAID = { category: 'top', kind: null, notes: '', favorite: false };
+const KIND_CATEGORIES = { jeans: 'bottom', skirt: 'bottom', blouse: 'top' } as const;
+
 function requireOpen(model: Model, date: string) {
   naive.refuseIf(date > TODAY || (!model.isPremium && date <= LAST_LOCKED_DAY));
 }
@@ -70,12 +75,20 @@ const COMMANDS = [
     [id, text, fc.option(fc.uuid(), { freq: 4 }), fc.uniqueArray(tagName)],
     ({ wardrobe }, id, name, photo, tags) => {
       if (photo !== null && !wardrobe.items.some((item) => item.id === id)) {
-        wardrobe.items.unshift({ id, name, photo, favorite: false, archived: false, tags });
+        wardrobe.items.unshift({
+          id,
+          name,
+          photo,
+          morePhotos: [],
+          archived: false,
+          tags,
+          ...UNSAID,
+        });
       }
       const item = naive.itemIn(wardrobe, id);
       item.name = name.trim();
       item.photo = photo ?? item.photo;
-      item.favorite = false;
+      Object.assign(item, UNSAID);
       item.tags = tags.filter((tag) => wardrobe.tags.includes(tag));
     },
     async ({ store }, id, name, photo, tags) => {
@@ -89,6 +102,45 @@ const COMMANDS = [
     [id],
     ({ wardrobe }, id) => (naive.itemIn(wardrobe, id).favorite = true),
     ({ store }, id) => items.setFavorite(store, [id], true),
+  ),
+  command(
+    'setKind',
+    [id, fc.constantFrom('jeans', 'skirt', 'blouse')],
+    ({ wardrobe }, id, kind) =>
+      Object.assign(naive.itemIn(wardrobe, id), { kind, category: KIND_CATEGORIES[kind] }),
+    ({ store }, id, kind) => editItems(store, [id], { kind }),
+  ),
+  command(
+    'setCategoryAndNotes',
+    [id, fc.constantFrom('top', 'bottom'), text],
+    ({ wardrobe }, id, category, notes) => {
+      const item = naive.itemIn(wardrobe, id);
+      Object.assign(item, {
+        category,
+        notes: notes.trim(),
+        kind: item.category === category ? item.kind : null,
+      });
+    },
+    ({ store }, id, category, notes) => editItems(store, [id], { category, notes }),
+  ),
+  command(
+    'changeMorePhotos',
+    [id, fc.nat(5), fc.array(fc.uuid(), { maxLength: 4 })],
+    ({ wardrobe }, id, keptCount, added) => {
+      const item = naive.itemIn(wardrobe, id);
+      const photos = [...item.morePhotos.slice(0, keptCount), ...added];
+      naive.refuseIf(photos.length > 5);
+      item.morePhotos = photos;
+    },
+    async ({ store, database }, id, keptCount, added) => {
+      const kept = (await readMorePhotoIds(database, id)).slice(0, keptCount);
+      const input = (await readItem(database, id)) ?? itemInput();
+      await items.saveItem(store, id, input, null, [
+        ...kept,
+        ...added.map((name) => fakePhoto(name)),
+      ]);
+    },
+    4,
   ),
   command(
     'archive',
@@ -219,13 +271,22 @@ async function summaryOf({ database, photos }: App): Promise<ReturnType<typeof n
     outfits: await readOutfits(database),
     looks: await readCollections(database),
   });
+  const morePhotoIds = await Promise.all(
+    catalog.map((item) => readMorePhotoIds(database, item.id)),
+  );
+  const photoWith = (photoId: string) =>
+    Buffer.from(photos.files.get(`${photoId}/full`) ?? [])
+      .toString()
+      .replace('full of ', '');
   return {
-    items: catalog.map((item) => ({
+    items: catalog.map((item, index) => ({
       id: item.id,
       name: item.name,
-      photo: Buffer.from(photos.files.get(`${item.photoId}/full`) ?? [])
-        .toString()
-        .replace('full of ', ''),
+      photo: photoWith(item.photoId),
+      morePhotos: morePhotoIds[index]!.map(photoWith),
+      category: item.category,
+      kind: item.kind,
+      notes: item.notes,
       favorite: item.favorite,
       archived: item.status === 'archived',
       tags: item.tagIds.map((tagId) => tags.find((tag) => tag.id === tagId)!.name).sort(),

@@ -4,6 +4,10 @@ export interface NaiveItem {
   id: string;
   name: string;
   photo: string;
+  morePhotos: string[];
+  category: string;
+  kind: string | null;
+  notes: string;
   favorite: boolean;
   archived: boolean;
   tags: string[];
@@ -74,6 +78,6 @@ export function summary({ items, tags, outfits, looks }: NaiveWardrobe) {
     tags: [...tags].sort(),
     outfits: outfits.map(({ date, itemIds }) => [date, ...[...itemIds].sort()].join()).sort(),
     looks: looks.map(({ name, itemIds }) => [name, ...[...itemIds].sort()].join()).sort(),
-    photoFiles: 2 * items.length,
+    photoFiles: 2 * items.flatMap(({ photo, morePhotos }) => [photo, ...morePhotos]).length,
   };
 }

@@ -4,18 +4,17 @@ import { rankByCount, type CountedItem } from '@/domain/insights/rankings';
 import { readItems } from '../items/reads';
 import type { Sql } from '../ports/database';
 import { countRows, selectJson } from '../sql';
-import { TODAY } from '../wears';
 
 export function readLoggedDayCount(db: Sql): Promise<number> {
   return countRows(db, 'outfits');
 }
 
-/** Up to today, oldest first. */
+/** Oldest first. */
 export function readDaysWorn(db: Sql, itemId: string): Promise<Day[]> {
   return selectJson(
     db,
     `SELECT json_group_array(date) FROM (SELECT date FROM wears
-       WHERE item_id = ? AND date <= ${TODAY} ORDER BY date LIMIT -1)`,
+       WHERE item_id = ? ORDER BY date LIMIT -1)`,
     [itemId],
   );
 }

@@ -46,7 +46,7 @@ export async function setFields(
 ): Promise<void> {
   const checked = checkChanges(changes, tx.today.day);
   if (checked.category) {
-    await tx.run(`UPDATE ${table} SET kind = NULL WHERE id IN ${LIST} AND category IS NOT ?`, [
+    await tx.run(`UPDATE ${table} SET kind = NULL WHERE id IN ${LIST} AND category <> ?`, [
       list(ids),
       checked.category,
     ]);

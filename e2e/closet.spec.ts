@@ -2,8 +2,10 @@ import type { Page } from '@playwright/test';
 
 import { saveItem } from '@/data/items/commands';
 import { createTag } from '@/data/tags/commands';
+import { CATEGORIES } from '@/domain/item/choices';
 
 import { itemInput } from '../scripts/harness/items';
+import { settled } from '../scripts/harness/samples';
 import { smallPhoto } from '../tests/support/smallPhoto';
 import { button, checkbox, expect, field, radio, test, tile, tiles } from './support/app';
 import { seed, seedItem } from './support/seed';
@@ -49,6 +51,33 @@ test('the grid is grouped, sorted by name or color, and filtered by a rarer fiel
   await checkbox(page, 'Attic').click();
   await button(page, 'Show 1 item').click();
   await expect(tiles(page)).toHaveText([/Tee/]);
+});
+
+test('a grouped grid scrolls to its end, and keeps its place while one steps on', async ({
+  page,
+}) => {
+  await seed(page, async (store) => {
+    for (let n = 0; n < 88; n++)
+      await seedItem(store, { name: `Piece ${n}.`, category: CATEGORIES[n % 8] });
+  });
+  await page.goto('/');
+  await arrange(page, 'Category');
+  await expect(page.getByRole('heading', { name: 'Tops' })).toBeVisible();
+  await page.mouse.move(195, 400);
+  const last = tile(page, 'Piece 7.');
+  await expect(async () => {
+    await page.mouse.wheel(0, 3000);
+    await expect(last).toBeInViewport({ ratio: 1, timeout: 1000 });
+  }).toPass();
+  await settled(page);
+  const place = await last.boundingBox();
+
+  await last.click();
+  await expect(page.getByText('88 of 88')).toBeVisible();
+  await button(page, 'Previous item').click({ clickCount: 2 });
+  await expect(title(page)).toHaveText('Piece 23.');
+  await button(page, 'Back').click();
+  await expect.poll(() => last.boundingBox()).toEqual(place);
 });
 
 test('the Wardrobe’s main controls are in view, and nothing lies over a tile', async ({ page }) => {

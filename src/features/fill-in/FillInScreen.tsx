@@ -1,4 +1,4 @@
-import { plural, t } from '@lingui/core/macro';
+import { t } from '@lingui/core/macro';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import { useState, type ReactElement } from 'react';
 
@@ -25,7 +25,6 @@ export function FillInScreen(): ReactElement {
   const [chosen, setChosen] = useState(USUAL);
   const [hasBegun, setBegun] = useState(false);
   const [first, ...others] = items;
-  const count = items.length;
 
   if (first === undefined) {
     return (
@@ -46,17 +45,14 @@ export function FillInScreen(): ReactElement {
   return (
     <Screen
       title={t`Fill in`}
-      subtitle={itemCount(count)}
+      subtitle={itemCount(items.length)}
       footer={
         <Button label={t`Begin`} disabled={chosen.length === 0} onPress={() => setBegun(true)} />
       }
     >
       <FieldFrame
         label={t`What do you want to fill in?`}
-        hint={plural(count, {
-          one: 'The item shows with only these fields.',
-          other: 'The items come one at a time, and each is saved as you go on.',
-        })}
+        hint={t`Each item is saved as you go on.`}
       >
         <ChipGroup>
           {OFFERED.map((name) => (

@@ -1,6 +1,6 @@
 import { plural, t } from '@lingui/core/macro';
 import { useRef, useState, type ReactElement } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
 
 import type { FieldName } from '@/domain/item/fields';
 import type { Item } from '@/domain/item/item';
@@ -12,7 +12,7 @@ import { itemName } from '@/text/itemName';
 import { Button } from '@/ui/Button';
 import { Row } from '@/ui/layout';
 import { Notice } from '@/ui/Notice';
-import { goBack, Screen } from '@/ui/Screen';
+import { goBack, Screen, type ScrollHandle } from '@/ui/Screen';
 import { space } from '@/ui/theme';
 
 import { useAnswers } from './useAnswers';
@@ -30,6 +30,7 @@ export function Walk({ items, names }: WalkProps): ReactElement {
   const answers = useAnswers(items, item);
   const release = useLeaveGuard(answers.hasUnsaved);
   const inputs = useRef(new Map<FieldName, InputHandle | null>());
+  const fields = useRef<ScrollHandle>(null);
   const isFinishing = useRef(false);
   const typedNames = names.filter(isTyped);
   const [position, count, failures] = [index + 1, items.length, answers.failedIds.length];
@@ -48,6 +49,7 @@ export function Walk({ items, names }: WalkProps): ReactElement {
     if (!isRight()) return;
     void answers.save();
     setIndex(index + by);
+    fields.current?.scrollTo({ y: 0, animated: false });
     focus(typedNames[0]);
   }
 
@@ -61,6 +63,14 @@ export function Walk({ items, names }: WalkProps): ReactElement {
   }
 
   const next = (): unknown => (isLast ? finish() : step(1));
+
+  /** The keyboard's Next. It makes way for a last field that is not typed, and never skips it. */
+  function goOnFrom(name: FieldName): unknown {
+    const following = typedNames[typedNames.indexOf(name) + 1];
+    if (following) return focus(following);
+    return name === names.at(-1) ? next() : Keyboard.dismiss();
+  }
+
   return (
     <Screen
       title={t`Fill in`}
@@ -114,25 +124,23 @@ export function Walk({ items, names }: WalkProps): ReactElement {
         />
       </View>
       <ScrollView
-        keyboardShouldPersistTaps="always"
+        ref={fields}
+        keyboardShouldPersistTaps="handled"
         style={styles.fields}
         contentContainerStyle={styles.content}
       >
-        {names.map((name) => {
-          const following = typedNames[typedNames.indexOf(name) + 1];
-          return (
-            <GarmentField
-              key={isTyped(name) ? name : `${name}/${item.id}`}
-              name={name}
-              {...answers.form}
-              problems={hasTried ? answers.problems : {}}
-              inputRef={(input) => void inputs.current.set(name, input)}
-              autoFocus={name === typedNames[0]}
-              submitKey={isLast && !following ? 'done' : 'next'}
-              onSubmit={() => (following ? focus(following) : next())}
-            />
-          );
-        })}
+        {names.map((name) => (
+          <GarmentField
+            key={isTyped(name) ? name : `${name}/${item.id}`}
+            name={name}
+            {...answers.form}
+            problems={hasTried ? answers.problems : {}}
+            inputRef={(input) => void inputs.current.set(name, input)}
+            autoFocus={name === typedNames[0]}
+            submitKey={isLast && name === names.at(-1) ? 'done' : 'next'}
+            onSubmit={() => goOnFrom(name)}
+          />
+        ))}
       </ScrollView>
     </Screen>
   );

@@ -1,5 +1,11 @@
 import { useRef, useState, type ReactElement, type ReactNode } from 'react';
-import { Animated, Platform, type GestureResponderEvent, type ViewStyle } from 'react-native';
+import {
+  Animated,
+  Platform,
+  StyleSheet,
+  type GestureResponderEvent,
+  type ViewStyle,
+} from 'react-native';
 
 /** A swipe from the screen's edge is the system's way back. */
 const EDGE = 24;
@@ -7,9 +13,6 @@ const SLOP = 16;
 const FAR_ENOUGH = 64;
 /** Where there is nothing to swipe to, the content only gives a little. */
 const RESISTANCE = 0.2;
-const LEAVES_SIDEWAYS_TO_US = Platform.select({
-  web: { touchAction: 'pan-y pinch-zoom' } as unknown as ViewStyle,
-});
 
 interface SwipeProps {
   onPrevious?: () => void;
@@ -39,7 +42,7 @@ export function Swipe({ onPrevious, onNext, children }: SwipeProps): ReactElemen
 
   return (
     <Animated.View
-      style={[LEAVES_SIDEWAYS_TO_US, { transform: [{ translateX: shift }] }]}
+      style={[styles.content, { transform: [{ translateX: shift }] }]}
       onStartShouldSetResponderCapture={({ nativeEvent: { pageX, pageY } }) => {
         start.current = { x: pageX, y: pageY };
         return false;
@@ -61,3 +64,8 @@ export function Swipe({ onPrevious, onNext, children }: SwipeProps): ReactElemen
     </Animated.View>
   );
 }
+
+const styles = StyleSheet.create({
+  // A browser would take a sideways drag for its own.
+  content: Platform.OS === 'web' ? ({ touchAction: 'pan-y pinch-zoom' } as ViewStyle) : {},
+});

@@ -30,17 +30,3 @@ export function foldForSearch(text: string): string {
 export function capitalize(text: string): string {
   return text.charAt(0).toUpperCase() + text.slice(1);
 }
-
-export function countOf(count: number, singular: string, plural = `${singular}s`): string {
-  return `${count} ${count === 1 ? singular : plural}`;
-}
-
-const MOST_NAMED = 3;
-
-/** “A”, “B”, “C” and 2 more */
-export function quotedNames(names: readonly string[]): string {
-  const parts = names.slice(0, MOST_NAMED).map((name) => `“${name}”`);
-  if (names.length > MOST_NAMED) parts.push(`${names.length - MOST_NAMED} more`);
-  const last = parts.pop() ?? '';
-  return parts.length > 0 ? `${parts.join(', ')} and ${last}` : last;
-}

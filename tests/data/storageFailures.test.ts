@@ -13,6 +13,7 @@ import { isDamage } from '@/data/storageError';
 import { openStore } from '@/data/store';
 import { createTag } from '@/data/tags/commands';
 import { addDays } from '@/domain/day';
+import { describeFailure } from '@/text/failures';
 
 import { openNodeDatabase } from '../../scripts/harness/nodeDatabase';
 import { exportBytes, restoreBytes } from '../support/backups';
@@ -140,7 +141,7 @@ describe('a database that cannot be used', () => {
   ])('with %s does not open, and loses nothing', async (_, spoil, message) => {
     const { world, expectUntouched } = await spoiled(spoil);
     const error = await openOnDisk(world).catch((thrown: unknown) => thrown);
-    expect(String(error)).toMatch(message);
+    expect(describeFailure(error)).toMatch(message);
     expectUntouched();
   });
 

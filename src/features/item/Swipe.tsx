@@ -1,11 +1,5 @@
 import { useRef, useState, type ReactElement, type ReactNode } from 'react';
-import {
-  Animated,
-  Platform,
-  StyleSheet,
-  type GestureResponderEvent,
-  type ViewStyle,
-} from 'react-native';
+import { Animated, Platform, StyleSheet, type GestureResponderEvent } from 'react-native';
 
 /** A swipe from the screen's edge is the system's way back. */
 const EDGE = 24;
@@ -67,5 +61,5 @@ export function Swipe({ onPrevious, onNext, children }: SwipeProps): ReactElemen
 
 const styles = StyleSheet.create({
   // A browser would take a sideways drag for its own.
-  content: Platform.OS === 'web' ? ({ touchAction: 'pan-y pinch-zoom' } as ViewStyle) : {},
+  content: Platform.OS === 'web' ? { touchAction: 'pan-y pinch-zoom' } : {},
 });

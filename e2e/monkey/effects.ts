@@ -9,7 +9,9 @@ const INCIDENTAL = ['created_at', 'updated_at', 'guesses'];
 
 const keyOf = (row: Row): string =>
   JSON.stringify(
-    row.id ?? row.key ?? Object.entries(row).filter(([column]) => /^(?!photo).*_id$/.test(column)),
+    row.id ??
+      row.key ??
+      Object.entries(row).filter(([column]) => /^(?!photo).*_id$|position/.test(column)),
   );
 
 /** Each stored change, as `+table` for a new row, `-table` for a removed one, or `table.column`. */
@@ -37,8 +39,8 @@ const NEW_TAG = /^\+tags$/;
 
 /** What a control asks for, by `path | dialog's title | control's name`. All else asks for nothing. */
 const REQUESTS: [control: RegExp, ...effects: RegExp[]][] = [
-  [/^\/item\/new .*\| Save( and add another)?$/, /^\+(items|item_tags)$/, NEW_TAG],
-  [/^\/item\/.*\/edit .*\| Save$/, /^items\.(?!status|archive)|item_tags/, NEW_TAG],
+  [/^\/item\/new .*\| Save( and add another)?$/, /^\+(items|item_tags|more_photos)$/, NEW_TAG],
+  [/^\/item\/.*\/edit .*\| Save$/, /^items\.(?!status|archive)|item_tags|more_photos/, NEW_TAG],
   [/\| Add tag$/, NEW_TAG],
   [/^\/tags .*\| (Back|Rename|Delete)$/, /tag/],
   [/\| (Unf|F)avorite$/, /^items\.favorite$/],
@@ -59,7 +61,11 @@ const REQUESTS: [control: RegExp, ...effects: RegExp[]][] = [
   [/\| (Keep as a look \| Keep|Name this capsule \| Save|New .* \| Create)$/, /^\+collection/],
   [/^\/collections\/.*\| (?!Wear today)/, /collection/],
   [/^\/add-many .*\| Save all$/, /^-waiting_items$|^\+(items|item_tags)$/, NEW_TAG],
-  [/^\/add-many .*\| (Done|Keep|Remove|Choose from gallery|.*\?)$/, /waiting_items/, NEW_TAG],
+  [
+    /^\/add-many .*\| (Done|Next|Keep|Remove|That’s right|Choose (from gallery|another)|.*\?)$/,
+    /waiting_items/,
+    NEW_TAG,
+  ],
   [
     /^\/(tags|log|calendar|capsule|collections|outfit).*\| Keep your changes\? \| Keep$/,
     /tag|collection/,

@@ -71,7 +71,7 @@ for (const number of SEEDS) {
       const manner = oneOf(['once', 'once', 'twice', 'twice', 'twice', 'and left', 'and reloaded']);
       if (manner === 'twice') await tapTwice(page, control, oneOf([0, 150, 400, 700]));
       else await control.click();
-      if (manner === 'and left') await page.evaluate(() => history.back());
+      if (manner === 'and left') await page.goto(oneOf(errands));
       if (manner === 'and reloaded') await page.reload();
       return `tapped ${manner}`;
     }

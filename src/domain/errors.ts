@@ -2,11 +2,11 @@ import type { FieldProblems, Problem } from './problems/problem';
 
 /** A failure with a known cause. `text/failures` words it, and its `message` is for logs. */
 export class UserError extends Error {
-  readonly problem: Problem;
-
-  constructor(problem: Problem | string, options?: ErrorOptions) {
-    super(typeof problem === 'string' ? problem : JSON.stringify(problem), options);
-    this.problem = typeof problem === 'string' ? { code: 'worded', text: problem } : problem;
+  constructor(
+    readonly problem: Problem,
+    options?: ErrorOptions,
+  ) {
+    super(JSON.stringify(problem), options);
   }
 }
 

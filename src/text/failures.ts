@@ -21,7 +21,6 @@ const GENERAL_TEXTS: Texts<GeneralProblem> = {
     const why = describeProblem(reason);
     return t`Adding stopped at “${name}”. ${why}`;
   },
-  worded: ({ text }) => text,
 };
 
 const TEXTS: Texts<Problem> = {

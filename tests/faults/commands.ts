@@ -4,6 +4,7 @@ import { keepItem, undoKeep } from '@/data/declutter/commands';
 import { deleteAllData } from '@/data/deleteAllData';
 import { editItems, retagItems } from '@/data/items/bulkCommands';
 import * as items from '@/data/items/commands';
+import { openDraft } from '@/data/items/draftKeeper';
 import {
   deleteOutfit,
   editOutfit,
@@ -60,6 +61,7 @@ export const SWEPT_COMMANDS: Record<string, SweptCommand> = {
   'saveItem (fields)': (store, { shirt, work }) => items.saveItem(store, shirt, itemInput({ tagIds: [work] }), null),
   'saveItem (more photos)': (store, { shirt }) => items.saveItem(store, shirt, itemInput(), null, [photo]),
   'editItems (kind)': (store, { shirt }) => editItems(store, [shirt], { kind: 'skirt', notes: 'Hemmed' }),
+  openDraft: async (store) => (await openDraft(store, { editedId: null })).endedByWrite.write((tx) => tx.run('DELETE FROM kept_items')),
   setFavorite: (store, { jeans, coat }) => items.setFavorite(store, [jeans, coat], true),
   archiveItems: (store, { shirt, jeans }) => items.archiveItems(store, [shirt, jeans], 'donated'),
   returnToWardrobe: (store, { coat }) => items.returnToWardrobe(store, [coat]),

@@ -1,7 +1,7 @@
 import { saveItem } from '@/data/items/commands';
+import { openDraft } from '@/data/items/draftKeeper';
+import { DRAFT } from '@/data/items/formDraft';
 import { readPreference } from '@/data/preferences';
-import { DRAFT } from '@/features/item-form/draft';
-import { openDraft } from '@/features/item-form/draftKeeper';
 import { blankValues } from '@/parts/fields/formValues';
 
 import { smallPhoto } from '../support/smallPhoto';

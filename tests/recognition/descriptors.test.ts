@@ -104,7 +104,7 @@ describe('a cleaned background', () => {
   test('cannot be cleaned again, which would lose the original', async () => {
     const { store, photos, read, before } = await cleanedItem();
     for (const item of [before, await read()]) {
-      await expect(saveCutOut(store, item, fakePhoto())).rejects.toThrow('photo has changed');
+      await expect(saveCutOut(store, item, fakePhoto())).rejects.toThrow('photo-changed');
     }
     expect((await read()).originalPhotoId).toBe(before.photoId);
     expect(photos.files.size).toBe(4);

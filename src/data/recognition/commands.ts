@@ -18,7 +18,7 @@ export function saveCutOut(
          WHERE id = ? AND photo_id = ? AND original_photo_id IS NULL`,
         [cutOutId, tx.now, item.id, item.photoId],
       );
-      if (changed === 0) throw new UserError('The photo has changed in the meantime. Try again.');
+      if (changed === 0) throw new UserError({ code: 'photo-changed' });
     },
     { photos: stagePhotos(new Map([[cutOutId, cutOut]])) },
   );

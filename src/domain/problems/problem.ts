@@ -10,8 +10,7 @@ import type { StorageProblem } from './storage';
 export type GeneralProblem =
   | { code: 'unexpected'; detail: string }
   | { code: 'invalid-input'; fields: FieldProblems }
-  | { code: 'adding-stopped'; fileName: string; reason: Problem }
-  | { code: 'worded'; text: string };
+  | { code: 'adding-stopped'; fileName: string; reason: Problem };
 
 /**
  * What went wrong, as a code and plain values, so that it can cross to a worker and be worded in

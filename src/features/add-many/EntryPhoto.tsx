@@ -3,7 +3,6 @@ import { useState, type ReactElement } from 'react';
 
 import type { PickedPhoto } from '@/data/ports/photoPicker';
 import type { WaitingItem } from '@/domain/waiting/entry';
-import { QuietPhotoButtons } from '@/parts/fields/QuietPhotoButtons';
 import { Photo } from '@/parts/photo/Photo';
 import { PhotoSourceButtons } from '@/parts/photo/PhotoSourceButtons';
 import { useStore } from '@/state/useStore';
@@ -44,8 +43,8 @@ export function EntryPhoto({ entry: { id, photoId }, edits }: EntryPhotoProps): 
             label={t`Photo of the item`}
             style={styles.photo}
           />
-          <QuietPhotoButtons
-            labels={{ camera: t`Retake`, gallery: t`Choose another` }}
+          <PhotoSourceButtons
+            quietLabels={{ camera: t`Retake`, gallery: t`Choose another` }}
             {...source}
           />
         </>

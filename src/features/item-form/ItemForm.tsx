@@ -3,6 +3,7 @@ import { useIsFocused } from 'expo-router';
 import { useEffect, useState, type ReactElement } from 'react';
 
 import { saveItem } from '@/data/items/commands';
+import type { DraftKeeper } from '@/data/items/draftKeeper';
 import { readStoredPhoto } from '@/data/items/photos';
 import type { Item } from '@/domain/item/item';
 import { readValues, type FormValues } from '@/parts/fields/formValues';
@@ -20,7 +21,6 @@ import { haptics } from '@/ui/haptics';
 import { Row } from '@/ui/layout';
 import { Screen } from '@/ui/Screen';
 
-import type { DraftKeeper } from './draftKeeper';
 import { MorePhotosField } from './MorePhotosField';
 import { PhotoField } from './PhotoField';
 import { SimilarStrip } from './SimilarStrip';
@@ -37,7 +37,7 @@ interface ItemFormProps {
   morePhotoIds?: readonly string[];
   /** What counts as unchanged. */
   initial: FormValues;
-  draft: DraftKeeper;
+  draft: DraftKeeper<FormValues>;
   onSaved: (id: string, then: 'open' | 'add-another') => void;
 }
 

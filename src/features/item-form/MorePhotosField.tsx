@@ -4,8 +4,8 @@ import type { ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import { MOST_MORE_PHOTOS } from '@/domain/item/morePhotos';
-import { QuietPhotoButtons } from '@/parts/fields/QuietPhotoButtons';
 import { Photo } from '@/parts/photo/Photo';
+import { PhotoSourceButtons } from '@/parts/photo/PhotoSourceButtons';
 import { PreparedPhotoImage } from '@/parts/photo/PreparedPhotoImage';
 import { FieldFrame } from '@/ui/Field';
 import { Icon } from '@/ui/Icon';
@@ -60,9 +60,9 @@ export function MorePhotosField({ more, beforeCamera }: MorePhotosFieldProps): R
         )}
       </Row>
       {photos.length < MOST_MORE_PHOTOS && (
-        <QuietPhotoButtons
+        <PhotoSourceButtons
           many
-          labels={{ camera: t`Photograph one`, gallery: t`Add from gallery` }}
+          quietLabels={{ camera: t`Photograph one`, gallery: t`Add from gallery` }}
           entry={MORE_PHOTOS_ERRAND}
           onPicked={more.add}
           beforeCamera={beforeCamera}

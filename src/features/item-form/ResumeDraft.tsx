@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import { useEffect, useLayoutEffect } from 'react';
 
+import { DRAFT, hrefOf, wasLeft } from '@/data/items/formDraft';
 import { readPreference, setPreference } from '@/data/preferences';
 import type { Store } from '@/data/store';
 import { browserTab } from '@/device/launch';
@@ -8,7 +9,7 @@ import { abandonPick } from '@/device/photo/picker';
 import { returnInterruptedPhotos } from '@/parts/photo/returnedPhotos';
 import { useStore } from '@/state/useStore';
 
-import { DRAFT, hrefOf, screensAreUp, wasLeft } from './draft';
+import { screensAreUp } from './screensAreUp';
 
 async function resume(store: Store): Promise<void> {
   const draft = await store.read((db) => readPreference(db, DRAFT));

@@ -1,17 +1,19 @@
 import { useEffect, useState } from 'react';
 
+import { openDraft, type DraftKeeper } from '@/data/items/draftKeeper';
+import { type FormAddress } from '@/data/items/formDraft';
 import { browserTab } from '@/device/launch';
+import type { FormValues } from '@/parts/fields/formValues';
 import { useStore } from '@/state/useStore';
 
-import { screensAreUp, type FormAddress } from './draft';
-import { openDraft, type DraftKeeper } from './draftKeeper';
+import { screensAreUp } from './screensAreUp';
 
 /** This form's draft, which goes when the user leaves the screen. Undefined until it is read. */
-export function useDraft({ editedId, copiedId }: FormAddress): DraftKeeper | undefined {
+export function useDraft({ editedId, copiedId }: FormAddress): DraftKeeper<FormValues> | undefined {
   const store = useStore();
-  const [draft, setDraft] = useState<DraftKeeper>();
+  const [draft, setDraft] = useState<DraftKeeper<FormValues>>();
   useEffect(() => {
-    const opening = openDraft(store, { editedId, copiedId }, browserTab());
+    const opening = openDraft<FormValues>(store, { editedId, copiedId }, browserTab());
     void opening.then(setDraft);
     return () => {
       if (screensAreUp.get()) void opening.then((opened) => opened.keep(null));

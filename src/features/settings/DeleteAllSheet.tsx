@@ -5,7 +5,6 @@ import { useState, type ReactElement } from 'react';
 import { LAST_EXPORT } from '@/data/backup/reminder';
 import { deleteAllData } from '@/data/deleteAllData';
 import { eraseCopies } from '@/device/files/eraseCopies';
-import { eraseExports } from '@/device/files/files';
 import { backupJob } from '@/parts/backup/backupJob';
 import { usePreference } from '@/state/preferences';
 import { storeGate } from '@/state/storeGate';
@@ -23,7 +22,6 @@ async function eraseEverything(): Promise<void> {
   // One that fails halfway has still taken the rows, so the app starts afresh either way.
   await storeGate().replace((store) => (deletion = deleteAllData(store)).catch(() => undefined));
   await deletion;
-  await eraseExports();
   await eraseCopies();
 }
 

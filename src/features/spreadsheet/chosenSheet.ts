@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { pickFile } from '@/device/files/files';
 import { checkSheetSize, readTable, type Table } from '@/domain/spreadsheet/table';
 import { describeFailure } from '@/text/failures';
+import { shownFileName } from '@/text/fileName';
 import { createSignal } from '@/ui/signal';
 
 export interface ChosenSheet {
@@ -17,8 +18,9 @@ async function pickSheet(): Promise<ChosenSheet | null> {
   const file = await pickFile('spreadsheet');
   if (file === null) return null;
   try {
-    checkSheetSize(file.name, file.size);
-    return { name: file.name, table: readTable(file.name, await file.read(0, file.size)) };
+    const name = shownFileName(file.name);
+    checkSheetSize(name, file.size);
+    return { name, table: readTable(name, await file.read(0, file.size)) };
   } finally {
     await file.release();
   }

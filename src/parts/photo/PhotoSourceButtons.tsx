@@ -30,6 +30,8 @@ const galleryIsBusy = createSignal(false);
 interface PhotoSourceButtonsProps {
   /** Picks several from the gallery, and shoots one after another with the camera. */
   many?: boolean;
+  /** For a photo that is not the screen's main one. The camera then takes one at a time. */
+  quietLabels?: Record<PhotoSource, string>;
   onPicked: (photos: PickedPhoto[]) => void;
   /** The waiting entry that the photo is for, should these buttons be gone when it comes. */
   entry?: Omit<Errand, 'route'>;
@@ -39,17 +41,18 @@ interface PhotoSourceButtonsProps {
 
 export function PhotoSourceButtons({
   many = false,
+  quietLabels,
   onPicked,
   entry,
   beforeCamera,
 }: PhotoSourceButtonsProps): ReactElement {
   const [problem, setProblem] = useState<{ message: string; hasSettings: boolean }>();
   const isShooting = useRef(false);
-  const { shoot, viewfinder } = useCamera({ many, onPicked });
+  const { shoot, viewfinder } = useCamera({ many: many && !quietLabels, onPicked });
   const isCopying = useSignal(galleryIsBusy);
   const errand = { route: usePathname(), ...entry };
   useReturnedPhotos(
-    ({ entryId }) => entryId === undefined,
+    ({ entryId }) => entryId === undefined && entry === undefined,
     ({ photos }) => photos.length > 0 && onPicked(photos),
   );
 
@@ -85,27 +88,28 @@ export function PhotoSourceButtons({
     }
   }
 
+  const look = quietLabels
+    ? ({ variant: 'quiet' } as const)
+    : ({ variant: 'secondary', grow: true } as const);
   return (
     <Column gap="sm">
-      <Row wrap>
+      <Row wrap gap={quietLabels ? 'none' : 'sm'} justify="center">
         <Button
-          label={t`Take photo`}
-          variant="secondary"
+          label={quietLabels?.camera ?? t`Take photo`}
           icon={CameraIcon}
-          grow
+          {...look}
           disabled={isCopying}
           onPress={takePhoto}
         />
         <Button
-          label={t`Choose from gallery`}
-          variant="secondary"
+          label={quietLabels?.gallery ?? t`Choose from gallery`}
           icon={Images}
-          grow
+          {...look}
           busy={isCopying}
           onPress={choosePhoto}
         />
       </Row>
-      {isCopying && <CopyingStatus many={many} />}
+      {isCopying && !quietLabels && <CopyingStatus many={many} />}
       {problem && <Notice error message={problem.message} />}
       {problem?.hasSettings && <CameraSettingsLink />}
       {viewfinder}

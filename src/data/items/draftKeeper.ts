@@ -1,24 +1,22 @@
-import type { Sql } from '@/data/ports/database';
-import { putPreference, readPreference } from '@/data/preferences';
-import type { Store } from '@/data/store';
-import type { FormValues } from '@/parts/fields/formValues';
+import type { Sql } from '../ports/database';
+import { putPreference, readPreference } from '../preferences';
+import type { Store } from '../store';
+import { DRAFT, hrefOf, wasLeft, type BrowserTab, type Draft, type FormAddress } from './formDraft';
 
-import { DRAFT, hrefOf, wasLeft, type BrowserTab, type Draft, type FormAddress } from './draft';
-
-export interface DraftKeeper {
-  /** What was typed in this form before a restart. */
-  resumed: Draft['values'] | undefined;
+export interface DraftKeeper<Values> {
+  /** What was typed in this form before a restart. An earlier version's lacks the newer fields. */
+  resumed: Partial<Values> | undefined;
   /** Null drops the draft. Never rejects: the form works without one. */
-  keep(values: FormValues | null): Promise<void>;
+  keep(values: Values | null): Promise<void>;
   /** A store whose writes also drop the draft, so a saved form cannot come back. */
   endedByWrite: Store;
 }
 
-export async function openDraft(
+export async function openDraft<Values extends object>(
   store: Store,
   form: FormAddress,
   tab: BrowserTab | null = null,
-): Promise<DraftKeeper> {
+): Promise<DraftKeeper<Values>> {
   // One form can lie on another, and only the front one's draft is stored.
   async function readOwn(db: Sql): Promise<Draft | null> {
     const draft = await readPreference(db, DRAFT);
@@ -27,7 +25,7 @@ export async function openDraft(
 
   const found = await store.read(readOwn);
   let mayBeStored = found !== null;
-  let latest: FormValues | null = null;
+  let latest: Values | null = null;
   let waiting: Promise<void> | undefined;
 
   async function putLatest(tx: Sql): Promise<void> {

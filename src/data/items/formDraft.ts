@@ -1,6 +1,4 @@
-import type { Preference } from '@/data/preferences';
-import type { FormValues } from '@/parts/fields/formValues';
-import { createSignal } from '@/ui/signal';
+import type { Preference } from '../preferences';
 
 /** Which form is meant. */
 export interface FormAddress {
@@ -10,8 +8,7 @@ export interface FormAddress {
 }
 
 export interface Draft extends FormAddress {
-  /** An earlier version's draft lacks the newer ones. */
-  values: Partial<FormValues>;
+  values: object;
   /** The browser tab that it was typed in. */
   tabId?: string;
 }
@@ -22,9 +19,6 @@ export const DRAFT: Preference<Draft | null> = {
   key: 'item-draft',
   initial: null,
 };
-
-/** False once the system has taken all the screens away, which is not the user leaving one. */
-export const screensAreUp = createSignal(false);
 
 function pathOf({ editedId }: FormAddress): string {
   return editedId === null ? '/item/new' : `/item/${editedId}/edit`;

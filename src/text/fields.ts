@@ -20,6 +20,7 @@ const FIELD_LABELS: Readonly<Record<FieldName, MessageDescriptor>> = {
   favorite: msg`Favorite`,
   moreColors: msg`More colors`,
   pattern: msg`Pattern`,
+  material: msg`Material`,
   warmth: msg`Warmth`,
   dressiness: msg`Dressiness`,
   place: msg`Kept in`,

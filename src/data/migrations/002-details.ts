@@ -25,6 +25,7 @@ const FIELD_COLUMNS = [
   'kind TEXT',
   "more_colors TEXT NOT NULL DEFAULT '[]'",
   'pattern TEXT',
+  "material TEXT NOT NULL DEFAULT ''",
   'warmth TEXT',
   'dressiness TEXT',
   "place TEXT NOT NULL DEFAULT ''",

@@ -80,6 +80,10 @@ export const FIELDS = {
     type: 'choice', options: PATTERNS, column: 'pattern', uses: ['searched', 'filtered', 'shared', 'more'],
     headings: 'Pattern, print, motif, muster',
   },
+  material: {
+    type: 'text', limit: 40, repeats: true, column: 'material', uses: ['searched', 'filtered', 'shared', 'more'],
+    headings: 'Material, materials, fabric, composition',
+  },
   warmth: {
     type: 'choice', options: WARMTHS, column: 'warmth', uses: ['searched', 'filtered', 'shared', 'more'],
     headings: 'Warmth',

@@ -35,6 +35,7 @@ export function effectsBetween(before: StoredRows, after: StoredRows): string[] 
 const STANDING = /^items\.(status|archive_reason|archived_on)$/;
 const ADDED_WEARS = /^(\+outfits|\+outfit_items|outfits\.note)$/;
 const ANY_WEARS = /outfit/;
+const FIELDS = /^items\.(?!status|archive|photo|original)/;
 const NEW_TAG = /^\+tags$/;
 
 /** What a control asks for, by `path | dialog's title | control's name`. All else asks for nothing. */
@@ -50,7 +51,9 @@ const REQUESTS: [control: RegExp, ...effects: RegExp[]][] = [
   [/^\/declutter .*\| Keep$/, /kept_items/],
   [/^\/(item\/.*)? \| Delete .*\| Delete$/, /^-/],
   [/\| Tag \d+ items? \| Apply$/, /item_tags/, NEW_TAG],
-  [/\| Move \d+ items? \|/, /^items\.category$/],
+  [/\| Edit \d+ items? \| Apply$|^\/ .*\| Keep$/, FIELDS, /item_tags/, NEW_TAG],
+  [/^\/fill-in .*\| (Next|Previous|Done|Try again|Back)$/, FIELDS],
+  [/^\/item\/[^/]+ \| [^|]+ \| /, FIELDS, /item_tags/, NEW_TAG],
   [/\| (Wore it today|Wear again today|Wear today|Add to it)$/, ADDED_WEARS],
   [/^\/log .*\| Save$/, ADDED_WEARS],
   [

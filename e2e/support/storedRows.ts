@@ -17,10 +17,9 @@ function readDatabaseFile(page: Page): Promise<string | null> {
       files.set(path!.split('/').at(-1)!, file.slice(HEADER));
     }
     const database = files.get('wardrobe.db');
-    if (!database || files.get('wardrobe.db-journal')?.size) {
-      console.log('DEBUG', [...files].map(([n, f]) => n + f.size).join());
-      return null;
-    }
+    // A journal gets its first byte just before the database is written to.
+    const journal = await files.get('wardrobe.db-journal')?.slice(0, 1).bytes();
+    if (!database || journal?.[0]) return null;
     const bytes = new Uint8Array(await database.arrayBuffer());
     return (bytes as Uint8Array & { toBase64(): string }).toBase64();
   });
@@ -29,11 +28,10 @@ function readDatabaseFile(page: Page): Promise<string | null> {
 /** Every table as the browser's file has it, read past the app once no commit is under way. */
 export async function storedRows(page: Page): Promise<StoredRows> {
   let latest: string | null = null;
-  page.on('console', (m) => m.text().startsWith('DEBUG') && console.log(m.text()));
   const isSteady = async () => {
     const before = latest;
     // A file that changes while it is read fails the read.
-    latest = await readDatabaseFile(page).catch((e) => (console.log('DEBUG', String(e)), null));
+    latest = await readDatabaseFile(page).catch(() => null);
     return latest !== null && latest === before;
   };
   await expect.poll(isSteady, { intervals: [30] }).toBe(true);

@@ -14,5 +14,5 @@ export const WEARS_VIEW = `
 export const TODAY = '(SELECT day FROM today)';
 
 export async function setToday(db: Sql, day: Day): Promise<void> {
-  await db.run('UPDATE today SET day = ?', [day]);
+  await db.run('UPDATE temp.today SET day = ?', [day]);
 }

@@ -37,6 +37,7 @@ const FIELD_OFFERS: Readonly<Partial<Record<FieldName, MessageDescriptor>>> = {
   brand: msg`Add brand`,
   size: msg`Add size`,
   purchaseDate: msg`Add purchase date`,
+  material: msg`Add material`,
   notes: msg`Add notes`,
 };
 

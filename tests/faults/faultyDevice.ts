@@ -68,7 +68,11 @@ export function faultyDevice(disk: Disk, idPrefix = 'new', conditions: Condition
   }
 
   const faultyDatabase: Database = {
-    run: (sql, params) => call(() => needingRoom(() => database.run(sql, params))),
+    run(sql, params) {
+      const write = () => database.run(sql, params);
+      // Temporary tables are in memory.
+      return call(sql.startsWith('UPDATE temp.') ? write : () => needingRoom(write));
+    },
     all: (sql, params) => call(() => database.all(sql, params)),
     exec(sql) {
       if (sql.startsWith('BEGIN')) idsAtBegin = ids;

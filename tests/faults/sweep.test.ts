@@ -143,7 +143,7 @@ test.each(DELETING)(
 
 test.each(['saveItem (new)', 'createTag'])('on a full disk %s is refused', async (name) => {
   await expect(sweep(SWEPT_COMMANDS[name]!, backup, { isFull: true })).rejects.toThrow(
-    'Storage is full',
+    'storage-full',
   );
 });
 

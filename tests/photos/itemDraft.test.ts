@@ -14,7 +14,8 @@ async function typedForm() {
   const { store } = await testStore();
   const draft = await openDraft(store, NEW_ITEM);
   await draft.keep(named('Boots'));
-  const stored = async () => (await store.read((db) => readPreference(db, DRAFT)))?.values.name;
+  const stored = async () =>
+    ((await store.read((db) => readPreference(db, DRAFT)))?.values as { name: string })?.name;
   return { store, draft, stored };
 }
 

@@ -14,14 +14,6 @@ export function editItems(
   return store.write(async (tx) => {
     await changeItems(tx, ids, {});
     await setFields(tx, 'items', ids, changes);
-    if (!changes.color && !changes.moreColors) return;
-    // Only each row knows whether its main color is now among its more colors.
-    await tx.run(
-      `UPDATE items SET more_colors =
-         (SELECT json_group_array(value) FROM json_each(more_colors) WHERE value IS NOT color)
-       WHERE id IN ${LIST}`,
-      [list(ids)],
-    );
   });
 }
 

@@ -53,4 +53,12 @@ export async function setFields(
   }
   const columns = fieldColumns(checked);
   if (Object.keys(columns).length > 0) await updateRows(tx, table, ids, columns);
+  if (!checked.color && !checked.moreColors) return;
+  // Only each row knows whether its main color is now among its more colors.
+  await tx.run(
+    `UPDATE ${table} SET more_colors =
+       (SELECT json_group_array(value) FROM json_each(more_colors) WHERE value IS NOT color)
+     WHERE id IN ${LIST}`,
+    [list(ids)],
+  );
 }

@@ -5,7 +5,7 @@ type Row = StoredRows[string][number];
 /** The device's own tables hold drafts and caches, which any step may write. */
 const UNWATCHED = ['device_state', 'photo_trash', 'photo_descriptors'];
 /** These follow from other changes, or from work in the background. */
-const INCIDENTAL = ['created_at', 'updated_at', 'guesses'];
+const INCIDENTAL = ['created_at', 'updated_at', 'guesses', 'wants_cut_out', 'cut_out_id'];
 
 const keyOf = (row: Row): string =>
   JSON.stringify(
@@ -24,8 +24,10 @@ export function effectsBetween(before: StoredRows, after: StoredRows): string[] 
         const was = old.get(keyOf(row));
         old.delete(keyOf(row));
         if (!was) return `+${table}`;
+        const isCutOut = was.wants_cut_out === 1 && row.original_photo_id === was.photo_id;
+        const incidental = isCutOut ? [...INCIDENTAL, 'photo_id', 'original_photo_id'] : INCIDENTAL;
         return Object.keys(row)
-          .filter((column) => !INCIDENTAL.includes(column) && row[column] !== was[column])
+          .filter((column) => !incidental.includes(column) && row[column] !== was[column])
           .map((column) => `${table}.${column}`);
       });
       return [...effects, ...[...old].map(() => `-${table}`)];
@@ -73,6 +75,7 @@ const REQUESTS: [control: RegExp, ...effects: RegExp[]][] = [
     /^\/(tags|log|calendar|capsule|collections|outfit).*\| Keep your changes\? \| Keep$/,
     /tag|collection/,
   ],
+  [/\| Cut out new photos$/, /settings/],
   [/^\/settings \| Currency \|/, /settings/],
 ];
 

@@ -2,7 +2,7 @@ import { createHash } from 'node:crypto';
 import { open } from 'node:fs/promises';
 
 import { exportBackup } from '@/data/backup/export';
-import { isJpeg } from '@/data/backup/photoCheck';
+import { isPhoto } from '@/data/backup/photoCheck';
 import type { BackupTools } from '@/data/ports/backupTools';
 import type { Store } from '@/data/store';
 
@@ -13,7 +13,7 @@ export const nodeTools: BackupTools = {
   openScratch: (bytes) => promised(() => openNodeDatabase(bytes)),
   sha256: (bytes) =>
     promised(() => new Uint8Array(createHash('sha256').update(bytes).digest()).buffer),
-  isPhoto: isJpeg,
+  isPhoto,
 };
 
 export async function writeBackup(store: Store, tools: BackupTools, path: string): Promise<void> {

@@ -7,6 +7,7 @@ import { WaitingIntake } from '@/features/add-many/WaitingIntake';
 import { JobBar } from '@/features/backup/JobBar';
 import { ResumeDraft } from '@/features/item-form/ResumeDraft';
 import { Onboarding } from '@/features/onboarding/Onboarding';
+import { AutomaticCutOuts } from '@/features/recognition/AutomaticCutOuts';
 import { DescriptorIndexer } from '@/features/recognition/DescriptorIndexer';
 import { RecoveryScreen } from '@/features/recovery/RecoveryScreen';
 import { AppFrame } from '@/features/shell/AppFrame';
@@ -52,6 +53,7 @@ function Screens({ store }: { store: Store }): ReactElement {
       </JobBar>
       <ResumeDraft />
       <WaitingIntake />
+      <AutomaticCutOuts />
       <DescriptorIndexer />
     </StoreContext>
   );

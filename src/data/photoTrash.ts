@@ -8,6 +8,7 @@ export const PHOTO_COLUMNS = [
   ['items', 'original_photo_id'],
   ['more_photos', 'photo_id'],
   ['waiting_items', 'photo_id'],
+  ['waiting_items', 'cut_out_id'],
 ] as const;
 
 /** A query for the id of each photo in use, once. */

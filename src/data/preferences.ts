@@ -22,6 +22,13 @@ export const CURRENCY: Preference<string | null> = {
   initial: null,
 };
 
+/** Whether new photos are cut out by themselves. */
+export const AUTOMATIC_CUT_OUTS: Preference<boolean> = {
+  table: 'settings',
+  key: 'automatic-cut-outs',
+  initial: true,
+};
+
 export async function readPreference<T>(
   db: Sql,
   { table, key, initial }: Preference<T>,

@@ -14,7 +14,13 @@ import {
 } from '@/data/outfits/commands';
 import { keepLogDraft, logDraft } from '@/data/outfits/draft';
 import { CURRENCY, setPreference } from '@/data/preferences';
-import { restoreOriginalPhoto, saveCutOut } from '@/data/recognition/commands';
+import {
+  restoreOriginalPhoto,
+  restoreWaitingPhoto,
+  saveCutOut,
+  setAutomaticCutOuts,
+} from '@/data/recognition/commands';
+import { storeCutOuts } from '@/data/recognition/cutOutPhotos';
 import { describeSomePhotos } from '@/data/recognition/describePhotos';
 import { keepSalvage } from '@/data/salvage/keepSalvage';
 import type { Salvage } from '@/data/salvage/salvage';
@@ -108,6 +114,12 @@ export const SWEPT_COMMANDS: Record<string, SweptCommand> = {
 
   saveCutOut: (store, { shirt, shirtPhoto }) => saveCutOut(store, { id: shirt, photoId: shirtPhoto }, photo),
   restoreOriginalPhoto: (store, { jeans }) => restoreOriginalPhoto(store, jeans),
+  storeCutOuts: (store, { shirtPhoto, scarfPhoto }) => storeCutOuts(store, new Map([[shirtPhoto, photo], [scarfPhoto, null]])),
+  restoreWaitingPhoto: {
+    before: (store, { scarfPhoto }) => storeCutOuts(store, new Map([[scarfPhoto, photo]])),
+    run: (store, { waiting }) => restoreWaitingPhoto(store, waiting),
+  },
+  setAutomaticCutOuts: (store) => setAutomaticCutOuts(store, false),
   describeSomePhotos: (store) => describeSomePhotos(store, { analyze: async () => null }),
 
   addSamples: withSamples,

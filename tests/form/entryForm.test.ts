@@ -1,4 +1,4 @@
-import { blankArrival, confirmed, runnersUp, type WaitingItem } from '@/domain/waiting/entry';
+import { blankArrival, runnersUp, standing, type WaitingItem } from '@/domain/waiting/entry';
 import { fieldChanges, sharedValues } from '@/features/add-many/entryForm';
 import { entryLooks } from '@/features/add-many/entryText';
 import type { FormContext, FormValues } from '@/parts/fields/formValues';
@@ -13,6 +13,9 @@ const context: FormContext = {
 const entry = (fields: Partial<WaitingItem> = {}): WaitingItem => ({
   ...blankArrival('USD'),
   id: 'entry',
+  cutOutId: null,
+  kindChosen: false,
+  patternChosen: false,
   photoId: 'photo',
   isRepeat: false,
   guess: {
@@ -48,7 +51,7 @@ test('an own kind does not follow its garment to another category', () => {
 
 test('confirmed guesses offer no runners-up', () => {
   expect(runnersUp(entry())).toEqual({ category: 'top', color: 'black' });
-  expect(runnersUp(entry({ ...confirmed(entry()), colorChosen: true }))).toEqual({});
+  expect(runnersUp(entry({ ...standing(entry()), colorChosen: true }))).toEqual({});
 });
 
 test('a tile gives the category, kind and color as they stand', () => {

@@ -1,3 +1,4 @@
+import type { FieldGuesses } from '@/domain/recognition/fieldGuesses';
 import { blankFields, fieldsOf, type GarmentFields } from '@/domain/item/fields';
 import {
   readChanges,
@@ -6,7 +7,7 @@ import {
   type FormContext,
   type FormValues,
 } from '@/parts/fields/formValues';
-import { withGuesses, type FieldGuesses } from '@/parts/fields/guessedValues';
+import { withGuesses } from '@/parts/fields/guessedValues';
 
 const context: FormContext = {
   decimalSeparator: '.',

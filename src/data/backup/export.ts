@@ -11,14 +11,13 @@ import {
   DATABASE_FILE,
   FORMAT,
   MANIFEST_FILE,
-  photoFiles,
   withScratch,
   type Manifest,
 } from './format';
 import { pipeline, type Job } from './job';
 import { requireFileWithin, requireRowsWithin } from './limits';
+import { nameInBackup, readPhotosToExport } from './photoFiles';
 import { OversizedWardrobe } from './refusals';
-import { readPhotoIds } from './rows';
 import { CLEAR_DEVICE_DATA } from './tables';
 import { createZipWriter } from './zipWriter';
 
@@ -54,7 +53,7 @@ export function exportBackup(
     };
     // Every read comes before the first write, so that a repair can run this again from the top.
     await requireRowsWithin(db, OversizedWardrobe);
-    const photos = photoFiles(await readPhotoIds(db));
+    const photos = await readPhotosToExport(db);
     const database = await snapshot(db, tools);
     manifest.files[DATABASE_FILE] = await checksumOf(tools, database);
     await add(DATABASE_FILE, database);
@@ -68,7 +67,8 @@ export function exportBackup(
         const found = await reader.read(file.photoId, file.variant);
         // A file that failing storage has emptied or overwritten is as good as missing.
         const bytes = found && tools.isPhoto(found) ? found : null;
-        return { ...file, bytes, checksum: bytes && (await checksumOf(tools, bytes)) };
+        const name = nameInBackup(file, bytes);
+        return { ...file, name, bytes, checksum: bytes && (await checksumOf(tools, bytes)) };
       },
       async ({ photoId, name, bytes, checksum }) => {
         manifest.files[name] = checksum;

@@ -1,6 +1,5 @@
 import { type } from 'arktype';
 
-import type { PhotoVariant } from '@/domain/photo/photo';
 import type { BackupPart } from '@/domain/problems/backup';
 
 import type { BackupTools } from '../ports/backupTools';
@@ -43,19 +42,6 @@ export const manifestRule = manifestHead.and({
   files: { '[string]': 'string | null' },
 });
 export type Manifest = typeof manifestRule.infer;
-
-export interface PhotoFile {
-  photoId: string;
-  variant: PhotoVariant;
-  name: string;
-}
-
-export function photoFiles(photoIds: readonly string[]): PhotoFile[] {
-  return photoIds.flatMap((photoId): PhotoFile[] => [
-    { photoId, variant: 'full', name: `photos/${photoId}.jpg` },
-    { photoId, variant: 'thumb', name: `thumbnails/${photoId}.jpg` },
-  ]);
-}
 
 const HEX = Array.from({ length: 256 }, (_, byte) => byte.toString(16).padStart(2, '0'));
 

@@ -1,6 +1,8 @@
-/** Every stored photo is a JPEG. One that was cut short still shows its top, so only the start counts. */
-export function isJpeg(bytes: Uint8Array): boolean {
-  return bytes[0] === 0xff && bytes[1] === 0xd8 && bytes[2] === 0xff;
+import { storedType } from '@/domain/photo/storedType';
+
+/** A photo that was cut short still shows its top, so only the start counts. */
+export function isPhoto(bytes: Uint8Array): boolean {
+  return storedType(bytes) !== undefined;
 }
 
 const TAB = 9;

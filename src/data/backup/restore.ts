@@ -6,9 +6,10 @@ import { insertRows, type Row } from '../sql';
 import type { Store } from '../store';
 import { openArchive, type Archive } from './archive';
 import type { Contents } from './contents';
-import { DATABASE_FILE, photoFiles, type PhotoFile } from './format';
+import { DATABASE_FILE } from './format';
 import { pipeline, stopIfCancelled, type Job } from './job';
 import { isRuinedPhoto } from './photoCheck';
+import { photoFilesIn, type PhotoFile } from './photoFiles';
 import { DamagedBackup } from './refusals';
 import { REMIND_SINCE } from './reminder';
 import { checkRows, type TableRows } from './rows';
@@ -34,7 +35,7 @@ export async function checkBackup(
   const archive = await openArchive(tools, file);
   const { schemaVersion, exportedAt, files } = archive.manifest;
   const rows = await checkRows(tools, await archive.read(DATABASE_FILE), schemaVersion, job);
-  const wanted = photoFiles(rows.photoIds);
+  const wanted = photoFilesIn(archive.manifest, rows.photoIds);
   const listed = archive.inZipOrder(wanted.filter(({ name }) => files[name] !== null));
   const lost = new Set(wanted.filter(({ name }) => files[name] === null));
   await pipeline(listed, job, async (photo) => {

@@ -8,6 +8,7 @@ import { migrate } from '../migrations';
 import { PHOTOS_IN_USE } from '../photoTrash';
 import type { BackupTools } from '../ports/backupTools';
 import type { Sql } from '../ports/database';
+import { AUTOMATIC_CUT_OUTS } from '../preferences';
 import { countRows, insertRows, scalar, selectJson, type Row } from '../sql';
 import { readContents, type Contents } from './contents';
 import { withScratch } from './format';
@@ -32,6 +33,10 @@ export const BROKEN_RULES = [
     code: 'archived-and-active',
     rows: `items WHERE (status = 'active') <> (archive_reason IS NULL)
                     OR (status = 'active') <> (archived_on IS NULL)`,
+  },
+  {
+    code: 'mistyped-setting',
+    rows: `settings WHERE (key = '${AUTOMATIC_CUT_OUTS.key}') <> (json_type(value) IN ('true', 'false'))`,
   },
   { code: 'empty-outfit', rows: 'outfits WHERE id NOT IN (SELECT outfit_id FROM outfit_items)' },
 ] as const;
@@ -101,7 +106,7 @@ async function readTables(db: Sql, schemaVersion: number, job: Job): Promise<Tab
   return tables;
 }
 
-export function readPhotoIds(db: Sql): Promise<string[]> {
+function readPhotoIds(db: Sql): Promise<string[]> {
   return selectJson(db, `SELECT json_group_array(photo_id) FROM (${PHOTOS_IN_USE})`);
 }
 

@@ -9,7 +9,7 @@ import { collectionNameRule } from '@/domain/outfit/collectionInput';
 import { noteRule } from '@/domain/outfit/input';
 import { calendarDay } from '@/domain/validate';
 
-import { CURRENCY } from '../preferences';
+import { AUTOMATIC_CUT_OUTS, CURRENCY } from '../preferences';
 import { timestamp } from './format';
 
 const id = type(/^[A-Za-z0-9][\w-]{0,63}$/);
@@ -30,6 +30,7 @@ const fieldColumns = FIELD_NAMES.map((name): [string, type.Any] => {
 const garmentColumns = {
   ...Object.fromEntries(fieldColumns),
   photo_fingerprint: text.or('null'),
+  wants_cut_out: flag,
   import_key: text.or('null'),
   archive_reason: type.enumerated(...ARCHIVE_REASONS, null),
   archived_on: calendarDay.or('null'),
@@ -67,11 +68,17 @@ export const BACKUP_TABLES = {
     ...garmentColumns,
     file_name: text,
     photo_id: id.or('null'),
+    cut_out_id: id.or('null'),
     category: itemRules.category.or('null'),
     color_chosen: flag,
+    kind_chosen: flag,
+    pattern_chosen: flag,
     tag_names: jsonOf(type('string[]')),
   },
-  settings: { key: type.unit(CURRENCY.key), value: jsonOf(itemRules.currency.or('null')) },
+  settings: {
+    key: type.enumerated(CURRENCY.key, AUTOMATIC_CUT_OUTS.key),
+    value: jsonOf(itemRules.currency.or('boolean | null')),
+  },
 };
 
 export type BackupTable = keyof typeof BACKUP_TABLES;

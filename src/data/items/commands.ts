@@ -1,15 +1,16 @@
 import { InvalidInput, UserError } from '@/domain/errors';
 import type { ArchiveReason } from '@/domain/item/choices';
 import { checkItem, latestPurchaseDay, type ItemInput } from '@/domain/item/input';
-import type { Item } from '@/domain/item/item';
+import { takenPhotoId, type Item } from '@/domain/item/item';
 import type { MorePhoto } from '@/domain/item/morePhotos';
 import type { PreparedPhoto } from '@/domain/photo/photo';
 
 import { requireRoom } from '../limits';
+import { AUTOMATIC_CUT_OUTS, readPreference } from '../preferences';
 import { insertRows, LIST, list, selectJson, updateRows, type Row } from '../sql';
 import { stagePhotos, type Store, type Transaction } from '../store';
 import { fieldColumns } from './columns';
-import { readFingerprint, setMorePhotos } from './photos';
+import { readPhotoColumns, setMorePhotos } from './photos';
 import { readItem } from './reads';
 
 /** An item to insert whose photo is stored or staged. */
@@ -58,30 +59,56 @@ export async function insertItems(tx: Transaction, items: readonly NewItem[]): P
   );
 }
 
+/** A copy of an item shares its photo and cut-out. */
+interface PhotoOf {
+  itemId: string;
+}
+
+interface StagedPhoto {
+  id: string;
+  fingerprint: string;
+}
+
+async function columnsForPhoto(
+  tx: Transaction,
+  photo: StagedPhoto | PhotoOf,
+  before: Item | null,
+): Promise<Row> {
+  if ('itemId' in photo) return readPhotoColumns(tx, photo.itemId);
+  const taken = {
+    photo_id: photo.id,
+    original_photo_id: null,
+    photo_fingerprint: photo.fingerprint,
+  };
+  const held = before && (await readPhotoColumns(tx, before.id));
+  if (held && photo.fingerprint === (held.photo_fingerprint ?? takenPhotoId(before))) {
+    // It was only turned or cropped, so it is cut out again if it was, and otherwise left alone.
+    return { ...taken, wants_cut_out: before.originalPhotoId !== null || held.wants_cut_out };
+  }
+  // A sample that gets the user's own photo is theirs from then on.
+  return {
+    ...taken,
+    is_sample: false,
+    wants_cut_out: await readPreference(tx, AUTOMATIC_CUT_OUTS),
+  };
+}
+
 async function putItem(
   tx: Transaction,
   id: string,
   input: ItemInput,
-  photo: { id: string; fingerprint: string } | null,
+  photo: StagedPhoto | PhotoOf | null,
 ): Promise<void> {
   const before = await readItem(tx, id);
+  const photoColumns = photo && (await columnsForPhoto(tx, photo, before));
   if (before === null) {
-    if (photo === null) throw new InvalidInput({ photo: { code: 'photo-required' } });
-    return insertItems(tx, [{ id, input, photoId: photo.id, photoFingerprint: photo.fingerprint }]);
+    if (photoColumns === null) throw new InvalidInput({ photo: { code: 'photo-required' } });
+    const photoId = String(photoColumns.photo_id);
+    await insertItems(tx, [{ id, input, photoId, photoFingerprint: null }]);
+    return changeItems(tx, [id], photoColumns);
   }
   const fields = checkItem(input, latestPurchaseDay(before, tx.today.day));
-  // Turning or cropping a cut-out keeps the photo that it was cut from.
-  const isRetouched = photo && photo.fingerprint === (await readFingerprint(tx, before.photoId));
-  await changeItems(tx, [id], {
-    ...fieldColumns(fields),
-    ...(photo && {
-      photo_id: photo.id,
-      original_photo_id: isRetouched ? before.originalPhotoId : null,
-      photo_fingerprint: photo.fingerprint,
-      // A sample that gets the user's own photo is theirs from then on.
-      is_sample: before.isSample && Boolean(isRetouched),
-    }),
-  });
+  await changeItems(tx, [id], { ...fieldColumns(fields), ...photoColumns });
   await tx.run('DELETE FROM item_tags WHERE item_id = ?', [id]);
   await linkTags(
     tx,
@@ -97,7 +124,7 @@ export function saveItem(
   store: Store,
   id: string,
   input: ItemInput,
-  photo: PreparedPhoto | null,
+  photo: PreparedPhoto | PhotoOf | null,
   morePhotos?: readonly MorePhoto[],
 ): Promise<void> {
   const staged = new Map<string, PreparedPhoto>();
@@ -106,7 +133,8 @@ export function saveItem(
     staged.set(photoId, prepared);
     return photoId;
   };
-  const main = photo && { id: stage(photo), fingerprint: photo.fingerprint };
+  const main =
+    photo && 'full' in photo ? { id: stage(photo), fingerprint: photo.fingerprint } : photo;
   const moreIds = morePhotos?.map((more) => (typeof more === 'string' ? more : stage(more)));
   return store.write(
     async (tx) => {

@@ -3,15 +3,27 @@ import { MOST_MORE_PHOTOS } from '@/domain/item/morePhotos';
 import type { PreparedPhoto } from '@/domain/photo/photo';
 
 import type { Sql } from '../ports/database';
-import { insertRows, scalar, updateRows } from '../sql';
+import { insertRows, scalar, updateRows, type Row } from '../sql';
 import type { Store, Transaction } from '../store';
 
-export async function readFingerprint(db: Sql, photoId: string): Promise<string> {
-  const query = 'SELECT photo_fingerprint FROM items WHERE photo_id = ?';
+async function readFingerprint(db: Sql, photoId: string): Promise<string> {
+  const query = 'SELECT photo_fingerprint FROM items WHERE ? IN (photo_id, original_photo_id)';
   return (await scalar<string | null>(db, query, [photoId])) ?? photoId;
 }
 
-/** An item's stored photo, to edit it or to give a copy to another item. */
+export async function readPhotoColumns(
+  db: Sql,
+  itemId: string,
+): Promise<Row & { wants_cut_out: number }> {
+  const [columns] = await db.all<Row & { wants_cut_out: number }>(
+    'SELECT photo_id, original_photo_id, photo_fingerprint, wants_cut_out FROM items WHERE id = ?',
+    [itemId],
+  );
+  if (columns === undefined) throw new UserError({ code: 'item-deleted' });
+  return columns;
+}
+
+/** An item's stored photo, to edit it. */
 export function readStoredPhoto(store: Store, photoId: string): Promise<PreparedPhoto> {
   return store.read(async (db) => {
     const full = await store.photos.read(photoId, 'full');

@@ -47,4 +47,24 @@ CREATE TABLE more_photos (
 ) STRICT, WITHOUT ROWID;
 `;
 
-export const DETAILS = [SAMPLE_MARKS, ...GARMENT_FIELDS, MORE_PHOTOS].join('');
+/** `wants_cut_out` holds from when a photo arrives until the model has had its turn. */
+const CUT_OUTS = `
+ALTER TABLE items ADD COLUMN wants_cut_out INTEGER NOT NULL DEFAULT 0;
+CREATE INDEX items_to_cut_out ON items (created_at) WHERE wants_cut_out;
+ALTER TABLE waiting_items ADD COLUMN wants_cut_out INTEGER NOT NULL DEFAULT 0;
+ALTER TABLE waiting_items ADD COLUMN cut_out_id TEXT;
+`;
+
+/** Like `color_chosen`, these tell "none" from "not said". */
+const REFUSED_GUESSES = `
+ALTER TABLE waiting_items ADD COLUMN kind_chosen INTEGER NOT NULL DEFAULT 0;
+ALTER TABLE waiting_items ADD COLUMN pattern_chosen INTEGER NOT NULL DEFAULT 0;
+`;
+
+export const DETAILS = [
+  SAMPLE_MARKS,
+  ...GARMENT_FIELDS,
+  MORE_PHOTOS,
+  CUT_OUTS,
+  REFUSED_GUESSES,
+].join('');

@@ -34,4 +34,7 @@ export interface InterruptedPick {
   photos: PickedPhoto[];
 }
 
+/** Makes a transparent PNG ready to store, and keeps it transparent. */
+export type PrepareCutOut = (png: Uint8Array) => Promise<PreparedPhoto>;
+
 export type EditPhoto = (photo: PreparedPhoto, edit: PhotoEdit) => Promise<PreparedPhoto>;

@@ -16,8 +16,8 @@ async function claimPhotos(
   arrivals: readonly Arrival[],
 ): Promise<Map<Arrival, StoredPhoto>> {
   const photos = await tx.all<StoredPhoto & { id: string; file_name: string; is_bare: number }>(
-    `SELECT id, file_name, photo_id, photo_fingerprint,
-       NOT color_chosen AND tag_names = '[]' AND ${HAS_NO_FIELD} AS is_bare
+    `SELECT id, file_name, photo_id, photo_fingerprint, cut_out_id, wants_cut_out,
+       NOT (color_chosen OR kind_chosen OR pattern_chosen) AND tag_names = '[]' AND ${HAS_NO_FIELD} AS is_bare
      FROM waiting_items WHERE import_key IS NULL AND photo_id IS NOT NULL ORDER BY rowid`,
   );
   const claimed = new Map<Arrival, StoredPhoto>();

@@ -3,7 +3,7 @@ import type { PreparedPhoto } from '@/domain/photo/photo';
 import { blankArrival, FILE_NAME_LENGTH, type Arrival } from '@/domain/waiting/entry';
 
 import { fieldColumns } from '../items/columns';
-import { CURRENCY, readPreference } from '../preferences';
+import { AUTOMATIC_CUT_OUTS, CURRENCY, readPreference } from '../preferences';
 import { insertRows, selectJson, updateRows, type Row } from '../sql';
 import { stagePhotos, type Store, type Transaction } from '../store';
 
@@ -12,6 +12,8 @@ export const WAITING_ONLY = { touches: ['waiting'] } as const;
 export interface StoredPhoto {
   photo_id: string | null;
   photo_fingerprint: string | null;
+  cut_out_id?: string | null;
+  wants_cut_out?: number;
 }
 
 export function arrivalRow(
@@ -25,6 +27,8 @@ export function arrivalRow(
     file_name: arrival.fileName,
     photo_id: photo?.photo_id ?? null,
     photo_fingerprint: photo?.photo_fingerprint ?? null,
+    cut_out_id: photo?.cut_out_id ?? null,
+    wants_cut_out: photo?.wants_cut_out ?? 0,
     import_key: importKey,
     ...fieldColumns(arrival),
     color_chosen: arrival.colorChosen,
@@ -60,10 +64,14 @@ export function addWaitingPhotos(
            FROM waiting_items WHERE photo_id IS NULL AND file_name <> ''`,
         ),
       );
+      const uncut = {
+        cut_out_id: null,
+        wants_cut_out: Number(await readPreference(tx, AUTOMATIC_CUT_OUTS)),
+      };
       const served = new Set<string>();
       const added: Row[] = [];
       for (const [photoId, { fileName, photo, entryId }] of byPhotoId) {
-        const stored = { photo_id: photoId, photo_fingerprint: photo.fingerprint };
+        const stored = { photo_id: photoId, photo_fingerprint: photo.fingerprint, ...uncut };
         const wanted = entryId === undefined ? rowsNaming(fileName).map(({ id }) => id) : [entryId];
         const ids = wanted.filter((id) => !served.has(id));
         for (const id of ids) served.add(id);

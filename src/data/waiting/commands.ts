@@ -41,7 +41,9 @@ export function changeWaiting(
 ): Promise<void> {
   return store.write(async (tx) => {
     await setFields(tx, 'waiting_items', ids, changes);
-    if ('color' in changes) await updateRows(tx, 'waiting_items', ids, { color_chosen: true });
+    for (const name of ['color', 'kind', 'pattern']) {
+      if (name in changes) await updateRows(tx, 'waiting_items', ids, { [`${name}_chosen`]: true });
+    }
     if (addTags.length + removeTags.length > 0) {
       await changeTags(tx, ids, addTags.map(checkTagName), removeTags);
     }

@@ -5,7 +5,7 @@ import type { Sql } from '../ports/database';
 import { countRows, selectJson } from '../sql';
 
 const IS_AN_ITEM = `photo_fingerprint IN (SELECT photo_fingerprint FROM items)
-  AND photo_id NOT IN (SELECT photo_id FROM items)`;
+  AND photo_id NOT IN (SELECT coalesce(original_photo_id, photo_id) FROM items)`;
 // Rows that name one file share one stored photo, and are no repeats of each other.
 const CAME_EARLIER = `photo_id NOT IN (SELECT photo_id FROM (
   SELECT photo_id, min(rowid) FROM waiting_items WHERE photo_id IS NOT NULL
@@ -16,8 +16,11 @@ const EXPRESSIONS = {
   id: 'id',
   fileName: 'file_name',
   photoId: 'photo_id',
+  cutOutId: 'cut_out_id',
   ...FIELD_EXPRESSIONS,
   colorChosen: jsonFlag('color_chosen'),
+  kindChosen: jsonFlag('kind_chosen'),
+  patternChosen: jsonFlag('pattern_chosen'),
   tagNames: 'json(tag_names)',
   archiveReason: 'archive_reason',
   archivedOn: 'archived_on',

@@ -51,6 +51,8 @@ export function saveWaiting(
     const ids = saved.map((entry) => entry.id);
     await tx.run(
       `UPDATE items SET photo_fingerprint = entry.photo_fingerprint, import_key = entry.import_key,
+         photo_id = coalesce(entry.cut_out_id, entry.photo_id), wants_cut_out = entry.wants_cut_out,
+         original_photo_id = iif(entry.cut_out_id IS NULL, NULL, entry.photo_id),
          status = iif(entry.archive_reason IS NULL, 'active', 'archived'),
          archive_reason = entry.archive_reason,
          archived_on = iif(entry.archive_reason IS NULL, NULL, coalesce(entry.archived_on, ?))

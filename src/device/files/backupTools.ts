@@ -1,4 +1,4 @@
-import { isJpeg } from '@/data/backup/photoCheck';
+import { isPhoto } from '@/data/backup/photoCheck';
 import type { BackupTools } from '@/data/ports/backupTools';
 
 import { openScratchDatabase } from '../database/database';
@@ -7,5 +7,5 @@ import { sha256 } from './sha256';
 export const backupTools: BackupTools = {
   openScratch: openScratchDatabase,
   sha256,
-  isPhoto: isJpeg,
+  isPhoto,
 };

@@ -5,7 +5,12 @@ import {
   undecodablePhoto,
 } from '@/domain/photo/file';
 import { jpegOrientation, withoutMetadata } from '@/domain/photo/jpeg';
-import { JPEG_QUALITY, type PhotoEdit, type PreparedPhoto } from '@/domain/photo/photo';
+import {
+  JPEG_QUALITY,
+  WEBP_QUALITY,
+  type PhotoEdit,
+  type PreparedPhoto,
+} from '@/domain/photo/photo';
 import { cropInPixels, fullSize, thumbSize, turnedSize, type Size } from '@/domain/photo/size';
 
 function whiteCanvas({ width, height }: Size): OffscreenCanvasRenderingContext2D {
@@ -101,6 +106,25 @@ export async function prepareOnCanvas(
     crypto.subtle.digest('SHA-256', bytes),
   ]);
   return finish(canvas, toHex(digest));
+}
+
+export async function cutOutOnCanvas(png: Uint8Array): Promise<PreparedPhoto> {
+  const bitmap = await createImageBitmap(new Blob([png as Uint8Array<ArrayBuffer>]));
+  const encodeAt = async ({ width, height }: Size): Promise<Uint8Array> => {
+    const canvas = new OffscreenCanvas(width, height);
+    const context = canvas.getContext('2d', { willReadFrequently: true })!;
+    context.imageSmoothingQuality = 'medium';
+    context.drawImage(bitmap, 0, 0, width, height);
+    // Safari writes PNG instead.
+    const blob = await canvas.convertToBlob({ type: 'image/webp', quality: WEBP_QUALITY });
+    return new Uint8Array(await blob.arrayBuffer());
+  };
+  try {
+    const [full, thumb] = await Promise.all([encodeAt(bitmap), encodeAt(thumbSize(bitmap))]);
+    return { full, thumb, fingerprint: '' };
+  } finally {
+    bitmap.close();
+  }
 }
 
 export async function editOnCanvas(photo: PreparedPhoto, edit: PhotoEdit): Promise<PreparedPhoto> {

@@ -1,10 +1,11 @@
+import { randomUUID } from 'expo-crypto';
 import { File } from 'expo-file-system';
-import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
+import { ImageManipulator, SaveFormat, type SaveOptions } from 'expo-image-manipulator';
 import type { ImageType } from 'image-dimensions';
 import pLimit from 'p-limit';
 import { Images, type Image } from 'react-native-nitro-image';
 
-import type { EditPhoto } from '@/data/ports/photoPicker';
+import type { EditPhoto, PrepareCutOut } from '@/data/ports/photoPicker';
 import { UserError } from '@/domain/errors';
 import {
   checkPhotoFile,
@@ -14,8 +15,16 @@ import {
 } from '@/domain/photo/file';
 import { isWholeImage } from '@/domain/photo/imageStructure';
 import { withoutMetadata } from '@/domain/photo/jpeg';
-import { JPEG_QUALITY, PHOTO_LONG_EDGE, type PreparedPhoto } from '@/domain/photo/photo';
+import {
+  JPEG_QUALITY,
+  PHOTO_LONG_EDGE,
+  THUMB_SHORT_EDGE,
+  WEBP_QUALITY,
+  type PreparedPhoto,
+} from '@/domain/photo/photo';
 import { cropInPixels, thumbSize } from '@/domain/photo/size';
+
+import { decoderCopyFolder } from './pickerCopies.native';
 
 /** Awaits a bitmap and frees it when the job ends, which the garbage collector does too late. */
 type Own = (image: Promise<Image>) => Promise<Image>;
@@ -43,16 +52,19 @@ function withBitmaps(job: (own: Own) => Promise<PreparedPhoto>): Promise<Prepare
  * Writes an upright copy of the stored size. nitro-image cannot: it decodes every pixel, and on
  * Android ignores the orientation. The manipulator, in turn, cannot paint a background.
  */
-async function saveDownsampled(source: File, type: 'jpeg' | 'png'): Promise<File> {
+async function saveDownsampled(
+  source: File,
+  options: SaveOptions,
+  maxWidth = PHOTO_LONG_EDGE,
+): Promise<File> {
   const context = ImageManipulator.manipulate(source.uri, {
-    maxWidth: PHOTO_LONG_EDGE,
+    maxWidth,
     maxHeight: PHOTO_LONG_EDGE,
   });
   try {
     const image = await context.renderAsync();
     try {
-      const format = type === 'jpeg' ? SaveFormat.JPEG : SaveFormat.PNG;
-      return new File((await image.saveAsync({ format, compress: 1 })).uri);
+      return new File((await image.saveAsync(options)).uri);
     } finally {
       image.release();
     }
@@ -64,7 +76,8 @@ async function saveDownsampled(source: File, type: 'jpeg' | 'png'): Promise<File
 async function readDownsampled(source: File, name: string, type: ImageType): Promise<Uint8Array> {
   // Any other format may be transparent.
   const copyType = type === 'jpeg' ? 'jpeg' : 'png';
-  const copy = await saveDownsampled(source, copyType).catch((cause: unknown) => {
+  const format = type === 'jpeg' ? SaveFormat.JPEG : SaveFormat.PNG;
+  const copy = await saveDownsampled(source, { format, compress: 1 }).catch((cause: unknown) => {
     throw undecodablePhoto(name, type, cause);
   });
   const bytes = await copy.bytes().finally(() => copy.delete());
@@ -115,6 +128,28 @@ export function preparePhoto(file: File, name: string): Promise<PreparedPhoto> {
     return finish(await onWhite(image, own), await file.digest('SHA-256'), own);
   });
 }
+
+/** Only the manipulator writes WebP, and it reads from a file. */
+export const prepareCutOut: PrepareCutOut = (png) =>
+  fewAtOnce(async () => {
+    const folder = decoderCopyFolder();
+    folder.create({ idempotent: true });
+    const source = new File(folder, `${randomUUID()}.png`);
+    const encodeAt = async (width: number): Promise<Uint8Array> => {
+      const options = { format: SaveFormat.WEBP, compress: WEBP_QUALITY };
+      const copy = await saveDownsampled(source, options, width);
+      const bytes = await copy.bytes().finally(() => copy.delete());
+      if (bytes.length > 8 && isWholeImage('webp', bytes)) return bytes;
+      throw new UserError({ code: 'imaging-failed' });
+    };
+    try {
+      await source.write(png);
+      const full = await encodeAt(PHOTO_LONG_EDGE);
+      return { full, thumb: await encodeAt(THUMB_SHORT_EDGE), fingerprint: '' };
+    } finally {
+      if (source.exists) source.delete();
+    }
+  });
 
 export const editPhoto: EditPhoto = (photo, edit) =>
   withBitmaps(async (own) => {

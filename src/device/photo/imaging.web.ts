@@ -1,6 +1,6 @@
 import pLimit from 'p-limit';
 
-import type { EditPhoto } from '@/data/ports/photoPicker';
+import type { EditPhoto, PrepareCutOut } from '@/data/ports/photoPicker';
 import { UserError } from '@/domain/errors';
 import type { PreparedPhoto } from '@/domain/photo/photo';
 
@@ -35,5 +35,7 @@ function run(job: ImagingJob): Promise<PreparedPhoto> {
 export function preparePhoto(file: File): Promise<PreparedPhoto> {
   return run({ file });
 }
+
+export const prepareCutOut: PrepareCutOut = (cutOut) => run({ cutOut });
 
 export const editPhoto: EditPhoto = (photo, edit) => run({ photo, edit });

@@ -4,9 +4,10 @@ import { UserError } from '@/domain/errors';
 import type { PhotoEdit, PreparedPhoto } from '@/domain/photo/photo';
 import type { Problem } from '@/domain/problems/problem';
 
-import { editOnCanvas, prepareOnCanvas } from './canvasImaging.web';
+import { cutOutOnCanvas, editOnCanvas, prepareOnCanvas } from './canvasImaging.web';
 
-export type ImagingJob = { file: File } | { photo: PreparedPhoto; edit: PhotoEdit };
+export type ImagingJob =
+  { file: File } | { photo: PreparedPhoto; edit: PhotoEdit } | { cutOut: Uint8Array };
 /** A refusal is returned, since a thrown error would cross with only its message. */
 type Outcome = { photo: PreparedPhoto } | { problem: Problem };
 /** A spent worker must be ended. */
@@ -25,13 +26,14 @@ function awaitTurn(): Promise<void> {
   });
 }
 
+function prepare(job: ImagingJob): Promise<PreparedPhoto> {
+  if ('file' in job) return prepareOnCanvas(job.file, awaitTurn);
+  return 'cutOut' in job ? cutOutOnCanvas(job.cutOut) : editOnCanvas(job.photo, job.edit);
+}
+
 async function run(job: ImagingJob): Promise<Outcome> {
   try {
-    return {
-      photo: await ('file' in job
-        ? prepareOnCanvas(job.file, awaitTurn)
-        : editOnCanvas(job.photo, job.edit)),
-    };
+    return { photo: await prepare(job) };
   } catch (error) {
     if (error instanceof UserError) return { problem: error.problem };
     const name = 'file' in job ? job.file.name : undefined;

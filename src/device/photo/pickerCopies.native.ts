@@ -46,9 +46,13 @@ export function sweepPickerCopies(): void {
   for (const copy of listPickerCopies()) if (!inUse.has(copy.name)) copy.delete();
 }
 
+export function decoderCopyFolder(): Directory {
+  return new Directory(Paths.cache, 'ImageManipulator');
+}
+
 /** Deletes what a crash left half prepared. Only safe while no photo is being prepared. */
 export function sweepDecoderCopies(): void {
-  const folder = new Directory(Paths.cache, 'ImageManipulator');
+  const folder = decoderCopyFolder();
   if (folder.exists) folder.delete();
 }
 

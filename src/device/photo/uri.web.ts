@@ -1,4 +1,5 @@
 import type { PhotoVariant } from '@/domain/photo/photo';
+import { storedType } from '@/domain/photo/storedType';
 
 import { blobKey, readBlob } from './blobs.web';
 
@@ -27,7 +28,8 @@ export async function loadPhotoUri(id: string, variant: PhotoVariant): Promise<s
   const key = blobKey(id, variant);
   const bytes = await readBlob(key);
   if (!bytes) return null;
-  const uri = uris.get(key) ?? URL.createObjectURL(new Blob([bytes], { type: 'image/jpeg' }));
+  const uri =
+    uris.get(key) ?? URL.createObjectURL(new Blob([bytes], { type: storedType(bytes)?.mime }));
   uris.set(key, uri);
   if (uris.size > MAX_URIS) revoke(uris.keys().next().value!);
   return uri;

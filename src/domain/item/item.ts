@@ -25,6 +25,10 @@ export interface Item extends ItemFields {
   lastWorn: Day | null;
 }
 
+export function takenPhotoId(item: Pick<Item, 'photoId' | 'originalPhotoId'>): string {
+  return item.originalPhotoId ?? item.photoId;
+}
+
 export function isActive(item: Pick<Item, 'status'>): boolean {
   return item.status === 'active';
 }

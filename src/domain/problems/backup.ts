@@ -30,6 +30,7 @@ export type BackupFault =
   | { code: 'repeated-row'; table: RowKind }
   | { code: 'orphaned-row'; table: RowKind }
   | { code: 'archived-and-active' }
+  | { code: 'mistyped-setting' }
   | { code: 'empty-outfit' };
 
 /** The limit that a backup is past. */

@@ -1,6 +1,6 @@
 import type { ArchiveReason } from '../item/choices';
 import { mapFields, type FieldName, type FieldSpec } from '../item/fields';
-import { costPerWear, type Item } from '../item/item';
+import { costPerWear, takenPhotoId, type Item } from '../item/item';
 import { isBuiltInKind } from '../item/kinds';
 import { indexById, itemsWithIds } from '../item/lookup';
 import type { Tag } from '../item/tag';
@@ -102,7 +102,7 @@ export function itemsCsv(
     costPerWear: (item) => amount(costPerWear(item), style),
     status: (item) => words.status(item.archiveReason),
     removedOn: (item) => item.archivedOn ?? '',
-    photo: (item) => `${item.photoId}.jpg`,
+    photo: (item) => `${takenPhotoId(item)}.jpg`,
   };
   const columns = ITEM_COLUMNS.filter((one) => one !== 'costPerWear' || style.withCostPerWear);
   const rows = items.map((item) => columns.map((column) => writers[column](item)));

@@ -1,6 +1,8 @@
 import type { Day } from '../day';
 import type { ArchiveReason, Category, Color } from '../item/choices';
 import { blankFields, type GarmentFields } from '../item/fields';
+import { kindWithin } from '../item/kinds';
+import { fieldGuesses, type GuessedName } from '../recognition/fieldGuesses';
 import type { Guess, Ranked } from '../recognition/guess';
 import { foldCase } from '../text';
 
@@ -19,10 +21,15 @@ export interface Arrival extends WaitingFields {
   archivedOn: Day | null;
 }
 
-/** `category` and `color` hold only what the user said. `standing` fills in the guesses. */
+/** The fields that a photo can tell hold only what the user said. `standing` fills in the guesses. */
 export interface WaitingItem extends Arrival {
   id: string;
+  /** The photo as taken. */
   photoId: string | null;
+  cutOutId: string | null;
+  /** These tell a refused guess from a field not given yet. */
+  kindChosen: boolean;
+  patternChosen: boolean;
   guess: Guess | null;
   /** An item, or an earlier entry, was made from the same photo. */
   isRepeat: boolean;
@@ -41,11 +48,17 @@ export function blankArrival(currency: string): Arrival {
   };
 }
 
-/** The category and color that saving would give: the user's choice, or else the best guess. */
-export function standing(item: WaitingItem): { category: Category | null; color: Color | null } {
+/** What saving would give: the user's choice, or else the best guess. */
+export function standing(item: WaitingItem): Pick<GarmentFields, GuessedName> {
+  const guesses = fieldGuesses(item.guess);
+  const category = item.category ?? guesses.category?.choices[0] ?? null;
+  const kind = item.kindChosen ? null : kindWithin(category, guesses.kind?.choices[0] ?? null);
+  const pattern = item.patternChosen ? null : (guesses.pattern?.choices[0] ?? null);
   return {
-    category: item.category ?? item.guess?.category.choices[0] ?? null,
-    color: item.colorChosen ? item.color : (item.guess?.color.choices[0] ?? null),
+    category,
+    kind: item.kind ?? kind,
+    color: item.colorChosen ? item.color : (guesses.color?.choices[0] ?? null),
+    pattern: item.pattern ?? pattern,
   };
 }
 
@@ -55,12 +68,6 @@ export function doubts(item: WaitingItem): { category: boolean; color: boolean }
     category: item.category === null && item.guess?.category.sure === false,
     color: !item.colorChosen && item.guess?.color.sure === false,
   };
-}
-
-/** The changes that make an entry's guesses the user's own. */
-export function confirmed(item: WaitingItem): Partial<GarmentFields> {
-  // Setting a category for the first time would drop a kind that came without one.
-  return { kind: item.kind, ...standing(item) };
 }
 
 /**
@@ -91,11 +98,23 @@ export function lacking(item: WaitingItem, today: Day): 'photo' | 'category' | '
   return item.purchaseDate !== null && item.purchaseDate > today ? 'date' : null;
 }
 
-/** Unsure guesses first. A corrected one keeps its place, so nothing moves under the finger. */
-export function inReviewOrder(items: readonly WaitingItem[]): WaitingItem[] {
+export function isUnsure(item: WaitingItem): boolean {
+  return Object.values(doubts(item)).includes(true);
+}
+
+/** The entries to review. One that has been corrected still counts, so that it keeps its place. */
+export function idsToReview(items: readonly WaitingItem[]): Set<string> {
   const wasUnsure = ({ guess }: WaitingItem): boolean =>
     guess !== null && !(guess.category.sure && guess.color.sure);
-  return [...items.filter(wasUnsure), ...items.filter((item) => !wasUnsure(item))];
+  return new Set(items.filter(wasUnsure).map(({ id }) => id));
+}
+
+export function inReviewOrder(
+  items: readonly WaitingItem[],
+  firstIds: ReadonlySet<string> = idsToReview(items),
+): WaitingItem[] {
+  const isFirst = ({ id }: WaitingItem): boolean => firstIds.has(id);
+  return [...items.filter(isFirst), ...items.filter((item) => !isFirst(item))];
 }
 
 /** Each tag once, in its first spelling, leaving out those in `except`. */

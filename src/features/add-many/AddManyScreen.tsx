@@ -7,10 +7,11 @@ import { useWindowDimensions } from 'react-native';
 import { changeWaiting, removeWaiting } from '@/data/waiting/commands';
 import type { PendingPhoto } from '@/data/waiting/intake';
 import { toggled } from '@/domain/toggle';
-import { lacking, wantsGuess, type WaitingItem } from '@/domain/waiting/entry';
+import { isUnsure, lacking, wantsGuess, type WaitingItem } from '@/domain/waiting/entry';
 import { PhotoSourceButtons } from '@/parts/photo/PhotoSourceButtons';
 import { useReturnedPhotos } from '@/parts/photo/returnedPhotos';
 import { TileGrid } from '@/parts/TileGrid';
+import { usePausedCutOuts } from '@/state/cutOuts';
 import { useToday } from '@/state/today';
 import { useCommand } from '@/state/useCommand';
 import { useStore } from '@/state/useStore';
@@ -50,10 +51,17 @@ export function AddManyScreen(): ReactElement {
   const isShort = useWindowDimensions().height < SHORT_SCREEN;
   const tags = useTags();
   const intake = useSignal(intakeState);
-  const { entries, isLoaded } = useWaiting();
+  const { entries, isLoaded, reviewedIds, review } = useWaiting();
   const isReading = intake.pending.length > 0;
   // Reading comes first: until then a photo would not survive a restart.
   const tried = useGuessing(entries, isReading);
+  const isAnalyzing = useCallback(
+    (entry: WaitingItem) => wantsGuess(entry) && !tried.has(entry.photoId ?? ''),
+    [tried],
+  );
+  // Saving needs the guesses, and not the cut-outs.
+  usePausedCutOuts(isReading || entries.some(isAnalyzing));
+  const [reviews, setReviews] = useState(0);
   const [selectedIds, setSelectedIds] = useState(NONE);
   const [editedIds, setEditedIds] = useState(NONE);
   const [isLooping, setLooping] = useState(false);
@@ -97,14 +105,15 @@ export function AddManyScreen(): ReactElement {
         <WaitingTile
           entry={tile}
           today={today}
-          isAnalyzing={wantsGuess(tile) && !tried.has(tile.photoId ?? '')}
+          isAnalyzing={isAnalyzing(tile)}
+          isReviewed={reviewedIds?.has(tile.id) === true}
           selected={isSelecting ? selectedIds.has(tile.id) : undefined}
           actions={actions}
         />
       ) : (
         <PendingTile fileName={tile.fileName} />
       ),
-    [today, tried, isSelecting, selectedIds, actions],
+    [today, isAnalyzing, reviewedIds, isSelecting, selectedIds, actions],
   );
 
   async function remove(chosen: readonly WaitingItem[]): Promise<void> {
@@ -126,7 +135,8 @@ export function AddManyScreen(): ReactElement {
   }
 
   const sources = <PhotoSourceButtons many onPicked={(photos) => takeIn(store, photos)} />;
-  const footer = isSelecting ? (
+  const unsureCount = entries.filter((one) => isUnsure(one) && !reviewedIds?.has(one.id)).length;
+  const buttons = isSelecting ? (
     <Row>
       <Button label={t`Cancel`} variant="quiet" onPress={() => setSelectedIds(NONE)} />
       <Button grow label={t`Remove`} variant="danger" onPress={() => remove(selected)} />
@@ -136,7 +146,21 @@ export function AddManyScreen(): ReactElement {
     (!isShort || tiles.length > 0) && (
       <>
         {!isShort && sources}
-        {tiles.length > 0 && <Button label={t`Save all`} busy={busy} onPress={saveAll} />}
+        {tiles.length > 0 && (
+          <Row wrap>
+            {unsureCount > 0 && (
+              <Button
+                label={plural(unsureCount, { one: 'Check # unsure', other: 'Check # unsure' })}
+                variant="quiet"
+                onPress={() => {
+                  review();
+                  setReviews(reviews + 1);
+                }}
+              />
+            )}
+            <Button grow label={t`Save all`} busy={busy} onPress={saveAll} />
+          </Row>
+        )}
       </>
     )
   );
@@ -160,10 +184,19 @@ export function AddManyScreen(): ReactElement {
           />
         )
       }
-      toolbar={isReading && <IntakeProgress intake={intake} />}
-      footer={footer}
+      // Above the grid, the progress would move the tiles as it comes and goes.
+      footer={
+        buttons && (
+          <>
+            {isReading && <IntakeProgress intake={intake} />}
+            {buttons}
+          </>
+        )
+      }
     >
       <TileGrid
+        // A review starts at the top.
+        key={reviews}
         data={tiles}
         renderTile={renderTile}
         header={
@@ -203,7 +236,7 @@ function NothingWaiting(): ReactElement {
     <EmptyState
       icon={Images}
       title={t`A whole closet at once`}
-      message={t`Pick any number of photos, or shoot one after another. Category and color are filled in for you to check.`}
+      message={t`Pick any number of photos, or shoot one after another. Each is cut out and described for you to check.`}
     >
       <Button
         label={t`Start from a spreadsheet`}

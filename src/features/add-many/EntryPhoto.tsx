@@ -1,11 +1,15 @@
 import { t } from '@lingui/core/macro';
+import Undo2 from 'lucide-react-native/icons/undo-2';
 import { useState, type ReactElement } from 'react';
 
 import type { PickedPhoto } from '@/data/ports/photoPicker';
+import { restoreWaitingPhoto } from '@/data/recognition/commands';
 import type { WaitingItem } from '@/domain/waiting/entry';
 import { Photo } from '@/parts/photo/Photo';
 import { PhotoSourceButtons } from '@/parts/photo/PhotoSourceButtons';
+import { useCommand } from '@/state/useCommand';
 import { useStore } from '@/state/useStore';
+import { Button } from '@/ui/Button';
 import { Column } from '@/ui/layout';
 import { useSignal } from '@/ui/signal';
 import { RADIUS, themedStyles } from '@/ui/theme';
@@ -21,9 +25,13 @@ interface EntryPhotoProps {
 }
 
 /** A waiting garment's photo, and the way to its first or a better one. */
-export function EntryPhoto({ entry: { id, photoId }, edits }: EntryPhotoProps): ReactElement {
+export function EntryPhoto({
+  entry: { id, photoId, cutOutId },
+  edits,
+}: EntryPhotoProps): ReactElement {
   const styles = useStyles();
   const store = useStore();
+  const command = useCommand();
   const { failures } = useSignal(intakeState);
   const [earlier] = useState(failures);
   const source = {
@@ -37,7 +45,7 @@ export function EntryPhoto({ entry: { id, photoId }, edits }: EntryPhotoProps): 
       ) : (
         <>
           <Photo
-            photoId={photoId}
+            photoId={cutOutId ?? photoId}
             variant="thumb"
             fit="contain"
             label={t`Photo of the item`}
@@ -47,6 +55,15 @@ export function EntryPhoto({ entry: { id, photoId }, edits }: EntryPhotoProps): 
             quietLabels={{ camera: t`Retake`, gallery: t`Choose another` }}
             {...source}
           />
+          {cutOutId !== null && (
+            <Button
+              label={t`Use original photo`}
+              variant="quiet"
+              icon={Undo2}
+              busy={command.busy}
+              onPress={() => command.run((store) => restoreWaitingPhoto(store, id))}
+            />
+          )}
         </>
       )}
       <IntakeFailures failures={failures.filter((failure) => !earlier.includes(failure))} />

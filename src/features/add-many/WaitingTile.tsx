@@ -7,7 +7,7 @@ import { StyleSheet, View } from 'react-native';
 import type { WaitingChanges } from '@/data/waiting/commands';
 import type { Day } from '@/domain/day';
 import { COLOR_SWATCHES } from '@/domain/item/choices';
-import { confirmed, doubts, lacking, runnersUp, type WaitingItem } from '@/domain/waiting/entry';
+import { isUnsure, lacking, runnersUp, standing, type WaitingItem } from '@/domain/waiting/entry';
 import { SelectionMark, TileFrame } from '@/parts/item/ItemTile';
 import { Photo } from '@/parts/photo/Photo';
 import { categoryLabel, colorLabel } from '@/text/fields';
@@ -26,6 +26,25 @@ const NEEDS = { photo: msg`No photo`, category: msg`No category`, date: msg`Chec
 
 const asQuestion = (choice: string): string => t`${choice}?`;
 
+const BLANK_LINE = '\u00a0';
+
+/** Always three lines, so that a guess that arrives moves no tile. */
+function Caption({ name, what, look }: Record<'name' | 'what' | 'look', string>): ReactElement {
+  return (
+    <>
+      <Text variant="caption" tone="muted" numberOfLines={1}>
+        {name}
+      </Text>
+      <Text variant="captionStrong" numberOfLines={1}>
+        {what || BLANK_LINE}
+      </Text>
+      <Text variant="caption" numberOfLines={1}>
+        {look || BLANK_LINE}
+      </Text>
+    </>
+  );
+}
+
 /** Keep these stable, so that untouched tiles skip drawing. */
 export interface TileActions {
   open: (id: string) => void;
@@ -37,6 +56,8 @@ interface WaitingTileProps {
   entry: WaitingItem;
   today: Day;
   isAnalyzing: boolean;
+  /** Shows the choices for an unsure guess. Without them, every tile has the same height. */
+  isReviewed: boolean;
   /** True or false makes the whole tile a checkbox. */
   selected: boolean | undefined;
   actions: TileActions;
@@ -46,20 +67,22 @@ export const WaitingTile = memo(function WaitingTile({
   entry,
   today,
   isAnalyzing,
+  isReviewed,
   selected,
   actions,
 }: WaitingTileProps): ReactElement {
-  const { id, photoId } = entry;
+  const { id } = entry;
+  const photoId = entry.cutOutId ?? entry.photoId;
   const name = entryName(entry);
-  const looks = commaList(entryLooks(entry)) || (isAnalyzing ? t`Looking…` : '');
-  const isUnsure = Object.values(doubts(entry)).includes(true);
+  const [filing, look] = entryLooks(entry);
+  const what = filing || (isAnalyzing ? t`Looking…` : '');
   const need = isAnalyzing ? null : lacking(entry, today);
   const flags = [
     need && label(NEEDS[need]),
-    isUnsure && t`Unsure`,
+    isUnsure(entry) && t`Unsure`,
     entry.isRepeat && t({ message: 'Duplicate', context: 'a repeated photo' }),
   ].filter((flag) => typeof flag === 'string');
-  const { category: otherCategory, color: otherColor } = runnersUp(entry);
+  const { category: otherCategory, color: otherColor } = isReviewed ? runnersUp(entry) : {};
   const isSelecting = selected !== undefined;
 
   return (
@@ -69,7 +92,7 @@ export const WaitingTile = memo(function WaitingTile({
         role={isSelecting ? 'checkbox' : 'button'}
         aria-checked={selected}
         aria-busy={isAnalyzing || undefined}
-        label={commaList([name, looks, ...flags].filter(Boolean))}
+        label={commaList([name, what, look, ...flags].filter(Boolean))}
         onPress={() => (isSelecting ? actions.toggle(id) : actions.open(id))}
         onLongPress={() => actions.toggle(id)}
         style={styles.tile}
@@ -82,10 +105,7 @@ export const WaitingTile = memo(function WaitingTile({
           )}
           {selected ? <SelectionMark /> : <View style={styles.circle} />}
         </TileFrame>
-        <Text variant="caption" tone="muted" numberOfLines={1}>
-          {name}
-        </Text>
-        <Text variant="captionStrong">{looks}</Text>
+        <Caption name={name} what={what} look={look} />
         <View style={styles.flags}>
           {flags.map((flag) => (
             <Badge key={flag} text={flag} />
@@ -111,8 +131,8 @@ export const WaitingTile = memo(function WaitingTile({
         />
       )}
       {/* Last, so that no chip moves when it goes. */}
-      {isUnsure && (
-        <Chip label={t`That’s right`} onPress={() => actions.change(id, confirmed(entry))} />
+      {isReviewed && isUnsure(entry) && (
+        <Chip label={t`That’s right`} onPress={() => actions.change(id, standing(entry))} />
       )}
     </View>
   );
@@ -130,10 +150,7 @@ export const PendingTile = memo(function PendingTile({
         {/* A screenful of spinners would take processor time from the decoders. */}
         <Icon icon={Hourglass} tone="muted" size={24} />
       </TileFrame>
-      <Text variant="caption" tone="muted" numberOfLines={1}>
-        {fileName}
-      </Text>
-      <Text variant="captionStrong">{t`Reading…`}</Text>
+      <Caption name={fileName} what={t`Reading…`} look="" />
     </View>
   );
 });

@@ -1,6 +1,7 @@
 import type { WaitingChanges } from '@/data/waiting/commands';
 import { sharedFields, type GarmentFields } from '@/domain/item/fields';
 import type { Tag } from '@/domain/item/tag';
+import { fieldGuesses, GUESSED_NAMES, type FieldGuesses } from '@/domain/recognition/fieldGuesses';
 import { foldCase } from '@/domain/text';
 import { distinctTags, standing, type WaitingItem } from '@/domain/waiting/entry';
 import {
@@ -9,7 +10,7 @@ import {
   type FormContext,
   type FormValues,
 } from '@/parts/fields/formValues';
-import { GUESSED_NAMES, withGuesses, type FieldGuesses } from '@/parts/fields/guessedValues';
+import { withGuesses } from '@/parts/fields/guessedValues';
 
 /** What the user has changed in the editor so far. */
 export interface EntryEdits {
@@ -38,7 +39,7 @@ export function sharedValues(
 export function sharedGuesses(entries: readonly WaitingItem[]): FieldGuesses {
   const shared = sharedFields(entries.map((entry) => ({ ...entry, ...standing(entry) })));
   const own = sharedFields(entries);
-  const guesses: FieldGuesses = entries.length === 1 ? { ...entries[0]?.guess } : {};
+  const guesses = fieldGuesses(entries.length === 1 ? entries[0]?.guess : null);
   const standingOnes = GUESSED_NAMES.filter((name) => own[name] === null && shared[name] !== null);
   return Object.fromEntries(
     standingOnes.map((name) => [name, guesses[name] ?? { choices: [shared[name]], sure: true }]),

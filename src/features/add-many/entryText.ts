@@ -2,7 +2,7 @@ import { plural, t } from '@lingui/core/macro';
 
 import { baseName } from '@/domain/photo/match';
 import { standing, type WaitingItem } from '@/domain/waiting/entry';
-import { categoryLabel, colorLabel } from '@/text/fields';
+import { categoryLabel, colorLabel, optionLabel } from '@/text/fields';
 import { kindLabel } from '@/text/kinds';
 import { commaList } from '@/text/lists';
 
@@ -10,14 +10,18 @@ export function entryName({ name, fileName }: Pick<WaitingItem, 'name' | 'fileNa
   return name || baseName(fileName) || t`Unnamed`;
 }
 
-/** The category, kind and color as they stand. */
-export function entryLooks(entry: WaitingItem): string[] {
-  const { category, kind, color } = { ...entry, ...standing(entry) };
+/** Two lines, as the fields stand: the category and kind, then the color and any pattern. */
+export function entryLooks(entry: WaitingItem): [what: string, look: string] {
+  const { category, kind, color, pattern } = standing(entry);
+  const line = (...labels: (string | null)[]): string =>
+    commaList(labels.filter((one) => one !== null));
   return [
-    category && categoryLabel(category),
-    kind && kindLabel(kind),
-    color && colorLabel(color),
-  ].filter((look) => look !== null);
+    line(category && categoryLabel(category), kind && kindLabel(kind)),
+    line(
+      color && colorLabel(color),
+      pattern === 'plain' ? null : pattern && optionLabel('pattern', pattern),
+    ),
+  ];
 }
 
 /** A, B, C and 2 more */

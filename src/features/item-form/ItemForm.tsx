@@ -4,7 +4,6 @@ import { useEffect, useState, type ReactElement } from 'react';
 
 import { saveItem } from '@/data/items/commands';
 import type { DraftKeeper } from '@/data/items/draftKeeper';
-import { readStoredPhoto } from '@/data/items/photos';
 import type { Item } from '@/domain/item/item';
 import { readValues, type FormValues } from '@/parts/fields/formValues';
 import { GarmentFields } from '@/parts/fields/GarmentFields';
@@ -54,7 +53,7 @@ export function ItemForm({ edited, copied, draft, ...props }: ItemFormProps): Re
   const guessed = useGuesses(values, edited ? null : choice.photo);
   const command = useCommand();
   const { anchor, scrollToFirst, setScrollView } = useFieldAnchors();
-  const storedId = (edited ?? copied)?.photoId;
+  const stored = edited ?? copied;
   const isTyped = JSON.stringify(values) !== JSON.stringify(initial);
   const allowLeaving = useLeaveGuard(choice.photo !== null || more.isChanged || isTyped);
   const isFocused = useIsFocused();
@@ -67,7 +66,7 @@ export function ItemForm({ edited, copied, draft, ...props }: ItemFormProps): Re
     const photo = describeProblem({ code: 'photo-required' });
     return { input, problems: hasPhoto ? problems : { photo, ...problems } };
   };
-  const hasPhoto = choice.photo !== null || choice.isPreparing || storedId !== undefined;
+  const hasPhoto = choice.photo !== null || choice.isPreparing || stored !== undefined;
   const problems = hasTried ? check(guessed.values, hasPhoto).problems : {};
 
   async function save(then: 'open' | 'add-another'): Promise<void> {
@@ -75,10 +74,7 @@ export function ItemForm({ edited, copied, draft, ...props }: ItemFormProps): Re
       const photo = await choice.settled();
       const morePhotos = await more.settled();
       const shown = await guessed.valuesToSave(photo === 'failed' || edited ? null : photo);
-      const checked = check(
-        shown,
-        photo !== 'failed' && (photo !== null || storedId !== undefined),
-      );
+      const checked = check(shown, photo !== 'failed' && (photo !== null || stored !== undefined));
       if (
         photo === 'failed' ||
         morePhotos === 'failed' ||
@@ -91,7 +87,7 @@ export function ItemForm({ edited, copied, draft, ...props }: ItemFormProps): Re
         ]);
         return false;
       }
-      const copy = photo ?? (copied ? await readStoredPhoto(store, copied.photoId) : null);
+      const copy = photo ?? (copied ? { itemId: copied.id } : null);
       const tagIds = await chosenTagIds(store, shown);
       await saveItem(draft.endedByWrite, id, { ...checked.input, tagIds }, copy, morePhotos);
       return true;
@@ -123,7 +119,7 @@ export function ItemForm({ edited, copied, draft, ...props }: ItemFormProps): Re
         'photo',
         <PhotoField
           choice={choice}
-          storedId={storedId}
+          stored={stored}
           error={problems.photo}
           beforeCamera={() => draft.keep(values)}
         />,

@@ -5,6 +5,7 @@ import { useState, type ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import { readStoredPhoto } from '@/data/items/photos';
+import { takenPhotoId, type Item } from '@/domain/item/item';
 import type { PreparedPhoto } from '@/domain/photo/photo';
 import { Photo } from '@/parts/photo/Photo';
 import { PhotoEditor } from '@/parts/photo/PhotoEditor';
@@ -20,18 +21,13 @@ import { RADIUS, space, themedStyles, TILE_ASPECT, useColors } from '@/ui/theme'
 
 interface PhotoFieldProps {
   choice: PhotoChoice;
-  /** The stored photo, shown until another is chosen. */
-  storedId: string | undefined;
+  /** The item whose photo shows until another is chosen. */
+  stored: Item | undefined;
   error: string | undefined;
   beforeCamera: () => Promise<void>;
 }
 
-export function PhotoField({
-  choice,
-  storedId,
-  error,
-  beforeCamera,
-}: PhotoFieldProps): ReactElement {
+export function PhotoField({ choice, stored, error, beforeCamera }: PhotoFieldProps): ReactElement {
   const styles = useStyles();
   const colors = useColors();
   const command = useCommand();
@@ -44,16 +40,24 @@ export function PhotoField({
   } as const;
 
   const edit = async (): Promise<void> => {
-    if (photo !== null || storedId === undefined) return setEditing(photo);
-    const stored = await command.run((store) => readStoredPhoto(store, storedId));
-    if (stored.ok) setEditing(stored.value);
+    if (photo !== null || stored === undefined) return setEditing(photo);
+    // A cut-out is made anew from the edited photo.
+    const taken = await command.run((store) => readStoredPhoto(store, takenPhotoId(stored)));
+    if (taken.ok) setEditing(taken.value);
   };
-  const hasPhoto = photo !== null || storedId !== undefined;
+  const hasPhoto = photo !== null || stored !== undefined;
   return (
     <Column gap="sm">
-      <View aria-busy={choice.isPreparing} style={[styles.frame, hasPhoto && styles.tile]}>
+      <View
+        aria-busy={choice.isPreparing}
+        style={[
+          styles.frame,
+          hasPhoto && styles.tile,
+          (photo || stored?.originalPhotoId === null) && styles.bare,
+        ]}
+      >
         {photo && <PreparedPhotoImage photo={photo} variant="full" {...image} />}
-        {!photo && storedId && <Photo photoId={storedId} variant="full" {...image} />}
+        {!photo && stored && <Photo photoId={stored.photoId} variant="full" {...image} />}
         {choice.isPreparing ? (
           <ActivityIndicator aria-label={t`Reading the photo`} size="large" color={colors.accent} />
         ) : hasPhoto ? (
@@ -90,7 +94,8 @@ const useStyles = themedStyles((colors) => ({
     justifyContent: 'center',
     backgroundColor: colors.tile,
   },
-  tile: { alignSelf: 'center', aspectRatio: TILE_ASPECT, backgroundColor: 'transparent' },
+  tile: { alignSelf: 'center', aspectRatio: TILE_ASPECT },
+  bare: { backgroundColor: 'transparent' },
   edit: {
     position: 'absolute',
     right: space.sm,

@@ -1,5 +1,6 @@
 import type { PreparedPhoto } from '@/domain/photo/photo';
 import type { Descriptor } from '@/domain/recognition/descriptor';
+import { fieldGuesses } from '@/domain/recognition/fieldGuesses';
 import type { FormValues } from '@/parts/fields/formValues';
 import { withGuesses, type GuessedValues } from '@/parts/fields/guessedValues';
 import { recognizePhoto } from '@/state/recognition';
@@ -17,7 +18,7 @@ interface Guesses extends GuessedValues {
 export function useGuesses(own: FormValues, photo: PreparedPhoto | null): Guesses {
   const store = useStore();
   const recognition = useRecognition(photo);
-  const shown = withGuesses(own, recognition?.guess);
+  const shown = withGuesses(own, fieldGuesses(recognition?.guess));
   return {
     ...shown,
     descriptor: recognition?.descriptor,
@@ -27,7 +28,7 @@ export function useGuesses(own: FormValues, photo: PreparedPhoto | null): Guesse
       if (own.category !== null || latest === null) return shown.values;
       const tooLate = new Promise<null>((resolve) => setTimeout(resolve, PATIENCE_MS, null));
       const late = await Promise.race([recognizePhoto(store, latest), tooLate]);
-      return withGuesses(own, late?.guess).values;
+      return withGuesses(own, fieldGuesses(late?.guess)).values;
     },
   };
 }

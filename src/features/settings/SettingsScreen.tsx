@@ -12,6 +12,7 @@ import { List, ListRow, Section } from '@/ui/Card';
 import { Screen } from '@/ui/Screen';
 
 import { CurrencySheet } from './CurrencySheet';
+import { CutOutsRow } from './CutOutsRow';
 import { DeleteAllSheet } from './DeleteAllSheet';
 
 interface SettingsScreenProps {
@@ -37,6 +38,7 @@ export function SettingsScreen({ plan, transfer }: SettingsScreenProps): ReactEl
             icon={Coins}
             onPress={() => setSheet('currency')}
           />
+          <CutOutsRow />
         </List>
       </Section>
       {transfer}

@@ -1,12 +1,7 @@
-import type { GarmentFields } from '@/domain/item/fields';
 import { kindWithin } from '@/domain/item/kinds';
-import type { Ranked } from '@/domain/recognition/guess';
+import { GUESSED_NAMES, type FieldGuesses } from '@/domain/recognition/fieldGuesses';
 
 import type { FormValues } from './formValues';
-
-export const GUESSED_NAMES = ['category', 'kind', 'color', 'pattern'] as const;
-export type GuessedName = (typeof GUESSED_NAMES)[number];
-export type FieldGuesses = { [Name in GuessedName]?: Ranked<NonNullable<GarmentFields[Name]>> };
 
 export interface GuessedValues {
   /** The user's values, with guesses in the gaps. */
@@ -16,7 +11,7 @@ export interface GuessedValues {
 }
 
 /** Guesses are never written into the user's values, so they cannot overwrite a choice. */
-export function withGuesses(own: FormValues, offered: FieldGuesses = {}): GuessedValues {
+export function withGuesses(own: FormValues, offered: FieldGuesses): GuessedValues {
   const values = { ...own };
   const guesses: FieldGuesses = {};
   const kindFits = (): boolean =>

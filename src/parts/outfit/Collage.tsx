@@ -35,9 +35,10 @@ export const Collage = memo(function Collage({
           key={item.id}
           photoId={item.photoId}
           variant={variant}
+          fit={item.originalPhotoId === null ? 'cover' : 'contain'}
           style={[
             styles.piece,
-            items.length > 1 && styles.matted,
+            items.length > 1 && item.originalPhotoId === null && styles.matted,
             { left: `${left}%`, top: `${top}%`, width: `${width}%`, height: `${height}%` },
           ]}
         />

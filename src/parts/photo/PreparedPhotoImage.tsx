@@ -2,6 +2,7 @@ import { useMemo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { PreparedPhoto } from '@/domain/photo/photo';
+import { storedType } from '@/domain/photo/storedType';
 
 import type { PhotoProps } from './photoProps';
 import { Picture } from './Picture';
@@ -9,12 +10,12 @@ import { Picture } from './Picture';
 // Few enough to pass as the arguments of one call.
 const CHUNK = 8192;
 
-function jpegDataUri(bytes: Uint8Array): string {
+function dataUri(bytes: Uint8Array): string {
   let binary = '';
   for (let at = 0; at < bytes.length; at += CHUNK) {
     binary += Reflect.apply(String.fromCharCode, null, bytes.subarray(at, at + CHUNK)) as string;
   }
-  return `data:image/jpeg;base64,${btoa(binary)}`;
+  return `data:${storedType(bytes)?.mime};base64,${btoa(binary)}`;
 }
 
 /** A photo that is not stored yet. It is drawn from memory, so it leaves no file behind. */
@@ -27,7 +28,7 @@ export function PreparedPhotoImage({
   onShape,
 }: PhotoProps & { photo: PreparedPhoto }): ReactElement {
   const bytes = photo[variant];
-  const uri = useMemo(() => jpegDataUri(bytes), [bytes]);
+  const uri = useMemo(() => dataUri(bytes), [bytes]);
   return (
     <View style={[styles.frame, style]}>
       <Picture uri={uri} fit={fit} label={label} onShape={onShape} />

@@ -72,5 +72,6 @@ export const FAULT_TEXTS: Texts<BackupFault> = {
     return t`${row} belongs to something that is not there`;
   },
   'archived-and-active': () => t`an item is marked as both archived and in the wardrobe`,
+  'mistyped-setting': () => t`a setting has a value that it cannot take`,
   'empty-outfit': () => t`an outfit has no items`,
 };

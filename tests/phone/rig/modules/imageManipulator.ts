@@ -33,8 +33,8 @@ export function ExpoImageManipulator(app: AppProcess) {
       return this.#bitmap.height;
     }
 
-    async saveAsync({ format, compress }: { format: 'jpeg' | 'png'; compress: number }) {
-      const options = format === 'jpeg' ? { quality: compress * 100 } : {};
+    async saveAsync({ format, compress }: { format: 'jpeg' | 'png' | 'webp'; compress: number }) {
+      const options = format === 'png' ? {} : { quality: compress * 100 };
       const bytes = await drawing(this.#bitmap).toFormat(format, options).toBuffer();
       const path = disk.put(
         join(disk.cache, 'ImageManipulator', `${randomUUID()}.${format}`),

@@ -56,8 +56,7 @@ test('confirmed guesses offer no runners-up', () => {
 
 test('a tile gives the category, kind and color as they stand', () => {
   expect(entryLooks(entry({ category: 'bottom', kind: 'skirt' }))).toEqual([
-    'Bottom',
-    'Skirt',
+    'Bottom, Skirt',
     'Blue',
   ]);
 });

@@ -43,6 +43,7 @@ test('one tap confirms an unsure guess', async ({ page }) => {
   await addPhotos(page, '#2f8f8f');
   const unsure = (await waiting(page).getAttribute('aria-label'))!;
   expect(unsure).toMatch(/, Unsure$/);
+  await button(page, 'Check 1 unsure').click();
   await button(page, 'That’s right').click();
   await expect(button(page, /\?$|That’s right/)).toHaveCount(0);
   await page.reload();

@@ -1,8 +1,16 @@
+import { JPEG, storedType } from '@/domain/photo/storedType';
 import { blankArrival } from '@/domain/waiting/entry';
 
-import { PHOTO_COLUMNS, PHOTOS_IN_USE } from '../photoTrash';
-import { CURRENCY, ONBOARDED, putPreference, readPreference } from '../preferences';
-import { insertRows, list, selectJson } from '../sql';
+import { listAsTrash, PHOTO_COLUMNS, PHOTOS_IN_USE } from '../photoTrash';
+import type { PhotoStore } from '../ports/photoStore';
+import {
+  AUTOMATIC_CUT_OUTS,
+  CURRENCY,
+  ONBOARDED,
+  putPreference,
+  readPreference,
+} from '../preferences';
+import { insertRows, list, selectJson, type Row } from '../sql';
 import type { Store, Transaction } from '../store';
 import { arrivalRow } from '../waiting/arrivals';
 import type { Salvage } from './salvage';
@@ -12,21 +20,33 @@ export function hasStrandedPhotos({ losses }: Salvage): boolean {
   return losses.some(({ table }) => PHOTO_COLUMNS.some(([owner]) => owner === table));
 }
 
+async function isCutOut(photos: PhotoStore, id: string): Promise<boolean> {
+  const thumb = await photos.read(id, 'thumb').catch(() => null);
+  return thumb !== null && (storedType(thumb) ?? JPEG) !== JPEG;
+}
+
+/** A stranded cut-out would wait as a second garment, so it goes, and is made again from its photo. */
 async function putOnWaitingList(
   tx: Transaction,
-  photoIds: readonly string[],
+  photos: PhotoStore,
   deviceCurrency: string,
 ): Promise<void> {
   const stranded = await selectJson<string[]>(
     tx,
     `SELECT json_group_array(value) FROM json_each(?)
      WHERE value NOT IN (${PHOTOS_IN_USE}) AND value NOT IN photo_trash`,
-    [list(photoIds)],
+    [list(await photos.list())],
   );
   const blank = blankArrival((await readPreference(tx, CURRENCY)) ?? deviceCurrency);
-  const entries = stranded.map((id) =>
-    arrivalRow(tx, blank, { photo_id: id, photo_fingerprint: null }, null),
-  );
+  const uncut = {
+    photo_fingerprint: null,
+    wants_cut_out: Number(await readPreference(tx, AUTOMATIC_CUT_OUTS)),
+  };
+  const entries: Row[] = [];
+  for (const id of stranded) {
+    if (await isCutOut(photos, id)) await listAsTrash(tx, [id]);
+    else entries.push(arrivalRow(tx, blank, { photo_id: id, ...uncut }, null));
+  }
   await insertRows(tx, 'waiting_items', entries);
 }
 
@@ -38,7 +58,7 @@ export function keepSalvage(store: Store, found: Salvage, deviceCurrency: string
     await tx.run('DELETE FROM photo_trash');
     for (const [table, rows] of found.tables) await insertRows(tx, table, rows);
     if (hasStrandedPhotos(found)) {
-      await putOnWaitingList(tx, await store.photos.list(), deviceCurrency);
+      await putOnWaitingList(tx, store.photos, deviceCurrency);
     }
     await putPreference(tx, ONBOARDED, true);
   });

@@ -6,7 +6,7 @@ import type { FieldName } from '@/domain/item/fields';
 import type { Item } from '@/domain/item/item';
 import type { InputHandle } from '@/parts/fields/controlProps';
 import { GarmentField, isTyped } from '@/parts/fields/GarmentField';
-import { Photo } from '@/parts/photo/Photo';
+import { LargePhoto } from '@/parts/photo/LargePhoto';
 import { useLeaveGuard } from '@/state/useLeaveGuard';
 import { itemName } from '@/text/itemName';
 import { Button } from '@/ui/Button';
@@ -108,20 +108,7 @@ export function Walk({ items, names }: WalkProps): ReactElement {
       }
     >
       <View style={styles.stage}>
-        {/* The thumbnail loads sooner, and shows until the photo has. */}
-        <Photo
-          photoId={item.photoId}
-          variant="thumb"
-          fit="contain"
-          style={StyleSheet.absoluteFill}
-        />
-        <Photo
-          photoId={item.photoId}
-          variant="full"
-          fit="contain"
-          label={itemName(item)}
-          style={StyleSheet.absoluteFill}
-        />
+        <LargePhoto item={item} fit="contain" label={itemName(item)} />
       </View>
       <ScrollView
         ref={fields}

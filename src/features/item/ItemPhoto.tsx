@@ -1,9 +1,9 @@
 import { t } from '@lingui/core/macro';
 import { useState, type ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { newSince, unwornState, type Item } from '@/domain/item/item';
-import { Photo } from '@/parts/photo/Photo';
+import { LargePhoto } from '@/parts/photo/LargePhoto';
 import { PhotoViewer } from '@/parts/photo/PhotoViewer';
 import { useToday } from '@/state/today';
 import { itemName } from '@/text/itemName';
@@ -20,7 +20,6 @@ export function ItemPhoto({ item }: { item: Item }): ReactElement {
   const [isViewing, setViewing] = useState(false);
   const widest = Math.min(screen.width, MAX_WIDTH.reading) - 2 * space.lg;
   const height = Math.min(Math.max(240, screen.height * 0.46), widest / shape);
-  const picture = { photoId: item.photoId, style: StyleSheet.absoluteFill };
   return (
     <>
       <Touchable
@@ -28,9 +27,7 @@ export function ItemPhoto({ item }: { item: Item }): ReactElement {
         style={[styles.frame, { height, width: Math.max(120, height * shape) }]}
         onPress={() => setViewing(true)}
       >
-        {/* The grid has just loaded the thumbnail, so it shows until the photo has. */}
-        <Photo variant="thumb" onShape={setShape} {...picture} />
-        <Photo variant="full" {...picture} />
+        <LargePhoto item={item} onShape={setShape} />
         {unworn && (
           <View style={styles.badge}>
             <Badge

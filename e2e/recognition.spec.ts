@@ -14,11 +14,9 @@ async function choose(page: Page, scene: Scene): Promise<void> {
   await chooseFiles(page, 'Choose from gallery', file);
 }
 
-const heading = (page: Page, name: string) => page.getByRole('heading', { name });
+const heading = (page: Page, name: string | RegExp) => page.getByRole('heading', { name });
 
-test('an item is added with only a photo and Save, and its background cleaned', async ({
-  page,
-}) => {
+test('an item is added with only a photo and Save, and is cut out by itself', async ({ page }) => {
   const fetched: string[] = [];
   page.on('request', (request) => fetched.push(request.url()));
   await start(page);
@@ -27,16 +25,54 @@ test('an item is added with only a photo and Save, and its background cleaned', 
   await button(page, 'Add item').click();
   await choose(page, RED_SHIRT);
   await button(page, 'Save').click();
-  await expect(heading(page, 'Red top')).toBeVisible();
+  await expect(heading(page, 'Red T-shirt')).toBeVisible();
 
   const photo = page.locator('img').filter({ visible: true }).last();
-  await expect(photo).toHaveJSProperty('naturalWidth', 500);
-  await button(page, 'Clean background').click();
-  await expect(button(page, 'Use original photo')).toBeVisible();
-  await expect(photo).not.toHaveJSProperty('naturalWidth', 500);
+  await expect(photo).toHaveJSProperty('naturalWidth', 768);
+  const cornerOpacity = await photo.evaluate((image: HTMLImageElement) => {
+    const context = new OffscreenCanvas(1, 1).getContext('2d')!;
+    context.drawImage(image, 0, 0);
+    return context.getImageData(0, 0, 1, 1).data[3];
+  });
+  expect(cornerOpacity).toBe(0);
   await page.reload();
   await button(page, 'Use original photo').click();
   await expect(photo).toHaveJSProperty('naturalWidth', 500);
+  await button(page, 'Clean background').click();
+  await expect(photo).toHaveJSProperty('naturalWidth', 768);
+});
+
+test('no tile moves while guesses and cut-outs arrive', async ({ page }) => {
+  await start(page);
+  await button(page, 'Add many').click();
+  const noGarment: Scene = { ...RED_SHIRT, fill: 'none' };
+  const scenes = [RED_SHIRT, BLUE_PANTS, { ...RED_SHIRT, fill: '#2f7d45' }, noGarment];
+  const files = scenes.map(async (scene, index) => ({
+    name: `${index}.jpg`,
+    mimeType: 'image/jpeg',
+    buffer: await garmentScene(scene),
+  }));
+  let letModelLoad = (): void => undefined;
+  const held = new Promise<void>((resolve) => (letModelLoad = resolve));
+  await page.context().route('**/*.tflite', (route) => held.then(() => route.continue()));
+  await chooseFiles(page, 'Choose from gallery', await Promise.all(files));
+  const tiles = page.getByTestId('waiting-item');
+  const places = () =>
+    tiles.evaluateAll((all) =>
+      all.map((tile) => {
+        const { x, y, height } = tile.getBoundingClientRect();
+        return [tile.ariaLabel?.slice(0, 5), x, y, height];
+      }),
+    );
+  await expect(tiles).toHaveCount(4);
+  const before = await places();
+
+  letModelLoad();
+  await expect(tiles.nth(3)).toHaveAccessibleName(/Unsure$/);
+  await expect(tiles.nth(2).locator('img')).toHaveJSProperty('naturalHeight', 375);
+  expect(await places()).toEqual(before);
+  await button(page, /^Check \d unsure$/).click();
+  await expect(tiles.first()).toHaveAccessibleName(/Unsure$/);
 });
 
 test('a guess follows the photo but never replaces a choice', async ({ page }) => {
@@ -98,7 +134,7 @@ test.describe('with a service worker', () => {
     await button(page, 'Add item').click();
     await choose(page, BLUE_PANTS);
     await button(page, 'Save').click();
-    await expect(heading(page, 'Blue bottom')).toBeVisible();
+    await expect(heading(page, /^Blue (jeans|pants)$/)).toBeVisible();
   });
 });
 

@@ -53,9 +53,9 @@ export function nodeRecognizer(folder = SHIPPED_MODELS): Recognizer {
         .toBuffer();
       return { excerpt, pixels: { width, height, data: new Uint8Array(data), order: 'RGBA' } };
     },
-    encode: ({ width, height, data }, format, quality) =>
+    encodePng: ({ width, height, data }) =>
       sharp(data, { raw: { width, height, channels: 4, premultiplied: true } })
-        .toFormat(format, format === 'jpeg' ? { quality: quality * 100 } : {})
+        .png()
         .toBuffer(),
   });
 }

@@ -46,13 +46,12 @@ export const recognizer: Recognizer = createRecognizer({
     }
   },
 
-  async encode({ width, height, data: { buffer } }, format, quality) {
+  async encodePng({ width, height, data: { buffer } }) {
     // Both platforms take RGBA as premultiplied.
     const raw = { buffer, width, height, pixelFormat: 'RGBA' } as const;
     const image = await Images.loadFromRawPixelDataAsync(raw);
     try {
-      const type = format === 'jpeg' ? 'jpg' : format;
-      return new Uint8Array((await image.toEncodedImageDataAsync(type, quality * 100)).buffer);
+      return new Uint8Array((await image.toEncodedImageDataAsync('png', 100)).buffer);
     } finally {
       image.dispose();
     }

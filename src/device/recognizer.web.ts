@@ -9,7 +9,5 @@ const worker = linkWorker<Recognizer>(
 
 export const recognizer: Recognizer = {
   analyze: (thumb) => worker.call((remote) => remote.analyze(thumb)),
-  canCutOut: (thumb) => worker.call((remote) => remote.canCutOut(thumb)),
-  cutOut: (photo) => worker.call((remote) => remote.cutOut(photo)),
   liftOut: (full, outline) => worker.call((remote) => remote.liftOut(full, outline)),
 };

@@ -12,9 +12,9 @@ import { useStore } from './useStore';
 /** The garment alone, ready to store, or null if its mask is too poor. Rejects without the model. */
 export async function cutOutPhoto(store: Store, photoId: string): Promise<PreparedPhoto | null> {
   const thumb = await store.photos.read(photoId, 'thumb');
-  const full = await store.photos.read(photoId, 'full');
-  const tile = thumb && full && (await (await loadRecognizer()).cutOut({ thumb, full }));
-  return tile && prepareCutOut(tile);
+  const outline = thumb && (await analyze(thumb))?.outline;
+  const full = outline && (await store.photos.read(photoId, 'full'));
+  return full ? prepareCutOut(await (await loadRecognizer()).liftOut(full, outline)) : null;
 }
 
 /** A row of tiles. One is lifted out while another is encoded, and they share a write. */

@@ -83,7 +83,7 @@ test('loads the model from a file on first use, again after a failure, and then 
 
 test('gives the model the bytes as they are, their order and the proportions, and frees every image', async () => {
   decoded.mockResolvedValue(nativeImage('ABGR'));
-  expect(await recognizer.canCutOut(JPEG)).toBe(true);
+  expect((await recognizer.analyze(JPEG))?.outline).toBeDefined();
   const [pixels, settings] = runs[0]!;
   expect(pixels?.byteLength).toBe(208 * 208 * 4);
   expect([...new Float32Array(settings!)]).toEqual([0, 0, 0, 1, 0, 0, 1, 0, 0, 1, 0, 0, 0.75]);
@@ -101,11 +101,7 @@ test('a cut-out is encoded natively, on the library’s scale of 100', async () 
   tile.toEncodedImageDataAsync.mockResolvedValue({ buffer, ...TILE, imageFormat: 'png' });
   jest.mocked(Images.loadFromRawPixelDataAsync).mockResolvedValue(tile);
 
-  expect(await recognizer.cutOut({ thumb: JPEG, full: JPEG })).toEqual(Uint8Array.of(9));
   expect(await recognizer.liftOut(JPEG, readOutput(anOutput()).outline)).toEqual(Uint8Array.of(9));
-  expect(tile.toEncodedImageDataAsync.mock.calls).toEqual([
-    ['jpg', 95],
-    ['png', 100],
-  ]);
-  expect(tile.dispose).toHaveBeenCalledTimes(2);
+  expect(tile.toEncodedImageDataAsync.mock.calls).toEqual([['png', 100]]);
+  expect(tile.dispose).toHaveBeenCalledTimes(1);
 });

@@ -48,10 +48,10 @@ expose(
       const data = new Uint8Array(context.getImageData(0, 0, width, height).data.buffer);
       return { excerpt, pixels: { width, height, data, order: 'RGBA' } };
     },
-    async encode(pixels, format, quality) {
+    async encodePng(pixels) {
       const context = blankCanvas(pixels);
       context.putImageData(new ImageData(unmultiplied(pixels.data), pixels.width), 0, 0);
-      const file = await context.canvas.convertToBlob({ type: `image/${format}`, quality });
+      const file = await context.canvas.convertToBlob({ type: 'image/png' });
       return new Uint8Array(await file.arrayBuffer());
     },
   }),

@@ -7,11 +7,8 @@ export const TILE: Size = { width: 768, height: 960 };
 /** The garment's share of the tile's width or height. */
 const FILL = 0.88;
 
-/** Red, green, blue and opacity, each up to 255. */
-export type Backdrop = readonly [number, number, number, number];
-export const TRANSPARENT: Backdrop = [0, 0, 0, 0];
-/** Light enough for black clothes, and dark enough that white ones keep their outline. */
-export const PLAIN_TILE: Backdrop = [234, 231, 226, 255];
+/** The red, green, blue and opacity that the cutter puts behind the garment. */
+const TRANSPARENT = [0, 0, 0, 0];
 
 /** The part of a photo that its tile shows, and where on the tile. */
 export interface Placement extends Excerpt {
@@ -52,10 +49,9 @@ export async function cutOut(
   excerpt: Pixels,
   placement: Placement,
   { mask }: Outline,
-  backdrop: Backdrop,
   runCutter: RunModel,
 ): Promise<Pixels> {
-  const numbers = [...channelPicker(excerpt), ...tileOverPhoto(placement), ...backdrop];
+  const numbers = [...channelPicker(excerpt), ...tileOverPhoto(placement), ...TRANSPARENT];
   const settings = new Float32Array(numbers.length + mask.length);
   settings.set(numbers);
   settings.set(mask, numbers.length);

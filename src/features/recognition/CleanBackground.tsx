@@ -10,7 +10,7 @@ import type { Store } from '@/data/store';
 import { UserError } from '@/domain/errors';
 import type { Item } from '@/domain/item/item';
 import { cutOutPhoto } from '@/state/cutOuts';
-import { loadRecognizer } from '@/state/recognition';
+import { analyze } from '@/state/recognition';
 import { useCommand } from '@/state/useCommand';
 import { useRead } from '@/state/useRead';
 import { useStore } from '@/state/useStore';
@@ -18,7 +18,7 @@ import { Button } from '@/ui/Button';
 
 async function canClean(store: Store, photoId: string): Promise<boolean> {
   const thumb = await store.photos.read(photoId, 'thumb');
-  return thumb !== null && (await loadRecognizer()).canCutOut(thumb);
+  return thumb !== null && (await analyze(thumb))?.outline !== undefined;
 }
 
 async function clean(store: Store, item: Item): Promise<void> {

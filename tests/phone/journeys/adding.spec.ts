@@ -14,19 +14,17 @@ import {
 } from '../driver/targets';
 import { test } from '../driver/test';
 
-test('recognition: a photo and Save are enough, and the background can be cleaned', async ({
-  app,
-}) => {
+test('recognition: a photo and Save are enough, and it is cut out by itself', async ({ app }) => {
   await start(app);
   await app.tap(button('Add item'));
   await app.choose(GALLERY, await photo(BLUE_PANTS));
   await app.see(checked(radio('Bottom')));
   await app.see(checked(radio('Blue')));
   await app.tap(button('Save'));
-  await app.see(heading('Blue bottom'));
-  await app.tap(button('Clean background'));
+  await app.see(heading(/^Blue (jeans|pants)$/));
   await app.tap(button('Use original photo'));
-  await app.see(button('Clean background'));
+  await app.tap(button('Clean background'));
+  await app.see(button('Use original photo'));
 });
 
 test('recognition: a photo in a shop finds the restored item that looks like it', async ({
@@ -65,7 +63,7 @@ test('Add many: photos are guessed, wait through a restart and are saved togethe
   await app.seePhoto(waiting(/Bottom.*Blue/));
   await app.tap(button('Save all'));
   await app.see(tile(), 2);
-  await app.seePhoto(tile('Red top'));
+  await app.seePhoto(tile('Red T-shirt'));
 });
 
 test('a double tap on Save adds one item, and presses nothing on the next screen', async ({
@@ -79,6 +77,6 @@ test('a double tap on Save adds one item, and presses nothing on the next screen
   await app.see(wearCount(0));
   await app.doubleTap(button('Back'));
   await app.see(tile(), 1);
-  await app.tap(tile('Red top'));
+  await app.tap(tile('Red T-shirt'));
   await app.see(wearCount(0));
 });

@@ -1,7 +1,7 @@
 const { getDefaultConfig } = require('expo/metro-config');
 
 const config = getDefaultConfig(__dirname);
-config.resolver.assetExts.push('wasm', 'tflite');
+config.resolver.assetExts.push('wasm', 'tflite', 'txt');
 config.resolver.sourceExts.push('po');
 config.transformer.babelTransformerPath = require.resolve('@lingui/metro-transformer/expo');
 // A module runs when it is first used, so the launch runs only what the first screen needs.

@@ -72,7 +72,11 @@ test('a long export is read by workers that end in turn, and loses no byte', asy
   const { store } = await testStore();
   for (let count = 0; count < 64; count++) {
     const photo = await smallPhoto();
-    await addItem(store, {}, { ...photo, full: Buffer.alloc(330_000, `photo ${count}`) });
+    await addItem(
+      store,
+      {},
+      { ...photo, full: Buffer.concat([photo.full, Buffer.alloc(330_000, `photo ${count}`)]) },
+    );
   }
   const backup = await exportBytes(store);
   await restore(page, backup);

@@ -146,7 +146,7 @@ test('a spreadsheet is previewed, given photos, saved, exported and not imported
   await button(page, 'Import').click();
 
   await chooseFiles(page, 'Choose from gallery', await photoFile('#dcc9a8', 'SAC.JPG'));
-  await expect(button(page, '=Sac, Bag, Beige')).toBeVisible();
+  await expect(button(page, '=Sac, Bag, Handbag, Beige')).toBeVisible();
   await button(page, 'One by one').click();
   await expect(page.getByRole('dialog')).toContainText('Bottes');
   const chooser = page.waitForEvent('filechooser');

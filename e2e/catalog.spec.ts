@@ -155,10 +155,10 @@ for (const timezoneId of ['America/Los_Angeles', 'Pacific/Auckland']) {
       await start(page);
       await addItemByForm(page);
       await button(page, 'Edit').click();
-      await page.getByLabel('Purchase date').fill('2020-10-07');
+      await page.getByLabel('Purchase date', { exact: true }).fill('2020-10-07');
       await button(page, 'Save').click();
       await button(page, 'Edit').click();
-      await expect(page.getByLabel('Purchase date')).toHaveValue('2020-10-07');
+      await expect(page.getByLabel('Purchase date', { exact: true })).toHaveValue('2020-10-07');
       await button(page, 'Save').click();
       await expect(page.getByText('Oct 7, 2020')).toBeVisible();
     });

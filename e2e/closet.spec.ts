@@ -88,7 +88,7 @@ test('the Wardrobe’s main controls are in view, and nothing lies over a tile',
   await page.goto('/');
   const first = (await tiles(page).first().boundingBox())!;
   for (const control of [
-    ...['Add item', 'Add many', 'Collections', 'Category', 'Color', 'Tag'].map((name) =>
+    ...['Add item', 'Add many', 'Collections', 'Category', 'Color', 'Tags'].map((name) =>
       button(page, name),
     ),
     ...['Favorites', 'Archived'].map((name) => checkbox(page, name)),

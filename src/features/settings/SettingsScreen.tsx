@@ -2,6 +2,7 @@ import { t } from '@lingui/core/macro';
 import { router } from 'expo-router';
 import Coins from 'lucide-react-native/icons/coins';
 import FileText from 'lucide-react-native/icons/file-text';
+import Scale from 'lucide-react-native/icons/scale';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import TagIcon from 'lucide-react-native/icons/tag';
 import Trash from 'lucide-react-native/icons/trash';
@@ -46,6 +47,7 @@ export function SettingsScreen({ plan, transfer }: SettingsScreenProps): ReactEl
         <List>
           <ListRow title={t`Privacy`} icon={ShieldCheck} onPress={() => router.push('/privacy')} />
           <ListRow title={t`Terms`} icon={FileText} onPress={() => router.push('/terms')} />
+          <ListRow title={t`Licenses`} icon={Scale} onPress={() => router.push('/licenses')} />
         </List>
       </Section>
       <List>

@@ -6,7 +6,7 @@ import { fieldLabel } from '@/text/fields';
 import { valueLabel } from '@/text/fieldValues';
 
 export function filterTitle(by: Facet): string {
-  return by === 'tag' ? t`Tag` : fieldLabel(by);
+  return by === 'tag' ? t`Tags` : fieldLabel(by);
 }
 
 export function filterLabel({ by, value }: Filter, tags: readonly Tag[]): string {

@@ -13,6 +13,7 @@ import { RecoveryScreen } from '@/features/recovery/RecoveryScreen';
 import { AppFrame } from '@/features/shell/AppFrame';
 import { OpenElsewhere } from '@/features/shell/OpenElsewhere';
 import { ScreenScope } from '@/features/shell/ScreenScope';
+import { TidyResumer } from '@/features/tidy/TidyResumer';
 import { finishOnboarding, openSession, session, type Session } from '@/state/session';
 import { useGatedStore } from '@/state/storeGate';
 import { StoreContext } from '@/state/useStore';
@@ -55,6 +56,7 @@ function Screens({ store }: { store: Store }): ReactElement {
       <WaitingIntake />
       <AutomaticCutOuts />
       <DescriptorIndexer />
+      <TidyResumer />
     </StoreContext>
   );
 }

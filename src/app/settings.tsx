@@ -4,6 +4,8 @@ import { BackupSection } from '@/features/backup/BackupSection';
 import { PlanSection } from '@/features/paywall/PlanSection';
 import { SettingsScreen } from '@/features/settings/SettingsScreen';
 import { SpreadsheetSection } from '@/features/spreadsheet/SpreadsheetSection';
+import { TidyRow } from '@/features/tidy/TidyRow';
+import { List } from '@/ui/Card';
 
 export default function SettingsRoute(): ReactElement {
   return (
@@ -11,6 +13,9 @@ export default function SettingsRoute(): ReactElement {
       plan={<PlanSection />}
       transfer={
         <>
+          <List>
+            <TidyRow />
+          </List>
           <BackupSection />
           <SpreadsheetSection />
         </>

@@ -28,6 +28,8 @@ import { addSamples, clearSamples } from '@/data/samples/commands';
 import { importRows } from '@/data/spreadsheet/commands';
 import type { Store } from '@/data/store';
 import { createTag, deleteTag, findOrCreateTag, renameTag } from '@/data/tags/commands';
+import { applyTidy, discardTidy, startTidy, undoTidy } from '@/data/tidy/commands';
+import { examineNextItem } from '@/data/tidy/examine';
 import { addWaitingPhotos } from '@/data/waiting/arrivals';
 import { changeWaiting, removeWaiting, storeGuesses } from '@/data/waiting/commands';
 import { saveWaiting } from '@/data/waiting/save';
@@ -52,6 +54,18 @@ const guess: Guess = {
   category: { choices: ['top'], sure: true },
   color: { choices: ['red'], sure: true },
 };
+
+const examineOne: Step = (store) =>
+  examineNextItem(store, async () => ({ cutOut: photo, details: { pattern: 'striped' } }));
+const withTidy: Step = async (store) => {
+  await setAutomaticCutOuts(store, false);
+  await startTidy(store);
+};
+const withProposals: Step = async (store, given) => {
+  await withTidy(store, given);
+  while (await examineOne(store, given));
+};
+const tidyShirt: Step = (store, { shirt }) => applyTidy(store, [shirt]);
 
 const itemsLost: Salvage = {
   tables: new Map([['items', []]]),
@@ -121,6 +135,12 @@ export const SWEPT_COMMANDS: Record<string, SweptCommand> = {
   },
   setAutomaticCutOuts: (store) => setAutomaticCutOuts(store, false),
   describeSomePhotos: (store) => describeSomePhotos(store, { analyze: async () => null }),
+
+  startTidy: { before: (store) => setAutomaticCutOuts(store, false), run: startTidy },
+  examineNextItem: { before: withTidy, run: examineOne },
+  discardTidy: { before: withProposals, run: discardTidy },
+  applyTidy: { before: withProposals, run: tidyShirt },
+  undoTidy: { before: (store, given) => withProposals(store, given).then(() => tidyShirt(store, given)), run: undoTidy },
 
   addSamples: withSamples,
   clearSamples: { before: withSamples, run: (store) => clearSamples(store, 'keep-used') },

@@ -9,6 +9,7 @@ import { HabitsAhead } from '@/features/log/HabitsAhead';
 import { SamplesBanner } from '@/features/samples/SamplesBanner';
 import { TrySamples } from '@/features/samples/TrySamples';
 import { TabScope } from '@/features/shell/TabScope';
+import { TidyBanner } from '@/features/tidy/TidyBanner';
 import { WardrobeScreen } from '@/features/wardrobe/WardrobeScreen';
 import { Column } from '@/ui/layout';
 
@@ -20,6 +21,7 @@ export default function WardrobeRoute(): ReactElement {
           <>
             <WaitingBanner />
             <SamplesBanner />
+            <TidyBanner />
             <BackupReminder />
             <HabitsAhead />
           </>

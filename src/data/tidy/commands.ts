@@ -1,0 +1,107 @@
+import { FIELDS } from '@/domain/item/fields';
+import type { Item } from '@/domain/item/item';
+import { changesFor, TIDIED_FIELDS, type Proposal } from '@/domain/tidy/proposal';
+
+import { readItems } from '../items/reads';
+import { putPreference, readPreference, type Preference } from '../preferences';
+import { setCutOut } from '../recognition/commands';
+import { list, selectJson } from '../sql';
+import type { Store, Transaction } from '../store';
+import { readProposals, UNTIDY_ITEMS } from './reads';
+import { guardProposals, IN_TIDY, KEY_PREFIX, TIDY_OFFERED } from './storage';
+
+/** `photoId` and `updatedAt` are from before the tidy. */
+type TidiedItem = Proposal & Pick<Item, 'id' | 'photoId' | 'updatedAt'>;
+
+interface AppliedTidy {
+  at: number;
+  items: TidiedItem[];
+}
+
+export const LAST_TIDY: Preference<AppliedTidy | null> = {
+  table: 'device_state',
+  key: 'lastTidy',
+  initial: null,
+};
+
+const DETAILS = TIDIED_FIELDS.map((name) => ({
+  column: FIELDS[name].column,
+  filled: `(value ->> '$.details.${name}')`,
+}));
+
+async function dropProposals(tx: Transaction): Promise<void> {
+  await guardProposals(tx);
+  await tx.run(`DELETE FROM device_state WHERE ${IN_TIDY}`);
+}
+
+/** Lists the items to examine. No item changes before `applyTidy`. */
+export function startTidy(store: Store): Promise<void> {
+  return store.write(
+    async (tx) => {
+      await guardProposals(tx);
+      await putPreference(tx, TIDY_OFFERED, false);
+      await tx.run(
+        `INSERT OR IGNORE INTO device_state SELECT '${KEY_PREFIX}' || id, 'null' FROM ${UNTIDY_ITEMS}`,
+      );
+    },
+    { touches: ['settings'] },
+  );
+}
+
+export function discardTidy(store: Store): Promise<void> {
+  return store.write(dropProposals, { touches: ['settings'] });
+}
+
+/** Makes the changes proposed for these items, ends the tidy, and counts the items that changed. */
+export function applyTidy(store: Store, itemIds: readonly string[]): Promise<number> {
+  return store.write(async (tx) => {
+    const changes = changesFor(await readItems(tx, itemIds), await readProposals(tx));
+    await dropProposals(tx);
+    if (changes.length === 0) return 0;
+
+    const items = changes.map(({ item: { id, photoId, updatedAt }, ...proposal }) => ({
+      ...proposal,
+      id,
+      photoId,
+      updatedAt,
+    }));
+    for (const item of items) if (item.cutOutId) await setCutOut(tx, item, item.cutOutId);
+    const fills = DETAILS.map(({ column, filled }) => `${column} = coalesce(${column}, ${filled})`);
+    await tx.run(
+      `UPDATE items SET ${fills.join(', ')}, updated_at = ?
+       FROM json_each(?) WHERE items.id = value ->> 'id'`,
+      [tx.now, list(items)],
+    );
+    await putPreference(tx, LAST_TIDY, { at: tx.now, items });
+    return items.length;
+  });
+}
+
+/** Takes back the last tidy. An item that has changed since is left as it is, and counted. */
+export function undoTidy(store: Store): Promise<{ changedSince: number }> {
+  return store.write(async (tx) => {
+    const applied = await readPreference(tx, LAST_TIDY);
+    if (applied === null) return { changedSince: 0 };
+
+    const unchanged = await selectJson<TidiedItem[]>(
+      tx,
+      `SELECT json_group_array(json(value))
+       FROM json_each(?) CROSS JOIN items ON items.id = value ->> 'id'
+       WHERE updated_at = ? AND photo_id = coalesce(value ->> 'cutOutId', value ->> 'photoId')`,
+      [list(applied.items), applied.at],
+    );
+    for (const { id, cutOutId } of unchanged) {
+      if (cutOutId) await setCutOut(tx, { id, photoId: cutOutId }, null);
+    }
+    const blanks = DETAILS.map(
+      ({ column, filled }) => `${column} = iif(${filled} IS NULL, ${column}, NULL)`,
+    );
+    await tx.run(
+      `UPDATE items SET ${blanks.join(', ')}, updated_at = value ->> 'updatedAt'
+       FROM json_each(?) WHERE items.id = value ->> 'id'`,
+      [list(unchanged)],
+    );
+    await tx.run('DELETE FROM device_state WHERE key = ?', [LAST_TIDY.key]);
+    return { changedSince: applied.items.length - unchanged.length };
+  });
+}

@@ -1,0 +1,44 @@
+import { takenPhotoId } from '@/domain/item/item';
+import type { PreparedPhoto } from '@/domain/photo/photo';
+import type { Details, Proposal } from '@/domain/tidy/proposal';
+
+import { stagePhotos, type Store } from '../store';
+import { readNextToExamine } from './reads';
+import { guardProposals, IS_WAITING, KEY_PREFIX } from './storage';
+
+export interface Findings {
+  cutOut: PreparedPhoto | null;
+  details: Details;
+}
+
+/** Looks at a stored photo as it was taken. */
+export type Examine = (photoId: string, options: { cutsOut: boolean }) => Promise<Findings>;
+
+/** Stores a proposal for the next item of the tidy, and tells whether there was one. */
+export async function examineNextItem(store: Store, examine: Examine): Promise<boolean> {
+  const item = await store.read(readNextToExamine);
+  if (item === null) return false;
+
+  // An earlier cut-out stays: the user may have mended it.
+  const { cutOut, details } = await examine(takenPhotoId(item), {
+    cutsOut: item.originalPhotoId === null,
+  });
+  const cutOutId = store.newId();
+  const proposal: Proposal = { cutOutId: cutOut && cutOutId, details };
+  await store.write(
+    async (tx) => {
+      await guardProposals(tx);
+      const isStillWanted = await tx.run(
+        `UPDATE device_state SET value = ? WHERE key = ? AND ${IS_WAITING}
+           AND EXISTS (SELECT 1 FROM items WHERE id = ? AND photo_id = ?)`,
+        [JSON.stringify(proposal), KEY_PREFIX + item.id, item.id, item.photoId],
+      );
+      if (isStillWanted) await tx.run('DELETE FROM photo_trash WHERE photo_id = ?', [cutOutId]);
+    },
+    {
+      touches: ['settings'],
+      ...(cutOut && { photos: stagePhotos(new Map([[cutOutId, cutOut]])) }),
+    },
+  );
+  return true;
+}

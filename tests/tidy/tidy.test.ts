@@ -1,0 +1,190 @@
+import { deleteAllData } from '@/data/deleteAllData';
+import { editItems } from '@/data/items/bulkCommands';
+import { deleteItems, saveItem } from '@/data/items/commands';
+import { readItem } from '@/data/items/reads';
+import { setPreference } from '@/data/preferences';
+import { saveCutOut } from '@/data/recognition/commands';
+import { openStore, type Store } from '@/data/store';
+import { applyTidy, discardTidy, startTidy, undoTidy } from '@/data/tidy/commands';
+import { examineNextItem, type Examine } from '@/data/tidy/examine';
+import { isTidyOffered, readTidyStatus } from '@/data/tidy/reads';
+import { guardProposals, TIDY_OFFERED } from '@/data/tidy/storage';
+import type { ItemInput } from '@/domain/item/input';
+import { sureDetails } from '@/domain/tidy/proposal';
+
+import { itemInput } from '../../scripts/harness/items';
+import { openNodeDatabase } from '../../scripts/harness/nodeDatabase';
+import { exportBytes, restoreBytes } from '../support/backups';
+import { storedState } from '../support/storedState';
+import { addItem, fakePhoto, testStore } from '../support/testStore';
+
+const seeJeans: Examine = async (photoId, { cutsOut }) => ({
+  cutOut: cutsOut ? fakePhoto(`cut-out of ${photoId}`) : null,
+  details: { kind: 'jeans', color: 'blue', pattern: 'plain' },
+});
+
+const BARE = { category: 'bottom', kind: null, color: null, pattern: null } as const;
+
+/** A wardrobe whose photos have had no turn with the model and await none. */
+async function olderWardrobe(...garments: Partial<ItemInput>[]) {
+  const { store, database, photos, world } = await testStore();
+  const ids: string[] = [];
+  for (const garment of garments) ids.push(await addItem(store, { ...BARE, ...garment }));
+  await database.exec('UPDATE items SET wants_cut_out = 0');
+  world.now += 1000;
+  return {
+    ...{ store, database, photos, world, ids },
+    item: async (index: number) => (await readItem(database, ids[index]!))!,
+    wardrobe: async () => {
+      const { tables, files } = await storedState(database, photos);
+      return { items: tables.items, trash: tables.photo_trash, files };
+    },
+  };
+}
+
+async function examineAll(store: Store): Promise<void> {
+  await startTidy(store);
+  while (await examineNextItem(store, seeJeans));
+}
+
+test('no item changes until the tidy is applied, and then only those chosen', async () => {
+  const { store, photos, ids, item, wardrobe } = await olderWardrobe({}, {});
+  const [before, first, second] = [await wardrobe(), await item(0), await item(1)];
+  await examineAll(store);
+  expect((await wardrobe()).items).toEqual(before.items);
+
+  expect(await applyTidy(store, [ids[0]!])).toBe(1);
+  const tidied = await item(0);
+  expect(tidied).toMatchObject({ kind: 'jeans', color: 'blue', originalPhotoId: first.photoId });
+  expect(await photos.read(tidied.photoId, 'full')).toEqual(
+    fakePhoto(`cut-out of ${first.photoId}`).full,
+  );
+  expect(await item(1)).toEqual(second);
+  expect(await photos.list()).toHaveLength(3);
+  expect(await store.read(readTidyStatus)).toEqual({ total: 0, examined: 0 });
+});
+
+test('it fills only what is still blank, and nothing that contradicts the item', async () => {
+  const { store, ids, item } = await olderWardrobe(
+    { color: 'black' },
+    { category: 'top' },
+    { moreColors: ['blue'] },
+    {},
+  );
+  await examineAll(store);
+  await editItems(store, [ids[3]!], { kind: 'shorts', pattern: 'floral' });
+  await applyTidy(store, ids);
+  expect(await Promise.all([0, 1, 2, 3].map(item))).toMatchObject([
+    { kind: 'jeans', color: 'black', pattern: 'plain' },
+    { kind: null, color: 'blue', category: 'top' },
+    { kind: 'jeans', color: null, moreColors: ['blue'] },
+    { kind: 'shorts', color: 'blue', pattern: 'floral' },
+  ]);
+});
+
+test('only sure guesses are proposed', () => {
+  expect(
+    sureDetails({
+      kind: { choices: ['jeans', 'pants'], sure: true },
+      color: { choices: ['blue'], sure: false },
+    }),
+  ).toEqual({ kind: 'jeans' });
+});
+
+test('an earlier cut-out stays, and its original is what is examined', async () => {
+  const { store, ids, item } = await olderWardrobe({});
+  const taken = await item(0);
+  await saveCutOut(store, taken, fakePhoto());
+  const { photoId } = await item(0);
+  const examine = jest.fn(seeJeans);
+  await startTidy(store);
+  await examineNextItem(store, examine);
+  await applyTidy(store, ids);
+  expect(examine.mock.calls).toEqual([[taken.photoId, { cutsOut: false }]]);
+  expect(await item(0)).toMatchObject({ photoId, kind: 'jeans' });
+  await undoTidy(store);
+  expect(await item(0)).toMatchObject({ photoId, originalPhotoId: taken.photoId, kind: null });
+});
+
+test('Undo restores every row and file exactly', async () => {
+  const { store, ids, wardrobe } = await olderWardrobe({}, { color: 'red' });
+  const before = await wardrobe();
+  await examineAll(store);
+  await applyTidy(store, ids);
+  expect(await undoTidy(store)).toEqual({ changedSince: 0 });
+  expect(await wardrobe()).toEqual(before);
+});
+
+test('Undo leaves an item that has changed since', async () => {
+  const { store, world, ids, item } = await olderWardrobe({}, {});
+  const untouched = await item(1);
+  await examineAll(store);
+  await applyTidy(store, ids);
+  world.now += 1000;
+  await editItems(store, [ids[0]!], { color: 'green' });
+  const edited = await item(0);
+  expect(await undoTidy(store)).toEqual({ changedSince: 1 });
+  expect([await item(0), await item(1)]).toEqual([edited, untouched]);
+});
+
+test('a tidy goes on after a restart, with the cut-outs that it had made', async () => {
+  const { store, database, photos, ids } = await olderWardrobe({}, {});
+  await startTidy(store);
+  await examineNextItem(store, seeJeans);
+
+  const reopened = await openStore({
+    ...store,
+    database: openNodeDatabase(await database.serialize()),
+  });
+  expect(await reopened.read(readTidyStatus)).toEqual({ total: 2, examined: 1 });
+  expect(await photos.list()).toHaveLength(3);
+  await reopened.read(guardProposals);
+  await deleteItems(reopened, ids);
+  expect(await photos.list()).toEqual([]);
+});
+
+describe('no cut-out is left behind', () => {
+  test('by Cancel, even while a photo is being examined', async () => {
+    const { store, wardrobe } = await olderWardrobe({}, {}, {});
+    const before = await wardrobe();
+    await startTidy(store);
+    await examineNextItem(store, seeJeans);
+    await examineNextItem(store, (...photo) => discardTidy(store).then(() => seeJeans(...photo)));
+    expect(await examineNextItem(store, seeJeans)).toBe(false);
+    expect(await wardrobe()).toEqual(before);
+  });
+
+  test('by a new photo, which never gets the cut-out of the old one', async () => {
+    const { store, photos, ids, item } = await olderWardrobe({});
+    await examineAll(store);
+    await saveItem(store, ids[0]!, itemInput(BARE), fakePhoto());
+    expect(await photos.list()).toEqual([(await item(0)).photoId]);
+    expect(await applyTidy(store, ids)).toBe(0);
+  });
+
+  test('by a restore', async () => {
+    const { store, photos, item } = await olderWardrobe({});
+    await examineAll(store);
+    await restoreBytes(store, await exportBytes(store));
+    expect(await photos.list()).toEqual([(await item(0)).photoId]);
+  });
+
+  test('by "Delete all data"', async () => {
+    const { store, photos } = await olderWardrobe({});
+    await examineAll(store);
+    await deleteAllData(store);
+    expect(await photos.list()).toEqual([]);
+  });
+});
+
+test('samples are neither offered nor tidied, and starting ends the offer', async () => {
+  const { store, database } = await olderWardrobe({});
+  await setPreference(store, TIDY_OFFERED, true);
+  expect(await store.read(isTidyOffered)).toBe(true);
+  await database.exec('UPDATE items SET is_sample = 1');
+  expect(await store.read(isTidyOffered)).toBe(false);
+  await startTidy(store);
+  expect(await store.read(readTidyStatus)).toEqual({ total: 0, examined: 0 });
+  await database.exec('UPDATE items SET is_sample = 0');
+  expect(await store.read(isTidyOffered)).toBe(false);
+});

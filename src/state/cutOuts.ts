@@ -17,8 +17,8 @@ export async function cutOutPhoto(store: Store, photoId: string): Promise<Prepar
   return full ? prepareCutOut(await (await loadRecognizer()).liftOut(full, outline)) : null;
 }
 
-/** A row of tiles. One is lifted out while another is encoded, and they share a write. */
-const BATCH = 3;
+/** Two rows of tiles. One is lifted out while others are encoded, and they share a write. */
+const BATCH = 6;
 const onePassAtATime = pLimit(1);
 /** Photos whose cut failed. They get another turn at the next launch. */
 const failed = new Set<string>();

@@ -10,6 +10,8 @@ const light = {
   background: '#FAF8F5',
   surface: '#FFFFFF',
   tile: '#F0EDE8',
+  /** Behind a garment. In the dark it is light enough for a black cut-out to show. */
+  backdrop: '#F0EDE8',
   ink: '#1F1C19',
   muted: '#68625A',
   accent: '#2F5D50',
@@ -29,6 +31,7 @@ const dark: Colors = {
   background: '#151412',
   surface: '#201E1B',
   tile: '#2B2926',
+  backdrop: '#524E49',
   ink: '#F2EEE8',
   muted: '#ABA49A',
   accent: '#8FC7B3',

@@ -72,5 +72,5 @@ export function EntryPhoto({
 }
 
 const useStyles = themedStyles((colors) => ({
-  photo: { height: 168, borderRadius: RADIUS, backgroundColor: colors.tile },
+  photo: { height: 168, borderRadius: RADIUS, backgroundColor: colors.backdrop },
 }));

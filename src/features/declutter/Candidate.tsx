@@ -90,6 +90,6 @@ export function Candidate({ item, review }: { item: Item; review: DeclutterRevie
 }
 
 const useStyles = themedStyles((colors) => ({
-  photo: { aspectRatio: TILE_ASPECT, borderRadius: RADIUS, backgroundColor: colors.tile },
+  photo: { aspectRatio: TILE_ASPECT, borderRadius: RADIUS, backgroundColor: colors.backdrop },
   words: { flexGrow: 1, flexShrink: 1 },
 }));

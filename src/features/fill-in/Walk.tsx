@@ -13,7 +13,7 @@ import { Button } from '@/ui/Button';
 import { Row } from '@/ui/layout';
 import { Notice } from '@/ui/Notice';
 import { goBack, Screen, type ScrollHandle } from '@/ui/Screen';
-import { space } from '@/ui/theme';
+import { RADIUS, space, useColors } from '@/ui/theme';
 
 import { useAnswers } from './useAnswers';
 
@@ -24,6 +24,7 @@ interface WalkProps {
 
 /** One item at a time. The text inputs stay mounted throughout, so the keyboard stays open. */
 export function Walk({ items, names }: WalkProps): ReactElement {
+  const colors = useColors();
   const [index, setIndex] = useState(0);
   const [hasTried, setTried] = useState(false);
   const item = items[index] ?? items[0];
@@ -107,7 +108,12 @@ export function Walk({ items, names }: WalkProps): ReactElement {
         </Row>
       }
     >
-      <View style={styles.stage}>
+      <View
+        style={[
+          styles.stage,
+          item.originalPhotoId !== null && { backgroundColor: colors.backdrop },
+        ]}
+      >
         <LargePhoto item={item} fit="contain" label={itemName(item)} />
       </View>
       <ScrollView
@@ -135,7 +141,7 @@ export function Walk({ items, names }: WalkProps): ReactElement {
 
 const styles = StyleSheet.create({
   // The photo takes what the fields and the keyboard leave.
-  stage: { flexGrow: 1, minHeight: '35%', marginHorizontal: space.lg },
+  stage: { flexGrow: 1, minHeight: '35%', marginHorizontal: space.lg, borderRadius: RADIUS },
   fields: { flexGrow: 0, flexShrink: 1 },
   content: { paddingHorizontal: space.lg, paddingVertical: space.md, gap: space.md },
 });

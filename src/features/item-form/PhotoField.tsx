@@ -94,7 +94,7 @@ const useStyles = themedStyles((colors) => ({
     justifyContent: 'center',
     backgroundColor: colors.tile,
   },
-  tile: { alignSelf: 'center', aspectRatio: TILE_ASPECT },
+  tile: { alignSelf: 'center', aspectRatio: TILE_ASPECT, backgroundColor: colors.backdrop },
   bare: { backgroundColor: 'transparent' },
   edit: {
     position: 'absolute',

@@ -56,7 +56,7 @@ const useStyles = themedStyles((colors) => ({
     alignSelf: 'center',
     borderRadius: RADIUS,
     overflow: 'hidden',
-    backgroundColor: colors.tile,
+    backgroundColor: colors.backdrop,
   },
   badge: { position: 'absolute', left: space.md, top: space.md },
 }));

@@ -39,7 +39,7 @@ const useStyles = themedStyles((colors) => ({
     height: TOUCH_TARGET,
     borderRadius: 8,
     overflow: 'hidden',
-    backgroundColor: colors.tile,
+    backgroundColor: colors.backdrop,
   },
   badge: {
     position: 'absolute',

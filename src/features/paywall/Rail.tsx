@@ -65,7 +65,7 @@ const useStyles = themedStyles((colors) => ({
   },
   place: { flex: 1, maxWidth: 60 },
   hanger: { aspectRatio: 60 / 28 },
-  garment: { aspectRatio: TILE_ASPECT, borderRadius: space.sm, backgroundColor: colors.tile },
+  garment: { aspectRatio: TILE_ASPECT, borderRadius: space.sm, backgroundColor: colors.backdrop },
   vacant: {
     borderWidth: 1,
     borderStyle: 'dashed',

@@ -34,6 +34,6 @@ const useStyles = themedStyles((colors) => ({
     height: THUMBNAIL_WIDTH / TILE_ASPECT,
     borderRadius: 8,
     overflow: 'hidden',
-    backgroundColor: colors.tile,
+    backgroundColor: colors.backdrop,
   },
 }));

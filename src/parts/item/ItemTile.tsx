@@ -126,7 +126,7 @@ const useStyles = themedStyles((colors) => ({
     marginBottom: space.xs,
     borderRadius: RADIUS,
     overflow: 'hidden',
-    backgroundColor: colors.tile,
+    backgroundColor: colors.backdrop,
     alignItems: 'center',
     justifyContent: 'center',
   },

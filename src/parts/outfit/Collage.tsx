@@ -52,8 +52,8 @@ const useStyles = themedStyles((colors) => ({
     aspectRatio: TILE_ASPECT,
     borderRadius: RADIUS,
     overflow: 'hidden',
-    backgroundColor: colors.tile,
+    backgroundColor: colors.backdrop,
   },
   piece: { position: 'absolute' },
-  matted: { borderRadius: 10, borderWidth: 2, borderColor: colors.tile },
+  matted: { borderRadius: 10, borderWidth: 2, borderColor: colors.backdrop },
 }));

@@ -3,6 +3,7 @@ import type { StyleProp, ViewStyle } from 'react-native';
 
 import type { Item } from '@/domain/item/item';
 import { inDressingOrder } from '@/domain/outfit/collage';
+import { useColors } from '@/ui/theme';
 
 import { Photo } from '../photo/Photo';
 
@@ -13,6 +14,9 @@ interface MainPieceProps {
 
 /** An outfit's dress or top, for places too small for a collage. */
 export function MainPiece({ items, style }: MainPieceProps): ReactElement | null {
+  const backgroundColor = useColors().backdrop;
   const [item] = inDressingOrder(items);
-  return item ? <Photo photoId={item.photoId} variant="thumb" style={style} /> : null;
+  return item ? (
+    <Photo photoId={item.photoId} variant="thumb" style={[{ backgroundColor }, style]} />
+  ) : null;
 }

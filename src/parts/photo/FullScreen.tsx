@@ -56,7 +56,7 @@ const useStyles = themedStyles((colors) => ({
   screen: { flex: 1, backgroundColor: colors.background },
   header: { paddingLeft: space.lg, paddingRight: space.xs, paddingVertical: space.sm },
   title: { flex: 1 },
-  stage: { flex: 1, overflow: 'hidden', backgroundColor: colors.tile },
+  stage: { flex: 1, overflow: 'hidden', backgroundColor: colors.backdrop },
   footer: {
     width: '100%',
     maxWidth: MAX_WIDTH.reading,

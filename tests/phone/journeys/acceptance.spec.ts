@@ -75,16 +75,17 @@ test('acceptance check 2: an added item is in the grid and under its tag', async
   await app.choose(GALLERY, await photo());
   await app.tap(radio('Top'));
   await app.tap(radio('Blue'));
+  await app.see(checked(radio('T-shirt')));
   await addTag(app, 'summer');
   await app.see(checked(checkbox('summer')));
   await app.tap(button('Save'));
-  await app.see(heading('Blue top'));
+  await app.see(heading('Blue T-shirt'));
 
   await app.launch();
   await app.see(tile(), 2);
   await app.tap(checkbox('summer'));
   await app.see(tile(), 1);
-  await app.seePhoto(tile('Blue top'));
+  await app.seePhoto(tile('Blue T-shirt'));
 });
 
 test('acceptance check 3: with 30 items, plus opens the paywall', async ({ app }) => {

@@ -65,5 +65,5 @@ export function Weekdays({ items }: { items: Item[] }): ReactElement | null {
 
 const useStyles = themedStyles((colors) => ({
   day: { flex: 1, paddingHorizontal: 2, justifyContent: 'flex-end', gap: space.xs },
-  photo: { aspectRatio: TILE_ASPECT, borderRadius: 8, backgroundColor: colors.tile },
+  photo: { aspectRatio: TILE_ASPECT, borderRadius: 8, backgroundColor: colors.backdrop },
 }));

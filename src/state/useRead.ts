@@ -1,5 +1,6 @@
 import { useQuery } from '@tanstack/react-query';
 import { useIsFocused } from 'expo-router';
+import { useId } from 'react';
 
 import type { Sql } from '@/data/ports/database';
 import type { Area, Store } from '@/data/store';
@@ -44,8 +45,10 @@ export function useRead<T>(
 ): T | undefined {
   const store = useStore();
   const isFocused = useIsFocused();
+  // An answer that is being read again outlives its screen, so a quick return would be given it.
+  const visit = useId();
   const query = {
-    ...queryFor(store, fresh ? [...key, 'fresh'] : key, read, areas),
+    ...queryFor(store, fresh ? [...key, visit] : key, read, areas),
     ...(fresh && { gcTime: 0 }),
   };
   // A screen behind another follows nothing. This keeps its answer from being evicted meanwhile.

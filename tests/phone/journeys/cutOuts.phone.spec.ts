@@ -63,7 +63,7 @@ test('cut-outs from Add many go through a backup, whose photos match the spreads
   await app.tap(button('Add many'));
   await app.choose(GALLERY, await photo(RED_SHIRT, 'a.jpg'), await photo(BLUE_PANTS, 'b.jpg'));
   await app.see(text('2 of 2 ready'));
-  expect(await shownIn(app, waiting(/^b/))).toEqual(CUT_OUT);
+  expect(await shownIn(app, waiting(/Bottom/))).toEqual(CUT_OUT);
   await app.tap(button('Save all'));
   await app.see(tile(), 2);
 

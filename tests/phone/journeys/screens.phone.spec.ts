@@ -68,7 +68,9 @@ test('Delete all data leaves no photo on the disk', async ({ app }) => {
   const photos = () => filesIn(app.phone.disk.container).filter((file) => file.endsWith('.jpg'));
   await start(app);
   await addByForm(app, 'Shirt');
-  expect(photos()).toHaveLength(2);
+  // The photo and its cut-out, each with a thumbnail.
+  await app.wait(10_000);
+  expect(photos()).toHaveLength(4);
   await app.tap(button('Settings'));
   await app.tap(button('Delete all data'));
   await app.type(field('Type DELETE to confirm'), 'DELETE');

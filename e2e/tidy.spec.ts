@@ -1,10 +1,13 @@
+import { readFileSync } from 'node:fs';
+import { join } from 'node:path';
+
 import AxeBuilder from '@axe-core/playwright';
 import type { Page } from '@playwright/test';
 
 import { addUncutItems } from '../tests/support/uncutItems';
 import { button, expect, test, tile } from './support/app';
 import { seed } from './support/seed';
-import { countPhotoFiles, stateOf } from './support/storage';
+import { countPhotoFiles, leaveApp, overwriteDatabase, stateOf } from './support/storage';
 
 const changes = (page: Page) => page.getByTestId('tidy-change');
 const MODEL_TIME = { timeout: 60_000 };
@@ -42,6 +45,21 @@ test('a tidy goes on elsewhere, shows its changes, makes those chosen and is und
   await button(page, 'Undo last tidy').click();
   await expect(page.getByText('Undone', { exact: true })).toBeVisible();
   expect(await stateOf(page)).toEqual(before);
+});
+
+test('only a wardrobe of format 1 is offered a tidy, and only once', async ({ page }) => {
+  await page.goto('/');
+  await expect(tile(page, 'Green bottom')).toBeVisible();
+  await expect(button(page, 'Tidy my closet')).toBeHidden();
+
+  await leaveApp(page);
+  await overwriteDatabase(page, 0, readFileSync(join(__dirname, '../tests/fixtures/format-1.db')));
+  await page.goto('/');
+  await button(page, 'Hide offer').click();
+  await expect(button(page, 'Tidy my closet')).toBeHidden();
+  await page.reload();
+  await expect(tile(page, 'Linen shirt')).toBeVisible();
+  await expect(button(page, 'Tidy my closet')).toBeHidden();
 });
 
 test.describe('without the model', () => {

@@ -38,6 +38,7 @@ const STANDING = /^items\.(status|archive_reason|archived_on)$/;
 const ADDED_WEARS = /^(\+outfits|\+outfit_items|outfits\.note)$/;
 const ANY_WEARS = /outfit/;
 const FIELDS = /^items\.(?!status|archive|photo|original)/;
+const TIDIED = /^items\.(kind|color|pattern|(original_)?photo_id)$/;
 const NEW_TAG = /^\+tags$/;
 
 /** What a control asks for, by `path | dialog's title | control's name`. All else asks for nothing. */
@@ -75,6 +76,8 @@ const REQUESTS: [control: RegExp, ...effects: RegExp[]][] = [
     /^\/(tags|log|calendar|capsule|collections|outfit).*\| Keep your changes\? \| Keep$/,
     /tag|collection/,
   ],
+  [/^\/tidy .*\| (Tidy \d+ items?|Undo last tidy)$|\| Undo$/, TIDIED],
+  [/\| Mend edge \| Done$/, /^items\.photo_id$/],
   [/\| Cut out new photos$/, /settings/],
   [/^\/settings \| Currency \|/, /settings/],
 ];

@@ -4,6 +4,7 @@ import type { ReadableFile } from '../ports/files';
 import { ONBOARDED, putPreference } from '../preferences';
 import { insertRows, type Row } from '../sql';
 import type { Store } from '../store';
+import { TIDY_OFFERED } from '../tidy/storage';
 import { openArchive, type Archive } from './archive';
 import type { Contents } from './contents';
 import { DATABASE_FILE } from './format';
@@ -78,6 +79,7 @@ export function restoreBackup(store: Store, backup: CheckedBackup, job: Job = {}
       await tx.run('DELETE FROM device_state');
       await putPreference(tx, ONBOARDED, true);
       await putPreference(tx, REMIND_SINCE, tx.now);
+      if (backup.archive.manifest.schemaVersion === 1) await putPreference(tx, TIDY_OFFERED, true);
       stopIfCancelled(job);
     },
     {

@@ -1,4 +1,5 @@
 import { kindsFromNames } from './002-kindsFromNames';
+import { TIDY_OFFER } from './002-tidyOffer';
 
 /**
  * Marks what the samples made up. `sample_wears` holds an item's made-up earlier wears, so a sample
@@ -67,4 +68,5 @@ export const DETAILS = [
   MORE_PHOTOS,
   CUT_OUTS,
   REFUSED_GUESSES,
+  TIDY_OFFER,
 ].join('');

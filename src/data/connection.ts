@@ -5,6 +5,7 @@ import { TRASH_TRIGGERS } from './photoTrash';
 import { todayOn, type Clock } from './ports/clock';
 import type { Database } from './ports/database';
 import { confirmDamage, isDamage } from './storageError';
+import { TIDY_TRIGGERS } from './tidy/storage';
 import { setToday, WEARS_VIEW } from './wears';
 
 /** Gives a sound database with all that the damaged one held, or null if that cannot be done. */
@@ -30,7 +31,7 @@ async function prepare(db: Database): Promise<void> {
     PRAGMA temp_store = MEMORY;
     PRAGMA cache_size = -32000`);
   await migrate(db);
-  await db.exec(`PRAGMA foreign_keys = ON; ${TRASH_TRIGGERS} ${WEARS_VIEW}`);
+  await db.exec(`PRAGMA foreign_keys = ON; ${TRASH_TRIGGERS} ${TIDY_TRIGGERS} ${WEARS_VIEW}`);
 }
 
 export function connect(

@@ -7,8 +7,7 @@ import { saveCutOut } from '@/data/recognition/commands';
 import { openStore, type Store } from '@/data/store';
 import { applyTidy, discardTidy, startTidy, undoTidy } from '@/data/tidy/commands';
 import { examineNextItem, type Examine } from '@/data/tidy/examine';
-import { isTidyOffered, readTidyStatus } from '@/data/tidy/reads';
-import { guardProposals, TIDY_OFFERED } from '@/data/tidy/storage';
+import { isTidyOffered, readTidyStatus, TIDY_OFFERED } from '@/data/tidy/reads';
 import type { ItemInput } from '@/domain/item/input';
 import { sureDetails } from '@/domain/tidy/proposal';
 
@@ -138,7 +137,6 @@ test('a tidy goes on after a restart, with the cut-outs that it had made', async
   });
   expect(await reopened.read(readTidyStatus)).toEqual({ total: 2, examined: 1 });
   expect(await photos.list()).toHaveLength(3);
-  await reopened.read(guardProposals);
   await deleteItems(reopened, ids);
   expect(await photos.list()).toEqual([]);
 });

@@ -4,7 +4,7 @@ import type { ReadableFile } from '../ports/files';
 import { ONBOARDED, putPreference } from '../preferences';
 import { insertRows, type Row } from '../sql';
 import type { Store } from '../store';
-import { TIDY_OFFERED } from '../tidy/storage';
+import { TIDY_OFFERED } from '../tidy/reads';
 import { openArchive, type Archive } from './archive';
 import type { Contents } from './contents';
 import { DATABASE_FILE } from './format';

@@ -7,8 +7,8 @@ import { putPreference, readPreference, type Preference } from '../preferences';
 import { setCutOut } from '../recognition/commands';
 import { list, selectJson } from '../sql';
 import type { Store, Transaction } from '../store';
-import { readProposals, UNTIDY_ITEMS } from './reads';
-import { guardProposals, IN_TIDY, KEY_PREFIX, TIDY_OFFERED } from './storage';
+import { readProposals, TIDY_OFFERED, UNTIDY_ITEMS } from './reads';
+import { IN_TIDY, KEY_PREFIX } from './storage';
 
 /** `photoId` and `updatedAt` are from before the tidy. */
 type TidiedItem = Proposal & Pick<Item, 'id' | 'photoId' | 'updatedAt'>;
@@ -30,7 +30,6 @@ const DETAILS = TIDIED_FIELDS.map((name) => ({
 }));
 
 async function dropProposals(tx: Transaction): Promise<void> {
-  await guardProposals(tx);
   await tx.run(`DELETE FROM device_state WHERE ${IN_TIDY}`);
 }
 
@@ -38,7 +37,6 @@ async function dropProposals(tx: Transaction): Promise<void> {
 export function startTidy(store: Store): Promise<void> {
   return store.write(
     async (tx) => {
-      await guardProposals(tx);
       await putPreference(tx, TIDY_OFFERED, false);
       await tx.run(
         `INSERT OR IGNORE INTO device_state SELECT '${KEY_PREFIX}' || id, 'null' FROM ${UNTIDY_ITEMS}`,

@@ -4,7 +4,7 @@ import type { Details, Proposal } from '@/domain/tidy/proposal';
 
 import { stagePhotos, type Store } from '../store';
 import { readNextToExamine } from './reads';
-import { guardProposals, IS_WAITING, KEY_PREFIX } from './storage';
+import { IS_WAITING, KEY_PREFIX } from './storage';
 
 export interface Findings {
   cutOut: PreparedPhoto | null;
@@ -27,7 +27,6 @@ export async function examineNextItem(store: Store, examine: Examine): Promise<b
   const proposal: Proposal = { cutOutId: cutOut && cutOutId, details };
   await store.write(
     async (tx) => {
-      await guardProposals(tx);
       const isStillWanted = await tx.run(
         `UPDATE device_state SET value = ? WHERE key = ? AND ${IS_WAITING}
            AND EXISTS (SELECT 1 FROM items WHERE id = ? AND photo_id = ?)`,

@@ -2,9 +2,16 @@ import { FIELDS } from '@/domain/item/fields';
 import { TIDIED_FIELDS, type Proposal } from '@/domain/tidy/proposal';
 
 import type { Sql } from '../ports/database';
-import { readPreference } from '../preferences';
+import { readPreference, type Preference } from '../preferences';
 import { scalar, selectJson } from '../sql';
-import { IN_TIDY, IS_WAITING, ITS_ITEM_ID, TIDY_OFFERED } from './storage';
+import { IN_TIDY, IS_WAITING, ITS_ITEM_ID } from './storage';
+
+/** Set where a wardrobe arrives from format 1, until the offer is taken or hidden. */
+export const TIDY_OFFERED: Preference<boolean> = {
+  table: 'device_state',
+  key: 'tidyOffered',
+  initial: false,
+};
 
 const BLANKS = TIDIED_FIELDS.map((name) => `${FIELDS[name].column} IS NULL`);
 

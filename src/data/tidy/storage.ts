@@ -1,6 +1,3 @@
-import type { Sql } from '../ports/database';
-import type { Preference } from '../preferences';
-
 /**
  * A tidy is one row of `device_state` for each item, so it goes on after a restart and holds
  * nothing in memory. The value is null until the item is examined, and then its `Proposal`.
@@ -14,22 +11,13 @@ const DROP_ITS_ROW = `BEGIN DELETE FROM device_state WHERE key = '${KEY_PREFIX}'
 
 /**
  * A proposal owns its cut-out, which becomes trash however the row goes, and it goes with the photo
- * that it is about. Each connection needs this before it writes to a wardrobe that is being tidied.
+ * that it is about.
  */
-export function guardProposals(db: Sql): Promise<void> {
-  return db.exec(`
-    CREATE TEMP TRIGGER IF NOT EXISTS proposal_deleted AFTER DELETE ON main.device_state
-      WHEN old.${IN_TIDY} AND old.value ->> 'cutOutId' IS NOT NULL
-      BEGIN INSERT OR IGNORE INTO photo_trash VALUES (old.value ->> 'cutOutId'); END;
-    CREATE TEMP TRIGGER IF NOT EXISTS proposed_item_deleted AFTER DELETE ON main.items
-      ${DROP_ITS_ROW}
-    CREATE TEMP TRIGGER IF NOT EXISTS proposed_photo_replaced AFTER UPDATE OF photo_id ON main.items
-      WHEN old.photo_id <> new.photo_id ${DROP_ITS_ROW}`);
-}
-
-/** Set where a wardrobe arrives from format 1, until the offer is taken or hidden. */
-export const TIDY_OFFERED: Preference<boolean> = {
-  table: 'device_state',
-  key: 'tidyOffered',
-  initial: false,
-};
+export const TIDY_TRIGGERS = `
+  CREATE TEMP TRIGGER proposal_deleted AFTER DELETE ON main.device_state
+    WHEN old.${IN_TIDY} AND old.value ->> 'cutOutId' IS NOT NULL
+    BEGIN INSERT OR IGNORE INTO photo_trash VALUES (old.value ->> 'cutOutId'); END;
+  CREATE TEMP TRIGGER proposed_item_deleted AFTER DELETE ON main.items
+    ${DROP_ITS_ROW}
+  CREATE TEMP TRIGGER proposed_photo_replaced AFTER UPDATE OF photo_id ON main.items
+    WHEN old.photo_id <> new.photo_id ${DROP_ITS_ROW}`;

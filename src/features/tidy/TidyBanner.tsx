@@ -4,8 +4,7 @@ import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
 
 import { setPreference } from '@/data/preferences';
-import { isTidyOffered } from '@/data/tidy/reads';
-import { TIDY_OFFERED } from '@/data/tidy/storage';
+import { isTidyOffered, TIDY_OFFERED } from '@/data/tidy/reads';
 import { useCommand } from '@/state/useCommand';
 import { useRead } from '@/state/useRead';
 import { Button, IconButton } from '@/ui/Button';

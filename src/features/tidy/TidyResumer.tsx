@@ -1,7 +1,6 @@
 import { useEffect } from 'react';
 
 import { readNextToExamine } from '@/data/tidy/reads';
-import { guardProposals } from '@/data/tidy/storage';
 import { useStore } from '@/state/useStore';
 
 import { continueTidy } from './tidyJob';
@@ -14,7 +13,7 @@ export function TidyResumer(): null {
   const store = useStore();
   useEffect(() => {
     const unfinished = store
-      .read((db) => guardProposals(db).then(() => readNextToExamine(db)))
+      .read(readNextToExamine)
       // A database that fails here fails for the screens too, which say so.
       .catch(() => null);
     const timer = setTimeout(

@@ -1,6 +1,5 @@
 import {
   deleteDatabaseAsync,
-  deserializeDatabaseAsync,
   openDatabaseAsync,
   type SQLiteDatabase,
   type SQLiteExecuteAsyncResult,
@@ -10,6 +9,7 @@ import {
 import type { Database, SqlValue } from '@/data/ports/database';
 
 import { readDatabaseFile } from './databaseFile';
+import { openBytes } from './openBytes';
 import { countSetAside, markSetAside } from './setAside';
 import { onceFilesAreFree } from './soleInstance';
 
@@ -90,10 +90,7 @@ export async function deleteOtherDatabases(): Promise<void> {
 
 /** Opens a database in memory: an empty one, or a copy of a database file. */
 export async function openScratchDatabase(bytes?: Uint8Array): Promise<Database> {
-  const options = { useNewConnection: true };
   return adapt(
-    await (bytes
-      ? deserializeDatabaseAsync(bytes, options)
-      : openDatabaseAsync(':memory:', options)),
+    await (bytes ? openBytes(bytes) : openDatabaseAsync(':memory:', { useNewConnection: true })),
   );
 }

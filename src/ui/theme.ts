@@ -1,6 +1,7 @@
+import { useSyncExternalStore } from 'react';
 import {
+  Appearance,
   StyleSheet,
-  useColorScheme,
   type ImageStyle,
   type TextStyle,
   type ViewStyle,
@@ -56,8 +57,16 @@ export const TILE_ASPECT = 4 / 5;
 /** How wide content grows on a tablet or desktop: text and forms, and grids. */
 export const MAX_WIDTH = { reading: 680, wide: 1120 } as const;
 
+function followScheme(onChange: () => void): () => void {
+  const subscription = Appearance.addChangeListener(onChange);
+  return () => subscription.remove();
+}
+
+const isDark = (): boolean => Appearance.getColorScheme() === 'dark';
+
+/** The web's `useColorScheme` keeps a copy, which misses a change made while it is not listening. */
 export function useScheme(): keyof typeof palettes {
-  return useColorScheme() === 'dark' ? 'dark' : 'light';
+  return useSyncExternalStore(followScheme, isDark) ? 'dark' : 'light';
 }
 
 export function useColors(): Colors {

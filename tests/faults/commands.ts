@@ -20,7 +20,7 @@ import {
   saveCutOut,
   setAutomaticCutOuts,
 } from '@/data/recognition/commands';
-import { storeCutOuts } from '@/data/recognition/cutOutPhotos';
+import { readPhotosToCutOut, storeCutOuts } from '@/data/recognition/cutOutPhotos';
 import { describeSomePhotos } from '@/data/recognition/describePhotos';
 import { keepSalvage } from '@/data/salvage/keepSalvage';
 import type { Salvage } from '@/data/salvage/salvage';
@@ -50,6 +50,14 @@ export type SweptCommand = Step | { before: Step; run: Step };
 const withSamples: Step = (store) => addSamples(store, 'USD', async (key) => fakePhoto(key));
 const photo = fakePhoto('new');
 const incoming = { fileName: 'tee.jpg', photo };
+const withNewPhotos: Step = async (store, { shirt, waiting }) => {
+  await items.saveItem(store, shirt, itemInput(), photo);
+  await addWaitingPhotos(store, [{ ...incoming, entryId: waiting }], 'USD');
+};
+const cutOutNewPhotos: Step = async (store) => {
+  const photoIds = await store.read((db) => readPhotosToCutOut(db, 2));
+  await storeCutOuts(store, new Map(photoIds.map((id) => [id, photo])));
+};
 const guess: Guess = {
   category: { choices: ['top'], sure: true },
   color: { choices: ['red'], sure: true },
@@ -128,12 +136,12 @@ export const SWEPT_COMMANDS: Record<string, SweptCommand> = {
 
   saveCutOut: (store, { shirt, shirtPhoto }) => saveCutOut(store, { id: shirt, photoId: shirtPhoto }, photo),
   restoreOriginalPhoto: (store, { jeans }) => restoreOriginalPhoto(store, jeans),
-  storeCutOuts: (store, { shirtPhoto, scarfPhoto }) => storeCutOuts(store, new Map([[shirtPhoto, photo], [scarfPhoto, null]])),
+  storeCutOuts: { before: withNewPhotos, run: cutOutNewPhotos },
   restoreWaitingPhoto: {
-    before: (store, { scarfPhoto }) => storeCutOuts(store, new Map([[scarfPhoto, photo]])),
+    before: (store, given) => withNewPhotos(store, given).then(() => cutOutNewPhotos(store, given)),
     run: (store, { waiting }) => restoreWaitingPhoto(store, waiting),
   },
-  setAutomaticCutOuts: (store) => setAutomaticCutOuts(store, false),
+  setAutomaticCutOuts: { before: withNewPhotos, run: (store) => setAutomaticCutOuts(store, false) },
   describeSomePhotos: (store) => describeSomePhotos(store, { analyze: async () => null }),
 
   startTidy: { before: (store) => setAutomaticCutOuts(store, false), run: startTidy },

@@ -8,6 +8,7 @@ import {
   setAutomaticCutOuts,
 } from '@/data/recognition/commands';
 import { readPhotosToCutOut, storeCutOuts } from '@/data/recognition/cutOutPhotos';
+import type { Store } from '@/data/store';
 import { addWaitingPhotos } from '@/data/waiting/arrivals';
 import { changeWaiting } from '@/data/waiting/commands';
 import { readWaiting } from '@/data/waiting/reads';
@@ -15,9 +16,15 @@ import { saveWaiting } from '@/data/waiting/save';
 import { takenPhotoId } from '@/domain/item/item';
 
 import { itemInput } from '../../scripts/harness/items';
-import { addItem, fakePhoto, testStore } from '../support/testStore';
+import { fakePhoto, testStore } from '../support/testStore';
 
 const CUT_OUT = fakePhoto('cut-out');
+
+async function addItem(store: Store, photo = fakePhoto()): Promise<string> {
+  const id = store.newId();
+  await saveItem(store, id, itemInput(), photo);
+  return id;
+}
 
 async function closet() {
   const { store, photos } = await testStore();
@@ -44,7 +51,7 @@ async function closet() {
 
 test('a new or replaced photo has one turn, and the photo as taken stays', async () => {
   const { store, photos, queue, cutOut, read, shown } = await closet();
-  const id = await addItem(store, {}, fakePhoto('taken'));
+  const id = await addItem(store, fakePhoto('taken'));
   await cutOut();
   expect(await shown(id)).toEqual(CUT_OUT.full);
   expect(await photos.read(takenPhotoId(await read(id)), 'full')).toEqual(fakePhoto('taken').full);
@@ -60,9 +67,9 @@ test('a new or replaced photo has one turn, and the photo as taken stays', async
 test('a cut-out that comes late is dropped', async () => {
   const { store, photos, queue, cutOut, read, shown } = await closet();
   const [replaced, deleted, refused] = [
-    await addItem(store, {}, fakePhoto('replaced')),
-    await addItem(store, {}, fakePhoto('deleted')),
-    await addItem(store, {}, fakePhoto('refused')),
+    await addItem(store, fakePhoto('replaced')),
+    await addItem(store, fakePhoto('deleted')),
+    await addItem(store, fakePhoto('refused')),
   ];
   const begun = await queue();
   await saveItem(store, replaced, itemInput(), fakePhoto('another'));
@@ -89,7 +96,7 @@ test('a cropped photo is cut out again only if it was before', async () => {
 
 test('a copy has the cut-out and the original, and outlives the item', async () => {
   const { store, cutOut, shown } = await closet();
-  const id = await addItem(store, {}, fakePhoto('taken'));
+  const id = await addItem(store, fakePhoto('taken'));
   await cutOut();
   await saveItem(store, 'copy', itemInput(), { itemId: id });
   await deleteItems(store, [id]);

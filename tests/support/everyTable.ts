@@ -60,7 +60,6 @@ export async function fillEveryTable(store: Store, photo = fakePhoto) {
           id: waiting,
           file_name: 'scarf.jpg',
           photo_id: scarfPhoto,
-          wants_cut_out: true,
           name: 'Scarf',
           category: 'accessory',
           brand: '',

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import { saveItem } from '@/data/items/commands';
+import { updateRows } from '@/data/sql';
 import { openStore, type Store } from '@/data/store';
 import type { ItemInput } from '@/domain/item/input';
 import type { PreparedPhoto } from '@/domain/photo/photo';
@@ -39,8 +40,12 @@ export function isFakePhoto(bytes: Uint8Array): boolean {
   return /^(full|thumb) of /.test(new TextDecoder().decode(bytes.subarray(0, 9)));
 }
 
+/** Its photo has had its turn to be cut out, so no work in the background changes it. */
 export async function addItem(store: Store, fields: Partial<ItemInput> = {}, photo = fakePhoto()) {
   const id = store.newId();
   await saveItem(store, id, itemInput(fields), photo);
+  await store.write((tx) => updateRows(tx, 'items', [id], { wants_cut_out: false }), {
+    touches: [],
+  });
   return id;
 }

@@ -1,7 +1,7 @@
 import type { PreparedPhoto } from '@/domain/photo/photo';
 
 import type { Sql } from '../ports/database';
-import { LIST, list, scalar, selectJson } from '../sql';
+import { LIST, list, scalar, selectJson, updateRows } from '../sql';
 import { stagePhotos, type Store } from '../store';
 import { setCutOut } from './commands';
 
@@ -48,7 +48,10 @@ export async function storeCutOuts(
           'SELECT id FROM items WHERE wants_cut_out AND photo_id = ?',
           [photoId],
         );
-        for (const { id } of items) await setCutOut(tx, { id, photoId }, cutOutId);
+        for (const { id } of items) {
+          if (cutOutId === null) await updateRows(tx, 'items', [id], { wants_cut_out: false });
+          else await setCutOut(tx, { id, photoId }, cutOutId);
+        }
         await tx.run(
           `UPDATE waiting_items SET cut_out_id = ?, wants_cut_out = 0
            WHERE wants_cut_out AND photo_id = ?`,

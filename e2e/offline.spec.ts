@@ -83,6 +83,10 @@ test('an update waits for other tabs to close, then replaces the old build and k
     await expect(other.getByRole('heading', { name: 'another tab' })).toBeVisible();
     await expect(other.locator('[data-build=next]')).toHaveCount(0);
     await other.close();
+    // The browser tells the worker of a closed tab a moment later.
+    const update = context.serviceWorkers().at(-1)!;
+    const countTabs = 'clients.matchAll({ includeUncontrolled: true }).then((tabs) => tabs.length)';
+    await expect.poll(() => update.evaluate(countTabs)).toBe(1);
 
     await page.reload();
     await expect(page.locator('[data-build=next]')).toContainText('Add your first item');

@@ -5,13 +5,13 @@ import { useEffect, useEffectEvent } from 'react';
  * Hands a link's parameter to a tab once, then takes it off the route. A tab outlives its visits,
  * so a parameter left there would apply to all later ones.
  */
-export function useArrival(name: string, onArrive: (value: string) => void): void {
+export function useArrival(name: string, onArrive: (value: string) => void, isReady = true): void {
   const value = useLocalSearchParams()[name];
   const navigation = useNavigation<{ setParams(params: Record<string, undefined>): void }>();
   const arrive = useEffectEvent(onArrive);
   useEffect(() => {
-    if (typeof value !== 'string') return;
+    if (!isReady || typeof value !== 'string') return;
     arrive(value);
     navigation.setParams({ [name]: undefined });
-  }, [name, value, navigation]);
+  }, [name, value, navigation, isReady]);
 }

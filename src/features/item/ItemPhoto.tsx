@@ -22,12 +22,14 @@ export function ItemPhoto({ item }: { item: Item }): ReactElement {
   const height = Math.min(Math.max(240, screen.height * 0.46), widest / shape);
   return (
     <>
-      <Touchable
-        label={t`View photo full screen`}
-        style={[styles.frame, { height, width: Math.max(120, height * shape) }]}
-        onPress={() => setViewing(true)}
-      >
-        <LargePhoto item={item} onShape={setShape} />
+      <View style={[styles.frame, { height, width: Math.max(120, height * shape) }]}>
+        <Touchable
+          label={t`View photo full screen`}
+          style={styles.photo}
+          onPress={() => setViewing(true)}
+        >
+          <LargePhoto item={item} onShape={setShape} />
+        </Touchable>
         {unworn && (
           <View style={styles.badge}>
             <Badge
@@ -39,7 +41,7 @@ export function ItemPhoto({ item }: { item: Item }): ReactElement {
             />
           </View>
         )}
-      </Touchable>
+      </View>
       {isViewing && (
         <PhotoViewer
           photoId={item.photoId}
@@ -58,5 +60,6 @@ const useStyles = themedStyles((colors) => ({
     overflow: 'hidden',
     backgroundColor: colors.backdrop,
   },
-  badge: { position: 'absolute', left: space.md, top: space.md },
+  photo: { flex: 1 },
+  badge: { pointerEvents: 'none', position: 'absolute', left: space.md, top: space.md },
 }));

@@ -4,12 +4,10 @@ import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import Shirt from 'lucide-react-native/icons/shirt';
 import { useCallback, useMemo, useState, type ReactElement } from 'react';
 
-import { LOG_DRAFT } from '@/data/outfits/draft';
-import { readPreference } from '@/data/preferences';
 import { isDay, weekdayOf } from '@/domain/day';
 import { isActive } from '@/domain/item/item';
 import { idsOf } from '@/domain/item/lookup';
-import { outfitCount, type Outfit } from '@/domain/outfit/outfit';
+import { outfitCount } from '@/domain/outfit/outfit';
 import { outfitKey } from '@/domain/suggestions/suggest';
 import { ItemGrid } from '@/parts/item/ItemGrid';
 import { useItemFinder } from '@/parts/outfit/useItemFinder';
@@ -18,7 +16,6 @@ import { useOpenDay, useOutfitCommands } from '@/state/outfits';
 import { useToday } from '@/state/today';
 import { useArrival } from '@/state/useArrival';
 import { useHabits } from '@/state/useHabits';
-import { useRead } from '@/state/useRead';
 import { useCatalog, useOutfits } from '@/state/wardrobe';
 import { Button } from '@/ui/Button';
 import { EmptyState } from '@/ui/EmptyState';
@@ -33,10 +30,10 @@ import { useDraft } from './useDraft';
 import { useLogDraft } from './useLogDraft';
 import { useSuggestions } from './useSuggestions';
 
-function Log({ resumed }: { resumed: Outfit | null }): ReactElement {
+export function LogScreen(): ReactElement {
   const format = useFormat();
   const today = useToday().day;
-  const logDraft = useLogDraft(resumed);
+  const logDraft = useLogDraft();
   const { day, chooseDay } = logDraft;
   // A save leaves for the Calendar, whose read should not wait behind a refresh of this screen.
   const [isLeaving, setLeaving] = useState(false);
@@ -55,14 +52,22 @@ function Log({ resumed }: { resumed: Outfit | null }): ReactElement {
   );
 
   const openDay = useOpenDay(chooseDay);
-  useArrival('date', (date) => {
-    if (isDay(date) && date <= today) void openDay(date);
-  });
-  useArrival('style', (itemId) => {
-    finder.clear();
-    suggestions.buildAround([itemId]);
-    logDraft.startWith(itemId);
-  });
+  useArrival(
+    'date',
+    (date) => {
+      if (isDay(date) && date <= today) void openDay(date);
+    },
+    logDraft.isResumed,
+  );
+  useArrival(
+    'style',
+    (itemId) => {
+      finder.clear();
+      suggestions.buildAround([itemId]);
+      logDraft.startWith(itemId);
+    },
+    logDraft.isResumed,
+  );
 
   const save = async (): Promise<void> => {
     setLeaving(true);
@@ -132,13 +137,4 @@ function Log({ resumed }: { resumed: Outfit | null }): ReactElement {
       )}
     </Screen>
   );
-}
-
-export function LogScreen(): ReactElement {
-  const resumed = useRead(['log-draft'], (db) => readPreference(db, LOG_DRAFT), {
-    fresh: true,
-    areas: [],
-  });
-  if (resumed === undefined) return <Screen kind="tab" title={t`Log`} width="wide" />;
-  return <Log resumed={resumed} />;
 }

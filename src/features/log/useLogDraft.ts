@@ -4,10 +4,12 @@ import { produce } from 'immer';
 import { useCallback, useEffect, useRef, useState } from 'react';
 import { AppState } from 'react-native';
 
-import { keepLogDraft } from '@/data/outfits/draft';
+import { keepLogDraft, LOG_DRAFT } from '@/data/outfits/draft';
+import { readPreference } from '@/data/preferences';
 import type { Day } from '@/domain/day';
 import type { Outfit } from '@/domain/outfit/outfit';
 import { todayNow, useToday } from '@/state/today';
+import { useRead } from '@/state/useRead';
 import { useStore } from '@/state/useStore';
 import { toast } from '@/ui/toast';
 
@@ -22,19 +24,32 @@ interface State {
 
 export interface LogDraft {
   day: Day;
+  /** False until the draft that a restart left is known. */
+  isResumed: boolean;
   fields: typeof NOTHING_PICKED;
   edit: EditFields;
   chooseDay: (day: Day) => void;
   /** Begins today's outfit afresh with one item. */
   startWith: (itemId: string) => void;
+  /** For after a save, whose commit has dropped the stored draft. */
   clear: () => void;
 }
 
 /** The Log's picks and note. They keep their day past midnight, and outlive a restart. */
-export function useLogDraft(resumed: Outfit | null): LogDraft {
+export function useLogDraft(): LogDraft {
   const store = useStore();
   const today = useToday().day;
-  const [{ draft, chosenDay }, setState] = useState<State>({ draft: resumed, chosenDay: null });
+  const resumed = useRead(['log-draft'], (db) => readPreference(db, LOG_DRAFT), {
+    fresh: true,
+    areas: [],
+  });
+  const [{ draft, chosenDay }, setState] = useState<State>({ draft: null, chosenDay: null });
+  // The screen is drawn without waiting for this read.
+  const [isResumed, setResumed] = useState(false);
+  if (!isResumed && resumed !== undefined) {
+    setResumed(true);
+    if (resumed && draft === null) setState({ draft: resumed, chosenDay: null });
+  }
 
   const stored = useRef(draft);
   useEffect(() => {
@@ -72,6 +87,7 @@ export function useLogDraft(resumed: Outfit | null): LogDraft {
   return {
     // Travel westward can put it in the future.
     day: day > today ? today : day,
+    isResumed,
     fields: draft ?? NOTHING_PICKED,
     edit,
     chooseDay: (date) =>
@@ -87,6 +103,9 @@ export function useLogDraft(resumed: Outfit | null): LogDraft {
       const action = { label: t`Undo`, onPress: () => setState({ draft, chosenDay: null }) };
       toast(t`Started a new outfit`, { action });
     },
-    clear: () => setState({ draft: null, chosenDay: null }),
+    clear() {
+      stored.current = null;
+      setState({ draft: null, chosenDay: null });
+    },
   };
 }

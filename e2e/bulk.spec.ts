@@ -73,8 +73,10 @@ test('many photos wait through a restart, are saved together and edited together
     await button(page, 'Select all').click();
     await button(page, action).click();
   };
-  await withAll('Move');
+  await withAll('Edit');
+  await button(page, 'Category, Bag').click();
   await radio(page, 'Dress').click();
+  await button(page, 'Apply').click();
   await expect(tiles(page)).toHaveText([/Weekender/, /Green dress/]);
   await withAll('Tag');
   await button(page, 'New tag').click();
@@ -144,7 +146,7 @@ test('a spreadsheet is previewed, given photos, saved, exported and not imported
   await button(page, 'Import').click();
 
   await chooseFiles(page, 'Choose from gallery', await photoFile('#dcc9a8', 'SAC.JPG'));
-  await expect(button(page, '=Sac, Bag, Beige')).toBeVisible();
+  await expect(button(page, '=Sac, Bag, Handbag, Beige')).toBeVisible();
   await button(page, 'One by one').click();
   await expect(page.getByRole('dialog')).toContainText('Bottes');
   const chooser = page.waitForEvent('filechooser');

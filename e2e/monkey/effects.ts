@@ -5,11 +5,13 @@ type Row = StoredRows[string][number];
 /** The device's own tables hold drafts and caches, which any step may write. */
 const UNWATCHED = ['device_state', 'photo_trash', 'photo_descriptors'];
 /** These follow from other changes, or from work in the background. */
-const INCIDENTAL = ['created_at', 'updated_at', 'guesses'];
+const INCIDENTAL = ['created_at', 'updated_at', 'guesses', 'wants_cut_out', 'cut_out_id'];
 
 const keyOf = (row: Row): string =>
   JSON.stringify(
-    row.id ?? row.key ?? Object.entries(row).filter(([column]) => /^(?!photo).*_id$/.test(column)),
+    row.id ??
+      row.key ??
+      Object.entries(row).filter(([column]) => /^(?!photo).*_id$|position/.test(column)),
   );
 
 /** Each stored change, as `+table` for a new row, `-table` for a removed one, or `table.column`. */
@@ -22,8 +24,10 @@ export function effectsBetween(before: StoredRows, after: StoredRows): string[] 
         const was = old.get(keyOf(row));
         old.delete(keyOf(row));
         if (!was) return `+${table}`;
+        const isCutOut = was.wants_cut_out === 1 && row.original_photo_id === was.photo_id;
+        const incidental = isCutOut ? [...INCIDENTAL, 'photo_id', 'original_photo_id'] : INCIDENTAL;
         return Object.keys(row)
-          .filter((column) => !INCIDENTAL.includes(column) && row[column] !== was[column])
+          .filter((column) => !incidental.includes(column) && row[column] !== was[column])
           .map((column) => `${table}.${column}`);
       });
       return [...effects, ...[...old].map(() => `-${table}`)];
@@ -33,12 +37,14 @@ export function effectsBetween(before: StoredRows, after: StoredRows): string[] 
 const STANDING = /^items\.(status|archive_reason|archived_on)$/;
 const ADDED_WEARS = /^(\+outfits|\+outfit_items|outfits\.note)$/;
 const ANY_WEARS = /outfit/;
+const FIELDS = /^items\.(?!status|archive|photo|original)/;
+const TIDIED = /^items\.(kind|color|pattern|(original_)?photo_id)$/;
 const NEW_TAG = /^\+tags$/;
 
 /** What a control asks for, by `path | dialog's title | control's name`. All else asks for nothing. */
 const REQUESTS: [control: RegExp, ...effects: RegExp[]][] = [
-  [/^\/item\/new .*\| Save( and add another)?$/, /^\+(items|item_tags)$/, NEW_TAG],
-  [/^\/item\/.*\/edit .*\| Save$/, /^items\.(?!status|archive)|item_tags/, NEW_TAG],
+  [/^\/item\/new .*\| Save( and add another)?$/, /^\+(items|item_tags|more_photos)$/, NEW_TAG],
+  [/^\/item\/.*\/edit .*\| Save$/, /^items\.(?!status|archive)|item_tags|more_photos/, NEW_TAG],
   [/\| Add tag$/, NEW_TAG],
   [/^\/tags .*\| (Back|Rename|Delete)$/, /tag/],
   [/\| (Unf|F)avorite$/, /^items\.favorite$/],
@@ -48,7 +54,9 @@ const REQUESTS: [control: RegExp, ...effects: RegExp[]][] = [
   [/^\/declutter .*\| Keep$/, /kept_items/],
   [/^\/(item\/.*)? \| Delete .*\| Delete$/, /^-/],
   [/\| Tag \d+ items? \| Apply$/, /item_tags/, NEW_TAG],
-  [/\| Move \d+ items? \|/, /^items\.category$/],
+  [/\| Edit \d+ items? \| Apply$|^\/ .*\| Keep$/, FIELDS, /item_tags/, NEW_TAG],
+  [/^\/fill-in .*\| (Next|Previous|Done|Try again|Back)$/, FIELDS],
+  [/^\/item\/[^/]+ \| [^|]+ \| /, FIELDS, /item_tags/, NEW_TAG],
   [/\| (Wore it today|Wear again today|Wear today|Add to it)$/, ADDED_WEARS],
   [/^\/log .*\| Save$/, ADDED_WEARS],
   [
@@ -59,7 +67,18 @@ const REQUESTS: [control: RegExp, ...effects: RegExp[]][] = [
   [/\| (Keep as a look \| Keep|Name this capsule \| Save|New .* \| Create)$/, /^\+collection/],
   [/^\/collections\/.*\| (?!Wear today)/, /collection/],
   [/^\/add-many .*\| Save all$/, /^-waiting_items$|^\+(items|item_tags)$/, NEW_TAG],
-  [/^\/add-many .*\| (Done|Keep|Remove|Choose from gallery|.*\?)$/, /waiting_items/, NEW_TAG],
+  [
+    /^\/add-many .*\| (Done|Next|Keep|Remove|That’s right|Choose (from gallery|another)|.*\?)$/,
+    /waiting_items/,
+    NEW_TAG,
+  ],
+  [
+    /^\/(tags|log|calendar|capsule|collections|outfit).*\| Keep your changes\? \| Keep$/,
+    /tag|collection/,
+  ],
+  [/^\/tidy .*\| (Tidy \d+ items?|Undo last tidy)$|\| Undo$/, TIDIED],
+  [/\| Mend edge \| Done$/, /^items\.photo_id$/],
+  [/\| Cut out new photos$/, /settings/],
   [/^\/settings \| Currency \|/, /settings/],
 ];
 

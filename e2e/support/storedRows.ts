@@ -17,7 +17,9 @@ function readDatabaseFile(page: Page): Promise<string | null> {
       files.set(path!.split('/').at(-1)!, file.slice(HEADER));
     }
     const database = files.get('wardrobe.db');
-    if (!database || files.get('wardrobe.db-journal')?.size) return null;
+    // A journal gets its first byte just before the database is written to.
+    const journal = await files.get('wardrobe.db-journal')?.slice(0, 1).bytes();
+    if (!database || journal?.[0]) return null;
     const bytes = new Uint8Array(await database.arrayBuffer());
     return (bytes as Uint8Array & { toBase64(): string }).toBase64();
   });

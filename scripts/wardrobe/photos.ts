@@ -4,14 +4,13 @@ import path from 'node:path';
 import sharp, { type Sharp } from 'sharp';
 
 import { SAMPLE_GARMENTS } from '@/data/samples/garments';
-import { UserError } from '@/domain/errors';
-import { COLOR_SWATCHES } from '@/domain/item';
+import { COLOR_SWATCHES } from '@/domain/item/choices';
 import {
   JPEG_QUALITY,
   PHOTO_LONG_EDGE,
   THUMB_SHORT_EDGE,
   type PreparedPhoto,
-} from '@/domain/photo';
+} from '@/domain/photo/photo';
 
 import { photograph } from '../art/lookbook';
 import { mix } from '../art/pen';
@@ -35,14 +34,14 @@ async function prepare(image: Sharp, fingerprint: string): Promise<PreparedPhoto
   return { full, thumb, fingerprint };
 }
 
-function draw({ kind: { key }, color }: Piece): Sharp {
+function draw({ design: { key }, color }: Piece): Sharp {
   const dye = mix(COLOR_SWATCHES[color], '#B8B0A4', 0.12);
   return photograph(key, DRAWN_WIDTH, color === SAMPLE_GARMENTS[key].color ? undefined : dye);
 }
 
 async function listPhotos(folder: string): Promise<string[]> {
   const names = (await readdir(folder)).filter((name) => /\.(jpe?g|png|webp)$/i.test(name));
-  if (names.length === 0) throw new UserError(`${folder} has no JPEG, PNG or WebP files.`);
+  if (names.length === 0) throw new Error(`${folder} has no JPEG, PNG or WebP files.`);
   return names.sort().map((name) => path.join(folder, name));
 }
 
@@ -53,7 +52,7 @@ export async function photosFor(pieces: Piece[], folder?: string): Promise<Prepa
   return Promise.all(
     pieces.map((piece, index) => {
       const file = files[index % files.length];
-      const name = file ? path.basename(file) : `${piece.color} ${piece.kind.key}`;
+      const name = file ? path.basename(file) : `${piece.color} ${piece.design.key}`;
       const photo = prepared.get(name) ?? prepare(file ? sharp(file) : draw(piece), name);
       prepared.set(name, photo);
       return photo;

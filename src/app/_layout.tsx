@@ -1,16 +1,19 @@
+import { t } from '@lingui/core/macro';
 import { Stack } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import type { Store } from '@/data/store';
+import { WaitingIntake } from '@/features/add-many/WaitingIntake';
 import { JobBar } from '@/features/backup/JobBar';
 import { ResumeDraft } from '@/features/item-form/ResumeDraft';
 import { Onboarding } from '@/features/onboarding/Onboarding';
+import { AutomaticCutOuts } from '@/features/recognition/AutomaticCutOuts';
 import { DescriptorIndexer } from '@/features/recognition/DescriptorIndexer';
 import { RecoveryScreen } from '@/features/recovery/RecoveryScreen';
 import { AppFrame } from '@/features/shell/AppFrame';
 import { OpenElsewhere } from '@/features/shell/OpenElsewhere';
 import { ScreenScope } from '@/features/shell/ScreenScope';
-import { WaitingIntake } from '@/features/waiting/WaitingIntake';
+import { TidyResumer } from '@/features/tidy/TidyResumer';
 import { finishOnboarding, openSession, session, type Session } from '@/state/session';
 import { useGatedStore } from '@/state/storeGate';
 import { StoreContext } from '@/state/useStore';
@@ -36,7 +39,7 @@ function Screens({ store }: { store: Store }): ReactElement {
               {UNSCOPED.includes(route.name) ? (
                 children
               ) : (
-                <ScreenScope kind="pushed" title="Please wait">
+                <ScreenScope kind="pushed" title={t`Please wait`}>
                   {children}
                 </ScreenScope>
               )}
@@ -44,12 +47,16 @@ function Screens({ store }: { store: Store }): ReactElement {
           )}
         >
           <Stack.Screen name="(tabs)" />
+          {/* A swipe there steps to another item, so on iOS only the edge goes back. */}
+          <Stack.Screen name="item/[id]/index" options={{ fullScreenGestureEnabled: false }} />
           <Stack.Screen name="paywall" options={{ presentation: 'modal' }} />
         </Stack>
       </JobBar>
       <ResumeDraft />
       <WaitingIntake />
+      <AutomaticCutOuts />
       <DescriptorIndexer />
+      <TidyResumer />
     </StoreContext>
   );
 }

@@ -1,7 +1,12 @@
+import type { Day } from '@/domain/day';
+
 import { migrate } from './migrations';
 import { TRASH_TRIGGERS } from './photoTrash';
+import { todayOn, type Clock } from './ports/clock';
 import type { Database } from './ports/database';
 import { confirmDamage, isDamage } from './storageError';
+import { TIDY_TRIGGERS } from './tidy/storage';
+import { setToday, WEARS_VIEW } from './wears';
 
 /** Gives a sound database with all that the damaged one held, or null if that cannot be done. */
 export type Repair = () => Promise<Database | null>;
@@ -26,22 +31,27 @@ async function prepare(db: Database): Promise<void> {
     PRAGMA temp_store = MEMORY;
     PRAGMA cache_size = -32000`);
   await migrate(db);
-  await db.exec(`PRAGMA foreign_keys = ON; ${TRASH_TRIGGERS}`);
+  await db.exec(`PRAGMA foreign_keys = ON; ${TRASH_TRIGGERS} ${TIDY_TRIGGERS} ${WEARS_VIEW}`);
 }
 
 export function connect(
   database: Database,
+  clock: Clock,
   repair: Repair | undefined,
   events: ConnectionEvents,
 ): Connection {
   let db = database;
   let isPrepared = false;
+  let today: Day | undefined;
   let damage: unknown;
 
   async function attempt<T>(work: (db: Database) => Promise<T>): Promise<T> {
     try {
       if (!isPrepared) await prepare(db);
       isPrepared = true;
+      const { day } = todayOn(clock);
+      if (day !== today) await setToday(db, day);
+      today = day;
       return await work(db);
     } catch (error) {
       throw await confirmDamage(db, error);
@@ -52,7 +62,7 @@ export function connect(
     // A repair that fails is offered again on the recovery screen, which can say why.
     const repaired = isDamage(error) && (await repair?.().catch(() => null));
     if (!repaired) throw error;
-    [db, isPrepared] = [repaired, false];
+    [db, isPrepared, today] = [repaired, false, undefined];
     events.onRepair();
     return attempt(work);
   }

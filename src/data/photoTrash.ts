@@ -6,7 +6,9 @@ import { inTransaction, list } from './sql';
 export const PHOTO_COLUMNS = [
   ['items', 'photo_id'],
   ['items', 'original_photo_id'],
+  ['more_photos', 'photo_id'],
   ['waiting_items', 'photo_id'],
+  ['waiting_items', 'cut_out_id'],
 ] as const;
 
 /** A query for the id of each photo in use, once. */

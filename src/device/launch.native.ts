@@ -1,4 +1,4 @@
-import { sweepExports } from './files';
+import { sweepExports } from './files/files';
 import { lostShots } from './photo/lostShots.native';
 import {
   sweepDecoderCopies,

@@ -1,4 +1,4 @@
-import { sweepExports } from './files';
+import { sweepExports } from './files/files';
 
 // On a slow connection the app starts anyway, and the copy finishes behind it.
 const PATIENCE_MS = 3000;

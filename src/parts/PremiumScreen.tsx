@@ -1,7 +1,8 @@
+import { t } from '@lingui/core/macro';
 import Lock from 'lucide-react-native/icons/lock';
 import type { ReactElement } from 'react';
 
-import type { PremiumFeature } from '@/domain/plan';
+import type { PremiumFeature } from '@/domain/billing/limits';
 import { useIsPremium } from '@/state/entitlement';
 import { requestUnlock } from '@/state/unlock';
 import { Button } from '@/ui/Button';
@@ -26,8 +27,8 @@ export function PremiumScreen({
   if (useIsPremium()) return children;
   return (
     <Screen title={title}>
-      <EmptyState icon={Lock} title="Part of Premium" message={pitch}>
-        <Button label="Unlock" onPress={() => requestUnlock(feature)} />
+      <EmptyState icon={Lock} title={t`Part of Premium`} message={pitch}>
+        <Button label={t`Unlock`} onPress={() => requestUnlock(feature)} />
       </EmptyState>
     </Screen>
   );

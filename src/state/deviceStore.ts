@@ -5,12 +5,12 @@ import type { Database } from '@/data/ports/database';
 import { keepSalvage } from '@/data/salvage/keepSalvage';
 import { salvage, type Salvage } from '@/data/salvage/salvage';
 import { openStore, type Store } from '@/data/store';
-import { backupTools } from '@/device/backupTools';
 import { clock } from '@/device/clock';
-import { deleteLastSetAside, readRawDatabase, replaceDatabase } from '@/device/database';
+import { deleteLastSetAside, readRawDatabase, replaceDatabase } from '@/device/database/database';
+import { reserve } from '@/device/database/reserve';
+import { backupTools } from '@/device/files/backupTools';
 import { readLocale } from '@/device/locale';
-import { photoStore } from '@/device/photoStore';
-import { reserve } from '@/device/reserve';
+import { photoStore } from '@/device/photo/store';
 
 import { isPremiumNow } from './entitlement';
 
@@ -33,7 +33,7 @@ export function withNewStore(fill: (store: Store) => Promise<void>): Promise<voi
     const store = await openDeviceStore(database);
     await fill(store);
     // Waits for the launch cleanup, so that the connection can be closed.
-    await store.read(() => Promise.resolve());
+    await store.caughtUp();
   });
 }
 

@@ -3,10 +3,10 @@ import { AppState } from 'react-native';
 
 import { createEntitlementCache } from '@/data/billing/entitlementCache';
 import type { EntitlementService } from '@/data/ports/entitlementService';
+import { openEntitlementService } from '@/device/billing/entitlementService';
 import { clock } from '@/device/clock';
-import { openEntitlementService } from '@/device/entitlementService';
-import { keyValueStore } from '@/device/keyValueStore';
-import type { Entitlement } from '@/domain/entitlement';
+import { keyValueStore } from '@/device/database/keyValueStore';
+import type { Entitlement } from '@/domain/billing/entitlement';
 
 const TICK_MS = 60_000;
 

@@ -1,9 +1,9 @@
 import type { Database } from '@/data/ports/database';
 import { ONBOARDED, readPreference, setPreference } from '@/data/preferences';
 import type { Store } from '@/data/store';
-import { openDatabase } from '@/device/database';
+import { openDatabase } from '@/device/database/database';
+import { becomeSoleInstance } from '@/device/database/soleInstance';
 import { readyOffline, sweepLeftovers } from '@/device/launch';
-import { becomeSoleInstance } from '@/device/soleInstance';
 import { createSignal } from '@/ui/signal';
 
 import { continueWith, findSalvage, openDeviceStore } from './deviceStore';
@@ -51,7 +51,7 @@ export async function openSession(): Promise<void> {
     followCommits(store);
     await prefetchFirstScreen(store);
     // Throws if those first reads found damage.
-    await store.read(() => Promise.resolve());
+    await store.caughtUp();
     session.set({ state: 'ready', store, onboarded });
     // What cannot be swept now goes at the next launch.
     sweepLeftovers().catch(() => undefined);

@@ -5,12 +5,17 @@ import { clock } from '@/device/clock';
 import type { Today } from '@/domain/day';
 import { createSignal, useSignal } from '@/ui/signal';
 
+import { queryClient } from './queryClient';
+
 const CHECK_EVERY_MS = 5000;
 const today = createSignal(todayOn(clock));
 
 function refresh(): void {
   const now = todayOn(clock);
-  if (now.day !== today.get().day || now.timeZone !== today.get().timeZone) today.set(now);
+  if (now.day === today.get().day && now.timeZone === today.get().timeZone) return;
+  today.set(now);
+  // "Last worn" depends on the day.
+  void queryClient.invalidateQueries();
 }
 
 /** Follows midnight, travel and a return from the background, until the result is called. */

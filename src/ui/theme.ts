@@ -1,6 +1,7 @@
+import { useSyncExternalStore } from 'react';
 import {
+  Appearance,
   StyleSheet,
-  useColorScheme,
   type ImageStyle,
   type TextStyle,
   type ViewStyle,
@@ -10,6 +11,8 @@ const light = {
   background: '#FAF8F5',
   surface: '#FFFFFF',
   tile: '#F0EDE8',
+  /** Behind a garment. In the dark it is light enough for a black cut-out to show. */
+  backdrop: '#F0EDE8',
   ink: '#1F1C19',
   muted: '#68625A',
   accent: '#2F5D50',
@@ -29,6 +32,7 @@ const dark: Colors = {
   background: '#151412',
   surface: '#201E1B',
   tile: '#2B2926',
+  backdrop: '#524E49',
   ink: '#F2EEE8',
   muted: '#ABA49A',
   accent: '#8FC7B3',
@@ -53,8 +57,16 @@ export const TILE_ASPECT = 4 / 5;
 /** How wide content grows on a tablet or desktop: text and forms, and grids. */
 export const MAX_WIDTH = { reading: 680, wide: 1120 } as const;
 
+function followScheme(onChange: () => void): () => void {
+  const subscription = Appearance.addChangeListener(onChange);
+  return () => subscription.remove();
+}
+
+const isDark = (): boolean => Appearance.getColorScheme() === 'dark';
+
+/** The web's `useColorScheme` keeps a copy, which misses a change made while it is not listening. */
 export function useScheme(): keyof typeof palettes {
-  return useColorScheme() === 'dark' ? 'dark' : 'light';
+  return useSyncExternalStore(followScheme, isDark) ? 'dark' : 'light';
 }
 
 export function useColors(): Colors {

@@ -3,7 +3,14 @@ import { shareAsync } from 'expo-sharing';
 import { Platform } from 'react-native';
 
 import type { OutgoingFile } from '@/data/ports/files';
-import { eraseExports, pickFile, saveToFolder, shareFile, sweepExports } from '@/device/files';
+import {
+  eraseExports,
+  pickFile,
+  saveToFolder,
+  shareFile,
+  sweepExports,
+} from '@/device/files/files';
+import { UNNAMED_FILE } from '@/domain/standInName';
 
 // The file system is the in-memory one that expo-file-system ships for tests.
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
@@ -54,7 +61,7 @@ describe('picking', () => {
 
   test.each([
     ['primary%3ADownload%2FMy%20closet.csv', 'My closet.csv'],
-    ['msf%3A1000000123', 'The file'],
+    ['msf%3A1000000123', UNNAMED_FILE],
   ])('Android’s document %s is called “%s”', async (id, name) => {
     jest.replaceProperty(Platform, 'OS', 'android');
     const result = { uri: `content://documents/document/${id}`, open: () => ({ size: 0 }) };
@@ -110,7 +117,8 @@ describe('saving to a folder', () => {
     jest.resetModules();
     jest.doMock('expo-file-system', () => fileSystem);
     jest.doMock('react-native', () => ({ Platform: { OS: 'android' } }));
-    return jest.requireActual<typeof import('@/device/files')>('@/device/files').saveToFolder!;
+    return jest.requireActual<typeof import('@/device/files/files')>('@/device/files/files')
+      .saveToFolder!;
   }
 
   test('is left to the share sheet on iOS', () => {

@@ -1,7 +1,7 @@
 import { Paths } from 'expo-file-system';
 
-import { deleteOtherDatabases, openDatabase, replaceDatabase } from '@/device/database';
-import { flushToDisk } from '@/device/flush.native';
+import { deleteOtherDatabases, openDatabase, replaceDatabase } from '@/device/database/database';
+import { flushToDisk } from '@/device/files/flush.native';
 
 /** Each database file with its number of open connections. */
 const mockFiles = new Map<string, number>();
@@ -19,7 +19,7 @@ jest.mock('expo-sqlite', () => ({
   },
 }));
 
-jest.mock('@/device/flush.native', () => ({ flushToDisk: jest.fn() }));
+jest.mock('@/device/files/flush.native', () => ({ flushToDisk: jest.fn() }));
 
 async function nameInUse(): Promise<string | undefined> {
   const database = await openDatabase();

@@ -6,9 +6,9 @@ import type {
   RequestSubscriptionPropsByPlatforms,
 } from 'expo-iap';
 
-import { createListeners } from '@/data/billing/listeners';
+import { createListeners } from '@/data/listeners';
 import { planOf, type Iap } from '@/device/billing/storefront';
-import type { PlanId } from '@/domain/entitlement';
+import type { PlanId } from '@/domain/billing/entitlement';
 
 import { FakeAccount, type Subscription } from './fakeAccount';
 import { appleProduct, applePurchase, playProduct, playPurchase } from './fakePayloads';

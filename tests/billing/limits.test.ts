@@ -7,10 +7,10 @@ import { readOutfits } from '@/data/outfits/reads';
 import type { Store } from '@/data/store';
 import { createTag, deleteTag, renameTag } from '@/data/tags/commands';
 import { readTags } from '@/data/tags/reads';
+import { FREE_LIMITS, LimitError, roomFor, type Lock } from '@/domain/billing/limits';
 import { addDays, MS_PER_DAY } from '@/domain/day';
-import { FREE_LIMITS, LimitError, roomFor, type Lock } from '@/domain/plan';
 
-import { itemInput } from '../support/items';
+import { itemInput } from '../../scripts/harness/items';
 import { addItem, fakePhoto, testStore, TODAY } from '../support/testStore';
 
 const times = <T>(count: number, make: (index: number) => Promise<T>) =>

@@ -7,12 +7,13 @@ import { migrate, MIGRATIONS, NewerSchemaError, SCHEMA_VERSION } from '@/data/mi
 import { readOutfits } from '@/data/outfits/reads';
 import type { Database } from '@/data/ports/database';
 import { CURRENCY, readPreference } from '@/data/preferences';
-import { scalar } from '@/data/sql';
+import { insertRows, scalar } from '@/data/sql';
+import { openStore } from '@/data/store';
 import { readTags } from '@/data/tags/reads';
 
+import { openNodeDatabase } from '../../scripts/harness/nodeDatabase';
 import { restoreBytes } from '../support/backups';
 import { fillEveryTable } from '../support/everyTable';
-import { openNodeDatabase } from '../support/nodeDatabase';
 import { storedState } from '../support/storedState';
 import { testStore, TODAY } from '../support/testStore';
 
@@ -112,7 +113,10 @@ describe.each(MIGRATIONS.map((_, index) => index + 1))(
 
     test('the database opens, and ends with the columns and indexes of a new one', async () => {
       const [db, fresh] = [openNodeDatabase(frozen('db')), openNodeDatabase()];
-      await Promise.all([migrate(db), migrate(fresh)]);
+      await Promise.all([
+        openStore({ ...(await testStore()).store, database: db }),
+        migrate(fresh),
+      ]);
       await expectFrozenWardrobe(db);
       const layout = `SELECT s.name, c.name AS column, c.type, c."notnull", c.pk
       FROM sqlite_schema AS s LEFT JOIN pragma_table_info(s.name) AS c ORDER BY 1, 2`;
@@ -127,3 +131,42 @@ describe.each(MIGRATIONS.map((_, index) => index + 1))(
     });
   },
 );
+
+test('format 1 garments get the kind that their name states, within their category', async () => {
+  const cases = [
+    ['Blue JEANS (boot cut)', 'bottom', 'jeans'],
+    ['Dress shoes', 'shoes', 'dress-shoes'],
+    ['T-shirt, tie dye', 'top', 't-shirt'],
+    ['Old sweatshirt', 'top', 'sweatshirt'],
+    ['Polo shirt', 'top', 'polo'],
+    ['Tie belt', 'accessory', 'belt'],
+    ['Blazer', 'top', null],
+    ['Skirting the rules', 'bottom', null],
+    ['', 'top', null],
+  ];
+  const db = openNodeDatabase();
+  await migrate(db, MIGRATIONS.slice(0, 1));
+  const rest = {
+    photo_id: 'p',
+    brand: '',
+    size: '',
+    currency: 'USD',
+    earlier_wears: 0,
+    favorite: 0,
+    created_at: 0,
+    updated_at: 0,
+  };
+  await insertRows(
+    db,
+    'items',
+    cases.map(([name, category], id) => ({
+      id: `${id}`,
+      name: name!,
+      category: category!,
+      ...rest,
+    })),
+  );
+  await migrate(db);
+  const rows = await db.all<object>('SELECT name, category, kind FROM items ORDER BY id');
+  expect(rows.map(Object.values)).toEqual(cases);
+});

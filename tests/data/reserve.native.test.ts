@@ -1,7 +1,7 @@
 import { Directory, File, Paths } from 'expo-file-system';
 
 import { RESERVE_FILE_BYTES } from '@/data/ports/reserve';
-import { reserve } from '@/device/reserve';
+import { reserve } from '@/device/database/reserve';
 
 const folder = new Directory(Paths.document, 'reserve');
 const held = () => (folder.exists ? folder.list().map((file) => file.size) : []);

@@ -1,9 +1,17 @@
-import { ARCHIVED, FAVORITES, filterItems, filterOptions, type Filter } from '@/domain/filters';
-import { itemName, type Item } from '@/domain/item';
-import { searchItems } from '@/domain/search';
-import { sortItems, type Sort } from '@/domain/sort';
+import { createFormat } from '@/domain/format';
+import {
+  ARCHIVED,
+  FAVORITES,
+  filterItems,
+  filterOptions,
+  type Filter,
+} from '@/domain/item/filters';
+import type { Item } from '@/domain/item/item';
+import { sortItems, type Sort } from '@/domain/item/sort';
+import { itemName } from '@/text/itemName';
+import { searchItems } from '@/text/search';
 
-import { anItem } from '../support/items';
+import { anItem } from '../../scripts/harness/items';
 
 const names = (items: Item[]) => items.map((item) => item.name);
 
@@ -50,15 +58,15 @@ describe('filters', () => {
     anItem({ name: 'c', color: 'green', brand: 'Peak', size: 'm' }),
     anItem({ name: 'd', color: 'blue', status: 'archived' }),
   ];
-  const blue: Filter = { kind: 'color', value: 'blue' };
-  const red: Filter = { kind: 'color', value: 'red' };
+  const blue: Filter = { by: 'color', value: 'blue' };
+  const red: Filter = { by: 'color', value: 'red' };
   test.each<[Filter[], string]>([
     [[], 'abc'],
     [[blue, red], 'ab'],
-    [[blue, red, { kind: 'category', value: 'dress' }], 'b'],
-    [[{ kind: 'brand', value: 'Zara' }], 'ab'],
-    [[{ kind: 'size', value: 'M' }], 'bc'],
-    [[{ kind: 'tag', value: 'work' }], 'a'],
+    [[blue, red, { by: 'category', value: 'dress' }], 'b'],
+    [[{ by: 'brand', value: 'Zara' }], 'ab'],
+    [[{ by: 'size', value: 'M' }], 'bc'],
+    [[{ by: 'tag', value: 'work' }], 'a'],
     [[FAVORITES], 'a'],
     [[ARCHIVED, blue], 'd'],
   ])('%j shows %s', (filters, shown) => {
@@ -91,7 +99,15 @@ describe('sorting', () => {
     ['price', 'cdab'],
     ['cost-per-wear', 'dcab'],
   ])('by %s gives %s, and never compares currencies', (sort, order) => {
-    expect(names(sortItems(items, sort, 'USD')).join('')).toBe(order);
+    expect(
+      names(
+        sortItems(items, sort, {
+          currency: 'USD',
+          nameOf: itemName,
+          compare: createFormat('en-US').compare,
+        }),
+      ).join(''),
+    ).toBe(order);
   });
 });
 

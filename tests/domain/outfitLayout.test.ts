@@ -1,11 +1,11 @@
 import fc from 'fast-check';
 
-import { layOutCollage } from '@/domain/collage';
 import { addMonths, monthOf, weekdayOf } from '@/domain/day';
-import { CATEGORIES } from '@/domain/item';
-import { daysOfMonth, weeksOf } from '@/domain/monthGrid';
+import { CATEGORIES } from '@/domain/item/choices';
+import { layOutCollage } from '@/domain/outfit/collage';
+import { daysOfMonth, weeksOf } from '@/domain/outfit/monthGrid';
 
-import { anItem } from '../support/items';
+import { anItem } from '../../scripts/harness/items';
 
 test('week start: each day of a month appears once, under its weekday', () => {
   fc.assert(

@@ -2,8 +2,9 @@ import { dismissReminder, recordExport } from '@/data/backup/reminder';
 import * as collections from '@/data/collections/commands';
 import { keepItem, undoKeep } from '@/data/declutter/commands';
 import { deleteAllData } from '@/data/deleteAllData';
-import { recategorizeItems, retagItems } from '@/data/items/bulkCommands';
+import { editItems, retagItems } from '@/data/items/bulkCommands';
 import * as items from '@/data/items/commands';
+import { openDraft } from '@/data/items/draftKeeper';
 import {
   deleteOutfit,
   editOutfit,
@@ -13,7 +14,13 @@ import {
 } from '@/data/outfits/commands';
 import { keepLogDraft, logDraft } from '@/data/outfits/draft';
 import { CURRENCY, setPreference } from '@/data/preferences';
-import { restoreOriginalPhoto, saveCutOut } from '@/data/recognition/commands';
+import {
+  restoreOriginalPhoto,
+  restoreWaitingPhoto,
+  saveCutOut,
+  setAutomaticCutOuts,
+} from '@/data/recognition/commands';
+import { readPhotosToCutOut, storeCutOuts } from '@/data/recognition/cutOutPhotos';
 import { describeSomePhotos } from '@/data/recognition/describePhotos';
 import { keepSalvage } from '@/data/salvage/keepSalvage';
 import type { Salvage } from '@/data/salvage/salvage';
@@ -21,15 +28,17 @@ import { addSamples, clearSamples } from '@/data/samples/commands';
 import { importRows } from '@/data/spreadsheet/commands';
 import type { Store } from '@/data/store';
 import { createTag, deleteTag, findOrCreateTag, renameTag } from '@/data/tags/commands';
+import { applyTidy, discardTidy, startTidy, undoTidy } from '@/data/tidy/commands';
+import { examineNextItem } from '@/data/tidy/examine';
 import { addWaitingPhotos } from '@/data/waiting/arrivals';
 import { changeWaiting, removeWaiting, storeGuesses } from '@/data/waiting/commands';
 import { saveWaiting } from '@/data/waiting/save';
 import { intakeStorage } from '@/data/waiting/unread';
 import type { Guess } from '@/domain/recognition/guess';
 
+import { itemInput } from '../../scripts/harness/items';
 import { restoreBytes } from '../support/backups';
 import type { FilledIds } from '../support/everyTable';
-import { itemInput } from '../support/items';
 import { readCsv } from '../support/sheets';
 import { fakePhoto, TODAY } from '../support/testStore';
 
@@ -41,10 +50,30 @@ export type SweptCommand = Step | { before: Step; run: Step };
 const withSamples: Step = (store) => addSamples(store, 'USD', async (key) => fakePhoto(key));
 const photo = fakePhoto('new');
 const incoming = { fileName: 'tee.jpg', photo };
+const withNewPhotos: Step = async (store, { shirt, waiting }) => {
+  await items.saveItem(store, shirt, itemInput(), photo);
+  await addWaitingPhotos(store, [{ ...incoming, entryId: waiting }], 'USD');
+};
+const cutOutNewPhotos: Step = async (store) => {
+  const photoIds = await store.read((db) => readPhotosToCutOut(db, 2));
+  await storeCutOuts(store, new Map(photoIds.map((id) => [id, photo])));
+};
 const guess: Guess = {
   category: { choices: ['top'], sure: true },
   color: { choices: ['red'], sure: true },
 };
+
+const examineOne: Step = (store) =>
+  examineNextItem(store, async () => ({ cutOut: photo, details: { pattern: 'striped' } }));
+const withTidy: Step = async (store) => {
+  await setAutomaticCutOuts(store, false);
+  await startTidy(store);
+};
+const withProposals: Step = async (store, given) => {
+  await withTidy(store, given);
+  while (await examineOne(store, given));
+};
+const tidyShirt: Step = (store, { shirt }) => applyTidy(store, [shirt]);
 
 const itemsLost: Salvage = {
   tables: new Map([['items', []]]),
@@ -58,12 +87,15 @@ export const SWEPT_COMMANDS: Record<string, SweptCommand> = {
   'saveItem (new)': (store, { summer }) => items.saveItem(store, 'hat', itemInput({ tagIds: [summer] }), photo),
   'saveItem (new photo)': (store, { jeans }) => items.saveItem(store, jeans, itemInput(), photo),
   'saveItem (fields)': (store, { shirt, work }) => items.saveItem(store, shirt, itemInput({ tagIds: [work] }), null),
+  'saveItem (more photos)': (store, { shirt }) => items.saveItem(store, shirt, itemInput(), null, [photo]),
+  'editItems (kind)': (store, { shirt }) => editItems(store, [shirt], { kind: 'skirt', notes: 'Hemmed' }),
+  openDraft: async (store) => (await openDraft(store, { editedId: null })).endedByWrite.write((tx) => tx.run('DELETE FROM kept_items')),
   setFavorite: (store, { jeans, coat }) => items.setFavorite(store, [jeans, coat], true),
   archiveItems: (store, { shirt, jeans }) => items.archiveItems(store, [shirt, jeans], 'donated'),
   returnToWardrobe: (store, { coat }) => items.returnToWardrobe(store, [coat]),
   restoreStandings: (store, { coat }) => items.restoreStandings(store, [{ id: coat, archiveReason: null, archivedOn: null }]),
   deleteItems: (store, { shirt, jeans }) => items.deleteItems(store, [shirt, jeans]),
-  recategorizeItems: (store, { shirt, jeans }) => recategorizeItems(store, [shirt, jeans], 'bag'),
+  editItems: (store, { shirt, jeans }) => editItems(store, [shirt, jeans], { category: 'bag' }),
   retagItems: (store, { shirt, jeans, summer, work }) => retagItems(store, [shirt, jeans], { add: [summer], remove: [work] }),
 
   'addWaitingPhotos (new)': (store) => addWaitingPhotos(store, [incoming], 'USD'),
@@ -104,7 +136,19 @@ export const SWEPT_COMMANDS: Record<string, SweptCommand> = {
 
   saveCutOut: (store, { shirt, shirtPhoto }) => saveCutOut(store, { id: shirt, photoId: shirtPhoto }, photo),
   restoreOriginalPhoto: (store, { jeans }) => restoreOriginalPhoto(store, jeans),
+  storeCutOuts: { before: withNewPhotos, run: cutOutNewPhotos },
+  restoreWaitingPhoto: {
+    before: (store, given) => withNewPhotos(store, given).then(() => cutOutNewPhotos(store, given)),
+    run: (store, { waiting }) => restoreWaitingPhoto(store, waiting),
+  },
+  setAutomaticCutOuts: { before: withNewPhotos, run: (store) => setAutomaticCutOuts(store, false) },
   describeSomePhotos: (store) => describeSomePhotos(store, { analyze: async () => null }),
+
+  startTidy: { before: (store) => setAutomaticCutOuts(store, false), run: startTidy },
+  examineNextItem: { before: withTidy, run: examineOne },
+  discardTidy: { before: withProposals, run: discardTidy },
+  applyTidy: { before: withProposals, run: tidyShirt },
+  undoTidy: { before: (store, given) => withProposals(store, given).then(() => tidyShirt(store, given)), run: undoTidy },
 
   addSamples: withSamples,
   clearSamples: { before: withSamples, run: (store) => clearSamples(store, 'keep-used') },

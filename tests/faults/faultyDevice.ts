@@ -1,10 +1,10 @@
 import type { Database } from '@/data/ports/database';
 import type { PhotoStore } from '@/data/ports/photoStore';
 import { openStore } from '@/data/store';
-import type { PhotoVariant } from '@/domain/photo';
+import type { PhotoVariant } from '@/domain/photo/photo';
 
-import { memoryPhotos } from '../support/memoryPhotos';
-import { openNodeDatabase } from '../support/nodeDatabase';
+import { memoryPhotos } from '../../scripts/harness/memoryPhotos';
+import { openNodeDatabase } from '../../scripts/harness/nodeDatabase';
 import { storedState } from '../support/storedState';
 import { NOW } from '../support/testStore';
 
@@ -68,7 +68,11 @@ export function faultyDevice(disk: Disk, idPrefix = 'new', conditions: Condition
   }
 
   const faultyDatabase: Database = {
-    run: (sql, params) => call(() => needingRoom(() => database.run(sql, params))),
+    run(sql, params) {
+      const write = () => database.run(sql, params);
+      // Temporary tables are in memory.
+      return call(sql.startsWith('UPDATE temp.') ? write : () => needingRoom(write));
+    },
     all: (sql, params) => call(() => database.all(sql, params)),
     exec(sql) {
       if (sql.startsWith('BEGIN')) idsAtBegin = ids;

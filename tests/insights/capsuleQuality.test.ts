@@ -3,10 +3,11 @@ import fc from 'fast-check';
 import { countByCategory, type Balance } from '@/domain/capsule/balance';
 import { measureCoverage, rankAdditions } from '@/domain/capsule/coverage';
 import { MIN_CAPSULE_DAYS, proposeCapsule } from '@/domain/capsule/propose';
-import { CATEGORIES, type Item } from '@/domain/item';
-import { idsOf } from '@/domain/itemLookup';
+import { CATEGORIES } from '@/domain/item/choices';
+import type { Item } from '@/domain/item/item';
+import { idsOf } from '@/domain/item/lookup';
 
-import { anItem } from '../support/items';
+import { anItem } from '../../scripts/harness/items';
 
 const smallWardrobe = fc.integer({ min: 8, max: 15 }).chain((count) => {
   const index = fc.noBias(fc.nat(count - 1));

@@ -1,6 +1,6 @@
 import { Asset } from 'expo-asset';
 
-import { readBundledFile } from '@/device/bundledFile';
+import { readBundledFile } from '@/device/files/bundledFile';
 
 jest.mock('expo-asset', () => ({ Asset: { fromModule: jest.fn() } }));
 

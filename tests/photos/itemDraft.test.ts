@@ -1,7 +1,7 @@
 import { saveItem } from '@/data/items/commands';
+import { openDraft } from '@/data/items/draftKeeper';
+import { DRAFT } from '@/data/items/formDraft';
 import { readPreference } from '@/data/preferences';
-import { DRAFT } from '@/features/item-form/draft';
-import { openDraft } from '@/features/item-form/draftKeeper';
 import { blankValues } from '@/parts/fields/formValues';
 
 import { smallPhoto } from '../support/smallPhoto';
@@ -14,7 +14,8 @@ async function typedForm() {
   const { store } = await testStore();
   const draft = await openDraft(store, NEW_ITEM);
   await draft.keep(named('Boots'));
-  const stored = async () => (await store.read((db) => readPreference(db, DRAFT)))?.values.name;
+  const stored = async () =>
+    ((await store.read((db) => readPreference(db, DRAFT)))?.values as { name: string })?.name;
   return { store, draft, stored };
 }
 

@@ -1,22 +1,25 @@
 import { addDays, weekdayOf } from '@/domain/day';
 import { createFormat } from '@/domain/format';
-import type { Category, Item } from '@/domain/item';
+import type { Category } from '@/domain/item/choices';
+import type { Item } from '@/domain/item/item';
 import type { Habits } from '@/domain/suggestions/habits';
 import { nextItemOffer } from '@/domain/suggestions/nextItems';
 import { proposePacking } from '@/domain/suggestions/packing';
 import { explain } from '@/domain/suggestions/reasons';
 import { suggestOutfits } from '@/domain/suggestions/suggest';
+import { reasonText } from '@/features/log/reasonText';
 
-import { anItem } from '../support/items';
+import { anItem } from '../../scripts/harness/items';
 import { DAY, habitsOf, idsOf, NO_WISHES, worn } from './dressFor';
 
 const pieces = (category: Category, ...ids: string[]): Item[] =>
   ids.map((id) => anItem({ id, name: id, category }));
 const days = (count: number): number[] => Array.from({ length: count }, (_, index) => index + 1);
 const suggest = (habits: Habits) =>
-  explain(habits, suggestOutfits(habits, NO_WISHES), createFormat('en-US')).map(
-    ({ items, reason }) => ({ ids: idsOf(items), reason }),
-  );
+  explain(habits, suggestOutfits(habits, NO_WISHES)).map(({ items, reason }) => ({
+    ids: idsOf(items),
+    reason: reasonText(reason, createFormat('en-US')),
+  }));
 
 const wardrobe = [
   ...pieces('top', 'shirt', 'tee', 'knit', 'blouse'),

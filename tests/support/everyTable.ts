@@ -49,6 +49,9 @@ export async function fillEveryTable(store: Store, photo = fakePhoto) {
         cutOut,
         jeans,
       ]);
+      await tx.run('INSERT INTO more_photos SELECT id, 0, photo_id FROM items WHERE id = ?', [
+        shirt,
+      ]);
       await tx.run('UPDATE collection_items SET packed = 1 WHERE item_id = ?', [shirt]);
       await insertRows(tx, 'kept_items', [{ item_id: jeans, kept_on: TODAY }]);
       await tx.run("INSERT INTO photo_descriptors VALUES (?, 'test', x'00')", [cutOut]);

@@ -4,11 +4,13 @@ import type { ReadableFile } from '../ports/files';
 import { ONBOARDED, putPreference } from '../preferences';
 import { insertRows, type Row } from '../sql';
 import type { Store } from '../store';
+import { TIDY_OFFERED } from '../tidy/reads';
 import { openArchive, type Archive } from './archive';
 import type { Contents } from './contents';
-import { DATABASE_FILE, photoFiles, type PhotoFile } from './format';
+import { DATABASE_FILE } from './format';
 import { pipeline, stopIfCancelled, type Job } from './job';
 import { isRuinedPhoto } from './photoCheck';
+import { photoFilesIn, type PhotoFile } from './photoFiles';
 import { DamagedBackup } from './refusals';
 import { REMIND_SINCE } from './reminder';
 import { checkRows, type TableRows } from './rows';
@@ -34,14 +36,13 @@ export async function checkBackup(
   const archive = await openArchive(tools, file);
   const { schemaVersion, exportedAt, files } = archive.manifest;
   const rows = await checkRows(tools, await archive.read(DATABASE_FILE), schemaVersion, job);
-  const wanted = photoFiles(rows.photoIds);
+  const wanted = photoFilesIn(archive.manifest, rows.photoIds);
   const listed = archive.inZipOrder(wanted.filter(({ name }) => files[name] !== null));
   const lost = new Set(wanted.filter(({ name }) => files[name] === null));
   await pipeline(listed, job, async (photo) => {
     const bytes = await archive.read(photo.name);
     if (tools.isPhoto(bytes)) return;
-    if (!isRuinedPhoto(bytes, schemaVersion))
-      throw new DamagedBackup('one of its photos is not a picture');
+    if (!isRuinedPhoto(bytes, schemaVersion)) throw new DamagedBackup({ code: 'not-a-picture' });
     lost.add(photo);
   });
   const photos = listed.filter((photo) => !lost.has(photo));
@@ -78,6 +79,7 @@ export function restoreBackup(store: Store, backup: CheckedBackup, job: Job = {}
       await tx.run('DELETE FROM device_state');
       await putPreference(tx, ONBOARDED, true);
       await putPreference(tx, REMIND_SINCE, tx.now);
+      if (backup.archive.manifest.schemaVersion === 1) await putPreference(tx, TIDY_OFFERED, true);
       stopIfCancelled(job);
     },
     {

@@ -1,14 +1,15 @@
 import { type } from 'arktype';
 
-import { COLLECTION_KINDS } from '@/domain/collection';
-import { collectionNameRule } from '@/domain/collectionInput';
-import { ARCHIVE_REASONS } from '@/domain/item';
-import { itemRules } from '@/domain/itemInput';
-import { noteRule } from '@/domain/outfitInput';
-import { tagNameRule } from '@/domain/tagInput';
+import { ARCHIVE_REASONS } from '@/domain/item/choices';
+import { FIELD_NAMES, FIELDS } from '@/domain/item/fields';
+import { itemRules } from '@/domain/item/input';
+import { tagNameRule } from '@/domain/item/tagInput';
+import { COLLECTION_KINDS } from '@/domain/outfit/collection';
+import { collectionNameRule } from '@/domain/outfit/collectionInput';
+import { noteRule } from '@/domain/outfit/input';
 import { calendarDay } from '@/domain/validate';
 
-import { CURRENCY } from '../preferences';
+import { AUTOMATIC_CUT_OUTS, CURRENCY } from '../preferences';
 import { timestamp } from './format';
 
 const id = type(/^[A-Za-z0-9][\w-]{0,63}$/);
@@ -20,18 +21,17 @@ const json = type('string.json.parse');
 const jsonOf = (shape: type.Any) =>
   text.narrow((stored, ctx) => shape.allows(json(stored)) || ctx.mustBe(shape.description));
 
+const fieldColumns = FIELD_NAMES.map((name): [string, type.Any] => {
+  const { type: fieldType, column } = FIELDS[name];
+  if (fieldType === 'flag') return [column, flag];
+  return [column, fieldType === 'choices' ? jsonOf(itemRules[name]) : itemRules[name]];
+});
+
 const garmentColumns = {
+  ...Object.fromEntries(fieldColumns),
   photo_fingerprint: text.or('null'),
+  wants_cut_out: flag,
   import_key: text.or('null'),
-  name: itemRules.name,
-  color: itemRules.color,
-  brand: itemRules.brand,
-  size: itemRules.size,
-  price_cents: itemRules.priceCents,
-  currency: itemRules.currency,
-  purchase_date: itemRules.purchaseDate,
-  earlier_wears: itemRules.earlierWears,
-  favorite: flag,
   archive_reason: type.enumerated(...ARCHIVE_REASONS, null),
   archived_on: calendarDay.or('null'),
   created_at: timestamp,
@@ -44,12 +44,12 @@ export const BACKUP_TABLES = {
     ...garmentColumns,
     photo_id: id,
     original_photo_id: id.or('null'),
-    category: itemRules.category,
     status: type("'active' | 'archived'"),
     is_sample: flag,
     sample_wears: itemRules.earlierWears.or('null'),
     updated_at: timestamp,
   },
+  more_photos: { item_id: id, position: type('number.integer >= 0'), photo_id: id },
   tags: { id, name: tagNameRule, folded_name: text, is_sample: flag, created_at: timestamp },
   item_tags: { item_id: id, tag_id: id },
   outfits: { id, date: calendarDay, note: noteRule, is_sample_note: flag, created_at: timestamp },
@@ -68,11 +68,17 @@ export const BACKUP_TABLES = {
     ...garmentColumns,
     file_name: text,
     photo_id: id.or('null'),
+    cut_out_id: id.or('null'),
     category: itemRules.category.or('null'),
     color_chosen: flag,
+    kind_chosen: flag,
+    pattern_chosen: flag,
     tag_names: jsonOf(type('string[]')),
   },
-  settings: { key: type.unit(CURRENCY.key), value: jsonOf(itemRules.currency.or('null')) },
+  settings: {
+    key: type.enumerated(CURRENCY.key, AUTOMATIC_CUT_OUTS.key),
+    value: jsonOf(itemRules.currency.or('boolean | null')),
+  },
 };
 
 export type BackupTable = keyof typeof BACKUP_TABLES;

@@ -1,10 +1,15 @@
-import { ended, holdsAt, type Entitlement } from '@/domain/entitlement';
-import { NO_RECORD, parseRecord, withAnswer, withClockAt } from '@/domain/entitlementRecord';
+import { ended, holdsAt, type Entitlement } from '@/domain/billing/entitlement';
+import {
+  NO_RECORD,
+  parseRecord,
+  withAnswer,
+  withClockAt,
+} from '@/domain/billing/entitlementRecord';
 
+import { createListeners } from '../listeners';
 import type { Clock } from '../ports/clock';
 import type { EntitlementContext, EntitlementService } from '../ports/entitlementService';
 import type { KeyValueStore } from '../ports/keyValueStore';
-import { createListeners } from './listeners';
 
 export const ENTITLEMENT_KEY = 'entitlement';
 

@@ -13,8 +13,8 @@ export function readLoggedDayCount(db: Sql): Promise<number> {
 export function readDaysWorn(db: Sql, itemId: string): Promise<Day[]> {
   return selectJson(
     db,
-    `SELECT json_group_array(date) FROM (SELECT date FROM outfit_items
-       JOIN outfits ON outfits.id = outfit_id WHERE item_id = ? ORDER BY date LIMIT -1)`,
+    `SELECT json_group_array(date) FROM (SELECT date FROM wears
+       WHERE item_id = ? ORDER BY date LIMIT -1)`,
     [itemId],
   );
 }
@@ -26,8 +26,8 @@ export async function readCompanions(
   limit: number,
 ): Promise<CountedItem[]> {
   const rows = await db.all<{ id: string; count: number }>(
-    `SELECT items.id, count(*) AS count FROM outfit_items AS own
-     JOIN outfit_items AS other ON other.outfit_id = own.outfit_id AND other.item_id <> own.item_id
+    `SELECT items.id, count(*) AS count FROM wears AS own
+     JOIN wears AS other ON other.outfit_id = own.outfit_id AND other.item_id <> own.item_id
      JOIN items ON items.id = other.item_id
      WHERE own.item_id = ? AND status = 'active'
      GROUP BY items.id ORDER BY count DESC, items.created_at DESC, items.rowid DESC LIMIT ?`,

@@ -1,15 +1,17 @@
 import { InvalidInput, UserError } from '@/domain/errors';
-import type { ArchiveReason, Item, ItemFields } from '@/domain/item';
-import { checkItem, latestPurchaseDay, type ItemInput } from '@/domain/itemInput';
-import type { PreparedPhoto } from '@/domain/photo';
+import type { ArchiveReason } from '@/domain/item/choices';
+import { checkItem, latestPurchaseDay, type ItemInput } from '@/domain/item/input';
+import { takenPhotoId, type Item } from '@/domain/item/item';
+import type { MorePhoto } from '@/domain/item/morePhotos';
+import type { PreparedPhoto } from '@/domain/photo/photo';
 
 import { requireRoom } from '../limits';
+import { AUTOMATIC_CUT_OUTS, readPreference } from '../preferences';
 import { insertRows, LIST, list, selectJson, updateRows, type Row } from '../sql';
 import { stagePhotos, type Store, type Transaction } from '../store';
-import { readFingerprint } from './photos';
+import { fieldColumns } from './columns';
+import { readPhotoColumns, setMorePhotos } from './photos';
 import { readItem } from './reads';
-
-export const PHOTO_REQUIRED = 'Add a photo of the item.';
 
 /** An item to insert whose photo is stored or staged. */
 export interface NewItem {
@@ -21,21 +23,6 @@ export interface NewItem {
   importKey?: string | null;
   isSample?: boolean;
   createdAt?: number;
-}
-
-function fieldColumns(fields: ItemFields): Row {
-  return {
-    name: fields.name,
-    category: fields.category,
-    color: fields.color,
-    brand: fields.brand,
-    size: fields.size,
-    price_cents: fields.priceCents,
-    currency: fields.currency,
-    purchase_date: fields.purchaseDate,
-    earlier_wears: fields.earlierWears,
-    favorite: fields.favorite,
-  };
 }
 
 /** Takes `[itemId, tagId]` pairs. A tag or item deleted in the meantime is skipped. */
@@ -72,45 +59,89 @@ export async function insertItems(tx: Transaction, items: readonly NewItem[]): P
   );
 }
 
+/** A copy of an item shares its photo and cut-out. */
+interface PhotoOf {
+  itemId: string;
+}
+
+interface StagedPhoto {
+  id: string;
+  fingerprint: string;
+}
+
+async function columnsForPhoto(
+  tx: Transaction,
+  photo: StagedPhoto | PhotoOf,
+  before: Item | null,
+): Promise<Row> {
+  if ('itemId' in photo) return readPhotoColumns(tx, photo.itemId);
+  const taken = {
+    photo_id: photo.id,
+    original_photo_id: null,
+    photo_fingerprint: photo.fingerprint,
+  };
+  const held = before && (await readPhotoColumns(tx, before.id));
+  if (held && photo.fingerprint === (held.photo_fingerprint ?? takenPhotoId(before))) {
+    // It was only turned or cropped, so it is cut out again if it was, and otherwise left alone.
+    return { ...taken, wants_cut_out: before.originalPhotoId !== null || held.wants_cut_out };
+  }
+  // A sample that gets the user's own photo is theirs from then on.
+  return {
+    ...taken,
+    is_sample: false,
+    wants_cut_out: await readPreference(tx, AUTOMATIC_CUT_OUTS),
+  };
+}
+
+async function putItem(
+  tx: Transaction,
+  id: string,
+  input: ItemInput,
+  photo: StagedPhoto | PhotoOf | null,
+): Promise<void> {
+  const before = await readItem(tx, id);
+  const photoColumns = photo && (await columnsForPhoto(tx, photo, before));
+  if (before === null) {
+    if (photoColumns === null) throw new InvalidInput({ photo: { code: 'photo-required' } });
+    const photoId = String(photoColumns.photo_id);
+    await insertItems(tx, [{ id, input, photoId, photoFingerprint: null }]);
+    return changeItems(tx, [id], photoColumns);
+  }
+  const fields = checkItem(input, latestPurchaseDay(before, tx.today.day));
+  await changeItems(tx, [id], { ...fieldColumns(fields), ...photoColumns });
+  await tx.run('DELETE FROM item_tags WHERE item_id = ?', [id]);
+  await linkTags(
+    tx,
+    fields.tagIds.map((tagId) => [id, tagId] as const),
+  );
+}
+
 /**
  * Adds the item with this id, or changes it. The form chooses the id when it opens, so saving
- * twice gives one item. A null photo keeps the present one.
+ * twice gives one item. A null photo keeps the present one, and so do absent `morePhotos`.
  */
 export function saveItem(
   store: Store,
   id: string,
   input: ItemInput,
-  photo: PreparedPhoto | null,
+  photo: PreparedPhoto | PhotoOf | null,
+  morePhotos?: readonly MorePhoto[],
 ): Promise<void> {
-  const photoId = store.newId();
+  const staged = new Map<string, PreparedPhoto>();
+  const stage = (prepared: PreparedPhoto): string => {
+    const photoId = store.newId();
+    staged.set(photoId, prepared);
+    return photoId;
+  };
+  const main =
+    photo && 'full' in photo ? { id: stage(photo), fingerprint: photo.fingerprint } : photo;
+  const moreIds = morePhotos?.map((more) => (typeof more === 'string' ? more : stage(more)));
   return store.write(
     async (tx) => {
-      const before = await readItem(tx, id);
-      if (before === null) {
-        if (photo === null) throw new InvalidInput({ photo: PHOTO_REQUIRED });
-        return insertItems(tx, [{ id, input, photoId, photoFingerprint: photo.fingerprint }]);
-      }
-      const fields = checkItem(input, latestPurchaseDay(before, tx.today.day));
-      // Turning or cropping a cut-out keeps the photo that it was cut from.
-      const isRetouched =
-        photo && photo.fingerprint === (await readFingerprint(tx, before.photoId));
-      await changeItems(tx, [id], {
-        ...fieldColumns(fields),
-        ...(photo && {
-          photo_id: photoId,
-          original_photo_id: isRetouched ? before.originalPhotoId : null,
-          photo_fingerprint: photo.fingerprint,
-          // A sample that gets the user's own photo is theirs from then on.
-          is_sample: before.isSample && Boolean(isRetouched),
-        }),
-      });
-      await tx.run('DELETE FROM item_tags WHERE item_id = ?', [id]);
-      await linkTags(
-        tx,
-        fields.tagIds.map((tagId) => [id, tagId] as const),
-      );
+      await putItem(tx, id, input, main);
+      if (moreIds) await setMorePhotos(tx, id, moreIds, staged);
     },
-    photo ? { photos: stagePhotos(new Map([[photoId, photo]])) } : {},
+    staged.size > 0 ? { photos: stagePhotos(staged) } : {},
   );
 }
 
@@ -120,7 +151,7 @@ export async function changeItems(
   columns: Row,
 ): Promise<void> {
   const changed = await updateRows(tx, 'items', ids, { ...columns, updated_at: tx.now });
-  if (changed === 0 && ids.length > 0) throw new UserError('That item has been deleted.');
+  if (changed === 0 && ids.length > 0) throw new UserError({ code: 'item-deleted' });
 }
 
 export function setFavorite(

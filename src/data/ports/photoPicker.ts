@@ -1,4 +1,4 @@
-import type { PhotoEdit, PreparedPhoto } from '@/domain/photo';
+import type { PhotoEdit, PreparedPhoto } from '@/domain/photo/photo';
 
 /** An image file that the user chose or took, not read yet. */
 export interface PickedPhoto {
@@ -33,5 +33,8 @@ export interface InterruptedPick {
   errand: Errand;
   photos: PickedPhoto[];
 }
+
+/** Makes a transparent PNG ready to store, and keeps it transparent. */
+export type PrepareCutOut = (png: Uint8Array) => Promise<PreparedPhoto>;
 
 export type EditPhoto = (photo: PreparedPhoto, edit: PhotoEdit) => Promise<PreparedPhoto>;

@@ -1,8 +1,9 @@
-import type { PreparedPhoto } from '@/domain/photo';
-import { photoMatcher } from '@/domain/photoMatch';
-import { blankArrival, FILE_NAME_LENGTH, type Arrival } from '@/domain/waiting';
+import { photoMatcher } from '@/domain/photo/match';
+import type { PreparedPhoto } from '@/domain/photo/photo';
+import { blankArrival, FILE_NAME_LENGTH, type Arrival } from '@/domain/waiting/entry';
 
-import { CURRENCY, readPreference } from '../preferences';
+import { fieldColumns } from '../items/columns';
+import { AUTOMATIC_CUT_OUTS, CURRENCY, readPreference } from '../preferences';
 import { insertRows, selectJson, updateRows, type Row } from '../sql';
 import { stagePhotos, type Store, type Transaction } from '../store';
 
@@ -11,6 +12,8 @@ export const WAITING_ONLY = { touches: ['waiting'] } as const;
 export interface StoredPhoto {
   photo_id: string | null;
   photo_fingerprint: string | null;
+  cut_out_id?: string | null;
+  wants_cut_out?: number;
 }
 
 export function arrivalRow(
@@ -24,18 +27,11 @@ export function arrivalRow(
     file_name: arrival.fileName,
     photo_id: photo?.photo_id ?? null,
     photo_fingerprint: photo?.photo_fingerprint ?? null,
+    cut_out_id: photo?.cut_out_id ?? null,
+    wants_cut_out: photo?.wants_cut_out ?? 0,
     import_key: importKey,
-    name: arrival.name,
-    category: arrival.category,
-    color: arrival.color,
+    ...fieldColumns(arrival),
     color_chosen: arrival.colorChosen,
-    brand: arrival.brand,
-    size: arrival.size,
-    price_cents: arrival.priceCents,
-    currency: arrival.currency,
-    purchase_date: arrival.purchaseDate,
-    earlier_wears: arrival.earlierWears,
-    favorite: arrival.favorite,
     tag_names: JSON.stringify(arrival.tagNames),
     archive_reason: arrival.archiveReason,
     archived_on: arrival.archivedOn,
@@ -68,10 +64,14 @@ export function addWaitingPhotos(
            FROM waiting_items WHERE photo_id IS NULL AND file_name <> ''`,
         ),
       );
+      const uncut = {
+        cut_out_id: null,
+        wants_cut_out: Number(await readPreference(tx, AUTOMATIC_CUT_OUTS)),
+      };
       const served = new Set<string>();
       const added: Row[] = [];
       for (const [photoId, { fileName, photo, entryId }] of byPhotoId) {
-        const stored = { photo_id: photoId, photo_fingerprint: photo.fingerprint };
+        const stored = { photo_id: photoId, photo_fingerprint: photo.fingerprint, ...uncut };
         const wanted = entryId === undefined ? rowsNaming(fileName).map(({ id }) => id) : [entryId];
         const ids = wanted.filter((id) => !served.has(id));
         for (const id of ids) served.add(id);

@@ -1,6 +1,6 @@
-import { planSave, type SavePlan } from '@/domain/savePlan';
 import { foldCase } from '@/domain/text';
-import { lacking, standing } from '@/domain/waiting';
+import { lacking, standing } from '@/domain/waiting/entry';
+import { batchToSave, type SaveBatch } from '@/domain/waiting/saveBatch';
 
 import { insertItems } from '../items/commands';
 import { roomLeft } from '../limits';
@@ -11,7 +11,7 @@ import { readTags } from '../tags/reads';
 import { dropWaiting } from './commands';
 import { readWaiting } from './reads';
 
-export interface SaveOutcome extends Omit<SavePlan, 'saved' | 'newTags'> {
+export interface SaveOutcome extends Omit<SaveBatch, 'saved' | 'newTags'> {
   saved: number;
   /** Entries still waiting, for whatever reason. */
   left: number;
@@ -31,7 +31,7 @@ export function saveWaiting(
       existingTags: tags.map((tag) => tag.name),
     };
     const complete = entries.filter((entry) => lacking(entry, tx.today.day) === null);
-    const { saved, newTags, ...held } = planSave(complete, room, extraTags);
+    const { saved, newTags, ...held } = batchToSave(complete, room, extraTags);
 
     const tagIds = new Map(tags.map((tag) => [foldCase(tag.name), tag.id]));
     for (const name of newTags) tagIds.set(foldCase(name), await insertTag(tx, name));
@@ -51,6 +51,8 @@ export function saveWaiting(
     const ids = saved.map((entry) => entry.id);
     await tx.run(
       `UPDATE items SET photo_fingerprint = entry.photo_fingerprint, import_key = entry.import_key,
+         photo_id = coalesce(entry.cut_out_id, entry.photo_id), wants_cut_out = entry.wants_cut_out,
+         original_photo_id = iif(entry.cut_out_id IS NULL, NULL, entry.photo_id),
          status = iif(entry.archive_reason IS NULL, 'active', 'archived'),
          archive_reason = entry.archive_reason,
          archived_on = iif(entry.archive_reason IS NULL, NULL, coalesce(entry.archived_on, ?))

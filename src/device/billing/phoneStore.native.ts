@@ -17,7 +17,7 @@ import { Platform } from 'react-native';
 
 import type { EntitlementContext, EntitlementService } from '@/data/ports/entitlementService';
 
-import { keyValueStore } from '../keyValueStore';
+import { keyValueStore } from '../database/keyValueStore';
 import { appStore } from './appStore';
 import { googlePlay } from './googlePlay';
 import type { Iap } from './storefront';

@@ -1,6 +1,6 @@
 import type { Purchase, PurchaseAndroid } from 'expo-iap';
 
-import { createListeners } from '@/data/billing/listeners';
+import { createListeners } from '@/data/listeners';
 import {
   StoreUnreachable,
   type EntitlementContext,
@@ -8,13 +8,18 @@ import {
   type EntitlementService,
   type PurchaseOutcome,
 } from '@/data/ports/entitlementService';
-import { ended, FREE, holdsAt, PLANS, type Entitlement, type Plan } from '@/domain/entitlement';
+import {
+  ended,
+  FREE,
+  holdsAt,
+  SUBSCRIPTIONS,
+  type Entitlement,
+  type Plan,
+} from '@/domain/billing/entitlement';
 import { UserError } from '@/domain/errors';
 
 import { checkOut, failureOf } from './checkout';
 import { fetchSubscriptions, planOf, type Iap, type Storefront } from './storefront';
-
-const NOT_ON_SALE = 'The store has no subscriptions on sale right now. Try again later.';
 
 function outlasts(one: Entitlement, other: Entitlement): boolean {
   return one.isPremium && (!other.isPremium || (one.expiresAt ?? 0) > (other.expiresAt ?? 0));
@@ -106,7 +111,7 @@ export function createStoreService(
 
   async function purchase(plan: Plan): Promise<PurchaseOutcome> {
     const product = (await fetchSubscriptions(iap)).find(({ id }) => id === plan.productId);
-    if (!product) throw new UserError(NOT_ON_SALE);
+    if (!product) throw new UserError({ code: 'nothing-on-sale' });
     const request = await storefront.request(plan, product);
     const result = request ? await checkOut(iap, request) : 'pending';
 
@@ -126,7 +131,7 @@ export function createStoreService(
   async function restore(): Promise<Entitlement> {
     await iap.restorePurchases().catch((error: unknown) => {
       if (failureOf(error) !== 'cancelled') throw error;
-      throw new UserError('Restore was canceled. Nothing has changed.');
+      throw new UserError({ code: 'purchase-restore-canceled' });
     });
     // Play answers from its cache when offline, which must not read as "nothing to restore".
     await fetchSubscriptions(iap);
@@ -139,7 +144,7 @@ export function createStoreService(
   iap.purchaseUpdatedListener((update) => void receive(update));
 
   return {
-    getPlans: () => Object.values(PLANS),
+    getPlans: () => Object.values(SUBSCRIPTIONS),
     getOffers: () =>
       askStore(async () => {
         const products = await fetchSubscriptions(iap);
@@ -150,17 +155,17 @@ export function createStoreService(
           }),
         );
         const onSale = offers.filter((offer) => offer !== null);
-        if (onSale.length === 0) throw new UserError(NOT_ON_SALE);
+        if (onSale.length === 0) throw new UserError({ code: 'nothing-on-sale' });
         return onSale;
       }),
-    purchase: (planId) => askStore(() => purchase(PLANS[planId])),
+    purchase: (planId) => askStore(() => purchase(SUBSCRIPTIONS[planId])),
     restore: () => askStore(restore),
     getEntitlement: () => askStore(check),
     manageSubscription: () =>
       askStore(async () => {
         const { plan } = context.lastAnswer();
         await iap.deepLinkToSubscriptions(
-          storefront.managementLink(plan === 'none' ? undefined : PLANS[plan]),
+          storefront.managementLink(plan === 'none' ? undefined : SUBSCRIPTIONS[plan]),
         );
       }),
     onEvent: events.add,

@@ -1,16 +1,10 @@
 import type { Today } from '../day';
-import type { Item } from '../item';
+import type { Item } from '../item/item';
 import { IDLE_DAYS, unwornFor } from './idle';
 
 export const USES = ['in-use', 'idle', 'unworn'] as const;
 /** Worn lately, worn only longer ago, or not worn at all. */
 export type Use = (typeof USES)[number];
-
-export const USE_NAMES: Readonly<Record<Use, string>> = {
-  'in-use': 'In use',
-  idle: 'Idle for 90+ days',
-  unworn: 'Not worn yet',
-};
 
 /** What the priced items of one currency cost. Amounts are hundredths. */
 export interface Spending {

@@ -1,5 +1,5 @@
-import type { Category, Color } from '../item';
-import type { Size } from '../photoSize';
+import type { Category, Color } from '../item/choices';
+import type { Size } from '../photo/size';
 import { describe, type Descriptor } from './descriptor';
 import { categoryOfLabel, KIND_LABELS, type KindLabel, type PatternLabel } from './labels';
 import { readOutput, VIEW, type Odds, type Outline, type Reading, type RunModel } from './network';

@@ -1,4 +1,4 @@
-import type { Category, Color } from '../item';
+import type { Category, Color } from '../item/choices';
 import { COLOR_LABELS, LABELLED_CATEGORIES } from './labels';
 import { LOOK_LENGTH, SHAPE_LENGTH, type Odds, type Reading } from './network';
 

@@ -1,4 +1,4 @@
-import type { Category, Color } from '../item';
+import type { Category, Color } from '../item/choices';
 import { totalOdds, type Analysis } from './analysis';
 import { shapeAffinity, type Descriptor } from './descriptor';
 import {

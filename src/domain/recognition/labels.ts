@@ -1,4 +1,4 @@
-import type { Category } from '../item';
+import type { Category } from '../item/choices';
 
 // The model's own names, in the order of its output. A test holds them to assets/model/labels.json.
 

@@ -1,5 +1,5 @@
-import type { Color } from '../item';
-import type { Size } from '../photoSize';
+import type { Color } from '../item/choices';
+import type { Size } from '../photo/size';
 import {
   COLOR_LABELS,
   KIND_LABELS,

@@ -1,4 +1,4 @@
-import type { Size } from '../photoSize';
+import type { Size } from '../photo/size';
 
 /** Four bytes for each pixel, row by row. */
 export interface Pixels extends Size {

@@ -1,5 +1,6 @@
-import { colorHarmony, type Harmony } from '../colorHarmony';
-import type { Category, Item } from '../item';
+import type { Category } from '../item/choices';
+import type { Item } from '../item/item';
+import { colorHarmony, type Harmony } from '../outfit/colorHarmony';
 import type { Habits } from './habits';
 import { totalWeight } from './history';
 

@@ -1,6 +1,7 @@
 import { dayNumber } from '../day';
-import { isActive, type Category, type Item } from '../item';
-import { idsOf } from '../itemLookup';
+import type { Category } from '../item/choices';
+import { isActive, type Item } from '../item/item';
+import { idsOf } from '../item/lookup';
 import { seededRandom } from '../seededRandom';
 import type { Habits } from './habits';
 import { neglectedPieces } from './neglect';

@@ -1,12 +1,15 @@
+import { t } from '@lingui/core/macro';
 import { useState, type ReactElement } from 'react';
 
 import { setCollectionItems } from '@/data/collections/commands';
-import type { Collection } from '@/domain/collection';
+import type { Collection } from '@/domain/outfit/collection';
 import { useCommand } from '@/state/useCommand';
 import { Button } from '@/ui/Button';
 import { FieldError } from '@/ui/Field';
 
 import { ItemPickerSheet } from './ItemPickerSheet';
+
+const doneLabel = (count: number): string => t`Done (${count})`;
 
 export function ChooseItemsButton({ collection }: { collection: Collection }): ReactElement {
   const [isOpen, setOpen] = useState(false);
@@ -17,7 +20,7 @@ export function ChooseItemsButton({ collection }: { collection: Collection }): R
   };
   return (
     <>
-      <Button label="Choose items" variant="secondary" grow onPress={() => setOpen(true)} />
+      <Button label={t`Choose items`} variant="secondary" grow onPress={() => setOpen(true)} />
       {isOpen && (
         <ItemPickerSheet
           title={collection.name}
@@ -26,11 +29,7 @@ export function ChooseItemsButton({ collection }: { collection: Collection }): R
           footer={(itemIds) => (
             <>
               {itemIds.length === 0 && <FieldError message={fields.itemIds} />}
-              <Button
-                label={`Done (${itemIds.length})`}
-                busy={busy}
-                onPress={() => save(itemIds)}
-              />
+              <Button label={doneLabel(itemIds.length)} busy={busy} onPress={() => save(itemIds)} />
             </>
           )}
         />

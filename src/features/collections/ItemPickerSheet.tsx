@@ -1,8 +1,9 @@
+import { t } from '@lingui/core/macro';
 import Shirt from 'lucide-react-native/icons/shirt';
 import { useCallback, useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { isActive, type Item } from '@/domain/item';
+import { isActive, type Item } from '@/domain/item/item';
 import { toggled } from '@/domain/toggle';
 import { ItemGrid } from '@/parts/item/ItemGrid';
 import { useItemFinder } from '@/parts/outfit/useItemFinder';
@@ -49,17 +50,16 @@ export function ItemPickerSheet({
     const mayLeave =
       !isChanged ||
       (await ask({
-        title: 'Discard what you picked?',
-        choices: ['Discard'],
-        destructive: 'Discard',
-        cancelLabel: 'Keep picking',
+        title: t`Discard what you picked?`,
+        choices: [{ id: 'discard', label: t`Discard`, destructive: true }],
+        cancelLabel: t`Keep picking`,
       }));
     if (mayLeave) onClose();
   };
   return (
     <Sheet title={title} scroll={false} footer={footer(pickedIds)} onClose={() => void leave()}>
       {catalog && onOffer.length === 0 ? (
-        <EmptyState icon={Shirt} title="Add some clothes to your wardrobe first" />
+        <EmptyState icon={Shirt} title={t`Add some clothes to your wardrobe first`} />
       ) : (
         <>
           <View style={styles.controls}>{finder.controls}</View>

@@ -1,10 +1,11 @@
+import { t } from '@lingui/core/macro';
 import { router } from 'expo-router';
 import Archive from 'lucide-react-native/icons/archive';
 import Copy from 'lucide-react-native/icons/copy';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactElement } from 'react';
 
-import { isActive, type Item } from '@/domain/item';
+import { isActive, type Item } from '@/domain/item/item';
 import { ArchiveSheet } from '@/parts/item/ArchiveSheet';
 import { useItemDeletion } from '@/parts/item/useItemDeletion';
 import { useArchiving } from '@/state/useArchiving';
@@ -24,19 +25,19 @@ export function ItemActions({ item }: { item: Item }): ReactElement {
     <>
       <List>
         <ListRow
-          title="Duplicate"
+          title={t`Duplicate`}
           icon={Copy}
           onPress={() => router.push({ pathname: '/item/new', params: { from: item.id } })}
         />
         {isActive(item) && (
           <ListRow
-            title="Archive"
+            title={t({ message: 'Archive', context: 'verb' })}
             icon={Archive}
             trailing={null}
             onPress={() => setArchiving(true)}
           />
         )}
-        <ListRow title="Delete" icon={Trash} danger trailing={null} onPress={confirmDelete} />
+        <ListRow title={t`Delete`} icon={Trash} danger trailing={null} onPress={confirmDelete} />
       </List>
       {isArchiving && (
         <ArchiveSheet

@@ -1,15 +1,15 @@
+import { t } from '@lingui/core/macro';
 import { useState, type ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
-import { itemName, newSince, unwornState, type Item } from '@/domain/item';
-import { Photo } from '@/parts/photo/Photo';
+import { newSince, unwornState, type Item } from '@/domain/item/item';
+import { LargePhoto } from '@/parts/photo/LargePhoto';
 import { PhotoViewer } from '@/parts/photo/PhotoViewer';
 import { useToday } from '@/state/today';
+import { itemName } from '@/text/itemName';
 import { Badge } from '@/ui/Badge';
 import { MAX_WIDTH, RADIUS, space, themedStyles, TILE_ASPECT } from '@/ui/theme';
 import { Touchable } from '@/ui/Touchable';
-
-const UNWORN_BADGES = { new: 'New', 'never-worn': 'Never worn' };
 
 /** The whole photo in a frame of its own shape. A tap shows it full screen. */
 export function ItemPhoto({ item }: { item: Item }): ReactElement {
@@ -20,23 +20,28 @@ export function ItemPhoto({ item }: { item: Item }): ReactElement {
   const [isViewing, setViewing] = useState(false);
   const widest = Math.min(screen.width, MAX_WIDTH.reading) - 2 * space.lg;
   const height = Math.min(Math.max(240, screen.height * 0.46), widest / shape);
-  const picture = { photoId: item.photoId, style: StyleSheet.absoluteFill };
   return (
     <>
-      <Touchable
-        label="View photo full screen"
-        style={[styles.frame, { height, width: Math.max(120, height * shape) }]}
-        onPress={() => setViewing(true)}
-      >
-        {/* The grid has just loaded the thumbnail, so it shows until the photo has. */}
-        <Photo variant="thumb" onShape={setShape} {...picture} />
-        <Photo variant="full" {...picture} />
+      <View style={[styles.frame, { height, width: Math.max(120, height * shape) }]}>
+        <Touchable
+          label={t`View photo full screen`}
+          style={styles.photo}
+          onPress={() => setViewing(true)}
+        >
+          <LargePhoto item={item} onShape={setShape} />
+        </Touchable>
         {unworn && (
           <View style={styles.badge}>
-            <Badge text={UNWORN_BADGES[unworn]} />
+            <Badge
+              text={
+                unworn === 'new'
+                  ? t({ message: 'New', context: 'badge on an item' })
+                  : t`Never worn`
+              }
+            />
           </View>
         )}
-      </Touchable>
+      </View>
       {isViewing && (
         <PhotoViewer
           photoId={item.photoId}
@@ -53,7 +58,8 @@ const useStyles = themedStyles((colors) => ({
     alignSelf: 'center',
     borderRadius: RADIUS,
     overflow: 'hidden',
-    backgroundColor: colors.tile,
+    backgroundColor: colors.backdrop,
   },
-  badge: { position: 'absolute', left: space.md, top: space.md },
+  photo: { flex: 1 },
+  badge: { pointerEvents: 'none', position: 'absolute', left: space.md, top: space.md },
 }));

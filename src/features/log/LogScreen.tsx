@@ -1,14 +1,13 @@
+import { t } from '@lingui/core/macro';
 import { router, useFocusEffect } from 'expo-router';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import Shirt from 'lucide-react-native/icons/shirt';
 import { useCallback, useMemo, useState, type ReactElement } from 'react';
 
-import { LOG_DRAFT } from '@/data/outfits/draft';
-import { readPreference } from '@/data/preferences';
 import { isDay, weekdayOf } from '@/domain/day';
-import { isActive } from '@/domain/item';
-import { idsOf } from '@/domain/itemLookup';
-import { outfitCount, type Outfit } from '@/domain/outfit';
+import { isActive } from '@/domain/item/item';
+import { idsOf } from '@/domain/item/lookup';
+import { outfitCount } from '@/domain/outfit/outfit';
 import { outfitKey } from '@/domain/suggestions/suggest';
 import { ItemGrid } from '@/parts/item/ItemGrid';
 import { useItemFinder } from '@/parts/outfit/useItemFinder';
@@ -17,7 +16,6 @@ import { useOpenDay, useOutfitCommands } from '@/state/outfits';
 import { useToday } from '@/state/today';
 import { useArrival } from '@/state/useArrival';
 import { useHabits } from '@/state/useHabits';
-import { useRead } from '@/state/useRead';
 import { useCatalog, useOutfits } from '@/state/wardrobe';
 import { Button } from '@/ui/Button';
 import { EmptyState } from '@/ui/EmptyState';
@@ -32,10 +30,10 @@ import { useDraft } from './useDraft';
 import { useLogDraft } from './useLogDraft';
 import { useSuggestions } from './useSuggestions';
 
-function Log({ resumed }: { resumed: Outfit | null }): ReactElement {
+export function LogScreen(): ReactElement {
   const format = useFormat();
   const today = useToday().day;
-  const logDraft = useLogDraft(resumed);
+  const logDraft = useLogDraft();
   const { day, chooseDay } = logDraft;
   // A save leaves for the Calendar, whose read should not wait behind a refresh of this screen.
   const [isLeaving, setLeaving] = useState(false);
@@ -54,14 +52,22 @@ function Log({ resumed }: { resumed: Outfit | null }): ReactElement {
   );
 
   const openDay = useOpenDay(chooseDay);
-  useArrival('date', (date) => {
-    if (isDay(date) && date <= today) void openDay(date);
-  });
-  useArrival('style', (itemId) => {
-    finder.clear();
-    suggestions.buildAround([itemId]);
-    logDraft.startWith(itemId);
-  });
+  useArrival(
+    'date',
+    (date) => {
+      if (isDay(date) && date <= today) void openDay(date);
+    },
+    logDraft.isResumed,
+  );
+  useArrival(
+    'style',
+    (itemId) => {
+      finder.clear();
+      suggestions.buildAround([itemId]);
+      logDraft.startWith(itemId);
+    },
+    logDraft.isResumed,
+  );
 
   const save = async (): Promise<void> => {
     setLeaving(true);
@@ -88,11 +94,12 @@ function Log({ resumed }: { resumed: Outfit | null }): ReactElement {
     <NoSuggestions />
   );
   const hasClothes = wearable.length > 0;
+  const dayName = format.day(day, 'long');
   return (
     <Screen
       kind="tab"
-      title="Log"
-      subtitle={isLogged ? 'Already logged' : format.weekday(weekdayOf(day))}
+      title={t`Log`}
+      subtitle={isLogged ? t`Already logged` : format.weekday(weekdayOf(day))}
       width="wide"
       scroll={false}
       actions={<DaySelector day={day} onChange={chooseDay} />}
@@ -101,8 +108,8 @@ function Log({ resumed }: { resumed: Outfit | null }): ReactElement {
         hasClothes && (
           <>
             {day !== today && (
-              <Notice icon={CalendarClock} message={`For ${format.day(day, 'long')}`}>
-                <Button label="Use today" variant="quiet" onPress={() => chooseDay(today)} />
+              <Notice icon={CalendarClock} message={t`For ${dayName}`}>
+                <Button label={t`Use today`} variant="quiet" onPress={() => chooseDay(today)} />
               </Notice>
             )}
             <Tray draft={draft} habits={habits} locks={selected && suggestions} />
@@ -122,21 +129,12 @@ function Log({ resumed }: { resumed: Outfit | null }): ReactElement {
       {catalog && !hasClothes && (
         <EmptyState
           icon={Shirt}
-          title="Nothing to wear yet"
-          message="Add a few clothes, and logging a day takes two taps."
+          title={t`Nothing to wear yet`}
+          message={t`Add a few clothes, and logging a day takes two taps.`}
         >
-          <Button label="Go to your clothes" onPress={() => router.navigate('/')} />
+          <Button label={t`Go to your clothes`} onPress={() => router.navigate('/')} />
         </EmptyState>
       )}
     </Screen>
   );
-}
-
-export function LogScreen(): ReactElement {
-  const resumed = useRead(['log-draft'], (db) => readPreference(db, LOG_DRAFT), {
-    fresh: true,
-    areas: [],
-  });
-  if (resumed === undefined) return <Screen kind="tab" title="Log" width="wide" />;
-  return <Log resumed={resumed} />;
 }

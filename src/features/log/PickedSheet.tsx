@@ -1,15 +1,19 @@
+import { t } from '@lingui/core/macro';
 import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
 
-import { inDressingOrder } from '@/domain/collage';
-import { itemName, type Item } from '@/domain/item';
+import type { Item } from '@/domain/item/item';
+import { inDressingOrder } from '@/domain/outfit/collage';
 import { ItemRow } from '@/parts/item/ItemRow';
+import { itemName } from '@/text/itemName';
 import { Button } from '@/ui/Button';
 import { List } from '@/ui/Card';
 import { Icon } from '@/ui/Icon';
 import { Sheet } from '@/ui/Sheet';
 
 import type { Draft } from './useDraft';
+
+const takeOffLabel = (name: string): string => t`Take off ${name}`;
 
 /** Everything picked, since in a long grid most of it is out of sight. */
 export function PickedSheet({
@@ -27,16 +31,16 @@ export function PickedSheet({
     draft.items.length === 1 ? startOver() : draft.toggle(item);
   return (
     <Sheet
-      title="Your outfit"
+      title={t`Your outfit`}
       onClose={onClose}
-      footer={<Button label="Start over" variant="secondary" onPress={startOver} />}
+      footer={<Button label={t`Start over`} variant="secondary" onPress={startOver} />}
     >
       <List>
         {inDressingOrder(draft.items).map((item) => (
           <ItemRow
             key={item.id}
             item={item}
-            label={`Take off ${itemName(item)}`}
+            label={takeOffLabel(itemName(item))}
             trailing={<Icon icon={X} tone="muted" />}
             onPress={() => takeOff(item)}
           />

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { router } from 'expo-router';
 import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
 import BadgeCheck from 'lucide-react-native/icons/badge-check';
@@ -16,13 +17,13 @@ import { CallStatus } from './CallStatus';
 import { describePlan } from './planStatus';
 import { SELLER } from './seller';
 import { TestStore } from './TestStore';
-import { useStoreCall } from './useStoreCall';
+import { useBillingCall } from './useBillingCall';
 
 export function PlanSection(): ReactElement {
   const entitlement = useEntitlement();
   const today = useToday();
   const format = useFormat();
-  const call = useStoreCall();
+  const call = useBillingCall();
 
   const { isPremium, expiresAt } = entitlement;
   const end = SELLER.knowsExpiry && expiresAt !== null ? dayAt(expiresAt, today.timeZone) : null;
@@ -36,7 +37,7 @@ export function PlanSection(): ReactElement {
     });
 
   return (
-    <Section title="Plan">
+    <Section title={t({ message: 'Plan', context: 'subscription' })}>
       <List>
         <ListRow
           testID="plan-status"
@@ -44,11 +45,11 @@ export function PlanSection(): ReactElement {
           {...describePlan(entitlement, lastDay)}
         />
         <ListRow
-          title={isPremium ? 'Change plan' : 'Get Premium'}
+          title={isPremium ? t`Change plan` : t`Get Premium`}
           icon={isPremium ? ArrowLeftRight : Sparkles}
           onPress={() => router.push('/paywall')}
         />
-        <ListRow title="Manage subscription" icon={CreditCard} onPress={manage} />
+        <ListRow title={t`Manage subscription`} icon={CreditCard} onPress={manage} />
       </List>
       <CallStatus state={call.state} onCancel={() => call.cancel()} />
       <TestStore />

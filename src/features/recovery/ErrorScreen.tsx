@@ -1,10 +1,11 @@
+import { t } from '@lingui/core/macro';
 import { router } from 'expo-router';
 import Unplug from 'lucide-react-native/icons/unplug';
 import { useEffect, type ReactElement } from 'react';
 
-import { describeFailure } from '@/domain/errors';
 import { queryClient } from '@/state/queryClient';
 import { session, type Session } from '@/state/session';
+import { describeFailure } from '@/text/failures';
 import { Button } from '@/ui/Button';
 import { EmptyState } from '@/ui/EmptyState';
 import { Notice } from '@/ui/Notice';
@@ -40,14 +41,14 @@ export function ErrorScreen({ error, retry }: ErrorScreenProps): ReactElement {
   }
 
   return (
-    <Screen title="Wardrobe Inventory" kind="alone">
+    <Screen title={t`Wardrobe Inventory`} kind="alone">
       <EmptyState
         icon={Unplug}
-        title="This screen ran into a problem"
-        message="Everything you have saved is still here."
+        title={t`This screen ran into a problem`}
+        message={t`Everything you have saved is still here.`}
       >
-        <Button label="Try again" onPress={() => clearAndRetry(retry)} />
-        <Button label="Back to Wardrobe" variant="secondary" onPress={goHome} />
+        <Button label={t`Try again`} onPress={() => clearAndRetry(retry)} />
+        <Button label={t`Back to Wardrobe`} variant="secondary" onPress={goHome} />
       </EmptyState>
       <Notice error message={describeFailure(error)} />
     </Screen>

@@ -1,30 +1,28 @@
+import { plural, t } from '@lingui/core/macro';
 import { router, useLocalSearchParams } from 'expo-router';
 import Bookmark from 'lucide-react-native/icons/bookmark';
-import CircleCheck from 'lucide-react-native/icons/circle-check';
-import ScanSearch from 'lucide-react-native/icons/scan-search';
 import Settings from 'lucide-react-native/icons/settings';
 import Shirt from 'lucide-react-native/icons/shirt';
-import { useMemo, type ComponentType, type ReactElement, type ReactNode } from 'react';
+import type { ComponentType, ReactElement, ReactNode } from 'react';
 
-import type { Item } from '@/domain/item';
-import { FREE_LIMITS } from '@/domain/plan';
-import { countOf } from '@/domain/text';
-import { ItemGrid } from '@/parts/item/ItemGrid';
+import { FREE_LIMITS } from '@/domain/billing/limits';
+import type { Item } from '@/domain/item/item';
+import { ItemGrid, openItem } from '@/parts/item/ItemGrid';
 import { useIsPremium } from '@/state/entitlement';
 import { useCollections, useItemCount } from '@/state/wardrobe';
+import { itemCount as countText } from '@/text/counts';
 import { Button, IconButton } from '@/ui/Button';
 import { EmptyState } from '@/ui/EmptyState';
-import { SearchField } from '@/ui/Field';
-import { Column, Row } from '@/ui/layout';
+import { Column } from '@/ui/layout';
 import { Notice } from '@/ui/Notice';
 import { Screen } from '@/ui/Screen';
 import { space } from '@/ui/theme';
 
 import { AddButtons } from './AddButtons';
-import { FilterChips } from './FilterChips';
+import { FieldChips, MarkChips } from './FilterChips';
 import { NothingShown } from './NothingShown';
-import { SortButton } from './SortButton';
-import { useSelection } from './useSelection';
+import { SearchRow } from './SearchRow';
+import { useSelectedItems, useSelection } from './useSelection';
 import { useSortNote } from './useSortNote';
 import { useWardrobeView } from './useWardrobeView';
 
@@ -37,6 +35,13 @@ interface WardrobeScreenProps {
 }
 
 const leaveCollection = (): void => void router.setParams({ collection: undefined });
+
+const NO_ITEMS: Item[] = [];
+
+function counterText(count: number, isPremium: boolean): string {
+  const limit = FREE_LIMITS.items;
+  return isPremium ? countText(count) : t`${count}/${limit} items`;
+}
 
 export function WardrobeScreen({
   banners,
@@ -53,34 +58,25 @@ export function WardrobeScreen({
   const selection = useSelection();
   const noteFor = useSortNote(view.sort);
   const { items } = view;
-  // Picks add up across searches and filters.
-  const selected = useMemo(
-    () =>
-      selection.ids && (view.catalog ?? items ?? []).filter((item) => selection.ids?.has(item.id)),
-    [view.catalog, items, selection.ids],
-  );
-  const hiddenCount = selected
-    ? selected.length - (items ?? []).filter((item) => selection.ids?.has(item.id)).length
-    : 0;
+  const { selected, hiddenCount } = useSelectedItems(selection, items, view.catalog);
 
+  const title = t`Wardrobe`;
   const links = (
     <>
-      <IconButton label="Collections" icon={Bookmark} onPress={() => router.push('/collections')} />
-      <IconButton label="Settings" icon={Settings} onPress={() => router.push('/settings')} />
+      <Button label={t`Collections`} variant="quiet" onPress={() => router.push('/collections')} />
+      <IconButton label={t`Settings`} icon={Settings} onPress={() => router.push('/settings')} />
     </>
   );
-  if (itemCount === undefined) return <Screen kind="tab" width="wide" title="Wardrobe" />;
-  const counter = isPremium
-    ? countOf(itemCount, 'item')
-    : `${itemCount}/${FREE_LIMITS.items} items`;
+  if (itemCount === undefined) return <Screen kind="tab" width="wide" title={title} />;
+  const counter = counterText(itemCount, isPremium);
   if (itemCount === 0) {
     return (
-      <Screen kind="tab" width="wide" title="Wardrobe" subtitle={counter} actions={links}>
+      <Screen kind="tab" width="wide" title={title} subtitle={counter} actions={links}>
         {banners}
         <EmptyState
           icon={Shirt}
-          title="Add your first item"
-          message="One photo is all it takes. It never leaves this device."
+          title={t`Add your first item`}
+          message={t`One photo is all it takes. It never leaves this device.`}
         >
           <AddButtons itemCount={0} />
           {whenEmpty}
@@ -89,7 +85,11 @@ export function WardrobeScreen({
     );
   }
 
-  const shownCounter = view.isNarrowed && items ? `${items.length} shown · ${counter}` : counter;
+  const shownCount = items?.length ?? 0;
+  // Just after launch the grid holds only its first page, which is not "all" to select or step through.
+  const isPartial = view.catalog === undefined && shownCount < itemCount;
+  const selectedCount = selected?.length ?? 0;
+  const shownCounter = view.isNarrowed && items ? t`${shownCount} shown · ${counter}` : counter;
   const showEverything = (): void => {
     view.clear();
     leaveCollection();
@@ -99,59 +99,70 @@ export function WardrobeScreen({
       kind="tab"
       width="wide"
       scroll={false}
-      title={selected ? `${selected.length} selected` : 'Wardrobe'}
-      subtitle={hiddenCount > 0 ? `${hiddenCount} of them not shown here` : shownCounter}
+      title={selected ? plural(selectedCount, { one: '# selected', other: '# selected' }) : title}
+      subtitle={
+        hiddenCount > 0
+          ? plural(hiddenCount, {
+              one: '# of them not shown here',
+              other: '# of them not shown here',
+            })
+          : shownCounter
+      }
       actions={
         selected ? (
           <>
-            <Button label="Select all" variant="quiet" onPress={() => selection.add(items ?? [])} />
-            <Button label="Done" variant="quiet" onPress={selection.stop} />
+            <Button
+              label={t`Select all`}
+              variant="quiet"
+              disabled={isPartial}
+              onPress={() => selection.add(items ?? [])}
+            />
+            <Button label={t`Done`} variant="quiet" onPress={selection.stop} />
           </>
         ) : (
-          <>
-            <IconButton label="Select" icon={CircleCheck} onPress={() => selection.add([])} />
-            {links}
-          </>
+          links
         )
       }
       toolbar={
         <>
-          <Row gap="none" style={{ marginRight: -space.md }}>
-            <SearchField value={view.query} onChangeText={view.setQuery} />
-            <IconButton
-              label="Do I already own this?"
-              icon={ScanSearch}
-              onPress={() => router.push('/similar')}
-            />
-            <SortButton sort={view.sort} onChoose={view.chooseSort} />
-          </Row>
-          <FilterChips view={view} />
+          <SearchRow
+            view={view}
+            itemCount={itemCount}
+            onSelect={selected ? undefined : () => selection.add([])}
+          />
+          <FieldChips view={view} />
           {collection && (
             <Notice icon={Bookmark} message={collection.name}>
-              <Button label="Show all" variant="quiet" onPress={leaveCollection} />
+              <Button label={t`Show all`} variant="quiet" onPress={leaveCollection} />
             </Notice>
           )}
         </>
       }
       footer={selected && <SelectionActions items={selected} onDone={selection.stop} />}
     >
-      {items && (
-        <ItemGrid
-          items={items}
-          viewKey={JSON.stringify([view.query, view.filters, view.sort, collection?.id])}
-          header={
-            <Column gap="sm" style={{ paddingBottom: space.sm }}>
-              {banners}
-            </Column>
-          }
-          empty={<NothingShown view={view} onShowEverything={showEverything} />}
-          noteFor={noteFor}
-          selectedIds={selection.ids}
-          onPress={selected && selection.toggle}
-          onLongPress={selection.toggle}
-        />
-      )}
-      {!selected && <AddButtons floating itemCount={itemCount} />}
+      <ItemGrid
+        items={items ?? NO_ITEMS}
+        groups={view.groups}
+        viewKey={JSON.stringify([
+          view.query,
+          view.filters,
+          view.sort,
+          view.grouping,
+          collection?.id,
+        ])}
+        header={
+          // These chips scroll away, which leaves the grid its room.
+          <Column gap="sm" style={{ marginTop: -space.xs, paddingBottom: space.sm }}>
+            <MarkChips view={view} />
+            {banners}
+          </Column>
+        }
+        empty={items && <NothingShown view={view} onShowEverything={showEverything} />}
+        noteFor={noteFor}
+        selectedIds={selection.ids}
+        onPress={selected ? selection.toggle : isPartial ? openItem : undefined}
+        onLongPress={selection.toggle}
+      />
     </Screen>
   );
 }

@@ -1,7 +1,8 @@
+import { t } from '@lingui/core/macro';
 import { AccessibilityInfo } from 'react-native';
 
 import { Cancelled, type Job } from '@/data/backup/job';
-import { describeFailure } from '@/domain/errors';
+import { describeFailure } from '@/text/failures';
 import { createSignal, type Signal } from '@/ui/signal';
 
 /** An outcome that only the user can settle. */
@@ -92,7 +93,7 @@ export function createJobRunner(): Runner {
   function cancel(): void {
     active?.abort();
     const current = status.get();
-    if (current.state === 'running') status.set({ ...current, label: 'Canceling' });
+    if (current.state === 'running') status.set({ ...current, label: t`Canceling` });
   }
 
   return {

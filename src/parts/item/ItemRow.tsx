@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 
-import { itemName, type Item } from '@/domain/item';
+import type { Item } from '@/domain/item/item';
+import { itemName } from '@/text/itemName';
 import { ListRow, type ListRowProps } from '@/ui/Card';
 import { themedStyles, TILE_ASPECT } from '@/ui/theme';
 
@@ -33,6 +34,6 @@ const useStyles = themedStyles((colors) => ({
     height: THUMBNAIL_WIDTH / TILE_ASPECT,
     borderRadius: 8,
     overflow: 'hidden',
-    backgroundColor: colors.tile,
+    backgroundColor: colors.backdrop,
   },
 }));

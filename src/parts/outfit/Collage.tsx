@@ -1,9 +1,10 @@
 import { memo, type ReactElement } from 'react';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
 
-import { inDressingOrder, layOutCollage } from '@/domain/collage';
-import { itemName, type Item } from '@/domain/item';
-import type { PhotoVariant } from '@/domain/photo';
+import type { Item } from '@/domain/item/item';
+import { inDressingOrder, layOutCollage } from '@/domain/outfit/collage';
+import type { PhotoVariant } from '@/domain/photo/photo';
+import { itemName } from '@/text/itemName';
 import { RADIUS, themedStyles, TILE_ASPECT } from '@/ui/theme';
 
 import { Photo } from '../photo/Photo';
@@ -34,9 +35,10 @@ export const Collage = memo(function Collage({
           key={item.id}
           photoId={item.photoId}
           variant={variant}
+          fit={item.originalPhotoId === null ? 'cover' : 'contain'}
           style={[
             styles.piece,
-            items.length > 1 && styles.matted,
+            items.length > 1 && item.originalPhotoId === null && styles.matted,
             { left: `${left}%`, top: `${top}%`, width: `${width}%`, height: `${height}%` },
           ]}
         />
@@ -50,8 +52,8 @@ const useStyles = themedStyles((colors) => ({
     aspectRatio: TILE_ASPECT,
     borderRadius: RADIUS,
     overflow: 'hidden',
-    backgroundColor: colors.tile,
+    backgroundColor: colors.backdrop,
   },
   piece: { position: 'absolute' },
-  matted: { borderRadius: 10, borderWidth: 2, borderColor: colors.tile },
+  matted: { borderRadius: 10, borderWidth: 2, borderColor: colors.backdrop },
 }));

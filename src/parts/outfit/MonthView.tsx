@@ -1,11 +1,12 @@
+import { t } from '@lingui/core/macro';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { isDayLocked } from '@/domain/billing/limits';
 import { addMonths, type Day, type Month } from '@/domain/day';
-import { daysOfMonth, weeksOf } from '@/domain/monthGrid';
-import { isDayLocked } from '@/domain/plan';
+import { daysOfMonth, weeksOf } from '@/domain/outfit/monthGrid';
 import { capitalize } from '@/domain/text';
 import { useIsPremium } from '@/state/entitlement';
 import { useFormat, useLocale } from '@/state/locale';
@@ -50,13 +51,13 @@ export function MonthView({
           {capitalize(format.month(month))}
         </Text>
         <IconButton
-          label="Previous month"
+          label={t`Previous month`}
           repeats
           icon={ChevronLeft}
           onPress={() => onChangeMonth(addMonths(month, -1))}
         />
         <IconButton
-          label="Next month"
+          label={t`Next month`}
           repeats
           icon={ChevronRight}
           onPress={() => onChangeMonth(addMonths(month, 1))}

@@ -1,8 +1,9 @@
+import { t } from '@lingui/core/macro';
 import ImageOff from 'lucide-react-native/icons/image-off';
 import { useEffect, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { knownPhotoUri, loadPhotoUri } from '@/device/photoUri';
+import { knownPhotoUri, loadPhotoUri } from '@/device/photo/uri';
 import { Icon } from '@/ui/Icon';
 
 import type { PhotoProps } from './photoProps';
@@ -41,7 +42,7 @@ export function Photo({
   return (
     <View style={[styles.frame, style]}>
       {isMissing ? (
-        <View role="img" aria-label="Photo missing" testID="photo-missing">
+        <View role="img" aria-label={t`Photo missing`} testID="photo-missing">
           <Icon icon={ImageOff} tone="muted" size={24} />
         </View>
       ) : (

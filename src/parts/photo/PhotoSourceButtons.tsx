@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { usePathname } from 'expo-router';
 import CameraIcon from 'lucide-react-native/icons/camera';
 import Images from 'lucide-react-native/icons/images';
@@ -5,8 +6,8 @@ import { useRef, useState, type ReactElement } from 'react';
 import { Platform } from 'react-native';
 
 import type { Errand, PhotoSource, PickedPhoto } from '@/data/ports/photoPicker';
-import { pickPhotos } from '@/device/photoPicker';
-import { describeFailure } from '@/domain/errors';
+import { pickPhotos } from '@/device/photo/picker';
+import { describeFailure } from '@/text/failures';
 import { Button } from '@/ui/Button';
 import { Column, Row } from '@/ui/layout';
 import { Notice } from '@/ui/Notice';
@@ -17,12 +18,11 @@ import { CopyingStatus } from './CopyingStatus';
 import { useReturnedPhotos } from './returnedPhotos';
 import { useCamera } from './useCamera';
 
-const DENIED: Record<PhotoSource, string> = {
-  camera:
-    'Camera permission is off. Allow it to photograph your clothes, or pick from your gallery instead. Photos stay on this device.',
-  gallery:
-    'Photo permission is off. Allow it to pick photos of your clothes, or use the camera instead. Photos stay on this device.',
-};
+function denied(source: PhotoSource): string {
+  return source === 'camera'
+    ? t`Camera permission is off. Allow it to photograph your clothes, or pick from your gallery instead. Photos stay on this device.`
+    : t`Photo permission is off. Allow it to pick photos of your clothes, or use the camera instead. Photos stay on this device.`;
+}
 
 /** A phone's gallery answers only once it has copied every photo, whichever screen asked. */
 const galleryIsBusy = createSignal(false);
@@ -30,6 +30,8 @@ const galleryIsBusy = createSignal(false);
 interface PhotoSourceButtonsProps {
   /** Picks several from the gallery, and shoots one after another with the camera. */
   many?: boolean;
+  /** For a photo that is not the screen's main one. The camera then takes one at a time. */
+  quietLabels?: Record<PhotoSource, string>;
   onPicked: (photos: PickedPhoto[]) => void;
   /** The waiting entry that the photo is for, should these buttons be gone when it comes. */
   entry?: Omit<Errand, 'route'>;
@@ -39,17 +41,18 @@ interface PhotoSourceButtonsProps {
 
 export function PhotoSourceButtons({
   many = false,
+  quietLabels,
   onPicked,
   entry,
   beforeCamera,
 }: PhotoSourceButtonsProps): ReactElement {
   const [problem, setProblem] = useState<{ message: string; hasSettings: boolean }>();
   const isShooting = useRef(false);
-  const { shoot, viewfinder } = useCamera({ many, onPicked });
+  const { shoot, viewfinder } = useCamera({ many: many && !quietLabels, onPicked });
   const isCopying = useSignal(galleryIsBusy);
   const errand = { route: usePathname(), ...entry };
   useReturnedPhotos(
-    ({ entryId }) => entryId === undefined,
+    ({ entryId }) => entryId === undefined && entry === undefined,
     ({ photos }) => photos.length > 0 && onPicked(photos),
   );
 
@@ -60,7 +63,7 @@ export function PhotoSourceButtons({
     try {
       await beforeCamera?.();
       if ((await shoot(errand)) === 'denied')
-        setProblem({ message: DENIED.camera, hasSettings: true });
+        setProblem({ message: denied('camera'), hasSettings: true });
     } catch (error) {
       // A camera that the system has turned off looks like no camera at all.
       setProblem({ message: describeFailure(error), hasSettings: true });
@@ -75,7 +78,7 @@ export function PhotoSourceButtons({
       const result = await pickPhotos('gallery', { many, errand });
       if (result.outcome === 'cancelled') return;
       if (result.outcome === 'denied')
-        return setProblem({ message: DENIED.gallery, hasSettings: true });
+        return setProblem({ message: denied('gallery'), hasSettings: true });
       setProblem(undefined);
       onPicked(result.photos);
     } catch (error) {
@@ -85,27 +88,28 @@ export function PhotoSourceButtons({
     }
   }
 
+  const look = quietLabels
+    ? ({ variant: 'quiet' } as const)
+    : ({ variant: 'secondary', grow: true } as const);
   return (
     <Column gap="sm">
-      <Row wrap>
+      <Row wrap gap={quietLabels ? 'none' : 'sm'} justify="center">
         <Button
-          label="Take photo"
-          variant="secondary"
+          label={quietLabels?.camera ?? t`Take photo`}
           icon={CameraIcon}
-          grow
+          {...look}
           disabled={isCopying}
           onPress={takePhoto}
         />
         <Button
-          label="Choose from gallery"
-          variant="secondary"
+          label={quietLabels?.gallery ?? t`Choose from gallery`}
           icon={Images}
-          grow
+          {...look}
           busy={isCopying}
           onPress={choosePhoto}
         />
       </Row>
-      {isCopying && <CopyingStatus many={many} />}
+      {isCopying && !quietLabels && <CopyingStatus many={many} />}
       {problem && <Notice error message={problem.message} />}
       {problem?.hasSettings && <CameraSettingsLink />}
       {viewfinder}

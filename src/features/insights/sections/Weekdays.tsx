@@ -1,20 +1,29 @@
+import { plural, t } from '@lingui/core/macro';
 import { useMemo, type ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { weekdayFinding } from '@/domain/insights/findings';
 import { weekdayHabits } from '@/domain/insights/weekdays';
-import { itemName, type Item } from '@/domain/item';
-import { countOf } from '@/domain/text';
+import type { Item } from '@/domain/item/item';
 import { Photo } from '@/parts/photo/Photo';
 import { useFormat, useLocale } from '@/state/locale';
 import { useOutfits } from '@/state/wardrobe';
+import { itemName } from '@/text/itemName';
 import { Pillar } from '@/ui/charts/Pillar';
 import { Row } from '@/ui/layout';
 import { space, themedStyles, TILE_ASPECT } from '@/ui/theme';
 import { Touchable } from '@/ui/Touchable';
 
 import { ChartCard } from '../ChartCard';
+import { weekdayFinding } from '../findingText';
 import { openList } from '../lists/openList';
+
+function describeDay(weekday: string, days: number, typical: Item | undefined): string {
+  if (typical === undefined) {
+    return t`${weekday}: ${plural(days, { one: '# day logged', other: '# days logged' })}`;
+  }
+  const name = itemName(typical);
+  return t`${weekday}: ${plural(days, { one: '# day logged', other: '# days logged' })}, typically ${name}`;
+}
 
 export function Weekdays({ items }: { items: Item[] }): ReactElement | null {
   const styles = useStyles();
@@ -29,15 +38,15 @@ export function Weekdays({ items }: { items: Item[] }): ReactElement | null {
   const most = Math.max(...habits.map((habit) => habit.days));
   return (
     <ChartCard
-      title="Weekdays"
+      title={t`Weekdays`}
       finding={weekdayFinding(habits, format)}
-      footnote="Days logged, and the item most typical of each weekday."
+      footnote={t`Days logged, and the item most typical of each weekday.`}
     >
       <Row gap="none" align="stretch">
         {habits.map(({ weekday, days, signature }) => (
           <Touchable
             key={weekday}
-            label={`${format.weekday(weekday, 'short')}: ${countOf(days, 'day')} logged${signature ? `, typically ${itemName(signature.item)}` : ''}`}
+            label={describeDay(format.weekday(weekday, 'short'), days, signature?.item)}
             onPress={() => openList('weekday', weekday)}
             style={styles.day}
           >
@@ -56,5 +65,5 @@ export function Weekdays({ items }: { items: Item[] }): ReactElement | null {
 
 const useStyles = themedStyles((colors) => ({
   day: { flex: 1, paddingHorizontal: 2, justifyContent: 'flex-end', gap: space.xs },
-  photo: { aspectRatio: TILE_ASPECT, borderRadius: 8, backgroundColor: colors.tile },
+  photo: { aspectRatio: TILE_ASPECT, borderRadius: 8, backgroundColor: colors.backdrop },
 }));

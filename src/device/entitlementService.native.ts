@@ -1,9 +1,0 @@
-import type { EntitlementContext, EntitlementService } from '@/data/ports/entitlementService';
-
-export async function openEntitlementService(
-  context: EntitlementContext,
-): Promise<EntitlementService> {
-  // expo-iap is large, and the first screen needs only the cached entitlement.
-  const { openPhoneStore } = await import('./billing/phoneStore');
-  return openPhoneStore(context);
-}

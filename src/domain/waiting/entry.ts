@@ -1,0 +1,128 @@
+import type { Day } from '../day';
+import type { ArchiveReason, Category, Color } from '../item/choices';
+import { blankFields, type GarmentFields } from '../item/fields';
+import { kindWithin } from '../item/kinds';
+import { fieldGuesses, type GuessedName } from '../recognition/fieldGuesses';
+import type { Guess, Ranked } from '../recognition/guess';
+import { foldCase } from '../text';
+
+/** What is known of a garment that is not an item yet. Its tags may not exist yet either. */
+export interface WaitingFields extends GarmentFields {
+  tagNames: string[];
+}
+
+/** A garment as it enters the waiting list. */
+export interface Arrival extends WaitingFields {
+  /** The photo's file, or the file that a spreadsheet names for it. */
+  fileName: string;
+  /** Tells "no color" from a color not given yet. */
+  colorChosen: boolean;
+  archiveReason: ArchiveReason | null;
+  archivedOn: Day | null;
+}
+
+/** The fields that a photo can tell hold only what the user said. `standing` fills in the guesses. */
+export interface WaitingItem extends Arrival {
+  id: string;
+  /** The photo as taken. */
+  photoId: string | null;
+  cutOutId: string | null;
+  /** These tell a refused guess from a field not given yet. */
+  kindChosen: boolean;
+  patternChosen: boolean;
+  guess: Guess | null;
+  /** An item, or an earlier entry, was made from the same photo. */
+  isRepeat: boolean;
+}
+
+export const FILE_NAME_LENGTH = 1000;
+
+export function blankArrival(currency: string): Arrival {
+  return {
+    ...blankFields(currency),
+    fileName: '',
+    colorChosen: false,
+    tagNames: [],
+    archiveReason: null,
+    archivedOn: null,
+  };
+}
+
+/** What saving would give: the user's choice, or else the best guess. */
+export function standing(item: WaitingItem): Pick<GarmentFields, GuessedName> {
+  const guesses = fieldGuesses(item.guess);
+  const category = item.category ?? guesses.category?.choices[0] ?? null;
+  const kind = item.kindChosen ? null : kindWithin(category, guesses.kind?.choices[0] ?? null);
+  const pattern = item.patternChosen ? null : (guesses.pattern?.choices[0] ?? null);
+  return {
+    category,
+    kind: item.kind ?? kind,
+    color: item.colorChosen ? item.color : (guesses.color?.choices[0] ?? null),
+    pattern: item.pattern ?? pattern,
+  };
+}
+
+/** The fields that rest on an unsure guess. */
+export function doubts(item: WaitingItem): { category: boolean; color: boolean } {
+  return {
+    category: item.category === null && item.guess?.category.sure === false,
+    color: !item.colorChosen && item.guess?.color.sure === false,
+  };
+}
+
+/**
+ * The best other choice where a guess was unsure. Once it is taken, the first guess is offered,
+ * and once that is confirmed, nothing.
+ */
+export function runnersUp(item: WaitingItem): { category?: Category; color?: Color } {
+  const other = <T>(ranked: Ranked<T> | undefined, own: T | null, present: T | null) =>
+    ranked?.sure === false && own !== ranked.choices[0]
+      ? ranked.choices.find((choice) => choice !== present)
+      : undefined;
+  const { category, color } = standing(item);
+  return {
+    category: other(item.guess?.category, item.category, category),
+    color: other(item.guess?.color, item.color, color),
+  };
+}
+
+export function wantsGuess(item: WaitingItem): boolean {
+  const isOpen = item.category === null || !item.colorChosen;
+  return isOpen && item.photoId !== null && item.guess === null;
+}
+
+/** What keeps an entry from being saved. Its date can lie ahead after travel westward. */
+export function lacking(item: WaitingItem, today: Day): 'photo' | 'category' | 'date' | null {
+  if (item.photoId === null) return 'photo';
+  if (standing(item).category === null) return 'category';
+  return item.purchaseDate !== null && item.purchaseDate > today ? 'date' : null;
+}
+
+export function isUnsure(item: WaitingItem): boolean {
+  return Object.values(doubts(item)).includes(true);
+}
+
+/** The entries to review. One that has been corrected still counts, so that it keeps its place. */
+export function idsToReview(items: readonly WaitingItem[]): Set<string> {
+  const wasUnsure = ({ guess }: WaitingItem): boolean =>
+    guess !== null && !(guess.category.sure && guess.color.sure);
+  return new Set(items.filter(wasUnsure).map(({ id }) => id));
+}
+
+export function inReviewOrder(
+  items: readonly WaitingItem[],
+  firstIds: ReadonlySet<string> = idsToReview(items),
+): WaitingItem[] {
+  const isFirst = ({ id }: WaitingItem): boolean => firstIds.has(id);
+  return [...items.filter(isFirst), ...items.filter((item) => !isFirst(item))];
+}
+
+/** Each tag once, in its first spelling, leaving out those in `except`. */
+export function distinctTags(names: readonly string[], except: readonly string[] = []): string[] {
+  const seen = new Set(except.map(foldCase));
+  return [...new Set(names)].filter((name) => {
+    const isNew = !seen.has(foldCase(name));
+    seen.add(foldCase(name));
+    return isNew;
+  });
+}

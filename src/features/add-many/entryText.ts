@@ -1,0 +1,32 @@
+import { plural, t } from '@lingui/core/macro';
+
+import { baseName } from '@/domain/photo/match';
+import { standing, type WaitingItem } from '@/domain/waiting/entry';
+import { categoryLabel, colorLabel, optionLabel } from '@/text/fields';
+import { kindLabel } from '@/text/kinds';
+import { commaList } from '@/text/lists';
+
+export function entryName({ name, fileName }: Pick<WaitingItem, 'name' | 'fileName'>): string {
+  return name || baseName(fileName) || t`Unnamed`;
+}
+
+/** Two lines, as the fields stand: the category and kind, then the color and any pattern. */
+export function entryLooks(entry: WaitingItem): [what: string, look: string] {
+  const { category, kind, color, pattern } = standing(entry);
+  const line = (...labels: (string | null)[]): string =>
+    commaList(labels.filter((one) => one !== null));
+  return [
+    line(category && categoryLabel(category), kind && kindLabel(kind)),
+    line(
+      color && colorLabel(color),
+      pattern === 'plain' ? null : pattern && optionLabel('pattern', pattern),
+    ),
+  ];
+}
+
+/** A, B, C and 2 more */
+export function listWithOthers(named: readonly string[], more: number): string {
+  const names = commaList(named);
+  if (more === 0) return names;
+  return plural(more, { one: `${names} and # more`, other: `${names} and # more` });
+}

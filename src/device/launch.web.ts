@@ -13,14 +13,14 @@ function untilSettled(worker: ServiceWorker): Promise<void> {
 }
 
 /** The update takes over, or answers that it will not, because another tab is open. */
-function switchToUpdate(update: ServiceWorker): Promise<void> {
+async function switchToUpdate(update: ServiceWorker): Promise<void> {
+  // A request that the old worker is still answering holds the update back.
+  await document.fonts.ready;
   return new Promise((stay) => {
     navigator.serviceWorker.onmessage = () => stay();
+    // Also after the wait is over: the old build's files are gone once the update is in charge.
     navigator.serviceWorker.oncontrollerchange = () => location.reload();
-    setTimeout(() => {
-      navigator.serviceWorker.oncontrollerchange = null;
-      stay();
-    }, PATIENCE_MS);
+    setTimeout(stay, PATIENCE_MS);
     update.postMessage('take over');
   });
 }

@@ -1,6 +1,6 @@
 import { type } from 'arktype';
 
-import { ARCHIVE_REASONS } from '@/domain/item/choices';
+import { ARCHIVE_REASONS, AVAILABILITIES } from '@/domain/item/choices';
 import { FIELD_NAMES, FIELDS } from '@/domain/item/fields';
 import { itemRules } from '@/domain/item/input';
 import { tagNameRule } from '@/domain/item/tagInput';
@@ -45,6 +45,11 @@ export const BACKUP_TABLES = {
     photo_id: id,
     original_photo_id: id.or('null'),
     status: type("'active' | 'archived'"),
+    sale_cents: itemRules.priceCents,
+    sale_currency: itemRules.currency.or('null'),
+    availability: type.enumerated(...AVAILABILITIES),
+    away_since: calendarDay.or('null'),
+    stored_in: itemRules.place,
     is_sample: flag,
     sample_wears: itemRules.earlierWears.or('null'),
     updated_at: timestamp,

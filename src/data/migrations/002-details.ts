@@ -1,3 +1,4 @@
+import { AVAILABILITY } from './002-availability';
 import { kindsFromNames } from './002-kindsFromNames';
 import { TIDY_OFFER } from './002-tidyOffer';
 
@@ -69,4 +70,5 @@ export const DETAILS = [
   CUT_OUTS,
   REFUSED_GUESSES,
   TIDY_OFFER,
+  AVAILABILITY,
 ].join('');

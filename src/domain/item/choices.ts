@@ -55,3 +55,10 @@ export type Source = (typeof SOURCES)[number];
 
 export const ARCHIVE_REASONS = ['donated', 'sold', 'discarded'] as const;
 export type ArchiveReason = (typeof ARCHIVE_REASONS)[number];
+
+/** Decided on, but still owned. */
+export const PILES = ['to-donate', 'to-sell'] as const;
+export type Pile = (typeof PILES)[number];
+
+export const AVAILABILITIES = ['at-hand', 'wash', 'lent', 'repair', 'stored', ...PILES] as const;
+export type Availability = (typeof AVAILABILITIES)[number];

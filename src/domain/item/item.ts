@@ -1,10 +1,16 @@
 import { addDays, startOfDay, type Day, type Today } from '../day';
-import type { ArchiveReason, Category } from './choices';
+import type { ArchiveReason, Availability, Category } from './choices';
 import type { GarmentFields } from './fields';
 
 export interface ItemFields extends GarmentFields {
   category: Category;
   tagIds: string[];
+}
+
+/** What an item was sold for, in hundredths. */
+export interface Sale {
+  cents: number;
+  currency: string;
 }
 
 export interface Item extends ItemFields {
@@ -15,6 +21,14 @@ export interface Item extends ItemFields {
   status: 'active' | 'archived';
   archiveReason: ArchiveReason | null;
   archivedOn: Day | null;
+  /** Only an item archived as sold can have one. */
+  sale: Sale | null;
+  /** Archiving puts it back to `at-hand`, so ask `isAtHand`. */
+  availability: Availability;
+  /** Null while it is at hand. */
+  awaySince: Day | null;
+  /** Where it is stored away, if that was said. */
+  storedIn: string;
   isSample: boolean;
   /** Milliseconds since 1970. */
   createdAt: number;

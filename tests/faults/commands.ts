@@ -2,6 +2,7 @@ import { dismissReminder, recordExport } from '@/data/backup/reminder';
 import * as collections from '@/data/collections/commands';
 import { keepItem, undoKeep } from '@/data/declutter/commands';
 import { deleteAllData } from '@/data/deleteAllData';
+import { setAvailability } from '@/data/items/availability';
 import { editItems, retagItems } from '@/data/items/bulkCommands';
 import * as items from '@/data/items/commands';
 import { openDraft } from '@/data/items/draftKeeper';
@@ -93,7 +94,10 @@ export const SWEPT_COMMANDS: Record<string, SweptCommand> = {
   setFavorite: (store, { jeans, coat }) => items.setFavorite(store, [jeans, coat], true),
   archiveItems: (store, { shirt, jeans }) => items.archiveItems(store, [shirt, jeans], 'donated'),
   returnToWardrobe: (store, { coat }) => items.returnToWardrobe(store, [coat]),
-  restoreStandings: (store, { coat }) => items.restoreStandings(store, [{ id: coat, archiveReason: null, archivedOn: null }]),
+  'archiveItems (sold for a price)': (store, { shirt }) => items.archiveItems(store, [shirt], 'sold', new Map([[shirt, { cents: 2000, currency: 'EUR' }]])),
+  setSalePrices: (store, { coat }) => items.setSalePrices(store, new Map([[coat, { cents: 900, currency: 'GBP' }]])),
+  setAvailability: (store, { shirt, jeans }) => setAvailability(store, [shirt, jeans], 'stored', 'Cellar'),
+  restoreStandings: (store, { coat }) => items.restoreStandings(store, [{ id: coat, status: 'active', availability: 'to-sell', stored_in: '' }]),
   deleteItems: (store, { shirt, jeans }) => items.deleteItems(store, [shirt, jeans]),
   editItems: (store, { shirt, jeans }) => editItems(store, [shirt, jeans], { category: 'bag' }),
   retagItems: (store, { shirt, jeans, summer, work }) => retagItems(store, [shirt, jeans], { add: [summer], remove: [work] }),

@@ -59,12 +59,20 @@ export async function readItem(db: Sql, id: string): Promise<Item | null> {
   return (await readItems(db, [id]))[0] ?? null;
 }
 
-/** What a text field holds on the user's items, most used first. */
-export function readTypedValues(db: Sql, name: FieldsLike<{ repeats: true }>): Promise<string[]> {
-  const { column } = FIELDS[name];
+function readTexts(db: Sql, column: string): Promise<string[]> {
   return selectJson(
     db,
     `SELECT json_group_array(${column}) FROM
        (SELECT ${column} FROM items WHERE ${column} <> '' GROUP BY 1 ORDER BY count(*) DESC, 1)`,
   );
+}
+
+/** What a text field holds on the user's items, most used first. */
+export function readTypedValues(db: Sql, name: FieldsLike<{ repeats: true }>): Promise<string[]> {
+  return readTexts(db, FIELDS[name].column);
+}
+
+/** Where items are stored away or have been, most used first. */
+export function readStoragePlaceNames(db: Sql): Promise<string[]> {
+  return readTexts(db, 'stored_in');
 }

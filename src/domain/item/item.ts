@@ -27,7 +27,7 @@ export interface Item extends ItemFields {
   availability: Availability;
   /** Null while it is at hand. */
   awaySince: Day | null;
-  /** Where it is stored away, if that was said. */
+  /** Where it is stored away, or was the last time. */
   storedIn: string;
   isSample: boolean;
   /** Milliseconds since 1970. */

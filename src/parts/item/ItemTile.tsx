@@ -5,6 +5,7 @@ import { memo, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { Item } from '@/domain/item/item';
+import { availabilityLabel } from '@/text/availability';
 import { itemName } from '@/text/itemName';
 import { label } from '@/text/label';
 import { Badge } from '@/ui/Badge';
@@ -13,6 +14,7 @@ import { Text } from '@/ui/Text';
 import { RADIUS, space, themedStyles, TILE_ASPECT } from '@/ui/theme';
 import { Touchable } from '@/ui/Touchable';
 
+import { AVAILABILITY_ICONS } from '../availability/icons';
 import { Photo } from '../photo/Photo';
 
 const NEW = msg({ message: 'New', context: 'badge on an item' });
@@ -64,6 +66,7 @@ export const ItemTile = memo(function ItemTile({
   const styles = useStyles();
   const name = itemName(item);
   const newMark = isNew && label(NEW);
+  const away = item.availability !== 'at-hand' && availabilityLabel(item.availability);
   const caption = (
     <Text variant="caption" numberOfLines={1} style={styles.name}>
       {name}
@@ -74,7 +77,7 @@ export const ItemTile = memo(function ItemTile({
       testID={testID}
       role={selected === undefined ? 'button' : 'checkbox'}
       aria-checked={selected}
-      label={[name, note, badge, newMark, item.favorite && label(FAVORITE)]
+      label={[name, note, badge, away, newMark, item.favorite && label(FAVORITE)]
         .filter(Boolean)
         .join(', ')}
       onPress={() => onPress(item)}
@@ -83,8 +86,22 @@ export const ItemTile = memo(function ItemTile({
     >
       <TileFrame>
         <Photo photoId={item.photoId} variant="thumb" fit="cover" style={StyleSheet.absoluteFill} />
+        {away && (
+          <View style={[styles.mark, styles.away, item.favorite && styles.aboveHeart]}>
+            <Icon icon={AVAILABILITY_ICONS[item.availability]} tone="muted" size={14} />
+            <Text
+              variant="caption"
+              tone="muted"
+              numberOfLines={1}
+              maxFontSizeMultiplier={1.3}
+              style={styles.awayText}
+            >
+              {away}
+            </Text>
+          </View>
+        )}
         {item.favorite && (
-          <View style={styles.heart}>
+          <View style={[styles.mark, styles.heart]}>
             <Icon icon={Heart} tone="accent" size={14} filled />
           </View>
         )}
@@ -134,9 +151,12 @@ const useStyles = themedStyles((colors) => ({
   name: { flexShrink: 1 },
   new: { marginLeft: 'auto', flexShrink: 0, fontSize: 11 },
   badge: { position: 'absolute', left: 6, right: 6, top: 6 },
-  heart: {
+  heart: { right: 6 },
+  away: { left: 6, maxWidth: '90%', flexDirection: 'row', alignItems: 'center', gap: 3 },
+  aboveHeart: { bottom: 34 },
+  awayText: { flexShrink: 1, paddingRight: 2, fontSize: 11, lineHeight: 14 },
+  mark: {
     position: 'absolute',
-    right: 6,
     bottom: 6,
     padding: 5,
     borderRadius: 12,

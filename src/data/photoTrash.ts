@@ -7,6 +7,7 @@ export const PHOTO_COLUMNS = [
   ['items', 'photo_id'],
   ['items', 'original_photo_id'],
   ['more_photos', 'photo_id'],
+  ['day_photos', 'photo_id'],
   ['waiting_items', 'photo_id'],
   ['waiting_items', 'cut_out_id'],
 ] as const;

@@ -139,7 +139,7 @@ export function useOutfitCommands(shownFields?: readonly string[]): OutfitComman
     fields,
     wearToday,
     addToToday: (item) =>
-      save((store) => logOutfit(store, forToday([item]), 'add'), t`Logged for today`),
+      save((store) => logOutfit(store, forToday([item]), 'join'), t`Logged for today`),
     log: (outfit) =>
       save(
         (store, whenTaken) => logDraft(store, outfit, whenTaken),

@@ -50,6 +50,24 @@ export const ROW_PHRASES: Readonly<Record<RowKind, RowPhrases>> = {
     uncounted: () => t`an unknown number of logged wears`,
     oneOf: () => t`one of its logged wears`,
   },
+  day_photos: {
+    counted: (count, number) =>
+      plural(count, { one: `${number} outfit photo`, other: `${number} outfit photos` }),
+    uncounted: () => t`an unknown number of outfit photos`,
+    oneOf: () => t`one of its outfit photos`,
+  },
+  plans: {
+    counted: (count, number) =>
+      plural(count, { one: `${number} planned day`, other: `${number} planned days` }),
+    uncounted: () => t`an unknown number of planned days`,
+    oneOf: () => t`one of its planned days`,
+  },
+  plan_items: {
+    counted: (count, number) =>
+      plural(count, { one: `${number} planned piece`, other: `${number} planned pieces` }),
+    uncounted: () => t`an unknown number of planned pieces`,
+    oneOf: () => t`one of its planned pieces`,
+  },
   collections: {
     counted: (count, number) =>
       plural(count, { one: `${number} collection`, other: `${number} collections` }),

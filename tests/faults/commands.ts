@@ -125,7 +125,7 @@ export const SWEPT_COMMANDS: Record<string, SweptCommand> = {
   editOutfit: (store, { jeans }) => editOutfit(store, { date: TODAY, note: 'Park', itemIds: [jeans] }),
   keepLogDraft: (store, { jeans }) => keepLogDraft(store, { date: TODAY, note: '', itemIds: [jeans] }),
   logDraft: (store, { jeans }) => logDraft(store, { date: TODAY, note: '', itemIds: [jeans] }, 'add'),
-  undoDayChanges: (store, { jeans }) => undoDayChanges(store, [{ date: '2026-06-02', before: { note: '', isSampleNote: false, wears: { [jeans]: 'own' } }, after: null }]),
+  undoDayChanges: (store, { jeans }) => undoDayChanges(store, [{ date: '2026-06-02', before: { note: '', isSampleNote: false, wears: { [jeans]: 'own' }, changes: [[jeans]] }, after: null }]),
   moveOutfit: (store) => moveOutfit(store, '2026-06-01', TODAY, 'replace'),
   deleteOutfit: (store) => deleteOutfit(store, TODAY),
 

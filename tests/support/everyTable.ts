@@ -2,12 +2,15 @@ import { createCollection } from '@/data/collections/commands';
 import { archiveItems } from '@/data/items/commands';
 import { readItem } from '@/data/items/reads';
 import { logOutfit } from '@/data/outfits/commands';
+import { savePlans } from '@/data/plans/commands';
 import { CURRENCY, ONBOARDED, setPreference } from '@/data/preferences';
 import { insertRows } from '@/data/sql';
 import { stagePhotos, type Store } from '@/data/store';
 import { createTag } from '@/data/tags/commands';
 
 import { addItem, fakePhoto, TODAY } from './testStore';
+
+export const PLANNED_DAY = '2026-06-18';
 
 /** A small wardrobe with a row in every table that holds data. */
 export async function fillEveryTable(store: Store, photo = fakePhoto) {
@@ -33,6 +36,7 @@ export async function fillEveryTable(store: Store, photo = fakePhoto) {
   const coat = await addItem(store, { name: 'Coat', category: 'outerwear' }, photo('coat'));
   await logOutfit(store, { date: '2026-06-01', note: '', itemIds: [coat, jeans] }, 'ask');
   await logOutfit(store, { date: TODAY, note: 'Dinner "out"', itemIds: [shirt] }, 'ask');
+  await savePlans(store, [{ date: PLANNED_DAY, note: 'Interview', itemIds: [shirt, jeans] }]);
   await archiveItems(store, [coat], 'sold');
   const trip = await createCollection(store, {
     kind: 'packing',
@@ -53,6 +57,11 @@ export async function fillEveryTable(store: Store, photo = fakePhoto) {
         shirt,
       ]);
       await tx.run('UPDATE collection_items SET packed = 1 WHERE item_id = ?', [shirt]);
+      await tx.run('UPDATE outfit_items SET in_changes = 3 WHERE item_id = ?', [jeans]);
+      await tx.run(
+        'INSERT INTO day_photos SELECT ?, photo_id, created_at FROM items WHERE id = ?',
+        [TODAY, shirt],
+      );
       await insertRows(tx, 'kept_items', [{ item_id: jeans, kept_on: TODAY }]);
       await tx.run("INSERT INTO photo_descriptors VALUES (?, 'test', x'00')", [cutOut]);
       await insertRows(tx, 'waiting_items', [

@@ -4,6 +4,7 @@ import { ARCHIVE_REASONS, AVAILABILITIES } from '@/domain/item/choices';
 import { FIELD_NAMES, FIELDS } from '@/domain/item/fields';
 import { itemRules } from '@/domain/item/input';
 import { tagNameRule } from '@/domain/item/tagInput';
+import { MOST_CHANGES } from '@/domain/outfit/changes';
 import { COLLECTION_KINDS } from '@/domain/outfit/collection';
 import { collectionNameRule } from '@/domain/outfit/collectionInput';
 import { noteRule } from '@/domain/outfit/input';
@@ -58,7 +59,15 @@ export const BACKUP_TABLES = {
   tags: { id, name: tagNameRule, folded_name: text, is_sample: flag, created_at: timestamp },
   item_tags: { item_id: id, tag_id: id },
   outfits: { id, date: calendarDay, note: noteRule, is_sample_note: flag, created_at: timestamp },
-  outfit_items: { outfit_id: id, item_id: id, is_sample_wear: flag },
+  outfit_items: {
+    outfit_id: id,
+    item_id: id,
+    is_sample_wear: flag,
+    in_changes: type('number.integer > 0').lessThan(2 ** MOST_CHANGES),
+  },
+  day_photos: { date: calendarDay, photo_id: id, created_at: timestamp },
+  plans: { date: calendarDay, note: noteRule, is_sample: flag, created_at: timestamp },
+  plan_items: { date: calendarDay, item_id: id },
   collections: {
     id,
     kind: type.enumerated(...COLLECTION_KINDS),

@@ -1,4 +1,5 @@
 import { AVAILABILITY } from './002-availability';
+import { DAYS } from './002-days';
 import { kindsFromNames } from './002-kindsFromNames';
 import { TIDY_OFFER } from './002-tidyOffer';
 
@@ -70,5 +71,6 @@ export const DETAILS = [
   CUT_OUTS,
   REFUSED_GUESSES,
   TIDY_OFFER,
+  DAYS,
   AVAILABILITY,
 ].join('');

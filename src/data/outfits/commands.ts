@@ -1,11 +1,10 @@
 import { isDay, type Day } from '@/domain/day';
 import { InvalidInput, UserError } from '@/domain/errors';
-import { isActive } from '@/domain/item/item';
+import { changesOf } from '@/domain/outfit/changes';
 import { checkOutfit } from '@/domain/outfit/input';
 import { NOTE_LENGTH, type Outfit } from '@/domain/outfit/outfit';
 import { characterCount } from '@/domain/text';
 
-import { readItems } from '../items/reads';
 import { requireOpenDay } from '../limits';
 import type { Store, Transaction } from '../store';
 import {
@@ -16,9 +15,13 @@ import {
   type DayChange,
   type DayEntry,
 } from './dayEntry';
+import { requireWearable } from './wearable';
 
-/** What to do when the day has an outfit already. `ask` throws `DayTaken`. */
-export type WhenTaken = 'ask' | 'replace' | 'add';
+/**
+ * What to do when the day has an outfit already. `ask` throws `DayTaken`, `add` makes a further
+ * change of clothes, and `join` puts the items in the latest one.
+ */
+export type WhenTaken = 'ask' | 'replace' | 'add' | 'join';
 
 export class DayTaken extends UserError {
   constructor(readonly outfit: Outfit) {
@@ -32,32 +35,36 @@ function joinedNotes(first: string, second: string): string {
   throw new InvalidInput({ note: { code: 'joined-notes-too-long', limit: NOTE_LENGTH } });
 }
 
+/** Clothes that are all on already are no change. */
+function joinedChanges(first: string[][], second: string[][], how: 'add' | 'join'): string[][] {
+  const latest = first.at(-1) ?? [];
+  const together = [...new Set([latest, ...second].flat())];
+  return how === 'join' || together.length === latest.length
+    ? [...first.slice(0, -1), together]
+    : [...first, ...second];
+}
+
 /** A made-up note gives way to one that the user wrote. */
-function joined(first: DayEntry, second: DayEntry): DayEntry {
+function joined(first: DayEntry, second: DayEntry, how: 'add' | 'join'): DayEntry {
   const notes = [first, second].filter(({ note }) => note !== '');
   const own = notes.filter(({ isSampleNote }) => !isSampleNote).map(({ note }) => note);
   return {
     note: own.length > 0 ? joinedNotes(own[0] ?? '', own[1] ?? '') : (notes[0]?.note ?? ''),
     isSampleNote: own.length === 0 && notes.length > 0,
     wears: { ...first.wears, ...second.wears },
+    changes: joinedChanges(first.changes, second.changes, how),
   };
 }
 
 /** What an edit leaves as it was keeps its mark. All else is the user's own. */
-function entryFor({ note, itemIds }: Outfit, edited: DayEntry | null): DayEntry {
+function entryFor(outfit: Outfit, edited: DayEntry | null): DayEntry {
+  const { note, itemIds } = outfit;
   return {
     note,
     isSampleNote: note === edited?.note && edited.isSampleNote,
     wears: Object.fromEntries(itemIds.map((id) => [id, edited?.wears[id] ?? 'own'])),
+    changes: changesOf(outfit),
   };
-}
-
-/** Archived items may stay in the outfit that has them, or move with it, but join no other. */
-async function requireWearable(tx: Transaction, ids: string[], worn: string[]): Promise<void> {
-  const items = await readItems(tx, ids);
-  if (items.length < ids.length) throw new UserError({ code: 'one-item-deleted' });
-  const archived = items.find((item) => !isActive(item) && !worn.includes(item.id));
-  if (archived) throw new InvalidInput({ itemIds: { code: 'item-archived', item: archived } });
 }
 
 async function putEntry(
@@ -76,7 +83,8 @@ async function putEntry(
   const worn = Object.keys(before?.wears ?? {});
   if (before && whenTaken === 'ask') throw new DayTaken({ date, note: before.note, itemIds: worn });
 
-  const after = before && whenTaken === 'add' ? joined(before, entry) : entry;
+  const keepsBoth = whenTaken === 'add' || whenTaken === 'join';
+  const after = before && keepsBoth ? joined(before, entry, whenTaken) : entry;
   await requireWearable(tx, Object.keys(after.wears), [...worn, ...movedIds]);
   await writeDayEntry(tx, date, after);
   return { date, before, after };

@@ -1,4 +1,5 @@
 import type { Day } from '@/domain/day';
+import { changesIn, masksOf, type ChangeMasks } from '@/domain/outfit/changes';
 
 import type { Sql } from '../ports/database';
 import { insertRows, LIST, list, scalar, selectJson } from '../sql';
@@ -10,6 +11,8 @@ export interface DayEntry {
   isSampleNote: boolean;
   /** By item id. */
   wears: Record<string, 'own' | 'sample'>;
+  /** The same items, by change of clothes. */
+  changes: string[][];
 }
 
 export interface DayChange {
@@ -18,15 +21,18 @@ export interface DayChange {
   after: DayEntry | null;
 }
 
-export function readDayEntry(db: Sql, date: Day): Promise<DayEntry | null> {
-  return selectJson(
+export async function readDayEntry(db: Sql, date: Day): Promise<DayEntry | null> {
+  const stored = await selectJson<(Omit<DayEntry, 'changes'> & { changes: ChangeMasks }) | null>(
     db,
     `SELECT json_object('note', note, 'isSampleNote', json(iif(is_sample_note, 'true', 'false')),
        'wears', (SELECT json_group_object(item_id, iif(is_sample_wear, 'sample', 'own'))
-                 FROM outfit_items WHERE outfit_id = outfits.id))
+                 FROM outfit_items WHERE outfit_id = outfits.id),
+       'changes', (SELECT json_group_object(item_id, in_changes)
+                   FROM outfit_items WHERE outfit_id = outfits.id))
      FROM outfits WHERE date = ?`,
     [date],
   );
+  return stored && { ...stored, changes: changesIn(stored.changes) };
 }
 
 /** Null empties the day. An outfit keeps its id; `created_at` is when it was last logged. */
@@ -45,6 +51,7 @@ export async function writeDayEntry(
     [id, date, entry.note, Number(entry.isSampleNote), tx.now],
   );
   await tx.run('DELETE FROM outfit_items WHERE outfit_id = ?', [id]);
+  const masks = masksOf(entry.changes);
   await insertRows(
     tx,
     'outfit_items',
@@ -52,6 +59,7 @@ export async function writeDayEntry(
       outfit_id: id,
       item_id: itemId,
       is_sample_wear: origin === 'sample',
+      in_changes: masks[itemId] ?? 1,
     })),
   );
 }
@@ -65,11 +73,14 @@ export async function withoutDeleted(db: Sql, entry: DayEntry | null): Promise<D
     [list(Object.keys(entry.wears))],
   );
   const wears = Object.entries(entry.wears).filter(([id]) => existing.includes(id));
-  return wears.length > 0 ? { ...entry, wears: Object.fromEntries(wears) } : null;
+  const changes = entry.changes
+    .map((ids) => ids.filter((id) => existing.includes(id)))
+    .filter((ids) => ids.length > 0);
+  return wears.length > 0 ? { ...entry, wears: Object.fromEntries(wears), changes } : null;
 }
 
 export function isSameEntry(a: DayEntry | null, b: DayEntry | null): boolean {
   const key = (entry: DayEntry | null): string =>
-    JSON.stringify(entry && [entry.note, Object.keys(entry.wears).sort()]);
+    JSON.stringify(entry && [entry.note, Object.entries(masksOf(entry.changes)).sort()]);
   return key(a) === key(b);
 }

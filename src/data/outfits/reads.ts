@@ -1,18 +1,27 @@
 import type { Day } from '@/domain/day';
+import type { Item } from '@/domain/item/item';
 import { indexById, itemsWithIds } from '@/domain/item/lookup';
+import { changesIn, fromChanges, type ChangeMasks } from '@/domain/outfit/changes';
 import type { Outfit, WornOutfit } from '@/domain/outfit/outfit';
 
 import { readItems } from '../items/reads';
 import type { Sql, SqlValue } from '../ports/database';
 import { selectJson } from '../sql';
 
-function selectOutfits(db: Sql, where: string, params: SqlValue[]): Promise<Outfit[]> {
-  return selectJson(
+async function selectOutfits(db: Sql, where: string, params: SqlValue[]): Promise<Outfit[]> {
+  // Most days have one change, and leave SQLite as a plain list that needs no unpacking.
+  const rows = await selectJson<[date: Day, note: string, worn: string[] | ChangeMasks][]>(
     db,
-    `SELECT json_group_array(json_object('date', date, 'note', note, 'itemIds',
-       (SELECT json_group_array(item_id) FROM outfit_items WHERE outfit_id = outfit.id)))
+    `SELECT json_group_array(json_array(date, note, json(
+       (SELECT iif(max(in_changes) > 1, json_group_object(item_id, in_changes), json_group_array(item_id))
+        FROM outfit_items WHERE outfit_id = outfit.id))))
      FROM (SELECT * FROM outfits WHERE ${where}) AS outfit`,
     params,
+  );
+  return rows.map(([date, note, worn]) =>
+    Array.isArray(worn)
+      ? { date, note, itemIds: worn }
+      : { date, note, ...fromChanges(changesIn(worn)) },
   );
 }
 
@@ -30,10 +39,16 @@ export async function readOutfit(db: Sql, day: Day): Promise<Outfit | null> {
   return (await readOutfits(db, day, day))[0] ?? null;
 }
 
-/** Like `readOutfits`, with each outfit's items. */
-export async function readWornOutfits(db: Sql, from: Day, to: Day): Promise<WornOutfit[]> {
-  const outfits = await readOutfits(db, from, to);
+export async function withItems<T extends { itemIds: string[] }>(
+  db: Sql,
+  outfits: readonly T[],
+): Promise<(T & { items: Item[] })[]> {
   const items = await readItems(db, [...new Set(outfits.flatMap(({ itemIds }) => itemIds))]);
   const itemsById = indexById(items);
   return outfits.map((outfit) => ({ ...outfit, items: itemsWithIds(itemsById, outfit.itemIds) }));
+}
+
+/** Like `readOutfits`, with each outfit's items. */
+export async function readWornOutfits(db: Sql, from: Day, to: Day): Promise<WornOutfit[]> {
+  return withItems(db, await readOutfits(db, from, to));
 }

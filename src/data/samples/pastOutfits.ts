@@ -1,3 +1,4 @@
+import { changesOf, masksOf } from '@/domain/outfit/changes';
 import type { Outfit } from '@/domain/outfit/outfit';
 
 import { insertRows } from '../sql';
@@ -24,8 +25,13 @@ export async function insertPastOutfits(
   await insertRows(
     tx,
     'outfit_items',
-    outfits.flatMap(({ id, itemIds }) =>
-      itemIds.map((item_id) => ({ outfit_id: id, item_id, is_sample_wear: isSample })),
+    outfits.flatMap((outfit) =>
+      Object.entries(masksOf(changesOf(outfit))).map(([item_id, in_changes]) => ({
+        outfit_id: outfit.id,
+        item_id,
+        is_sample_wear: isSample,
+        in_changes,
+      })),
     ),
   );
 }

@@ -1,6 +1,7 @@
 import { type } from 'arktype';
 
 import { accepted, boundedText, calendarDay, refusal } from '../validate';
+import { changesOf, fromChanges } from './changes';
 import { NOTE_LENGTH, type Outfit } from './outfit';
 
 export const noteRule = boundedText({ code: 'note-too-long', limit: NOTE_LENGTH });
@@ -15,5 +16,6 @@ const outfit = type({
 
 /** The outfit with its note trimmed, or `InvalidInput`. */
 export function checkOutfit(input: Outfit): Outfit {
-  return accepted(outfit(input));
+  const { date, note } = input;
+  return accepted(outfit({ date, note, ...fromChanges(changesOf(input)) }));
 }

@@ -6,7 +6,10 @@ export const NOTE_LENGTH = 200;
 export interface Outfit {
   date: Day;
   note: string;
+  /** Each item once, however many changes it is part of. */
   itemIds: string[];
+  /** Only on a day with several changes of clothes. Read it with `changesOf`. */
+  changes?: string[][];
 }
 
 export interface WornOutfit extends Outfit {

@@ -22,6 +22,7 @@ export type InputProblem =
   | { code: 'note-too-long'; limit: number }
   | { code: 'joined-notes-too-long'; limit: number }
   | { code: 'outfit-in-future' }
+  | { code: 'plan-in-past' }
   | { code: 'items-required' }
   | { code: 'active-items-required' }
   | { code: 'item-archived'; item: ItemFields };

@@ -66,6 +66,7 @@ export const INPUT_TEXTS: Texts<InputProblem> = {
       other: 'Together the two notes are over # characters. Shorten one first.',
     }),
   'outfit-in-future': () => t`An outfit cannot be logged for a future day.`,
+  'plan-in-past': () => t`That day is over, so it cannot be planned.`,
   'items-required': () => t`Pick at least one item.`,
   'active-items-required': () => t`Pick at least one item that is in your wardrobe.`,
   'item-archived': ({ item }) => {

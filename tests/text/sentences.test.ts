@@ -57,7 +57,7 @@ test('a capsule says which days it counts, and only the limits that apply', () =
     /\. There is 1 logged day; from \d+ on,/,
   );
   expect(shortHistoryText({ days: 2, range, tag: '#work', hasArchived: true })).toMatch(
-    /There are 2 logged days from Mar to May with “#work” in clothes you still own; from/,
+    /There are 2 logged days from Mar to May with “#work” in clothes you are keeping; from/,
   );
   expect(coverageText(1, '5%', null)).toBe('This piece covers 5% of your logged days.');
   expect(coverageText(12, '80%', range)).toBe(

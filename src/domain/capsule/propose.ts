@@ -1,4 +1,5 @@
 import type { Item } from '../item/item';
+import { indexById, itemsWithIds } from '../item/lookup';
 import { classicBalance, countByCategory, perCategory, wornBalance, type Balance } from './balance';
 import type { CapsuleMaterial } from './scope';
 import { searchCapsule } from './search';
@@ -27,6 +28,15 @@ type ItemPiece = Piece & { item: Item; wears: number };
 export function startingSize(itemCount: number): number {
   const fitting = CAPSULE_SIZES.filter((size) => size <= Math.min(USUAL_SIZE, itemCount / 2));
   return fitting.at(-1) ?? CAPSULE_SIZES[0];
+}
+
+/** The size that a proposal has: room for every pin, and no more than there are pieces. */
+export function reachableSize({ pool }: CapsuleMaterial, wishes: CapsuleWishes): number {
+  const itemsById = indexById(pool);
+  const inPool = (ids: readonly string[]): number =>
+    itemsWithIds(itemsById, [...new Set(ids)]).length;
+  const pins = inPool(wishes.pinnedIds.filter((id) => !wishes.droppedIds.includes(id)));
+  return Math.min(pool.length - inPool(wishes.droppedIds), Math.max(wishes.size, pins));
 }
 
 export function hasEnoughHistory(material: CapsuleMaterial): boolean {
@@ -82,7 +92,7 @@ export function proposeCapsule(material: CapsuleMaterial, wishes: CapsuleWishes)
 
   const pins = ranked.filter((piece) => piece.pinned);
   const stock = {
-    size: Math.min(ranked.length, Math.max(wishes.size, pins.length)),
+    size: reachableSize(material, wishes),
     available: countByCategory(ranked),
     pinned: countByCategory(pins),
   };

@@ -1,11 +1,14 @@
-import { t } from '@lingui/core/macro';
+import { plural, t } from '@lingui/core/macro';
 import { router } from 'expo-router';
 import Layers from 'lucide-react-native/icons/layers';
+import PinOff from 'lucide-react-native/icons/pin-off';
 import Plus from 'lucide-react-native/icons/plus';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import { useState, type ReactElement } from 'react';
 
-import { isActive, type Item } from '@/domain/item/item';
+import { reachableSize } from '@/domain/capsule/propose';
+import { isStaying } from '@/domain/item/availability';
+import type { Item } from '@/domain/item/item';
 import type { Tag } from '@/domain/item/tag';
 import type { Outfit } from '@/domain/outfit/outfit';
 import { capitalize } from '@/domain/text';
@@ -44,7 +47,8 @@ function Builder({ catalog, outfits, tags }: BuilderProps): ReactElement {
   const occasion = capitalize(
     tagName ?? (request.months ? monthsName(request.months, format) : ''),
   );
-  const { size } = request;
+  const size = reachableSize(capsule.material, draft);
+  const lostPins = draft.pinnedIds.filter((id) => !pieces.some((item) => item.id === id)).length;
   const isChanged = draft.pinnedIds.length + draft.droppedIds.length > 0;
 
   return (
@@ -73,6 +77,15 @@ function Builder({ catalog, outfits, tags }: BuilderProps): ReactElement {
     >
       <Column>
         <Figures capsule={capsule} tagName={tagName} />
+        {lostPins > 0 && (
+          <Notice
+            icon={PinOff}
+            message={plural(lostPins, {
+              one: '# piece that you pinned has left your wardrobe.',
+              other: '# pieces that you pinned have left your wardrobe.',
+            })}
+          />
+        )}
         {capsule.isEdited ? (
           <Notice message={t`Find the best ${size} around your changes.`}>
             <Button label={t`Propose again`} variant="quiet" onPress={() => capsule.propose()} />
@@ -93,7 +106,7 @@ function OpenBuilder(): ReactElement {
   const outfits = useOutfits();
   const tags = useTags();
   if (!catalog || !outfits || !tags) return <Screen title={t`Capsule builder`} />;
-  if (catalog.some(isActive)) return <Builder catalog={catalog} outfits={outfits} tags={tags} />;
+  if (catalog.some(isStaying)) return <Builder catalog={catalog} outfits={outfits} tags={tags} />;
   return (
     <Screen title={t`Capsule builder`}>
       <EmptyState icon={Layers} title={t`A capsule starts with your clothes`}>

@@ -2,7 +2,7 @@ import { t } from '@lingui/core/macro';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { useState, type ReactElement } from 'react';
 
-import { CAPSULE_SIZES } from '@/domain/capsule/propose';
+import { CAPSULE_SIZES, reachableSize } from '@/domain/capsule/propose';
 import { YEAR_PARTS } from '@/domain/capsule/scope';
 import type { Format } from '@/domain/format';
 import type { Tag } from '@/domain/item/tag';
@@ -45,14 +45,16 @@ export function monthsName(months: readonly number[], format: Format): string {
 
 export function Choices({ capsule, tags }: { capsule: Capsule; tags: Tag[] }): ReactElement {
   const format = useFormat();
-  const { request, propose } = capsule;
-  const usedTags = tags.filter((tag) => tag.itemCount > 0);
+  const { request, material, draft, pieces, propose } = capsule;
+  const usedTags = tags.filter((tag) => capsule.tagIds.has(tag.id));
+  const reachable = CAPSULE_SIZES.map((size) => reachableSize(material, { ...draft, size }));
+  const sizes = [...new Set([...reachable, pieces.length])].sort((a, b) => a - b);
   return (
     <ChipStrip>
       <Choice
         title={t({ message: 'Size', context: 'number of pieces' })}
-        options={CAPSULE_SIZES.map((size) => ({ value: size, label: pieceCount(size) }))}
-        value={request.size}
+        options={sizes.map((size) => ({ value: size, label: pieceCount(size) }))}
+        value={pieces.length}
         onChange={(size) => propose({ size })}
       />
       <Choice

@@ -55,7 +55,7 @@ export function Figures({
     combinations,
     tagName && t`Only what you wore from the tag “${tagName}” is counted.`,
     daysWithArchived > 0 &&
-      t`Items you no longer own are left out of ${plural(daysWithArchived, { one: '# day', other: '# days' })}.`,
+      t`Items you have let go are left out of ${plural(daysWithArchived, { one: '# day', other: '# days' })}.`,
   );
   return (
     <Card>

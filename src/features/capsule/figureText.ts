@@ -26,7 +26,7 @@ export function shortHistoryText({ days, range, tag = '', hasArchived }: ShortHi
     some: ` with “${tag}”`,
     other: '',
   })}${select(clothes, {
-    some: ' in clothes you still own',
+    some: ' in clothes you are keeping',
     other: '',
   })}; from ${MIN_CAPSULE_DAYS} on, it follows what you really wear.`;
 }

@@ -3,8 +3,14 @@ import { useMemo, useState, useTransition } from 'react';
 import { measureCoverage, type Coverage } from '@/domain/capsule/coverage';
 import type { CapsuleDraft } from '@/domain/capsule/draft';
 import { proposeCapsule, startingSize, type CapsuleWishes } from '@/domain/capsule/propose';
-import { gatherMaterial, type CapsuleMaterial, type CapsuleScope } from '@/domain/capsule/scope';
-import { isActive, type Item } from '@/domain/item/item';
+import {
+  gatherMaterial,
+  usableTagIds,
+  type CapsuleMaterial,
+  type CapsuleScope,
+} from '@/domain/capsule/scope';
+import { isStaying } from '@/domain/item/availability';
+import type { Item } from '@/domain/item/item';
 import { indexById, itemsWithIds } from '@/domain/item/lookup';
 import type { Outfit } from '@/domain/outfit/outfit';
 
@@ -12,6 +18,8 @@ export type CapsuleRequest = CapsuleScope & CapsuleWishes;
 
 export interface Capsule {
   request: CapsuleRequest;
+  /** The tags that can be chosen. */
+  tagIds: ReadonlySet<string>;
   material: CapsuleMaterial;
   draft: CapsuleDraft;
   pieces: Item[];
@@ -26,13 +34,19 @@ export interface Capsule {
 }
 
 export function useCapsule(catalog: Item[], outfits: Outfit[]): Capsule {
-  const [request, setRequest] = useState<CapsuleRequest>(() => ({
-    size: startingSize(catalog.filter(isActive).length),
+  const [asked, setRequest] = useState<CapsuleRequest>(() => ({
+    size: startingSize(catalog.filter(isStaying).length),
     tagId: null,
     months: null,
     pinnedIds: [],
     droppedIds: [],
   }));
+  const tagIds = useMemo(() => usableTagIds(catalog), [catalog]);
+  // The chosen tag's last item can be archived from here.
+  const request = useMemo(
+    () => (asked.tagId === null || tagIds.has(asked.tagId) ? asked : { ...asked, tagId: null }),
+    [asked, tagIds],
+  );
   const [edited, edit] = useState<CapsuleDraft | null>(null);
   const [isBusy, startTransition] = useTransition();
   const material = useMemo(
@@ -58,6 +72,7 @@ export function useCapsule(catalog: Item[], outfits: Outfit[]): Capsule {
     });
   return {
     request,
+    tagIds,
     material,
     draft,
     pieces,

@@ -62,3 +62,11 @@ export function availabilityCount(availability: Availability, count: number): st
       });
   }
 }
+
+export function storedCount(place: string, count: number): string {
+  if (place === '') return availabilityCount('stored', count);
+  return plural(count, {
+    one: `# item is stored in “${place}”`,
+    other: `# items are stored in “${place}”`,
+  });
+}

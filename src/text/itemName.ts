@@ -1,3 +1,4 @@
+import { i18n } from '@lingui/core';
 import { t } from '@lingui/core/macro';
 
 import type { ItemFields } from '@/domain/item/item';
@@ -30,7 +31,15 @@ function nameFromLooks(item: Named): string {
   return color ? t`${color} ${kind}` : kind;
 }
 
+/** Making up a name takes several messages, and a sort asks for every item's. */
+const madeUp = new WeakMap<Readonly<Named>, { locale: string; name: string }>();
+
 /** Its own name, or else one such as "Blue striped shirt". */
-export function itemName(item: Named): string {
-  return item.name === '' ? capitalize(nameFromLooks(item)) : item.name;
+export function itemName(item: Readonly<Named>): string {
+  if (item.name !== '') return item.name;
+  const known = madeUp.get(item);
+  if (known?.locale === i18n.locale) return known.name;
+  const name = capitalize(nameFromLooks(item));
+  madeUp.set(item, { locale: i18n.locale, name });
+  return name;
 }

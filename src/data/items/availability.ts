@@ -1,10 +1,18 @@
 import { UserError } from '@/domain/errors';
 import type { Availability } from '@/domain/item/choices';
 import { checkChanges } from '@/domain/item/input';
+import type { Snoozes } from '@/domain/storage/season';
 
+import type { Preference } from '../preferences';
 import { LIST, list } from '../sql';
 import type { Store } from '../store';
 import { readStandings, type Standing } from './commands';
+
+export const STORAGE_SNOOZES: Preference<Snoozes> = {
+  table: 'device_state',
+  key: 'storage-snoozes',
+  initial: [],
+};
 
 /**
  * Leaves archived items alone, and gives how the items stood before, for `restoreStandings`.

@@ -1,4 +1,5 @@
 import { foldCase } from '../text';
+import { AVAILABILITIES } from './choices';
 import { FIELDS, type FieldsThatAre } from './fields';
 import { isActive, type Item } from './item';
 import type { Tag } from './tag';
@@ -7,7 +8,7 @@ import { valuesIn } from './values';
 export type FilteredField = FieldsThatAre<'filtered'>;
 
 /** What has values to choose from. */
-export type Facet = FilteredField | 'tag';
+export type Facet = FilteredField | 'tag' | 'availability';
 
 /** One active chip. */
 export interface Filter {
@@ -35,6 +36,7 @@ function testFor(by: Filter['by'], values: string[]): (item: Item) => boolean {
   if (by === 'archived') return (item) => !isActive(item);
   if (by === 'favorite') return (item) => item.favorite;
   if (by === 'tag') return (item) => item.tagIds.some((id) => values.includes(id));
+  if (by === 'availability') return (item) => isActive(item) && values.includes(item.availability);
   const fold = cachedFold();
   const wanted = values.map(fold);
   const isWanted = (value: string): boolean => wanted.includes(fold(value));
@@ -64,9 +66,10 @@ function valuesInUse(items: readonly Item[], name: FilteredField): string[] {
   return [...groups.values()].sort((a, b) => b.count - a.count).map((group) => group.value);
 }
 
-/** The chips on offer for one field, or for tags. */
+/** The chips on offer for one facet. */
 export function filterOptions(by: Facet, items: readonly Item[], tags: readonly Tag[]): Filter[] {
   if (by === 'tag') return tags.map(({ id }) => ({ by, value: id }));
+  if (by === 'availability') return AVAILABILITIES.map((value) => ({ by, value }));
   const spec = FIELDS[by];
   const values: readonly string[] = 'options' in spec ? spec.options : valuesInUse(items, by);
   return values.map((value) => ({ by, value }));

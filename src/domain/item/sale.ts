@@ -9,5 +9,7 @@ export function netCost({ priceCents, currency, sale }: Sold): number | null {
 
 /** In hundredths of the item's currency. It stands beside `costPerWear`, never in its place. */
 export function netCostPerWear(item: Sold & Pick<Item, 'wearCount'>): number | null {
-  return costPerWear({ priceCents: netCost(item), wearCount: item.wearCount });
+  const cents = costPerWear({ priceCents: netCost(item), wearCount: item.wearCount });
+  // A tiny profit rounds to -0, which would be shown with its sign.
+  return cents === 0 ? 0 : cents;
 }

@@ -16,13 +16,14 @@ import { editItems, retagItems } from '@/data/items/bulkCommands';
 import { setFavorite } from '@/data/items/commands';
 import type { Store } from '@/data/store';
 import { isActive, type Item } from '@/domain/item/item';
+import { AvailabilityButtons } from '@/parts/availability/AvailabilityButtons';
 import { ArchiveSheet } from '@/parts/item/ArchiveSheet';
 import { handItems } from '@/parts/item/handedItems';
 import { useItemDeletion } from '@/parts/item/useItemDeletion';
 import { useArchiving } from '@/state/useArchiving';
 import { useCommand } from '@/state/useCommand';
 import { Icon } from '@/ui/Icon';
-import { Row } from '@/ui/layout';
+import { Column, Row } from '@/ui/layout';
 import { Text, type Tone } from '@/ui/Text';
 import { RADIUS, space, TOUCH_TARGET } from '@/ui/theme';
 import { toast } from '@/ui/toast';
@@ -69,38 +70,46 @@ export function BulkActions({ items, onDone }: BulkActionsProps): ReactElement {
   }
 
   return (
-    <Row gap="none" wrap>
-      <Action label={t`Edit`} icon={Pencil} disabled={disabled} onPress={() => setSheet('edit')} />
-      <Action label={t`Fill in`} icon={ListChecks} disabled={disabled} onPress={fillIn} />
-      <Action
-        label={t({ message: 'Tag', context: 'verb' })}
-        icon={Tag}
-        disabled={disabled}
-        onPress={() => setSheet('tags')}
-      />
-      <Action
-        label={areFavorites ? t`Unfavorite` : t({ message: 'Favorite', context: 'verb' })}
-        icon={areFavorites ? HeartOff : Heart}
-        disabled={disabled}
-        onPress={() => apply((store, ids) => setFavorite(store, ids, !areFavorites))}
-      />
-      <Action
-        label={
-          areArchived
-            ? t({ message: 'Return', context: 'to the wardrobe' })
-            : t({ message: 'Archive', context: 'verb' })
-        }
-        icon={areArchived ? ArchiveRestore : Archive}
-        disabled={disabled}
-        onPress={() => (areArchived ? finishAfter(bringBack(items)) : setSheet('archive'))}
-      />
-      <Action
-        label={t`Delete`}
-        icon={Trash}
-        tone="danger"
-        disabled={disabled}
-        onPress={() => finishAfter(deleteItems(items))}
-      />
+    <Column gap="sm">
+      <AvailabilityButtons isSelection items={items} onMoved={onDone} />
+      <Row gap="none" wrap>
+        <Action
+          label={t`Edit`}
+          icon={Pencil}
+          disabled={disabled}
+          onPress={() => setSheet('edit')}
+        />
+        <Action label={t`Fill in`} icon={ListChecks} disabled={disabled} onPress={fillIn} />
+        <Action
+          label={t({ message: 'Tag', context: 'verb' })}
+          icon={Tag}
+          disabled={disabled}
+          onPress={() => setSheet('tags')}
+        />
+        <Action
+          label={areFavorites ? t`Unfavorite` : t({ message: 'Favorite', context: 'verb' })}
+          icon={areFavorites ? HeartOff : Heart}
+          disabled={disabled}
+          onPress={() => apply((store, ids) => setFavorite(store, ids, !areFavorites))}
+        />
+        <Action
+          label={
+            areArchived
+              ? t({ message: 'Return', context: 'to the wardrobe' })
+              : t({ message: 'Archive', context: 'verb' })
+          }
+          icon={areArchived ? ArchiveRestore : Archive}
+          disabled={disabled}
+          onPress={() => (areArchived ? finishAfter(bringBack(items)) : setSheet('archive'))}
+        />
+        <Action
+          label={t`Delete`}
+          icon={Trash}
+          tone="danger"
+          disabled={disabled}
+          onPress={() => finishAfter(deleteItems(items))}
+        />
+      </Row>
       {sheet === 'tags' && (
         <RetagSheet
           items={items}
@@ -122,7 +131,7 @@ export function BulkActions({ items, onDone }: BulkActionsProps): ReactElement {
           onClose={close}
         />
       )}
-    </Row>
+    </Column>
   );
 }
 

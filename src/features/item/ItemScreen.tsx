@@ -4,25 +4,23 @@ import Heart from 'lucide-react-native/icons/heart';
 import { Fragment, useState, type ComponentType, type ReactElement } from 'react';
 
 import { setFavorite } from '@/data/items/commands';
-import type { ArchiveReason } from '@/domain/item/choices';
 import type { Item } from '@/domain/item/item';
-import { ARCHIVE_ICONS } from '@/parts/item/ArchiveSheet';
 import { MissingItem } from '@/parts/item/MissingItem';
-import { useFormat } from '@/state/locale';
 import { useCommand } from '@/state/useCommand';
 import { useItem } from '@/state/wardrobe';
 import { itemName } from '@/text/itemName';
 import { IconButton } from '@/ui/Button';
 import { Column } from '@/ui/layout';
-import { Notice } from '@/ui/Notice';
 import { Screen } from '@/ui/Screen';
 
 import { FactSheet, type Fact } from './FactSheet';
 import { ItemActions } from './ItemActions';
+import { ItemAvailability } from './ItemAvailability';
 import { ItemFacts } from './ItemFacts';
 import { ItemFooter } from './ItemFooter';
 import { ItemPhoto } from './ItemPhoto';
 import { MorePhotos } from './MorePhotos';
+import { Removal } from './Removal';
 import { Swipe } from './Swipe';
 import { useStepping } from './useStepping';
 import { WearStats } from './WearStats';
@@ -36,17 +34,6 @@ interface ItemScreenProps {
   Sections: ItemPart;
 }
 
-function removalText(reason: ArchiveReason, day: string): string {
-  switch (reason) {
-    case 'donated':
-      return t`Removed from wardrobe: donated on ${day}`;
-    case 'sold':
-      return t`Removed from wardrobe: sold on ${day}`;
-    case 'discarded':
-      return t`Removed from wardrobe: discarded on ${day}`;
-  }
-}
-
 export function ItemScreen({ PhotoTools, Sections }: ItemScreenProps): ReactElement {
   const { id } = useLocalSearchParams<{ id: string }>();
   const stepping = useStepping(id);
@@ -54,7 +41,6 @@ export function ItemScreen({ PhotoTools, Sections }: ItemScreenProps): ReactElem
   // The grid's copy stands in while the item is read, so a step never shows an empty screen.
   const item = stored === undefined ? stepping?.listed : stored;
   const [edited, setEdited] = useState<Fact>();
-  const format = useFormat();
   const command = useCommand();
   if (item === undefined) return <Screen title="" />;
   if (item === null) return <MissingItem />;
@@ -79,15 +65,11 @@ export function ItemScreen({ PhotoTools, Sections }: ItemScreenProps): ReactElem
     >
       <Swipe onPrevious={stepping?.onPrevious} onNext={stepping?.onNext}>
         <Column key={id}>
-          {item.archiveReason && item.archivedOn && (
-            <Notice
-              icon={ARCHIVE_ICONS[item.archiveReason]}
-              message={removalText(item.archiveReason, format.day(item.archivedOn))}
-            />
-          )}
+          <Removal item={item} />
           <ItemPhoto item={item} />
           <MorePhotos item={item} />
           <PhotoTools item={item} />
+          <ItemAvailability item={item} />
           <WearStats item={item} />
           <ItemFacts item={item} onEdit={setEdited} />
         </Column>

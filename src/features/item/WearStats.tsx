@@ -4,6 +4,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { costPerWear, type Item } from '@/domain/item/item';
+import { netCostPerWear } from '@/domain/item/sale';
 import { useIsPremium } from '@/state/entitlement';
 import { useFormat } from '@/state/locale';
 import { useToday } from '@/state/today';
@@ -22,6 +23,26 @@ function Stat({ label, children }: { label: string; children: ReactNode }): Reac
       </Text>
       {children}
     </View>
+  );
+}
+
+/** For a sold item with both of its prices. */
+function NetCost({ item }: { item: Item }): ReactElement {
+  const format = useFormat();
+  const isPremium = useIsPremium();
+  const net = netCostPerWear(item);
+  if (net === null)
+    return <Text variant="detail">{t`Bought and sold in different currencies`}</Text>;
+  if (!isPremium) return <BlurredValue />;
+  return (
+    <>
+      <Text variant="title" testID="net-cost-per-wear">
+        {format.money(net, item.currency)}
+      </Text>
+      <Text variant="caption" tone="muted">
+        {net < 0 ? t`sold for more than it cost` : t`after the sale`}
+      </Text>
+    </>
   );
 }
 
@@ -63,6 +84,11 @@ export function WearStats({ item }: { item: Item }): ReactElement {
                 </Text>
               )}
             </View>
+          </Stat>
+        )}
+        {cost !== null && item.sale && (
+          <Stat label={t`Net cost per wear`}>
+            <NetCost item={item} />
           </Stat>
         )}
       </Row>

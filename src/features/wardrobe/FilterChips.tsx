@@ -3,10 +3,12 @@ import Archive from 'lucide-react-native/icons/archive';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import Heart from 'lucide-react-native/icons/heart';
 import TagIcon from 'lucide-react-native/icons/tag';
-import { useState, type ReactElement } from 'react';
+import { useMemo, useState, type ReactElement } from 'react';
 
+import { absencesIn } from '@/domain/item/availability';
 import { fieldsThatAre, type FieldName } from '@/domain/item/fields';
 import { ARCHIVED, FAVORITES, isSameFilter, type Facet, type Filter } from '@/domain/item/filters';
+import { AVAILABILITY_ICONS } from '@/parts/availability/icons';
 import { commaList } from '@/text/lists';
 import { Chip, ChipStrip } from '@/ui/Chip';
 
@@ -20,7 +22,10 @@ const TAGS_IN_STRIP = 6;
 
 const RARER: readonly FieldName[] = fieldsThatAre('more');
 const MAIN_FIELDS = fieldsThatAre('filtered').filter((name) => !RARER.includes(name));
-const MORE_FIELDS = fieldsThatAre('filtered').filter((name) => RARER.includes(name));
+const MORE_FACETS: readonly Facet[] = [
+  'availability',
+  ...fieldsThatAre('filtered').filter((name) => RARER.includes(name)),
+];
 
 interface SheetChipProps {
   title: string;
@@ -56,14 +61,15 @@ export function FieldChips({ view }: { view: WardrobeView }): ReactElement {
       {MAIN_FIELDS.map((name) => (
         <SheetChip key={name} title={filterTitle(name)} facets={[name]} view={view} />
       ))}
-      <SheetChip title={t`More filters`} facets={MORE_FIELDS} view={view} />
+      <SheetChip title={t`More filters`} facets={MORE_FACETS} view={view} />
     </ChipStrip>
   );
 }
 
-/** Favorites, the archive and tags. The tags' sheet holds those that are past the edge. */
+/** Favorites, the archive, what is away, and tags. The tags' sheet holds those that are past the edge. */
 export function MarkChips({ view }: { view: WardrobeView }): ReactElement {
-  const { filters, tags } = view;
+  const { catalog, filters, tags } = view;
+  const absences = useMemo(() => absencesIn(catalog ?? []), [catalog]);
   const toggle = (filter: Filter, icon: typeof Heart): ReactElement => (
     <Chip
       key={filter.by + filter.value}
@@ -78,6 +84,7 @@ export function MarkChips({ view }: { view: WardrobeView }): ReactElement {
     <ChipStrip>
       {toggle(FAVORITES, Heart)}
       {toggle(ARCHIVED, Archive)}
+      {absences.map((value) => toggle({ by: 'availability', value }, AVAILABILITY_ICONS[value]))}
       {tags.length > 1 && <SheetChip title={filterTitle('tag')} facets={['tag']} view={view} />}
       {tags.length <= TAGS_IN_STRIP &&
         tags.map(({ id }) => toggle({ by: 'tag', value: id }, TagIcon))}

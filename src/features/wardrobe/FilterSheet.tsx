@@ -20,8 +20,9 @@ function Options({ by, view }: { by: Facet; view: WardrobeView }): ReactElement 
   const { catalog, tags, filters } = view;
   const [typed, setTyped] = useState('');
   const options = useMemo(() => filterOptions(by, catalog ?? [], tags), [by, catalog, tags]);
+  const sought = foldForSearch(typed);
   const matches = options
-    .filter((option) => foldForSearch(filterLabel(option, tags)).includes(foldForSearch(typed)))
+    .filter((option) => foldForSearch(filterLabel(option, tags)).includes(sought))
     .slice(0, MOST_OPTIONS);
   // An active chip is always on show, or it could not be turned off.
   const otherActive = filters.filter(

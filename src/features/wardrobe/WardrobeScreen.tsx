@@ -19,9 +19,12 @@ import { Screen } from '@/ui/Screen';
 import { space } from '@/ui/theme';
 
 import { AddButtons } from './AddButtons';
+import { AwayNotices } from './AwayNotices';
 import { FieldChips, MarkChips } from './FilterChips';
 import { NothingShown } from './NothingShown';
 import { SearchRow } from './SearchRow';
+import { SeasonNotice } from './SeasonNotice';
+import { useAwayNote } from './useAwayNote';
 import { useSelectedItems, useSelection } from './useSelection';
 import { useSortNote } from './useSortNote';
 import { useWardrobeView } from './useWardrobeView';
@@ -56,7 +59,8 @@ export function WardrobeScreen({
   const itemCount = useItemCount();
   const isPremium = useIsPremium();
   const selection = useSelection();
-  const noteFor = useSortNote(view.sort);
+  const sortNote = useSortNote(view.sort);
+  const awayNote = useAwayNote(view.filters);
   const { items } = view;
   const { selected, hiddenCount } = useSelectedItems(selection, items, view.catalog);
 
@@ -154,11 +158,13 @@ export function WardrobeScreen({
           // These chips scroll away, which leaves the grid its room.
           <Column gap="sm" style={{ marginTop: -space.xs, paddingBottom: space.sm }}>
             <MarkChips view={view} />
+            <AwayNotices view={view} />
+            {view.catalog && !view.isNarrowed && <SeasonNotice catalog={view.catalog} />}
             {banners}
           </Column>
         }
         empty={items && <NothingShown view={view} onShowEverything={showEverything} />}
-        noteFor={noteFor}
+        noteFor={sortNote ?? awayNote}
         selectedIds={selection.ids}
         onPress={selected ? selection.toggle : isPartial ? openItem : undefined}
         onLongPress={selection.toggle}

@@ -37,6 +37,7 @@ export interface WardrobeView {
   archivedMatches: number;
   setQuery: (query: string) => void;
   toggleFilter: (filter: Filter) => Promise<void>;
+  removeFilter: (filter: Filter) => void;
   chooseSort: (sort: Sort) => Promise<void>;
   setGrouping: (grouping: Grouping) => void;
   clear: () => void;
@@ -58,16 +59,6 @@ function useCatalogSoon(): { catalog?: Item[]; firstPage?: Item[] } {
   return { catalog, firstPage };
 }
 
-/** Making up a name takes the catalog of messages, so each item's is made once. */
-function rememberingNames(): (item: Item) => string {
-  const names = new WeakMap<Item, string>();
-  return (item) => {
-    const name = names.get(item) ?? itemName(item);
-    names.set(item, name);
-    return name;
-  };
-}
-
 /** The grid's search, filters, sort and groups, within what the plan allows. */
 export function useWardrobeView(collection: Collection | undefined): WardrobeView {
   const { catalog, firstPage } = useCatalogSoon();
@@ -79,10 +70,7 @@ export function useWardrobeView(collection: Collection | undefined): WardrobeVie
   const [chosenSort, setSort] = useState<Sort>('newest');
   const [grouping, setGrouping] = useState<Grouping>('none');
   const { compare } = useFormat();
-  const order = useMemo(
-    () => ({ currency, compare, nameOf: rememberingNames() }),
-    [currency, compare],
-  );
+  const order = useMemo(() => ({ currency, compare, nameOf: itemName }), [currency, compare]);
 
   const filters = useMemo(
     () =>
@@ -117,6 +105,9 @@ export function useWardrobeView(collection: Collection | undefined): WardrobeVie
     [inView, found, filters, tags, query],
   );
 
+  const removeFilter = (filter: Filter): void =>
+    setFilters(filters.filter((other) => !isSameFilter(other, filter)));
+
   return {
     items: items ?? (isPlain ? firstPage : undefined),
     groups,
@@ -130,9 +121,9 @@ export function useWardrobeView(collection: Collection | undefined): WardrobeVie
     isNarrowed,
     archivedMatches,
     setQuery,
+    removeFilter,
     async toggleFilter(filter) {
-      const others = filters.filter((other) => !isSameFilter(other, filter));
-      if (others.length < filters.length) return setFilters(others);
+      if (filters.some((other) => isSameFilter(other, filter))) return removeFilter(filter);
       const hasRoom = (): boolean => roomFor('filters', filters.length, isPremiumNow()) > 0;
       if (hasRoom() || ((await requestUnlock('filters')) && hasRoom())) {
         setFilters([...filters, filter]);

@@ -13,28 +13,38 @@ import { Notice } from '@/ui/Notice';
 import { AvailabilitySheet } from './AvailabilitySheet';
 import { AVAILABILITY_ICONS } from './icons';
 
-/** Of an outfit it takes the clothes, and leaves the shoes, the bag and the coat. */
-function Wash({ items }: { items: readonly Item[] }): ReactElement {
+interface Subject {
+  items: readonly Item[];
+  isOutfit: boolean;
+  onMoved?: () => void;
+}
+
+function LikeliestMove({ items, isOutfit, onMoved }: Subject): ReactElement {
   const move = useAvailability();
-  const laundry = itemsThatAre('at-hand', items.length > 1 ? items.filter(isLaundered) : items);
+  const laundry = itemsThatAre('at-hand', isOutfit ? items.filter(isLaundered) : items);
   const washing = itemsThatAre('wash', items).length;
-  if (laundry.length === 0 && washing > 0) {
+  if (isOutfit && laundry.length === 0 && washing > 0) {
     return <Notice icon={AVAILABILITY_ICONS.wash} message={availabilityCount('wash', washing)} />;
   }
+  const areAway = !isOutfit && items.length > 0 && laundry.length === 0;
+  const to = areAway ? 'at-hand' : 'wash';
+  const moved = areAway ? items : laundry;
   return (
     <Button
-      label={availabilityAction('wash')}
-      icon={AVAILABILITY_ICONS.wash}
+      label={availabilityAction(to)}
+      icon={AVAILABILITY_ICONS[to]}
       variant="secondary"
-      disabled={laundry.length === 0}
-      onPress={() => move(laundry, 'wash')}
+      disabled={moved.length === 0}
+      onPress={async () => (await move(moved, to)) && onMoved?.()}
     />
   );
 }
 
 interface AvailabilityButtonsProps {
-  /** One item, or the pieces of an outfit. */
+  /** Several are taken for the pieces of an outfit, unless `isSelection`. */
   items: readonly Item[];
+  isSelection?: boolean;
+  onMoved?: () => void;
   /** Takes the place of "Put in the wash". */
   children?: ReactNode;
 }
@@ -42,26 +52,28 @@ interface AvailabilityButtonsProps {
 /** "Put in the wash" in one tap, with the rarer choices beside it. */
 export function AvailabilityButtons({
   items,
+  isSelection,
+  onMoved,
   children,
 }: AvailabilityButtonsProps): ReactElement | null {
   const [isChoosing, setChoosing] = useState(false);
-  const owned = items.filter(isActive);
-  if (owned.length === 0) return null;
+  const subject = {
+    items: items.filter(isActive),
+    isOutfit: !isSelection && items.length > 1,
+    onMoved,
+  };
+  const isEmpty = subject.items.length === 0;
+  if (isEmpty && !isSelection) return null;
   return (
     <Row gap="xs">
-      <Column grow>{children ?? <Wash items={owned} />}</Column>
+      <Column grow>{children ?? <LikeliestMove {...subject} />}</Column>
       <IconButton
         label={t`Lend, repair or store away`}
         icon={Ellipsis}
+        disabled={isEmpty}
         onPress={() => setChoosing(true)}
       />
-      {isChoosing && (
-        <AvailabilitySheet
-          items={owned}
-          isOutfit={owned.length > 1}
-          onClose={() => setChoosing(false)}
-        />
-      )}
+      {isChoosing && <AvailabilitySheet {...subject} onClose={() => setChoosing(false)} />}
     </Row>
   );
 }

@@ -1,22 +1,11 @@
 import { t } from '@lingui/core/macro';
-import ChevronDown from 'lucide-react-native/icons/chevron-down';
-import { useState, type ReactElement } from 'react';
-import { StyleSheet, TextInput } from 'react-native';
+import type { ReactElement } from 'react';
 
-import { priceText } from '@/domain/money/price';
 import { fieldLabel } from '@/text/fields';
-import { FieldFrame, useFieldStyles } from '@/ui/Field';
-import { Icon } from '@/ui/Icon';
-import { Row } from '@/ui/layout';
-import { Text } from '@/ui/Text';
-import { space } from '@/ui/theme';
-import { Touchable } from '@/ui/Touchable';
 
+import { AmountField } from './AmountField';
 import type { ControlProps, KeyboardProps } from './controlProps';
-import { CurrencyPicker } from './CurrencyPicker';
-import { readPrice } from './formValues';
 
-/** An amount beside the currency that it will be saved in. */
 export function PriceField({
   values,
   context,
@@ -24,52 +13,13 @@ export function PriceField({
   error,
   keyboard,
 }: ControlProps & { keyboard: KeyboardProps }): ReactElement {
-  const fieldStyles = useFieldStyles();
-  const [isChoosing, setChoosing] = useState(false);
-  const price = readPrice(values, context);
-  const currency = price?.currency ?? values.currency;
-
-  const choose = (code: string): void => {
-    // A typed sign would overrule the choice, so it goes.
-    const bare = price?.currency && { price: priceText(price.cents, context.decimalSeparator) };
-    change((draft) => Object.assign(draft, { currency: code, ...bare }));
-    setChoosing(false);
-  };
   return (
-    <FieldFrame label={fieldLabel('priceCents')} hint={t`For the cost per wear.`} error={error}>
-      <Row gap="sm">
-        <TextInput
-          aria-label={fieldLabel('priceCents')}
-          aria-invalid={error !== undefined}
-          autoComplete="off"
-          inputMode="decimal"
-          value={values.price}
-          onChangeText={(typed) => change((draft) => (draft.price = typed))}
-          {...keyboard}
-          style={[fieldStyles.input, styles.amount, error !== undefined && fieldStyles.invalid]}
-        />
-        <Touchable
-          label={t`Currency, ${currency}`}
-          style={[fieldStyles.input, styles.currency]}
-          onPress={() => setChoosing(true)}
-        >
-          <Text>{currency}</Text>
-          <Icon icon={ChevronDown} tone="muted" size={18} />
-        </Touchable>
-      </Row>
-      {isChoosing && (
-        <CurrencyPicker
-          currency={currency}
-          own={context.ownCurrency}
-          onChoose={choose}
-          onClose={() => setChoosing(false)}
-        />
-      )}
-    </FieldFrame>
+    <AmountField
+      label={fieldLabel('priceCents')}
+      hint={t`For the cost per wear.`}
+      value={values}
+      onChange={(typed) => change((draft) => Object.assign(draft, typed))}
+      {...{ context, error, keyboard }}
+    />
   );
 }
-
-const styles = StyleSheet.create({
-  amount: { flex: 1, minWidth: 0 },
-  currency: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
-});

@@ -74,16 +74,21 @@ export function valuesOf(
   };
 }
 
+export type TypedAmount = Pick<FormValues, 'price' | 'currency'>;
+
 /** The typed price, if it is one. The form's currency stands unless a sign or code names another. */
 export function readPrice(
-  { price, currency }: Pick<FormValues, 'price' | 'currency'>,
+  { price, currency }: TypedAmount,
   { decimalSeparator, ownCurrency }: FormContext,
 ): Price | null {
   return parsePrice(price, { decimalSeparator, currencies: [ownCurrency, currency] });
 }
 
-function notAPrice(typed: string, decimalSeparator: string): string {
-  const example = priceText(2450, decimalSeparator);
+/** Nothing is wrong with a price that is left empty. */
+export function priceProblem(amount: TypedAmount, context: FormContext): string | undefined {
+  const typed = amount.price.trim();
+  if (typed === '' || readPrice(amount, context) !== null) return undefined;
+  const example = priceText(2450, context.decimalSeparator);
   return typed.length > LONGEST_PRICE
     ? t`That is not a price. Type an amount from 0 to 1,000,000, such as ${example}.`
     : t`“${typed}” is not a price. Type an amount from 0 to 1,000,000, such as ${example}.`;
@@ -114,9 +119,8 @@ export function readValues(
   const input = { ...fields, tagIds: values.tagIds };
 
   const problems: FormProblems = { ...describeFields(itemProblems(input, context.latestDay)) };
-  if (price === null && values.price.trim() !== '') {
-    problems.priceCents = notAPrice(values.price.trim(), context.decimalSeparator);
-  }
+  const notAPrice = priceProblem(values, context);
+  if (notAPrice !== undefined) problems.priceCents = notAPrice;
   for (const name of FIELD_NAMES) {
     if (FIELDS[name].type !== 'day' || input[name] !== UNFINISHED_DATE) continue;
     problems[name] = t`Give a day, month and year that are on the calendar, or clear the date.`;

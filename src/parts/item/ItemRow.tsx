@@ -10,18 +10,21 @@ import { openItem } from './ItemGrid';
 
 const THUMBNAIL_WIDTH = 44;
 
+export function Thumbnail({ item }: { item: Item }): ReactElement {
+  return <Photo photoId={item.photoId} variant="thumb" fit="cover" style={useStyles().photo} />;
+}
+
 /** An item in a `List`, with its thumbnail. It opens the item by default. */
 export function ItemRow({
   item,
   ...row
 }: { item: Item } & Omit<ListRowProps, 'title' | 'leading'>): ReactElement {
-  const styles = useStyles();
   const name = itemName(item);
   return (
     <ListRow
       title={name}
       label={[name, row.detail, row.value].filter(Boolean).join(', ')}
-      leading={<Photo photoId={item.photoId} variant="thumb" fit="cover" style={styles.photo} />}
+      leading={<Thumbnail item={item} />}
       onPress={() => openItem(item)}
       {...row}
     />

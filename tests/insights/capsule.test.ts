@@ -1,8 +1,8 @@
 import { countByCategory } from '@/domain/capsule/balance';
 import { measureCoverage } from '@/domain/capsule/coverage';
-import { hasEnoughHistory, proposeCapsule } from '@/domain/capsule/propose';
-import { gatherMaterial, YEAR_PARTS, type CapsuleMaterial } from '@/domain/capsule/scope';
-import type { Category } from '@/domain/item/choices';
+import { hasEnoughHistory, proposeCapsule, reachableSize } from '@/domain/capsule/propose';
+import { gatherMaterial, usableTagIds, YEAR_PARTS, type CapsuleMaterial } from '@/domain/capsule/scope';
+import { AVAILABILITIES, type Category } from '@/domain/item/choices';
 import type { Item } from '@/domain/item/item';
 
 import { anItem } from '../../scripts/harness/items';
@@ -91,4 +91,26 @@ test('with little history it falls back on favorites and a classic mix', () => {
 test('a wardrobe smaller than the size is proposed whole', () => {
   expect(propose(gatherMaterial(some('top', 3), [], ALL), 24)).toHaveLength(3);
   expect(propose(gatherMaterial([], [], ALL), 24)).toEqual([]);
+});
+
+test('a pin outlasts a tag that it lacks, and a size that is too small for the pins', () => {
+  const catalog = [...some('top', 6), ...some('bottom', 3, { tagIds: ['work'] })];
+  const pinnedIds = ['top0', 'top1', 'top2', 'top3', 'top4'];
+  const material = gatherMaterial(catalog, [], { ...ALL, tagId: 'work', pinnedIds });
+  for (const [size, reached] of [[4, 5], [6, 6], [24, 7]] as const) {
+    const wishes = { size, pinnedIds, droppedIds: ['bottom0', 'top5'] };
+    const { itemIds } = proposeCapsule(material, wishes);
+    expect(itemIds).toEqual(expect.arrayContaining(pinnedIds));
+    expect([itemIds.length, reachableSize(material, wishes)]).toEqual([reached, reached]);
+  }
+});
+
+test('what is on a pile or archived is not proposed, and its tags are not offered', () => {
+  const catalog = [
+    ...AVAILABILITIES.map((id) => anItem({ id, availability: id, tagIds: [id] })),
+    anItem({ id: 'gone', status: 'archived', tagIds: ['gone'] }),
+  ];
+  const staying = new Set(['at-hand', 'wash', 'lent', 'repair', 'stored']);
+  expect(new Set(propose(gatherMaterial(catalog, [], ALL), 24))).toEqual(staying);
+  expect(usableTagIds(catalog)).toEqual(staying);
 });

@@ -3,6 +3,7 @@ import { readKeptDays } from '@/data/declutter/reads';
 import { LimitError } from '@/domain/billing/limits';
 import { addDays, type Day } from '@/domain/day';
 import { planDeclutter, wornInstead, type KeptDays } from '@/domain/declutter/candidates';
+import { AVAILABILITIES } from '@/domain/item/choices';
 import type { Item } from '@/domain/item/item';
 
 import { anItem } from '../../scripts/harness/items';
@@ -68,6 +69,70 @@ describe('seasons', () => {
     expect(planOn('2026-09-01', [tee], allYear, { loggedUntil: '2026-03-31' }).offered).toEqual([]);
   });
 
+  describe('beside pieces like it', () => {
+    const NOW = '2026-12-15';
+    const inTurn = (first: Day, last: Day, ...turns: string[]) =>
+      turns.flatMap((id, turn) => wornEvery(turns.length, addDays(first, turn), last, id));
+    const tops = (kind: Item['kind'], ...names: string[]) =>
+      names.map((id) => anItem({ id, kind }));
+
+    test.each(['t-shirt', null] as const)(
+      'a tee dropped seven months ago is offered, of kind %s',
+      (kind) => {
+        const log = [
+          ...inTurn('2026-01-01', '2026-05-15', 'old', 'white', 'gray'),
+          ...inTurn('2026-05-16', NOW, 'white', 'gray'),
+        ];
+        expect(planOn(NOW, tops(kind, 'old', 'white', 'gray'), log)).toEqual({
+          offered: ['old'],
+          held: [],
+        });
+      },
+    );
+
+    test('so is one that new tees have replaced', () => {
+      const log = [
+        ...inTurn('2026-01-01', '2026-05-15', 'old'),
+        ...inTurn('2026-05-16', NOW, 'new'),
+      ];
+      expect(planOn(NOW, tops('t-shirt', 'old', 'new'), log).offered).toEqual(['old']);
+    });
+
+    test.each([
+      ['tank-top', 'sweater'],
+      [null, null],
+    ] as const)(
+      'summer tops wait while winter ones are worn, of kinds %s and %s',
+      (summer, winter) => {
+        const items = [...tops(summer, 'red', 'blue'), ...tops(winter, 'wool')];
+        const log = [
+          ...inTurn('2026-05-01', '2026-08-31', 'red', 'blue'),
+          ...inTurn('2026-09-01', NOW, 'wool'),
+        ];
+        expect(planOn(NOW, items, log)).toEqual({ offered: [], held: ['blue', 'red'] });
+      },
+    );
+
+    test('without kinds, a month that held both does not make them alike', () => {
+      const log = [
+        ...inTurn('2026-05-01', '2026-09-05', 'tank'),
+        ...inTurn('2026-09-06', NOW, 'wool'),
+      ];
+      expect(planOn(NOW, tops(null, 'tank', 'wool'), log).held).toEqual(['tank']);
+    });
+
+    test('a coat is not offered in the first weeks that another is worn', () => {
+      const coats = ['long', 'short'].map((id) =>
+        anItem({ id, category: 'outerwear', kind: 'coat' }),
+      );
+      const log = [
+        ...inTurn('2025-12-01', '2026-03-15', 'long', 'short'),
+        ...inTurn('2026-11-20', NOW, 'short'),
+      ];
+      expect(planOn(NOW, coats, log).held).toEqual(['long']);
+    });
+  });
+
   test('a piece with too few wears follows the season of its category or tag', () => {
     const items = [
       { ...coat, tagIds: ['wool'] },
@@ -96,6 +161,14 @@ test('the longest unworn come first and favorites last; new and archived items n
   ]);
 });
 
+test('what is stored away or on a pile is not reviewed', () => {
+  const items = AVAILABILITIES.map((availability) => anItem({ id: availability, availability }));
+  expect(planOn(TODAY, items, [])).toEqual({
+    offered: ['at-hand', 'wash', 'lent', 'repair'],
+    held: [],
+  });
+});
+
 test('Keep silences an item for 90 days', () => {
   const kept = { coat: TODAY };
   expect(planOn(addDays(TODAY, 89), [coat], [], { kept })).toEqual({ offered: [], held: [] });
@@ -107,7 +180,7 @@ test('Keep is stored with its day, can be undone, and is premium', async () => {
   const id = await addItem(store);
   await keepItem(store, id);
   expect(await store.read(readKeptDays)).toEqual({ [id]: TODAY });
-  await undoKeep(store, id);
+  await undoKeep(store, [id]);
   expect(await store.read(readKeptDays)).toEqual({});
   world.isPremium = false;
   await expect(keepItem(store, id)).rejects.toThrow(LimitError);

@@ -1,4 +1,5 @@
 import { requirePremium } from '../limits';
+import { LIST, list } from '../sql';
 import type { Store } from '../store';
 
 /** Leaves the item out of the declutter review for a season. */
@@ -15,8 +16,11 @@ export async function keepItem(store: Store, id: string): Promise<void> {
   );
 }
 
-export async function undoKeep(store: Store, id: string): Promise<void> {
-  await store.write((tx) => tx.run('DELETE FROM kept_items WHERE item_id = ?', [id]), {
-    touches: ['settings'],
-  });
+export async function undoKeep(store: Store, ids: readonly string[]): Promise<void> {
+  await store.write(
+    (tx) => tx.run(`DELETE FROM kept_items WHERE item_id IN ${LIST}`, [list(ids)]),
+    {
+      touches: ['settings'],
+    },
+  );
 }

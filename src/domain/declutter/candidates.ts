@@ -2,6 +2,7 @@ import { addDays, type Day, type Today } from '../day';
 import { IDLE_DAYS, longestUnwornFirst, unwornFor, unwornSince } from '../insights/idle';
 import { rankByCount, type CountedItem } from '../insights/rankings';
 import { tallyWears } from '../insights/tally';
+import { isStaying } from '../item/availability';
 import { isActive, newSince, unwornState, type Item } from '../item/item';
 import type { Outfit } from '../outfit/outfit';
 import { awaitsItsSeason } from './seasons';
@@ -20,24 +21,34 @@ export interface DeclutterPlan {
   outOfSeason: Item[];
 }
 
+/** What is on a pile has had its answer, and what is stored away is unworn on purpose. */
+export function isReviewable(item: Item): boolean {
+  return isStaying(item) && item.availability !== 'stored';
+}
+
+export function liesUnworn(today: Today): (item: Item) => boolean {
+  const isIdle = unwornFor(IDLE_DAYS, today);
+  const since = newSince(today);
+  return (item) => isIdle(item) || unwornState(item, since) === 'never-worn';
+}
+
+export function isStillKept(kept: KeptDays, today: Day): (item: Item) => boolean {
+  const expired = addDays(today, -KEPT_FOR_DAYS);
+  return (item) => (kept[item.id] ?? expired) > expired;
+}
+
 export function planDeclutter(
   catalog: readonly Item[],
   outfits: readonly Outfit[],
   kept: KeptDays,
   today: Today,
 ): DeclutterPlan {
-  const isIdle = unwornFor(IDLE_DAYS, today);
   const missedEverySeason = unwornFor(EVERY_SEASON_DAYS, today);
   const awaitsSeason = awaitsItsSeason(catalog, outfits, today.day);
-  const since = newSince(today);
-  const keepExpiry = addDays(today.day, -KEPT_FOR_DAYS);
-
-  const unworn = catalog.filter(
-    (item) =>
-      isActive(item) &&
-      (isIdle(item) || unwornState(item, since) === 'never-worn') &&
-      (kept[item.id] ?? keepExpiry) <= keepExpiry,
-  );
+  const isKept = isStillKept(kept, today.day);
+  const unworn = catalog
+    .filter(liesUnworn(today))
+    .filter((item) => isReviewable(item) && !isKept(item));
   const [ordinary, favorites, outOfSeason]: [Item[], Item[], Item[]] = [[], [], []];
   for (const item of longestUnwornFirst(unworn)) {
     if (!missedEverySeason(item) && awaitsSeason(item)) outOfSeason.push(item);

@@ -2,6 +2,7 @@ import { addDays, addMonths, monthOf, type Day, type Month } from '../day';
 import type { Item } from '../item/item';
 import { indexById } from '../item/lookup';
 import type { Outfit } from '../outfit/outfit';
+import { hasPeersInUse, MIN_RECENT_OUTFITS, RECENT_DAYS } from './peers';
 
 /** Logged wears from which an item has a season of its own. */
 const WEARS_FOR_A_SEASON = 3;
@@ -9,8 +10,6 @@ const WEARS_FOR_A_SEASON = 3;
 const SEASON_SHARE = 1 / 24;
 const MONTHS_TO_MISS = 2;
 
-const RECENT_DAYS = 30;
-const MIN_RECENT_OUTFITS = 5;
 const MIN_GROUP_WEARS = 10;
 /** A group rests while it is worn at less than this part of its rate over the year. */
 const RESTING_RATE = 1 / 4;
@@ -63,6 +62,7 @@ export function awaitsItsSeason(
   today: Day,
 ): (item: Item) => boolean {
   const resting = restingGroups(catalog, outfits, today);
+  const wasDropped = hasPeersInUse(catalog, outfits, today);
   const loggedMonths = new Set<Month>();
   const monthsWorn = new Map<string, number[]>();
   for (const { date, itemIds } of outfits) {
@@ -82,6 +82,7 @@ export function awaitsItsSeason(
   return (item) => {
     const worn = monthsWorn.get(item.id) ?? [];
     if (worn.length < WEARS_FOR_A_SEASON) return groupsOf(item).some((group) => resting.has(group));
+    if (wasDropped(item)) return false;
     const isInSeason = (date: Month): boolean => {
       const month = monthOfYear(date);
       return worn.filter((wornIn) => wornIn === month).length >= worn.length * SEASON_SHARE;

@@ -15,11 +15,11 @@ export interface ItemGroup {
 }
 
 /** The items of each key, in the order they came in. */
-export function bucketsOf<Key>(
-  items: readonly Item[],
-  keyOf: (item: Item) => Key,
-): Map<Key, Item[]> {
-  const buckets = new Map<Key, Item[]>();
+export function bucketsOf<Key, T = Item>(
+  items: readonly T[],
+  keyOf: (item: T) => Key,
+): Map<Key, T[]> {
+  const buckets = new Map<Key, T[]>();
   for (const item of items) {
     const key = keyOf(item);
     const bucket = buckets.get(key);

@@ -9,6 +9,7 @@ import { ItemStrip } from '@/parts/item/ItemStrip';
 import { Photo } from '@/parts/photo/Photo';
 import { useFormat } from '@/state/locale';
 import { useToday } from '@/state/today';
+import { availabilityLabel } from '@/text/availability';
 import { costPerWearText } from '@/text/figures';
 import { itemName } from '@/text/itemName';
 import { Badge } from '@/ui/Badge';
@@ -49,6 +50,7 @@ export function Candidate({ item, review }: { item: Item; review: DeclutterRevie
         />
         <Column gap="sm" aria-live="polite" style={[styles.words, { flexBasis }]}>
           {item.favorite && <Badge text={t`Favorite`} />}
+          {item.availability !== 'at-hand' && <Badge text={availabilityLabel(item.availability)} />}
           <Text variant="title" level={2}>
             {itemName(item)}
           </Text>

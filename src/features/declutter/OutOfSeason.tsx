@@ -5,12 +5,18 @@ import { useState, type ReactElement } from 'react';
 import type { Item } from '@/domain/item/item';
 import { ItemGrid } from '@/parts/item/ItemGrid';
 import { Button } from '@/ui/Button';
+import { Row } from '@/ui/layout';
 import { Notice } from '@/ui/Notice';
 import { Sheet } from '@/ui/Sheet';
 import { MAX_WIDTH } from '@/ui/theme';
 
+interface OutOfSeasonProps {
+  items: Item[];
+  onReview: (items: Item[]) => void;
+}
+
 /** Says what the review held back, so that it does not seem to have been overlooked. */
-export function OutOfSeason({ items }: { items: Item[] }): ReactElement | null {
+export function OutOfSeason({ items, onReview }: OutOfSeasonProps): ReactElement | null {
   const [isShown, setShown] = useState(false);
   const count = items.length;
   if (count === 0) return null;
@@ -23,7 +29,10 @@ export function OutOfSeason({ items }: { items: Item[] }): ReactElement | null {
           other: '# unworn items left out for the time of year.',
         })}
       >
-        <Button label={t`Show`} variant="quiet" onPress={() => setShown(true)} />
+        <Row gap="none" wrap style={{ flexShrink: 1 }}>
+          <Button label={t`Show`} variant="quiet" onPress={() => setShown(true)} />
+          <Button label={t`Review these anyway`} variant="quiet" onPress={() => onReview(items)} />
+        </Row>
       </Notice>
       {isShown && (
         <Sheet title={t`Waiting for their season`} scroll={false} onClose={() => setShown(false)}>

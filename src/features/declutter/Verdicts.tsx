@@ -3,16 +3,17 @@ import Check from 'lucide-react-native/icons/check';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { ARCHIVE_REASONS } from '@/domain/item/choices';
+import { PILES } from '@/domain/item/choices';
 import { label } from '@/text/label';
 import { Button } from '@/ui/Button';
 import { Column, Row } from '@/ui/layout';
 
 import type { Verdict } from './decisions';
 
+const WAYS_OUT = [...PILES, 'discarded'] as const;
 const VERBS = {
-  donated: msg`Donate`,
-  sold: msg`Sell`,
+  'to-donate': msg`Donate`,
+  'to-sell': msg`Sell`,
   discarded: msg({ message: 'Discard', context: 'a garment' }),
 };
 
@@ -21,13 +22,13 @@ export function Verdicts({ onDecide }: { onDecide: (verdict: Verdict) => unknown
   return (
     <Column gap="sm">
       <Row wrap>
-        {ARCHIVE_REASONS.map((reason) => (
+        {WAYS_OUT.map((way) => (
           <Button
-            key={reason}
-            label={label(VERBS[reason])}
+            key={way}
+            label={label(VERBS[way])}
             variant="secondary"
             style={styles.third}
-            onPress={decide(reason)}
+            onPress={decide(way)}
           />
         ))}
       </Row>

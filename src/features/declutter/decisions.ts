@@ -1,19 +1,19 @@
 import { keepItem, undoKeep } from '@/data/declutter/commands';
-import { archiveItems, returnToWardrobe } from '@/data/items/commands';
+import { setAvailability } from '@/data/items/availability';
+import { archiveItems, restoreStandings, type Standing } from '@/data/items/commands';
 import type { Store } from '@/data/store';
-import type { ArchiveReason } from '@/domain/item/choices';
+import { isReviewable } from '@/domain/declutter/candidates';
+import type { Pile } from '@/domain/item/choices';
 import { isActive, type Item } from '@/domain/item/item';
 import { idsOf, indexById, itemsWithIds } from '@/domain/item/lookup';
 
-export type Verdict = 'kept' | 'skipped' | ArchiveReason;
+export type Verdict = 'kept' | 'skipped' | 'discarded' | Pile;
 
 export interface Decision {
   item: Item;
   verdict: Verdict;
-}
-
-export function isLetGo(verdict: Verdict): verdict is ArchiveReason {
-  return verdict !== 'kept' && verdict !== 'skipped';
+  /** For Undo. Empty if the verdict left the item where it was. */
+  before: Standing[];
 }
 
 /** An item can be opened during the review, and edited, archived, returned or deleted there. */
@@ -25,26 +25,28 @@ export function asTheyStand(
   const live = indexById(catalog);
   const decided = new Set(made.map(({ item }) => item.id));
   return {
-    decisions: made.flatMap(({ item: { id }, verdict }) =>
-      itemsWithIds(live, [id]).map((item) => ({ item, verdict })),
+    decisions: made.flatMap((decision) =>
+      itemsWithIds(live, [decision.item.id]).map((item) => ({ ...decision, item })),
     ),
-    waiting: itemsWithIds(live, idsOf(candidates)).filter(
-      (item) => isActive(item) && !decided.has(item.id),
+    waiting: itemsWithIds(live, [...new Set(idsOf(candidates))]).filter(
+      (item) => isReviewable(item) && !decided.has(item.id),
     ),
   };
 }
 
-/** What became of the item, which a later change may have made differ from the verdict. */
-export function outcomeOf({ item, verdict }: Decision): Verdict {
-  return item.archiveReason ?? (verdict === 'kept' ? 'kept' : 'skipped');
+export async function decide(store: Store, item: Item, verdict: Verdict): Promise<Decision> {
+  let before: Standing[] = [];
+  if (verdict === 'kept') await keepItem(store, item.id);
+  else if (verdict === 'discarded') before = await archiveItems(store, [item.id], verdict);
+  else if (verdict !== 'skipped') before = await setAvailability(store, [item.id], verdict);
+  return { item, verdict, before };
 }
 
-export async function applyDecision(store: Store, { item, verdict }: Decision): Promise<void> {
-  if (isLetGo(verdict)) await archiveItems(store, [item.id], verdict);
-  else if (verdict === 'kept') await keepItem(store, item.id);
+/** Not once the item has gone from its pile, which would lose its sale. */
+export function canUndo({ item, verdict }: Decision): boolean {
+  return isActive(item) || (verdict !== 'to-donate' && verdict !== 'to-sell');
 }
 
-export async function undoDecision(store: Store, { item, verdict }: Decision): Promise<void> {
-  if (isLetGo(verdict)) await returnToWardrobe(store, [item.id]);
-  else if (verdict === 'kept') await undoKeep(store, item.id);
+export function undoDecision(store: Store, { item, verdict, before }: Decision): Promise<void> {
+  return verdict === 'kept' ? undoKeep(store, [item.id]) : restoreStandings(store, before);
 }

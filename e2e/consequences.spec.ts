@@ -72,7 +72,7 @@ test('the declutter summary follows an item that is returned or deleted from it'
   await button(page, 'Sell').click();
   await expect(page.getByText('You let go of 2 items.')).toBeVisible();
 
-  await button(page, 'Shirt').click();
+  await button(page, 'Shirt, To donate').click();
   await button(page, 'Delete').click();
   await button(prompt(page), 'Delete').click();
   await expect(page.getByText('You let go of 1 item.')).toBeVisible();

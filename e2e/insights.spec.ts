@@ -185,6 +185,9 @@ test.describe('a subscriber', () => {
     await expect(text(page, '2 of 2')).toBeVisible();
     await button(page, 'Sell').click();
     await expect(text(page, 'You let go of 1 item.')).toBeVisible();
+    await button(page, 'It’s sold').click();
+    await button(page, 'Mark as sold').click();
+    await expect(text(page, 'Sold · 1')).toBeVisible();
     await button(page, 'Done').click();
     await expect(text(page, '3 of 5 items')).toBeVisible();
     await button(page, /^Declutter review/).click();
@@ -207,8 +210,9 @@ test.describe('a subscriber', () => {
     await piece('Coat').click();
     await button(page, 'Drop').click();
     await covers('3 pieces cover 65%');
-    await button(page, /^Size/).click();
-    await radio(page, '6 pieces').click();
+    await button(page, 'Size: 3 pieces').click();
+    await expect(radio(page, '6 pieces')).toHaveCount(0);
+    await radio(page, '4 pieces').click();
     await covers('4 pieces cover 65%');
     await expect(piece('Red blouse')).toHaveAccessibleName(/Pinned/);
 

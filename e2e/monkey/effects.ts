@@ -34,7 +34,8 @@ export function effectsBetween(before: StoredRows, after: StoredRows): string[] 
     });
 }
 
-const STANDING = /^items\.(status|archive_reason|archived_on)$/;
+const AVAILABILITY = /^items\.(availability|away_since|stored_in)$/;
+const STANDING = /^items\.(status|archive|sale_|availability|away_since|stored_in)/;
 const ADDED_WEARS = /^(\+outfits|\+outfit_items|outfits\.note)$/;
 const ANY_WEARS = /outfit/;
 const FIELDS = /^items\.(?!status|archive|photo|original)/;
@@ -51,7 +52,11 @@ const REQUESTS: [control: RegExp, ...effects: RegExp[]][] = [
   [/\| (Clean background|Use original photo)$/, /^items\.(original_)?photo_id$/],
   [/\| (Donated|Sold|Discarded|Return|Return to wardrobe)$/, STANDING],
   [/^\/declutter .*\| (Donate|Sell|Discard)$/, STANDING],
-  [/^\/declutter .*\| Keep$/, /kept_items/],
+  [/^\/declutter .*\| (Keep|Take back “Keep”)$/, /kept_items/],
+  [/\| (Put in the wash|Back at hand|Laundry done|Bring back)$/, AVAILABILITY],
+  [/\| (Availability|Where does it go\?) \|/, AVAILABILITY],
+  [/\| (It’s|All) donated$|\| What did (it|they) sell for\? \|/, STANDING],
+  [/^\/(item\/[^/]+|declutter|log|calendar)? \| Keep your changes\? \| Keep$/, STANDING],
   [/^\/(item\/.*)? \| Delete .*\| Delete$/, /^-/],
   [/\| Tag \d+ items? \| Apply$/, /item_tags/, NEW_TAG],
   [/\| Edit \d+ items? \| Apply$|^\/ .*\| Keep$/, FIELDS, /item_tags/, NEW_TAG],

@@ -59,6 +59,8 @@ export const CATALOGING: Tour = {
   'filling in': [press('Begin')],
   'free item': [visit('/'), openCoat],
   'one fact': [press(/^Price, /)],
+  availability: [closeSheet, press('Lend, repair or store away')],
+  'storing away': [press('Store away')],
   'delete prompt': [closeSheet, press('Delete')],
   'edit item': [closeSheet, press('Edit')],
   'add item with errors': [visit('/item/new'), press('Save')],

@@ -1,7 +1,14 @@
 import fc from 'fast-check';
 
 import { setAvailability } from '@/data/items/availability';
-import { archiveItems, deleteItems, restoreStandings, returnToWardrobe, saveItem, setSalePrices } from '@/data/items/commands';
+import {
+  archiveItems,
+  deleteItems,
+  restoreStandings,
+  returnToWardrobe,
+  saveItem,
+  setSalePrices,
+} from '@/data/items/commands';
 import { readCatalog, readItem } from '@/data/items/reads';
 import { logOutfit } from '@/data/outfits/commands';
 import { MS_PER_DAY } from '@/domain/day';
@@ -61,7 +68,9 @@ test('bad input changes nothing', async () => {
   for (const sales of [soldFor(-1), soldFor(0.5), soldFor(100, 'dollars')]) {
     await expect(archiveItems(store, [id], 'sold', sales)).rejects.toThrow(InvalidInput);
   }
-  await expect(setAvailability(store, [id], 'stored', 'x'.repeat(41))).rejects.toThrow(InvalidInput);
+  await expect(setAvailability(store, [id], 'stored', 'x'.repeat(41))).rejects.toThrow(
+    InvalidInput,
+  );
   await setSalePrices(store, soldFor(100));
   expect(await read()).toEqual(before);
   await deleteItems(store, [id]);
@@ -87,7 +96,10 @@ test('after a backup, net costs and counts agree with a naive reference', async 
   await fc.assert(
     fc.asyncProperty(wardrobes, async (garments) => {
       const { store } = await testStore();
-      for (const [index, { isWorn, availability, storedIn, reason, sale, ...fields }] of garments.entries()) {
+      for (const [
+        index,
+        { isWorn, availability, storedIn, reason, sale, ...fields },
+      ] of garments.entries()) {
         const id = await addItem(store, { ...fields, name: String(index) });
         if (isWorn) await logOutfit(store, { date: TODAY, note: '', itemIds: [id] }, 'add');
         await setAvailability(store, [id], availability, storedIn);
@@ -96,7 +108,10 @@ test('after a backup, net costs and counts agree with a naive reference', async 
       await restoreBytes(store, await exportBytes(store));
       const catalog = await store.read(readCatalog);
 
-      for (const [index, { priceCents, currency, earlierWears, isWorn, reason, sale }] of garments.entries()) {
+      for (const [
+        index,
+        { priceCents, currency, earlierWears, isWorn, reason, sale },
+      ] of garments.entries()) {
         const hasNet = reason === 'sold' && priceCents !== null && sale?.currency === currency;
         const wears = earlierWears + (isWorn ? 1 : 0) || 1;
         expect(netCostPerWear(catalog.find(({ name }) => name === String(index))!)).toBe(
@@ -116,7 +131,9 @@ test('after a backup, net costs and counts agree with a naive reference', async 
         const key = (storedIn || place).toLowerCase();
         byPlace.set(key, (byPlace.get(key) ?? 0) + 1);
       }
-      expect(new Map(storagePlaces(catalog).map(({ key, items }) => [key, items.length]))).toEqual(byPlace);
+      expect(new Map(storagePlaces(catalog).map(({ key, items }) => [key, items.length]))).toEqual(
+        byPlace,
+      );
     }),
     { numRuns: 25 },
   );

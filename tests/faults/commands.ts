@@ -136,7 +136,7 @@ export const SWEPT_COMMANDS: Record<string, SweptCommand> = {
   deleteCollection: (store, { trip }) => collections.deleteCollection(store, trip),
 
   keepItem: (store, { shirt }) => keepItem(store, shirt),
-  undoKeep: (store, { jeans }) => undoKeep(store, jeans),
+  undoKeep: (store, { jeans }) => undoKeep(store, [jeans]),
 
   saveCutOut: (store, { shirt, shirtPhoto }) => saveCutOut(store, { id: shirt, photoId: shirtPhoto }, photo),
   restoreOriginalPhoto: (store, { jeans }) => restoreOriginalPhoto(store, jeans),

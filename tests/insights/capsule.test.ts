@@ -1,7 +1,12 @@
 import { countByCategory } from '@/domain/capsule/balance';
 import { measureCoverage } from '@/domain/capsule/coverage';
 import { hasEnoughHistory, proposeCapsule, reachableSize } from '@/domain/capsule/propose';
-import { gatherMaterial, usableTagIds, YEAR_PARTS, type CapsuleMaterial } from '@/domain/capsule/scope';
+import {
+  gatherMaterial,
+  usableTagIds,
+  YEAR_PARTS,
+  type CapsuleMaterial,
+} from '@/domain/capsule/scope';
 import { AVAILABILITIES, type Category } from '@/domain/item/choices';
 import type { Item } from '@/domain/item/item';
 
@@ -97,7 +102,11 @@ test('a pin outlasts a tag that it lacks, and a size that is too small for the p
   const catalog = [...some('top', 6), ...some('bottom', 3, { tagIds: ['work'] })];
   const pinnedIds = ['top0', 'top1', 'top2', 'top3', 'top4'];
   const material = gatherMaterial(catalog, [], { ...ALL, tagId: 'work', pinnedIds });
-  for (const [size, reached] of [[4, 5], [6, 6], [24, 7]] as const) {
+  for (const [size, reached] of [
+    [4, 5],
+    [6, 6],
+    [24, 7],
+  ] as const) {
     const wishes = { size, pinnedIds, droppedIds: ['bottom0', 'top5'] };
     const { itemIds } = proposeCapsule(material, wishes);
     expect(itemIds).toEqual(expect.arrayContaining(pinnedIds));

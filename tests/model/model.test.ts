@@ -3,6 +3,7 @@ import fc from 'fast-check';
 import { createCollection } from '@/data/collections/commands';
 import { readCollections } from '@/data/collections/reads';
 import { deleteAllData } from '@/data/deleteAllData';
+import { setAvailability } from '@/data/items/availability';
 import { editItems } from '@/data/items/bulkCommands';
 import * as items from '@/data/items/commands';
 import { readMorePhotoIds } from '@/data/items/photos';
@@ -59,6 +60,7 @@ const day = fc.oneof({ arbitrary: pastDay, weight: 9 }, fc.constant('2026-06-16'
 const whenTaken = fc.constantFrom('ask', 'replace', 'add');
 
 const UNSAID = { category: 'top', kind: null, notes: '', favorite: false };
+const AT_HAND = { availability: 'at-hand', saleCents: null };
 const KIND_CATEGORIES = { jeans: 'bottom', skirt: 'bottom', blouse: 'top' } as const;
 
 function requireOpen(model: Model, date: string) {
@@ -81,6 +83,7 @@ const COMMANDS = [
           photo,
           morePhotos: [],
           archived: false,
+          ...AT_HAND,
           tags,
           ...UNSAID,
         });
@@ -145,10 +148,31 @@ const COMMANDS = [
   command(
     'archive',
     [id, fc.boolean()],
-    ({ wardrobe }, id, archived) => (naive.itemIn(wardrobe, id).archived = archived),
+    ({ wardrobe }, id, archived) =>
+      Object.assign(naive.itemIn(wardrobe, id), { archived, ...AT_HAND }),
     ({ store }, id, archived) =>
       archived ? items.archiveItems(store, [id], 'sold') : items.returnToWardrobe(store, [id]),
     4,
+  ),
+  command(
+    'setAvailability',
+    [id, fc.constantFrom('at-hand', 'wash', 'stored', 'to-sell')],
+    ({ wardrobe }, id, availability) => {
+      const item = naive.itemIn(wardrobe, id);
+      if (!item.archived) item.availability = availability;
+    },
+    ({ store }, id, availability) => setAvailability(store, [id], availability),
+  ),
+  command(
+    'setSalePrice',
+    [id, fc.integer({ min: -1, max: 3 })],
+    ({ wardrobe }, id, cents) => {
+      naive.refuseIf(cents < 0);
+      for (const item of wardrobe.items)
+        if (item.id === id && item.archived) item.saleCents = cents;
+    },
+    ({ store }, id, cents) =>
+      items.setSalePrices(store, new Map([[id, { cents, currency: 'EUR' }]])),
   ),
   command(
     'delete',
@@ -289,6 +313,8 @@ async function summaryOf({ database, photos }: App): Promise<ReturnType<typeof n
       notes: item.notes,
       favorite: item.favorite,
       archived: item.status === 'archived',
+      availability: item.availability,
+      saleCents: item.sale?.cents ?? null,
       tags: item.tagIds.map((tagId) => tags.find((tag) => tag.id === tagId)!.name).sort(),
       wearCount: item.wearCount,
       lastWorn: item.lastWorn,

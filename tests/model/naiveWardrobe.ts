@@ -10,6 +10,8 @@ export interface NaiveItem {
   notes: string;
   favorite: boolean;
   archived: boolean;
+  availability: string;
+  saleCents: number | null;
   tags: string[];
 }
 

@@ -3,14 +3,28 @@ import { MS_PER_DAY } from '@/domain/day';
 import { smallPhoto } from '../../support/smallPhoto';
 import { addItem } from '../../support/testStore';
 import { startWith, subscribe } from '../driver/steps';
-import { alert, button, checkbox, dialog, field, heading, tab, text, tile } from '../driver/targets';
+import {
+  alert,
+  button,
+  checkbox,
+  dialog,
+  field,
+  heading,
+  tab,
+  text,
+  tile,
+} from '../driver/targets';
 import { test } from '../driver/test';
 
 test.beforeEach(({ app }) =>
   startWith(app, async (store, world) => {
     for (const name of ['Shirt', 'Blouse']) {
       world.now -= 400 * MS_PER_DAY;
-      await addItem(store, { name, priceCents: 6000, earlierWears: 4 }, await smallPhoto('#27477f'));
+      await addItem(
+        store,
+        { name, priceCents: 6000, earlierWears: 4 },
+        await smallPhoto('#27477f'),
+      );
     }
   }),
 );

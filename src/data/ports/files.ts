@@ -36,6 +36,8 @@ export function mayStillBeRead(copy: { size: number; lastModified: number | null
   return copy.size > 0 && Math.abs(Date.now() - (copy.lastModified ?? 0)) < HANDOVER_MS;
 }
 
+export const WORKBOOK_TYPE = 'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet';
+
 export const MIME_TYPES: Readonly<Record<FileKind, string>> = {
   backup: 'application/zip',
   spreadsheet: 'text/csv',

@@ -6,6 +6,7 @@ import { Platform } from 'react-native';
 import {
   mayStillBeRead,
   MIME_TYPES,
+  WORKBOOK_TYPE,
   type Delivery,
   type FileKind,
   type OutgoingFile,
@@ -22,6 +23,7 @@ const APPLE_TYPES: Readonly<Record<FileKind, string>> = {
 const ACCEPTED: Readonly<Record<FileKind, string[]>> = {
   backup: ['application/zip', 'application/x-zip-compressed', 'application/octet-stream'],
   spreadsheet: [
+    WORKBOOK_TYPE,
     'text/*',
     'application/csv',
     'application/vnd.ms-excel',

@@ -1,6 +1,7 @@
 import {
   mayStillBeRead,
   MIME_TYPES,
+  WORKBOOK_TYPE,
   type Delivery,
   type FileKind,
   type OutgoingFile,
@@ -12,7 +13,7 @@ import { blobReader } from './blobReader';
 const EXPORTS_FOLDER = 'exports';
 const ACCEPTED: Readonly<Record<FileKind, string>> = {
   backup: '.zip,application/zip',
-  spreadsheet: '.csv,.tsv,.txt,text/csv,text/tab-separated-values,text/plain',
+  spreadsheet: `.xlsx,.csv,.tsv,.txt,${WORKBOOK_TYPE},text/csv,text/tab-separated-values,text/plain`,
 };
 
 /** Null when the user cancels. Browsers open the chooser only straight after a tap. */

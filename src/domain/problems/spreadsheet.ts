@@ -1,12 +1,14 @@
 import type { FieldsLike } from '../item/fields';
 import type { InputProblem } from './input';
 
-export type SheetLimit = 'bytes' | 'rows' | 'columns' | 'cells' | 'lines' | 'quotes';
+export type SheetLimit = 'bytes' | 'unpacked' | 'rows' | 'columns' | 'cells' | 'lines' | 'quotes';
 
 /** Why a spreadsheet is refused. */
 type SheetRefusal =
   | { code: 'sheet-too-large'; fileName: string; limit: SheetLimit; most: number }
   | { code: 'sheet-not-text'; fileName: string }
+  | { code: 'workbook-unreadable'; fileName: string }
+  | { code: 'workbook-old-or-locked'; fileName: string }
   | { code: 'sheet-open-quote'; fileName: string; row: number }
   | { code: 'sheet-empty'; fileName: string };
 

@@ -20,7 +20,7 @@ import { kindOfCell } from './kindCell';
 import { categoryIn, kindIn } from './nouns';
 import { colorsIn, optionFinder } from './optionWords';
 import { parseSheetPrice, type DecimalMark } from './prices';
-import { entriesIn } from './words';
+import { entriesIn, isTerm } from './terms';
 
 /** What a cell is read with: the facts of its row, of its column and of the user's device. */
 export interface CellContext {
@@ -45,9 +45,7 @@ export interface CellReading {
 type CellReader = (cell: string, context: CellContext) => CellReading;
 type ChoiceField = FieldsLike<{ options: unknown }>;
 
-const YES = /^(?:yes|y|true|1|x|oui|ja|si|wahr|vrai|fav\w*|[★⭐♥❤✓✔✅]\ufe0f?)$/;
-const NO = /^(?:no|n|false|0|non|nein|falsch|faux)$/;
-const NO_COLOR = /^no colou?r$/i;
+const TICK = /^[★⭐♥❤✓✔✅○◯〇√]\ufe0f?$/;
 const COUNT = /^(\d{1,3}(?:[.,\s]\d{3})+|\d+)(?:[.,]0{1,2})?\s*(?:x|times?|wears?)?$/i;
 const IN_WARDROBE = /^(?:active|owned|keep|kept|current|in use)$/;
 const REASON_WORDS: Readonly<Record<ArchiveReason, RegExp>> = {
@@ -136,8 +134,8 @@ function readerByType(spec: FieldSpec, name: FieldName): CellReader {
       return dayReader(name);
     case 'flag':
       return (cell) => {
-        const word = foldForSearch(cell);
-        if (YES.test(word) || NO.test(word)) return { values: { [name]: YES.test(word) } };
+        const isYes = TICK.test(cell) || isTerm('yes', cell);
+        if (isYes || isTerm('no', cell)) return { values: { [name]: isYes } };
         return { problem: { code: 'cell-not-a-flag' } };
       };
   }
@@ -154,7 +152,7 @@ const READERS: Readonly<Record<SheetField, CellReader>> = {
   },
   color: (cell) => {
     const [color = null, ...moreColors] = colorsIn(cell);
-    if (color === null && !NO_COLOR.test(cell)) {
+    if (color === null && !isTerm('noColor', cell)) {
       return { problem: { code: 'cell-not-an-option', field: 'color' } };
     }
     return { values: { color, colorChosen: true, ...(moreColors.length > 0 && { moreColors }) } };

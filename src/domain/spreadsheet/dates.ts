@@ -1,35 +1,62 @@
-import { parse } from 'date-fns/parse';
-
-import { addDays, type Day } from '../day';
+import { addDays, isDay, type Day } from '../day';
 import { plainDigits } from '../money/digits';
+import { foldForSearch } from '../text';
+import { LANGUAGES } from './languages';
+import { plainWords, wordList } from './words';
 
 export type DateOrder = 'day-first' | 'month-first';
 
 const TIME_OF_DAY = /[t\s,](?:at )?\d{1,2}:\d\d.*$/;
-const WEEKDAY = /^(?:mon|tue|wed|thu|fri|sat|sun)[a-z]*\.?,?\s+/;
+/** As in "9th of May", "1er mai", "9 de mayo" and "sexta-feira". */
+const FILLER = /^(?:st|nd|rd|th|of|er|o|del?|den|le|feira)$/;
+const WEEKDAYS = LANGUAGES.flatMap(({ weekdays }) => wordList(weekdays));
 /** Day numbers that Excel and Sheets show for 1954 to 2064 when a cell loses its format. */
 const SERIAL = /^[2-5]\d{4}(?:[.,]\d+)?$/;
 const SERIAL_ZERO = '1899-12-30';
 
-/** Each spelling as a date-fns pattern, with `Y` for a year of two or four digits. */
+/** Each spelling, with the order of its year, month and day. */
 const SPELLINGS: readonly (readonly [RegExp, string])[] = [
-  [/^\d{4} \d\d? \d\d?$/, 'yyyy M d'],
-  [/^\d{8}$/, 'yyyyMMdd'],
-  [/^\d{4} [a-z]+ \d\d?$/, 'yyyy MMMM d'],
-  [/^\d\d? [a-z]+ (\d\d){1,2}$/, 'd MMMM Y'],
-  [/^[a-z]+ \d\d? (\d\d){1,2}$/, 'MMMM d Y'],
+  [/^\d{4} (?:\d\d?|[a-z]+) \d\d?$/, 'ymd'],
+  [/^\d\d? [a-z]+ (?:\d\d){1,2}$/, 'dmy'],
+  [/^[a-z]+ \d\d? (?:\d\d){1,2}$/, 'mdy'],
 ];
 const EITHER_ORDER = /^(\d\d?) (\d\d?) (?:\d\d){1,2}$/;
 
+/** Each month under its names and their starts. "Jui" could be two, so it is null. */
+function monthsByName(): Map<string, number | null> {
+  const known = new Map<string, number | null>();
+  for (const { months } of LANGUAGES) {
+    months.split(',').forEach((names, index) => {
+      for (const name of wordList(names)) {
+        for (let length = /^[a-z]/.test(name) ? 3 : name.length; length <= name.length; length++) {
+          const start = name.slice(0, length);
+          known.set(start, known.has(start) && known.get(start) !== index + 1 ? null : index + 1);
+        }
+      }
+    });
+  }
+  return known;
+}
+const MONTHS = monthsByName();
+
+/** From 1 to 12, for a month's name or its short form. */
+export function monthNamed(word: string): number | null {
+  return MONTHS.get(plainWords(word)) ?? null;
+}
+
 /** The day, month and year of a cell, in its own order and one space apart. */
-function dateParts(cell: string): string {
-  const bare = plainDigits(cell)
-    .toLowerCase()
+export function dateParts(cell: string): string {
+  const bare = foldForSearch(plainDigits(cell))
     .replace(TIME_OF_DAY, '')
-    .replace(WEEKDAY, '')
-    .replace(/(\d)(?:st|nd|rd|th)\b(?: of)?/, '$1')
-    .replace(/\bsept\b/, 'sep');
-  return (bare.match(/\d+|[a-z\u00c0-\u024f]+/g) ?? []).join(' ');
+    .replace(/^(\d{4})(\d\d)(\d\d)$/, '$1 $2 $3');
+  const parts = (bare.match(/\d+|[a-z]+/g) ?? []).filter((part) => !FILLER.test(part));
+  const [first = '', ...rest] = parts;
+  // "Mar" is March, unless a whole date follows: then it is a Spanish Tuesday.
+  const isWeekday =
+    /^[a-z]{2}/.test(first) &&
+    (rest.length === 3 || !MONTHS.has(first)) &&
+    WEEKDAYS.some((weekday) => weekday.startsWith(first));
+  return (isWeekday ? rest : parts).join(' ');
 }
 
 /** The order that a date such as 23.04.2024 proves, or `either` for one such as 02.11.2023. */
@@ -63,14 +90,16 @@ export function parseDay(cell: string, order: DateOrder, today: Day): Day | null
   const parts = dateParts(cell);
   const proven = orderOf(parts);
   const isDayFirst = (proven === 'either' ? order : proven) === 'day-first';
-  const pattern = EITHER_ORDER.test(parts)
-    ? `${isDayFirst ? 'd M' : 'M d'} Y`
+  const numeric = isDayFirst ? 'dmy' : 'mdy';
+  const places = EITHER_ORDER.test(parts)
+    ? numeric
     : SPELLINGS.find(([shape]) => shape.test(parts))?.[1];
-  if (pattern === undefined) return null;
+  if (places === undefined) return null;
 
-  const year = /\d{4}$/.test(parts) ? 'yyyy' : 'yy';
-  const date = parse(parts, pattern.replace('Y', year), new Date(+today.slice(0, 4), 0));
-  if (!(date.getFullYear() >= 1900)) return null;
-  const twoDigits = (value: number): string => String(value).padStart(2, '0');
-  return `${date.getFullYear()}-${twoDigits(date.getMonth() + 1)}-${twoDigits(date.getDate())}`;
+  const given = parts.split(' ');
+  const [year = '', month = '', date = ''] = [...'ymd'].map((part) => given[places.indexOf(part)]);
+  const century = year.length === 2 ? Math.round((+today.slice(0, 4) - +year) / 100) * 100 : 0;
+  const monthNumber = String(MONTHS.get(month) ?? month);
+  const day = `${century + +year}-${monthNumber.padStart(2, '0')}-${date.padStart(2, '0')}`;
+  return isDay(day) && day >= '1900' ? day : null;
 }

@@ -3,6 +3,8 @@ import type { SheetLimit } from '../problems/spreadsheet';
 
 export const SHEET_LIMITS: Readonly<Record<SheetLimit, number>> = {
   bytes: 20 * 1024 * 1024,
+  /** Of a workbook's cells and styles. Its pictures stay packed. */
+  unpacked: 20 * 1024 * 1024,
   rows: 50_000,
   columns: 2000,
   cells: 1_000_000,

@@ -1,47 +1,70 @@
 import { CATEGORIES, type Category } from '../item/choices';
 import { BUILT_IN_KINDS, categoryOfKind, type BuiltInKind } from '../item/kinds';
-import {
-  ALSO_DESCRIBING,
-  CATEGORY_WORDS,
-  KIND_WORDS,
-  ONLY_DESCRIBING,
-  OTHER_GARMENTS,
-} from './garmentWords';
-import { dictionary, entriesIn, lookUp, plainWords, wordList } from './words';
+import { JOINING, LANGUAGES } from './languages';
+import { ONLY_DESCRIBING } from './languages/en';
+import type { Language } from './languages/language';
+import { entriesIn, phrasesOf } from './terms';
+import { dictionary, lastPart, lookUp, phrasesIn, plainWords, wordList } from './words';
 
 interface Noun {
   category: Category;
   kind: BuiltInKind | null;
+  /** It says no more than its category. */
+  isCategory: boolean;
   alsoDescribes: boolean;
+  language: Language;
 }
 
-const CATEGORY_OF = dictionary(CATEGORIES, CATEGORY_WORDS);
-const DESCRIBING = new Set(wordList(ALSO_DESCRIBING));
+const DESCRIBING = new Set(LANGUAGES.flatMap(({ alsoDescribing }) => wordList(alsoDescribing)));
 
-function entry(word: string, category: Category, kind: BuiltInKind | null): [string, Noun] {
-  return [word, { category, kind, alsoDescribes: DESCRIBING.has(word) }];
+function nounsOfLanguage(language: Language): [string, Noun][] {
+  const entry = (word: string, category: Category, more?: Partial<Noun>): [string, Noun] => [
+    word,
+    {
+      category,
+      kind: null,
+      isCategory: false,
+      alsoDescribes: DESCRIBING.has(word),
+      language,
+      ...more,
+    },
+  ];
+  return [
+    ...[...dictionary(CATEGORIES, [language.categories])].map(([word, category]) =>
+      entry(word, category, { isCategory: true }),
+    ),
+    ...[...dictionary(BUILT_IN_KINDS, [language.kinds])].map(([word, kind]) =>
+      entry(word, categoryOfKind(kind), { kind }),
+    ),
+    ...[...dictionary(CATEGORIES, [language.otherGarments])].map((pair) => entry(...pair)),
+  ];
 }
 
+const ENTRIES = LANGUAGES.flatMap(nounsOfLanguage);
 const NOUNS = new Map<string, Noun | 'no-garment'>([
-  ...[...CATEGORY_OF, ...dictionary(CATEGORIES, OTHER_GARMENTS)].map(([word, category]) =>
-    entry(word, category, null),
-  ),
-  ...[...dictionary(BUILT_IN_KINDS, KIND_WORDS)].map(([word, kind]) =>
-    entry(word, categoryOfKind(kind), kind),
-  ),
+  ...[...ENTRIES].reverse(),
   ...wordList(ONLY_DESCRIBING).map((phrase) => [phrase, 'no-garment'] as const),
 ]);
+const LAST_PARTS = new Set(
+  ENTRIES.filter(([word, noun]) => NOUNS.get(word) === noun && JOINING.includes(noun.language)).map(
+    ([word]) => word,
+  ),
+);
 
-/** The head noun first, which is the last: a dress shirt is a top, and a shirt dress is not. */
+/** The end of a word is weak evidence: a shamrock is no skirt. */
+function nounAtEnd(word: string): Noun | undefined {
+  const noun = NOUNS.get(lastPart(LAST_PARTS, word) ?? '');
+  return typeof noun === 'object' ? { ...noun, alsoDescribes: true } : undefined;
+}
+
+/** The head noun first: a dress shirt is a top, and neither a shirt dress nor a "robe polo" is. */
 function nounsOfEntry(words: readonly string[]): Noun[] {
-  const nouns: Noun[] = [];
-  for (let at = words.length - 1; at >= 0; at--) {
-    const word = words[at] ?? '';
-    const phrase = at > 0 ? lookUp(NOUNS, `${words[at - 1]}_${word}`) : undefined;
-    if (phrase !== undefined) at--;
-    const noun = phrase ?? lookUp(NOUNS, word);
-    if (typeof noun === 'object') nouns.push(noun);
-  }
+  const nouns = phrasesIn(NOUNS, words, nounAtEnd).flatMap(({ value, at }) => {
+    if (value === 'no-garment') return [];
+    return phrasesOf('of').has(words[at - 1] ?? '') ? { ...value, alsoDescribes: true } : value;
+  });
+  const first = nouns.find((noun) => !noun.alsoDescribes) ?? nouns[0];
+  if (first?.language.noun !== 'first') nouns.reverse();
   return nouns.sort((a, b) => Number(a.alsoDescribes) - Number(b.alsoDescribes));
 }
 
@@ -60,7 +83,18 @@ export function kindIn(text: string, category: Category | null): BuiltInKind | n
   return nouns.find((noun) => noun.kind !== null && noun.category === within)?.kind ?? null;
 }
 
+function nounNamed(text: string): Noun | undefined {
+  const noun = lookUp(NOUNS, plainWords(text));
+  return noun === 'no-garment' ? undefined : noun;
+}
+
+/** The category of a text that is a garment's word and nothing else: "boots", not "Boots Ltd". */
+export function categoryNamed(text: string): Category | null {
+  const noun = nounNamed(text);
+  return noun && (noun.isCategory || !noun.alsoDescribes) ? noun.category : null;
+}
+
 /** "Tops" and "Footwear" say no more than a category. */
 export function isCategoryName(text: string): boolean {
-  return lookUp(CATEGORY_OF, plainWords(text).replaceAll(' ', '_')) !== undefined;
+  return nounNamed(text)?.isCategory === true;
 }

@@ -14,7 +14,7 @@ export interface TableRow {
 /** Why the rest of the text was not read. */
 export type Stop = SheetLimit | 'open-quote';
 
-function tidied(cell: string): string {
+export function tidied(cell: string): string {
   if (cell.length > LONGEST_CELL) return cell.slice(0, LONGEST_CELL + 1);
   return unguarded(cell.includes('\r') ? cell.replace(/\r\n?/g, '\n') : cell);
 }

@@ -40,7 +40,7 @@ function decode(fileName: string, bytes: Uint8Array): string {
 }
 
 /** Counts the fields that a row names. A known heading counts for more than one within a phrase. */
-function headingWeight({ cells }: TableRow): number {
+export function headingWeight({ cells }: Pick<TableRow, 'cells'>): number {
   const weights = new Map<string, number>();
   for (const cell of cells.slice(0, 100).filter(({ length }) => length <= 40)) {
     const [best] = Object.entries(headingScores(cell)).sort(([, a], [, b]) => b - a);
@@ -53,7 +53,10 @@ function headingWeight({ cells }: TableRow): number {
   return [...weights.values()].reduce((sum, weight) => sum + weight, 0);
 }
 
-function bestBy<T>(candidates: readonly T[], score: (candidate: T) => number): T | undefined {
+export function bestBy<T>(
+  candidates: readonly T[],
+  score: (candidate: T) => number,
+): T | undefined {
   const scores = candidates.map(score);
   return candidates[scores.indexOf(Math.max(...scores))];
 }
@@ -100,6 +103,11 @@ export function readTable(fileName: string, bytes: Uint8Array): Table {
     throw new UserError({ code: 'sheet-open-quote', fileName, row: lastRow });
   }
   if (stop !== undefined) throw tooLarge(fileName, stop);
+  return tableIn(fileName, all);
+}
+
+/** Finds the table among the rows that hold something. */
+export function tableIn(fileName: string, all: readonly TableRow[]): Table {
   const width = all.reduce((widest, row) => Math.max(widest, row.cells.length), 0);
 
   const { headings, start } = findStart(all);

@@ -19,7 +19,7 @@ export function ImportScreen(): ReactElement | null {
   useEffect(() => () => chosenSheet.set(null), []);
 
   if (currency === undefined) return null;
-  if (sheet) return <SheetPreview sheet={sheet} currency={currency} />;
+  if (sheet) return <SheetPreview key={sheet.name} sheet={sheet} currency={currency} />;
   return (
     <Screen title={t`Spreadsheet`}>
       {error !== undefined && <Notice error message={error} />}

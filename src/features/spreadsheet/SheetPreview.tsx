@@ -1,6 +1,6 @@
 import { plural, t } from '@lingui/core/macro';
 import { router } from 'expo-router';
-import { useMemo, useRef, useState, type ReactElement } from 'react';
+import { useMemo, useRef, useState, type ReactElement, type ReactNode } from 'react';
 
 import { importRows } from '@/data/spreadsheet/commands';
 import { readKnownGarments } from '@/data/spreadsheet/reads';
@@ -22,6 +22,7 @@ import type { ChosenSheet } from './chosenSheet';
 import { ColumnList } from './ColumnList';
 import { Question } from './Question';
 import { ReadingWarnings, ReadRows } from './ReadingReport';
+import { SheetChoice } from './SheetChoice';
 import { useSheetReading } from './useSheetReading';
 
 function orderLabel(order: DateOrder, day: string | null): string {
@@ -32,9 +33,12 @@ function orderLabel(order: DateOrder, day: string | null): string {
 export function SheetPreview({
   sheet: { name, table },
   currency,
+  children,
 }: {
   sheet: ChosenSheet;
   currency: string;
+  /** Drawn above the questions. */
+  children?: ReactNode;
 }): ReactElement {
   const today = useToday().day;
   const format = useFormat();
@@ -106,6 +110,8 @@ export function SheetPreview({
         )
       }
     >
+      <SheetChoice />
+      {children}
       {ambiguousDate !== null && (
         <Question
           label={t`Which date is ${ambiguousDate}?`}

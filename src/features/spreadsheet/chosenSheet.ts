@@ -1,14 +1,14 @@
 import { useState } from 'react';
 
+import { likeliestSheet, openSheets, type NamedTable } from '@/data/spreadsheet/openSheets';
 import { pickFile } from '@/device/files/files';
-import { checkSheetSize, readTable, type Table } from '@/domain/spreadsheet/table';
 import { describeFailure } from '@/text/failures';
 import { shownFileName } from '@/text/fileName';
 import { createSignal } from '@/ui/signal';
 
-export interface ChosenSheet {
-  name: string;
-  table: Table;
+export interface ChosenSheet extends NamedTable {
+  /** Every sheet of its file, this one included. */
+  sheets: readonly NamedTable[];
 }
 
 /** Carries a file from the button that picked it to the preview. */
@@ -18,9 +18,8 @@ async function pickSheet(): Promise<ChosenSheet | null> {
   const file = await pickFile('spreadsheet');
   if (file === null) return null;
   try {
-    const name = shownFileName(file.name);
-    checkSheetSize(name, file.size);
-    return { name, table: readTable(name, await file.read(0, file.size)) };
+    const sheets = await openSheets(shownFileName(file.name), file);
+    return { ...likeliestSheet(sheets), sheets };
   } finally {
     await file.release();
   }

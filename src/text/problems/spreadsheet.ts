@@ -15,6 +15,10 @@ const TOO_LARGE: Readonly<Record<SheetLimit, (fileName: string, most: number) =>
     const megabytes = i18n.number(most / 2 ** 20);
     return t`“${fileName}” has more than ${megabytes} MB.`;
   },
+  unpacked: (fileName, most) => {
+    const megabytes = i18n.number(most / 2 ** 20);
+    return t`“${fileName}” has more than ${megabytes} MB when unpacked.`;
+  },
   rows: (fileName, most) =>
     plural(most, {
       one: `“${fileName}” has more than # row.`,
@@ -48,6 +52,10 @@ export const SPREADSHEET_TEXTS: Texts<SpreadsheetProblem> = {
     sentences(TOO_LARGE[limit](fileName, most), t`Split it into smaller files.`),
   'sheet-not-text': ({ fileName }) =>
     t`“${fileName}” is not UTF-8 text. In Excel, choose Save As and then “CSV UTF-8”. In Google Sheets or Numbers, download or export it as CSV.`,
+  'workbook-unreadable': ({ fileName }) =>
+    t`“${fileName}” is damaged, or is not an Excel workbook. Save it again as .xlsx or CSV.`,
+  'workbook-old-or-locked': ({ fileName }) =>
+    t`“${fileName}” has a password or is in Excel’s old format. Save it as .xlsx, without a password.`,
   'sheet-open-quote': ({ fileName, row }) =>
     t`Row ${row} of “${fileName}” has a quotation mark (") that is not closed, so the rows after it cannot be told apart. Close or remove it.`,
   'sheet-empty': ({ fileName }) => t`“${fileName}” has no rows of items.`,

@@ -12,7 +12,7 @@ test('the samples load offline, and clearing them keeps the user’s item and ou
   await context.setOffline(true);
 
   await button(page, 'Try a sample wardrobe').click();
-  await expect(page.getByText('24/30 items')).toBeVisible();
+  await expect(page.getByText('27/30 items')).toBeVisible();
   await expect(tile(page, 'Trench coat').locator('img')).toHaveJSProperty('naturalWidth', 300);
 
   await addItemByForm(page, { Name: 'My shirt' });

@@ -14,6 +14,7 @@ import { placed, type Drawing, type Svg } from './pen';
 
 /** Each garment's drawing, and its color in the sample wardrobe. */
 const DRAWINGS: Readonly<Record<SampleKey, readonly [Drawing, string]>> = {
+  blackTote: [tote, '#34312F'],
   blazer: [blazer, '#A9A49C'],
   blouse: [blouse, '#E8B2B0'],
   boots: [boots, '#8A4F2B'],
@@ -21,6 +22,8 @@ const DRAWINGS: Readonly<Record<SampleKey, readonly [Drawing, string]>> = {
   cardigan: [cardigan, '#DBA637'],
   crossbody: [crossbody, '#35604D'],
   denimJacket: [denimJacket, '#6289B3'],
+  graySweater: [sweater, '#A6A39E'],
+  greenDress: [wrapDress, '#4A7A5C'],
   hat: [hat, '#E2C48C'],
   jeans: [jeans, '#3A5C8A'],
   oxford: [oxford, '#8FB2DC'],
@@ -62,6 +65,11 @@ export function rasterize(picture: Svg, viewBox: string, width: number, height: 
       `<svg xmlns="http://www.w3.org/2000/svg" viewBox="${viewBox}" width="${width}" height="${height}">${picture}</svg>`,
     ),
   );
+}
+
+/** The garment on nothing, at 4:5. */
+export function cutOut(key: SampleKey, width: number): Sharp {
+  return rasterize(drawGarment(key), '-200 0 400 500', width, width * 1.25);
 }
 
 /** The garment on the lookbook's ground, at 4:5. */

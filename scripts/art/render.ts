@@ -8,11 +8,13 @@ import { samplePhotoPath } from '@/data/samples/photos';
 import { THUMB_SHORT_EDGE } from '@/domain/photo/photo';
 
 import { EVERGREEN, GOLD, ICON_GROUND, mark, MINT, PAPER } from './brand';
-import { photograph, rasterize } from './lookbook';
+import { cutOut, photograph, rasterize } from './lookbook';
 import { ONBOARDING_SCENES, SCENE } from './onboarding';
 import { placed, type Svg } from './pen';
 
-const SAMPLE_PHOTO_WIDTH = 880;
+const SAMPLE_CUT_OUT_WIDTH = 768;
+/** Small, since it shows only after "Use original photo". */
+const SAMPLE_PHOTO_WIDTH = 480;
 const ICON_SIZE = 1024;
 
 /** Android keeps only a circle 61% as wide as an adaptive icon. */
@@ -46,13 +48,14 @@ async function renderOnboarding(): Promise<void> {
 async function renderSamples(): Promise<void> {
   const files: Record<string, Uint8Array> = {};
   for (const key of SAMPLE_KEYS) {
-    const image = photograph(key, SAMPLE_PHOTO_WIDTH);
-    const [full, thumb] = await Promise.all([
-      image.clone().jpeg({ quality: 76, mozjpeg: true }).toBuffer(),
-      image.resize(THUMB_SHORT_EDGE).jpeg({ quality: 86, mozjpeg: true }).toBuffer(),
-    ]);
-    files[samplePhotoPath(key, 'full')] = full;
-    files[samplePhotoPath(key, 'thumb')] = thumb;
+    const [photo, cut] = [photograph(key, SAMPLE_PHOTO_WIDTH), cutOut(key, SAMPLE_CUT_OUT_WIDTH)];
+    for (const variant of ['full', 'thumb'] as const) {
+      const width = variant === 'thumb' ? THUMB_SHORT_EDGE : undefined;
+      const jpeg = photo.clone().resize(width).jpeg({ quality: 70, mozjpeg: true });
+      const webp = cut.clone().resize(width).webp({ quality: 76, alphaQuality: 80 });
+      files[samplePhotoPath(key, variant, 'jpg')] = await jpeg.toBuffer();
+      files[samplePhotoPath(key, variant, 'webp')] = await webp.toBuffer();
+    }
   }
   // A fixed date keeps the file the same from one run to the next.
   await writeFile('assets/samples.zip', zipSync(files, { level: 0, mtime: '2026-01-01T12:00' }));

@@ -1,3 +1,5 @@
+import { readFileSync } from 'node:fs';
+
 import { readCollections } from '@/data/collections/reads';
 import { saveItem } from '@/data/items/commands';
 import { readStoredPhoto } from '@/data/items/photos';
@@ -5,8 +7,11 @@ import { readCatalog } from '@/data/items/reads';
 import { migrate, MIGRATIONS } from '@/data/migrations';
 import { editOutfit, logOutfit } from '@/data/outfits/commands';
 import { readOutfits } from '@/data/outfits/reads';
+import { savePlans } from '@/data/plans/commands';
+import { readPlans } from '@/data/plans/reads';
 import { readSampleUse } from '@/data/samples/clear';
 import { addSamples, clearSamples } from '@/data/samples/commands';
+import { openSamplePhotos } from '@/data/samples/photos';
 import { hasSamples, readSampleCounts } from '@/data/samples/reads';
 import { insertRows, type Row } from '@/data/sql';
 import { openStore, type Store } from '@/data/store';
@@ -14,7 +19,8 @@ import { createTag } from '@/data/tags/commands';
 import { readTags } from '@/data/tags/reads';
 import { LimitError } from '@/domain/billing/limits';
 import { addDays } from '@/domain/day';
-import { newSince, unwornState } from '@/domain/item/item';
+import { absencesIn } from '@/domain/item/availability';
+import { isActive, newSince, unwornState } from '@/domain/item/item';
 
 import { openNodeDatabase } from '../../scripts/harness/nodeDatabase';
 import { addItem, fakePhoto, testStore, TODAY } from '../support/testStore';
@@ -29,18 +35,39 @@ test('the samples fit the free plan, give every screen something to show and lea
   const { store } = await freeStore();
   await trySamples(store);
 
-  expect(await store.read(readSampleCounts)).toEqual({ items: 24, tags: 3 });
+  expect(await store.read(readSampleCounts)).toEqual({ items: 27, tags: 3 });
   const items = await store.read(readCatalog);
   const since = newSince({ day: TODAY, timeZone: 'UTC' });
   const unworn = (state: string) => items.filter((item) => unwornState(item, since) === state);
   expect(unworn('new')).toHaveLength(1);
   expect(unworn('never-worn')).toHaveLength(3);
-  const neglected = items.filter(({ lastWorn }) => lastWorn && lastWorn < addDays(TODAY, -90));
+  const neglected = items
+    .filter(isActive)
+    .filter(({ lastWorn }) => lastWorn && lastWorn < addDays(TODAY, -90));
   expect(neglected).toHaveLength(2);
   const outfits = await store.read(readOutfits);
-  expect(outfits.length).toBeGreaterThan(120);
+  expect(outfits.length).toBeGreaterThan(330);
   expect(outfits.at(-1)?.date).toBe(YESTERDAY);
   expect(await store.read(readCollections)).toHaveLength(3);
+  expect(await store.read(readPlans)).toHaveLength(2);
+  expect(outfits.filter(({ changes }) => changes)).toHaveLength(1);
+  expect(absencesIn(items)).toEqual(['wash', 'lent', 'stored', 'to-donate', 'to-sell']);
+  expect(items.flatMap(({ sale }) => sale?.cents ?? [])).toEqual([4500, 8500]);
+});
+
+test('they come cut out, and are worn only while they are owned', async () => {
+  const { store, photos } = await freeStore();
+  await addSamples(store, 'USD', openSamplePhotos(readFileSync('assets/samples.zip')));
+  const outfits = await store.read(readOutfits);
+  for (const item of await store.read(readCatalog)) {
+    expect(item.originalPhotoId).not.toBeNull();
+    const days = outfits.filter(({ itemIds }) => itemIds.includes(item.id)).map(({ date }) => date);
+    expect(
+      days.filter((day) => day < item.purchaseDate! || day >= (item.archivedOn ?? TODAY)),
+    ).toEqual([]);
+  }
+  await clearSamples(store, 'keep-used');
+  expect(photos.files.size).toBe(0);
 });
 
 test('prices are of a believable size in the currency of new items', async () => {
@@ -53,10 +80,10 @@ test('prices are of a believable size in the currency of new items', async () =>
 test('a double tap adds them once, and clearing leaves no row or file', async () => {
   const { store, photos } = await freeStore();
   await Promise.all([trySamples(store), trySamples(store)]);
-  expect(photos.files.size).toBe(48);
+  expect(photos.files.size).toBe(54);
 
   await clearSamples(store);
-  for (const read of [readCatalog, readOutfits, readTags, readCollections]) {
+  for (const read of [readCatalog, readOutfits, readTags, readCollections, readPlans]) {
     expect(await store.read<unknown[]>(read)).toEqual([]);
   }
   expect(photos.files.size).toBe(0);
@@ -68,6 +95,8 @@ test('they fit around the items, tags and outfits that the user has', async () =
   const own = await Promise.all(Array.from({ length: 20 }, () => addItem(store)));
   const outfit = { date: YESTERDAY, note: 'Mine', itemIds: own.slice(0, 1) };
   await logOutfit(store, outfit, 'ask');
+  const plan = { ...outfit, date: addDays(TODAY, 2) };
+  await savePlans(store, [plan]);
 
   await trySamples(store);
   expect(await store.read(readSampleCounts)).toEqual({ items: 10, tags: 1 });
@@ -75,6 +104,7 @@ test('they fit around the items, tags and outfits that the user has', async () =
 
   await clearSamples(store);
   expect(await store.read(readOutfits)).toEqual([outfit]);
+  expect(await store.read(readPlans)).toEqual([plan]);
   expect(await tagNames(store)).toEqual(['a', 'b', 'c', 'Work']);
 });
 
@@ -91,7 +121,7 @@ test('clearing keeps the user’s item in a mixed outfit, and the sample tag on 
   const tagIds = (await store.read(readTags)).filter((t) => t.name === 'work').map((t) => t.id);
   const own = await addItem(store, { tagIds });
   await logOutfit(store, { date: YESTERDAY, note: '', itemIds: [own] }, 'add');
-  expect(await store.read(readSampleCounts)).toEqual({ items: 24, tags: 2 });
+  expect(await store.read(readSampleCounts)).toEqual({ items: 27, tags: 2 });
 
   await clearSamples(store);
   expect(await store.read(readCatalog)).toMatchObject([{ id: own, tagIds, wearCount: 1 }]);
@@ -102,7 +132,7 @@ test('clearing keeps the user’s item in a mixed outfit, and the sample tag on 
 async function withJeans() {
   const { store, database } = await testStore();
   await trySamples(store);
-  const [jeans] = (await store.read(readCatalog)).sort((a, b) => b.wearCount - a.wearCount);
+  const jeans = (await store.read(readCatalog)).find(({ kind }) => kind === 'jeans');
   expect(jeans!.earlierWears).toBeGreaterThan(0);
   return { store, database, jeans: jeans! };
 }

@@ -1,12 +1,15 @@
 import { LimitError } from '@/domain/billing/limits';
-import { addDays, MS_PER_DAY } from '@/domain/day';
+import { addDays, MS_PER_DAY, type Day } from '@/domain/day';
+import { fromChanges } from '@/domain/outfit/changes';
 import type { PreparedPhoto } from '@/domain/photo/photo';
 import { foldCase } from '@/domain/text';
 
 import { insertItems, type NewItem } from '../items/commands';
 import { roomLeft } from '../limits';
 import { readOutfits } from '../outfits/reads';
-import { insertRows, scalar } from '../sql';
+import { writePlanEntry } from '../plans/planEntry';
+import { readPlans } from '../plans/reads';
+import { insertRows, list, scalar } from '../sql';
 import { stagePhotos, type Store, type Transaction } from '../store';
 import { insertTag } from '../tags/commands';
 import { removeSamples, type Clearing } from './clear';
@@ -15,18 +18,21 @@ import {
   SAMPLE_KEYS,
   SAMPLE_TAGS,
   sampleFields,
+  samplePriceCents,
   type SampleKey,
   type SampleTag,
 } from './garments';
-import { HISTORY_DAYS, SAMPLE_LOOKS, sampleOutfits } from './history';
+import { HISTORY_DAYS, SAMPLE_LOOKS, sampleOutfits, samplePlans } from './history';
 import { insertPastOutfits } from './pastOutfits';
+import type { SamplePhoto } from './photos';
 import { readSampleCounts } from './reads';
 
 interface Sample {
   key: SampleKey;
   id: string;
   photoId: string;
-  photo: PreparedPhoto;
+  cutOutId: string;
+  photo: SamplePhoto;
 }
 
 /** Uses the user's tag of the same name, and leaves out those that the plan has no room for. */
@@ -65,19 +71,59 @@ async function insertGarments(tx: Transaction, samples: Sample[], currency: stri
   await insertItems(tx, items);
 }
 
+/** Cuts them out and puts each where it is. None of that may count as the user's own edit. */
+async function finishGarments(tx: Transaction, samples: Sample[], currency: string): Promise<void> {
+  const rows = samples.map(({ key, id, photoId, cutOutId, photo }) => {
+    const { gone, away } = SAMPLE_GARMENTS[key];
+    const sale = gone?.price === undefined ? null : samplePriceCents(gone.price, currency);
+    return {
+      id,
+      photo_id: photo.cutOut ? cutOutId : photoId,
+      original_photo_id: photo.cutOut && photoId,
+      status: gone ? 'archived' : 'active',
+      archive_reason: gone?.reason,
+      archived_on: gone && addDays(tx.today.day, -gone.daysAgo),
+      sale_cents: sale,
+      sale_currency: sale === null ? null : currency,
+      availability: away?.availability ?? 'at-hand',
+      away_since: away && addDays(tx.today.day, -away.daysAgo),
+      stored_in: away?.storedIn ?? '',
+    };
+  });
+  const [, ...columns] = Object.keys(rows[0] ?? {});
+  await tx.run(
+    `UPDATE items SET ${columns.map((name) => `${name} = value ->> '${name}'`).join(', ')}
+     FROM json_each(?) WHERE items.id = value ->> 'id'`,
+    [list(rows)],
+  );
+}
+
+/** The ids of those of these garments that there was room for. */
+function idsFor(samples: Sample[], keys: readonly SampleKey[]): string[] {
+  return samples.filter(({ key }) => keys.includes(key)).map(({ id }) => id);
+}
+
 async function insertHistory(tx: Transaction, samples: Sample[]): Promise<void> {
   const withItems = <T extends { keys: readonly SampleKey[] }>(sets: readonly T[]) =>
     sets
-      .map((set) => ({
-        ...set,
-        itemIds: samples.filter(({ key }) => set.keys.includes(key)).map(({ id }) => id),
-      }))
+      .map((set) => ({ ...set, itemIds: idsFor(samples, set.keys) }))
       .filter(({ itemIds }) => itemIds.length > 0);
 
-  const logged = await readOutfits(tx, addDays(tx.today.day, -HISTORY_DAYS));
-  const taken = new Set(logged.map(({ date }) => date));
-  const outfits = withItems(sampleOutfits(tx.today.day).filter(({ date }) => !taken.has(date)));
+  const { day: today } = tx.today;
+  const own = [...(await readOutfits(tx, addDays(today, -HISTORY_DAYS))), ...(await readPlans(tx))];
+  const taken = new Set(own.map(({ date }) => date));
+  const isFree = ({ date }: { date: Day }): boolean => !taken.has(date);
+  const outfits = withItems(sampleOutfits(today).filter(isFree)).map(
+    ({ date, note, itemIds, later = [] }) => ({
+      date,
+      note,
+      ...fromChanges([itemIds, idsFor(samples, later)]),
+    }),
+  );
   await insertPastOutfits(tx, outfits, { isSample: true });
+  for (const { date, note, itemIds } of withItems(samplePlans(today).filter(isFree))) {
+    await writePlanEntry(tx, date, { note, itemIds, isSample: true });
+  }
 
   const looks = withItems(SAMPLE_LOOKS).map((look) => ({ ...look, id: tx.newId() }));
   await insertRows(
@@ -96,25 +142,32 @@ async function insertHistory(tx: Transaction, samples: Sample[]): Promise<void> 
 export async function addSamples(
   store: Store,
   currency: string,
-  loadPhoto: (key: SampleKey) => Promise<PreparedPhoto>,
+  loadPhoto: (key: SampleKey) => Promise<SamplePhoto>,
 ): Promise<void> {
   const samples = await Promise.all(
     SAMPLE_KEYS.map(async (key) => ({
       key,
       id: store.newId(),
       photoId: store.newId(),
+      cutOutId: store.newId(),
       photo: await loadPhoto(key),
     })),
   );
+  const photos = new Map<string, PreparedPhoto>();
+  for (const { photoId, cutOutId, photo } of samples) {
+    photos.set(photoId, photo);
+    if (photo.cutOut) photos.set(cutOutId, photo.cutOut);
+  }
   await store.write(
     async (tx) => {
       if ((await readSampleCounts(tx)).items > 0) return;
       const fitting = samples.slice(0, await roomLeft(tx, 'items'));
       if (fitting.length === 0) throw new LimitError('items');
       await insertGarments(tx, fitting, currency);
+      await finishGarments(tx, fitting, currency);
       await insertHistory(tx, fitting);
     },
-    { photos: stagePhotos(new Map(samples.map(({ photoId, photo }) => [photoId, photo]))) },
+    { photos: stagePhotos(photos) },
   );
 }
 

@@ -90,10 +90,31 @@ test('only sure guesses are proposed', () => {
   ).toEqual({ kind: 'jeans' });
 });
 
-test('an earlier cut-out stays, and its original is what is examined', async () => {
+test('an opaque cut-out is made anew, comes back with Undo, and goes with its item', async () => {
+  const { store, photos, ids, item, wardrobe } = await olderWardrobe({});
+  const taken = await item(0);
+  const jpeg = Uint8Array.of(0xff, 0xd8, 0xff);
+  await saveCutOut(store, taken, { ...fakePhoto(), full: jpeg, thumb: jpeg });
+  const before = await wardrobe();
+  await examineAll(store);
+  await applyTidy(store, ids);
+  expect(await photos.read((await item(0)).photoId, 'full')).toEqual(
+    fakePhoto(`cut-out of ${taken.photoId}`).full,
+  );
+  await undoTidy(store);
+  expect(await wardrobe()).toEqual(before);
+
+  await examineAll(store);
+  await applyTidy(store, ids);
+  await deleteItems(store, ids);
+  expect(await photos.list()).toEqual([]);
+});
+
+test('a transparent cut-out stays, and its original is what is examined', async () => {
   const { store, ids, item } = await olderWardrobe({});
   const taken = await item(0);
-  await saveCutOut(store, taken, fakePhoto());
+  const webp = new TextEncoder().encode('RIFF....WEBP');
+  await saveCutOut(store, taken, { ...fakePhoto(), full: webp, thumb: webp });
   const { photoId } = await item(0);
   const examine = jest.fn(seeJeans);
   await startTidy(store);

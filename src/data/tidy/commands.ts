@@ -5,10 +5,10 @@ import { changesFor, TIDIED_FIELDS, type Proposal } from '@/domain/tidy/proposal
 import { readItems } from '../items/reads';
 import { putPreference, readPreference, type Preference } from '../preferences';
 import { setCutOut } from '../recognition/commands';
-import { list, selectJson } from '../sql';
+import { list, scalar, selectJson } from '../sql';
 import type { Store, Transaction } from '../store';
 import { readProposals, TIDY_OFFERED, UNTIDY_ITEMS } from './reads';
-import { IN_TIDY, KEY_PREFIX } from './storage';
+import { IN_TIDY, KEY_PREFIX, REPLACED_PREFIX } from './storage';
 
 /** `photoId` and `updatedAt` are from before the tidy. */
 type TidiedItem = Proposal & Pick<Item, 'id' | 'photoId' | 'updatedAt'>;
@@ -31,6 +31,18 @@ const DETAILS = TIDIED_FIELDS.map((name) => ({
 
 async function dropProposals(tx: Transaction): Promise<void> {
   await tx.run(`DELETE FROM device_state WHERE ${IN_TIDY}`);
+}
+
+async function swapCutOut(tx: Transaction, item: Item, cutOutId: string): Promise<void> {
+  await setCutOut(tx, item, cutOutId);
+  if (item.originalPhotoId === null) return;
+  // While a duplicate shows the old cut-out, it is not the tidy's to keep.
+  const isKept = await tx.run(
+    `INSERT INTO device_state SELECT ?, json_object('cutOutId', ?)
+     WHERE NOT EXISTS (SELECT 1 FROM items WHERE photo_id = ?)`,
+    [REPLACED_PREFIX + item.id, item.photoId, item.photoId],
+  );
+  if (isKept) await tx.run('DELETE FROM photo_trash WHERE photo_id = ?', [item.photoId]);
 }
 
 /** Lists the items to examine. No item changes before `applyTidy`. */
@@ -63,7 +75,8 @@ export function applyTidy(store: Store, itemIds: readonly string[]): Promise<num
       photoId,
       updatedAt,
     }));
-    for (const item of items) if (item.cutOutId) await setCutOut(tx, item, item.cutOutId);
+    await tx.run(`DELETE FROM device_state WHERE key GLOB '${REPLACED_PREFIX}*'`);
+    for (const { item, cutOutId } of changes) if (cutOutId) await swapCutOut(tx, item, cutOutId);
     const fills = DETAILS.map(({ column, filled }) => `${column} = coalesce(${column}, ${filled})`);
     await tx.run(
       `UPDATE items SET ${fills.join(', ')}, updated_at = ?
@@ -89,7 +102,13 @@ export function undoTidy(store: Store): Promise<{ changedSince: number }> {
       [list(applied.items), applied.at],
     );
     for (const { id, cutOutId } of unchanged) {
-      if (cutOutId) await setCutOut(tx, { id, photoId: cutOutId }, null);
+      if (!cutOutId) continue;
+      const replaced = await scalar<string>(
+        tx,
+        "SELECT value ->> 'cutOutId' FROM device_state WHERE key = ?",
+        [REPLACED_PREFIX + id],
+      );
+      await setCutOut(tx, { id, photoId: cutOutId }, replaced ?? null);
     }
     const blanks = DETAILS.map(
       ({ column, filled }) => `${column} = iif(${filled} IS NULL, ${column}, NULL)`,

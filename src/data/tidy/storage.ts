@@ -7,17 +7,22 @@ export const IN_TIDY = `key GLOB '${KEY_PREFIX}*'`;
 export const ITS_ITEM_ID = `substr(key, ${KEY_PREFIX.length + 1})`;
 export const IS_WAITING = "value = 'null'";
 
-const DROP_ITS_ROW = `BEGIN DELETE FROM device_state WHERE key = '${KEY_PREFIX}' || old.id; END;`;
+/** For Undo, a row with this prefix keeps the opaque cut-out that a tidy took from an item. */
+export const REPLACED_PREFIX = 'tidied/';
+
+const DROP_ITS_ROWS = `BEGIN DELETE FROM device_state
+  WHERE key IN ('${KEY_PREFIX}' || old.id, '${REPLACED_PREFIX}' || old.id); END;`;
 
 /**
- * A proposal owns its cut-out, which becomes trash however the row goes, and it goes with the photo
+ * Either row owns its cut-out, which becomes trash however the row goes, and it goes with the photo
  * that it is about.
  */
 export const TIDY_TRIGGERS = `
   CREATE TEMP TRIGGER proposal_deleted AFTER DELETE ON main.device_state
-    WHEN old.${IN_TIDY} AND old.value ->> 'cutOutId' IS NOT NULL
+    WHEN (old.${IN_TIDY} OR old.key GLOB '${REPLACED_PREFIX}*')
+      AND old.value ->> 'cutOutId' IS NOT NULL
     BEGIN INSERT OR IGNORE INTO photo_trash VALUES (old.value ->> 'cutOutId'); END;
   CREATE TEMP TRIGGER proposed_item_deleted AFTER DELETE ON main.items
-    ${DROP_ITS_ROW}
+    ${DROP_ITS_ROWS}
   CREATE TEMP TRIGGER proposed_photo_replaced AFTER UPDATE OF photo_id ON main.items
-    WHEN old.photo_id <> new.photo_id ${DROP_ITS_ROW}`;
+    WHEN old.photo_id <> new.photo_id ${DROP_ITS_ROWS}`;

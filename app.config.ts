@@ -129,6 +129,8 @@ const config: ExpoConfig = {
       CFBundleDisplayName: 'Wardrobe',
       NSCameraUsageDescription:
         'The camera is used to photograph your clothes. The photos stay on this device.',
+      // For "Save Image" in the share sheet, which writes to the library in the app's name.
+      NSPhotoLibraryAddUsageDescription: 'The picture that you save is added to your photos.',
       // Never shown, since the system's picker needs no permission. App Review asks for it anyway.
       NSPhotoLibraryUsageDescription:
         'The photos you choose are copied into your wardrobe. They stay on this device.',

@@ -108,6 +108,7 @@ test('iOS explains exactly these permissions, and shares no files', () => {
     'NSCameraUsageDescription',
     // The development client's. A build phase takes it out of releases.
     'NSLocalNetworkUsageDescription',
+    'NSPhotoLibraryAddUsageDescription',
     'NSPhotoLibraryUsageDescription',
   ]);
   expect(read('ios/WardrobeInventory.xcodeproj/project.pbxproj')).toContain(

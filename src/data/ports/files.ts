@@ -1,4 +1,6 @@
 export type FileKind = 'backup' | 'spreadsheet';
+/** A picture is only ever handed out. */
+export type OutgoingKind = FileKind | 'picture';
 
 /** A file that can be read in pieces, in any order and several at once. */
 export interface ReadableFile {
@@ -20,7 +22,7 @@ export type WriteBytes = (bytes: Uint8Array) => Promise<void>;
 /** A file to hand to the user. If `writeTo` fails, nothing is handed over or left behind. */
 export interface OutgoingFile {
   name: string;
-  kind: FileKind;
+  kind: OutgoingKind;
   writeTo(write: WriteBytes): Promise<void>;
   /** Runs once the file is whole, before it is handed over. If it fails, that does not happen. */
   onWritten?(): Promise<void>;
@@ -38,7 +40,8 @@ export function mayStillBeRead(copy: { size: number; lastModified: number | null
 
 export const WORKBOOK_TYPE = 'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet';
 
-export const MIME_TYPES: Readonly<Record<FileKind, string>> = {
+export const MIME_TYPES: Readonly<Record<OutgoingKind, string>> = {
   backup: 'application/zip',
   spreadsheet: 'text/csv',
+  picture: 'image/jpeg',
 };

@@ -10,13 +10,15 @@ import {
   type Delivery,
   type FileKind,
   type OutgoingFile,
+  type OutgoingKind,
   type PickedFile,
 } from '@/data/ports/files';
 import { UNNAMED_FILE } from '@/domain/standInName';
 
-const APPLE_TYPES: Readonly<Record<FileKind, string>> = {
+const APPLE_TYPES: Readonly<Record<OutgoingKind, string>> = {
   backup: 'public.zip-archive',
   spreadsheet: 'public.comma-separated-values-text',
+  picture: 'public.jpeg',
 };
 
 // Android's providers give zip and CSV files many different types.

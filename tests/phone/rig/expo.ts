@@ -52,7 +52,7 @@ export function expoModule(app: AppProcess, definition: Definition): EventEmitte
 
 /** The `expo` global that expo-modules-core installs. */
 export function installExpo({ realm, phone }: AppProcess, modules: object): void {
-  const imageEvents = ['Load', 'Error'].map((name) => [
+  const imageEvents = ['Load', 'Display', 'Error'].map((name) => [
     `top${name}`,
     { registrationName: `on${name}` },
   ]);

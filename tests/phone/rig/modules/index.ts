@@ -28,6 +28,7 @@ import { ExpoSharing } from './sharing';
 import { ExpoSplashScreen } from './splashScreen';
 import { ExpoSQLite } from './sqlite';
 import * as tflite from './tflite';
+import { RNViewShot } from './viewShot';
 
 export type StandIns = Record<string, (app: AppProcess) => unknown>;
 
@@ -45,6 +46,7 @@ export const TURBO_MODULES: StandIns = {
   RNCSafeAreaContext,
   RNGestureHandlerModule,
   RNPermissions,
+  RNViewShot,
 };
 
 export const EXPO_MODULES: StandIns = {

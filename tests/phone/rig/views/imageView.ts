@@ -25,6 +25,7 @@ export function loadPicture({ phone, views }: AppProcess, view: View, before: Pr
         .info;
       view.picture = bytes;
       views.send(view, 'topLoad', { cacheType: 'none', source: { url, width, height } });
+      views.send(view, 'topDisplay');
     } catch (error) {
       views.send(view, 'topError', { error: String(error) });
     }

@@ -5,7 +5,7 @@ import { channelPicker, type Area, type Excerpt, type Pixels } from './pixels';
 /** The cutter's fixed size. */
 export const TILE: Size = { width: 768, height: 960 };
 /** The garment's share of the tile's width or height. */
-const FILL = 0.88;
+export const TILE_FILL = 0.88;
 
 /** The red, green, blue and opacity that the cutter puts behind the garment. */
 const TRANSPARENT = [0, 0, 0, 0];
@@ -19,7 +19,7 @@ export interface Placement extends Excerpt {
 /** Centers the garment's box, which is in fractions of the photo, and scales it to fill the tile. */
 export function place(box: Area, photo: Size): Placement {
   const scale =
-    FILL *
+    TILE_FILL *
     Math.min(TILE.width / (box.width * photo.width), TILE.height / (box.height * photo.height));
   const along = (center: number, photoEdge: number, tileEdge: number) => {
     const origin = center * photoEdge - tileEdge / scale / 2;

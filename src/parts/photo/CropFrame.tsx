@@ -1,10 +1,11 @@
 import { t } from '@lingui/core/macro';
 import type { ReactElement } from 'react';
-import { Platform, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { moveCorner, moveCrop, type Corner } from '@/domain/photo/edit';
 import type { Rect, Size } from '@/domain/photo/size';
 import { palettes, themedStyles, TOUCH_TARGET } from '@/ui/theme';
+import { UNMIRRORED } from '@/ui/unmirrored';
 
 import { arrowKeys } from './arrowKeys';
 import type { Gestures } from './GestureStage';
@@ -27,8 +28,6 @@ const KEY_STEP = 0.025;
 const KNOB = 20;
 /** The frame lies on the shaded photo, which is dark in either theme. */
 const ON_PHOTO = palettes.light.surface;
-/** A phone set to a right-to-left language swaps `left` and `right`, but not the photo's sides. */
-const UNMIRRORED = Platform.select({ native: { direction: 'ltr' } as const });
 
 function cornerLabel({ end, side }: Corner): string {
   if (end === 'top') return side === 'left' ? t`Crop top left corner` : t`Crop top right corner`;

@@ -2,6 +2,8 @@
 // behind its shoulder, and the small things in the gaps. It works at life size, then fits the canvas.
 import type { Item } from '../item/item';
 import { layerOf, LAYERS } from '../item/kinds';
+import { clamp } from '../photo/edit';
+import { TILE_FILL } from '../recognition/cutOut';
 import { freePlace } from './freePlace';
 import { around, isCutOut, lifeSize, type Outline } from './outline';
 import { CANVAS, TILE_HEIGHT, withinCanvas, type Piece, type Point } from './pose';
@@ -12,11 +14,13 @@ interface Laid extends Outline {
 }
 
 /** The share of the canvas's width or height that the clothes take. */
-const FILL = 0.88;
+const FILL = 0.9;
+/** A hem that is turned a little reaches this much farther sideways. */
+const TURNING_ROOM = 1.08;
 /** How much farther apart pieces may move to fill the canvas's other direction. */
-const MOST_SPREAD = 1.12;
+const MOST_SPREAD = 1.06;
 /** Garments do not fill the corners of their outlines, so this much overlap hides nothing. */
-const HARMLESS_COVERING = 0.14;
+const HARMLESS_COVERING = 0.2;
 /** Past this many garments it is a rail of clothes, not an outfit. */
 const MOST_GARMENTS = 4;
 
@@ -54,8 +58,8 @@ function figure(garments: readonly Item[]): Laid[] {
     const { width, height } = lifeSize(lower);
     // With no coat beside them, long legs step aside and up, or the picture would be a thin strip.
     const isBeside = !outer && height > top.height;
-    const across = isBeside ? reach(lower, 0.36) : outer ? 0.06 : 0.22;
-    const down = isBeside ? 0.3 : reach(lower, 0.44);
+    const across = isBeside ? reach(lower, 0.32) : outer ? 0.04 : 0.16;
+    const down = isBeside ? 0.3 : reach(lower, 0.41);
     laid.unshift(
       lay(lower, across * (top.width + width), down * (top.height + height), outer ? -2 : 3),
     );
@@ -63,7 +67,7 @@ function figure(garments: readonly Item[]): Laid[] {
   if (outer) {
     const { width, height } = lifeSize(outer);
     const y = (height - top.height) / 2 - 14;
-    laid.unshift(lay(outer, -reach(outer, 0.35) * (top.width + width), y, -4));
+    laid.unshift(lay(outer, -reach(outer, 0.32) * (top.width + width), y, -4));
   }
   return laid;
 }
@@ -109,22 +113,36 @@ function inRows(items: readonly Item[]): Piece[] {
   });
 }
 
+/** The most room that a garment can take, whatever its real shape. */
+function atMost({ item, x, y }: Laid): Outline {
+  const width = lifeSize(item).tile * (isCutOut(item) ? TILE_FILL : 1);
+  return { x, y, width: width * TURNING_ROOM, height: width * TILE_HEIGHT };
+}
+
 function onCanvas(laid: readonly Laid[]): Piece[] {
+  const fitting = ({ width, height }: Outline): number =>
+    Math.min(CANVAS.width / width, CANVAS.height / height);
   const tight = around(laid);
-  const scale = FILL * Math.min(CANVAS.width / tight.width, CANVAS.height / tight.height);
   const spread = (edge: 'width' | 'height'): number =>
-    Math.min(MOST_SPREAD, (FILL * CANVAS[edge]) / (scale * tight[edge]));
+    Math.min(MOST_SPREAD, CANVAS[edge] / (fitting(tight) * tight[edge]));
   const loose = laid.map((one) => ({
     ...one,
     x: one.x * spread('width'),
     y: one.y * spread('height'),
   }));
-  const center = around(loose);
+  // The usual shapes are centered, as far as that cuts off no unusual one.
+  const [usual, largest] = [around(loose), around(loose.map(atMost))];
+  const scale = Math.min(FILL * fitting(usual), fitting(largest));
+  const along = (at: number, axis: keyof Point, edge: 'width' | 'height'): number => {
+    const slack = (CANVAS[edge] / scale - largest[edge]) / 2;
+    const center = clamp(usual[axis], largest[axis] - slack, largest[axis] + slack);
+    return CANVAS[edge] / 2 + (at - center) * scale;
+  };
   return loose.map(({ item, x, y, turn }) => ({
     item,
     pose: withinCanvas({
-      x: CANVAS.width / 2 + (x - center.x) * scale,
-      y: CANVAS.height / 2 + (y - center.y) * scale,
+      x: along(x, 'x', 'width'),
+      y: along(y, 'y', 'height'),
       size: lifeSize(item).tile * scale,
       turn,
     }),

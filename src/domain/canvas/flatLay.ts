@@ -15,7 +15,7 @@ interface Laid extends Outline {
 
 /** The share of the canvas's width or height that the clothes take. */
 const FILL = 0.9;
-/** A hem that is turned a little reaches this much farther sideways. */
+/** A hem that is turned a little reaches this much farther. */
 const TURNING_ROOM = 1.08;
 /** How much farther apart pieces may move to fill the canvas's other direction. */
 const MOST_SPREAD = 1.06;
@@ -116,7 +116,7 @@ function inRows(items: readonly Item[]): Piece[] {
 /** The most room that a garment can take, whatever its real shape. */
 function atMost({ item, x, y }: Laid): Outline {
   const width = lifeSize(item).tile * (isCutOut(item) ? TILE_FILL : 1);
-  return { x, y, width: width * TURNING_ROOM, height: width * TILE_HEIGHT };
+  return { x, y, width: width * TURNING_ROOM, height: width * TILE_HEIGHT * TURNING_ROOM };
 }
 
 function onCanvas(laid: readonly Laid[]): Piece[] {

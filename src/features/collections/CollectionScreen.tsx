@@ -1,31 +1,25 @@
 import { t } from '@lingui/core/macro';
 import { router } from 'expo-router';
-import Pencil from 'lucide-react-native/icons/pencil';
 import SearchX from 'lucide-react-native/icons/search-x';
-import Trash from 'lucide-react-native/icons/trash';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { deleteCollection, renameCollection } from '@/data/collections/commands';
 import { isActive, type Item } from '@/domain/item/item';
 import { inDressingOrder } from '@/domain/outfit/collage';
-import type { OpenCollection } from '@/domain/outfit/collection';
-import { NameSheet } from '@/parts/NameSheet';
 import { Collage } from '@/parts/outfit/Collage';
 import { ItemList } from '@/parts/outfit/ItemList';
 import { useOutfitCommands } from '@/state/outfits';
-import { useCommand } from '@/state/useCommand';
 import { label } from '@/text/label';
-import { Button, IconButton } from '@/ui/Button';
-import { Section } from '@/ui/Card';
-import { ask } from '@/ui/dialog/ask';
+import { Button } from '@/ui/Button';
 import { EmptyState } from '@/ui/EmptyState';
 import { Row } from '@/ui/layout';
-import { goBack, Screen } from '@/ui/Screen';
+import { Screen } from '@/ui/Screen';
 
 import { AddCollectionButton } from './AddCollectionButton';
+import { ArchivedPieces } from './ArchivedPieces';
 import { ByCategory } from './ByCategory';
 import { ChooseItemsButton } from './ChooseItemsButton';
+import { CollectionActions } from './CollectionActions';
 import { KINDS, summarize } from './kinds';
 import { PackingList } from './PackingList';
 import { useOpenCollections } from './useOpenCollections';
@@ -47,34 +41,6 @@ function WearTodayButton({ items }: { items: readonly Item[] }): ReactElement {
   );
 }
 
-function Actions({ collection: { id, kind, name } }: { collection: OpenCollection }): ReactElement {
-  const [isRenaming, setRenaming] = useState(false);
-  const { run } = useCommand();
-  const remove = async (): Promise<void> => {
-    const choice = await ask({
-      title: t`Delete “${name}”?`,
-      message: t`The clothes stay in your wardrobe.`,
-      choices: [{ id: 'delete', label: t`Delete`, destructive: true }],
-    });
-    if (choice && (await run((store) => deleteCollection(store, id))).ok) goBack();
-  };
-  return (
-    <>
-      <IconButton label={t`Rename`} icon={Pencil} onPress={() => setRenaming(true)} />
-      <IconButton label={t`Delete`} icon={Trash} onPress={remove} />
-      {isRenaming && (
-        <NameSheet
-          title={label(KINDS[kind].rename)}
-          confirmLabel={t`Save`}
-          initialName={name}
-          save={(store, typed) => renameCollection(store, id, typed)}
-          onClose={() => setRenaming(false)}
-        />
-      )}
-    </>
-  );
-}
-
 export function CollectionScreen({ id }: { id: string }): ReactElement {
   const found = useOpenCollections({ id });
   const collection = found?.[0];
@@ -92,12 +58,11 @@ export function CollectionScreen({ id }: { id: string }): ReactElement {
 
   const { kind, name, items } = collection;
   const active = items.filter(isActive);
-  const archived = items.filter((item) => !isActive(item));
   return (
     <Screen
       title={name}
       subtitle={`${label(KINDS[kind].one)} · ${summarize(collection)}`}
-      actions={<Actions collection={collection} />}
+      actions={<CollectionActions collection={collection} />}
       footer={
         <Row wrap>
           <ChooseItemsButton collection={collection} />
@@ -121,14 +86,7 @@ export function CollectionScreen({ id }: { id: string }): ReactElement {
         <ByCategory items={active}>{(group) => <ItemList items={group} />}</ByCategory>
       )}
       {kind === 'packing' && <PackingList list={collection} active={active} />}
-      {archived.length > 0 && (
-        <Section
-          title={t`Archived`}
-          footnote={t`These are left out until they return to your wardrobe.`}
-        >
-          <ItemList items={archived} />
-        </Section>
-      )}
+      <ArchivedPieces items={items} />
     </Screen>
   );
 }

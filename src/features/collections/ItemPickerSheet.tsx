@@ -1,18 +1,12 @@
 import { t } from '@lingui/core/macro';
-import Shirt from 'lucide-react-native/icons/shirt';
-import { useCallback, useMemo, useState, type ReactElement, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useCallback, useState, type ReactElement, type ReactNode } from 'react';
 
-import { isActive, type Item } from '@/domain/item/item';
+import type { Item } from '@/domain/item/item';
 import { toggled } from '@/domain/toggle';
-import { ItemGrid } from '@/parts/item/ItemGrid';
-import { useItemFinder } from '@/parts/outfit/useItemFinder';
-import { useCatalog } from '@/state/wardrobe';
+import { PiecePicker } from '@/parts/canvas/PiecePicker';
 import { ask } from '@/ui/dialog/ask';
-import { EmptyState } from '@/ui/EmptyState';
 import { haptics } from '@/ui/haptics';
 import { Sheet } from '@/ui/Sheet';
-import { MAX_WIDTH, space } from '@/ui/theme';
 
 interface ItemPickerSheetProps {
   title: string;
@@ -28,18 +22,8 @@ export function ItemPickerSheet({
   footer,
   onClose,
 }: ItemPickerSheetProps): ReactElement {
-  const catalog = useCatalog();
   const [members] = useState(() => new Set(initialIds));
   const [pickedIds, setPickedIds] = useState(initialIds);
-  const onOffer = useMemo(
-    () => [
-      ...(catalog ?? []).filter(({ id }) => members.has(id)),
-      ...(catalog ?? []).filter((item) => isActive(item) && !members.has(item.id)),
-    ],
-    [catalog, members],
-  );
-  const finder = useItemFinder(onOffer);
-  const selectedIds = useMemo(() => new Set(pickedIds), [pickedIds]);
   const toggle = useCallback((item: Item) => {
     haptics.select();
     setPickedIds((ids) => toggled(ids, item.id));
@@ -58,23 +42,7 @@ export function ItemPickerSheet({
   };
   return (
     <Sheet title={title} scroll={false} footer={footer(pickedIds)} onClose={() => void leave()}>
-      {catalog && onOffer.length === 0 ? (
-        <EmptyState icon={Shirt} title={t`Add some clothes to your wardrobe first`} />
-      ) : (
-        <>
-          <View style={styles.controls}>{finder.controls}</View>
-          <ItemGrid
-            {...finder.grid}
-            maxWidth={MAX_WIDTH.reading}
-            selectedIds={selectedIds}
-            onPress={toggle}
-          />
-        </>
-      )}
+      <PiecePicker pickedIds={pickedIds} onToggle={toggle} />
     </Sheet>
   );
 }
-
-const styles = StyleSheet.create({
-  controls: { paddingHorizontal: space.lg, paddingBottom: space.xs },
-});

@@ -30,10 +30,7 @@ async function threeItems(start?: Parameters<typeof testStore>[0]) {
     log: (date: string, itemIds: string[], whenTaken: WhenTaken = 'ask', note = '') =>
       logOutfit(store, { date, note, itemIds }, whenTaken),
     outfits: async () =>
-      (await store.read(readOutfits)).map((outfit) => ({
-        ...outfit,
-        itemIds: new Set(outfit.itemIds),
-      })),
+      (await store.read(readOutfits)).map(({ date, itemIds, note }) => outfit(date, itemIds, note)),
     wears: async (id: string) => (await store.read((db) => readItem(db, id)))?.wearCount,
   };
 }

@@ -1,5 +1,6 @@
 import { dismissReminder, recordExport } from '@/data/backup/reminder';
 import * as collections from '@/data/collections/commands';
+import { removeDayPhoto, setDayPhoto } from '@/data/days/photos';
 import { keepItem, undoKeep } from '@/data/declutter/commands';
 import { deleteAllData } from '@/data/deleteAllData';
 import { setAvailability } from '@/data/items/availability';
@@ -13,7 +14,9 @@ import {
   moveOutfit,
   undoDayChanges,
 } from '@/data/outfits/commands';
-import { keepLogDraft, logDraft } from '@/data/outfits/draft';
+import { keepLogDraft, logDraft, planDraft } from '@/data/outfits/draft';
+import { deletePlans, savePlans, undoPlanChanges } from '@/data/plans/commands';
+import { recordMissedPlansAsked } from '@/data/plans/missed';
 import { CURRENCY, setPreference } from '@/data/preferences';
 import {
   restoreOriginalPhoto,
@@ -39,7 +42,7 @@ import type { Guess } from '@/domain/recognition/guess';
 
 import { itemInput } from '../../scripts/harness/items';
 import { restoreBytes } from '../support/backups';
-import type { FilledIds } from '../support/everyTable';
+import { PLANNED_DAY, type FilledIds } from '../support/everyTable';
 import { readCsv } from '../support/sheets';
 import { fakePhoto, TODAY } from '../support/testStore';
 
@@ -59,6 +62,12 @@ const cutOutNewPhotos: Step = async (store) => {
   const photoIds = await store.read((db) => readPhotosToCutOut(db, 2));
   await storeCutOuts(store, new Map(photoIds.map((id) => [id, photo])));
 };
+const withDayPhoto: Step = (store) => setDayPhoto(store, TODAY, fakePhoto('mirror'));
+const planJeans: Step = (store, { jeans }) =>
+  savePlans(
+    store,
+    [TODAY, PLANNED_DAY].map((date) => ({ date, note: '', itemIds: [jeans] })),
+  );
 const guess: Guess = {
   category: { choices: ['top'], sure: true },
   color: { choices: ['red'], sure: true },
@@ -127,7 +136,17 @@ export const SWEPT_COMMANDS: Record<string, SweptCommand> = {
   logDraft: (store, { jeans }) => logDraft(store, { date: TODAY, note: '', itemIds: [jeans] }, 'add'),
   undoDayChanges: (store, { jeans }) => undoDayChanges(store, [{ date: '2026-06-02', before: { note: '', isSampleNote: false, wears: { [jeans]: 'own' }, changes: [[jeans]] }, after: null }]),
   moveOutfit: (store) => moveOutfit(store, '2026-06-01', TODAY, 'replace'),
+  'moveOutfit (with its photo)': (store) => moveOutfit(store, TODAY, '2026-06-01', 'add'),
   deleteOutfit: (store) => deleteOutfit(store, TODAY),
+
+  setDayPhoto: { before: withDayPhoto, run: (store) => setDayPhoto(store, TODAY, photo) },
+  removeDayPhoto: { before: withDayPhoto, run: (store) => removeDayPhoto(store, TODAY) },
+  savePlans: planJeans,
+  planDraft: (store, { jeans }) => planDraft(store, { date: PLANNED_DAY, note: 'Hike', itemIds: [jeans] }),
+  'logOutfit (a plan)': { before: planJeans, run: (store, { jeans }) => logOutfit(store, { date: TODAY, note: '', itemIds: [jeans] }, 'join') },
+  deletePlans: (store) => deletePlans(store, [PLANNED_DAY]),
+  undoPlanChanges: (store, { jeans }) => undoPlanChanges(store, [{ date: TODAY, before: { note: '', itemIds: [jeans], isSample: false }, after: null }]),
+  recordMissedPlansAsked,
 
   createCollection: (store, { shirt }) => collections.createCollection(store, { kind: 'look', name: 'Friday', itemIds: [shirt] }),
   renameCollection: (store, { trip }) => collections.renameCollection(store, trip, 'Porto'),

@@ -2,18 +2,29 @@ import fc from 'fast-check';
 
 import { createCollection } from '@/data/collections/commands';
 import { readCollections } from '@/data/collections/reads';
+import { removeDayPhoto, setDayPhoto } from '@/data/days/photos';
+import { readDays } from '@/data/days/reads';
 import { deleteAllData } from '@/data/deleteAllData';
 import { setAvailability } from '@/data/items/availability';
 import { editItems } from '@/data/items/bulkCommands';
 import * as items from '@/data/items/commands';
 import { readMorePhotoIds } from '@/data/items/photos';
 import { readCatalog, readItem } from '@/data/items/reads';
-import { deleteOutfit, logOutfit, moveOutfit } from '@/data/outfits/commands';
+import {
+  deleteOutfit,
+  logOutfit,
+  moveOutfit,
+  undoDayChanges,
+  type WhenTaken,
+} from '@/data/outfits/commands';
 import { readOutfits } from '@/data/outfits/reads';
+import { deletePlans, savePlans } from '@/data/plans/commands';
+import { readPlanEntry } from '@/data/plans/planEntry';
 import { openStore, type Store } from '@/data/store';
 import { createTag, deleteTag } from '@/data/tags/commands';
 import { readTags } from '@/data/tags/reads';
 import { UserError } from '@/domain/errors';
+import { changesOf } from '@/domain/outfit/changes';
 
 import { itemInput } from '../../scripts/harness/items';
 import { openNodeDatabase } from '../../scripts/harness/nodeDatabase';
@@ -57,7 +68,9 @@ const text = fc.string({ unit: 'grapheme', maxLength: 6 });
 const tagName = fc.constantFrom('Été', ' été ', 'Work', 'WORK', 'Wool', '%', "O'Neill", 'Gym', '');
 const pastDay = fc.constantFrom(TODAY, '2026-06-14', '2026-05-17', LAST_LOCKED_DAY);
 const day = fc.oneof({ arbitrary: pastDay, weight: 9 }, fc.constant('2026-06-16'));
-const whenTaken = fc.constantFrom('ask', 'replace', 'add');
+const whenTaken = fc.constantFrom('ask', 'replace', 'add', 'join');
+const PLAN_DAYS = ['2026-06-14', TODAY, '2026-06-16'];
+const planDay = fc.constantFrom(...PLAN_DAYS);
 
 const UNSAID = { category: 'top', kind: null, notes: '', favorite: false };
 const AT_HAND = { availability: 'at-hand', saleCents: null };
@@ -207,7 +220,7 @@ const COMMANDS = [
     [day, ids, whenTaken],
     (model, date, itemIds, whenTaken) => {
       requireOpen(model, date);
-      naive.putOutfit(model.wardrobe, date, itemIds, whenTaken);
+      naive.putOutfit(model.wardrobe, date, [itemIds], whenTaken);
     },
     ({ store }, date, itemIds, whenTaken) =>
       logOutfit(store, { date, note: '', itemIds }, whenTaken),
@@ -218,11 +231,13 @@ const COMMANDS = [
     [pastDay, day, whenTaken],
     (model, from, to, whenTaken) => {
       const { wardrobe } = model;
-      const itemIds = wardrobe.outfits.find(({ date }) => date === from)?.itemIds ?? [];
-      naive.refuseIf(itemIds.length === 0);
+      const changes = wardrobe.outfits.find(({ date }) => date === from)?.changes ?? [];
+      naive.refuseIf(changes.length === 0);
       if (from === to) return;
       for (const date of [from, to]) requireOpen(model, date);
-      naive.putOutfit(wardrobe, to, itemIds, whenTaken, itemIds);
+      naive.putOutfit(wardrobe, to, changes, whenTaken, changes.flat());
+      const { [from]: photo, ...others } = wardrobe.dayPhotos;
+      if (photo && !others[to]) wardrobe.dayPhotos = { ...others, [to]: photo };
       wardrobe.outfits = wardrobe.outfits.filter(({ date }) => date !== from);
     },
     ({ store }, from, to, whenTaken) => moveOutfit(store, from, to, whenTaken),
@@ -236,6 +251,42 @@ const COMMANDS = [
       model.wardrobe.outfits = model.wardrobe.outfits.filter(({ date }) => date !== day);
     },
     ({ store }, day) => deleteOutfit(store, day),
+  ),
+  command<[string, string, WhenTaken]>(
+    'moveAndUndo',
+    [pastDay, day, whenTaken],
+    () => undefined,
+    async ({ store }, from, to, whenTaken) =>
+      undoDayChanges(store, await moveOutfit(store, from, to, whenTaken).catch(() => [])),
+  ),
+  command(
+    'dayPhoto',
+    [pastDay, fc.option(fc.uuid())],
+    (model, date, photo) => {
+      requireOpen(model, date);
+      if (photo === null) delete model.wardrobe.dayPhotos[date];
+      else model.wardrobe.dayPhotos[date] = photo;
+    },
+    ({ store }, date, photo) =>
+      photo === null ? removeDayPhoto(store, date) : setDayPhoto(store, date, fakePhoto(photo)),
+  ),
+  command(
+    'planDay',
+    [planDay, ids],
+    ({ wardrobe }, date, itemIds) => {
+      naive.refuseIf(date < TODAY || itemIds.length === 0);
+      naive.refuseIf(itemIds.some((id) => naive.itemIn(wardrobe, id).archived));
+      wardrobe.plans = [...wardrobe.plans.filter((plan) => plan.date !== date), { date, itemIds }];
+    },
+    ({ store }, date, itemIds) => savePlans(store, [{ date, note: '', itemIds }]),
+    6,
+  ),
+  command(
+    'removePlannedDay',
+    [planDay],
+    ({ wardrobe }, day) => (wardrobe.plans = wardrobe.plans.filter(({ date }) => date !== day)),
+    ({ store }, day) => deletePlans(store, [day]),
+    1,
   ),
   command(
     'saveLook',
@@ -290,9 +341,17 @@ const COMMANDS = [
 async function summaryOf({ database, photos }: App): Promise<ReturnType<typeof naive.summary>> {
   const tags = await readTags(database);
   const catalog = await readCatalog(database);
-  const { outfits, looks } = naive.summary({
+  const storedPlans = await Promise.all(
+    PLAN_DAYS.map(async (date) => {
+      const plan = await readPlanEntry(database, date);
+      return plan ? [{ date, ...plan }] : [];
+    }),
+  );
+  const days = Object.entries(await readDays(database, '', TODAY));
+  const { outfits, plans, looks } = naive.summary({
     ...naive.emptyWardrobe(),
-    outfits: await readOutfits(database),
+    outfits: (await readOutfits(database)).map((one) => ({ ...one, changes: changesOf(one) })),
+    plans: storedPlans.flat(),
     looks: await readCollections(database),
   });
   const morePhotoIds = await Promise.all(
@@ -321,6 +380,10 @@ async function summaryOf({ database, photos }: App): Promise<ReturnType<typeof n
     })),
     tags: tags.map(({ name }) => name).sort(),
     outfits,
+    plans,
+    dayPhotos: Object.fromEntries(
+      days.flatMap(([date, { photoId }]) => (photoId ? [[date, photoWith(photoId)]] : [])),
+    ),
     looks,
     photoFiles: photos.files.size,
   };

@@ -18,11 +18,20 @@ export interface NaiveItem {
 export interface NaiveWardrobe {
   items: NaiveItem[];
   tags: string[];
-  outfits: { date: string; itemIds: string[] }[];
+  outfits: { date: string; changes: string[][] }[];
+  plans: { date: string; itemIds: string[] }[];
+  dayPhotos: Record<string, string>;
   looks: { name: string; itemIds: string[] }[];
 }
 
-export const emptyWardrobe = (): NaiveWardrobe => ({ items: [], tags: [], outfits: [], looks: [] });
+export const emptyWardrobe = (): NaiveWardrobe => ({
+  items: [],
+  tags: [],
+  outfits: [],
+  plans: [],
+  dayPhotos: {},
+  looks: [],
+});
 
 /** The app must refuse the same command. */
 export class Refused extends Error {}
@@ -43,33 +52,46 @@ export function dropItem(wardrobe: NaiveWardrobe, id: string): void {
       .map((set) => ({ ...set, itemIds: set.itemIds.filter((other) => other !== id) }))
       .filter(({ itemIds }) => itemIds.length > 0);
   wardrobe.items = wardrobe.items.filter((item) => item.id !== id);
-  wardrobe.outfits = without(wardrobe.outfits);
+  wardrobe.outfits = wardrobe.outfits
+    .map(({ date, changes }) => ({
+      date,
+      changes: without(changes.map((itemIds) => ({ itemIds }))).map(({ itemIds }) => itemIds),
+    }))
+    .filter(({ changes }) => changes.length > 0);
+  wardrobe.plans = without(wardrobe.plans);
   wardrobe.looks = without(wardrobe.looks);
 }
 
 export function putOutfit(
   wardrobe: NaiveWardrobe,
   date: string,
-  itemIds: string[],
-  whenTaken: 'ask' | 'replace' | 'add',
+  added: string[][],
+  whenTaken: 'ask' | 'replace' | 'add' | 'join',
   mayBeArchived: string[] = [],
 ): void {
-  const worn = wardrobe.outfits.find((outfit) => outfit.date === date)?.itemIds ?? [];
-  refuseIf(itemIds.length === 0 || (worn.length > 0 && whenTaken === 'ask'));
-  for (const id of itemIds) {
-    refuseIf(itemIn(wardrobe, id).archived && ![...worn, ...mayBeArchived].includes(id));
+  const worn = wardrobe.outfits.find((outfit) => outfit.date === date)?.changes ?? [];
+  refuseIf(added.flat().length === 0 || (worn.length > 0 && whenTaken === 'ask'));
+  for (const id of added.flat()) {
+    refuseIf(itemIn(wardrobe, id).archived && ![...worn.flat(), ...mayBeArchived].includes(id));
   }
+  const changes = whenTaken === 'replace' ? [] : worn;
+  const latest = changes.at(-1);
+  const notOn = [...new Set(added.flat())].filter((id) => !latest?.includes(id));
+  if (latest && whenTaken === 'join') latest.push(...notOn);
+  else if (notOn.length > 0) changes.push(...added.map((ids) => [...ids]));
   wardrobe.outfits = wardrobe.outfits.filter((outfit) => outfit.date !== date);
-  wardrobe.outfits.push({
-    date,
-    itemIds: [...new Set(whenTaken === 'add' ? [...worn, ...itemIds] : itemIds)],
+  wardrobe.outfits.push({ date, changes });
+  wardrobe.plans = wardrobe.plans.filter((plan) => {
+    const pieces = plan.itemIds.filter((id) => !itemIn(wardrobe, id).archived);
+    const isWorn = pieces.length > 0 && pieces.every((id) => changes.flat().includes(id));
+    return plan.date !== date || !isWorn;
   });
 }
 
 /** In one order, with the figures that the app derives. */
-export function summary({ items, tags, outfits, looks }: NaiveWardrobe) {
+export function summary({ items, tags, outfits, plans, dayPhotos, looks }: NaiveWardrobe) {
   const daysOf = (id: string) =>
-    outfits.filter(({ itemIds }) => itemIds.includes(id)).map(({ date }) => date);
+    outfits.filter(({ changes }) => changes.flat().includes(id)).map(({ date }) => date);
   return {
     items: items.map((item) => ({
       ...item,
@@ -78,8 +100,16 @@ export function summary({ items, tags, outfits, looks }: NaiveWardrobe) {
       lastWorn: daysOf(item.id).sort().at(-1) ?? null,
     })),
     tags: [...tags].sort(),
-    outfits: outfits.map(({ date, itemIds }) => [date, ...[...itemIds].sort()].join()).sort(),
+    outfits: outfits
+      .map(({ date, changes }) => [date, ...changes.map((ids) => [...ids].sort())].join(' '))
+      .sort(),
+    dayPhotos,
+    plans: plans.map(({ date, itemIds }) => [date, ...[...itemIds].sort()].join()).sort(),
     looks: looks.map(({ name, itemIds }) => [name, ...[...itemIds].sort()].join()).sort(),
-    photoFiles: 2 * items.flatMap(({ photo, morePhotos }) => [photo, ...morePhotos]).length,
+    photoFiles:
+      2 *
+      items
+        .flatMap(({ photo, morePhotos }) => [photo, ...morePhotos])
+        .concat(Object.values(dayPhotos)).length,
   };
 }

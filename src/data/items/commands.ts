@@ -6,6 +6,7 @@ import type { MorePhoto } from '@/domain/item/morePhotos';
 import type { PreparedPhoto } from '@/domain/photo/photo';
 
 import { requireRoom } from '../limits';
+import { DROP_EMPTY_PLANS } from '../plans/planEntry';
 import type { Sql } from '../ports/database';
 import { AUTOMATIC_CUT_OUTS, readPreference } from '../preferences';
 import { insertRows, LIST, list, selectJson, updateRows, type Row } from '../sql';
@@ -257,6 +258,7 @@ export async function removeItems(tx: Transaction, ids: readonly string[]): Prom
   await tx.run(`DELETE FROM items WHERE id IN ${LIST}`, [list(ids)]);
   await tx.exec(`
     DELETE FROM outfits WHERE NOT EXISTS (SELECT 1 FROM outfit_items WHERE outfit_id = outfits.id);
+    ${DROP_EMPTY_PLANS};
     DELETE FROM collections WHERE kind <> 'packing'
       AND NOT EXISTS (SELECT 1 FROM collection_items WHERE collection_id = collections.id)`);
 }

@@ -1,3 +1,4 @@
+import { IS_OVERTAKEN } from '../plans/reads';
 import type { Sql } from '../ports/database';
 import { list, selectJson } from '../sql';
 
@@ -9,6 +10,8 @@ export interface DeletionImpact {
   emptiedDays: number;
   /** The notes of those days. */
   lostNotes: number;
+  /** Planned days that have one of the items. */
+  plans: number;
   /** Looks, capsules and packing lists that have one of the items. */
   collections: number;
   /** The names of the looks and capsules with no other item, which go too. */
@@ -28,6 +31,8 @@ export function readDeletionImpact(db: Sql, ids: readonly string[]): Promise<Del
        'days', (SELECT count(*) FROM days),
        'emptiedDays', (SELECT count(*) FROM days WHERE is_emptied),
        'lostNotes', (SELECT count(*) FROM days WHERE is_emptied AND note <> ''),
+       'plans', (SELECT count(DISTINCT date) FROM plans JOIN plan_items USING (date)
+                 WHERE item_id IN deleted AND NOT ${IS_OVERTAKEN}),
        'collections', (SELECT count(*) FROM sets),
        'emptiedCollections', (SELECT json_group_array(name) FROM sets
                               WHERE is_emptied AND kind <> 'packing'))`,

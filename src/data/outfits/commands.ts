@@ -5,7 +5,11 @@ import { checkOutfit } from '@/domain/outfit/input';
 import { NOTE_LENGTH, type Outfit } from '@/domain/outfit/outfit';
 import { characterCount } from '@/domain/text';
 
+import { moveDayPhoto } from '../days/photos';
 import { requireOpenDay } from '../limits';
+import { revertPlans } from '../plans/commands';
+import type { PlanEntry } from '../plans/planEntry';
+import { settlePlan } from '../plans/settle';
 import type { Store, Transaction } from '../store';
 import {
   isSameEntry,
@@ -67,6 +71,13 @@ function entryFor(outfit: Outfit, edited: DayEntry | null): DayEntry {
   };
 }
 
+/** A plan that is worn hands on its note, unless the day has another. */
+function withNoteOf(plan: PlanEntry | undefined, entry: DayEntry): DayEntry {
+  return plan?.note && ['', plan.note].includes(entry.note)
+    ? { ...entry, note: plan.note, isSampleNote: plan.isSample }
+    : entry;
+}
+
 async function putEntry(
   tx: Transaction,
   date: Day,
@@ -84,17 +95,22 @@ async function putEntry(
   if (before && whenTaken === 'ask') throw new DayTaken({ date, note: before.note, itemIds: worn });
 
   const keepsBoth = whenTaken === 'add' || whenTaken === 'join';
-  const after = before && keepsBoth ? joined(before, entry, whenTaken) : entry;
-  await requireWearable(tx, Object.keys(after.wears), [...worn, ...movedIds]);
+  const whole = before && keepsBoth ? joined(before, entry, whenTaken) : entry;
+  const itemIds = Object.keys(whole.wears);
+  await requireWearable(tx, itemIds, [...worn, ...movedIds]);
+  const plan = await settlePlan(tx, date, itemIds);
+  const after = withNoteOf(plan.worn, whole);
   await writeDayEntry(tx, date, after);
-  return { date, before, after };
+  return { date, before, after, plan: plan.change };
 }
 
 async function dropEntry(tx: Transaction, date: Day): Promise<DayChange> {
   requireOpenDay(tx, date);
   const before = await readDayEntry(tx, date);
   await writeDayEntry(tx, date, null);
-  return { date, before, after: null };
+  // A plan that this outfit overtook must not come back.
+  const plan = before && (await settlePlan(tx, date, []));
+  return { date, before, after: null, plan: plan?.change };
 }
 
 export async function putOutfit(
@@ -136,7 +152,8 @@ export function moveOutfit(
     if (entry === null) throw new UserError({ code: 'outfit-deleted' });
     if (from === to) return [];
     const left = await dropEntry(tx, from);
-    return [left, await putEntry(tx, to, entry, whenTaken, Object.keys(entry.wears))];
+    const arrived = await putEntry(tx, to, entry, whenTaken, Object.keys(entry.wears));
+    return [left, (await moveDayPhoto(tx, from, to)) ? { ...arrived, photoFrom: from } : arrived];
   });
 }
 
@@ -147,11 +164,13 @@ export function deleteOutfit(store: Store, day: Day): Promise<DayChange[]> {
 /** Puts the days back as they were, unless something else has changed them since. */
 export function undoDayChanges(store: Store, changes: readonly DayChange[]): Promise<void> {
   return store.write(async (tx) => {
-    for (const { date, before, after } of changes) {
+    for (const { date, before, after, plan, photoFrom } of changes) {
       if (!isSameEntry(await readDayEntry(tx, date), await withoutDeleted(tx, after))) {
         throw new UserError({ code: 'day-changed' });
       }
       await writeDayEntry(tx, date, await withoutDeleted(tx, before));
+      if (plan) await revertPlans(tx, [plan]);
+      if (photoFrom) await moveDayPhoto(tx, date, photoFrom);
     }
   });
 }

@@ -1,6 +1,7 @@
 import type { Day } from '@/domain/day';
 import { changesIn, masksOf, type ChangeMasks } from '@/domain/outfit/changes';
 
+import type { PlanChange } from '../plans/planEntry';
 import type { Sql } from '../ports/database';
 import { insertRows, LIST, list, scalar, selectJson } from '../sql';
 import type { Transaction } from '../store';
@@ -19,6 +20,10 @@ export interface DayChange {
   date: Day;
   before: DayEntry | null;
   after: DayEntry | null;
+  /** The day's plan, if this ended it. */
+  plan?: PlanChange;
+  /** The day whose photo came along with a moved outfit. */
+  photoFrom?: Day;
 }
 
 export async function readDayEntry(db: Sql, date: Day): Promise<DayEntry | null> {

@@ -1,5 +1,8 @@
 import type { Outfit } from '@/domain/outfit/outfit';
+import type { Plan } from '@/domain/outfit/plan';
 
+import { putPlans } from '../plans/commands';
+import type { PlanChange } from '../plans/planEntry';
 import { putPreference, type Preference } from '../preferences';
 import type { Store } from '../store';
 import { putOutfit, type WhenTaken } from './commands';
@@ -22,5 +25,13 @@ export function logDraft(store: Store, outfit: Outfit, whenTaken: WhenTaken): Pr
   return store.write(async (tx) => {
     await putPreference(tx, LOG_DRAFT, null);
     return putOutfit(tx, outfit, whenTaken);
+  });
+}
+
+/** Like `logDraft`, for a day still to come. */
+export function planDraft(store: Store, plan: Plan): Promise<PlanChange[]> {
+  return store.write(async (tx) => {
+    await putPreference(tx, LOG_DRAFT, null);
+    return putPlans(tx, [plan]);
   });
 }

@@ -15,13 +15,14 @@ const OWN_WEARS = `outfit_items WHERE NOT is_sample_wear AND item_id IN ${SAMPLE
 const IN_OWN_COLLECTIONS = `collection_items JOIN collections ON collections.id = collection_id
   WHERE NOT is_sample AND item_id IN ${SAMPLES}`;
 const USED_SAMPLES = `items WHERE is_sample AND (updated_at > created_at
+  OR id IN (SELECT item_id FROM plan_items JOIN plans USING (date) WHERE NOT plans.is_sample)
   OR id IN (SELECT item_id FROM ${OWN_WEARS}) OR id IN (SELECT item_id FROM ${IN_OWN_COLLECTIONS}))`;
 
 /** The user's own work that rests on the samples. */
 export interface SampleUse {
   /** Format 1 marked no wears or looks, so any of those counted here may be made up. */
   isUnmarked: boolean;
-  /** The samples that the user has changed, worn or put in a collection. */
+  /** The samples that the user has changed, worn, planned or put in a collection. */
   items: Item[];
   days: number;
   collections: string[];
@@ -68,6 +69,7 @@ export async function removeSamples(tx: Transaction, clearing: Clearing): Promis
   await tx.exec(`
     DELETE FROM outfit_items WHERE is_sample_wear;
     DELETE FROM collections WHERE is_sample;
+    DELETE FROM plans WHERE is_sample;
     UPDATE outfits SET note = '', is_sample_note = false WHERE is_sample_note;
     UPDATE items SET earlier_wears = iif(earlier_wears = sample_wears, 0, earlier_wears),
       sample_wears = NULL WHERE sample_wears IS NOT NULL`);

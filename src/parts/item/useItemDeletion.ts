@@ -11,9 +11,10 @@ import { andList, quotedNames, sentences } from '@/text/lists';
 import { ask } from '@/ui/dialog/ask';
 import { toast } from '@/ui/toast';
 
-function takenOutOf({ days, collections }: DeletionImpact, count: number): string {
+function takenOutOf({ days, plans, collections }: DeletionImpact, count: number): string {
   const places = andList([
     ...(days > 0 ? [outfitCount(days)] : []),
+    ...(plans > 0 ? [plural(plans, { one: '# planned day', other: '# planned days' })] : []),
     ...(collections > 0
       ? [plural(collections, { one: '# look or list', other: '# looks or lists' })]
       : []),
@@ -39,7 +40,7 @@ function emptied({ emptiedDays: days, lostNotes }: DeletionImpact): string {
 }
 
 function describe(impact: DeletionImpact, count: number): string {
-  const isInUse = impact.days + impact.collections > 0;
+  const isInUse = impact.days + impact.plans + impact.collections > 0;
   const names = quotedNames(impact.emptiedCollections);
   const lists = impact.emptiedCollections.length;
   return sentences(

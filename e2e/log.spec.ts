@@ -37,7 +37,7 @@ test('acceptance check 4: a logged outfit is on the calendar, and its items have
   await expect(page.getByRole('alert')).toHaveText('Pick at least one item.');
   await pickAndSave(page, 'Shirt', 'Jeans');
   await expect(page).toHaveURL(/\/calendar$/);
-  await expect(dayCell(page, TODAY).locator('img')).toBeVisible();
+  await expect(dayCell(page, TODAY).locator('img')).toHaveCount(2);
   await expectWears(page, { [shirt]: 1, [jeans]: 1, [boots]: 0 });
 });
 

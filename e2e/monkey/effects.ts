@@ -11,7 +11,7 @@ const keyOf = (row: Row): string =>
   JSON.stringify(
     row.id ??
       row.key ??
-      Object.entries(row).filter(([column]) => /^(?!photo).*_id$|position/.test(column)),
+      Object.entries(row).filter(([column]) => /^(?!photo).*_id$|position|^date$/.test(column)),
   );
 
 /** Each stored change, as `+table` for a new row, `-table` for a removed one, or `table.column`. */
@@ -36,8 +36,9 @@ export function effectsBetween(before: StoredRows, after: StoredRows): string[] 
 
 const AVAILABILITY = /^items\.(availability|away_since|stored_in)$/;
 const STANDING = /^items\.(status|archive|sale_|availability|away_since|stored_in)/;
-const ADDED_WEARS = /^(\+outfits|\+outfit_items|outfits\.note)$/;
-const ANY_WEARS = /outfit/;
+const ADDED_WEARS = /^(\+outfits|\+outfit_items|outfits\.note|outfit_items\.in_changes|-plan.*)$/;
+const ANY_WEARS = /outfit|^-plan|day_photos/;
+const PLANS = /^.?plan/;
 const FIELDS = /^items\.(?!status|archive|photo|original)/;
 const TIDIED = /^items\.(kind|color|pattern|(original_)?photo_id)$/;
 const NEW_TAG = /^\+tags$/;
@@ -62,8 +63,10 @@ const REQUESTS: [control: RegExp, ...effects: RegExp[]][] = [
   [/\| Edit \d+ items? \| Apply$|^\/ .*\| Keep$/, FIELDS, /item_tags/, NEW_TAG],
   [/^\/fill-in .*\| (Next|Previous|Done|Try again|Back)$/, FIELDS],
   [/^\/item\/[^/]+ \| [^|]+ \| /, FIELDS, /item_tags/, NEW_TAG],
-  [/\| (Wore it today|Wear again today|Wear today|Add to it)$/, ADDED_WEARS],
-  [/^\/log .*\| Save$/, ADDED_WEARS],
+  [/\| (Wore it today|Wear again today|Wear today|I wore this|Add to it)$/, ADDED_WEARS],
+  [/^\/log .*\| (Save|Yes)$/, ADDED_WEARS],
+  [/\| (Save plan|Remove plan|Plan the week|Undo)$|^\/log .*\| No$/, PLANS],
+  [/\| (Add a photo|Change the photo|Remove this photo\?) \|/, /day_photos/],
   [
     /^\/outfit\/.*\| Save$|\| Replace$|\| Move to which day|^\/calendar .*\| (Delete|Add to it)$/,
     ANY_WEARS,

@@ -83,6 +83,14 @@ export const CATALOGING: Tour = {
 export const DRESSING: Tour = {
   log: [visit('/log')],
   'log with an outfit': [(page) => page.getByTestId('suggestion').first().click()],
+  'planning tomorrow': [press('Next day')],
+  'planned day': [
+    press('Save plan'),
+    (page) => page.getByTestId('plan').filter({ visible: true }).waitFor(),
+  ],
+  'note search': [press('Search notes')],
+  'month picker': [closeSheet, press('October 2026')],
+  'logged day': [visit('/log?date=2026-10-27'), (page) => page.getByTestId('worn').waitFor()],
   calendar: [visit('/calendar?date=2026-10-27')],
   'edit a day': [press('Edit')],
   collections: [visit('/collections')],

@@ -9,6 +9,7 @@ import { MAX_WIDTH, space } from '@/ui/theme';
 const COMFORTABLE_TILE_WIDTH = 170;
 /** Past this, three columns leave no room for a name. */
 const LARGE_TEXT_SCALE = 1.4;
+const SMALLEST_TILE_WIDTH = 90;
 
 export interface TileGridProps<T> extends Pick<
   VirtualGridProps<T>,
@@ -18,6 +19,8 @@ export interface TileGridProps<T> extends Pick<
   renderTile: (entry: T) => ReactElement;
   /** The most width that the parent allows. */
   maxWidth?: number;
+  /** Four columns on a phone that has room, for a grid that shares its screen. */
+  dense?: boolean;
 }
 
 /** Three columns on a phone, more on wider screens. */
@@ -25,10 +28,13 @@ export function TileGrid<T extends { id: string }>({
   renderTile,
   header,
   maxWidth = MAX_WIDTH.wide,
+  dense = false,
   ...grid
 }: TileGridProps<T>): ReactElement {
   const width = Math.min(useWindowDimensions().width, maxWidth);
-  const fewestColumns = useTextScale() > LARGE_TEXT_SCALE ? 2 : 3;
+  const scale = useTextScale();
+  const usualColumns = dense && width >= 4 * SMALLEST_TILE_WIDTH * scale ? 4 : 3;
+  const fewestColumns = scale > LARGE_TEXT_SCALE ? 2 : usualColumns;
   const renderCell = useCallback(
     (entry: T) => <View style={styles.cell}>{renderTile(entry)}</View>,
     [renderTile],

@@ -1,4 +1,5 @@
 import { plural, t } from '@lingui/core/macro';
+import { useCallback } from 'react';
 
 import {
   DayTaken,
@@ -11,13 +12,13 @@ import {
 } from '@/data/outfits/commands';
 import type { DayChange } from '@/data/outfits/dayEntry';
 import { logDraft } from '@/data/outfits/draft';
-import { readWornOutfits } from '@/data/outfits/reads';
 import type { Store } from '@/data/store';
-import { firstFreeDay, isDayLocked } from '@/domain/billing/limits';
+import { isDayLocked } from '@/domain/billing/limits';
 import type { Day } from '@/domain/day';
 import { isActive, type Item } from '@/domain/item/item';
 import { idsOf } from '@/domain/item/lookup';
-import type { Outfit, WornOutfit } from '@/domain/outfit/outfit';
+import type { Outfit } from '@/domain/outfit/outfit';
+import type { Plan } from '@/domain/outfit/plan';
 import { sentences } from '@/text/lists';
 import { ask } from '@/ui/dialog/ask';
 import { haptics } from '@/ui/haptics';
@@ -27,39 +28,32 @@ import { useFormat } from './locale';
 import { todayNow, useToday } from './today';
 import { requestUnlock } from './unlock';
 import { useCommand, type Command } from './useCommand';
-import { useRead, type ReadOptions } from './useRead';
 import { useUndo } from './useUndo';
-
-/** The outfits between two days. Those that the plan locks are not even read. */
-export function useWornOutfits(
-  from: Day,
-  to: Day,
-  options?: ReadOptions,
-): WornOutfit[] | undefined {
-  const today = useToday().day;
-  const start = isDayLocked(from, today, useIsPremium()) ? firstFreeDay(today) : from;
-  return useRead(['worn', start, to], (db) => readWornOutfits(db, start, to), options);
-}
 
 /** Gives a function that goes on to a day, by way of the paywall if the plan locks it. */
 export function useOpenDay(open: (day: Day) => void): (day: Day) => Promise<void> {
   const today = useToday().day;
   const isPremium = useIsPremium();
-  return async (day) => {
-    if (!isDayLocked(day, today, isPremium) || (await requestUnlock('history'))) open(day);
-  };
+  return useCallback(
+    async (day) => {
+      if (!isDayLocked(day, today, isPremium) || (await requestUnlock('history'))) open(day);
+    },
+    [open, today, isPremium],
+  );
 }
 
 /** Each gives true once it is saved, with Undo on offer, and has shown any failure. */
 interface OutfitCommands extends Omit<Command, 'run'> {
   /** Saves the Log's draft. It asks before it touches a day that has an outfit. */
   log: (outfit: Outfit) => Promise<boolean>;
+  /** Logs it for its day, and asks as `log` does. */
+  wearPlan: (plan: Plan) => Promise<boolean>;
   edit: (outfit: Outfit) => Promise<boolean>;
   move: (outfit: Outfit, to: Day) => Promise<boolean>;
   remove: (day: Day) => Promise<boolean>;
   /** Logs those still in the wardrobe and says so. Gives the day, or null. */
   wearToday: (items: readonly Item[]) => Promise<Day | null>;
-  /** Puts one more item in today's outfit, without asking. */
+  /** Puts one more item in today's latest change of clothes, without asking. */
   addToToday: (item: Item) => Promise<boolean>;
 }
 
@@ -145,6 +139,12 @@ export function useOutfitCommands(shownFields?: readonly string[]): OutfitComman
         (store, whenTaken) => logDraft(store, outfit, whenTaken),
         loggedFor(outfit.date),
         outfit.note,
+      ),
+    wearPlan: (plan) =>
+      save(
+        (store, whenTaken) => logOutfit(store, plan, whenTaken),
+        loggedFor(plan.date),
+        plan.note,
       ),
     edit: (outfit) => save((store) => editOutfit(store, outfit), t`Outfit changed`),
     move: ({ date, note }, to) =>

@@ -14,6 +14,8 @@ export interface ReadOptions {
   enabled?: boolean;
   /** For a form's starting values: never an answer kept from an earlier visit. */
   fresh?: boolean;
+  /** What a new answer leaves unchanged stays the same object. For small answers only. */
+  keepsUnchanged?: boolean;
 }
 
 function queryFor<T>(
@@ -41,7 +43,7 @@ export function readAhead<T>(
 export function useRead<T>(
   key: readonly unknown[],
   read: (db: Sql) => Promise<T>,
-  { areas, enabled = true, fresh = false }: ReadOptions = {},
+  { areas, enabled = true, fresh = false, keepsUnchanged = false }: ReadOptions = {},
 ): T | undefined {
   const store = useStore();
   const isFocused = useIsFocused();
@@ -50,6 +52,7 @@ export function useRead<T>(
   const query = {
     ...queryFor(store, fresh ? [...key, visit] : key, read, areas),
     ...(fresh && { gcTime: 0 }),
+    structuralSharing: keepsUnchanged,
   };
   // A screen behind another follows nothing. This keeps its answer from being evicted meanwhile.
   useQuery({ ...query, enabled: false, throwOnError: false, notifyOnChangeProps: [] });

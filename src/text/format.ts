@@ -4,7 +4,7 @@ import { daysBetween, type Day } from '@/domain/day';
 import type { Format } from '@/domain/format';
 
 export interface WordedFormat extends Format {
-  /** "Today", "Yesterday", or the date. */
+  /** "Today", "Yesterday", "Tomorrow", or the date. */
   recentDay(day: Day, today: Day): string;
 }
 
@@ -14,6 +14,7 @@ export function withWords(format: Format): WordedFormat {
     recentDay(day, today) {
       const daysAgo = daysBetween(day, today);
       if (daysAgo === 0) return t`Today`;
+      if (daysAgo === -1) return t`Tomorrow`;
       return daysAgo === 1 ? t`Yesterday` : format.day(day);
     },
   };

@@ -5,7 +5,7 @@ import { WaitingBanner } from '@/features/add-many/WaitingBanner';
 import { BackupReminder } from '@/features/backup/BackupReminder';
 import { RestoreButton } from '@/features/backup/RestoreButton';
 import { BulkActions } from '@/features/bulk-edit/BulkActions';
-import { HabitsAhead } from '@/features/log/HabitsAhead';
+import { LogAhead } from '@/features/log/LogAhead';
 import { SamplesBanner } from '@/features/samples/SamplesBanner';
 import { TrySamples } from '@/features/samples/TrySamples';
 import { TabScope } from '@/features/shell/TabScope';
@@ -23,7 +23,7 @@ export default function WardrobeRoute(): ReactElement {
             <SamplesBanner />
             <TidyBanner />
             <BackupReminder />
-            <HabitsAhead />
+            <LogAhead />
           </>
         }
         whenEmpty={

@@ -5,5 +5,5 @@ import { EditDayScreen } from '@/features/log/EditDayScreen';
 
 export default function EditDayRoute(): ReactElement {
   const { date } = useLocalSearchParams<{ date: string }>();
-  return <EditDayScreen key={date} day={date} />;
+  return <EditDayScreen key={date} day={date} part="outfit" />;
 }

@@ -1,5 +1,6 @@
 import { t } from '@lingui/core/macro';
 import { router } from 'expo-router';
+import ImageOff from 'lucide-react-native/icons/image-off';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Plus from 'lucide-react-native/icons/plus';
 import Trash from 'lucide-react-native/icons/trash';
@@ -10,10 +11,15 @@ import { isDayLocked } from '@/domain/billing/limits';
 import { monthOf, type Day } from '@/domain/day';
 import { daysOfMonth } from '@/domain/outfit/monthGrid';
 import { capitalize } from '@/domain/text';
+import { DayPhoto } from '@/parts/day/DayPhoto';
+import { DayPhotoButton } from '@/parts/day/DayPhotoButton';
+import { PlanCard } from '@/parts/day/PlanCard';
+import type { DayPhotos } from '@/parts/day/useDayPhotos';
 import { UnlockHistoryButton } from '@/parts/outfit/UnlockHistoryButton';
+import { useDays } from '@/state/days';
 import { useIsPremium } from '@/state/entitlement';
 import { useFormat } from '@/state/locale';
-import { useOutfitCommands, useWornOutfits } from '@/state/outfits';
+import { useOutfitCommands } from '@/state/outfits';
 import { useToday } from '@/state/today';
 import { Button, IconButton } from '@/ui/Button';
 import { ask } from '@/ui/dialog/ask';
@@ -21,30 +27,40 @@ import { Column, Row } from '@/ui/layout';
 import { Text } from '@/ui/Text';
 import { space, TOUCH_TARGET } from '@/ui/theme';
 
+import { PictureRow } from './PictureRow';
 import { WornOutfitView } from './WornOutfitView';
 
 interface DayPanelProps {
   day: Day;
+  photos: DayPhotos;
   /** Follows an outfit that was moved or worn again. */
   onShowDay: (day: Day) => void;
 }
 
-export function DayPanel({ day, onShowDay }: DayPanelProps): ReactElement {
+function invitation(day: Day, today: Day): string {
+  if (day > today) return t`Plan this day`;
+  return day === today ? t`Log today’s outfit` : t`Log this day`;
+}
+
+export function DayPanel({ day, photos, onShowDay }: DayPanelProps): ReactElement {
   const format = useFormat();
   const today = useToday().day;
   const isLocked = isDayLocked(day, today, useIsPremium());
   // The month is read already, so a tap on a day needs no read of its own.
   const { first, last } = daysOfMonth(monthOf(day));
-  const outfits = useWornOutfits(first, last);
-  const outfit = outfits?.find((worn) => worn.date === day);
+  const days = useDays(first, last);
+  const { outfit, plan, photoId } = days?.[day] ?? {};
   const commands = useOutfitCommands();
 
   const date = format.day(day, 'long');
+  const openLog = (): void => router.navigate({ pathname: '/log', params: { date: day } });
 
   const remove = async (): Promise<void> => {
     const choice = await ask({
       title: t`Delete this outfit?`,
-      message: t`${date} will be empty. The clothes stay in your wardrobe.`,
+      message: photoId
+        ? t`The clothes stay in your wardrobe, and the day keeps its photo.`
+        : t`${date} will be empty. The clothes stay in your wardrobe.`,
       choices: [{ id: 'delete', label: t`Delete`, destructive: true }],
     });
     if (choice) await commands.remove(day);
@@ -58,6 +74,7 @@ export function DayPanel({ day, onShowDay }: DayPanelProps): ReactElement {
         </Text>
         {outfit && (
           <>
+            <DayPhotoButton day={day} hasPhoto={photoId !== undefined} photos={photos} />
             <IconButton
               label={t`Edit`}
               icon={Pencil}
@@ -67,15 +84,30 @@ export function DayPanel({ day, onShowDay }: DayPanelProps): ReactElement {
           </>
         )}
       </Row>
-      {outfit && <WornOutfitView outfit={outfit} onShowDay={onShowDay} />}
-      {isLocked && <UnlockHistoryButton />}
-      {outfits && !outfit && !isLocked && day <= today && (
-        <Button
-          label={day === today ? t`Log today’s outfit` : t`Log this day`}
-          icon={Plus}
-          onPress={() => router.navigate({ pathname: '/log', params: { date: day } })}
-        />
-      )}
+      <Column>
+        {plan && (
+          <PlanCard plan={plan}>
+            {!outfit && day <= today && (
+              <Button label={t`I wore something else`} variant="quiet" grow onPress={openLog} />
+            )}
+          </PlanCard>
+        )}
+        {photoId !== undefined && (
+          <PictureRow picture={<DayPhoto day={day} photoId={photoId} />}>
+            <Button
+              label={t`Remove photo`}
+              icon={ImageOff}
+              variant="quiet"
+              onPress={() => photos.remove(day)}
+            />
+          </PictureRow>
+        )}
+        {outfit && <WornOutfitView outfit={outfit} onShowDay={onShowDay} />}
+        {isLocked && <UnlockHistoryButton />}
+        {days && !outfit && !plan && !isLocked && (
+          <Button label={invitation(day, today)} icon={Plus} onPress={openLog} />
+        )}
+      </Column>
     </Column>
   );
 }

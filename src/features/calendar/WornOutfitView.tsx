@@ -1,23 +1,24 @@
 import { t } from '@lingui/core/macro';
-import Bookmark from 'lucide-react-native/icons/bookmark';
 import CalendarSync from 'lucide-react-native/icons/calendar-sync';
-import Repeat from 'lucide-react-native/icons/repeat';
+import X from 'lucide-react-native/icons/x';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import type { Day } from '@/domain/day';
-import { isActive } from '@/domain/item/item';
+import { changesOf, fromChanges } from '@/domain/outfit/changes';
 import { inDressingOrder } from '@/domain/outfit/collage';
+import { itemsByChange } from '@/domain/outfit/dayRecord';
 import type { WornOutfit } from '@/domain/outfit/outfit';
-import { Collage } from '@/parts/outfit/Collage';
-import { DaySheet } from '@/parts/outfit/DaySheet';
+import { AvailabilityButtons } from '@/parts/availability/AvailabilityButtons';
+import { changeTitle } from '@/parts/day/changeTitle';
+import { DaySheet } from '@/parts/day/DaySheet';
 import { ItemList } from '@/parts/outfit/ItemList';
-import { KeepLookSheet } from '@/parts/outfit/KeepLookSheet';
 import { useOutfitCommands } from '@/state/outfits';
-import { useToday } from '@/state/today';
 import { Button } from '@/ui/Button';
-import { Column, Row } from '@/ui/layout';
+import { Column } from '@/ui/layout';
 import { Text } from '@/ui/Text';
+
+import { ChangeView } from './ChangeView';
 
 interface WornOutfitViewProps {
   outfit: WornOutfit;
@@ -25,59 +26,68 @@ interface WornOutfitViewProps {
 }
 
 export function WornOutfitView({ outfit, onShowDay }: WornOutfitViewProps): ReactElement {
-  const today = useToday().day;
   const commands = useOutfitCommands();
-  const [sheet, setSheet] = useState<'move' | 'look' | null>(null);
-  const close = (): void => setSheet(null);
-  const isWearable = outfit.items.some(isActive);
+  const [isMoving, setMoving] = useState(false);
+  const { date, note } = outfit;
+  const changes = itemsByChange(outfit);
+  const hasSeveral = changes.length > 1;
 
-  const wearAgain = async (): Promise<void> => {
-    const day = await commands.wearToday(outfit.items);
-    if (day !== null) onShowDay(day);
-  };
   const move = async (to: Day): Promise<void> => {
-    if (to === outfit.date) return close();
-    if (!(await commands.move(outfit, to))) return;
-    onShowDay(to);
+    if (to === date) return setMoving(false);
+    if (await commands.move(outfit, to)) onShowDay(to);
   };
+  const removeChange = (removed: number): Promise<boolean> =>
+    commands.edit({
+      date,
+      note,
+      ...fromChanges(changesOf(outfit).filter((_, index) => index !== removed)),
+    });
+  const moveButton = (
+    <Button
+      label={t`Change date`}
+      icon={CalendarSync}
+      variant="quiet"
+      style={styles.move}
+      onPress={() => setMoving(true)}
+    />
+  );
 
   return (
     <Column>
-      <Row gap="md" align="flex-start">
-        <Collage items={outfit.items} style={styles.collage} />
-        <Column gap="none" align="flex-start" grow>
-          {isWearable && outfit.date !== today && (
-            <Button label={t`Wear again today`} icon={Repeat} variant="quiet" onPress={wearAgain} />
-          )}
-          {isWearable && (
+      {note !== '' && <Text variant="detail">{note}</Text>}
+      {changes.map((items, index) => (
+        <ChangeView
+          key={index}
+          day={date}
+          items={items}
+          title={hasSeveral ? changeTitle(index) : undefined}
+          onShowDay={onShowDay}
+        >
+          {hasSeveral ? (
             <Button
-              label={t`Keep as a look`}
-              icon={Bookmark}
+              label={t`Remove`}
+              icon={X}
               variant="quiet"
-              onPress={() => setSheet('look')}
+              onPress={() => removeChange(index)}
             />
+          ) : (
+            moveButton
           )}
-          <Button
-            label={t`Change date`}
-            icon={CalendarSync}
-            variant="quiet"
-            onPress={() => setSheet('move')}
-          />
-        </Column>
-      </Row>
-      {outfit.note !== '' && <Text variant="detail">{outfit.note}</Text>}
+        </ChangeView>
+      ))}
+      <AvailabilityButtons items={outfit.items} />
       <ItemList items={inDressingOrder(outfit.items)} />
-      {sheet === 'look' && <KeepLookSheet items={outfit.items} onClose={close} />}
-      {sheet === 'move' && (
+      {hasSeveral && moveButton}
+      {isMoving && (
         <DaySheet
           title={t`Move to which day?`}
-          day={outfit.date}
+          day={date}
           onChoose={(day) => void move(day)}
-          onClose={close}
+          onClose={() => setMoving(false)}
         />
       )}
     </Column>
   );
 }
 
-const styles = StyleSheet.create({ collage: { width: '32%' } });
+const styles = StyleSheet.create({ move: { alignSelf: 'flex-start' } });

@@ -5,7 +5,7 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { addDays, daysBetween, type Day } from '@/domain/day';
-import { DaySheet } from '@/parts/outfit/DaySheet';
+import { DaySheet } from '@/parts/day/DaySheet';
 import { useFormat } from '@/state/locale';
 import { useOpenDay } from '@/state/outfits';
 import { useToday } from '@/state/today';
@@ -26,7 +26,7 @@ export function DaySelector({ day, onChange }: DaySelectorProps): ReactElement {
   const openDay = useOpenDay(onChange);
   const isThisYear = day.slice(0, 4) === today.slice(0, 4);
   const date =
-    isThisYear && daysBetween(day, today) > 1
+    isThisYear && Math.abs(daysBetween(day, today)) > 1
       ? format.day(day, 'short')
       : format.recentDay(day, today);
   return (
@@ -46,13 +46,13 @@ export function DaySelector({ day, onChange }: DaySelectorProps): ReactElement {
         label={t`Next day`}
         repeats
         icon={ChevronRight}
-        disabled={day >= today}
         onPress={() => openDay(addDays(day, 1))}
       />
       {isOpen && (
         <DaySheet
           title={t`Which day?`}
           day={day}
+          opensFuture
           onChoose={(chosen) => {
             setOpen(false);
             onChange(chosen);

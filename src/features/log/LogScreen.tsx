@@ -1,32 +1,36 @@
 import { t } from '@lingui/core/macro';
-import { router, useFocusEffect } from 'expo-router';
+import { router, useFocusEffect, useIsFocused } from 'expo-router';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import Shirt from 'lucide-react-native/icons/shirt';
-import { useCallback, useMemo, useState, type ReactElement } from 'react';
+import { startTransition, useCallback, useMemo, useState, type ReactElement } from 'react';
 
-import { isDay, weekdayOf } from '@/domain/day';
+import { isDay, weekdayOf, type Day } from '@/domain/day';
 import { isActive } from '@/domain/item/item';
 import { idsOf } from '@/domain/item/lookup';
 import { outfitCount } from '@/domain/outfit/outfit';
 import { outfitKey } from '@/domain/suggestions/suggest';
+import { useDayPhotos } from '@/parts/day/useDayPhotos';
 import { ItemGrid } from '@/parts/item/ItemGrid';
 import { useItemFinder } from '@/parts/outfit/useItemFinder';
 import { useFormat } from '@/state/locale';
 import { useOpenDay, useOutfitCommands } from '@/state/outfits';
+import { usePlanCommands } from '@/state/plans';
 import { useToday } from '@/state/today';
 import { useArrival } from '@/state/useArrival';
 import { useHabits } from '@/state/useHabits';
-import { useCatalog, useOutfits } from '@/state/wardrobe';
+import { useCatalog } from '@/state/wardrobe';
 import { Button } from '@/ui/Button';
 import { EmptyState } from '@/ui/EmptyState';
 import { Notice } from '@/ui/Notice';
 import { Screen } from '@/ui/Screen';
 
+import { DayCards } from './DayCards';
 import { DaySelector } from './DaySelector';
 import { SAVE_BAR_FIELDS, SaveBar } from './SaveBar';
 import { NoSuggestions, SuggestionPanel } from './SuggestionPanel';
 import { Tray } from './Tray';
 import { useDraft } from './useDraft';
+import { useSteadyLogDay } from './useLogDay';
 import { useLogDraft } from './useLogDraft';
 import { useSuggestions } from './useSuggestions';
 
@@ -41,12 +45,21 @@ export function LogScreen(): ReactElement {
   const catalog = useCatalog({ enabled: !isLeaving });
   const wearable = useMemo(() => catalog?.filter(isActive) ?? [], [catalog]);
   const canSuggest = useMemo(() => outfitCount(wearable) > 0, [wearable]);
-  const isLogged = useOutfits(day, day, { enabled: !isLeaving })?.length === 1;
+  const logDay = useSteadyLogDay(day, useIsFocused() && !isLeaving);
+  // A day that has an outfit or a plan shows suggestions only when they are asked for.
+  const [askedFor, setAskedFor] = useState<Day | null>(null);
+  const isOpen = logDay !== undefined && !logDay.outfit && !logDay.plan;
+  const isSuggesting = isOpen || askedFor === day;
+  const isPlan = day > today;
   const finder = useItemFinder(wearable);
   const draft = useDraft(wearable, logDraft.fields, logDraft.edit);
-  const habits = useHabits(catalog, day, !isLeaving);
-  const suggestions = useSuggestions(habits, wearable);
-  const commands = useOutfitCommands(SAVE_BAR_FIELDS);
+  const hasPicks = draft.items.length > 0;
+  const habits = useHabits(isSuggesting || hasPicks ? catalog : undefined, day, !isLeaving);
+  const suggestions = useSuggestions(isSuggesting ? habits : undefined, wearable);
+  const outfits = useOutfitCommands(SAVE_BAR_FIELDS);
+  const plans = usePlanCommands(SAVE_BAR_FIELDS);
+  const { fields, busy } = isPlan ? plans : outfits;
+  const photos = useDayPhotos();
   const selected = suggestions.outfits?.find(
     ({ items }) => outfitKey(items) === outfitKey(draft.items),
   );
@@ -55,7 +68,7 @@ export function LogScreen(): ReactElement {
   useArrival(
     'date',
     (date) => {
-      if (isDay(date) && date <= today) void openDay(date);
+      if (isDay(date)) void openDay(date);
     },
     logDraft.isResumed,
   );
@@ -63,6 +76,7 @@ export function LogScreen(): ReactElement {
     'style',
     (itemId) => {
       finder.clear();
+      setAskedFor(today);
       suggestions.buildAround([itemId]);
       logDraft.startWith(itemId);
     },
@@ -71,19 +85,21 @@ export function LogScreen(): ReactElement {
 
   const save = async (): Promise<void> => {
     setLeaving(true);
-    const isSaved = await commands.log({
-      date: day,
-      note: draft.note,
-      itemIds: idsOf(draft.items),
-    });
+    const outfit = { date: day, note: draft.note, itemIds: idsOf(draft.items) };
+    const isSaved = await (isPlan
+      ? plans.save({ ...outfit, note: draft.note || (logDay?.plan?.note ?? '') })
+      : outfits.log(outfit));
     if (!isSaved) return setLeaving(false);
     router.navigate({ pathname: '/calendar', params: { date: day } });
-    logDraft.clear();
-    suggestions.reset();
-    finder.clear();
+    startTransition(() => {
+      logDraft.clear();
+      suggestions.reset();
+      finder.clear();
+      setAskedFor(null);
+    });
   };
 
-  const header = canSuggest ? (
+  const strip = canSuggest ? (
     <SuggestionPanel
       suggestions={suggestions}
       selected={selected}
@@ -93,13 +109,25 @@ export function LogScreen(): ReactElement {
   ) : (
     <NoSuggestions />
   );
+  const header = logDay && (
+    <>
+      <DayCards
+        logDay={logDay}
+        draft={draft}
+        photos={photos}
+        isSuggesting={isSuggesting}
+        onSuggest={(isWanted) => setAskedFor(isWanted ? day : null)}
+      />
+      {isSuggesting && strip}
+    </>
+  );
   const hasClothes = wearable.length > 0;
   const dayName = format.day(day, 'long');
   return (
     <Screen
       kind="tab"
       title={t`Log`}
-      subtitle={isLogged ? t`Already logged` : format.weekday(weekdayOf(day))}
+      subtitle={logDay?.outfit ? t`Already logged` : format.weekday(weekdayOf(day))}
       width="wide"
       scroll={false}
       actions={<DaySelector day={day} onChange={chooseDay} />}
@@ -107,20 +135,23 @@ export function LogScreen(): ReactElement {
       footer={
         hasClothes && (
           <>
-            {day !== today && (
+            {day < today && (
               <Notice icon={CalendarClock} message={t`For ${dayName}`}>
                 <Button label={t`Use today`} variant="quiet" onPress={() => chooseDay(today)} />
               </Notice>
             )}
-            <Tray draft={draft} habits={habits} locks={selected && suggestions} />
-            <SaveBar draft={draft} problems={commands.fields} busy={commands.busy} onSave={save} />
+            {(isOpen || hasPicks) && (
+              <Tray draft={draft} habits={habits} isPlan={isPlan} locks={selected && suggestions} />
+            )}
+            <SaveBar draft={draft} problems={fields} busy={busy} isPlan={isPlan} onSave={save} />
           </>
         )
       }
     >
-      {hasClothes && (
+      {hasClothes && logDay && (
         <ItemGrid
           {...finder.grid}
+          dense
           header={finder.isNarrowed ? undefined : header}
           selectedIds={draft.selectedIds}
           onPress={draft.toggle}

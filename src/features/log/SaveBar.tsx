@@ -20,10 +20,11 @@ interface SaveBarProps {
   draft: Draft;
   problems: FieldMessages;
   busy: boolean;
+  isPlan: boolean;
   onSave: () => Promise<void>;
 }
 
-export function SaveBar({ draft, problems, busy, onSave }: SaveBarProps): ReactElement {
+export function SaveBar({ draft, problems, busy, isPlan, onSave }: SaveBarProps): ReactElement {
   const fieldStyles = useFieldStyles();
   const colors = useColors();
   const [isKeeping, setKeeping] = useState(false);
@@ -58,7 +59,12 @@ export function SaveBar({ draft, problems, busy, onSave }: SaveBarProps): ReactE
           disabled={!draft.items.some(isActive)}
           onPress={() => setKeeping(true)}
         />
-        <Button label={t`Save`} busy={busy} onPress={save} style={styles.save} />
+        <Button
+          label={isPlan ? t`Save plan` : t`Save`}
+          busy={busy}
+          onPress={save}
+          style={!isPlan && styles.save}
+        />
       </Row>
       {isKeeping && <KeepLookSheet items={draft.items} onClose={() => setKeeping(false)} />}
     </>

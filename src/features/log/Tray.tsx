@@ -27,6 +27,7 @@ const ROOMY_HEIGHT = 700;
 interface TrayProps {
   draft: Draft;
   habits: Habits | undefined;
+  isPlan: boolean;
   /** Given while the draft is a suggestion, whose pieces can then be locked. */
   locks?: Pick<Suggestions, 'locked' | 'toggleLock'>;
 }
@@ -35,7 +36,7 @@ const lockLabel = (name: string): string => t`Lock ${name}`;
 const pickLabel = (name: string): string => t`Also pick ${name}`;
 
 /** The outfit so far and what could come next. It lies below the grid, so a pick moves no tile. */
-export function Tray({ draft, habits, locks }: TrayProps): ReactElement | null {
+export function Tray({ draft, habits, isPlan, locks }: TrayProps): ReactElement | null {
   const isShort = useWindowDimensions().height < ROOMY_HEIGHT;
   const styles = useStyles();
   const [isReviewing, setReviewing] = useState(false);
@@ -51,7 +52,8 @@ export function Tray({ draft, habits, locks }: TrayProps): ReactElement | null {
 
   let caption = count > 0 ? t`Goes with it` : t`Likely first picks`;
   if (locks) caption = t`Lock, then shuffle`;
-  else if (offer.length === 0) caption = count > 0 ? t`Ready to save` : t`Tap what you wore`;
+  else if (offer.length === 0 && count > 0) caption = t`Ready to save`;
+  else if (offer.length === 0) caption = isPlan ? t`Tap what you will wear` : t`Tap what you wore`;
 
   return (
     <Row gap="md" align="flex-end">

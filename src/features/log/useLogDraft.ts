@@ -83,10 +83,8 @@ export function useLogDraft(): LogDraft {
     });
   }, []);
 
-  const day = draft?.date ?? chosenDay ?? today;
   return {
-    // Travel westward can put it in the future.
-    day: day > today ? today : day,
+    day: draft?.date ?? chosenDay ?? today,
     isResumed,
     fields: draft ?? NOTHING_PICKED,
     edit,

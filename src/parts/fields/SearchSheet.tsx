@@ -1,6 +1,6 @@
 import { t } from '@lingui/core/macro';
 import Check from 'lucide-react-native/icons/check';
-import { useState, type ReactElement, type ReactNode } from 'react';
+import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { foldForSearch } from '@/domain/text';
@@ -17,6 +17,8 @@ interface SearchSheetProps<T> {
   /** The words by which an option is found. */
   textOf: (option: T) => string;
   renderOption: (option: T) => ReactElement;
+  /** Says what to do while there are no options at all. */
+  emptyText?: string;
   footer?: ReactNode;
   onClose: () => void;
 }
@@ -26,23 +28,29 @@ export function SearchSheet<T extends { id: string }>({
   options,
   textOf,
   renderOption,
+  emptyText,
   ...sheet
 }: SearchSheetProps<T>): ReactElement {
   const [query, setQuery] = useState('');
-  const typed = foldForSearch(query);
+  const words = foldForSearch(query).split(/\s+/).filter(Boolean);
+  const isSearching = words.length > 0;
+  const texts = useMemo(
+    () => (isSearching ? options.map((option) => foldForSearch(textOf(option))) : []),
+    [isSearching, options, textOf],
+  );
   return (
     <Sheet scroll={false} {...sheet}>
       <View style={{ paddingHorizontal: space.lg, paddingBottom: space.sm }}>
         <SearchField value={query} onChangeText={setQuery} />
       </View>
       <VirtualGrid
-        data={options.filter((one) => typed === '' || foldForSearch(textOf(one)).includes(typed))}
+        data={options.filter((_, index) => words.every((word) => texts[index]?.includes(word)))}
         columns={1}
         viewKey={query}
         renderCell={renderOption}
         empty={
           <Text tone="muted" center style={{ padding: space.xl }}>
-            {t`No matches`}
+            {(options.length === 0 && emptyText) || t`No matches`}
           </Text>
         }
       />

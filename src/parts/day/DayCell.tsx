@@ -1,10 +1,10 @@
 import { msg } from '@lingui/core/macro';
 import Lock from 'lucide-react-native/icons/lock';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { Day } from '@/domain/day';
-import type { WornOutfit } from '@/domain/outfit/outfit';
+import type { DayRecord } from '@/domain/outfit/dayRecord';
 import { useFormat } from '@/state/locale';
 import { label } from '@/text/label';
 import { Icon } from '@/ui/Icon';
@@ -12,11 +12,14 @@ import { Text } from '@/ui/Text';
 import { space, themedStyles, TILE_ASPECT } from '@/ui/theme';
 import { Touchable } from '@/ui/Touchable';
 
-import { describeItems } from './Collage';
-import { MainPiece } from './MainPiece';
+import { describeItems } from '../outfit/Collage';
+import { DayPicture } from './DayPicture';
 
 const CELL_RADIUS = 8;
+const LOW_CELL_HEIGHT = 44;
 const STATES = {
+  planned: msg({ message: 'planned', context: 'a day in the calendar' }),
+  photo: msg({ message: 'with a photo', context: 'a day in the calendar' }),
   today: msg({ message: 'today', context: 'a day in the calendar' }),
   locked: msg({ message: 'locked', context: 'a day in the calendar' }),
   selected: msg({ message: 'selected', context: 'a day in the calendar' }),
@@ -25,17 +28,22 @@ const STATES = {
 interface DayCellProps {
   day: Day;
   today: Day;
-  outfit: WornOutfit | undefined;
+  record: DayRecord | undefined;
+  /** Too low for a picture. */
+  low: boolean;
+  disabled: boolean;
   locked: boolean;
   selected: boolean;
   onPress: (day: Day) => unknown;
   testID?: string;
 }
 
-export function DayCell({
+export const DayCell = memo(function DayCell({
   day,
   today,
-  outfit,
+  record,
+  low,
+  disabled,
   locked,
   selected,
   onPress,
@@ -44,26 +52,29 @@ export function DayCell({
   const styles = useStyles();
   const format = useFormat();
   const isToday = day === today;
-  // Travel westward can leave an outfit in the future, and it must stay within reach.
-  const isAhead = day > today && outfit === undefined;
+  const clothes = record?.outfit ?? record?.plan;
+  const isPlanned = clothes !== undefined && clothes === record?.plan;
   const facts = [
     format.day(day, 'full'),
     isToday && label(STATES.today),
     locked && label(STATES.locked),
-    outfit && describeItems(outfit.items),
+    record?.photoId && label(STATES.photo),
+    isPlanned && label(STATES.planned),
+    clothes && describeItems(clothes.items),
     selected && label(STATES.selected),
   ];
   return (
     <Touchable
       testID={testID}
       label={facts.filter(Boolean).join(', ')}
-      disabled={isAhead}
+      disabled={disabled}
       repeats
       onPress={() => onPress(day)}
-      style={[styles.cell, isAhead ? styles.ahead : styles.past]}
+      style={[styles.cell, low ? styles.low : styles.tall, day <= today && styles.past]}
     >
-      {outfit && <MainPiece items={outfit.items} style={[StyleSheet.absoluteFill, styles.photo]} />}
-      <View style={[styles.number, outfit && styles.overPhoto, selected && styles.selected]}>
+      {record && <DayPicture record={record} style={[styles.picture, isPlanned && styles.faint]} />}
+      {isPlanned && <View style={[StyleSheet.absoluteFill, styles.planned]} />}
+      <View style={[styles.number, record && styles.overPhoto, selected && styles.selected]}>
         <Text
           variant={isToday || selected ? 'captionStrong' : 'caption'}
           tone={selected ? 'onAccent' : isToday ? 'accent' : 'ink'}
@@ -83,14 +94,21 @@ export function DayCell({
       )}
     </Touchable>
   );
-}
+});
 
 const useStyles = themedStyles((colors) => ({
   cell: { flex: 1, borderRadius: CELL_RADIUS },
-  // Weeks still to come stay low, which leaves room for the chosen day's outfit.
-  ahead: { minHeight: space.xxl },
-  past: { aspectRatio: TILE_ASPECT, backgroundColor: colors.tile },
-  photo: { borderRadius: CELL_RADIUS },
+  low: { minHeight: LOW_CELL_HEIGHT },
+  tall: { aspectRatio: TILE_ASPECT },
+  past: { backgroundColor: colors.tile },
+  picture: { position: 'absolute', width: '100%', height: '100%', borderRadius: CELL_RADIUS },
+  faint: { opacity: 0.7 },
+  planned: {
+    borderRadius: CELL_RADIUS,
+    borderWidth: 1,
+    borderStyle: 'dashed',
+    borderColor: colors.outline,
+  },
   number: {
     position: 'absolute',
     minWidth: 18,

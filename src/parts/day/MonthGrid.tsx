@@ -1,68 +1,49 @@
-import { t } from '@lingui/core/macro';
-import ChevronLeft from 'lucide-react-native/icons/chevron-left';
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { isDayLocked } from '@/domain/billing/limits';
-import { addMonths, type Day, type Month } from '@/domain/day';
+import type { Day, Month } from '@/domain/day';
 import { daysOfMonth, weeksOf } from '@/domain/outfit/monthGrid';
-import { capitalize } from '@/domain/text';
+import { useDays } from '@/state/days';
 import { useIsPremium } from '@/state/entitlement';
 import { useFormat, useLocale } from '@/state/locale';
-import { useOpenDay, useWornOutfits } from '@/state/outfits';
+import { useOpenDay } from '@/state/outfits';
 import { useToday } from '@/state/today';
-import { IconButton } from '@/ui/Button';
 import { Column, Row } from '@/ui/layout';
 import { Text } from '@/ui/Text';
-import { space } from '@/ui/theme';
 
 import { DayCell } from './DayCell';
 
-interface MonthViewProps {
+export interface MonthGridProps {
   month: Month;
-  onChangeMonth: (month: Month) => void;
   selected: Day;
-  /** Not called for a locked day until it is unlocked. */
+  /** Not called for a locked day until it is unlocked. If stable, unchanged days skip drawing. */
   onSelect: (day: Day) => void;
+  opensFuture?: boolean;
   dayTestPrefix?: string;
 }
 
-/** A month with each day's outfit, and locks where the plan ends. */
-export function MonthView({
+/** Each day's outfit or plan, with locks where the free days end. */
+export function MonthGrid({
   month,
-  onChangeMonth,
   selected,
   onSelect,
+  opensFuture = false,
   dayTestPrefix,
-}: MonthViewProps): ReactElement {
+}: MonthGridProps): ReactElement {
   const format = useFormat();
   const { firstWeekday } = useLocale();
   const today = useToday().day;
   const isPremium = useIsPremium();
   const { first, last } = daysOfMonth(month);
-  const outfits = useWornOutfits(first, last);
+  const days = useDays(first, last);
   const openDay = useOpenDay(onSelect);
+  // Empty weeks still to come stay low, which leaves room for the chosen day's outfit.
+  const isLow = (week: (Day | null)[]): boolean =>
+    week.every((day) => day === null || (day > today && !days?.[day]));
 
   return (
-    <Column gap="xs" aria-busy={outfits === undefined}>
-      <Row gap="none" style={styles.heading}>
-        <Text variant="title" level={2} aria-live="polite" style={styles.fill}>
-          {capitalize(format.month(month))}
-        </Text>
-        <IconButton
-          label={t`Previous month`}
-          repeats
-          icon={ChevronLeft}
-          onPress={() => onChangeMonth(addMonths(month, -1))}
-        />
-        <IconButton
-          label={t`Next month`}
-          repeats
-          icon={ChevronRight}
-          onPress={() => onChangeMonth(addMonths(month, 1))}
-        />
-      </Row>
+    <Column gap="xs" aria-busy={days === undefined}>
       <Row gap="xs" aria-hidden>
         {Array.from({ length: 7 }, (_, column) => (
           <Text
@@ -82,14 +63,17 @@ export function MonthView({
         <Row key={row} gap="xs" align="flex-start">
           {week.map((day, column) =>
             day === null ? (
-              <View key={column} style={styles.fill} />
+              <View key={column} style={styles.blank} />
             ) : (
               <DayCell
                 key={column}
                 testID={dayTestPrefix && `${dayTestPrefix}${day}`}
                 day={day}
                 today={today}
-                outfit={outfits?.find(({ date }) => date === day)}
+                record={days?.[day]}
+                low={isLow(week)}
+                // Travel westward can leave an outfit in the future, and it must stay within reach.
+                disabled={!opensFuture && day > today && !days?.[day]?.outfit}
                 locked={isDayLocked(day, today, isPremium)}
                 selected={day === selected}
                 onPress={openDay}
@@ -103,7 +87,6 @@ export function MonthView({
 }
 
 const styles = StyleSheet.create({
-  heading: { marginRight: -space.md },
-  fill: { flex: 1 },
+  blank: { flex: 1 },
   weekday: { flex: 1, fontSize: 13, lineHeight: 18 },
 });

@@ -100,6 +100,15 @@ export const ROW_PHRASES: Readonly<Record<RowKind, RowPhrases>> = {
     oneOf: () => t`one of its items waiting to be saved`,
     named: (name) => t`the item waiting to be saved “${name}”`,
   },
+  waiting_wears: {
+    counted: (count, number) =>
+      plural(count, {
+        one: `${number} wear of an item waiting to be saved`,
+        other: `${number} wears of items waiting to be saved`,
+      }),
+    uncounted: () => t`an unknown number of wears of items waiting to be saved`,
+    oneOf: () => t`one of its wears of items waiting to be saved`,
+  },
   settings: {
     counted: (count, number) =>
       plural(count, { one: `${number} setting`, other: `${number} settings` }),

@@ -80,6 +80,7 @@ export async function fillEveryTable(store: Store, photo = fakePhoto) {
           created_at: tx.now,
         },
       ]);
+      await tx.run("INSERT INTO waiting_wears VALUES (?, '2026-01-10', 1, 'Snow')", [waiting]);
     },
     {
       photos: stagePhotos(

@@ -28,11 +28,18 @@ const fieldColumns = FIELD_NAMES.map((name): [string, type.Any] => {
   return [column, fieldType === 'choices' ? jsonOf(itemRules[name]) : itemRules[name]];
 });
 
+const inChanges = type('number.integer > 0').lessThan(2 ** MOST_CHANGES);
+const wears = itemRules.earlierWears;
+
 const garmentColumns = {
   ...Object.fromEntries(fieldColumns),
   photo_fingerprint: text.or('null'),
   wants_cut_out: flag,
   import_key: text.or('null'),
+  file_name: text,
+  sheet_id: text,
+  sheet_names: jsonOf(type('string[]')),
+  stated_wears: jsonOf(type({ '[string]': { count: wears, until: calendarDay, undated: wears } })),
   archive_reason: type.enumerated(...ARCHIVE_REASONS, null),
   archived_on: calendarDay.or('null'),
   created_at: timestamp,
@@ -63,7 +70,7 @@ export const BACKUP_TABLES = {
     outfit_id: id,
     item_id: id,
     is_sample_wear: flag,
-    in_changes: type('number.integer > 0').lessThan(2 ** MOST_CHANGES),
+    in_changes: inChanges,
   },
   day_photos: { date: calendarDay, photo_id: id, created_at: timestamp },
   plans: { date: calendarDay, note: noteRule, is_sample: flag, created_at: timestamp },
@@ -80,7 +87,6 @@ export const BACKUP_TABLES = {
   waiting_items: {
     id,
     ...garmentColumns,
-    file_name: text,
     photo_id: id.or('null'),
     cut_out_id: id.or('null'),
     category: itemRules.category.or('null'),
@@ -89,6 +95,7 @@ export const BACKUP_TABLES = {
     pattern_chosen: flag,
     tag_names: jsonOf(type('string[]')),
   },
+  waiting_wears: { entry_id: id, date: calendarDay, in_changes: inChanges, note: noteRule },
   settings: {
     key: type.enumerated(CURRENCY.key, AUTOMATIC_CUT_OUTS.key),
     value: jsonOf(itemRules.currency.or('boolean | null')),

@@ -1,6 +1,7 @@
 import { AVAILABILITY } from './002-availability';
 import { DAYS } from './002-days';
 import { kindsFromNames } from './002-kindsFromNames';
+import { SHEETS } from './002-sheets';
 import { TIDY_OFFER } from './002-tidyOffer';
 
 /**
@@ -73,4 +74,5 @@ export const DETAILS = [
   TIDY_OFFER,
   DAYS,
   AVAILABILITY,
+  SHEETS,
 ].join('');

@@ -1,6 +1,7 @@
 import { photoMatcher } from '@/domain/photo/match';
 import type { PreparedPhoto } from '@/domain/photo/photo';
 import { blankArrival, FILE_NAME_LENGTH, type Arrival } from '@/domain/waiting/entry';
+import { NO_WEARS, withTotal } from '@/domain/wear-log/tally';
 
 import { fieldColumns } from '../items/columns';
 import { AUTOMATIC_CUT_OUTS, CURRENCY, readPreference } from '../preferences';
@@ -22,6 +23,8 @@ export function arrivalRow(
   photo: StoredPhoto | null,
   importKey: string | null,
 ): Row {
+  const total = arrival.earlierWears;
+  const { stated } = total > 0 ? withTotal(NO_WEARS, total, tx.today.day) : NO_WEARS;
   return {
     id: tx.newId(),
     file_name: arrival.fileName,
@@ -31,6 +34,7 @@ export function arrivalRow(
     wants_cut_out: photo?.wants_cut_out ?? 0,
     import_key: importKey,
     ...fieldColumns(arrival),
+    stated_wears: JSON.stringify(stated),
     color_chosen: arrival.colorChosen,
     tag_names: JSON.stringify(arrival.tagNames),
     archive_reason: arrival.archiveReason,

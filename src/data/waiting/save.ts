@@ -8,6 +8,7 @@ import { LIST, list } from '../sql';
 import type { Store } from '../store';
 import { insertTag } from '../tags/commands';
 import { readTags } from '../tags/reads';
+import { bringWaitingWears } from '../wear-log/days';
 import { dropWaiting } from './commands';
 import { readWaiting } from './reads';
 
@@ -51,6 +52,8 @@ export function saveWaiting(
     const ids = saved.map((entry) => entry.id);
     await tx.run(
       `UPDATE items SET photo_fingerprint = entry.photo_fingerprint, import_key = entry.import_key,
+         file_name = entry.file_name, sheet_id = entry.sheet_id, sheet_names = entry.sheet_names,
+         stated_wears = entry.stated_wears,
          photo_id = coalesce(entry.cut_out_id, entry.photo_id), wants_cut_out = entry.wants_cut_out,
          original_photo_id = iif(entry.cut_out_id IS NULL, NULL, entry.photo_id),
          status = iif(entry.archive_reason IS NULL, 'active', 'archived'),
@@ -59,6 +62,7 @@ export function saveWaiting(
        FROM waiting_items AS entry WHERE entry.id = items.id AND items.id IN ${LIST}`,
       [tx.today.day, list(ids)],
     );
+    await bringWaitingWears(tx, ids);
     await dropWaiting(tx, ids);
     return { ...held, saved: saved.length, left: entries.length - saved.length };
   });

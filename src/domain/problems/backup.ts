@@ -13,6 +13,7 @@ export type RowKind =
   | 'collection_items'
   | 'kept_items'
   | 'waiting_items'
+  | 'waiting_wears'
   | 'settings';
 
 export type BackupPart = 'manifest' | 'catalog' | 'photo';

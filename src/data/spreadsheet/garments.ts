@@ -1,0 +1,60 @@
+import type { Garment } from '@/domain/matching/garment';
+
+import { jsonFlag, jsonObject } from '../items/columns';
+import type { Sql } from '../ports/database';
+import { list, selectJson, type Row } from '../sql';
+
+const IN_BOTH = {
+  id: 'id',
+  sheetId: 'sheet_id',
+  sheetNames: 'json(sheet_names)',
+  fileName: 'file_name',
+  importKey: 'import_key',
+  name: 'name',
+  category: 'category',
+  kind: 'kind',
+  color: 'color',
+  pattern: 'pattern',
+  brand: 'brand',
+  isRemoved: jsonFlag('archive_reason IS NOT NULL'),
+};
+
+const EXPRESSIONS = {
+  items: {
+    ...IN_BOTH,
+    photoId: 'photo_id',
+    takenPhotoId: 'coalesce(original_photo_id, photo_id)',
+    isWaiting: jsonFlag('false'),
+    isSample: jsonFlag('is_sample'),
+  },
+  waiting_items: {
+    ...IN_BOTH,
+    photoId: 'coalesce(cut_out_id, photo_id)',
+    takenPhotoId: 'photo_id',
+    isWaiting: jsonFlag('true'),
+    isSample: jsonFlag('false'),
+  },
+} satisfies Record<string, Record<keyof Garment, string>>;
+
+/** Everything that a spreadsheet can mean: the items, then the waiting entries. */
+export async function readGarments(db: Sql): Promise<Garment[]> {
+  const read = (table: keyof typeof EXPRESSIONS): Promise<Garment[]> =>
+    selectJson(db, `SELECT json_group_array(${jsonObject(EXPRESSIONS[table])}) FROM ${table}`);
+  return [...(await read('items')), ...(await read('waiting_items'))];
+}
+
+/** Sets the first row's columns on each garment. An entry keeps its id when it becomes an item. */
+export async function updateGarments(
+  db: Sql,
+  rows: readonly (Row & { id: string })[],
+): Promise<void> {
+  const columns = Object.keys(rows[0] ?? {}).filter((column) => column !== 'id');
+  if (columns.length === 0) return;
+  const assignments = columns.map((column) => `${column} = value ->> '${column}'`).join(', ');
+  for (const table of Object.keys(EXPRESSIONS)) {
+    await db.run(
+      `UPDATE ${table} SET ${assignments} FROM json_each(?) WHERE ${table}.id = value ->> 'id'`,
+      [list(rows)],
+    );
+  }
+}

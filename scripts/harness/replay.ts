@@ -1,7 +1,7 @@
 import type { Item } from '@/domain/item/item';
+import { competes } from '@/domain/suggestions/agreement';
 import { learnHabits } from '@/domain/suggestions/habits';
 import { nextItemOffer, OFFERED_ITEMS } from '@/domain/suggestions/nextItems';
-import { competes } from '@/domain/suggestions/pairing';
 
 import { simulate, type Wearer } from './wearers';
 

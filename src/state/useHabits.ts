@@ -7,27 +7,29 @@ import type { Outfit } from '@/domain/outfit/outfit';
 import { learnHabits, type Habits } from '@/domain/suggestions/habits';
 import { REMEMBERED_OUTFITS } from '@/domain/suggestions/history';
 
+import { useToday } from './today';
 import { useRead } from './useRead';
 
 interface Facts {
   catalog: Item[];
   outfits: Outfit[];
   day: Day;
+  timeZone: string;
 }
 
-// One answer for all screens, which goes when its read does. Each day has its own read, so the
-// outfits also stand for the day.
-const learned = new WeakMap<Outfit[], { catalog: Item[]; habits: Habits }>();
+// One answer for all screens, which goes when its read does.
+const learned = new WeakMap<Outfit[], Facts & { habits: Habits }>();
 
-function knownHabits({ catalog, outfits }: Facts): Habits | undefined {
+function knownHabits({ catalog, outfits, day, timeZone }: Facts): Habits | undefined {
   const known = learned.get(outfits);
-  return known?.catalog === catalog ? known.habits : undefined;
+  const isSame = known?.catalog === catalog && known.day === day && known.timeZone === timeZone;
+  return isSame ? known.habits : undefined;
 }
 
 function habitsFrom(facts: Facts): Habits {
-  const { catalog, outfits, day } = facts;
-  const habits = knownHabits(facts) ?? learnHabits(catalog, outfits, day);
-  learned.set(outfits, { catalog, habits });
+  const { catalog, outfits, day, timeZone } = facts;
+  const habits = knownHabits(facts) ?? learnHabits(catalog, outfits, day, timeZone);
+  learned.set(outfits, { ...facts, habits });
   return habits;
 }
 
@@ -44,9 +46,10 @@ export function useHabits(
       enabled: enabled && catalog !== undefined,
     },
   );
+  const { timeZone } = useToday();
   const facts = useMemo(
-    () => catalog && outfits && { catalog, outfits, day },
-    [catalog, outfits, day],
+    () => catalog && outfits && { catalog, outfits, day, timeZone },
+    [catalog, outfits, day, timeZone],
   );
   const deferred = useDeferredValue(facts, facts && knownHabits(facts) ? facts : null);
   return useMemo(() => (deferred ? habitsFrom(deferred) : undefined), [deferred]);

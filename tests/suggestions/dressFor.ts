@@ -17,6 +17,7 @@ export function habitsOf(
   items: readonly Item[],
   outfits: readonly Outfit[],
   day: Day = DAY,
+  timeZone?: string,
 ): Habits {
   const newestFirst = [...outfits].sort((a, b) => b.date.localeCompare(a.date));
   const catalog = items.map((item) => {
@@ -24,7 +25,7 @@ export function habitsOf(
     const count = wears.length;
     return { ...item, loggedWears: count, wearCount: count, lastWorn: wears[0]?.date ?? null };
   });
-  return learnHabits(catalog, newestFirst, day);
+  return learnHabits(catalog, newestFirst, day, timeZone);
 }
 
 export function idsOf(items: readonly Item[]): string[] {

@@ -2,7 +2,7 @@ import fc from 'fast-check';
 
 import { daysBetween } from '@/domain/day';
 import { createFormat } from '@/domain/format';
-import { CATEGORIES, COLORS, type Category } from '@/domain/item/choices';
+import { CATEGORIES, type Category } from '@/domain/item/choices';
 import { isActive, type Item } from '@/domain/item/item';
 import { outfitCount, type Outfit } from '@/domain/outfit/outfit';
 import type { Habits } from '@/domain/suggestions/habits';
@@ -17,7 +17,8 @@ import { DAY, habitsOf, idsOf, NO_WISHES, worn } from './dressFor';
 
 const garment = fc.record({
   category: fc.constantFrom<Category>('top', 'top', 'bottom', 'shoes', ...CATEGORIES),
-  color: fc.constantFrom(null, ...COLORS),
+  // These all agree, so that every top and bottom make an outfit. `sense.test.ts` has the rest.
+  color: fc.constantFrom<Item['color']>(null, 'black', 'white', 'blue', 'beige'),
   status: fc.constantFrom<Item['status']>('active', 'active', 'active', 'archived'),
   favorite: fc.boolean(),
   tagIds: fc.subarray(['work', 'summer']),
@@ -80,7 +81,7 @@ test(
     );
     expect(suggestions.length > 0).toBe(outfitCount(world.active) > 0);
     expect(suggestions.length).toBeLessThanOrEqual(3);
-    const rested = world.active.filter((item) => !world.habits.needsRest(item));
+    const rested = world.active.filter((item) => world.habits.daysRested(item) >= 7);
     expect(suggestions.length).toBeGreaterThanOrEqual(Math.min(3, outfitCount(rested)));
   }),
 );
@@ -95,7 +96,7 @@ test.each<[Category, (outfit: Outfit) => boolean]>([
       const evidence = world.habits.outfits.filter(({ daysAgo }) => counts(worn(daysAgo, [])));
       const having = evidence.filter(({ items }) => count(items, category) > 0).length;
       for (const { items } of suggested(world)) {
-        if (having === 0 && world.outfits.length > 0) expect(count(items, category)).toBe(0);
+        if (having === 0 && evidence.length > 0) expect(count(items, category)).toBe(0);
         if (having > evidence.length / 2 && count(world.active, category) > 0) {
           expect(count(items, category)).toBe(1);
         }
@@ -104,7 +105,7 @@ test.each<[Category, (outfit: Outfit) => boolean]>([
 );
 
 test(
-  'what was just worn comes back only if it is repeated or nothing can replace it',
+  'what was just worn comes back only if it is repeated or little can replace it',
   holds((world) => {
     const justWorn = (item: Item) => item.lastWorn !== null && daysBetween(item.lastWorn, DAY) <= 2;
     const repeatsIn = (category: Category) =>
@@ -116,7 +117,8 @@ test(
         ),
       ).length;
     for (const item of suggested(world).flatMap(({ items }) => items.filter(justWorn))) {
-      const irreplaceable = world.habits.closet[item.category].every(justWorn);
+      const waiting = world.habits.closet[item.category].filter((other) => !justWorn(other));
+      const irreplaceable = waiting.length < (['top', 'dress'].includes(item.category) ? 1 : 2);
       expect(irreplaceable || repeatsIn(item.category) >= 3).toBe(true);
     }
   }),
@@ -170,7 +172,7 @@ test(
   holds((world) => {
     const passedOver = suggested(world).map(({ items }) => items);
     const next = suggestOutfits(world.habits, { ...NO_WISHES, round: world.round + 1, passedOver });
-    if (outfitCount(world.active.filter((item) => !world.habits.needsRest(item))) <= 3) return;
+    if (outfitCount(world.active.filter((item) => world.habits.daysRested(item) >= 7)) <= 3) return;
     const before = passedOver.map((items) => String(idsOf(items)));
     expect(next.some(({ items }) => !before.includes(String(idsOf(items))))).toBe(true);
   }),

@@ -12,6 +12,10 @@ const CLASSIC_PAIRS: Readonly<Partial<Record<Color, readonly Color[]>>> = {
   blue: ['yellow', 'orange', 'pink'],
 };
 
+export function isNeutral(color: Color): boolean {
+  return NEUTRALS.includes(color);
+}
+
 export type Harmony = 'classic' | 'easy' | 'clash';
 
 /** How two colors sit together. An unset color goes with anything. */
@@ -20,5 +24,5 @@ export function colorHarmony(first: Color | null, second: Color | null): Harmony
   if (CLASSIC_PAIRS[first]?.includes(second) || CLASSIC_PAIRS[second]?.includes(first)) {
     return 'classic';
   }
-  return NEUTRALS.includes(first) || NEUTRALS.includes(second) ? 'easy' : 'clash';
+  return isNeutral(first) || isNeutral(second) ? 'easy' : 'clash';
 }

@@ -1,13 +1,15 @@
 import { weekdayOf, type Day } from '../day';
+import { isAtHand } from '../item/availability';
 import { CATEGORIES, type Category } from '../item/choices';
-import { isActive, type Item } from '../item/item';
+import type { Item } from '../item/item';
 import { indexById, type ItemsById } from '../item/lookup';
 import type { Outfit } from '../outfit/outfit';
-import { indexHistory, totalWeight, type History, type PastOutfit } from './history';
+import { usualWeather, type Weather } from './climate';
+import { indexHistory, isSameSeason, totalWeight, type History, type PastOutfit } from './history';
 import { learnRest, type Rest } from './repeats';
+import { guessWeather } from './weather';
 
 const RECENT_OUTFITS = 60;
-const SAME_SEASON_DAYS = 21;
 /** The share of outfits that must have a category for suggestions to include it. */
 const USUAL_SHARE = { outerwear: 0.4, shoes: 0.3, bag: 0.5, accessory: 0.5 } as const;
 
@@ -20,13 +22,17 @@ const WEEKDAY_DOUBT = 4;
 export interface Habits extends History, Rest {
   day: Day;
   weekday: number;
+  /** What recent outfits point to, or without any, the month in this time zone. */
+  weather: Weather;
   itemsById: ItemsById;
-  /** Active items only. */
+  /** Only what is at hand. */
   closet: Readonly<Record<Category, readonly Item[]>>;
   /** What this user's outfits hold beside a top and bottom or a dress, at this time of year. */
   extras: readonly Category[];
   /** The chance that an outfit at this time of year has the item. */
   chance: (item: Item) => number;
+  /** The same on some weekday. */
+  chanceOn: (weekday: number) => (item: Item) => number;
   /** The same on this weekday, given how long the item has rested. */
   chanceToday: (item: Item) => number;
 }
@@ -43,7 +49,7 @@ function isUsual(category: keyof typeof USUAL_SHARE, outfits: readonly PastOutfi
 function usualExtras(outfits: readonly PastOutfit[]): Category[] {
   if (outfits.length === 0) return ['shoes'];
   const recent = outfits.slice(0, RECENT_OUTFITS);
-  const inSeason = outfits.filter((outfit) => outfit.daysFromSeason <= SAME_SEASON_DAYS);
+  const inSeason = outfits.filter(isSameSeason);
   return (['outerwear', 'shoes', 'bag', 'accessory'] as const).filter((category) =>
     isUsual(category, category === 'outerwear' ? inSeason : recent),
   );
@@ -54,11 +60,12 @@ export function learnHabits(
   catalog: readonly Item[],
   earlierOutfits: readonly Outfit[],
   day: Day,
+  timeZone = 'UTC',
 ): Habits {
   const closet = Object.fromEntries(
     CATEGORIES.map((category) => [category, [] as Item[]]),
   ) as Record<Category, Item[]>;
-  for (const item of catalog) if (isActive(item)) closet[item.category].push(item);
+  for (const item of catalog) if (isAtHand(item)) closet[item.category].push(item);
   const itemsById = indexById(catalog);
   const history = indexHistory(itemsById, earlierOutfits, day);
   const rest = learnRest(history);
@@ -78,8 +85,12 @@ export function learnHabits(
       return weight / alikeWeight;
     };
   };
-  const onPartOfWeek = narrowTo((outfit) => isWeekend(outfit.weekday) === isWeekend(weekday));
-  const onWeekday = narrowTo((outfit) => outfit.weekday === weekday);
+  const chanceOn = (wanted: number) => {
+    const onPartOfWeek = narrowTo((outfit) => isWeekend(outfit.weekday) === isWeekend(wanted));
+    const onWeekday = narrowTo((outfit) => outfit.weekday === wanted);
+    return (item: Item): number => onWeekday(item, onPartOfWeek(item, chance(item)));
+  };
+  const onThisWeekday = chanceOn(weekday);
 
   // Most of a large wardrobe is absent from its history, and all of that part has two answers.
   const known = new Map<Item | boolean, number>();
@@ -87,12 +98,14 @@ export function learnHabits(
     const key = history.wearsOf(item).length > 0 ? item : item.favorite;
     let today = known.get(key);
     if (today === undefined) {
-      today = rest.afterLastWear(item, onWeekday(item, onPartOfWeek(item, chance(item))));
+      today = rest.afterLastWear(item, onThisWeekday(item));
       known.set(key, today);
     }
     return today;
   };
 
   const extras = usualExtras(history.outfits);
-  return { ...history, ...rest, day, weekday, itemsById, closet, extras, chance, chanceToday };
+  const weather = guessWeather(history.outfits, usualWeather(day, timeZone));
+  const chances = { chance, chanceOn, chanceToday };
+  return { ...history, ...rest, ...chances, day, weekday, weather, itemsById, closet, extras };
 }

@@ -48,24 +48,24 @@ function learnSeasons(habits: Habits): (item: Item) => number {
   };
 }
 
-/** The neglected pieces among the candidates that best suit the season. */
-export function neglectedPieces(
+/** The neglected pieces among the candidates that best suit the season, the longer unworn first. */
+export function* neglectedPieces(
   habits: Habits,
   candidates: readonly Item[],
+  isWelcome: (item: Item) => boolean,
   count: number,
   random: () => number,
-): Item[] {
+): Generator<Item> {
   for (const days of NEGLECTED_AFTER_DAYS) {
     const lastDay = addDays(habits.day, -days);
     const unworn = candidates.filter(({ lastWorn }) => lastWorn === null || lastWorn <= lastDay);
-    if (unworn.length === 0) continue;
+    const sample = unworn.filter(() => random() * unworn.length < SAMPLE_SIZE).filter(isWelcome);
+    if (sample.length === 0) continue;
     const seasonFit = learnSeasons(habits);
-    const sample = unworn.filter(() => random() * unworn.length < SAMPLE_SIZE);
-    return best(
+    yield* best(
       sample,
       count,
       (item) => SEASON_STRENGTH * Math.log(seasonFit(item)) + 2 * random(),
     );
   }
-  return [];
 }

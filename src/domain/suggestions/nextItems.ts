@@ -1,8 +1,13 @@
+import { isAtHand } from '../item/availability';
 import type { Category } from '../item/choices';
-import { isActive, type Item } from '../item/item';
+import type { Item } from '../item/item';
+import { areAtOdds, competes } from './agreement';
 import type { Habits } from './habits';
-import { competes, learnPairing } from './pairing';
+import { isSameSeason } from './history';
+import { suitsOccasion } from './occasions';
+import { learnPairing } from './pairing';
 import { best } from './ranking';
+import { suitsWeather } from './weather';
 
 export const OFFERED_ITEMS = 5;
 const LIKELIEST_PER_CATEGORY = 12;
@@ -11,20 +16,26 @@ const LIKELIEST_PER_CATEGORY = 12;
 export function nextItemOffer(habits: Habits): (picked: readonly Item[]) => Item[] {
   const pairing = learnPairing(habits);
   const categories: Category[] = ['top', 'bottom', 'dress', ...habits.extras];
+  const isLikely = (item: Item): boolean =>
+    (suitsWeather(item, habits.weather) && suitsOccasion(item, undefined)) ||
+    habits.wearsOf(item).some(isSameSeason);
   const likeliest = categories.flatMap((category) =>
-    best(habits.closet[category], LIKELIEST_PER_CATEGORY, habits.chanceToday),
+    best(habits.closet[category].filter(isLikely), LIKELIEST_PER_CATEGORY, habits.chanceToday),
   );
 
   return (picked) => {
     // A second top is offered only to someone who has worn it with what they picked.
     const candidates = new Set(
-      likeliest.filter((item) => !picked.some(({ category }) => competes(category, item.category))),
+      likeliest.filter(
+        (item) =>
+          !picked.some((one) => competes(one.category, item.category) || areAtOdds(one, item)),
+      ),
     );
     for (const item of picked) {
       for (const partner of pairing.partnersOf(item).keys()) {
         const isLayered = (other: Item): boolean =>
           !competes(other.category, partner.category) || pairing.partnersOf(other).has(partner);
-        if (isActive(partner) && picked.every(isLayered)) candidates.add(partner);
+        if (isAtHand(partner) && picked.every(isLayered)) candidates.add(partner);
       }
     }
     for (const item of picked) candidates.delete(item);

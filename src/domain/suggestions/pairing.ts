@@ -1,6 +1,6 @@
-import type { Category } from '../item/choices';
 import type { Item } from '../item/item';
 import { colorHarmony, type Harmony } from '../outfit/colorHarmony';
+import { competes } from './agreement';
 import type { Habits } from './habits';
 import { totalWeight } from './history';
 
@@ -10,13 +10,6 @@ const PAIRING_DOUBT = 2;
 const SAME_PLACE_ODDS = 0.02;
 /** A pick already shows what kind of day it is, so the weekday counts for less after one. */
 const DAY_SAY_AFTER_A_PICK = 0.5;
-
-/** Whether one would take the other's place in an outfit. Accessories add up. */
-export function competes(first: Category, second: Category): boolean {
-  if (first === second) return first !== 'accessory' && first !== 'other';
-  const other = first === 'dress' ? second : second === 'dress' ? first : null;
-  return other === 'top' || other === 'bottom';
-}
 
 export interface Pairing {
   /** Everything worn with the item, and the weight of those outfits. */

@@ -1,65 +1,115 @@
 import { CATEGORIES, type Category } from '../item/choices';
 import type { Item } from '../item/item';
+import type { Weather } from './climate';
 import type { Habits } from './habits';
-import { competes } from './pairing';
+import { isSameSeason } from './history';
+import { calledFor, suitsOccasion, type Occasion } from './occasions';
+import { remembered } from './ranking';
+import { traitsOf } from './traits';
+import { isMadeFor, suitsWeather } from './weather';
 
-/** What the user asked suggestions to keep to. */
-export interface Wishes {
-  /** Pieces that every suggestion must have. */
-  locked: readonly Item[];
-  tagId: string | null;
+/** In log odds, like every score here. Habit alone moves a score by about 5. */
+const MERIT = { calledFor: 50, secondBest: -9, secondBestDetail: -2, untried: -1 } as const;
+/** A cocktail dress worn this often is everyday wear to its owner. */
+const EVERYDAY = { wears: 3, withinDays: 45 } as const;
+/** After this many cold days without a coat, it is clear that this user does not log one. */
+const COATLESS_OUTFITS = 14;
+const ENOUGH_SURE = 4;
+
+/** What an outfit is for. */
+export interface Brief {
+  weather: Weather;
+  occasion?: Occasion;
+  tagId?: string | null;
 }
 
-/** The pieces that suggestions choose from, and the ways that they can make an outfit. */
+/** The pieces that suit a brief. */
 export interface Rail {
+  weather: Weather;
   pieces: Readonly<Record<Category, readonly Item[]>>;
-  /** Each lists the categories still to fill beside the locked pieces. */
-  shapes: Category[][];
+  /** What an outfit has beside a top and a bottom, or a dress. */
+  extras: readonly Category[];
+  /** Made for the weather, or worn in it by this user. */
+  isFirstChoice: (piece: Item) => boolean;
+  merit: (piece: Item) => number;
 }
 
-const BASES: readonly (readonly Category[])[] = [['top', 'bottom'], ['dress']];
+export const isLead = ({ category }: Pick<Item, 'category'>): boolean =>
+  category === 'top' || category === 'dress';
+export const isClothing = (piece: Pick<Item, 'category'>): boolean =>
+  isLead(piece) || piece.category === 'bottom';
 
-/** Those that pass, or all of them when none does. */
-function preferring<T>(values: readonly T[], passes: (value: T) => boolean): readonly T[] {
-  const passing = values.filter(passes);
-  return passing.length > 0 ? passing : values;
-}
-
-/**
- * A tag and the need for rest each narrow a category only while something is left in it, because
- * an outfit still needs shoes when no pair has the tag or the only pair was worn yesterday.
- */
-export function fillRail(habits: Habits, { locked, tagId }: Wishes): Rail {
-  const hasTag = (item: Item): boolean => tagId !== null && item.tagIds.includes(tagId);
-  const isRested = (item: Item): boolean => !habits.needsRest(item);
-  const pieces = { ...habits.closet };
-  for (const category of CATEGORIES) {
-    const all = pieces[category];
-    pieces[category] = preferring(tagId === null ? all : preferring(all, hasTag), isRested);
-  }
-  const leadsWith = (category: Category | undefined, test: (item: Item) => boolean): boolean =>
-    pieces[category ?? 'other'].slice(0, 1).some(test);
-  const isTagged = (category: Category): boolean => leadsWith(category, hasTag);
-  const isLocked = (category: Category): boolean =>
-    locked.some((item) => item.category === category);
-
-  const wearable = BASES.filter((base) => base.every((category) => pieces[category].length > 0));
-  const suitsLocks = wearable.filter((base) =>
-    base.every(
-      (category) => isLocked(category) || !locked.some((item) => competes(item.category, category)),
-    ),
+function wantsCoat(habits: Habits, weather: Weather): boolean {
+  const alike = weather === habits.weather ? habits.outfits.filter(isSameSeason) : [];
+  if (alike.length === 0) return weather !== 'hot';
+  if (habits.extras.includes('outerwear')) return true;
+  if (weather !== 'cold') return false;
+  return (
+    alike.length < COATLESS_OUTFITS ||
+    alike.some(({ items }) => items.some(({ category }) => category === 'outerwear'))
   );
-  const tagged = preferring(suitsLocks, (base) => base.some(isTagged));
-  const bases = preferring(tagged, ([first]) => leadsWith(first, isRested));
+}
 
-  const shapes = bases.map((base) => {
-    const shape = [...base, ...habits.extras];
-    // A tag that only coats have brings a coat, whatever the season.
-    const tagBearer = shape.some(isTagged)
-      ? undefined
-      : CATEGORIES.find((one) => isTagged(one) && !base.some((other) => competes(one, other)));
-    if (tagBearer) shape.push(tagBearer);
-    return shape.filter((category) => pieces[category].length > 0 && !isLocked(category));
+/** A category keeps to the tag only if it can: an outfit needs shoes when no pair has the tag. */
+function keepToTag(rail: Rail, tagId: string): Rail {
+  const pieces = { ...rail.pieces };
+  const tagged = CATEGORIES.filter((category) => {
+    const having = pieces[category].filter(({ tagIds }) => tagIds.includes(tagId));
+    if (having.length > 0) pieces[category] = having;
+    return having.length > 0;
   });
-  return { pieces, shapes };
+  const hasSeparates = tagged.includes('top') || tagged.includes('bottom');
+  if (tagged.includes('dress')) {
+    if (!hasSeparates) pieces.top = [];
+  } else if (hasSeparates && pieces.top.length > 0 && pieces.bottom.length > 0) pieces.dress = [];
+
+  // A tag that only scarves have brings a scarf.
+  const isShown = tagged.some(
+    (category) => isClothing({ category }) || rail.extras.includes(category),
+  );
+  return {
+    ...rail,
+    pieces,
+    extras: isShown ? rail.extras : [...rail.extras, ...tagged.slice(0, 1)],
+  };
+}
+
+export function fillRail(habits: Habits, { weather, occasion, tagId }: Brief): Rail {
+  const isAskedFor = (piece: Item): boolean =>
+    tagId
+      ? piece.tagIds.includes(tagId)
+      : !occasion &&
+        (habits.wearsOf(piece)[EVERYDAY.wears - 1]?.daysAgo ?? Infinity) <= EVERYDAY.withinDays;
+  const suits = (piece: Item): boolean =>
+    suitsWeather(piece, weather) && (suitsOccasion(piece, occasion) || isAskedFor(piece));
+  const pieces = { ...habits.closet };
+  for (const category of CATEGORIES) pieces[category] = pieces[category].filter(suits);
+
+  // A top of no known kind may well be sleeveless, so it waits while enough others are sure to do.
+  const isSure = (piece: Item): boolean =>
+    !traitsOf(piece).unknownWarmth && isMadeFor(piece, weather);
+  const takesChances = remembered(
+    (category: Category) =>
+      weather === 'mild' || pieces[category].filter(isSure).length < ENOUGH_SURE,
+  );
+  const isFirstChoice = (piece: Item): boolean =>
+    (takesChances(piece.category) ? isMadeFor(piece, weather) : isSure(piece)) ||
+    (weather === habits.weather && habits.wearsOf(piece).some(isSameSeason));
+  const merit = (piece: Item): number => {
+    let total = MERIT.calledFor * calledFor(piece, occasion);
+    if (!isFirstChoice(piece)) {
+      const isMain = isLead(piece) || piece.category === 'outerwear';
+      total += isMain ? MERIT.secondBest : MERIT.secondBestDetail;
+    }
+    // Until the log says otherwise, neither sweatpants nor heels are what one puts on most days.
+    if (piece.wearCount > 0) return total;
+    const { sporty, sharp } = traitsOf(piece);
+    return sporty || sharp ? total + MERIT.untried : total;
+  };
+
+  const extras = (['shoes', 'outerwear', 'bag', 'accessory'] as const).filter((category) =>
+    category === 'outerwear' ? wantsCoat(habits, weather) : habits.extras.includes(category),
+  );
+  const rail = { weather, pieces, extras, isFirstChoice, merit };
+  return tagId ? keepToTag(rail, tagId) : rail;
 }

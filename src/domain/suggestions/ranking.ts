@@ -10,3 +10,13 @@ export function best<T>(values: Iterable<T>, count: number, scoreOf: (value: T) 
   }
   return kept.map((entry) => entry.value);
 }
+
+/** Works out each answer once. */
+export function remembered<Key, Value>(answer: (key: Key) => Value): (key: Key) => Value {
+  const known = new Map<Key, Value>();
+  return (key) => {
+    let value = known.get(key);
+    if (value === undefined) known.set(key, (value = answer(key)));
+    return value;
+  };
+}

@@ -1,9 +1,12 @@
 import { daysBetween, monthOf, type Month } from '../day';
 import type { Color } from '../item/choices';
 import type { Item } from '../item/item';
-import { colorHarmony } from '../outfit/colorHarmony';
+import { inDressingOrder } from '../outfit/collage';
+import { colorHarmony, isNeutral } from '../outfit/colorHarmony';
+import type { Weather } from './climate';
 import type { Habits } from './habits';
 import type { Suggestion } from './suggest';
+import { suitsWeather } from './weather';
 
 const OFTEN = 3;
 const WEEKDAY_SHARE = 0.4;
@@ -18,7 +21,9 @@ export type PlainReason =
   | 'worn-before'
   | 'favorite'
   | 'new-pair'
-  | 'one-piece';
+  | 'one-piece'
+  | 'locked'
+  | Weather;
 
 export type Neglect =
   | { code: 'not-worn' | 'not-logged'; item: Item }
@@ -29,6 +34,7 @@ export type Reason =
   | { code: PlainReason }
   | { code: 'weekday'; weekday: number }
   | { code: 'colors'; first: Color; second: Color }
+  | { code: 'accent'; color: Color }
   | Neglect;
 
 export interface ExplainedSuggestion extends Suggestion {
@@ -43,20 +49,32 @@ function neglectReason(habits: Habits, item: Item): Neglect {
   return { code: 'idle-since', item, month: monthOf(lastWorn), needsYear: days > MONTH_NAME_DAYS };
 }
 
-function colorReason({ color: first }: Item, { color: second }: Item): Reason | false {
-  if (first === null || second === null) return false;
-  const matches = first === second || colorHarmony(first, second) !== 'clash';
-  return matches && { code: 'colors', first, second };
+function colorReason(items: readonly Item[]): Reason | false {
+  const all = inDressingOrder(items).map(
+    ({ color, moreColors }) => color && [color, ...moreColors],
+  );
+  if (items.length < 2 || !all.every((colors) => colors !== null)) return false;
+  const colors = [...new Set(all.flat())];
+  const [first, second = first] = colors;
+  if (first && second && colors.length <= 2) {
+    return colorHarmony(first, second) !== 'clash' && { code: 'colors', first, second };
+  }
+  const [color, another] = colors.filter((one) => !isNeutral(one));
+  return color !== undefined && another === undefined && { code: 'accent', color };
 }
 
-/** Everything true that could be said for an outfit, the most telling first. */
-function trueReasons(habits: Habits, items: readonly Item[]): Reason[] {
-  const lead = items.find(({ category }) => category === 'top' || category === 'dress');
+/** Whether the history holds each of its wears, and so can tell what it was never worn with. */
+function isFullyKnown(habits: Habits, item: Item): boolean {
+  return new Set(habits.wearsOf(item).map(({ daysAgo }) => daysAgo)).size >= item.wearCount;
+}
+
+/** Everything that is true of all of an outfit's pieces, the most telling first. */
+function trueReasons(habits: Habits, { items, weather }: Suggestion): Reason[] {
+  const [lead, partner] = items;
   if (lead === undefined) return [];
-  const partner =
-    items.find(({ category }) => category === 'bottom') ?? items.find((item) => item !== lead);
-  const wears = habits.wearsOf(lead);
-  const together = wears.filter((outfit) => !partner || outfit.items.includes(partner));
+  const together = habits
+    .wearsOf(lead)
+    .filter((outfit) => items.every((item) => outfit.items.includes(item)));
   const onWeekday = together.filter(({ weekday }) => weekday === habits.weekday).length;
   const inPastYears = together.filter(
     ({ daysAgo, daysFromSeason }) =>
@@ -71,15 +89,20 @@ function trueReasons(habits: Habits, items: readonly Item[]): Reason[] {
     inPastYears.length > 0 && { code: 'this-season' },
     !isUsual && together.length > 0 && { code: 'worn-before' },
     items.some((item) => item.favorite) && { code: 'favorite' },
-    partner !== undefined && colorReason(lead, partner),
-    together.length === 0 && { code: partner ? 'new-pair' : 'one-piece' },
+    colorReason(items),
+    together.length === 0 &&
+      partner !== undefined &&
+      habits.outfits.length > 0 &&
+      items.some((item) => isFullyKnown(habits, item)) && { code: 'new-pair' },
+    partner === undefined && { code: 'one-piece' },
+    { code: items.every((item) => suitsWeather(item, weather)) ? weather : 'locked' },
   ];
   return reasons.filter((reason) => reason !== false);
 }
 
 /** Equal for two reasons that would read the same. */
 function keyOf(reason: Reason): string {
-  return reason.code === 'colors' ? `${reason.first} ${reason.second}` : reason.code;
+  return 'item' in reason ? reason.code : JSON.stringify(reason);
 }
 
 /** A reason for each suggestion, different ones where the facts allow. */
@@ -88,7 +111,7 @@ export function explain(habits: Habits, suggestions: readonly Suggestion[]): Exp
   return suggestions.map((suggestion) => {
     const reasons = suggestion.revived
       ? [neglectReason(habits, suggestion.revived)]
-      : trueReasons(habits, suggestion.items);
+      : trueReasons(habits, suggestion);
     const reason = reasons.find((one) => !given.has(keyOf(one))) ?? reasons[0];
     if (reason) given.add(keyOf(reason));
     return { ...suggestion, reason };

@@ -2,7 +2,7 @@ import type { Category } from '../item/choices';
 import type { Item } from '../item/item';
 import type { History, PastOutfit } from './history';
 
-const JUST_WORN_DAYS = 2;
+export const JUST_WORN_DAYS = 2;
 const FULL_REST_DAYS = 7;
 const FEWEST_REPEATS = 3;
 const REPEAT_SHARE = 0.3;
@@ -15,13 +15,16 @@ interface Tally {
 const UNWORN: Tally = { wears: 0, repeats: 0 };
 
 function tally(wears: readonly PastOutfit[]): Tally {
-  let repeats = 0;
+  let [days, repeats] = [0, 0];
   let later = -Infinity;
   for (const { daysAgo } of wears) {
+    // Two changes of clothes on one day are one wear.
+    if (daysAgo === later) continue;
+    days += 1;
     if (daysAgo - later <= JUST_WORN_DAYS) repeats += 1;
     later = daysAgo;
   }
-  return { wears: wears.length, repeats };
+  return { wears: days, repeats };
 }
 
 /** The share of wears that came straight after another, or 0 if that is no habit. */
@@ -30,8 +33,10 @@ function repeatShare({ wears, repeats }: Tally): number {
 }
 
 export interface Rest {
-  /** Just worn, and not the kind of thing that this user wears again at once. */
-  needsRest: (item: Item) => boolean;
+  /** Infinite for a piece that is not in the history. */
+  daysRested: (item: Item) => number;
+  /** Whether it is the kind of thing that this user wears again at once. */
+  repeats: (item: Item) => boolean;
   /** Lowers a chance for a week after a wear, or raises it for yesterday's piece if it repeats. */
   afterLastWear: (item: Item, chance: number) => number;
 }
@@ -54,7 +59,8 @@ export function learnRest(history: History): Rest {
   const daysRested = (item: Item): number => history.wearsOf(item)[0]?.daysAgo ?? Infinity;
 
   return {
-    needsRest: (item) => daysRested(item) <= JUST_WORN_DAYS && repeating(item) === 0,
+    daysRested,
+    repeats: (item) => repeating(item) > 0,
     afterLastWear(item, chance) {
       const [days, share] = [daysRested(item), repeating(item)];
       if (share === 0) return chance * Math.min(1, days / FULL_REST_DAYS);

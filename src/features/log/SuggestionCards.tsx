@@ -1,4 +1,3 @@
-import { t } from '@lingui/core/macro';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
@@ -18,6 +17,8 @@ import { reasonText } from './reasonText';
 interface SuggestionCardsProps {
   outfits: readonly ExplainedSuggestion[] | undefined;
   selected: ExplainedSuggestion | undefined;
+  /** Shown when there are no outfits. */
+  whyNone: string;
   onPress: (outfit: ExplainedSuggestion) => void;
 }
 
@@ -58,6 +59,7 @@ function Card({ outfit, selected }: { outfit?: ExplainedSuggestion; selected?: b
 export function SuggestionCards({
   outfits,
   selected,
+  whyNone,
   onPress,
 }: SuggestionCardsProps): ReactElement {
   const format = useFormat();
@@ -86,11 +88,9 @@ export function SuggestionCards({
       })}
       {outfits?.length === 0 && (
         <View style={styles.none}>
-          <Text
-            variant="detail"
-            tone="muted"
-            center
-          >{t`Nothing in your wardrobe completes that outfit. Unlock a piece to see others.`}</Text>
+          <Text variant="detail" tone="muted" center>
+            {whyNone}
+          </Text>
         </View>
       )}
     </Row>

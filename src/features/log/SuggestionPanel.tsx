@@ -12,6 +12,7 @@ import { idsOf, indexById, itemsWithIds } from '@/domain/item/lookup';
 import type { ExplainedSuggestion } from '@/domain/suggestions/reasons';
 import { outfitKey } from '@/domain/suggestions/suggest';
 import { ChoiceSheet } from '@/parts/fields/ChoiceSheet';
+import { WeatherControl } from '@/parts/outfit/WeatherControl';
 import { useCollections, useTags } from '@/state/wardrobe';
 import { itemName } from '@/text/itemName';
 import { Chip, ChipStrip } from '@/ui/Chip';
@@ -35,6 +36,14 @@ interface SuggestionPanelProps {
 }
 
 const unlockLabel = (name: string): string => t`Unlock ${name}`;
+
+function whyNone({ locked, tag }: Suggestions): string {
+  if (locked.length > 0)
+    return t`Nothing at hand completes that outfit. Unlock a piece to see others.`;
+  return tag
+    ? t`Nothing with this tag makes an outfit for this weather.`
+    : t`Nothing at hand makes an outfit for this weather. Change the weather, or pick from your clothes below.`;
+}
 
 /** Three outfits, the ways to steer them, and the newest saved looks. */
 export function SuggestionPanel({
@@ -60,20 +69,23 @@ export function SuggestionPanel({
   };
   const shuffle = (): void => {
     haptics.select();
-    if (selected) draft.change({ itemIds: idsOf(locked) });
-    suggestions.shuffle();
+    const next = suggestions.shuffle();
+    // Save must log a whole outfit, not the locked pieces alone. The user's own picks are left.
+    const hasOnlyLocks = locked.length > 0 && draft.items.every((item) => locked.includes(item));
+    if (next && (selected || hasOnlyLocks)) draft.change({ itemIds: idsOf(next) });
   };
 
   return (
-    <Column gap="xs" style={styles.panel}>
-      <Text variant="label" level={2}>{t`Suggested outfits`}</Text>
+    <Column gap="xs" role="group" aria-label={t`Suggested outfits`} style={styles.panel}>
       <SuggestionCards
         outfits={suggestions.outfits}
         selected={selected}
+        whyNone={whyNone(suggestions)}
         onPress={({ items }) => pick(items)}
       />
       <ChipStrip>
         <Chip label={t`Shuffle`} repeats icon={Shuffle} onPress={shuffle} />
+        <WeatherControl value={suggestions.weather} onChange={suggestions.chooseWeather} />
         {locked.map((item) => (
           <Chip
             key={item.id}

@@ -16,6 +16,10 @@ const PLAIN: Readonly<Record<PlainReason, MessageDescriptor>> = {
   favorite: msg`With one of your favorites`,
   'new-pair': msg`A new combination`,
   'one-piece': msg`One piece and done`,
+  locked: msg`Around what you locked`,
+  cold: msg`For a cold day`,
+  mild: msg`For a mild day`,
+  hot: msg`For a hot day`,
 };
 
 const COLORS_IN_SENTENCE: Readonly<Record<Color, MessageDescriptor>> = {
@@ -36,6 +40,11 @@ const COLORS_IN_SENTENCE: Readonly<Record<Color, MessageDescriptor>> = {
 function colorsText(first: Color, second: Color): string {
   const [lead, color] = [colorLabel(first), label(COLORS_IN_SENTENCE[second])];
   return first === second ? t`All in ${color}` : t`${lead} goes with ${color}`;
+}
+
+function accentText(accent: Color): string {
+  const color = label(COLORS_IN_SENTENCE[accent]);
+  return t`Neutrals with ${color}`;
 }
 
 function neglectText(reason: Neglect, format: Format): string {
@@ -61,6 +70,7 @@ export function reasonText(reason: Reason | undefined, format: Format): string {
   if (reason === undefined) return '';
   if ('item' in reason) return neglectText(reason, format);
   if (reason.code === 'colors') return colorsText(reason.first, reason.second);
+  if (reason.code === 'accent') return accentText(reason.color);
   if (reason.code !== 'weekday') return label(PLAIN[reason.code]);
   const weekday = format.weekday(reason.weekday);
   return t`A usual ${weekday} outfit`;

@@ -3,11 +3,13 @@ import { useMemo, useState } from 'react';
 import type { Item } from '@/domain/item/item';
 import { idsOf, indexById, itemsWithIds } from '@/domain/item/lookup';
 import type { Tag } from '@/domain/item/tag';
+import { takesPlaceOf } from '@/domain/suggestions/agreement';
+import type { Weather } from '@/domain/suggestions/climate';
 import type { Habits } from '@/domain/suggestions/habits';
-import { competes } from '@/domain/suggestions/pairing';
 import { explain, type ExplainedSuggestion } from '@/domain/suggestions/reasons';
-import { suggestOutfits, type Suggestion } from '@/domain/suggestions/suggest';
+import { suggestOutfits } from '@/domain/suggestions/suggest';
 import { useTags } from '@/state/wardrobe';
+import { useWeather, type WeatherChoice } from '@/state/weather';
 
 /** What the suggestions on screen were made from. */
 interface Deal {
@@ -19,23 +21,34 @@ interface Deal {
 
 const FIRST_DEAL: Deal = { lockedIds: [], tagId: null, round: 0, passedOver: [] };
 
-const firstOutfits = new WeakMap<Habits, Suggestion[]>();
+const lastDealt = new WeakMap<
+  Habits,
+  { deal: Deal; weather: Weather; outfits: ExplainedSuggestion[] }
+>();
 
-/** What the Log tab opens with. It is kept, since React may start a deferred render over. */
-export function openingOutfits(habits: Habits): Suggestion[] {
-  const outfits = firstOutfits.get(habits) ?? suggestOutfits(habits, { ...FIRST_DEAL, locked: [] });
-  firstOutfits.set(habits, outfits);
+/** By default, what the Log opens with. It is kept, since React may start a deferred render over. */
+export function dealOutfits(
+  habits: Habits,
+  weather: Weather,
+  deal = FIRST_DEAL,
+): ExplainedSuggestion[] {
+  const last = lastDealt.get(habits);
+  if (last?.deal === deal && last.weather === weather) return last.outfits;
+  const locked = itemsWithIds(habits.itemsById, deal.lockedIds);
+  const outfits = explain(habits, suggestOutfits(habits, { ...deal, weather, locked }));
+  lastDealt.set(habits, { deal, weather, outfits });
   return outfits;
 }
 
-export interface Suggestions {
+export interface Suggestions extends WeatherChoice {
   /** Undefined until the habits are learned. */
   outfits: ExplainedSuggestion[] | undefined;
   locked: Item[];
   tag: Tag | undefined;
   /** Leaves the outfits on screen as they are, until the next shuffle. */
   toggleLock: (item: Item) => void;
-  shuffle: () => void;
+  /** Gives the first of the new outfits. */
+  shuffle: () => Item[] | undefined;
   narrow: (tagId: string | null) => void;
   /** Deals again around these pieces alone. */
   buildAround: (itemIds: readonly string[]) => void;
@@ -46,31 +59,38 @@ export function useSuggestions(habits: Habits | undefined, wearable: readonly It
   const [deal, setDeal] = useState(FIRST_DEAL);
   const [lockedIds, setLockedIds] = useState(FIRST_DEAL.lockedIds);
   const tag = useTags()?.find(({ id }) => id === deal.tagId);
-  const tagId = tag?.id ?? null;
   const locked = lockedIds.length > 0 ? itemsWithIds(indexById(wearable), lockedIds) : [];
 
-  const outfits = useMemo(() => {
-    if (habits === undefined) return undefined;
-    if (deal === FIRST_DEAL) return explain(habits, openingOutfits(habits));
-    const request = { ...deal, tagId, locked: itemsWithIds(habits.itemsById, deal.lockedIds) };
-    return explain(habits, suggestOutfits(habits, request));
-  }, [habits, deal, tagId]);
+  const { weather, chooseWeather } = useWeather(habits);
+  const outfits = useMemo(
+    () => habits && weather && dealOutfits(habits, weather, deal),
+    [habits, weather, deal],
+  );
 
-  const dealAgain = (changes: Partial<Deal>): void => {
+  const dealAgain = (changes: Partial<Deal>): Deal => {
     const next = { ...deal, lockedIds, passedOver: [], ...changes };
     setDeal(next);
     setLockedIds(next.lockedIds);
+    return next;
   };
   return {
     outfits,
     locked,
     tag,
+    weather,
     toggleLock(item) {
-      const others = locked.filter((one) => one !== item && !competes(one.category, item.category));
+      const others = locked.filter((one) => one !== item && !takesPlaceOf(one, item));
       setLockedIds(idsOf(locked.includes(item) ? others : [...others, item]));
     },
-    shuffle: () =>
-      dealAgain({ round: deal.round + 1, passedOver: outfits?.map(({ items }) => items) ?? [] }),
+    shuffle() {
+      const passedOver = outfits?.map(({ items }) => items) ?? [];
+      const next = dealAgain({ round: deal.round + 1, passedOver });
+      return habits && weather && dealOutfits(habits, weather, next)[0]?.items;
+    },
+    chooseWeather(next) {
+      chooseWeather(next);
+      dealAgain({ round: 0 });
+    },
     narrow: (next) => dealAgain({ tagId: next }),
     buildAround: (itemIds) => dealAgain({ lockedIds: itemIds, round: 0 }),
     reset() {

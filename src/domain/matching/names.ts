@@ -87,8 +87,9 @@ function nounsOf({ kind, category }: Garment): string[] {
 /** The same for words that are a garment's noun and no more. */
 function nounsNamed(words: readonly string[]): string[] {
   const text = words.join(' ');
-  if (categoryNamed(text) === null && !words.every(categoryIn)) return [text];
-  return [text, (isCategoryName(text) ? categoryIn(text) : kindIn(text, null)) ?? text];
+  const noun = (isCategoryName(text) ? categoryIn(text) : kindIn(text, null)) ?? '';
+  const isOfNoun = (word: string) => noun.split('-').includes(word) || categoryIn(word);
+  return categoryNamed(text) !== null || words.every(isOfNoun) ? [text, noun] : [text];
 }
 
 /** Finds the garments that a name can mean. Exact ones hide the rest. */

@@ -85,6 +85,13 @@ const REQUESTS: [control: RegExp, ...effects: RegExp[]][] = [
     /tag|collection/,
   ],
   [/^\/tidy .*\| (Tidy \d+ items?|Undo last tidy)$|\| Undo$/, TIDIED],
+  [/^\/similar .*\| (Add to wishlist|Ask me in 30 days)$/, /^\+wishes$/],
+  [
+    /\| (Not buying it|Ask me in 30 days|Don’t ask me|Yes, keep it|Put back on the wishlist|Undo)$/,
+    /^wishes\.(ask|passed)_on$/,
+  ],
+  [/^\/wishlist\/.*\| (Save|Keep)$/, /^wishes\.(?!ask|passed|photo|original)/],
+  [/^\/wishlist\/.*\| Delete$|^\/item\/new .*\| Save( and add another)?$/, /^-wishes$/],
   [/\| Mend edge \| Done$/, /^items\.photo_id$/],
   [/\| Cut out new photos$/, /settings/],
   [/^\/settings \| Currency \|/, /settings/],

@@ -71,6 +71,7 @@ export const CATALOGING: Tour = {
   'delete all data': [press('Delete all data')],
   tags: [visit('/tags')],
   similar: [visit('/similar')],
+  verdict: [pickPhoto, (page) => page.getByTestId('verdict').waitFor()],
   spreadsheet: [visit('/import'), pickSheet],
   'waiting list': [
     visit('/add-many'),
@@ -101,4 +102,7 @@ export const DRESSING: Tour = {
   ranking: [visit('/insights/most-worn')],
   declutter: [visit('/declutter')],
   capsule: [visit('/capsule')],
+  wishlist: [visit('/wishlist')],
+  wish: [press(/^Dark jeans/)],
+  'trying a wish': [press('Try it with your clothes')],
 };

@@ -1,6 +1,6 @@
 import sharp, { type Sharp } from 'sharp';
 
-import type { SampleKey } from '@/data/samples/garments';
+import type { SamplePhotoKey } from '@/data/samples/photos';
 
 import { crossbody, hat, scarf, tote } from './garments/accessories';
 import { jeans, shorts, skirt, trousers } from './garments/bottoms';
@@ -13,7 +13,7 @@ import { blazer, trench } from './garments/tailoring';
 import { placed, type Drawing, type Svg } from './pen';
 
 /** Each garment's drawing, and its color in the sample wardrobe. */
-const DRAWINGS: Readonly<Record<SampleKey, readonly [Drawing, string]>> = {
+const DRAWINGS: Readonly<Record<SamplePhotoKey, readonly [Drawing, string]>> = {
   blackTote: [tote, '#34312F'],
   blazer: [blazer, '#A9A49C'],
   blouse: [blouse, '#E8B2B0'],
@@ -21,11 +21,13 @@ const DRAWINGS: Readonly<Record<SampleKey, readonly [Drawing, string]>> = {
   breton: [breton, '#27406E'],
   cardigan: [cardigan, '#DBA637'],
   crossbody: [crossbody, '#35604D'],
+  darkJeans: [jeans, '#26395C'],
   denimJacket: [denimJacket, '#6289B3'],
   graySweater: [sweater, '#A6A39E'],
   greenDress: [wrapDress, '#4A7A5C'],
   hat: [hat, '#E2C48C'],
   jeans: [jeans, '#3A5C8A'],
+  navyCardigan: [cardigan, '#34466E'],
   oxford: [oxford, '#8FB2DC'],
   puffer: [puffer, '#DB7134'],
   pumps: [pumps, '#B02A33'],
@@ -40,6 +42,7 @@ const DRAWINGS: Readonly<Record<SampleKey, readonly [Drawing, string]>> = {
   trench: [trench, '#CDAC7C'],
   trousers: [trousers, '#302F34'],
   turtleneck: [turtleneck, '#2E2D31'],
+  wineHeels: [pumps, '#74222F'],
   wrapDress: [wrapDress, '#BC3B34'],
 };
 
@@ -51,7 +54,7 @@ export const GROUND = `
   <rect x="-200" width="400" height="500" fill="url(#ground)"/>`;
 
 /** The garment alone, with the shadow that it casts. */
-export function drawGarment(key: SampleKey, color = DRAWINGS[key][1]): Svg {
+export function drawGarment(key: SamplePhotoKey, color = DRAWINGS[key][1]): Svg {
   return `
     <filter id="cast" filterUnits="userSpaceOnUse" x="-200" y="0" width="400" height="500" color-interpolation-filters="sRGB">
       <feDropShadow dx="3" dy="7" stdDeviation="7" flood-color="#3A2A1C" flood-opacity=".24"/>
@@ -68,11 +71,11 @@ export function rasterize(picture: Svg, viewBox: string, width: number, height: 
 }
 
 /** The garment on nothing, at 4:5. */
-export function cutOut(key: SampleKey, width: number): Sharp {
+export function cutOut(key: SamplePhotoKey, width: number): Sharp {
   return rasterize(drawGarment(key), '-200 0 400 500', width, width * 1.25);
 }
 
 /** The garment on the lookbook's ground, at 4:5. */
-export function photograph(key: SampleKey, width: number, color?: string): Sharp {
+export function photograph(key: SamplePhotoKey, width: number, color?: string): Sharp {
   return rasterize(GROUND + drawGarment(key, color), '-200 0 400 500', width, width * 1.25);
 }

@@ -5,6 +5,7 @@ import { zipSync } from 'fflate';
 
 import { SAMPLE_KEYS } from '@/data/samples/garments';
 import { samplePhotoPath } from '@/data/samples/photos';
+import { SAMPLE_WISH_KEYS } from '@/data/samples/wishes';
 import { THUMB_SHORT_EDGE } from '@/domain/photo/photo';
 
 import { EVERGREEN, GOLD, ICON_GROUND, mark, MINT, PAPER } from './brand';
@@ -47,7 +48,7 @@ async function renderOnboarding(): Promise<void> {
 
 async function renderSamples(): Promise<void> {
   const files: Record<string, Uint8Array> = {};
-  for (const key of SAMPLE_KEYS) {
+  for (const key of [...SAMPLE_KEYS, ...SAMPLE_WISH_KEYS]) {
     const [photo, cut] = [photograph(key, SAMPLE_PHOTO_WIDTH), cutOut(key, SAMPLE_CUT_OUT_WIDTH)];
     for (const variant of ['full', 'thumb'] as const) {
       const width = variant === 'thumb' ? THUMB_SHORT_EDGE : undefined;

@@ -1,1 +1,1 @@
-export { SimilarScreen as default } from '@/features/recognition/SimilarScreen';
+export { SimilarScreen as default } from '@/features/shop/SimilarScreen';

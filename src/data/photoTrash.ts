@@ -10,6 +10,8 @@ export const PHOTO_COLUMNS = [
   ['day_photos', 'photo_id'],
   ['waiting_items', 'photo_id'],
   ['waiting_items', 'cut_out_id'],
+  ['wishes', 'photo_id'],
+  ['wishes', 'original_photo_id'],
 ] as const;
 
 /** A query for the id of each photo in use, once. */

@@ -13,7 +13,7 @@ import { inTransaction } from './sql';
 import { explainFailedWrite } from './storageError';
 
 /** A part of the data that a read depends on. `wardrobe` is items, tags and outfits. */
-export type Area = 'wardrobe' | 'collections' | 'waiting' | 'descriptors' | 'settings';
+export type Area = 'wardrobe' | 'collections' | 'waiting' | 'wishes' | 'descriptors' | 'settings';
 
 export interface StorePorts {
   database: Database;

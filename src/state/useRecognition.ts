@@ -36,15 +36,24 @@ export function useDescribedItems(): DescribedItem[] | undefined {
 }
 
 /** The active items that look most like a garment, closest first. */
-export function useSimilarItems(descriptor: Descriptor, leastSimilarity = -1): Item[] | undefined {
+export function useClosest(
+  descriptor: Descriptor | undefined,
+): { id: string; similarity: number }[] | undefined {
   const described = useDescribedItems();
-  const ids = useMemo(
-    () =>
-      closest(descriptor, described ?? [], SIMILAR_COUNT)
-        .filter(({ similarity }) => similarity >= leastSimilarity)
-        .map(({ id }) => id),
-    [descriptor, described, leastSimilarity],
+  return useMemo(
+    () => descriptor && described && closest(descriptor, described, SIMILAR_COUNT),
+    [descriptor, described],
   );
+}
+
+export function useSimilarItems(
+  descriptor: Descriptor,
+  leastSimilarity: number,
+): Item[] | undefined {
+  const found = useClosest(descriptor);
+  const ids = (found ?? [])
+    .filter(({ similarity }) => similarity >= leastSimilarity)
+    .map(({ id }) => id);
   const items = useItems(ids);
-  return described && items && ids.flatMap((id) => items.filter((item) => item.id === id));
+  return found && items && ids.flatMap((id) => items.filter((item) => item.id === id));
 }

@@ -109,6 +109,12 @@ export const ROW_PHRASES: Readonly<Record<RowKind, RowPhrases>> = {
     uncounted: () => t`an unknown number of wears of items waiting to be saved`,
     oneOf: () => t`one of its wears of items waiting to be saved`,
   },
+  wishes: {
+    counted: (count, number) => plural(count, { one: `${number} wish`, other: `${number} wishes` }),
+    uncounted: () => t`an unknown number of wishes`,
+    oneOf: () => t`one of its wishes`,
+    named: (name) => t`the wish “${name}”`,
+  },
   settings: {
     counted: (count, number) =>
       plural(count, { one: `${number} setting`, other: `${number} settings` }),

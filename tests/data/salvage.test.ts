@@ -231,7 +231,14 @@ describe('a file of format 1', () => {
   test('that has lost its tags keeps the rest', async () => {
     const lost = pagesOf(released).filter((page) => page.name === 'tags');
     const { contents, losses } = await salvage(nodeBackupTools, withZeroedPages(released, lost));
-    expect(contents).toEqual({ items: 3, outfits: 2, tags: 0, collections: 1, waiting: 1 });
+    expect(contents).toEqual({
+      items: 3,
+      outfits: 2,
+      tags: 0,
+      collections: 1,
+      waiting: 1,
+      wishes: 0,
+    });
     expect(losses).toMatchObject([
       { table: 'tags', count: 2 },
       { table: 'item_tags', count: 2 },

@@ -80,7 +80,7 @@ test('prices are of a believable size in the currency of new items', async () =>
 test('a double tap adds them once, and clearing leaves no row or file', async () => {
   const { store, photos } = await freeStore();
   await Promise.all([trySamples(store), trySamples(store)]);
-  expect(photos.files.size).toBe(54);
+  expect(photos.files.size).toBe(60);
 
   await clearSamples(store);
   for (const read of [readCatalog, readOutfits, readTags, readCollections, readPlans]) {
@@ -100,7 +100,7 @@ test('they fit around the items, tags and outfits that the user has', async () =
 
   await trySamples(store);
   expect(await store.read(readSampleCounts)).toEqual({ items: 10, tags: 1 });
-  expect(photos.files.size).toBe(60);
+  expect(photos.files.size).toBe(66);
 
   await clearSamples(store);
   expect(await store.read(readOutfits)).toEqual([outfit]);

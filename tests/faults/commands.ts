@@ -38,9 +38,10 @@ import { addWaitingPhotos } from '@/data/waiting/arrivals';
 import { changeWaiting, removeWaiting, storeGuesses } from '@/data/waiting/commands';
 import { saveWaiting } from '@/data/waiting/save';
 import { intakeStorage } from '@/data/waiting/unread';
+import { addWish, decideWish, deleteWish, editWish } from '@/data/wishes/commands';
 import type { Guess } from '@/domain/recognition/guess';
 
-import { itemInput } from '../../scripts/harness/items';
+import { anItem, itemInput } from '../../scripts/harness/items';
 import { restoreBytes } from '../support/backups';
 import { PLANNED_DAY, type FilledIds } from '../support/everyTable';
 import { readCsv } from '../support/sheets';
@@ -58,6 +59,7 @@ const withNewPhotos: Step = async (store, { shirt, waiting }) => {
   await items.saveItem(store, shirt, itemInput(), photo);
   await addWaitingPhotos(store, [{ ...incoming, entryId: waiting }], 'USD');
 };
+const withWish: Step = (store) => addWish(store, 'boots', anItem(), photo, 'wait');
 const cutOutNewPhotos: Step = async (store) => {
   const photoIds = await store.read((db) => readPhotosToCutOut(db, 2));
   await storeCutOuts(store, new Map(photoIds.map((id) => [id, photo])));
@@ -87,7 +89,7 @@ const tidyShirt: Step = (store, { shirt }) => applyTidy(store, [shirt]);
 
 const itemsLost: Salvage = {
   tables: new Map([['items', []]]),
-  contents: { items: 0, outfits: 0, tags: 0, collections: 0, waiting: 0 },
+  contents: { items: 0, outfits: 0, tags: 0, collections: 0, waiting: 0, wishes: 0 },
   losses: [{ table: 'items', count: 3, isOnlyDetail: false }],
 };
 
@@ -153,6 +155,13 @@ export const SWEPT_COMMANDS: Record<string, SweptCommand> = {
   setCollectionItems: (store, { trip, shirt }) => collections.setCollectionItems(store, trip, [shirt]),
   setPacked: (store, { trip, jeans }) => collections.setPacked(store, trip, [jeans], true),
   deleteCollection: (store, { trip }) => collections.deleteCollection(store, trip),
+
+  addWish: withWish,
+  editWish: (store) => editWish(store, 'wish', anItem({ priceCents: 900 })),
+  decideWish: (store) => decideWish(store, 'wish', 'pass'),
+  deleteWish: { before: withWish, run: (store) => deleteWish(store, 'boots') },
+  'saveItem (a wish is bought)': { before: withWish, run: (store) => items.saveItem(store, 'boots', itemInput(), null) },
+  'storeCutOuts (of a wish)': { before: withWish, run: cutOutNewPhotos },
 
   keepItem: (store, { shirt }) => keepItem(store, shirt),
   undoKeep: (store, { jeans }) => undoKeep(store, [jeans]),

@@ -23,10 +23,12 @@ import { readPlanEntry } from '@/data/plans/planEntry';
 import { openStore, type Store } from '@/data/store';
 import { createTag, deleteTag } from '@/data/tags/commands';
 import { readTags } from '@/data/tags/reads';
+import { addWish, decideWish, deleteWish } from '@/data/wishes/commands';
+import { readWishes } from '@/data/wishes/reads';
 import { UserError } from '@/domain/errors';
 import { changesOf } from '@/domain/outfit/changes';
 
-import { itemInput } from '../../scripts/harness/items';
+import { anItem, itemInput } from '../../scripts/harness/items';
 import { openNodeDatabase } from '../../scripts/harness/nodeDatabase';
 import { exportBytes, restoreBytes } from '../support/backups';
 import { fakePhoto, testStore, TODAY } from '../support/testStore';
@@ -68,6 +70,7 @@ const text = fc.string({ unit: 'grapheme', maxLength: 6 });
 const tagName = fc.constantFrom('Été', ' été ', 'Work', 'WORK', 'Wool', '%', "O'Neill", 'Gym', '');
 const pastDay = fc.constantFrom(TODAY, '2026-06-14', '2026-05-17', LAST_LOCKED_DAY);
 const day = fc.oneof({ arbitrary: pastDay, weight: 9 }, fc.constant('2026-06-16'));
+const wishAnswer = fc.constantFrom('keep', 'wait', 'pass');
 const whenTaken = fc.constantFrom('ask', 'replace', 'add', 'join');
 const PLAN_DAYS = ['2026-06-14', TODAY, '2026-06-16'];
 const planDay = fc.constantFrom(...PLAN_DAYS);
@@ -88,7 +91,9 @@ const COMMANDS = [
   command(
     'save',
     [id, text, fc.option(fc.uuid(), { freq: 4 }), fc.uniqueArray(tagName)],
-    ({ wardrobe }, id, name, photo, tags) => {
+    ({ wardrobe }, id, name, taken, tags) => {
+      const photo = taken ?? wardrobe.wishes.find((wish) => wish.id === id)?.photo ?? null;
+      wardrobe.wishes = wardrobe.wishes.filter((wish) => wish.id !== id);
       if (photo !== null && !wardrobe.items.some((item) => item.id === id)) {
         wardrobe.items.unshift({
           id,
@@ -112,6 +117,36 @@ const COMMANDS = [
       await items.saveItem(store, id, input, photo === null ? null : fakePhoto(photo));
     },
     10,
+  ),
+  // Saving an item with its id buys a wish. The app never gives a new wish an item's id.
+  command(
+    'wish',
+    [id, text, fc.uuid(), wishAnswer],
+    ({ wardrobe: { wishes, items } }, id, name, photo, answer) => {
+      if ([...wishes, ...items].some((one) => one.id === id)) return;
+      wishes.push({ id, name: name.trim(), photo, answer });
+    },
+    async ({ store, database }, id, name, photo, answer) =>
+      (await readItem(database, id)) ??
+      addWish(store, id, anItem({ name }), fakePhoto(photo), answer),
+    5,
+  ),
+  command(
+    'decideWish',
+    [id, wishAnswer],
+    ({ wardrobe }, id, answer) => {
+      const wish = wardrobe.wishes.find((one) => one.id === id);
+      naive.refuseIf(wish === undefined);
+      wish!.answer = answer;
+    },
+    ({ store }, id, answer) => decideWish(store, id, answer),
+  ),
+  command(
+    'deleteWish',
+    [id],
+    ({ wardrobe }, id) => (wardrobe.wishes = wardrobe.wishes.filter((wish) => wish.id !== id)),
+    ({ store }, id) => deleteWish(store, id),
+    1,
   ),
   command(
     'favorite',
@@ -150,7 +185,7 @@ const COMMANDS = [
     },
     async ({ store, database }, id, keptCount, added) => {
       const kept = (await readMorePhotoIds(database, id)).slice(0, keptCount);
-      const input = (await readItem(database, id)) ?? itemInput();
+      const input = (await readItem(database, id)) ?? itemInput({ category: null });
       await items.saveItem(store, id, input, null, [
         ...kept,
         ...added.map((name) => fakePhoto(name)),
@@ -377,6 +412,12 @@ async function summaryOf({ database, photos }: App): Promise<ReturnType<typeof n
       tags: item.tagIds.map((tagId) => tags.find((tag) => tag.id === tagId)!.name).sort(),
       wearCount: item.wearCount,
       lastWorn: item.lastWorn,
+    })),
+    wishes: (await readWishes(database)).map(({ id, name, photoId, askOn, passedOn }) => ({
+      id,
+      name,
+      photo: photoWith(photoId),
+      answer: [askOn && 'wait', passedOn && 'pass'].join('') || 'keep',
     })),
     tags: tags.map(({ name }) => name).sort(),
     outfits,

@@ -16,6 +16,7 @@ export interface NaiveItem {
 }
 
 export interface NaiveWardrobe {
+  wishes: { id: string; name: string; photo: string; answer: string }[];
   items: NaiveItem[];
   tags: string[];
   outfits: { date: string; changes: string[][] }[];
@@ -26,6 +27,7 @@ export interface NaiveWardrobe {
 
 export const emptyWardrobe = (): NaiveWardrobe => ({
   items: [],
+  wishes: [],
   tags: [],
   outfits: [],
   plans: [],
@@ -89,7 +91,7 @@ export function putOutfit(
 }
 
 /** In one order, with the figures that the app derives. */
-export function summary({ items, tags, outfits, plans, dayPhotos, looks }: NaiveWardrobe) {
+export function summary({ items, wishes, tags, outfits, plans, dayPhotos, looks }: NaiveWardrobe) {
   const daysOf = (id: string) =>
     outfits.filter(({ changes }) => changes.flat().includes(id)).map(({ date }) => date);
   return {
@@ -99,6 +101,7 @@ export function summary({ items, tags, outfits, plans, dayPhotos, looks }: Naive
       wearCount: daysOf(item.id).length,
       lastWorn: daysOf(item.id).sort().at(-1) ?? null,
     })),
+    wishes: [...wishes].sort((a, b) => a.id.localeCompare(b.id)),
     tags: [...tags].sort(),
     outfits: outfits
       .map(({ date, changes }) => [date, ...changes.map((ids) => [...ids].sort())].join(' '))
@@ -107,9 +110,10 @@ export function summary({ items, tags, outfits, plans, dayPhotos, looks }: Naive
     plans: plans.map(({ date, itemIds }) => [date, ...[...itemIds].sort()].join()).sort(),
     looks: looks.map(({ name, itemIds }) => [name, ...[...itemIds].sort()].join()).sort(),
     photoFiles:
+      2 * wishes.length +
       2 *
-      items
-        .flatMap(({ photo, morePhotos }) => [photo, ...morePhotos])
-        .concat(Object.values(dayPhotos)).length,
+        items
+          .flatMap(({ photo, morePhotos }) => [photo, ...morePhotos])
+          .concat(Object.values(dayPhotos)).length,
   };
 }

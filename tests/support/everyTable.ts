@@ -62,6 +62,13 @@ export async function fillEveryTable(store: Store, photo = fakePhoto) {
         'INSERT INTO day_photos SELECT ?, photo_id, created_at FROM items WHERE id = ?',
         [TODAY, shirt],
       );
+      await tx.run(
+        `INSERT INTO wishes (id, photo_id, wants_cut_out, category, name, price_cents, currency, notes,
+           ask_on, is_sample, created_at)
+         SELECT 'wish', photo_id, 0, 'top', 'Another shirt', 4500, 'GBP', '', '2026-07-01', 0, created_at
+         FROM items WHERE id = ?`,
+        [shirt],
+      );
       await insertRows(tx, 'kept_items', [{ item_id: jeans, kept_on: TODAY }]);
       await tx.run("INSERT INTO photo_descriptors VALUES (?, 'test', x'00')", [cutOut]);
       await insertRows(tx, 'waiting_items', [

@@ -9,6 +9,7 @@ import { LogAhead } from '@/features/log/LogAhead';
 import { SamplesBanner } from '@/features/samples/SamplesBanner';
 import { TrySamples } from '@/features/samples/TrySamples';
 import { TabScope } from '@/features/shell/TabScope';
+import { WishBanner } from '@/features/shop/WishBanner';
 import { TidyBanner } from '@/features/tidy/TidyBanner';
 import { WardrobeScreen } from '@/features/wardrobe/WardrobeScreen';
 import { Column } from '@/ui/layout';
@@ -21,6 +22,7 @@ export default function WardrobeRoute(): ReactElement {
           <>
             <WaitingBanner />
             <SamplesBanner />
+            <WishBanner />
             <TidyBanner />
             <BackupReminder />
             <LogAhead />

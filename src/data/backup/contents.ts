@@ -8,6 +8,7 @@ export interface Contents {
   tags: number;
   collections: number;
   waiting: number;
+  wishes: number;
 }
 
 export function readContents(db: Sql): Promise<Contents> {
@@ -18,6 +19,7 @@ export function readContents(db: Sql): Promise<Contents> {
        'outfits', (SELECT count(*) FROM outfits),
        'tags', (SELECT count(*) FROM tags),
        'collections', (SELECT count(*) FROM collections),
+       'wishes', (SELECT count(*) FROM wishes),
        'waiting', (SELECT count(*) FROM waiting_items))`,
   );
 }

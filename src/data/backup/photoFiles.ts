@@ -25,6 +25,7 @@ export async function readPhotosToExport(db: Sql): Promise<PhotoToExport[]> {
                          UNION ALL SELECT photo_id FROM waiting_items) THEN 'photos'
        WHEN photo_id IN (SELECT photo_id FROM more_photos) THEN 'more-photos'
        WHEN photo_id IN (SELECT photo_id FROM day_photos) THEN 'day-photos'
+       WHEN photo_id IN (SELECT coalesce(original_photo_id, photo_id) FROM wishes) THEN 'wishes'
        ELSE 'cut-outs' END)) FROM (${PHOTOS_IN_USE})`,
   );
   return photos.flatMap(([photoId, folder]): PhotoToExport[] => [

@@ -8,6 +8,7 @@ import { MOST_CHANGES } from '@/domain/outfit/changes';
 import { COLLECTION_KINDS } from '@/domain/outfit/collection';
 import { collectionNameRule } from '@/domain/outfit/collectionInput';
 import { noteRule } from '@/domain/outfit/input';
+import { WISH_FIELDS } from '@/domain/shop/wish';
 import { calendarDay } from '@/domain/validate';
 
 import { AUTOMATIC_CUT_OUTS, CURRENCY } from '../preferences';
@@ -96,6 +97,18 @@ export const BACKUP_TABLES = {
     tag_names: jsonOf(type('string[]')),
   },
   waiting_wears: { entry_id: id, date: calendarDay, in_changes: inChanges, note: noteRule },
+  wishes: {
+    id,
+    ...Object.fromEntries(WISH_FIELDS.map((name) => [FIELDS[name].column, itemRules[name]])),
+    photo_id: id,
+    original_photo_id: id.or('null'),
+    photo_fingerprint: text.or('null'),
+    wants_cut_out: flag,
+    ask_on: calendarDay.or('null'),
+    passed_on: calendarDay.or('null'),
+    is_sample: flag,
+    created_at: timestamp,
+  },
   settings: {
     key: type.enumerated(CURRENCY.key, AUTOMATIC_CUT_OUTS.key),
     value: jsonOf(itemRules.currency.or('boolean | null')),

@@ -11,6 +11,7 @@ import type { Sql } from '../ports/database';
 import { AUTOMATIC_CUT_OUTS, readPreference } from '../preferences';
 import { insertRows, LIST, list, selectJson, updateRows, type Row } from '../sql';
 import { stagePhotos, type Store, type Transaction } from '../store';
+import { endWish } from '../wishes/commands';
 import { fieldColumns, jsonObject } from './columns';
 import { readPhotoColumns, setMorePhotos } from './photos';
 import { readItem } from './reads';
@@ -104,10 +105,12 @@ async function putItem(
   const before = await readItem(tx, id);
   const photoColumns = photo && (await columnsForPhoto(tx, photo, before));
   if (before === null) {
-    if (photoColumns === null) throw new InvalidInput({ photo: { code: 'photo-required' } });
-    const photoId = String(photoColumns.photo_id);
+    const wished = await endWish(tx, id);
+    const columns = photoColumns ?? wished;
+    if (columns === null) throw new InvalidInput({ photo: { code: 'photo-required' } });
+    const photoId = String(columns.photo_id);
     await insertItems(tx, [{ id, input, photoId, photoFingerprint: null }]);
-    return changeItems(tx, [id], photoColumns);
+    return changeItems(tx, [id], columns);
   }
   const fields = checkItem(input, latestPurchaseDay(before, tx.today.day));
   await changeItems(tx, [id], { ...fieldColumns(fields), ...photoColumns });
@@ -121,6 +124,7 @@ async function putItem(
 /**
  * Adds the item with this id, or changes it. The form chooses the id when it opens, so saving
  * twice gives one item. A null photo keeps the present one, and so do absent `morePhotos`.
+ * An item with a wish's id takes the wish's place, and its photo.
  */
 export function saveItem(
   store: Store,

@@ -5,6 +5,8 @@ export interface FormAddress {
   editedId: string | null;
   /** The item that a new one is a copy of. */
   copiedId?: string;
+  /** The wish that a new one was. */
+  wishId?: string;
 }
 
 export interface Draft extends FormAddress {
@@ -25,6 +27,7 @@ function pathOf({ editedId }: FormAddress): string {
 }
 
 export function hrefOf(form: FormAddress): string {
+  if (form.wishId) return `${pathOf(form)}?wish=${form.wishId}`;
   return form.copiedId ? `${pathOf(form)}?from=${form.copiedId}` : pathOf(form);
 }
 

@@ -3,6 +3,7 @@ import { DAYS } from './002-days';
 import { kindsFromNames } from './002-kindsFromNames';
 import { SHEETS } from './002-sheets';
 import { TIDY_OFFER } from './002-tidyOffer';
+import { WISHES } from './002-wishes';
 
 /**
  * Marks what the samples made up. `sample_wears` holds an item's made-up earlier wears, so a sample
@@ -75,4 +76,5 @@ export const DETAILS = [
   DAYS,
   AVAILABILITY,
   SHEETS,
+  WISHES,
 ].join('');

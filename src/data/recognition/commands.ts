@@ -62,6 +62,7 @@ export function setAutomaticCutOuts(store: Store, isOn: boolean): Promise<void> 
     if (isOn) return;
     await tx.exec(`
       UPDATE items SET wants_cut_out = 0 WHERE wants_cut_out;
+      UPDATE wishes SET wants_cut_out = 0 WHERE wants_cut_out;
       UPDATE waiting_items SET wants_cut_out = 0 WHERE wants_cut_out`);
   });
 }

@@ -9,7 +9,7 @@ export async function wantsCutOut(db: Sql, itemId: string): Promise<boolean> {
   return (await scalar(db, 'SELECT wants_cut_out FROM items WHERE id = ?', [itemId])) === 1;
 }
 
-/** New photos that await their turn, as their screens show them: items, then the waiting list. */
+/** New photos that await their turn, as their screens show them: wishes, items, the waiting list. */
 export function readPhotosToCutOut(
   db: Sql,
   limit: number,
@@ -20,6 +20,7 @@ export function readPhotosToCutOut(
     `SELECT json_group_array(DISTINCT photo_id) FROM (
        SELECT photo_id FROM (
          SELECT photo_id, 0 AS list, -created_at AS age, -rowid AS place FROM items WHERE wants_cut_out
+         UNION ALL SELECT photo_id, -1, -created_at, 0 FROM wishes WHERE wants_cut_out
          UNION ALL SELECT photo_id, 1, created_at, rowid FROM waiting_items WHERE wants_cut_out
        ) WHERE photo_id NOT IN ${LIST} ORDER BY list, age, place LIMIT ?)`,
     [list(except), limit],
@@ -57,8 +58,13 @@ export async function storeCutOuts(
            WHERE wants_cut_out AND photo_id = ?`,
           [cutOutId, photoId],
         );
+        await tx.run(
+          `UPDATE wishes SET photo_id = ?, original_photo_id = ?, wants_cut_out = 0
+           WHERE wants_cut_out AND photo_id = ?`,
+          [cutOutId ?? photoId, cutOutId && photoId, photoId],
+        );
       }
     },
-    { photos: stagePhotos(staged), touches: ['wardrobe', 'waiting'] },
+    { photos: stagePhotos(staged), touches: ['wardrobe', 'waiting', 'wishes'] },
   );
 }

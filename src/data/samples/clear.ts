@@ -69,6 +69,7 @@ export async function removeSamples(tx: Transaction, clearing: Clearing): Promis
   await tx.exec(`
     DELETE FROM outfit_items WHERE is_sample_wear;
     DELETE FROM collections WHERE is_sample;
+    DELETE FROM wishes WHERE is_sample;
     DELETE FROM plans WHERE is_sample;
     UPDATE outfits SET note = '', is_sample_note = false WHERE is_sample_note;
     UPDATE items SET earlier_wears = iif(earlier_wears = sample_wears, 0, earlier_wears),

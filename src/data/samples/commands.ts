@@ -24,11 +24,12 @@ import {
 } from './garments';
 import { HISTORY_DAYS, SAMPLE_LOOKS, sampleOutfits, samplePlans } from './history';
 import { insertPastOutfits } from './pastOutfits';
-import type { SamplePhoto } from './photos';
+import type { SamplePhoto, SamplePhotoKey } from './photos';
 import { readSampleCounts } from './reads';
+import { SAMPLE_WISH_KEYS, sampleWishColumns, type SampleWishKey } from './wishes';
 
-interface Sample {
-  key: SampleKey;
+interface Sample<Key = SampleKey> {
+  key: Key;
   id: string;
   photoId: string;
   cutOutId: string;
@@ -138,23 +139,40 @@ async function insertHistory(tx: Transaction, samples: Sample[]): Promise<void> 
   );
 }
 
+async function insertWishes(
+  tx: Transaction,
+  wishes: Sample<SampleWishKey>[],
+  currency: string,
+): Promise<void> {
+  // They are still there if the sample items were deleted one by one.
+  await tx.run('DELETE FROM wishes WHERE is_sample');
+  const rows = wishes.map(({ key, id, photoId, cutOutId, photo }) => ({
+    id,
+    ...sampleWishColumns(tx, key, currency),
+    photo_id: photo.cutOut ? cutOutId : photoId,
+    original_photo_id: photo.cutOut ? photoId : null,
+    photo_fingerprint: photo.fingerprint,
+  }));
+  await insertRows(tx, 'wishes', rows);
+}
+
 /** Adds as many samples as the plan has room for. With samples there already, it adds none. */
 export async function addSamples(
   store: Store,
   currency: string,
-  loadPhoto: (key: SampleKey) => Promise<SamplePhoto>,
+  loadPhoto: (key: SamplePhotoKey) => Promise<SamplePhoto>,
 ): Promise<void> {
-  const samples = await Promise.all(
-    SAMPLE_KEYS.map(async (key) => ({
-      key,
-      id: store.newId(),
-      photoId: store.newId(),
-      cutOutId: store.newId(),
-      photo: await loadPhoto(key),
-    })),
-  );
+  const load = async <Key extends SamplePhotoKey>(key: Key): Promise<Sample<Key>> => ({
+    key,
+    id: store.newId(),
+    photoId: store.newId(),
+    cutOutId: store.newId(),
+    photo: await loadPhoto(key),
+  });
+  const samples = await Promise.all(SAMPLE_KEYS.map(load));
+  const wishes = await Promise.all(SAMPLE_WISH_KEYS.map(load));
   const photos = new Map<string, PreparedPhoto>();
-  for (const { photoId, cutOutId, photo } of samples) {
+  for (const { photoId, cutOutId, photo } of [...samples, ...wishes]) {
     photos.set(photoId, photo);
     if (photo.cutOut) photos.set(cutOutId, photo.cutOut);
   }
@@ -166,6 +184,7 @@ export async function addSamples(
       await insertGarments(tx, fitting, currency);
       await finishGarments(tx, fitting, currency);
       await insertHistory(tx, fitting);
+      await insertWishes(tx, wishes, currency);
     },
     { photos: stagePhotos(photos) },
   );

@@ -3,6 +3,9 @@ import { unzipSync } from 'fflate';
 import type { PhotoVariant, PreparedPhoto } from '@/domain/photo/photo';
 
 import type { SampleKey } from './garments';
+import type { SampleWishKey } from './wishes';
+
+export type SamplePhotoKey = SampleKey | SampleWishKey;
 
 export interface SamplePhoto extends PreparedPhoto {
   cutOut?: PreparedPhoto;
@@ -12,7 +15,7 @@ export interface SamplePhoto extends PreparedPhoto {
 type Extension = 'jpg' | 'webp';
 
 export function samplePhotoPath(
-  key: SampleKey,
+  key: SamplePhotoKey,
   variant: PhotoVariant,
   extension: Extension,
 ): string {
@@ -20,14 +23,16 @@ export function samplePhotoPath(
 }
 
 /** The photos ship in a zip because Android turns bundled images into resources with no file. */
-export function openSamplePhotos(archive: Uint8Array): (key: SampleKey) => Promise<SamplePhoto> {
+export function openSamplePhotos(
+  archive: Uint8Array,
+): (key: SamplePhotoKey) => Promise<SamplePhoto> {
   const files = unzipSync(archive);
   const file = (path: string): Uint8Array => {
     const bytes = files[path];
     if (bytes === undefined) throw new Error(`The sample photo ${path} is missing.`);
     return bytes;
   };
-  const photo = (key: SampleKey, extension: Extension): PreparedPhoto => ({
+  const photo = (key: SamplePhotoKey, extension: Extension): PreparedPhoto => ({
     full: file(samplePhotoPath(key, 'full', extension)),
     thumb: file(samplePhotoPath(key, 'thumb', extension)),
     fingerprint: `sample-${key}`,

@@ -25,6 +25,7 @@ export async function hasSamples(db: Sql): Promise<boolean> {
     await scalar(
       db,
       `SELECT EXISTS (SELECT 1 FROM items WHERE is_sample)
+           OR EXISTS (SELECT 1 FROM wishes WHERE is_sample)
            OR EXISTS (SELECT 1 FROM items WHERE sample_wears IS NOT NULL)`,
     ),
   );

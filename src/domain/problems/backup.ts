@@ -14,6 +14,7 @@ export type RowKind =
   | 'kept_items'
   | 'waiting_items'
   | 'waiting_wears'
+  | 'wishes'
   | 'settings';
 
 export type BackupPart = 'manifest' | 'catalog' | 'photo';

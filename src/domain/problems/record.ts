@@ -4,6 +4,7 @@ export type RecordProblem =
   | { code: 'one-item-deleted' }
   | { code: 'outfit-deleted' }
   | { code: 'collection-deleted' }
+  | { code: 'wish-gone' }
   | { code: 'day-taken' }
   | { code: 'day-changed' }
   | { code: 'photo-changed' };

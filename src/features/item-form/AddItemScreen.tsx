@@ -4,12 +4,16 @@ import { useEffect, useState, type ReactElement } from 'react';
 
 import { countRows } from '@/data/sql';
 import { roomFor } from '@/domain/billing/limits';
+import { asIfOwned } from '@/domain/shop/wish';
 import { blankValues, valuesOf } from '@/parts/fields/formValues';
+import { useHandedPurchase } from '@/parts/item/handedPurchase';
 import { useLocale } from '@/state/locale';
 import { useCurrency } from '@/state/preferences';
+import { useToday } from '@/state/today';
 import { requestUnlock } from '@/state/unlock';
 import { useStore } from '@/state/useStore';
 import { useItem } from '@/state/wardrobe';
+import { useWish } from '@/state/wishes';
 import { goBack, Screen } from '@/ui/Screen';
 import { toast } from '@/ui/toast';
 
@@ -32,27 +36,34 @@ function useRoomForItem(): boolean {
   return hasRoom;
 }
 
-function NewItem({
-  copiedId,
-  onAnother,
-}: {
-  copiedId: string;
+interface NewItemProps {
+  copiedId?: string;
+  wishId?: string;
   onAnother: () => void;
-}): ReactElement {
+}
+
+function NewItem({ copiedId = '', wishId = '', onAnother }: NewItemProps): ReactElement {
   const hasRoom = useRoomForItem();
-  const draft = useDraft({ editedId: null, copiedId });
+  const draft = useDraft({ editedId: null, copiedId, wishId });
   const copied = useItem(copiedId, { fresh: true });
+  const wish = useWish(wishId, { fresh: true });
+  const bought = useHandedPurchase();
+  const today = useToday().day;
   const currency = useCurrency();
   const { decimalSeparator } = useLocale();
-  if (!hasRoom || !draft || copied === undefined || !currency)
+  if (!hasRoom || !draft || copied === undefined || wish === undefined || !currency)
     return <Screen title={t`Add item`} />;
 
+  const wished = wish ? { ...asIfOwned(wish), purchaseDate: today } : undefined;
+  const source = copied ?? wished;
   return (
     <ItemForm
       copied={copied ?? undefined}
+      wished={wished}
+      bought={bought}
       initial={
-        copied
-          ? { ...valuesOf(copied, currency, decimalSeparator), earlierWears: '' }
+        source
+          ? { ...valuesOf(source, currency, decimalSeparator), earlierWears: '' }
           : blankValues(currency)
       }
       draft={draft}
@@ -65,11 +76,15 @@ function NewItem({
   );
 }
 
-/** `?from=` starts with a copy of that item. */
+/** `?from=` starts with a copy of that item, and `?wish=` with that wish. */
 export function AddItemScreen(): ReactElement {
-  const { from = '' } = useLocalSearchParams<{ from?: string }>();
+  const { from, wish } = useLocalSearchParams<{ from?: string; wish?: string }>();
   const [added, setAdded] = useState(0);
   return (
-    <NewItem key={added} copiedId={added === 0 ? from : ''} onAnother={() => setAdded(added + 1)} />
+    <NewItem
+      key={added}
+      {...(added === 0 && { copiedId: from, wishId: wish })}
+      onAnother={() => setAdded(added + 1)}
+    />
   );
 }

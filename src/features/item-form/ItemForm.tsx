@@ -10,6 +10,7 @@ import { GarmentFields } from '@/parts/fields/GarmentFields';
 import { chosenTagIds } from '@/parts/fields/tagChoice';
 import { useFormContext } from '@/parts/fields/useFormContext';
 import { useFormValues } from '@/parts/fields/useFormValues';
+import type { Purchase } from '@/parts/item/handedPurchase';
 import { usePhotoChoice } from '@/parts/photo/usePhotoChoice';
 import { useCommand } from '@/state/useCommand';
 import { useLeaveGuard } from '@/state/useLeaveGuard';
@@ -32,6 +33,10 @@ interface ItemFormProps {
   edited?: Item;
   /** The item whose photo a new one starts with. */
   copied?: Item;
+  /** The wish that a new one was. The item takes over its id, and with that its photo. */
+  wished?: Item;
+  /** What was entered in the shop. */
+  bought?: Purchase;
   /** Those of the edited item. A copy starts with none. */
   morePhotoIds?: readonly string[];
   /** What counts as unchanged. */
@@ -40,20 +45,27 @@ interface ItemFormProps {
   onSaved: (id: string, then: 'open' | 'add-another') => void;
 }
 
-export function ItemForm({ edited, copied, draft, ...props }: ItemFormProps): ReactElement {
+export function ItemForm({
+  edited,
+  copied,
+  wished,
+  bought,
+  draft,
+  ...props
+}: ItemFormProps): ReactElement {
   const store = useStore();
   const context = useFormContext(edited);
-  const [id] = useState(() => edited?.id ?? store.newId());
+  const [id] = useState(() => (edited ?? wished)?.id ?? store.newId());
   const [initial] = useState(props.initial);
   // A draft from an earlier version may lack some values.
-  const [values, change] = useFormValues({ ...initial, ...draft.resumed });
+  const [values, change] = useFormValues({ ...initial, ...draft.resumed, ...bought?.values });
   const [hasTried, setTried] = useState(false);
-  const choice = usePhotoChoice();
+  const choice = usePhotoChoice(bought?.photo);
   const more = useMorePhotos(props.morePhotoIds ?? []);
   const guessed = useGuesses(values, edited ? null : choice.photo);
   const command = useCommand();
   const { anchor, scrollToFirst, setScrollView } = useFieldAnchors();
-  const stored = edited ?? copied;
+  const stored = edited ?? copied ?? wished;
   const isTyped = JSON.stringify(values) !== JSON.stringify(initial);
   const allowLeaving = useLeaveGuard(choice.photo !== null || more.isChanged || isTyped);
   const isFocused = useIsFocused();

@@ -9,15 +9,19 @@ import { useStore } from '@/state/useStore';
 import { screensAreUp } from './screensAreUp';
 
 /** This form's draft, which goes when the user leaves the screen. Undefined until it is read. */
-export function useDraft({ editedId, copiedId }: FormAddress): DraftKeeper<FormValues> | undefined {
+export function useDraft({
+  editedId,
+  copiedId,
+  wishId,
+}: FormAddress): DraftKeeper<FormValues> | undefined {
   const store = useStore();
   const [draft, setDraft] = useState<DraftKeeper<FormValues>>();
   useEffect(() => {
-    const opening = openDraft<FormValues>(store, { editedId, copiedId }, browserTab());
+    const opening = openDraft<FormValues>(store, { editedId, copiedId, wishId }, browserTab());
     void opening.then(setDraft);
     return () => {
       if (screensAreUp.get()) void opening.then((opened) => opened.keep(null));
     };
-  }, [store, editedId, copiedId]);
+  }, [store, editedId, copiedId, wishId]);
   return draft;
 }

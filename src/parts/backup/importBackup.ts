@@ -21,6 +21,7 @@ const LISTED: readonly (readonly [keyof Contents, RowKind])[] = [
   ['outfits', 'outfits'],
   ['tags', 'tags'],
   ['collections', 'collections'],
+  ['wishes', 'wishes'],
   ['waiting', 'waiting_items'],
 ];
 

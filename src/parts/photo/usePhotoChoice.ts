@@ -15,8 +15,8 @@ export interface PhotoChoice {
   settled: () => Promise<PreparedPhoto | null | 'failed'>;
 }
 
-export function usePhotoChoice(): PhotoChoice {
-  const [photo, setPhoto] = useState<PreparedPhoto | null>(null);
+export function usePhotoChoice(start: PreparedPhoto | null = null): PhotoChoice {
+  const [photo, setPhoto] = useState(start);
   const [isPreparing, setPreparing] = useState(false);
   const [error, setError] = useState<string>();
   const pending = useRef<Promise<PreparedPhoto> | null>(null);

@@ -36,6 +36,7 @@ test('every screen draws on the phone’s own components', async ({ app }) => {
     '/add-many': 'Add many',
     '/import': 'Spreadsheet',
     '/similar': /own/,
+    '/wishlist': 'Wishlist',
     '/tags': 'Tags',
     '/privacy': 'Privacy',
     '/terms': 'Terms',

@@ -1,0 +1,1 @@
+export { WishScreen as default } from '@/features/shop/WishScreen';

@@ -1,0 +1,1 @@
+export { TryScreen as default } from '@/features/shop/TryScreen';

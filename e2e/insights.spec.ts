@@ -121,7 +121,14 @@ test('the free plan renders no locked value, also through a link', async ({ page
   await expect(button(page, 'Tops: 3 items')).toBeVisible();
   expect(await page.getByRole('main').ariaSnapshot()).not.toMatch(/%|\$|Black tee|\d wears/);
 
-  for (const route of ['/insights/most-worn', `/insights/days/${tee}`, '/declutter', '/capsule']) {
+  for (const route of [
+    '/insights/most-worn',
+    `/insights/days/${tee}`,
+    '/insights/category?of=top&period=90d',
+    '/year/2026',
+    '/declutter',
+    '/capsule',
+  ]) {
     await page.goto(route);
     await expect(button(page, 'Unlock')).toBeVisible();
     expect(await page.content()).not.toMatch(/Black tee|Red blouse|Jul \d/);
@@ -144,7 +151,7 @@ test.describe('a subscriber', () => {
     await expect(text(page, 'You wore 50% of your clothes in the last 90 days.')).toBeVisible();
     await expect(text(page, 'Blue is 17% of your clothes and 43% of what you wear.')).toBeVisible();
     await expect(
-      text(page, 'Your wardrobe cost $119.00, and $95.00 of that sits unworn.'),
+      text(page, 'Your wardrobe cost $119.00, and $24.00 of that is in use.'),
     ).toBeVisible();
     await expect(button(group(page, 'Lowest'), 'Black tee, 12 wears, $2.00')).toBeVisible();
     await expect(group(page, 'Weekdays').getByRole('button').first()).toHaveAccessibleName(

@@ -9,7 +9,8 @@ import type { Sql } from './ports/database';
 export const WEARS_VIEW = `
   CREATE TEMP TABLE today AS SELECT '' AS day;
   CREATE TEMP VIEW wears AS
-    SELECT item_id, outfit_id, date FROM outfit_items JOIN outfits ON outfits.id = outfit_id;`;
+    SELECT item_id, outfit_id, date, in_changes
+    FROM outfit_items JOIN outfits ON outfits.id = outfit_id;`;
 
 export const TODAY = '(SELECT day FROM today)';
 

@@ -12,6 +12,8 @@ const DAY_STYLES = {
 } as const;
 
 const MONTH_STYLES = {
+  /** J */
+  narrow: { month: 'narrow' },
   /** Jan */
   short: { month: 'short' },
   /** January */

@@ -47,6 +47,12 @@ const dark: Colors = {
 
 export const palettes = { light, dark };
 
+/** For slices that stand for no garment's color. They differ in lightness as well as in hue. */
+export const SERIES = {
+  light: ['#2F5D50', '#E0AE4C', '#B5533A', '#6C9BCB', '#5F3564', '#A9CFA0', '#F0B9C4', '#8A837A'],
+  dark: ['#8FC7B3', '#D9A23C', '#C9593F', '#4F80C4', '#C9A6E6', '#4A7A45', '#FADADD', '#827B72'],
+};
+
 export const space = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 } as const;
 export type Space = keyof typeof space;
 

@@ -18,6 +18,8 @@ function sized(size: number, line: number, style?: TextStyle, mostScale?: number
 const serif = Platform.OS === 'web' ? `${SERIF}, Georgia, serif` : SERIF;
 
 export const typography = StyleSheet.create({
+  /** The year on its cover. */
+  poster: sized(84, 92, { fontFamily: serif, letterSpacing: -3 }, 1),
   /** Tab titles and big numbers. */
   display: sized(32, 40, { fontFamily: serif, letterSpacing: -0.5 }, MOST_DISPLAY_SCALE),
   /** Screen and section titles, and a chart's finding. */

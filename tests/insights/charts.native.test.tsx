@@ -1,7 +1,9 @@
 import { fireEvent, render, screen } from '@testing-library/react-native';
 
+import { CATEGORIES } from '@/domain/item/choices';
 import { Curve } from '@/ui/charts/Curve';
 import { Donut } from '@/ui/charts/Donut';
+import { SERIES } from '@/ui/theme';
 
 const paths = () => screen.root!.queryAll((node) => node.type === 'RNSVGPath');
 
@@ -33,3 +35,17 @@ test('on a phone, a curve steps down from its first value', async () => {
   );
   expect(paths()[1]?.props.d).toBe('M2,2L298,2L298,108');
 });
+
+test.each(Object.entries(SERIES))(
+  'each category has a %s fill that is far from the others',
+  (_, fills) => {
+    const channels = fills.map((fill) => [...Buffer.from(fill.slice(1), 'hex')]);
+    const distances = channels.flatMap((one, index) =>
+      channels
+        .slice(0, index)
+        .map((other) => Math.hypot(...one.map((value, at) => value - other[at]!))),
+    );
+    expect(fills).toHaveLength(CATEGORIES.length);
+    expect(Math.min(...distances)).toBeGreaterThan(65);
+  },
+);

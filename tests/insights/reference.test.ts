@@ -1,97 +1,19 @@
-import fc from 'fast-check';
-
-import { readCompanions, readDaysWorn, readLoggedDayCount } from '@/data/insights/reads';
-import { readCatalog } from '@/data/items/reads';
+import {
+  readCompanions,
+  readDaysWorn,
+  readLoggedDayCount,
+  readLoggedYears,
+} from '@/data/insights/reads';
 import { readOutfits } from '@/data/outfits/reads';
-import { todayOn } from '@/data/ports/clock';
-import { basicInsights, premiumInsights } from '@/domain/insights/overview';
-import type { Share } from '@/domain/insights/shares';
+import { costRanking, wearRanking } from '@/domain/insights/rankings';
+import { allTime } from '@/domain/insights/scope';
+import { colorShares, type Share } from '@/domain/insights/shares';
+import { bestNextWear, jointCostPerWear } from '@/domain/insights/value';
 import { costPerWearOverTime, wearsByMonth } from '@/domain/insights/wearHistory';
 import { weekdayHabits, wornOnWeekday } from '@/domain/insights/weekdays';
 import type { Item } from '@/domain/item/item';
 
-import { anItem } from '../../scripts/harness/items';
-import { NOW, testStore } from '../support/testStore';
-import { outfit, storeWardrobe } from './wardrobes';
-
-const DAY = 86_400_000;
-
-/** Crowded around the 14 and 90 day rules. -1 is a day reached by travel. */
-const daysAgo = fc.oneof(
-  fc.integer({ min: -1, max: 400 }),
-  fc.constantFrom(13, 14, 15, 89, 90, 91),
-);
-
-const randomItem = fc.record({
-  category: fc.constantFrom('top', 'bottom', 'shoes'),
-  color: fc.constantFrom('black', 'blue', 'red', null),
-  priceCents: fc.constantFrom(null, 0, 1000, 1999, 6000),
-  currency: fc.constantFrom('USD', 'USD', 'EUR', 'JPY'),
-  earlierWears: fc.constantFrom(0, 0, 0, 1, 7),
-  status: fc.constantFrom('active', 'active', 'active', 'archived'),
-  createdAt: fc
-    .tuple(daysAgo, fc.integer({ min: -12, max: 12 }))
-    .map(([days, hours]) => NOW - days * DAY + hours * 3_600_000),
-});
-
-const randomWardrobe = fc.record({
-  timeZone: fc.constantFrom('UTC', 'America/Los_Angeles', 'Pacific/Auckland'),
-  fields: fc.array(randomItem, { maxLength: 14, size: 'max' }),
-  log: fc.uniqueArray(
-    fc.tuple(daysAgo, fc.uniqueArray(fc.nat(15), { minLength: 1, maxLength: 3 })),
-    {
-      selector: ([days]) => days,
-      maxLength: 20,
-      size: 'max',
-    },
-  ),
-});
-
-type Wardrobe = typeof randomWardrobe extends fc.Arbitrary<infer Value> ? Value : never;
-
-/** The stored wardrobe as the app reads it, beside plain scans of what was generated. */
-async function open({ timeZone, fields, log }: Wardrobe) {
-  const { store } = await testStore({ timeZone });
-  const dateOf = (instant: number) => new Date(instant).toLocaleDateString('sv', { timeZone });
-  const age = (day: string) => (Date.parse(dateOf(NOW)) - Date.parse(day)) / DAY;
-  const items = fields.map((item, index) => anItem({ ...item, id: String(index) }));
-  const outfits = log
-    .map(([days, picks]) =>
-      outfit(dateOf(NOW - days * DAY), ...picks.filter((n) => n < items.length).map(String)),
-    )
-    .filter(({ itemIds }) => itemIds.length > 0);
-  await storeWardrobe(store, items, outfits);
-
-  const days = (item: Item) =>
-    outfits
-      .filter(({ itemIds }) => itemIds.includes(item.id))
-      .map(({ date }) => date)
-      .sort();
-  const naive = {
-    outfits,
-    active: items.filter((item) => item.status === 'active'),
-    days,
-    wears: (item: Item) => item.earlierWears + days(item).length,
-    ownedFor: (item: Item) => age(dateOf(item.createdAt)),
-    wornLately: (item: Item) => days(item).some((day) => age(day) < 90),
-    isIdle: (item: Item) => age(days(item).at(-1) ?? dateOf(item.createdAt)) >= 90,
-  };
-  const today = todayOn(store.clock);
-  const basic = basicInsights(await store.read(readCatalog), today);
-  return { store, naive, today, basic, premium: premiumInsights(basic.active, today) };
-}
-
-function agrees(check: (opened: Awaited<ReturnType<typeof open>>) => void | Promise<void>) {
-  return () =>
-    fc.assert(
-      fc.asyncProperty(randomWardrobe, async (wardrobe) => check(await open(wardrobe))),
-      { numRuns: 60 },
-    );
-}
-
-const ids = (items: Item[]) => items.map((item) => item.id).sort();
-const sum = (values: number[]) => values.reduce((total, value) => total + value, 0);
-const ascending = (values: number[]) => [...values].sort((a, b) => a - b);
+import { agrees, ascending, ids, sum } from './naive';
 
 describe('every figure agrees with a naive calculation', () => {
   test(
@@ -100,6 +22,10 @@ describe('every figure agrees with a naive calculation', () => {
       const unworn = naive.active.filter((item) => naive.wears(item) === 0);
       expect(ids(basic.active)).toEqual(ids(naive.active));
       expect(await store.read(readLoggedDayCount)).toBe(naive.outfits.length);
+      expect(basic.loggedWears).toBe(naive.outfits.flatMap(({ itemIds }) => itemIds).length);
+      expect(await store.read(readLoggedYears)).toEqual(
+        [...new Set(naive.outfits.map(({ date }) => date.slice(0, 4)))].sort(),
+      );
       expect(ids(basic.neverWorn)).toEqual(ids(unworn.filter((i) => naive.ownedFor(i) > 14)));
       expect(ids(basic.newItems)).toEqual(ids(unworn.filter((i) => naive.ownedFor(i) <= 14)));
       expect(ids(premium.idle)).toEqual(ids(naive.active.filter(naive.isIdle)));
@@ -111,7 +37,7 @@ describe('every figure agrees with a naive calculation', () => {
 
   test(
     'item share and wear share',
-    agrees(({ naive, basic, premium }) => {
+    agrees(({ naive, basic }) => {
       const logged = (items: Item[]) => items.flatMap(naive.days).length;
       const compare = (shares: Share[], keyOf: (item: Item) => string) => {
         expect(new Set(shares.map(({ key }) => key))).toEqual(new Set(naive.active.map(keyOf)));
@@ -126,16 +52,17 @@ describe('every figure agrees with a naive calculation', () => {
         }
       };
       compare(basic.categories, (item) => item.category);
-      compare(premium.colors, (item) => item.color ?? 'none');
+      compare(colorShares(basic.active), (item) => item.color ?? 'none');
     }),
   );
 
   test(
     'rankings and spending, one currency at a time',
-    agrees(({ naive, premium }) => {
+    agrees(({ naive, basic, premium, today }) => {
+      const byWears = wearRanking(allTime(basic.active));
       const worn = naive.active.filter((item) => naive.wears(item) > 0);
-      expect(ids(premium.byWears)).toEqual(ids(worn));
-      expect(premium.byWears.map(naive.wears)).toEqual(ascending(worn.map(naive.wears)).reverse());
+      expect(ids(byWears)).toEqual(ids(worn));
+      expect(byWears.map(naive.wears)).toEqual(ascending(worn.map(naive.wears)).reverse());
 
       const priced = naive.active.filter((item) => item.priceCents !== null);
       const cost = (items: Item[]) => sum(items.map((item) => item.priceCents!));
@@ -146,8 +73,23 @@ describe('every figure agrees with a naive calculation', () => {
       for (const money of premium.money) {
         const own = priced.filter((item) => item.currency === money.currency);
         const everWorn = own.filter((item) => naive.wears(item) > 0);
-        expect(ids(money.byCostPerWear)).toEqual(ids(own));
-        expect(money.byCostPerWear.map(perWear)).toEqual(ascending(own.map(perWear)));
+        const byCost = costRanking(basic.active, money.currency);
+        expect(jointCostPerWear(basic.active, money.currency)).toBe(
+          everWorn.length === 0 ? null : Math.round(cost(own) / sum(own.map(naive.wears))),
+        );
+        const fall = (item: Item) =>
+          perWear(item) - Math.round(item.priceCents! / (naive.wears(item) + 1));
+        const wearable = own.filter(
+          (item) =>
+            naive.wornLately(item) &&
+            item.availability === 'at-hand' &&
+            !naive.days(item).includes(today.day),
+        );
+        const next = bestNextWear(basic.active, money.currency, today);
+        expect(next ? next.from - next.to : 0).toBe(Math.max(0, ...wearable.map(fall)));
+        if (next) expect(next.from).toBe(perWear(next.item));
+        expect(ids(byCost)).toEqual(ids(own));
+        expect(byCost.map(perWear)).toEqual(ascending(own.map(perWear)));
         expect(money.total).toBe(cost(own));
         expect(money.byUse).toEqual({
           unworn: cost(own) - cost(everWorn),
@@ -198,7 +140,10 @@ describe('every figure agrees with a naive calculation', () => {
           ),
         );
 
-        const together = (other: Item) => naive.days(other).filter((d) => days.includes(d)).length;
+        const together = (other: Item) =>
+          naive.outfits.filter(({ changes }) =>
+            changes.some((worn) => worn.includes(item.id) && worn.includes(other.id)),
+          ).length;
         const others = naive.active.filter((other) => other !== item && together(other) > 0);
         const companions = await store.read((db) => readCompanions(db, item.id, 3));
         const best = ascending(others.map(together)).reverse().slice(0, 3);

@@ -2,6 +2,7 @@ import { insertRows } from '@/data/sql';
 import type { Store } from '@/data/store';
 import { addDays, type Day } from '@/domain/day';
 import type { Item } from '@/domain/item/item';
+import { changesOf, masksOf } from '@/domain/outfit/changes';
 import type { Outfit } from '@/domain/outfit/outfit';
 
 export function outfit(date: Day, ...itemIds: string[]): Outfit {
@@ -54,6 +55,13 @@ export function storeWardrobe(store: Store, items: Item[], outfits: Outfit[]): P
         earlier_wears: item.earlierWears,
         favorite: item.favorite,
         status: item.status,
+        kind: item.kind,
+        source: item.source,
+        purchase_date: item.purchaseDate,
+        availability: item.availability,
+        archived_on: item.archivedOn,
+        sale_cents: item.sale?.cents ?? null,
+        sale_currency: item.sale?.currency ?? null,
         created_at: item.createdAt,
         updated_at: item.updatedAt,
       })),
@@ -66,8 +74,12 @@ export function storeWardrobe(store: Store, items: Item[], outfits: Outfit[]): P
     await insertRows(
       tx,
       'outfit_items',
-      outfits.flatMap(({ date, itemIds }) =>
-        itemIds.map((id) => ({ outfit_id: date, item_id: id })),
+      outfits.flatMap((worn) =>
+        Object.entries(masksOf(changesOf(worn))).map(([item_id, in_changes]) => ({
+          outfit_id: worn.date,
+          item_id,
+          in_changes,
+        })),
       ),
     );
   });

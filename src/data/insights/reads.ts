@@ -9,6 +9,15 @@ export function readLoggedDayCount(db: Sql): Promise<number> {
   return countRows(db, 'outfits');
 }
 
+/** The years that have an outfit, oldest first. */
+export function readLoggedYears(db: Sql): Promise<string[]> {
+  return selectJson(
+    db,
+    `SELECT json_group_array(year) FROM
+       (SELECT DISTINCT substr(date, 1, 4) AS year FROM outfits ORDER BY 1 LIMIT -1)`,
+  );
+}
+
 /** Oldest first. */
 export function readDaysWorn(db: Sql, itemId: string): Promise<Day[]> {
   return selectJson(
@@ -19,7 +28,7 @@ export function readDaysWorn(db: Sql, itemId: string): Promise<Day[]> {
   );
 }
 
-/** The active items that share the most outfits with this one. */
+/** The active items that were in one change of clothes with this one on the most days. */
 export async function readCompanions(
   db: Sql,
   itemId: string,
@@ -28,6 +37,7 @@ export async function readCompanions(
   const rows = await db.all<{ id: string; count: number }>(
     `SELECT items.id, count(*) AS count FROM wears AS own
      JOIN wears AS other ON other.outfit_id = own.outfit_id AND other.item_id <> own.item_id
+       AND other.in_changes & own.in_changes
      JOIN items ON items.id = other.item_id
      WHERE own.item_id = ? AND status = 'active'
      GROUP BY items.id ORDER BY count DESC, items.created_at DESC, items.rowid DESC LIMIT ?`,

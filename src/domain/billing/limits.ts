@@ -5,7 +5,13 @@ export const FREE_LIMITS = { items: 30, tags: 5, filters: 2, history: 30 } as co
 
 export type CountedLimit = 'items' | 'tags' | 'filters';
 export type PremiumFeature =
-  'cost-per-wear' | 'sort-by-wears' | 'insights' | 'wear-history' | 'declutter' | 'capsule';
+  | 'cost-per-wear'
+  | 'sort-by-wears'
+  | 'insights'
+  | 'wear-history'
+  | 'declutter'
+  | 'capsule'
+  | 'year';
 /** Why the paywall opens. */
 export type Lock = CountedLimit | 'history' | PremiumFeature;
 

@@ -2,23 +2,24 @@ import type { Today } from '../day';
 import type { Category } from '../item/choices';
 import { isActive, type Item } from '../item/item';
 import { idleItems, longestUnwornFirst, recentlyWornItems, unwornItems } from './idle';
-import { costRanking, wearRanking } from './rankings';
-import { categoryShares, colorShares, type ColorKey, type Share } from './shares';
+import { totalLoggedWears } from './scope';
+import { categoryShares, type Share } from './shares';
 import { spendingByCurrency, type Spending } from './spending';
 
 /** What every plan sees. */
 export interface BasicInsights {
   active: Item[];
+  /** Those of archived items too, since what happened does not change. */
+  loggedWears: number;
   categories: Share<Category>[];
   neverWorn: Item[];
   /** Not worn, and too new to count as never worn. */
   newItems: Item[];
 }
 
+/** How the wardrobe stands today, whatever the period. */
 export interface PremiumInsights {
-  colors: Share<ColorKey>[];
-  byWears: Item[];
-  money: (Spending & { byCostPerWear: Item[] })[];
+  money: Spending[];
   idle: Item[];
   recentlyWorn: number;
   recentShare: number;
@@ -28,6 +29,7 @@ export function basicInsights(catalog: readonly Item[], today: Today): BasicInsi
   const active = catalog.filter(isActive);
   return {
     active,
+    loggedWears: totalLoggedWears(catalog),
     categories: categoryShares(active),
     neverWorn: longestUnwornFirst(unwornItems(active, 'never-worn', today)),
     newItems: unwornItems(active, 'new', today),
@@ -37,12 +39,7 @@ export function basicInsights(catalog: readonly Item[], today: Today): BasicInsi
 export function premiumInsights(active: readonly Item[], today: Today): PremiumInsights {
   const recentlyWorn = recentlyWornItems(active, today).length;
   return {
-    colors: colorShares(active),
-    byWears: wearRanking(active),
-    money: spendingByCurrency(active, today).map((spending) => ({
-      ...spending,
-      byCostPerWear: costRanking(active, spending.currency),
-    })),
+    money: spendingByCurrency(active, today),
     idle: idleItems(active, today),
     recentlyWorn,
     recentShare: recentlyWorn / Math.max(1, active.length),

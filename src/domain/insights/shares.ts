@@ -1,4 +1,4 @@
-import { CATEGORIES, COLORS, type Category, type Color } from '../item/choices';
+import { CATEGORIES, COLOR_SWATCHES, COLORS, type Category, type Color } from '../item/choices';
 import type { Item } from '../item/item';
 
 export type ColorKey = Color | 'none';
@@ -15,6 +15,12 @@ export interface Share<Key extends string = string> {
 
 export function colorKey(item: Pick<Item, 'color'>): ColorKey {
   return item.color ?? 'none';
+}
+
+const UNDYED = '#D5D1CA';
+
+export function swatchOf(key: ColorKey): string {
+  return key === 'none' ? UNDYED : COLOR_SWATCHES[key];
 }
 
 function sharesBy<Key extends string>(
@@ -49,13 +55,4 @@ export function colorShares(items: readonly Item[]): Share<ColorKey>[] {
 /** Largest first. */
 export function categoryShares(items: readonly Item[]): Share<Category>[] {
   return sharesBy(items, CATEGORIES, (item) => item.category);
-}
-
-/** The group worn most beyond its part of the wardrobe. "No color" leads only when alone. */
-export function standout<Key extends string>(
-  shares: readonly Share<Key>[],
-): Share<Key> | undefined {
-  const surplus = (share: Share): number => share.wearShare - share.itemShare;
-  const named = shares.filter((share) => share.key !== 'none');
-  return named.sort((a, b) => surplus(b) - surplus(a))[0] ?? shares[0];
 }

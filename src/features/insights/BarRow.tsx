@@ -2,20 +2,17 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { Bars, type Bar } from '@/ui/charts/Bars';
-import type { Slice } from '@/ui/charts/Donut';
 import { Column, Row } from '@/ui/layout';
 import { Text } from '@/ui/Text';
 import { space, themedStyles, TOUCH_TARGET } from '@/ui/theme';
 import { Touchable } from '@/ui/Touchable';
 
-export type Paint = Pick<Slice, 'fill' | 'fillOpacity'>;
-
 interface BarRowProps {
   name: string;
   /** The row in words. */
   label: string;
-  /** Ties the row to its slice. */
-  paint?: Paint;
+  /** The color of its slice. */
+  swatch?: string;
   bars: Bar[];
   /** One figure for each bar. The last is the one that matters. */
   figures: string[];
@@ -26,17 +23,11 @@ interface BarRowProps {
 export const FIGURE_COLUMN = { minWidth: 52, paddingLeft: space.sm, textAlign: 'right' } as const;
 
 /** A line of a chart that opens its items. */
-export function BarRow({ name, label, paint, bars, figures, onPress }: BarRowProps): ReactElement {
+export function BarRow({ name, label, swatch, bars, figures, onPress }: BarRowProps): ReactElement {
   const styles = useStyles();
   return (
     <Touchable label={label} onPress={onPress} style={styles.row}>
-      {paint && (
-        <View style={styles.swatch}>
-          <View
-            style={[styles.fill, { backgroundColor: paint.fill, opacity: paint.fillOpacity }]}
-          />
-        </View>
-      )}
+      {swatch !== undefined && <View style={[styles.swatch, { backgroundColor: swatch }]} />}
       <Column gap="xs" grow>
         <Row gap="none" wrap>
           <Text variant="detail" style={styles.name}>
@@ -73,8 +64,6 @@ const useStyles = themedStyles((colors) => ({
     borderRadius: 11,
     borderWidth: 1,
     borderColor: colors.outline,
-    overflow: 'hidden',
   },
-  fill: { flex: 1 },
   name: { flexGrow: 1, flexShrink: 1 },
 }));

@@ -8,8 +8,8 @@ import { space } from '@/ui/theme';
 
 interface ChartCardProps {
   title: string;
-  /** What the chart shows, in one sentence. */
-  finding?: string;
+  /** What the chart shows, in one sentence. With nothing to say, the title takes its place. */
+  finding?: string | null;
   footnote?: string;
   level?: 2 | 3;
   children?: ReactNode;
@@ -25,10 +25,14 @@ export function ChartCard({
   return (
     <Card role="group" aria-label={title}>
       <Column gap="xs">
-        <Text variant="captionStrong" tone="accent" level={level}>
+        <Text
+          variant={finding ? 'captionStrong' : 'title'}
+          tone={finding ? 'accent' : 'ink'}
+          level={level}
+        >
           {title}
         </Text>
-        {finding !== undefined && <Text variant="title">{finding}</Text>}
+        {finding ? <Text variant="title">{finding}</Text> : null}
       </Column>
       {children}
       {footnote !== undefined && (

@@ -1,94 +1,51 @@
-import { plural, t } from '@lingui/core/macro';
+import { t } from '@lingui/core/macro';
 import { router } from 'expo-router';
 import ChartPie from 'lucide-react-native/icons/chart-pie';
-import { useDeferredValue, useMemo, type ReactElement } from 'react';
+import { useMemo, useState, type ReactElement } from 'react';
 
 import { readLoggedDayCount } from '@/data/insights/reads';
-import { basicInsights, premiumInsights, type BasicInsights } from '@/domain/insights/overview';
+import { basicInsights, type BasicInsights } from '@/domain/insights/overview';
+import { ALL_TIME } from '@/domain/insights/period';
 import { useIsPremium } from '@/state/entitlement';
-import { useFormat } from '@/state/locale';
 import { useToday } from '@/state/today';
 import { useRead } from '@/state/useRead';
 import { useCatalog } from '@/state/wardrobe';
 import { Button } from '@/ui/Button';
 import { EmptyState } from '@/ui/EmptyState';
-import { Column } from '@/ui/layout';
 import { Notice } from '@/ui/Notice';
 import { Screen } from '@/ui/Screen';
-import { Stats } from '@/ui/Stats';
 
+import { PeriodPicker } from './period/PeriodPicker';
+import { PeriodSections } from './period/PeriodSections';
+import { PremiumSections } from './PremiumSections';
 import { Decisions } from './sections/Decisions';
-import { CategoryCounts, CategoryShares, ColorShares } from './sections/Groups';
+import { CategoryCounts } from './sections/Groups';
 import { LockedInsights } from './sections/LockedInsights';
-import { Money } from './sections/Money';
-import { WearRanking } from './sections/Rankings';
-import { RecentShare } from './sections/RecentShare';
-import { Idle, JustAdded, NeverWorn } from './sections/Unworn';
-import { Weekdays } from './sections/Weekdays';
+import { Totals } from './sections/Totals';
+import { JustAdded, NeverWorn } from './sections/Unworn';
+import { useLoggedYears } from './year/useYear';
 
-interface SectionsProps {
-  basic: BasicInsights;
-  hasOutfits: boolean;
-}
-
-function FreeSections({ basic }: SectionsProps): ReactElement {
+function FreeSections({ basic }: { basic: BasicInsights }): ReactElement {
   return (
     <>
       <NeverWorn items={basic.neverWorn} />
       <JustAdded items={basic.newItems} />
-      <CategoryCounts shares={basic.categories} />
+      {basic.active.length > 0 && <CategoryCounts shares={basic.categories} />}
       <LockedInsights />
       <Decisions />
     </>
   );
 }
 
-function PremiumSections({ basic, hasOutfits }: SectionsProps): ReactElement {
+/** It waits until `isReady`, so that the periods do not push it down as they arrive. */
+function Overview({ isReady }: { isReady: boolean }): ReactElement | null {
   const today = useToday();
-  const { active } = basic;
-  const insights = useMemo(() => premiumInsights(active, today), [active, today]);
-  // What lies below the first screenful is drawn after it.
-  const showsAll = useDeferredValue(true, false);
-  return (
-    <>
-      <Column>
-        {hasOutfits && (
-          <RecentShare
-            share={insights.recentShare}
-            worn={insights.recentlyWorn}
-            owned={active.length}
-          />
-        )}
-        <Decisions />
-      </Column>
-      <NeverWorn items={basic.neverWorn} />
-      {showsAll && (
-        <>
-          <ColorShares shares={insights.colors} />
-          <CategoryShares shares={basic.categories} />
-          <WearRanking ranking={insights.byWears} />
-          {hasOutfits && <Weekdays items={active} />}
-          <Money money={insights.money} itemCount={active.length} />
-          {(hasOutfits || insights.idle.length > 0) && <Idle items={insights.idle} />}
-          <JustAdded items={basic.newItems} />
-        </>
-      )}
-    </>
-  );
-}
-
-function Overview({
-  basic,
-  loggedDays,
-}: {
-  basic: BasicInsights;
-  loggedDays: number;
-}): ReactElement {
-  const format = useFormat();
-  const Sections = useIsPremium() ? PremiumSections : FreeSections;
-  const owned = basic.active.length;
-  const wears = basic.categories.reduce((sum, share) => sum + share.wears, 0);
-  if (owned === 0) {
+  const catalog = useCatalog();
+  const loggedDays = useRead(['logged-days'], readLoggedDayCount);
+  const basic = useMemo(() => catalog && basicInsights(catalog, today), [catalog, today]);
+  const isPremium = useIsPremium();
+  if (!isReady || basic === undefined || loggedDays === undefined) return null;
+  if (basic.active.length === 0 && loggedDays === 0) {
     return (
       <EmptyState
         icon={ChartPie}
@@ -101,38 +58,33 @@ function Overview({
   }
   return (
     <>
-      <Stats
-        variant="display"
-        stats={[
-          { label: plural(owned, { one: 'Item', other: 'Items' }), value: format.number(owned) },
-          {
-            label: plural(loggedDays, { one: 'Day logged', other: 'Days logged' }),
-            value: format.number(loggedDays),
-          },
-          {
-            label: plural(wears, { one: 'Wear logged', other: 'Wears logged' }),
-            value: format.number(wears),
-          },
-        ]}
-      />
+      <Totals items={basic.active.length} days={loggedDays} wears={basic.loggedWears} />
       {loggedDays === 0 && (
         <Notice icon={ChartPie} message={t`Log outfits to see insights.`}>
           <Button label={t`Log today`} variant="quiet" onPress={() => router.navigate('/log')} />
         </Notice>
       )}
-      <Sections basic={basic} hasOutfits={loggedDays > 0} />
+      {isPremium ? <PremiumSections basic={basic} /> : <FreeSections basic={basic} />}
     </>
   );
 }
 
 export function InsightsScreen(): ReactElement {
-  const today = useToday();
-  const catalog = useCatalog();
-  const loggedDays = useRead(['logged-days'], readLoggedDayCount);
-  const basic = useMemo(() => catalog && basicInsights(catalog, today), [catalog, today]);
+  const years = useLoggedYears();
+  const [chosen, setChosen] = useState(ALL_TIME);
+  const hasPeriods = useIsPremium() && years !== undefined && years.length > 0;
+  const period = hasPeriods ? chosen : ALL_TIME;
   return (
-    <Screen kind="tab" title={t`Insights`}>
-      {basic && loggedDays !== undefined && <Overview basic={basic} loggedDays={loggedDays} />}
+    <Screen
+      kind="tab"
+      title={t`Insights`}
+      toolbar={hasPeriods && <PeriodPicker value={period} years={years} onChange={setChosen} />}
+    >
+      {period === ALL_TIME ? (
+        <Overview isReady={years !== undefined} />
+      ) : (
+        <PeriodSections period={period} />
+      )}
     </Screen>
   );
 }

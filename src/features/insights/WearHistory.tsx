@@ -26,10 +26,9 @@ function Companions({ itemId }: { itemId: string }): ReactElement | null {
   const companions = useRead(['companions', itemId], (db) =>
     readCompanions(db, itemId, COMPANIONS),
   );
-  const closest = companions?.[0];
-  if (companions === undefined || closest === undefined) return null;
+  if (companions === undefined || companions.length === 0) return null;
   return (
-    <ChartCard level={3} title={t`Most often worn with`} finding={companionFinding(closest)}>
+    <ChartCard level={3} title={t`Most often worn with`} finding={companionFinding(companions)}>
       <ItemStrip entries={companions.map(({ item, count }) => ({ item, note: dayCount(count) }))} />
     </ChartCard>
   );

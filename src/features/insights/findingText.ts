@@ -1,9 +1,17 @@
 import { plural, select, t } from '@lingui/core/macro';
 
 import type { Format } from '@/domain/format';
-import { findMonthsPattern, findWeekdayPattern } from '@/domain/insights/findings';
+import type { Facet } from '@/domain/insights/breakdown';
+import {
+  clearLeader,
+  findFavoredColor,
+  findMonthsPattern,
+  findWeekdayPattern,
+  namedColors,
+  type RestingCategory,
+} from '@/domain/insights/findings';
 import type { CountedItem } from '@/domain/insights/rankings';
-import { standout, type ColorKey, type Share } from '@/domain/insights/shares';
+import type { ColorKey, Share } from '@/domain/insights/shares';
 import type { Spending } from '@/domain/insights/spending';
 import type { MonthWears } from '@/domain/insights/wearHistory';
 import type { WeekdayHabit } from '@/domain/insights/weekdays';
@@ -16,55 +24,43 @@ import { andList } from '@/text/lists';
 
 // The sentence that each chart leads with. No verb follows an item's name, which may be plural.
 // A category's sentence selects on its id, so that each language can make its own verbs agree.
+// Null means that the figures say nothing worth a sentence.
 
-/** `worn` is null until a wear is logged. */
-function leadOf<Key extends string>(shares: readonly Share<Key>[], format: Format) {
-  const share = standout(shares);
-  const hasWears = shares.some(({ wears }) => wears > 0);
-  return (
-    share && {
-      key: share.key,
-      owned: shareText(share.itemShare, format),
-      worn: hasWears ? shareText(share.wearShare, format) : null,
-    }
-  );
+export function colorFinding(shares: readonly Share<ColorKey>[], format: Format): string | null {
+  const favored = findFavoredColor(shares);
+  const lead = favored ?? clearLeader(namedColors(shares), ({ items }) => items);
+  if (lead === null) return null;
+  const color = colorLabel(lead.key);
+  const [owned, worn] = [shareText(lead.itemShare, format), shareText(lead.wearShare, format)];
+  return favored
+    ? t`${color} is ${owned} of your clothes and ${worn} of what you wear.`
+    : t`${color} is ${owned} of your clothes.`;
 }
 
-export function colorFinding(shares: readonly Share<ColorKey>[], format: Format): string {
-  const lead = leadOf(shares, format);
-  if (lead === undefined) return '';
-  const { key, owned, worn } = lead;
-  if (key === 'none') {
-    return worn === null
-      ? t`Items with no color are ${owned} of your clothes.`
-      : t`Items with no color are ${owned} of your clothes and ${worn} of what you wear.`;
-  }
-  const color = colorLabel(key);
-  return worn === null
-    ? t`${color} is ${owned} of your clothes.`
-    : t`${color} is ${owned} of your clothes and ${worn} of what you wear.`;
-}
-
-export function categoryFinding(shares: readonly Share<Category>[], format: Format): string {
-  const lead = leadOf(shares, format);
-  if (lead === undefined) return '';
-  const { key: category, owned, worn } = lead;
+export function categoryFinding(resting: RestingCategory, format: Format): string {
+  const { category } = resting;
   const group = categoryGroupLabel(category);
-  if (worn === null) {
-    return select(category, {
-      outerwear: `${group} is ${owned} of your clothes.`,
-      other: `${group} are ${owned} of your clothes.`,
-    });
-  }
+  const [unworn, owned] = [format.number(resting.unworn), format.number(resting.owned)];
   return select(category, {
-    outerwear: `${group} is ${owned} of your clothes and ${worn} of what you wear.`,
-    other: `${group} are ${owned} of your clothes and ${worn} of what you wear.`,
+    outerwear: `${group} has the most to rediscover: ${unworn} of ${owned} went unworn.`,
+    other: `${group} have the most to rediscover: ${unworn} of ${owned} went unworn.`,
   });
 }
 
-export function categoryCountFinding(shares: readonly Share<Category>[], format: Format): string {
-  const [largest] = shares;
-  if (largest === undefined) return '';
+export function groupFinding(facet: Facet, name: string, cost: string): string {
+  return select(facet, {
+    kind: `Best value by kind: ${name}, at ${cost} a wear.`,
+    brand: `Best value by brand: ${name}, at ${cost} a wear.`,
+    other: `Best value by source: ${name}, at ${cost} a wear.`,
+  });
+}
+
+export function categoryCountFinding(
+  shares: readonly Share<Category>[],
+  format: Format,
+): string | null {
+  const [largest, next] = shares;
+  if (largest === undefined || largest.items === next?.items) return null;
   const category = largest.key;
   const group = categoryGroupLabel(category);
   const all = shares.reduce((sum, share) => sum + share.items, 0);
@@ -76,33 +72,44 @@ export function categoryCountFinding(shares: readonly Share<Category>[], format:
   });
 }
 
-export function mostWornFinding(item: Item): string {
-  const [name, wears] = [itemName(item), item.wearCount];
-  return t`Your go-to: ${name}, worn ${plural(wears, { 1: 'once', 2: 'twice', other: '# times' })}.`;
+export function mostWornFinding(
+  ranking: readonly Item[],
+  wearsOf: (item: Item) => number,
+): string | null {
+  const item = clearLeader(ranking.slice(0, 2), wearsOf);
+  if (item === null) return null;
+  const [name, wears] = [itemName(item), wearsOf(item)];
+  return t`Your go-to: ${name}, worn ${plural(wears, { one: '# time', other: '# times' })}.`;
 }
 
-export function companionFinding({ item, count }: CountedItem): string {
-  const name = itemName(item);
-  return t`Paired with ${name} ${plural(count, { 1: 'once', 2: 'twice', other: '# times' })}.`;
+export function companionFinding(companions: readonly CountedItem[]): string | null {
+  const closest = clearLeader(companions, ({ count }) => count);
+  if (closest === null) return null;
+  const [name, count] = [itemName(closest.item), closest.count];
+  return t`Paired with ${name} ${plural(count, { one: '# time', other: '# times' })}.`;
 }
 
-export function costFinding(ranking: readonly Item[], format: Format): string {
-  const best = ranking.find((item) => item.wearCount > 0);
-  if (best === undefined) return t`Each item costs its full price until you wear it.`;
+export function costFinding(best: Item, format: Format): string {
   const [name, cost] = [itemName(best), costPerWearText(best, format) ?? ''];
   return t`Your best value: ${name}, at ${cost} a wear.`;
 }
 
-export function spendingFinding({ total, byUse, currency }: Spending, format: Format): string {
-  const cost = format.money(total, currency);
-  const sitting = byUse.idle + byUse.unworn;
-  if (sitting === 0) return t`Your wardrobe cost ${cost}, and none of that sits unworn.`;
-  const unworn = format.money(sitting, currency);
-  return t`Your wardrobe cost ${cost}, and ${unworn} of that sits unworn.`;
+export function jointCostFinding(cents: number | null, currency: string, format: Format): string {
+  if (cents === null) return t`Each item costs its full price until you wear it.`;
+  const cost = format.money(cents, currency);
+  return t`Your clothes have cost ${cost} a wear so far.`;
 }
 
-export function weekdayFinding(habits: readonly WeekdayHabit[], format: Format): string {
+export function spendingFinding({ total, byUse, currency }: Spending, format: Format): string {
+  const [cost, used] = [format.money(total, currency), format.money(byUse['in-use'], currency)];
+  if (byUse['in-use'] === 0) return t`Your wardrobe cost ${cost}.`;
+  if (byUse['in-use'] === total) return t`Your wardrobe cost ${cost}, and all of that is in use.`;
+  return t`Your wardrobe cost ${cost}, and ${used} of that is in use.`;
+}
+
+export function weekdayFinding(habits: readonly WeekdayHabit[], format: Format): string | null {
   const finding = findWeekdayPattern(habits);
+  if (finding === null) return null;
   switch (finding.code) {
     case 'habit': {
       const { count, days } = finding;
@@ -113,8 +120,6 @@ export function weekdayFinding(habits: readonly WeekdayHabit[], format: Format):
       const weekdays = andList(finding.weekdays.map((weekday) => format.weekday(weekday)));
       return t`You log most on ${weekdays}.`;
     }
-    case 'even':
-      return t`No day of the week stands out yet.`;
   }
 }
 

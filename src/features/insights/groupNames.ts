@@ -1,9 +1,12 @@
 import type { MessageDescriptor } from '@lingui/core';
 import { msg, t } from '@lingui/core/macro';
 
+import type { Facet } from '@/domain/insights/breakdown';
 import type { ColorKey } from '@/domain/insights/shares';
 import type { Use } from '@/domain/insights/spending';
-import { colorLabel } from '@/text/fields';
+import type { Item } from '@/domain/item/item';
+import { colorLabel, optionLabel } from '@/text/fields';
+import { kindLabel } from '@/text/kinds';
 import { label } from '@/text/label';
 
 const USE_NAMES: Readonly<Record<Use, MessageDescriptor>> = {
@@ -18,4 +21,16 @@ export function colorGroup(key: ColorKey): string {
 
 export function spendingGroup(use: Use): string {
   return label(USE_NAMES[use]);
+}
+
+/** The name of the group that holds this item. */
+export function facetGroup(facet: Facet, item: Item | undefined): string {
+  switch (facet) {
+    case 'kind':
+      return item?.kind ? kindLabel(item.kind) : t`No kind`;
+    case 'brand':
+      return item?.brand || t`No brand`;
+    case 'source':
+      return item?.source ? optionLabel('source', item.source) : t`No source`;
+  }
 }

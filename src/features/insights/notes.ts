@@ -1,9 +1,11 @@
 import { plural, t } from '@lingui/core/macro';
 
-import type { Today } from '@/domain/day';
+import { monthOf, type Today } from '@/domain/day';
+import type { Format } from '@/domain/format';
 import { unwornSpan } from '@/domain/insights/idle';
 import type { Item } from '@/domain/item/item';
 import { wearCount } from '@/text/counts';
+import { archiveLabel } from '@/text/fields';
 
 // The line under an item's name, the same in a preview and in its full list.
 
@@ -17,6 +19,19 @@ export function unwornNote(item: Item, today: Today): string {
     case 'year':
       return plural(count, { one: 'For # year', other: 'For # years' });
   }
+}
+
+export function perWearNote(cost: string): string {
+  return t`${cost} a wear`;
+}
+
+export function boughtNote({ purchaseDate }: Item, format: Format): string | undefined {
+  return purchaseDate === null ? undefined : format.month(monthOf(purchaseDate), 'name');
+}
+
+/** "Sold", for an item that a period still counts. */
+export function goneNote({ archiveReason }: Item): string | undefined {
+  return archiveReason === null ? undefined : archiveLabel(archiveReason);
 }
 
 export function wearsNote(item: Item): string {

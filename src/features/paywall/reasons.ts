@@ -36,6 +36,10 @@ const REASONS: Record<Lock, Reason> = {
     headline: msg`See how you dress`,
     detail: msg`Charts, rankings and habits are part of Premium.`,
   },
+  year: {
+    headline: msg`Your year in clothes`,
+    detail: msg`The year in review is part of Premium.`,
+  },
   'wear-history': {
     headline: msg`Every day you wore it`,
     detail: msg`An item’s wear history is part of Premium.`,

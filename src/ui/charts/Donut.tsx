@@ -10,7 +10,6 @@ export interface Slice {
   key: string;
   value: number;
   fill: string;
-  fillOpacity?: number;
   /** Keeps a pale or dark fill visible on any ground. */
   outlined?: boolean;
   onPress?: () => void;
@@ -57,7 +56,6 @@ export function Donut({
             key={wedge.data.key}
             d={outline(wedge) ?? ''}
             fill={wedge.data.fill}
-            fillOpacity={wedge.data.fillOpacity}
             stroke={wedge.data.outlined ? colors.outline : 'none'}
             // The library's type asks for a return value that it never reads.
             onPress={wedge.data.onPress as ComponentProps<typeof Path>['onPress']}

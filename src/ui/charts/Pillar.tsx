@@ -10,13 +10,20 @@ interface PillarProps {
   /** The largest value in the chart. */
   most: number;
   name: string;
+  /** The tallest are, unless this says otherwise. */
+  isStressed?: boolean;
 }
 
 const TALLEST = 84;
 const STUB = 3;
 
 /** One upright bar of a chart, between its value and its name. */
-export function Pillar({ value, most, name }: PillarProps): ReactElement {
+export function Pillar({
+  value,
+  most,
+  name,
+  isStressed = value === most,
+}: PillarProps): ReactElement {
   const colors = useColors();
   const height = Math.max(STUB, (TALLEST * value) / Math.max(1, most));
   return (
@@ -31,7 +38,7 @@ export function Pillar({ value, most, name }: PillarProps): ReactElement {
           height={height}
           rx={Math.min(4, height / 2)}
           fill={value > 0 ? colors.accent : colors.hairline}
-          fillOpacity={value > 0 && value < most ? 0.6 : 1}
+          fillOpacity={value > 0 && !isStressed ? 0.6 : 1}
         />
       </Svg>
       <Text variant="caption" tone="muted" center maxFontSizeMultiplier={1.2}>

@@ -38,7 +38,7 @@ export function WearsByMonth({ days }: { days: Day[] }): ReactElement {
       >
         {months.map(({ month, wears }) => (
           <Column key={month} grow>
-            <Pillar value={wears} most={most} name={format.month(month, 'short').charAt(0)} />
+            <Pillar value={wears} most={most} name={format.month(month, 'narrow')} />
           </Column>
         ))}
       </Row>

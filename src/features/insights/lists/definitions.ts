@@ -2,34 +2,38 @@ import { t } from '@lingui/core/macro';
 
 import type { Today } from '@/domain/day';
 import type { Format } from '@/domain/format';
+import { FACETS, itemsBy } from '@/domain/insights/breakdown';
 import {
   idleItems,
   longestUnwornFirst,
   recentlyWornItems,
   unwornItems,
 } from '@/domain/insights/idle';
-import { costRanking, wearRanking } from '@/domain/insights/rankings';
+import { costEnds, wearEnds } from '@/domain/insights/rankings';
+import { wearsIn, type Scope } from '@/domain/insights/scope';
 import { colorKey } from '@/domain/insights/shares';
 import { classifyUse, USES } from '@/domain/insights/spending';
+import { dated } from '@/domain/insights/turnover';
 import { wornOnWeekday } from '@/domain/insights/weekdays';
 import { CATEGORIES, COLORS } from '@/domain/item/choices';
 import type { Item } from '@/domain/item/item';
 import type { Outfit } from '@/domain/outfit/outfit';
 import { wearCount } from '@/text/counts';
-import { categoryGroupLabel } from '@/text/fields';
+import { categoryGroupLabel, fieldLabel } from '@/text/fields';
 import { costPerWearText } from '@/text/figures';
 
-import { colorGroup, spendingGroup } from '../groupNames';
-import { unwornNote, wearsNote } from '../notes';
+import { colorGroup, facetGroup, spendingGroup } from '../groupNames';
+import { boughtNote, unwornNote, wearsNote } from '../notes';
 
-export interface ListSource {
-  active: Item[];
+export interface ListSource extends Scope {
   /** Empty unless the list `needsOutfits`. */
-  outfits: Outfit[];
+  outfits: readonly Outfit[];
   today: Today;
 }
 
 export interface ListContent {
+  /** For a list that is named after what it holds. */
+  title?: string;
   items: Item[];
   detail?: (item: Item) => string;
   /** Makes the list a ranking: rows, not tiles. */
@@ -50,8 +54,8 @@ function byAge(items: Item[], today: Today): ListContent {
   return { items, detail: (item) => unwornNote(item, today) };
 }
 
-function byWears(items: Item[]): ListContent {
-  return { items, value: wearsNote };
+function byWears(items: Item[], scope: Scope): ListContent {
+  return { items, value: (item) => wearCount(wearsIn(scope)(item)) };
 }
 
 function byCost(items: Item[], format: Format): ListContent {
@@ -66,13 +70,13 @@ const LISTS = {
   'never-worn': () => ({
     title: t`Never worn`,
     isFree: true,
-    content: ({ active, today }) =>
-      byAge(longestUnwornFirst(unwornItems(active, 'never-worn', today)), today),
+    content: ({ items, today }) =>
+      byAge(longestUnwornFirst(unwornItems(items, 'never-worn', today)), today),
   }),
   new: () => ({
     title: t`Just added`,
     isFree: true,
-    content: ({ active, today }) => ({ items: unwornItems(active, 'new', today) }),
+    content: ({ items, today }) => ({ items: unwornItems(items, 'new', today) }),
   }),
   category: (of) => {
     const category = CATEGORIES.find((key) => key === of);
@@ -80,7 +84,7 @@ const LISTS = {
       category && {
         title: categoryGroupLabel(category),
         isFree: true,
-        content: ({ active }) => ({ items: active.filter((item) => item.category === category) }),
+        content: ({ items }) => ({ items: items.filter((item) => item.category === category) }),
       }
     );
   },
@@ -89,25 +93,48 @@ const LISTS = {
     return (
       color && {
         title: colorGroup(color),
-        content: ({ active }) => ({ items: active.filter((item) => colorKey(item) === color) }),
+        content: ({ items }) => ({ items: items.filter((item) => colorKey(item) === color) }),
+      }
+    );
+  },
+  // A group goes by one of its items, which keeps a brand's own text out of the address.
+  group: (of) => {
+    const [name, id] = of.split('.');
+    const facet = FACETS.find((key) => key === name);
+    return (
+      facet && {
+        title: fieldLabel(facet),
+        content: (scope) => {
+          const groups = [...itemsBy(scope.items, facet).values()];
+          const members = groups.find((items) => items.some((item) => item.id === id)) ?? [];
+          const title = members[0] && facetGroup(facet, members[0]);
+          const wearsOf = wearsIn(scope);
+          return {
+            title,
+            ...byWears(
+              members.sort((a, b) => wearsOf(b) - wearsOf(a)),
+              scope,
+            ),
+          };
+        },
       }
     );
   },
   'most-worn': () => ({
     title: t`Most worn`,
-    content: ({ active }) => byWears(wearRanking(active)),
+    content: (scope) => byWears(wearEnds(scope).first, scope),
   }),
   'least-worn': () => ({
     title: t`Least worn`,
-    content: ({ active }) => byWears(wearRanking(active).reverse()),
+    content: (scope) => byWears(wearEnds(scope).last, scope),
   }),
   'best-value': (currency, format) => ({
     title: t`Lowest cost per wear`,
-    content: ({ active }) => byCost(costRanking(active, currency), format),
+    content: (scope) => byCost(costEnds(scope, currency).first, format),
   }),
   'highest-cost': (currency, format) => ({
     title: t`Highest cost per wear`,
-    content: ({ active }) => byCost(costRanking(active, currency).reverse(), format),
+    content: (scope) => byCost(costEnds(scope, currency).last, format),
   }),
   spending: (of, format) => {
     const [currency, name] = of.split('.');
@@ -115,14 +142,14 @@ const LISTS = {
     return (
       use && {
         title: spendingGroup(use),
-        content: ({ active, today }) => {
+        content: ({ items, today }) => {
           const classify = classifyUse(today);
-          const items = active
+          const priced = items
             .filter((item) => item.priceCents !== null && item.currency === currency)
             .filter((item) => classify(item) === use)
             .sort((a, b) => (b.priceCents ?? 0) - (a.priceCents ?? 0));
           return {
-            items,
+            items: priced,
             detail: wearsNote,
             value: (item) => format.money(item.priceCents ?? 0, item.currency),
           };
@@ -136,8 +163,8 @@ const LISTS = {
     return {
       title: t`Worn on ${weekday}`,
       needsOutfits: true,
-      content: ({ active, outfits }) => {
-        const worn = wornOnWeekday(active, outfits, +of);
+      content: ({ items, outfits }) => {
+        const worn = wornOnWeekday(items, outfits, +of);
         const counts = new Map(worn.map(({ item, count }) => [item, count]));
         return {
           items: [...counts.keys()],
@@ -146,13 +173,24 @@ const LISTS = {
       },
     };
   },
+  'came-in': (_, format) => ({
+    title: t`Came in`,
+    content: ({ items, range }) => ({
+      items: range ? dated(items, 'purchaseDate', range) : [],
+      detail: (item) => boughtNote(item, format) ?? '',
+    }),
+  }),
+  'went-out': () => ({
+    title: t`Went out`,
+    content: ({ items, range }) => ({ items: range ? dated(items, 'archivedOn', range) : [] }),
+  }),
   idle: () => ({
     title: t`Not worn in 90+ days`,
-    content: ({ active, today }) => byAge(idleItems(active, today), today),
+    content: ({ items, today }) => byAge(idleItems(items, today), today),
   }),
   recent: () => ({
     title: t`Worn in the last 90 days`,
-    content: ({ active, today }) => ({ items: recentlyWornItems(active, today) }),
+    content: ({ items, today }) => ({ items: recentlyWornItems(items, today) }),
   }),
 } satisfies Record<string, Definition>;
 

@@ -1,13 +1,15 @@
 import { plural, t } from '@lingui/core/macro';
 import type { ReactElement } from 'react';
 
-import { standout, type ColorKey, type Share } from '@/domain/insights/shares';
-import { COLOR_SWATCHES, type Category } from '@/domain/item/choices';
+import { findFavoredColor, findRestingCategory } from '@/domain/insights/findings';
+import type { Scope } from '@/domain/insights/scope';
+import { categoryShares, colorShares, swatchOf, type Share } from '@/domain/insights/shares';
+import { CATEGORIES, type Category } from '@/domain/item/choices';
 import { useFormat } from '@/state/locale';
 import { itemCount } from '@/text/counts';
 import { categoryGroupLabel } from '@/text/fields';
 import { Column } from '@/ui/layout';
-import { useColors } from '@/ui/theme';
+import { SERIES, useColors, useScheme } from '@/ui/theme';
 
 import { BarRow } from '../BarRow';
 import { ChartCard } from '../ChartCard';
@@ -16,40 +18,36 @@ import { colorGroup } from '../groupNames';
 import { openList } from '../lists/openList';
 import { ShareChart } from './ShareChart';
 
-/** The leading category gets the accent and the rest fade by size, so only clothes have colors. */
-const TINT_STEP = 0.72;
-
-export function ColorShares({ shares }: { shares: Share<ColorKey>[] }): ReactElement {
-  const colors = useColors();
+export function ColorShares({ scope }: { scope: Scope }): ReactElement {
+  const shares = colorShares(scope.items);
   const count = shares.length;
   return (
     <ChartCard title={t`Colors`} finding={colorFinding(shares, useFormat())}>
       <ShareChart
         shares={shares}
+        leadKey={findFavoredColor(shares)?.key}
         nameOf={colorGroup}
-        paintOf={(key) => ({ fill: key === 'none' ? colors.tile : COLOR_SWATCHES[key] })}
+        fillOf={swatchOf}
         moreLabel={plural(count, { one: 'Show # color', other: 'Show all # colors' })}
-        onOpen={(key) => openList('color', key)}
+        onOpen={(key) => openList('color', key, scope.range)}
       />
     </ChartCard>
   );
 }
 
-export function CategoryShares({ shares }: { shares: Share<Category>[] }): ReactElement {
-  const colors = useColors();
-  const lead = standout(shares)?.key;
+export function CategoryShares({ scope }: { scope: Scope }): ReactElement {
+  const format = useFormat();
+  const series = SERIES[useScheme()];
+  const resting = findRestingCategory(scope);
   return (
-    <ChartCard title={t`Categories`} finding={categoryFinding(shares, useFormat())}>
+    <ChartCard title={t`Categories`} finding={resting && categoryFinding(resting, format)}>
       <ShareChart
-        shares={shares}
+        shares={categoryShares(scope.items)}
+        leadKey={resting?.category}
         nameOf={categoryGroupLabel}
-        paintOf={(key, rank) =>
-          key === lead
-            ? { fill: colors.accent }
-            : { fill: colors.outline, fillOpacity: TINT_STEP ** rank }
-        }
+        fillOf={(key) => series[CATEGORIES.indexOf(key)] ?? 'none'}
         counted
-        onOpen={(key) => openList('category', key)}
+        onOpen={(key) => openList('category', key, scope.range)}
       />
     </ChartCard>
   );

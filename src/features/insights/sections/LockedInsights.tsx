@@ -3,6 +3,7 @@ import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import ChartPie from 'lucide-react-native/icons/chart-pie';
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import Lock from 'lucide-react-native/icons/lock';
+import Sparkles from 'lucide-react-native/icons/sparkles';
 import Trophy from 'lucide-react-native/icons/trophy';
 import Wallet from 'lucide-react-native/icons/wallet';
 import type { ReactElement } from 'react';
@@ -24,6 +25,7 @@ const LOCKED = [
   { icon: Wallet, text: msg`Cost per wear, and the money that sits unworn` },
   { icon: CalendarDays, text: msg`Your habits for each day of the week` },
   { icon: Hourglass, text: msg`What you have not worn in 90+ days` },
+  { icon: Sparkles, text: msg`Any period, and your year in review` },
 ];
 
 /** Fixed shapes that owe nothing to the user's data. */

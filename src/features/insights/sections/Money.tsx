@@ -1,81 +1,89 @@
 import { plural, t } from '@lingui/core/macro';
-import { useState, type ReactElement } from 'react';
+import { useMemo, type ReactElement, type ReactNode } from 'react';
 
-import type { PremiumInsights } from '@/domain/insights/overview';
-import { USES } from '@/domain/insights/spending';
+import { USES, type Spending } from '@/domain/insights/spending';
+import { bestNextWear, jointCostPerWear, type NextWear } from '@/domain/insights/value';
+import type { Item } from '@/domain/item/item';
+import { ItemRow } from '@/parts/item/ItemRow';
 import { useFormat } from '@/state/locale';
-import { sentences } from '@/text/lists';
+import { useToday } from '@/state/today';
 import { Column } from '@/ui/layout';
-import { RadioGroup } from '@/ui/RadioGroup';
 import { useColors } from '@/ui/theme';
 
 import { BarRow } from '../BarRow';
-import { ChartCard } from '../ChartCard';
-import { spendingFinding } from '../findingText';
+import { CardRows, ChartCard } from '../ChartCard';
+import { jointCostFinding, spendingFinding } from '../findingText';
 import { spendingGroup } from '../groupNames';
 import { openList } from '../lists/openList';
-import { CostRanking } from './Rankings';
 
-interface MoneyProps {
-  money: PremiumInsights['money'];
-  itemCount: number;
+function WearNext({ next }: { next: NextWear }): ReactElement {
+  const format = useFormat();
+  const { item } = next;
+  const [from, to] = [format.money(next.from, item.currency), format.money(next.to, item.currency)];
+  return (
+    <CardRows>
+      <ItemRow item={item} detail={t`One more wear takes it from ${from} to ${to}.`} />
+    </CardRows>
+  );
 }
 
-/** What the wardrobe cost, and its cost-per-wear ranking, one currency at a time. */
-export function Money({ money, itemCount }: MoneyProps): ReactElement {
-  const colors = useColors();
+interface CostLeadProps {
+  items: Item[];
+  spending: Spending | undefined;
+  /** The choice of currency. */
+  children: ReactNode;
+}
+
+/** What a wear costs across the wardrobe, and the one wear that would lower it most. */
+export function CostLead({ items, spending, children }: CostLeadProps): ReactElement {
   const format = useFormat();
-  const [chosen, setChosen] = useState<string>();
-  const spending = money.find((entry) => entry.currency === chosen) ?? money[0];
+  const today = useToday();
+  const currency = spending?.currency ?? '';
+  const cents = useMemo(() => jointCostPerWear(items, currency), [items, currency]);
+  const next = useMemo(() => bestNextWear(items, currency, today), [items, currency, today]);
+  const title = t`Cost per wear`;
   if (spending === undefined) {
     return (
-      <ChartCard
-        title={t`Cost`}
-        finding={t`Give your items a price to see what each wear costs.`}
-      />
+      <ChartCard title={title} finding={t`Give your items a price to see what each wear costs.`} />
     );
   }
-  const { currency, total, byUse, items } = spending;
-  const priced = format.number(items);
-  const footnote = sentences(
-    t`Counts the ${priced} of your ${plural(itemCount, { one: '# item', other: '# items' })} with a price in ${currency}.`,
-    money.length > 1 && t`Other currencies are counted separately.`,
-  );
+  const [priced, itemCount] = [format.number(spending.items), items.length];
+  const footnote = t`Counts the ${priced} of your ${plural(itemCount, { one: '# item', other: '# items' })} with a price in ${currency}.`;
   return (
-    <>
-      <ChartCard
-        title={t`Cost`}
-        finding={spendingFinding(spending, format)}
-        footnote={items < itemCount ? footnote : undefined}
-      >
-        {money.length > 1 && (
-          <RadioGroup
-            label={t`Currency`}
-            options={money.map((entry) => entry.currency)}
-            labelOf={(code) => code}
-            value={currency}
-            onChange={setChosen}
+    <ChartCard
+      title={title}
+      finding={jointCostFinding(cents, currency, format)}
+      footnote={spending.items < itemCount ? footnote : undefined}
+    >
+      {children}
+      {next && <WearNext next={next} />}
+    </ChartCard>
+  );
+}
+
+export function WardrobeCost({ spending }: { spending: Spending }): ReactElement {
+  const colors = useColors();
+  const format = useFormat();
+  const { currency, total, byUse } = spending;
+  return (
+    <ChartCard title={t`Cost`} finding={spendingFinding(spending, format)}>
+      <Column gap="none">
+        {USES.map((use) => (
+          <BarRow
+            key={use}
+            name={spendingGroup(use)}
+            label={`${spendingGroup(use)}: ${format.money(byUse[use], currency)}`}
+            figures={[format.money(byUse[use], currency)]}
+            bars={[
+              {
+                length: byUse[use] / Math.max(1, total),
+                fill: use === 'in-use' ? colors.accent : colors.outline,
+              },
+            ]}
+            onPress={() => openList('spending', `${currency}.${use}`)}
           />
-        )}
-        <Column gap="none">
-          {USES.map((use) => (
-            <BarRow
-              key={use}
-              name={spendingGroup(use)}
-              label={`${spendingGroup(use)}: ${format.money(byUse[use], currency)}`}
-              figures={[format.money(byUse[use], currency)]}
-              bars={[
-                {
-                  length: byUse[use] / Math.max(1, total),
-                  fill: use === 'in-use' ? colors.accent : colors.outline,
-                },
-              ]}
-              onPress={() => openList('spending', `${currency}.${use}`)}
-            />
-          ))}
-        </Column>
-      </ChartCard>
-      <CostRanking ranking={spending.byCostPerWear} currency={currency} />
-    </>
+        ))}
+      </Column>
+    </ChartCard>
   );
 }

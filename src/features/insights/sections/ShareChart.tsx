@@ -1,7 +1,7 @@
 import { msg, t } from '@lingui/core/macro';
 import { useState, type ReactElement } from 'react';
 
-import { standout, type Share } from '@/domain/insights/shares';
+import type { Share } from '@/domain/insights/shares';
 import { useFormat } from '@/state/locale';
 import { shareText } from '@/text/figures';
 import { label } from '@/text/label';
@@ -11,12 +11,14 @@ import { Column, Row } from '@/ui/layout';
 import { Text } from '@/ui/Text';
 import { useColors } from '@/ui/theme';
 
-import { BarRow, FIGURE_COLUMN, type Paint } from '../BarRow';
+import { BarRow, FIGURE_COLUMN } from '../BarRow';
 
 interface ShareChartProps<Key extends string> {
   shares: Share<Key>[];
   nameOf: (key: Key) => string;
-  paintOf: (key: Key, rank: number) => Paint;
+  fillOf: (key: Key) => string;
+  /** The group that the finding names. Without one, the rings show the largest. */
+  leadKey: Key | undefined;
   /** Adds each group's number of items to its name. */
   counted?: boolean;
   /** Hides the groups past the first few behind a button with this label. */
@@ -50,7 +52,8 @@ function describeRow(group: string, [owned = '', worn]: readonly string[]): stri
 export function ShareChart<Key extends string>({
   shares,
   nameOf,
-  paintOf,
+  fillOf,
+  leadKey,
   counted,
   moreLabel,
   onOpen,
@@ -58,7 +61,7 @@ export function ShareChart<Key extends string>({
   const colors = useColors();
   const format = useFormat();
   const [isExpanded, setExpanded] = useState(moreLabel === undefined);
-  const lead = standout(shares);
+  const lead = shares.find(({ key }) => key === leadKey) ?? shares[0];
   const hasWears = shares.some((share) => share.wears > 0);
   const measures = MEASURES.slice(0, hasWears ? 2 : 1).map((measure) => ({
     ...measure,
@@ -67,10 +70,10 @@ export function ShareChart<Key extends string>({
   }));
 
   const longest = Math.max(...shares.flatMap((share) => [share.itemShare, share.wearShare]));
-  const groups = shares.map((share, rank) => ({
+  const groups = shares.map((share) => ({
     share,
     name: nameOf(share.key),
-    paint: paintOf(share.key, rank),
+    fill: fillOf(share.key),
     onPress: () => onOpen(share.key),
   }));
   const rows = groups.filter(
@@ -87,12 +90,12 @@ export function ShareChart<Key extends string>({
               label={`${title}: ${groups.map(({ share, name }) => `${name} ${shareText(share[field], format)}`).join(', ')}`}
               figure={shareText(lead?.[field] ?? 0, format)}
               caption={lead && nameOf(lead.key)}
-              slices={groups.map(({ share, paint, onPress }) => ({
+              slices={groups.map(({ share, fill, onPress }) => ({
                 key: share.key,
                 value: share[field],
                 outlined: true,
                 onPress,
-                ...paint,
+                fill,
               }))}
             />
             <Text variant="captionStrong" tone={tone} center>
@@ -109,7 +112,7 @@ export function ShareChart<Key extends string>({
             </Text>
           ))}
         </Row>
-        {rows.map(({ share, name, paint, onPress }) => {
+        {rows.map(({ share, name, fill, onPress }) => {
           const heading = counted ? `${name} (${format.number(share.items)})` : name;
           const figures = measures.map(({ field }) => shareText(share[field], format));
           return (
@@ -117,7 +120,7 @@ export function ShareChart<Key extends string>({
               key={share.key}
               name={heading}
               label={describeRow(heading, figures)}
-              paint={paint}
+              swatch={fill}
               figures={figures}
               bars={measures.map(({ field, tone }) => ({
                 length: share[field] / longest,

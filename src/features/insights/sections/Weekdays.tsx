@@ -2,6 +2,8 @@ import { plural, t } from '@lingui/core/macro';
 import { useMemo, type ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { findWeekdayPattern } from '@/domain/insights/findings';
+import { outfitsIn, type Scope } from '@/domain/insights/scope';
 import { weekdayHabits } from '@/domain/insights/weekdays';
 import type { Item } from '@/domain/item/item';
 import { Photo } from '@/parts/photo/Photo';
@@ -25,17 +27,20 @@ function describeDay(weekday: string, days: number, typical: Item | undefined): 
   return t`${weekday}: ${plural(days, { one: '# day logged', other: '# days logged' })}, typically ${name}`;
 }
 
-export function Weekdays({ items }: { items: Item[] }): ReactElement | null {
+export function Weekdays({ scope }: { scope: Scope }): ReactElement | null {
   const styles = useStyles();
   const format = useFormat();
   const { firstWeekday } = useLocale();
   const outfits = useOutfits();
   const habits = useMemo(
-    () => outfits && weekdayHabits(items, outfits, firstWeekday),
-    [items, outfits, firstWeekday],
+    () => outfits && weekdayHabits(scope.items, outfitsIn(outfits, scope.range), firstWeekday),
+    [scope, outfits, firstWeekday],
   );
   if (habits === undefined) return null;
   const most = Math.max(...habits.map((habit) => habit.days));
+  // One more logged day does not make a weekday stand out.
+  const pattern = findWeekdayPattern(habits);
+  const named = pattern?.code === 'habit' ? [pattern.weekday] : (pattern?.weekdays ?? []);
   return (
     <ChartCard
       title={t`Weekdays`}
@@ -47,10 +52,15 @@ export function Weekdays({ items }: { items: Item[] }): ReactElement | null {
           <Touchable
             key={weekday}
             label={describeDay(format.weekday(weekday, 'short'), days, signature?.item)}
-            onPress={() => openList('weekday', weekday)}
+            onPress={() => openList('weekday', weekday, scope.range)}
             style={styles.day}
           >
-            <Pillar value={days} most={most} name={format.weekday(weekday, 'short')} />
+            <Pillar
+              isStressed={named.includes(weekday)}
+              value={days}
+              most={most}
+              name={format.weekday(weekday, 'short')}
+            />
             {signature ? (
               <Photo photoId={signature.item.photoId} variant="thumb" style={styles.photo} />
             ) : (

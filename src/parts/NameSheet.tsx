@@ -14,6 +14,8 @@ interface NameSheetProps<T> {
   confirmLabel: string;
   fieldLabel?: string;
   initialName?: string;
+  /** The keyboard then waits until the field is tapped. */
+  isOptional?: boolean;
   placeholder?: string;
   autoCapitalize?: 'none';
   save: (store: Store, name: string) => Promise<T>;
@@ -28,6 +30,7 @@ export function NameSheet<T>({
   confirmLabel,
   fieldLabel = t`Name`,
   initialName = '',
+  isOptional = false,
   placeholder,
   autoCapitalize,
   save,
@@ -52,7 +55,8 @@ export function NameSheet<T>({
       {children}
       <Field
         label={fieldLabel}
-        autoFocus
+        hint={isOptional ? t`Optional` : undefined}
+        autoFocus={!isOptional}
         selectTextOnFocus
         enterKeyHint="done"
         autoCapitalize={autoCapitalize}

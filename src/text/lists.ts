@@ -17,9 +17,9 @@ export function andList(names: readonly string[]): string {
 }
 
 /** “A”, “B”, “C” and 2 more */
-export function quotedNames(all: readonly string[]): string {
+export function quotedNames(all: readonly string[], unnamed = 0): string {
   const quoted = all.slice(0, MOST_NAMED).map((name) => t`“${name}”`);
-  const more = all.length - quoted.length;
+  const more = all.length + unnamed - quoted.length;
   if (more === 0) return andList(quoted);
   const names = commaList(quoted);
   return plural(more, { one: `${names} and # more`, other: `${names} and # more` });

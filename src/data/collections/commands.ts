@@ -10,14 +10,18 @@ function writeCollections<T>(store: Store, work: (tx: Transaction) => Promise<T>
   return store.write(work, { touches: ['collections'] });
 }
 
-async function requireCollection(tx: Transaction, id: string): Promise<CollectionKind> {
+export async function requireCollection(tx: Transaction, id: string): Promise<CollectionKind> {
   const kind = await scalar<CollectionKind>(tx, 'SELECT kind FROM collections WHERE id = ?', [id]);
   if (kind === undefined) throw new UserError({ code: 'collection-deleted' });
   return kind;
 }
 
 /** Items that stay keep their ticks. An archived item may stay, but cannot join. */
-async function putMembers(tx: Transaction, id: string, itemIds: readonly string[]): Promise<void> {
+export async function putMembers(
+  tx: Transaction,
+  id: string,
+  itemIds: readonly string[],
+): Promise<void> {
   const kind = await requireCollection(tx, id);
   const params = [id, list(itemIds)];
   await tx.run(
@@ -35,28 +39,32 @@ async function putMembers(tx: Transaction, id: string, itemIds: readonly string[
   }
 }
 
-/** Gives the new collection's id. Only a packing list may start empty. */
-export function createCollection(
-  store: Store,
-  { kind, name, itemIds }: Pick<Collection, 'kind' | 'name' | 'itemIds'>,
+type NewCollection = Pick<Collection, 'kind' | 'name' | 'itemIds'>;
+
+export async function insertCollection(
+  tx: Transaction,
+  { kind, name, itemIds }: NewCollection,
 ): Promise<string> {
-  return writeCollections(store, async (tx) => {
-    if (kind === 'capsule') requirePremium(tx, 'capsule');
-    const id = tx.newId();
-    await insertRows(tx, 'collections', [
-      { id, kind, name: checkCollectionName(name), created_at: tx.now },
-    ]);
-    await putMembers(tx, id, itemIds);
-    return id;
-  });
+  if (kind === 'capsule') requirePremium(tx, 'capsule');
+  const id = tx.newId();
+  await insertRows(tx, 'collections', [
+    { id, kind, name: checkCollectionName(name, kind), created_at: tx.now },
+  ]);
+  await putMembers(tx, id, itemIds);
+  return id;
+}
+
+/** Gives the new collection's id. Only a packing list may start empty. */
+export function createCollection(store: Store, collection: NewCollection): Promise<string> {
+  return writeCollections(store, (tx) => insertCollection(tx, collection));
 }
 
 /** A sample look that is renamed or changed is the user's own. */
 export function renameCollection(store: Store, id: string, name: string): Promise<void> {
   return writeCollections(store, async (tx) => {
-    await requireCollection(tx, id);
+    const kind = await requireCollection(tx, id);
     await updateRows(tx, 'collections', [id], {
-      name: checkCollectionName(name),
+      name: checkCollectionName(name, kind),
       is_sample: false,
     });
   });

@@ -6,13 +6,17 @@ import type { Sql } from '../ports/database';
 import { selectJson } from '../sql';
 
 const MEMBERS = 'SELECT json_group_array(item_id) FROM collection_items WHERE collection_id = c.id';
+const POSES = `SELECT json_group_object(item_id, json(pose)) FROM collection_items
+  WHERE collection_id = c.id AND pose IS NOT NULL`;
+const TAGS = 'SELECT json_group_array(tag_id) FROM look_tags WHERE collection_id = c.id';
 
 /** Newest first. */
 export function readCollections(db: Sql): Promise<Collection[]> {
   return selectJson(
     db,
     `SELECT json_group_array(json_object('id', id, 'kind', kind, 'name', name,
-       'createdAt', created_at, 'itemIds', (${MEMBERS}), 'packedIds', (${MEMBERS} AND packed)))
+       'createdAt', created_at, 'itemIds', (${MEMBERS}), 'packedIds', (${MEMBERS} AND packed),
+       'arrangement', (${POSES}), 'tagIds', (${TAGS})))
      FROM (SELECT * FROM collections ORDER BY created_at DESC, rowid DESC LIMIT -1) AS c`,
   );
 }

@@ -1,3 +1,4 @@
+import type { Arrangement } from '../canvas/pose';
 import type { Item } from '../item/item';
 
 export const COLLECTION_KINDS = ['look', 'capsule', 'packing'] as const;
@@ -5,14 +6,18 @@ export type CollectionKind = (typeof COLLECTION_KINDS)[number];
 
 export const COLLECTION_NAME_LENGTH = 40;
 
-/** A named set of items: a saved look, a capsule or a packing list. */
+/** A set of items: a saved look, a capsule or a packing list. */
 export interface Collection {
   id: string;
   kind: CollectionKind;
+  /** Only a look's may be empty. */
   name: string;
   itemIds: string[];
   /** The items ticked off on a packing list. */
   packedIds: string[];
+  /** Like the tags, only a look has one. */
+  arrangement: Arrangement;
+  tagIds: string[];
   createdAt: number;
 }
 

@@ -7,6 +7,7 @@ import { deleteCollection, renameCollection } from '@/data/collections/commands'
 import type { OpenCollection } from '@/domain/outfit/collection';
 import { NameSheet } from '@/parts/NameSheet';
 import { useCommand } from '@/state/useCommand';
+import { collectionName } from '@/text/collectionName';
 import { label } from '@/text/label';
 import { IconButton } from '@/ui/Button';
 import { ask } from '@/ui/dialog/ask';
@@ -15,11 +16,9 @@ import { goBack } from '@/ui/Screen';
 import { KINDS } from './kinds';
 
 /** Rename and Delete, for a screen's header. */
-export function CollectionActions({
-  collection: { id, kind, name },
-}: {
-  collection: OpenCollection;
-}): ReactElement {
+export function CollectionActions({ collection }: { collection: OpenCollection }): ReactElement {
+  const { id, kind } = collection;
+  const name = collectionName(collection);
   const [isRenaming, setRenaming] = useState(false);
   const { run } = useCommand();
   const remove = async (): Promise<void> => {
@@ -38,7 +37,8 @@ export function CollectionActions({
         <NameSheet
           title={label(KINDS[kind].rename)}
           confirmLabel={t`Save`}
-          initialName={name}
+          initialName={collection.name}
+          placeholder={kind === 'look' ? collectionName({ ...collection, name: '' }) : undefined}
           save={(store, typed) => renameCollection(store, id, typed)}
           onClose={() => setRenaming(false)}
         />

@@ -1,17 +1,13 @@
 import { t } from '@lingui/core/macro';
 import { router } from 'expo-router';
-import SearchX from 'lucide-react-native/icons/search-x';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { isActive, type Item } from '@/domain/item/item';
-import { inDressingOrder } from '@/domain/outfit/collage';
+import { isActive } from '@/domain/item/item';
 import { Collage } from '@/parts/outfit/Collage';
 import { ItemList } from '@/parts/outfit/ItemList';
-import { useOutfitCommands } from '@/state/outfits';
 import { label } from '@/text/label';
 import { Button } from '@/ui/Button';
-import { EmptyState } from '@/ui/EmptyState';
 import { Row } from '@/ui/layout';
 import { Screen } from '@/ui/Screen';
 
@@ -21,40 +17,16 @@ import { ByCategory } from './ByCategory';
 import { ChooseItemsButton } from './ChooseItemsButton';
 import { CollectionActions } from './CollectionActions';
 import { KINDS, summarize } from './kinds';
+import { LookScreen } from './looks/LookScreen';
+import { MissingCollection } from './MissingCollection';
 import { PackingList } from './PackingList';
 import { useOpenCollections } from './useOpenCollections';
-
-function WearTodayButton({ items }: { items: readonly Item[] }): ReactElement {
-  const { wearToday, busy } = useOutfitCommands();
-  const wear = async (): Promise<void> => {
-    const date = await wearToday(items);
-    if (date !== null) router.dismissTo({ pathname: '/calendar', params: { date } });
-  };
-  return (
-    <Button
-      label={t`Wear today`}
-      grow
-      busy={busy}
-      disabled={!items.some(isActive)}
-      onPress={wear}
-    />
-  );
-}
 
 export function CollectionScreen({ id }: { id: string }): ReactElement {
   const found = useOpenCollections({ id });
   const collection = found?.[0];
-  if (collection === undefined) {
-    return (
-      <Screen title={t`Collections`}>
-        {found && (
-          <EmptyState icon={SearchX} title={t`This one has been deleted`}>
-            <Button label={t`See the others`} onPress={() => router.dismissTo('/collections')} />
-          </EmptyState>
-        )}
-      </Screen>
-    );
-  }
+  if (collection === undefined) return <MissingCollection isGone={found !== undefined} />;
+  if (collection.kind === 'look') return <LookScreen look={collection} />;
 
   const { kind, name, items } = collection;
   const active = items.filter(isActive);
@@ -66,7 +38,6 @@ export function CollectionScreen({ id }: { id: string }): ReactElement {
       footer={
         <Row wrap>
           <ChooseItemsButton collection={collection} />
-          {kind === 'look' && <WearTodayButton items={items} />}
           {kind === 'packing' && <AddCollectionButton list={collection} />}
           {kind === 'capsule' && (
             <Button
@@ -81,7 +52,6 @@ export function CollectionScreen({ id }: { id: string }): ReactElement {
       {kind !== 'packing' && active.length > 0 && (
         <Collage items={active} variant="full" style={styles.collage} />
       )}
-      {kind === 'look' && active.length > 0 && <ItemList items={inDressingOrder(active)} />}
       {kind === 'capsule' && (
         <ByCategory items={active}>{(group) => <ItemList items={group} />}</ByCategory>
       )}

@@ -1,10 +1,11 @@
 import { router } from 'expo-router';
-import type { ReactElement } from 'react';
+import { useMemo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { isActive } from '@/domain/item/item';
 import type { OpenCollection } from '@/domain/outfit/collection';
 import { Collage } from '@/parts/outfit/Collage';
+import { collectionName } from '@/text/collectionName';
 import { Icon } from '@/ui/Icon';
 import { Text } from '@/ui/Text';
 import { RADIUS, space } from '@/ui/theme';
@@ -26,11 +27,13 @@ export function CollectionTile({
   note = summarize(collection),
   onPress = () => router.push(`/collections/${collection.id}`),
 }: CollectionTileProps): ReactElement {
-  const active = collection.items.filter(isActive);
+  const active = useMemo(() => collection.items.filter(isActive), [collection.items]);
+  const name = collectionName(collection);
+  const arrangement = collection.kind === 'look' ? collection.arrangement : undefined;
   return (
-    <Touchable label={`${collection.name}, ${note}`} onPress={onPress} style={styles.tile}>
+    <Touchable label={`${name}, ${note}`} onPress={onPress} style={styles.tile}>
       <View style={styles.picture}>
-        <Collage items={active} />
+        <Collage items={active} arrangement={arrangement} />
         {active.length === 0 && (
           <View style={[StyleSheet.absoluteFill, styles.blank]}>
             <Icon icon={KINDS[collection.kind].icon} tone="muted" size={28} />
@@ -38,7 +41,7 @@ export function CollectionTile({
         )}
       </View>
       <Text variant="captionStrong" numberOfLines={1}>
-        {collection.name}
+        {name}
       </Text>
       <Text variant="caption" tone="muted" numberOfLines={1}>
         {note}

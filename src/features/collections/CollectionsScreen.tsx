@@ -19,7 +19,7 @@ import { Screen } from '@/ui/Screen';
 
 import { CollectionTile } from './CollectionTile';
 import { KINDS } from './kinds';
-import { NewLookSheet } from './NewLookSheet';
+import { LookGrid } from './looks/LookGrid';
 import { useOpenCollections } from './useOpenCollections';
 
 const renderTile = (collection: OpenCollection) => <CollectionTile collection={collection} />;
@@ -34,6 +34,14 @@ export function CollectionsScreen(): ReactElement {
   const kind = chosenKind ?? 'look';
   const words = KINDS[kind];
   const close = (): void => setCreating(false);
+  const create = (): void => {
+    if (kind === 'packing') setCreating(true);
+    else router.push(kind === 'look' ? '/looks/new' : '/capsule');
+  };
+  const shown = collections?.filter((collection) => collection.kind === kind);
+  const empty = (
+    <EmptyState icon={words.icon} title={label(words.none)} message={label(words.purpose)} />
+  );
 
   return (
     <Screen
@@ -49,29 +57,12 @@ export function CollectionsScreen(): ReactElement {
           onChange={setKind}
         />
       }
-      footer={
-        <Button
-          label={label(words.create)}
-          icon={Plus}
-          onPress={() => (kind === 'capsule' ? router.push('/capsule') : setCreating(true))}
-        />
-      }
+      footer={<Button label={label(words.create)} icon={Plus} onPress={create} />}
     >
-      {collections && (
-        <TileGrid
-          data={collections.filter((collection) => collection.kind === kind)}
-          renderTile={renderTile}
-          viewKey={kind}
-          empty={
-            <EmptyState
-              icon={words.icon}
-              title={label(words.none)}
-              message={label(words.purpose)}
-            />
-          }
-        />
+      {shown && kind === 'look' && <LookGrid looks={shown} empty={empty} />}
+      {shown && kind !== 'look' && (
+        <TileGrid data={shown} renderTile={renderTile} viewKey={kind} empty={empty} />
       )}
-      {isCreating && kind === 'look' && <NewLookSheet onClose={close} />}
       {isCreating && kind === 'packing' && (
         <NameSheet
           title={label(words.create)}

@@ -13,8 +13,9 @@ import { NameSheet } from '@/parts/NameSheet';
 import { useIsPremium } from '@/state/entitlement';
 import { useCommand } from '@/state/useCommand';
 import { useLeaveGuard } from '@/state/useLeaveGuard';
-import { useTags } from '@/state/wardrobe';
+import { useCollections, useTags } from '@/state/wardrobe';
 import { itemCount } from '@/text/counts';
+import { commaList, sentences } from '@/text/lists';
 import { Button, IconButton } from '@/ui/Button';
 import { ListRow } from '@/ui/Card';
 import { ask } from '@/ui/dialog/ask';
@@ -27,9 +28,15 @@ import { space, themedStyles } from '@/ui/theme';
 const renameLabel = (name: string): string => t`Rename ${name}`;
 const deleteLabel = (name: string): string => t`Delete ${name}`;
 
+function usage(items: number, looks: number): string {
+  if (looks === 0) return itemCount(items);
+  return commaList([itemCount(items), plural(looks, { one: '# look', other: '# looks' })]);
+}
+
 export function TagsScreen(): ReactElement {
   const styles = useStyles();
   const tags = useTags();
+  const collections = useCollections();
   const isPremium = useIsPremium();
   const command = useCommand();
   const [renamed, setRenamed] = useState<Tag | null>(null);
@@ -37,10 +44,18 @@ export function TagsScreen(): ReactElement {
   useLeaveGuard(newTag.trim() !== '');
   if (tags === undefined) return <Screen title={t`Tags`} />;
 
+  const looksWith = (id: string): number =>
+    collections?.filter(({ tagIds }) => tagIds.includes(id)).length ?? 0;
+
   async function confirmDelete({ id, name, itemCount: items }: Tag): Promise<void> {
+    const looks = looksWith(id);
     const choice = await ask({
       title: t`Delete the tag “${name}”?`,
-      message: t`It is on ${plural(items, { one: '# item', other: '# items' })}. No item is deleted.`,
+      message: sentences(
+        t`It is on ${plural(items, { one: '# item', other: '# items' })}. No item is deleted.`,
+        looks > 0 &&
+          plural(looks, { one: 'It also comes off # look.', other: 'It also comes off # looks.' }),
+      ),
       choices: [{ id: 'delete', label: t`Delete`, destructive: true }],
     });
     if (choice) await command.run((store) => deleteTag(store, id));
@@ -50,7 +65,7 @@ export function TagsScreen(): ReactElement {
     <View style={styles.row}>
       <ListRow
         title={tag.name}
-        detail={itemCount(tag.itemCount)}
+        detail={usage(tag.itemCount, looksWith(tag.id))}
         trailing={
           <Row gap="none" style={styles.actions}>
             <IconButton

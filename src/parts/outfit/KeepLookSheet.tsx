@@ -6,6 +6,7 @@ import { StyleSheet } from 'react-native';
 import { createCollection } from '@/data/collections/commands';
 import { isActive, type Item } from '@/domain/item/item';
 import { idsOf } from '@/domain/item/lookup';
+import { collectionName } from '@/text/collectionName';
 import { toast } from '@/ui/toast';
 
 import { NameSheet } from '../NameSheet';
@@ -22,7 +23,8 @@ export function KeepLookSheet({ items, onClose }: KeepLookSheetProps): ReactElem
     <NameSheet
       title={t`Keep as a look`}
       confirmLabel={t({ message: 'Keep', context: 'save as a look' })}
-      placeholder={t`Office Monday`}
+      isOptional
+      placeholder={collectionName({ name: '', items: wearable })}
       save={(store, name) =>
         createCollection(store, { kind: 'look', name, itemIds: idsOf(wearable) })
       }
@@ -36,9 +38,9 @@ export function KeepLookSheet({ items, onClose }: KeepLookSheetProps): ReactElem
       }
       onClose={onClose}
     >
-      <Collage items={wearable} style={styles.collage} />
+      <Collage items={wearable} arrangement={{}} style={styles.collage} />
     </NameSheet>
   );
 }
 
-const styles = StyleSheet.create({ collage: { width: 120, alignSelf: 'center' } });
+const styles = StyleSheet.create({ collage: { width: 200, alignSelf: 'center' } });

@@ -1,0 +1,1 @@
+export { EditLookScreen as default } from '@/features/collections/looks/EditLookScreen';

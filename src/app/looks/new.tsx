@@ -1,0 +1,1 @@
+export { NewLookScreen as default } from '@/features/collections/looks/NewLookScreen';

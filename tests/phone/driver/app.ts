@@ -1,7 +1,11 @@
 import type { UserFile } from '../rig/systemScreens';
+import type { Point } from '../rig/views/view';
 import type { Target } from './targets';
 
 export type { UserFile };
+
+/** Where a finger lands and where it lifts, from a target's center. */
+export type Stroke = readonly [from: Point, to: Point];
 
 /** What a person can do with the app, on a phone or in a browser. Each step waits until it can. */
 export interface App {
@@ -12,6 +16,8 @@ export interface App {
   tap(target: Target): Promise<void>;
   /** Two quick taps on one spot, whatever is there by the second. */
   doubleTap(target: Target): Promise<void>;
+  /** Slides one finger or several at once, as raw touches. */
+  slide(target: Target, strokes: readonly Stroke[]): Promise<void>;
   /** Replaces what a field holds. */
   type(target: Target, text: string): Promise<void>;
 

@@ -5,7 +5,7 @@ import { descendants, describeScreen, outline, type Element } from '../rig/views
 import { centerOf, scrollToMiddle } from '../rig/views/scrolling';
 import { sendTouch, viewAt } from '../rig/views/touch';
 import { lineage, type Point, type View } from '../rig/views/view';
-import type { App, UserFile } from './app';
+import type { App, Stroke, UserFile } from './app';
 import { button, describeTarget, dialog, type Target } from './targets';
 
 // All of these pass on the phone's own clock, and cost no real time.
@@ -61,6 +61,18 @@ export class PhoneApp implements App {
     await this.touch(spot);
     await this.wait(GLANCE_MS);
     await this.touch(spot);
+  }
+
+  async slide(target: Target, strokes: readonly Stroke[]): Promise<void> {
+    const center = (await this.aimAt(target)) as Point;
+    const { loop, app } = this.phone;
+    const fingers = (end: 0 | 1) =>
+      strokes.map((stroke) => ({ x: center.x + stroke[end].x, y: center.y + stroke[end].y }));
+    const view = viewAt(app.views, fingers(0)[0]!)!;
+    for (const phase of ['Start', 'Move', 'End'] as const) {
+      sendTouch(app.views, view, phase, fingers(phase === 'Start' ? 0 : 1), loop.now);
+      await this.wait(PRESS_MS);
+    }
   }
 
   async type(target: Target, text: string): Promise<void> {

@@ -2,7 +2,7 @@ import { readFile } from 'node:fs/promises';
 
 import { expect, type Locator, type Page } from '@playwright/test';
 
-import type { App, UserFile } from './app';
+import type { App, Stroke, UserFile } from './app';
 import type { Target } from './targets';
 
 export class WebApp implements App {
@@ -20,6 +20,25 @@ export class WebApp implements App {
 
   doubleTap(target: Target): Promise<void> {
     return this.find(target).dblclick({ delay: 50 });
+  }
+
+  async slide(target: Target, strokes: readonly Stroke[]): Promise<void> {
+    await this.find(target).hover();
+    const { x, y, width, height } = (await this.find(target).boundingBox())!;
+    const fingers = (end: 0 | 1) =>
+      strokes.map((stroke, id) => ({
+        id,
+        x: x + width / 2 + stroke[end].x,
+        y: y + height / 2 + stroke[end].y,
+      }));
+    const devTools = await this.page.context().newCDPSession(this.page);
+    await devTools.send('Input.dispatchTouchEvent', {
+      type: 'touchStart',
+      touchPoints: fingers(0),
+    });
+    await devTools.send('Input.dispatchTouchEvent', { type: 'touchMove', touchPoints: fingers(1) });
+    await devTools.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
+    await devTools.detach();
   }
 
   type(target: Target, text: string): Promise<void> {

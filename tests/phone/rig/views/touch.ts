@@ -33,24 +33,24 @@ export function viewAt(views: ViewTree, point: Point): View | null {
   return hitWithin(views, views.modals.front ?? views.root, point);
 }
 
-/** Sends one phase of a touch to the view where it began. React's responders do the rest. */
+/** Sends one phase of the fingers' touch to the view where it began. React's responders do the rest. */
 export function sendTouch(
   views: ViewTree,
   view: View,
-  phase: 'Start' | 'End',
-  { x, y }: Point,
+  phase: 'Start' | 'Move' | 'End',
+  fingers: Point | readonly Point[],
   timestamp: number,
 ): void {
   const origin = rectInWindow(view);
-  const touch = {
-    identifier: 0,
+  const changedTouches = [fingers].flat().map(({ x, y }, identifier) => ({
+    identifier,
     target: view.tag,
     timestamp,
     pageX: x,
     pageY: y,
     locationX: x - origin.x,
     locationY: y - origin.y,
-  };
-  const touches = phase === 'End' ? [] : [touch];
-  views.send(view, `topTouch${phase}`, { ...touch, touches, changedTouches: [touch] });
+  }));
+  const touches = phase === 'End' ? [] : changedTouches;
+  views.send(view, `topTouch${phase}`, { ...changedTouches[0], touches, changedTouches });
 }

@@ -21,6 +21,8 @@ export interface TileGridProps<T> extends Pick<
   maxWidth?: number;
   /** Four columns on a phone that has room, for a grid that shares its screen. */
   dense?: boolean;
+  /** Two columns on a phone, for tiles that each hold several things. */
+  roomy?: boolean;
 }
 
 /** Three columns on a phone, more on wider screens. */
@@ -29,12 +31,13 @@ export function TileGrid<T extends { id: string }>({
   header,
   maxWidth = MAX_WIDTH.wide,
   dense = false,
+  roomy = false,
   ...grid
 }: TileGridProps<T>): ReactElement {
   const width = Math.min(useWindowDimensions().width, maxWidth);
   const scale = useTextScale();
   const usualColumns = dense && width >= 4 * SMALLEST_TILE_WIDTH * scale ? 4 : 3;
-  const fewestColumns = scale > LARGE_TEXT_SCALE ? 2 : usualColumns;
+  const fewestColumns = roomy || scale > LARGE_TEXT_SCALE ? 2 : usualColumns;
   const renderCell = useCallback(
     (entry: T) => <View style={styles.cell}>{renderTile(entry)}</View>,
     [renderTile],

@@ -42,6 +42,7 @@ export const PiecePicker = memo(function PiecePicker({
       <View style={styles.controls}>{finder.controls}</View>
       <ItemGrid
         {...finder.grid}
+        dense
         maxWidth={MAX_WIDTH.reading}
         selectedIds={selectedIds}
         onPress={onToggle}

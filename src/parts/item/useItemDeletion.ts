@@ -5,9 +5,10 @@ import { readDeletionImpact, type DeletionImpact } from '@/data/items/deletionIm
 import type { Item } from '@/domain/item/item';
 import { idsOf } from '@/domain/item/lookup';
 import { useCommand } from '@/state/useCommand';
+import { quotedCollections } from '@/text/collectionName';
 import { outfitCount } from '@/text/counts';
 import { itemName } from '@/text/itemName';
-import { andList, quotedNames, sentences } from '@/text/lists';
+import { andList, sentences } from '@/text/lists';
 import { ask } from '@/ui/dialog/ask';
 import { toast } from '@/ui/toast';
 
@@ -41,7 +42,7 @@ function emptied({ emptiedDays: days, lostNotes }: DeletionImpact): string {
 
 function describe(impact: DeletionImpact, count: number): string {
   const isInUse = impact.days + impact.plans + impact.collections > 0;
-  const names = quotedNames(impact.emptiedCollections);
+  const names = quotedCollections(impact.emptiedCollections);
   const lists = impact.emptiedCollections.length;
   return sentences(
     isInUse && takenOutOf(impact, count),

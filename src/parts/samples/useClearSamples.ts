@@ -4,12 +4,13 @@ import { readSampleUse, type Clearing, type SampleUse } from '@/data/samples/cle
 import { clearSamples } from '@/data/samples/commands';
 import { resetMemory } from '@/state/reset';
 import { useCommand } from '@/state/useCommand';
+import { quotedCollections } from '@/text/collectionName';
 import { itemName } from '@/text/itemName';
 import { quotedNames, sentences } from '@/text/lists';
 import { ask } from '@/ui/dialog/ask';
 
 async function askAboutUnmarked({ items, days, collections, mixedDays }: SampleUse) {
-  const [count, names] = [items.length, quotedNames(collections)];
+  const [count, names] = [items.length, quotedCollections(collections)];
   const choice = await ask({
     title: t`Clear the samples?`,
     message: sentences(
@@ -35,7 +36,10 @@ async function askAbout(use: SampleUse): Promise<Clearing | null> {
   if (use.isUnmarked) return askAboutUnmarked(use);
   const { items, days, collections, notes } = use;
   if (items.length + notes === 0) return 'all';
-  const [itemNames, collectionNames] = [quotedNames(items.map(itemName)), quotedNames(collections)];
+  const [itemNames, collectionNames] = [
+    quotedNames(items.map(itemName)),
+    quotedCollections(collections),
+  ];
   const choice = await ask({
     title: t`Clear the samples?`,
     message: sentences(

@@ -45,7 +45,7 @@ export function LookGrid({ looks, empty }: LookGridProps): ReactElement {
         data={looks.filter(({ tagIds }) => tagId === undefined || tagIds.includes(tagId))}
         renderTile={renderTile}
         viewKey={tagId}
-        hasLargeTiles
+        roomy
         empty={empty}
       />
     </>

@@ -73,6 +73,8 @@ const REQUESTS: [control: RegExp, ...effects: RegExp[]][] = [
   ],
   [/\| Undo$/, ANY_WEARS, STANDING, /kept_items/],
   [/\| (Keep as a look \| Keep|Name this capsule \| Save|New .* \| Create)$/, /^\+collection/],
+  [/^\/looks\/.*\| Save$/, /collection|^\+look_tags$/],
+  [/^\/collections\/.*\| (Done|Keep|Delete)$/, /look_tags/, NEW_TAG],
   [/^\/collections\/.*\| (?!Wear today)/, /collection/],
   [/^\/add-many .*\| Save all$/, /^-waiting_items$|^\+(items|item_tags)$/, NEW_TAG],
   [

@@ -84,6 +84,12 @@ export const ROW_PHRASES: Readonly<Record<RowKind, RowPhrases>> = {
     uncounted: () => t`an unknown number of pieces in collections`,
     oneOf: () => t`one of its pieces in collections`,
   },
+  look_tags: {
+    counted: (count, number) =>
+      plural(count, { one: `${number} tag on a look`, other: `${number} tags on looks` }),
+    uncounted: () => t`an unknown number of tags on looks`,
+    oneOf: () => t`one of its tags on looks`,
+  },
   kept_items: {
     counted: (count, number) =>
       plural(count, { one: `${number} declutter answer`, other: `${number} declutter answers` }),

@@ -107,7 +107,10 @@ describe.each(MIGRATIONS.map((_, index) => index + 1))(
         { date: '2026-06-01' },
         { note: 'Dinner "out"' },
       ]);
-      expect(await readCollections(db)).toMatchObject([{ name: 'Lisbon', packedIds: [shirt?.id] }]);
+      expect((await readCollections(db))[0]).toMatchObject({
+        name: 'Lisbon',
+        packedIds: [shirt?.id],
+      });
       expect(await readPreference(db, CURRENCY)).toBe('JPY');
     }
 

@@ -1,5 +1,6 @@
 import { dismissReminder, recordExport } from '@/data/backup/reminder';
 import * as collections from '@/data/collections/commands';
+import { changeLook, createLook, tagLook } from '@/data/collections/looks';
 import { removeDayPhoto, setDayPhoto } from '@/data/days/photos';
 import { keepItem, undoKeep } from '@/data/declutter/commands';
 import { deleteAllData } from '@/data/deleteAllData';
@@ -93,6 +94,11 @@ const itemsLost: Salvage = {
   losses: [{ table: 'items', count: 3, isOnlyDetail: false }],
 };
 
+const lookOf = (id: string) => ({
+  itemIds: [id],
+  arrangement: { [id]: { x: 600, y: 700, size: 800, turn: 5, level: 0 } },
+});
+
 /** Each key starts with the command's exported name. */
 // prettier-ignore
 export const SWEPT_COMMANDS: Record<string, SweptCommand> = {
@@ -155,6 +161,9 @@ export const SWEPT_COMMANDS: Record<string, SweptCommand> = {
   setCollectionItems: (store, { trip, shirt }) => collections.setCollectionItems(store, trip, [shirt]),
   setPacked: (store, { trip, jeans }) => collections.setPacked(store, trip, [jeans], true),
   deleteCollection: (store, { trip }) => collections.deleteCollection(store, trip),
+  createLook: (store, { jeans, summer }) => createLook(store, lookOf(jeans), [summer]),
+  changeLook: (store, { look, jeans }) => changeLook(store, look, lookOf(jeans)),
+  tagLook: (store, { look, summer }) => tagLook(store, look, [summer]),
 
   addWish: withWish,
   editWish: (store) => editWish(store, 'wish', anItem({ priceCents: 900 })),

@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 
 import { createCollection } from '@/data/collections/commands';
+import { changeLook, createLook, tagLook } from '@/data/collections/looks';
 import { readCollections } from '@/data/collections/reads';
 import { removeDayPhoto, setDayPhoto } from '@/data/days/photos';
 import { readDays } from '@/data/days/reads';
@@ -85,6 +86,11 @@ function requireOpen(model: Model, date: string) {
 
 async function tagIds(store: Store, names: string[]) {
   return (await store.read(readTags)).filter(({ name }) => names.includes(name)).map((t) => t.id);
+}
+
+async function newestLook(store: Store) {
+  const look = (await store.read(readCollections)).find(({ kind }) => kind === 'look');
+  return look ?? { id: 'gone', itemIds: [], arrangement: {}, tagIds: [] };
 }
 
 const COMMANDS = [
@@ -244,7 +250,7 @@ const COMMANDS = [
     'deleteTag',
     [tagName],
     ({ wardrobe }, name) => {
-      for (const owner of [wardrobe, ...wardrobe.items]) {
+      for (const owner of [wardrobe, ...wardrobe.items, ...wardrobe.looks]) {
         owner.tags = owner.tags.filter((tag) => tag !== name);
       }
     },
@@ -329,9 +335,54 @@ const COMMANDS = [
     ({ wardrobe }, name, wanted) => {
       const itemIds = wanted.filter((id) => wardrobe.items.some((i) => i.id === id && !i.archived));
       naive.refuseIf(itemIds.length === 0);
-      wardrobe.looks.push({ name, itemIds });
+      wardrobe.looks.push({ name, itemIds, tags: [], turns: {} });
     },
     ({ store }, name, itemIds) => createCollection(store, { kind: 'look', name, itemIds }),
+  ),
+  command(
+    'arrangeLook',
+    [ids, ids, fc.integer({ min: -200, max: 180 })],
+    ({ wardrobe }, wanted, turned, turn) => {
+      const look = wardrobe.looks.at(-1);
+      const itemIds = wanted.filter(
+        (id) =>
+          look?.itemIds.includes(id) || wardrobe.items.some((i) => i.id === id && !i.archived),
+      );
+      naive.refuseIf(!look || itemIds.length === 0 || (turned.length > 0 && turn < -180));
+      const turns = turned.filter((id) => itemIds.includes(id)).map((id) => [id, turn]);
+      Object.assign(look!, { itemIds, turns: Object.fromEntries(turns) });
+    },
+    async ({ store }, itemIds, turned, turn) => {
+      const poses = turned.map((id, level) => [id, { x: 0, y: 9, size: 99, turn, level }] as const);
+      const arrangement = Object.fromEntries(poses);
+      await changeLook(store, (await newestLook(store)).id, { itemIds, arrangement });
+    },
+    4,
+  ),
+  command(
+    'tagLook',
+    [fc.uniqueArray(tagName)],
+    ({ wardrobe: { looks, tags } }, names) => {
+      naive.refuseIf(looks.length === 0);
+      looks.at(-1)!.tags = names.filter((name) => tags.includes(name));
+    },
+    async ({ store }, names) =>
+      tagLook(store, (await newestLook(store)).id, await tagIds(store, names)),
+  ),
+  command(
+    'duplicateLook',
+    [],
+    ({ wardrobe }) => {
+      const { itemIds: all = [], tags = [], turns = {} } = wardrobe.looks.at(-1) ?? {};
+      const itemIds = all.filter((id) => !naive.itemIn(wardrobe, id).archived);
+      naive.refuseIf(itemIds.length === 0);
+      const kept = Object.entries(turns).filter(([id]) => itemIds.includes(id));
+      wardrobe.looks.push({ name: '', itemIds, tags, turns: Object.fromEntries(kept) });
+    },
+    async ({ store }) => {
+      const look = await newestLook(store);
+      await createLook(store, look, look.tagIds);
+    },
   ),
   command(
     'changePlan',
@@ -387,7 +438,16 @@ async function summaryOf({ database, photos }: App): Promise<ReturnType<typeof n
     ...naive.emptyWardrobe(),
     outfits: (await readOutfits(database)).map((one) => ({ ...one, changes: changesOf(one) })),
     plans: storedPlans.flat(),
-    looks: await readCollections(database),
+    looks: (await readCollections(database))
+      .filter(({ kind }) => kind === 'look')
+      .reverse()
+      .map((look) => ({
+        ...look,
+        tags: tags.filter(({ id }) => look.tagIds.includes(id)).map(({ name }) => name),
+        turns: Object.fromEntries(
+          Object.entries(look.arrangement).map(([id, { turn }]) => [id, turn]),
+        ),
+      })),
   });
   const morePhotoIds = await Promise.all(
     catalog.map((item) => readMorePhotoIds(database, item.id)),

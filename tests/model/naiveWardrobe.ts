@@ -22,7 +22,8 @@ export interface NaiveWardrobe {
   outfits: { date: string; changes: string[][] }[];
   plans: { date: string; itemIds: string[] }[];
   dayPhotos: Record<string, string>;
-  looks: { name: string; itemIds: string[] }[];
+  /** Oldest first. `turns` stands for the poses of the pieces that the user arranged. */
+  looks: { name: string; itemIds: string[]; tags: string[]; turns: Record<string, number> }[];
 }
 
 export const emptyWardrobe = (): NaiveWardrobe => ({
@@ -62,6 +63,7 @@ export function dropItem(wardrobe: NaiveWardrobe, id: string): void {
     .filter(({ changes }) => changes.length > 0);
   wardrobe.plans = without(wardrobe.plans);
   wardrobe.looks = without(wardrobe.looks);
+  for (const { turns } of wardrobe.looks) delete turns[id];
 }
 
 export function putOutfit(
@@ -108,7 +110,12 @@ export function summary({ items, wishes, tags, outfits, plans, dayPhotos, looks 
       .sort(),
     dayPhotos,
     plans: plans.map(({ date, itemIds }) => [date, ...[...itemIds].sort()].join()).sort(),
-    looks: looks.map(({ name, itemIds }) => [name, ...[...itemIds].sort()].join()).sort(),
+    looks: looks.map(({ name, itemIds, tags, turns }) => ({
+      name,
+      itemIds: [...itemIds].sort(),
+      tags: [...tags].sort(),
+      turns,
+    })),
     photoFiles:
       2 * wishes.length +
       2 *

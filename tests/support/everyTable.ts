@@ -1,4 +1,5 @@
 import { createCollection } from '@/data/collections/commands';
+import { createLook } from '@/data/collections/looks';
 import { archiveItems } from '@/data/items/commands';
 import { readItem } from '@/data/items/reads';
 import { logOutfit } from '@/data/outfits/commands';
@@ -38,6 +39,8 @@ export async function fillEveryTable(store: Store, photo = fakePhoto) {
   await logOutfit(store, { date: TODAY, note: 'Dinner "out"', itemIds: [shirt] }, 'ask');
   await savePlans(store, [{ date: PLANNED_DAY, note: 'Interview', itemIds: [shirt, jeans] }]);
   await archiveItems(store, [coat], 'sold');
+  const arrangement = { [shirt]: { x: 400, y: 300, size: 520, turn: -12, level: 0 } };
+  const look = await createLook(store, { itemIds: [shirt, jeans], arrangement }, [work]);
   const trip = await createCollection(store, {
     kind: 'packing',
     name: 'Lisbon',
@@ -56,7 +59,10 @@ export async function fillEveryTable(store: Store, photo = fakePhoto) {
       await tx.run('INSERT INTO more_photos SELECT id, 0, photo_id FROM items WHERE id = ?', [
         shirt,
       ]);
-      await tx.run('UPDATE collection_items SET packed = 1 WHERE item_id = ?', [shirt]);
+      await tx.run(
+        'UPDATE collection_items SET packed = 1 WHERE collection_id = ? AND item_id = ?',
+        [trip, shirt],
+      );
       await tx.run('UPDATE outfit_items SET in_changes = 3 WHERE item_id = ?', [jeans]);
       await tx.run(
         'INSERT INTO day_photos SELECT ?, photo_id, created_at FROM items WHERE id = ?',
@@ -99,7 +105,7 @@ export async function fillEveryTable(store: Store, photo = fakePhoto) {
     },
   );
   const shirtPhoto = (await store.read((db) => readItem(db, shirt)))!.photoId;
-  return { summer, work, shirt, shirtPhoto, jeans, coat, trip, waiting, scarfPhoto };
+  return { summer, work, shirt, shirtPhoto, jeans, coat, look, trip, waiting, scarfPhoto };
 }
 
 export type FilledIds = Awaited<ReturnType<typeof fillEveryTable>>;

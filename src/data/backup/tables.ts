@@ -1,5 +1,6 @@
 import { type } from 'arktype';
 
+import { poseRule } from '@/domain/canvas/poseInput';
 import { ARCHIVE_REASONS, AVAILABILITIES } from '@/domain/item/choices';
 import { FIELD_NAMES, FIELDS } from '@/domain/item/fields';
 import { itemRules } from '@/domain/item/input';
@@ -83,7 +84,13 @@ export const BACKUP_TABLES = {
     is_sample: flag,
     created_at: timestamp,
   },
-  collection_items: { collection_id: id, item_id: id, packed: flag },
+  collection_items: {
+    collection_id: id,
+    item_id: id,
+    packed: flag,
+    pose: jsonOf(poseRule).or('null'),
+  },
+  look_tags: { collection_id: id, tag_id: id },
   kept_items: { item_id: id, kept_on: calendarDay },
   waiting_items: {
     id,

@@ -1,6 +1,7 @@
 import { AVAILABILITY } from './002-availability';
 import { DAYS } from './002-days';
 import { kindsFromNames } from './002-kindsFromNames';
+import { LOOKS } from './002-looks';
 import { SHEETS } from './002-sheets';
 import { TIDY_OFFER } from './002-tidyOffer';
 import { WISHES } from './002-wishes';
@@ -77,4 +78,5 @@ export const DETAILS = [
   AVAILABILITY,
   SHEETS,
   WISHES,
+  LOOKS,
 ].join('');

@@ -59,7 +59,7 @@ async function dropDraftOfSamples(tx: Transaction): Promise<void> {
   if ((await readItems(tx, draft.itemIds)).length === 0) await putPreference(tx, LOG_DRAFT, null);
 }
 
-/** Whatever is marked as made up always goes. A sample tag on an item that stays is the user's. */
+/** Whatever is marked as made up always goes. A sample tag on what stays is the user's. */
 export async function removeSamples(tx: Transaction, clearing: Clearing): Promise<void> {
   if (clearing === 'keep-used') {
     await tx.run(`UPDATE items SET is_sample = false WHERE id IN (SELECT id FROM ${USED_SAMPLES})`);
@@ -78,8 +78,8 @@ export async function removeSamples(tx: Transaction, clearing: Clearing): Promis
     tx,
     await selectJson<string[]>(tx, `SELECT json_group_array(id) FROM ${SAMPLES}`),
   );
-  const unused =
-    'SELECT json_group_array(id) FROM tags WHERE is_sample AND id NOT IN (SELECT tag_id FROM item_tags)';
+  const unused = `SELECT json_group_array(id) FROM tags WHERE is_sample
+    AND id NOT IN (SELECT tag_id FROM item_tags UNION SELECT tag_id FROM look_tags)`;
   await removeTags(tx, await selectJson<string[]>(tx, unused));
   await tx.run('UPDATE tags SET is_sample = false WHERE is_sample');
   await dropDraftOfSamples(tx);

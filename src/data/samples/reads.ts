@@ -4,7 +4,7 @@ import { scalar, selectJson } from '../sql';
 /** How much of the plan's room the samples take. */
 export interface SampleCounts {
   items: number;
-  /** The sample tags that clearing would remove: those on none of the user's own items. */
+  /** The sample tags that clearing would remove: those on none of the user's own items or looks. */
   tags: number;
 }
 
@@ -15,7 +15,9 @@ export function readSampleCounts(db: Sql): Promise<SampleCounts> {
        'items', (SELECT count(*) FROM items WHERE is_sample),
        'tags', (SELECT count(*) FROM tags WHERE is_sample AND NOT EXISTS (
          SELECT 1 FROM item_tags JOIN items ON items.id = item_id
-         WHERE tag_id = tags.id AND NOT items.is_sample)))`,
+         WHERE tag_id = tags.id AND NOT items.is_sample) AND NOT EXISTS (
+         SELECT 1 FROM look_tags JOIN collection_items USING (collection_id)
+         JOIN items ON items.id = item_id WHERE tag_id = tags.id AND NOT items.is_sample)))`,
   );
 }
 

@@ -11,6 +11,7 @@ export type RowKind =
   | 'plan_items'
   | 'collections'
   | 'collection_items'
+  | 'look_tags'
   | 'kept_items'
   | 'waiting_items'
   | 'waiting_wears'

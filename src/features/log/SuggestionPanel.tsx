@@ -14,6 +14,7 @@ import { outfitKey } from '@/domain/suggestions/suggest';
 import { ChoiceSheet } from '@/parts/fields/ChoiceSheet';
 import { WeatherControl } from '@/parts/outfit/WeatherControl';
 import { useCollections, useTags } from '@/state/wardrobe';
+import { collectionName } from '@/text/collectionName';
 import { itemName } from '@/text/itemName';
 import { Chip, ChipStrip } from '@/ui/Chip';
 import { haptics } from '@/ui/haptics';
@@ -108,7 +109,7 @@ export function SuggestionPanel({
           <Chip
             key={id}
             role="checkbox"
-            label={name}
+            label={collectionName({ name, items })}
             icon={Bookmark}
             selected={isPicked(items)}
             onPress={() => pick(items)}

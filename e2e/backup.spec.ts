@@ -45,7 +45,7 @@ test('import refuses half a backup, asks before it replaces, and export gives it
 
   await chooseBackup(page, backup);
   await expect(page.getByRole('dialog')).toContainText(
-    /Jun 15, 2026 and holds 3 items, 2 outfits, 2 tags, 1 collection.*here now: 1 item\./s,
+    /Jun 15, 2026 and holds 3 items, 2 outfits, 2 tags, 2 collections.*here now: 1 item\./s,
   );
   await button(page, 'Cancel').click();
   expect(await countPhotoFiles(page)).toBe(2);

@@ -133,7 +133,7 @@ test('a spreadsheet is previewed, given photos, saved, exported and not imported
   await start(page);
   await button(page, 'Settings').click();
   await chooseFiles(page, 'Import spreadsheet', textFile('a.xlsx', Buffer.from([80, 75, 3, 4, 0])));
-  await expect(page.getByRole('alert')).toContainText('CSV UTF-8');
+  await expect(page.getByRole('alert')).toContainText('is damaged');
 
   await chooseFiles(page, 'Import spreadsheet', sheet);
   await expect(page.getByText('Row 4, Wears. Not a count.')).toBeVisible();

@@ -5,6 +5,7 @@ import type { FieldName } from '@/domain/item/fields';
 import type { SheetColumn, SheetWords } from '@/domain/spreadsheet/exports';
 import { isGarmentField } from '@/domain/spreadsheet/fields';
 
+import { availabilityLabel } from './availability';
 import { archiveLabel, fieldLabel } from './fields';
 import { valueLabel } from './fieldValues';
 import { itemName } from './itemName';
@@ -15,6 +16,11 @@ const HEADINGS: Readonly<Record<Exclude<SheetColumn, FieldName>, MessageDescript
   status: msg`Status`,
   removedOn: msg`Removed on`,
   photo: msg`Photo`,
+  availability: msg`Availability`,
+  storedIn: msg`Stored in`,
+  salePrice: msg`Sale price`,
+  saleCurrency: msg`Sale currency`,
+  id: msg`Id`,
   lastWorn: msg`Last worn`,
   costPerWear: msg`Cost per wear`,
   date: msg`Date`,
@@ -43,5 +49,6 @@ export const SHEET_WORDS: SheetWords = {
   none: (field) => label(WORDS[field]),
   flag: (isSet) => label(isSet ? WORDS.yes : WORDS.no),
   status: (reason) => (reason === null ? label(WORDS.active) : archiveLabel(reason)),
+  availability: availabilityLabel,
   itemName,
 };

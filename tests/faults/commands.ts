@@ -30,7 +30,7 @@ import { describeSomePhotos } from '@/data/recognition/describePhotos';
 import { keepSalvage } from '@/data/salvage/keepSalvage';
 import type { Salvage } from '@/data/salvage/salvage';
 import { addSamples, clearSamples } from '@/data/samples/commands';
-import { importRows } from '@/data/spreadsheet/commands';
+import { importRows, undoImportRows } from '@/data/spreadsheet/commands';
 import type { Store } from '@/data/store';
 import { createTag, deleteTag, findOrCreateTag, renameTag } from '@/data/tags/commands';
 import { applyTidy, discardTidy, startTidy, undoTidy } from '@/data/tidy/commands';
@@ -131,6 +131,8 @@ export const SWEPT_COMMANDS: Record<string, SweptCommand> = {
     before: (store) => addWaitingPhotos(store, [incoming], 'USD'),
     run: (store) => importRows(store, readCsv('Name,Photo\nTee,tee.jpg\nCap,').rows),
   },
+  'importRows (updates)': (store, { shirt }) => importRows(store, readCsv(`Id,Name,Price,Tags,Wears\n${shirt},,12,Silk,9\n,Scarf,5,,`).rows),
+  undoImportRows: (store, { shirt, waiting, work }) => undoImportRows(store, { added: 1, updated: 1, before: { items: [{ id: shirt, brand: 'Old' }], entries: [], retaggedIds: [shirt], links: [[shirt, work]], madeTagIds: [], addedIds: [waiting], absorbed: [] } }),
 
   createTag: (store) => createTag(store, 'Wool'),
   findOrCreateTag: (store) => findOrCreateTag(store, 'Silk'),

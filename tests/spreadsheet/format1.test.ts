@@ -1,3 +1,4 @@
+import { readCatalog } from '@/data/items/reads';
 import { importRows } from '@/data/spreadsheet/commands';
 import { itemsCsv } from '@/domain/spreadsheet/exports';
 import { blankArrival } from '@/domain/waiting/entry';
@@ -77,7 +78,13 @@ test('its rows are repeats of their items, whatever those have been given since'
   await addItem(store, { ...UNNAMED, kind: 'blouse', moreColors: ['blue'] });
   await addItem(store, SAC);
   await addItem(store, TOTE);
-  expect(await importRows(store, readCsv(EXPORT).rows)).toBe(0);
+  expect(await importRows(store, readCsv(EXPORT).rows)).toMatchObject({ added: 0 });
+  expect(await store.read(readCatalog)).toMatchObject([
+    TOTE,
+    { ...SAC, archiveReason: 'sold' },
+    { kind: 'blouse', moreColors: ['blue'] },
+    { kind: 'pants', notes: 'Hemmed' },
+  ]);
 });
 
 test('its columns keep their places in an export', () => {

@@ -98,7 +98,7 @@ test('choices are read from everyday words, and an unknown one is told what is k
 
 test('notes keep their lines and stay text, up to their limit', () => {
   expect(
-    readCsv(`Name,Notes\n"Wool\r\ncoat","=1+1\r\n\r\nn/a"\nTee,n/a\nHat,${'x'.repeat(1001)}`),
+    readCsv(`Name,Notes\n"Wool\r\ncoat","=1+1\r\n\r\nn/a"\nTee,“n/a”\nHat,${'x'.repeat(1001)}`),
   ).toMatchObject({
     items: [
       { name: 'Wool coat', notes: '=1+1\n\nn/a' },

@@ -22,7 +22,7 @@ describe('columns', () => {
     [
       'lookalikes',
       'Item ID,Item name,Last worn,Cost per wear,Brand name,purchaseDate\n7,Tee,2024-01-02,$1.50,Acme,2020-01-02',
-      [null, 'name', null, null, 'brand', 'purchaseDate'],
+      ['id', 'name', null, null, 'brand', 'purchaseDate'],
     ],
     [
       'headings that only hold the word for a detail',

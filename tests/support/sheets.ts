@@ -1,12 +1,15 @@
 import { guessColumns } from '@/domain/spreadsheet/columns';
 import { readSheet, type SheetChoices } from '@/domain/spreadsheet/reading';
-import { readTable } from '@/domain/spreadsheet/table';
+import { readTable, type Table } from '@/domain/spreadsheet/table';
 
 import { TODAY } from './testStore';
 
-/** Reads CSV text as the preview does before the user changes anything. */
 export function readCsv(text: string, choices: Partial<SheetChoices> = {}) {
-  const table = readTable('closet.csv', new TextEncoder().encode(text));
+  return readGuessed(readTable('closet.csv', new TextEncoder().encode(text)), choices);
+}
+
+/** Reads a table as the preview does before the user changes anything. */
+export function readGuessed(table: Table, choices: Partial<SheetChoices> = {}) {
   const fields = choices.fields ?? guessColumns(table, TODAY);
   const reading = readSheet(table, {
     fields,
@@ -16,5 +19,5 @@ export function readCsv(text: string, choices: Partial<SheetChoices> = {}) {
     today: TODAY,
     ...choices,
   });
-  return { ...reading, fields, items: reading.rows.map((row) => row.item) };
+  return { ...reading, table, fields, items: reading.rows.map((row) => row.item) };
 }

@@ -1,4 +1,5 @@
 import { AVAILABILITY } from './002-availability';
+import { CLOSETS } from './002-closets';
 import { DAYS } from './002-days';
 import { kindsFromNames } from './002-kindsFromNames';
 import { LOOKS } from './002-looks';
@@ -74,6 +75,7 @@ export const DETAILS = [
   CUT_OUTS,
   REFUSED_GUESSES,
   TIDY_OFFER,
+  CLOSETS,
   DAYS,
   AVAILABILITY,
   SHEETS,

@@ -17,6 +17,27 @@ export interface StoredPhoto {
   wants_cut_out?: number;
 }
 
+/** Who said the category and the color. */
+export function originColumns(arrival: Arrival): Row {
+  return {
+    color_chosen: arrival.colorChosen,
+    category_from_name: arrival.categoryFromName,
+    color_from_name: arrival.colorFromName,
+  };
+}
+
+/** Where a garment is or how it left, in `items` and `waiting_items` alike. */
+export function standingColumns(arrival: Arrival): Row {
+  return {
+    archive_reason: arrival.archiveReason,
+    archived_on: arrival.archivedOn,
+    sale_cents: arrival.saleCents,
+    sale_currency: arrival.saleCurrency,
+    availability: arrival.availability,
+    stored_in: arrival.storedIn,
+  };
+}
+
 export function arrivalRow(
   tx: Transaction,
   arrival: Arrival,
@@ -35,10 +56,9 @@ export function arrivalRow(
     import_key: importKey,
     ...fieldColumns(arrival),
     stated_wears: JSON.stringify(stated),
-    color_chosen: arrival.colorChosen,
+    ...originColumns(arrival),
     tag_names: JSON.stringify(arrival.tagNames),
-    archive_reason: arrival.archiveReason,
-    archived_on: arrival.archivedOn,
+    ...standingColumns(arrival),
     created_at: tx.now,
   };
 }

@@ -44,6 +44,11 @@ export function changeWaiting(
     for (const name of ['color', 'kind', 'pattern']) {
       if (name in changes) await updateRows(tx, 'waiting_items', ids, { [`${name}_chosen`]: true });
     }
+    const confirmed = {
+      ...(('category' in changes || changes.kind) && { category_from_name: false }),
+      ...('color' in changes && { color_from_name: false }),
+    };
+    if (Object.keys(confirmed).length > 0) await updateRows(tx, 'waiting_items', ids, confirmed);
     if (addTags.length + removeTags.length > 0) {
       await changeTags(tx, ids, addTags.map(checkTagName), removeTags);
     }
@@ -64,8 +69,10 @@ export function storeGuesses(
     await putDescriptors(tx, new Map(descriptors));
     await tx.run(
       `UPDATE waiting_items SET guesses = json_set(guess.value,
-         '$.category.sure', json(iif(category IS NULL, guess.value -> '$.category.sure', 'true')),
-         '$.color.sure', json(iif(color_chosen, 'true', guess.value -> '$.color.sure')))
+         '$.category.sure', json(iif(category IS NULL OR category_from_name,
+           guess.value -> '$.category.sure', 'true')),
+         '$.color.sure', json(iif(color_chosen AND NOT color_from_name,
+           'true', guess.value -> '$.color.sure')))
        FROM json_each(?) AS guess WHERE photo_id = guess.key`,
       [JSON.stringify(Object.fromEntries(guesses))],
     );

@@ -11,19 +11,29 @@ const CAME_EARLIER = `photo_id NOT IN (SELECT photo_id FROM (
   SELECT photo_id, min(rowid) FROM waiting_items WHERE photo_id IS NOT NULL
   GROUP BY coalesce(photo_fingerprint, photo_id)))`;
 
-/** Each field of a `WaitingItem`, with the expression for it. */
+/** What has been said of an entry, with the expression for each. */
+export const ENTRY_EXPRESSIONS = {
+  ...FIELD_EXPRESSIONS,
+  colorChosen: jsonFlag('color_chosen'),
+  kindChosen: jsonFlag('kind_chosen'),
+  patternChosen: jsonFlag('pattern_chosen'),
+  categoryFromName: jsonFlag('category_from_name'),
+  colorFromName: jsonFlag('color_from_name'),
+  tagNames: 'json(tag_names)',
+  archiveReason: 'archive_reason',
+  archivedOn: 'archived_on',
+  saleCents: 'sale_cents',
+  saleCurrency: 'sale_currency',
+  availability: 'availability',
+  storedIn: 'stored_in',
+};
+
 const EXPRESSIONS = {
   id: 'id',
   fileName: 'file_name',
   photoId: 'photo_id',
   cutOutId: 'cut_out_id',
-  ...FIELD_EXPRESSIONS,
-  colorChosen: jsonFlag('color_chosen'),
-  kindChosen: jsonFlag('kind_chosen'),
-  patternChosen: jsonFlag('pattern_chosen'),
-  tagNames: 'json(tag_names)',
-  archiveReason: 'archive_reason',
-  archivedOn: 'archived_on',
+  ...ENTRY_EXPRESSIONS,
   guess: 'json(guesses)',
   isRepeat: jsonFlag(`photo_id IS NOT NULL AND (${IS_AN_ITEM} OR ${CAME_EARLIER})`),
 } satisfies Record<keyof WaitingItem, string>;

@@ -57,10 +57,13 @@ export function saveWaiting(
          photo_id = coalesce(entry.cut_out_id, entry.photo_id), wants_cut_out = entry.wants_cut_out,
          original_photo_id = iif(entry.cut_out_id IS NULL, NULL, entry.photo_id),
          status = iif(entry.archive_reason IS NULL, 'active', 'archived'),
-         archive_reason = entry.archive_reason,
+         archive_reason = entry.archive_reason, import_marks = entry.import_marks,
+         sale_cents = entry.sale_cents, sale_currency = entry.sale_currency,
+         availability = entry.availability, stored_in = entry.stored_in,
+         away_since = iif(entry.availability = 'at-hand', NULL, ?),
          archived_on = iif(entry.archive_reason IS NULL, NULL, coalesce(entry.archived_on, ?))
        FROM waiting_items AS entry WHERE entry.id = items.id AND items.id IN ${LIST}`,
-      [tx.today.day, list(ids)],
+      [tx.today.day, tx.today.day, list(ids)],
     );
     await bringWaitingWears(tx, ids);
     await dropWaiting(tx, ids);

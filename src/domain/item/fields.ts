@@ -30,7 +30,7 @@ export type FieldSpec = FieldType & {
 export const FIELDS = {
   category: {
     type: 'choice', options: CATEGORIES, column: 'category', uses: ['searched', 'filtered', 'shared'],
-    headings: 'Category, type, subcategory, sub category, group, section, categorie, categoria, kategorie, tipo, typ, art',
+    headings: 'Category, type, subcategory, sub category, group, section, class',
   },
   kind: {
     type: 'kind', column: 'kind', uses: ['searched', 'filtered', 'shared'],
@@ -38,39 +38,39 @@ export const FIELDS = {
   },
   color: {
     type: 'choice', options: COLORS, column: 'color', uses: ['searched', 'filtered', 'shared'],
-    headings: 'Color, colour, colors, colours, shade, couleur, farbe, colore, cor, kleur',
+    headings: 'Color, colour, colors, colours, shade',
   },
   name: {
     type: 'text', limit: 60, column: 'name', uses: ['searched'],
-    headings: 'Name, item name, item, title, garment, piece, product, article, description, clothing, clothes, nom, nombre, nome, naam, artikel, bezeichnung',
+    headings: 'Name, item name, item, title, garment, piece, product, article, description, clothing, clothes',
   },
   priceCents: {
     type: 'price', column: 'price_cents', uses: ['shared'],
-    headings: 'Price, purchase price, price paid, paid, cost, amount, spent, prix, preis, precio, prezzo, preco, prijs',
+    headings: 'Price, purchase price, price paid, paid, cost, amount, spent',
   },
   currency: {
     type: 'currency', column: 'currency', uses: [],
-    headings: 'Currency, devise, wahrung, moneda, valuta',
+    headings: 'Currency',
   },
   brand: {
     type: 'text', limit: 40, repeats: true, column: 'brand', uses: ['searched', 'filtered', 'shared'],
-    headings: 'Brand, designer, maker, label, make, manufacturer, marque, marke, marca, merk',
+    headings: 'Brand, designer, maker, label, make, manufacturer',
   },
   size: {
     type: 'text', limit: 10, repeats: true, column: 'size', uses: ['searched', 'filtered', 'shared'],
-    headings: 'Size, taille, grosse, groesse, talla, taglia, tamanho, maat',
+    headings: 'Size',
   },
   purchaseDate: {
     type: 'day', column: 'purchase_date', uses: ['shared'],
-    headings: 'Purchase date, date purchased, purchased, date acquired, acquired, bought, date, purchase, since, date d achat, kaufdatum, datum, fecha, data',
+    headings: 'Purchase date, date purchased, purchased, date acquired, acquired, bought, date, purchase, since',
   },
   earlierWears: {
     type: 'count', most: 99_999, column: 'earlier_wears', uses: [],
-    headings: 'Wear count, total wears, wears, times worn, counter, worn, uses, tally, wear',
+    headings: 'Wear count, total wears, wears, times worn, times used, number of wears, counter, worn, uses, tally, wear',
   },
   favorite: {
     type: 'flag', column: 'favorite', uses: ['shared'],
-    headings: 'Favorite, favourite, fav, fave, starred, favori, favorit, favorito',
+    headings: 'Favorite, favourite, fav, fave, starred',
   },
   moreColors: {
     type: 'choices', options: COLORS, most: 2, column: 'more_colors', uses: ['searched', 'shared', 'more'],
@@ -78,7 +78,7 @@ export const FIELDS = {
   },
   pattern: {
     type: 'choice', options: PATTERNS, column: 'pattern', uses: ['searched', 'filtered', 'shared', 'more'],
-    headings: 'Pattern, print, motif, muster',
+    headings: 'Pattern, print',
   },
   material: {
     type: 'text', limit: 40, repeats: true, column: 'material', uses: ['searched', 'filtered', 'shared', 'more'],
@@ -102,7 +102,7 @@ export const FIELDS = {
   },
   notes: {
     type: 'text', limit: 1000, lines: true, column: 'notes', uses: ['searched', 'more'],
-    headings: 'Notes, note, comments, comment, remarks, notizen, notas',
+    headings: 'Notes, note, comments, comment, remarks',
   },
 } as const satisfies Record<string, FieldSpec>;
 

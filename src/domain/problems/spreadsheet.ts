@@ -25,6 +25,7 @@ type UnreadCell =
   | { code: 'cell-not-a-file-name' }
   | { code: 'cell-not-a-flag' }
   | { code: 'cell-not-a-price' }
+  | { code: 'cell-not-sold' }
   | { code: 'cell-not-a-status' };
 
 /** A cell cannot be read, or its value breaks its field's rule. */

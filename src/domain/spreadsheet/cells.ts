@@ -1,8 +1,8 @@
 import type { Type } from 'arktype';
 
 import type { Day } from '../day';
-import { ARCHIVE_REASONS, type ArchiveReason, type Category } from '../item/choices';
-import { mapFields, type FieldName, type FieldsLike, type FieldSpec } from '../item/fields';
+import { ARCHIVE_REASONS, AVAILABILITIES, type Category } from '../item/choices';
+import { FIELDS, mapFields, type FieldName, type FieldsLike, type FieldSpec } from '../item/fields';
 import { itemRules } from '../item/input';
 import type { Kind } from '../item/kinds';
 import { tagNameRule } from '../item/tagInput';
@@ -10,17 +10,16 @@ import { currencyOfMark } from '../money/currency';
 import { plainDigits } from '../money/digits';
 import type { InputProblem } from '../problems/input';
 import type { CellFault } from '../problems/spreadsheet';
-import { foldForSearch } from '../text';
 import { problemIn } from '../validate';
 import { FILE_NAME_LENGTH, type Arrival } from '../waiting/entry';
-import { LONGEST_CELL, LONGEST_VALUE, saysNothing, splitList } from './csv';
+import { isBlankCell, LONGEST_CELL, LONGEST_VALUE, splitList, textOfCell } from './csv';
 import { parseDay, type DateOrder } from './dates';
 import { SHEET_SPECS, takesAnyText, type SheetField } from './fields';
 import { kindOfCell } from './kindCell';
-import { categoryIn, kindIn } from './nouns';
-import { colorsIn, optionFinder } from './optionWords';
+import { categoryIn } from './nouns';
+import { colorsIn, optionFinder, standingIn } from './optionWords';
 import { parseSheetPrice, type DecimalMark } from './prices';
-import { entriesIn, isTerm } from './terms';
+import { isTerm, saysNothing } from './terms';
 
 /** What a cell is read with: the facts of its row, of its column and of the user's device. */
 export interface CellContext {
@@ -39,6 +38,9 @@ export interface CellReading {
   values?: Partial<Arrival>;
   /** What a grouping such as "Trousers" implies. A name such as "Mom jeans" says more. */
   likelyKind?: Kind | null;
+  id?: string;
+  /** The garment is ordered or wished for, and not owned yet. */
+  isIncoming?: true;
   problem?: CellFault;
 }
 
@@ -46,13 +48,8 @@ type CellReader = (cell: string, context: CellContext) => CellReading;
 type ChoiceField = FieldsLike<{ options: unknown }>;
 
 const TICK = /^[★⭐♥❤✓✔✅○◯〇√]\ufe0f?$/;
-const COUNT = /^(\d{1,3}(?:[.,\s]\d{3})+|\d+)(?:[.,]0{1,2})?\s*(?:x|times?|wears?)?$/i;
-const IN_WARDROBE = /^(?:active|owned|keep|kept|current|in use)$/;
-const REASON_WORDS: Readonly<Record<ArchiveReason, RegExp>> = {
-  donated: /^(?:donated|given away|gave away)$/,
-  sold: /^sold$/,
-  discarded: /^(?:discarded|trashed|thrown (?:away|out)|worn out)$/,
-};
+const COUNT =
+  /^(\d{1,3}(?:[.,\s]\d{3})+|\d+)(?:[.,]0{1,2})?\s*(?:[x×回次]|times?|wears?|mal|veces|fois|volte|keer|vezes)?$/i;
 
 function ruleBroken(name: FieldName, value: unknown): InputProblem | undefined {
   const rule: Type<unknown> = itemRules[name];
@@ -65,7 +62,8 @@ function checked(name: FieldName, value: unknown): CellReading {
 }
 
 function textReader(name: FieldName, spec: Extract<FieldSpec, { type: 'text' }>): CellReader {
-  return (cell) => {
+  return (written) => {
+    const cell = textOfCell(written);
     const text = spec.lines
       ? cell
       : cell.replace(/\s+/g, (gap) => (/[\n\t\u00a0]/.test(gap) ? ' ' : gap));
@@ -95,13 +93,10 @@ function dayReader(key: keyof Arrival): CellReader {
   };
 }
 
-/** In a row that has no category yet, the kind brings one. */
-const readKind: CellReader = (cell, context) => {
-  const category = context.category ?? categoryIn(cell);
+const readKind: CellReader = (cell, { category, isGrouping }) => {
   const kind = kindOfCell(cell, category);
-  const { values, problem } = kind === undefined ? {} : checked('kind', kind);
-  if (values && context.isGrouping) return { values: { category }, likelyKind: kind };
-  return { values: category === null ? values : { ...values, category }, problem };
+  const reading = kind === undefined ? {} : checked('kind', kind);
+  return reading.values && isGrouping ? { likelyKind: kind } : reading;
 };
 
 function readerByType(spec: FieldSpec, name: FieldName): CellReader {
@@ -141,14 +136,38 @@ function readerByType(spec: FieldSpec, name: FieldName): CellReader {
   }
 }
 
+/** Reads a cell like that of a field, into other values. */
+function readerLike(
+  name: FieldName,
+  moved: (values: Partial<Arrival>) => Partial<Arrival>,
+): CellReader {
+  const read = readerByType(FIELDS[name], name);
+  return (cell, context) => {
+    const { values, problem } = read(cell, context);
+    return { values: values && moved(values), problem };
+  };
+}
+
+/** Only under Status does "In the wash" also say that the garment is still owned. */
+function standingReader(field: 'status' | 'availability'): CellReader {
+  const owned = field === 'status' ? { archiveReason: null } : {};
+  return (cell) => {
+    const standing = standingIn(cell);
+    if (standing === undefined) return { problem: { code: 'cell-not-a-status' } };
+    if (standing === 'incoming') return { values: {}, isIncoming: true };
+    const archiveReason = ARCHIVE_REASONS.find((reason) => reason === standing);
+    if (archiveReason) return { values: { archiveReason } };
+    const availability = AVAILABILITIES.find((one) => one === standing);
+    return { values: availability ? { ...owned, availability } : owned };
+  };
+}
+
 const READERS: Readonly<Record<SheetField, CellReader>> = {
   ...mapFields(readerByType),
   category: (cell) => {
     const category = categoryIn(cell);
     if (category === null) return { problem: { code: 'cell-not-a-category' } };
-    // "Coats and jackets" does not say which.
-    const likelyKind = entriesIn(cell).length === 1 ? kindIn(cell, category) : null;
-    return { values: { category }, likelyKind };
+    return { values: { category } };
   },
   color: (cell) => {
     const [color = null, ...moreColors] = colorsIn(cell);
@@ -166,17 +185,21 @@ const READERS: Readonly<Record<SheetField, CellReader>> = {
   tags: (cell) => {
     const names = splitList(cell);
     const problems = names.map((name) => problemIn(tagNameRule(name)));
+    const tagNames = names.filter((_, index) => problems[index] === undefined);
     return {
-      values: { tagNames: names.filter((_, index) => problems[index] === undefined) },
+      values: tagNames.length > 0 ? { tagNames } : undefined,
       problem: problems.find((problem) => problem !== undefined),
     };
   },
-  status: (cell) => {
-    const word = foldForSearch(cell);
-    const archiveReason = ARCHIVE_REASONS.find((reason) => REASON_WORDS[reason].test(word));
-    if (archiveReason) return { values: { archiveReason } };
-    return IN_WARDROBE.test(word) ? { values: {} } : { problem: { code: 'cell-not-a-status' } };
-  },
+  status: standingReader('status'),
+  availability: standingReader('availability'),
+  storedIn: readerLike('place', ({ place }) => ({ storedIn: place })),
+  salePrice: readerLike('priceCents', ({ priceCents, currency }) => ({
+    saleCents: priceCents,
+    ...(currency && { saleCurrency: currency }),
+  })),
+  saleCurrency: readerLike('currency', ({ currency }) => ({ saleCurrency: currency })),
+  id: (id) => (id.length > LONGEST_VALUE ? { problem: { code: 'cell-too-long' } } : { id }),
   removedOn: dayReader('archivedOn'),
   photo: (cell) =>
     cell.length > FILE_NAME_LENGTH
@@ -190,7 +213,7 @@ export function readCell(field: SheetField, cell: string, context: CellContext):
   const isText = takesAnyText(field);
   const longest = isText || type === 'photo' ? LONGEST_CELL : LONGEST_VALUE;
   if (cell.length > longest) return { problem: { code: 'cell-too-long' } };
-  if (isText ? cell === '' : saysNothing(cell)) return {};
+  if (isText ? isBlankCell(cell) : saysNothing(cell)) return {};
   // Normalizing turns full-width digits and signs into plain ones. It would make a price of 10².
   const isKeptAsTyped = isText || type === 'price' || type === 'kind';
   return READERS[field](isKeptAsTyped ? cell : cell.normalize('NFKC'), context);

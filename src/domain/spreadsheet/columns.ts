@@ -1,21 +1,21 @@
 import type { Day } from '../day';
 import { readCell, type CellContext } from './cells';
 import { isRare, SHEET_FIELDS, takesAnyText, type SheetField } from './fields';
-import { EXACT_HEADING, headingScores, isLookalike, OWN_HEADING } from './headings';
-import { kindIn } from './nouns';
+import { EXACT_HEADING, headingScores, isLookalike, isOwnExport, OWN_HEADING } from './headings';
+import { categoryIn, categoryNamed, kindIn } from './nouns';
 import { columnCells, type Table } from './table';
 
 /** The field of each column, or null for one that is not imported. */
 export type ColumnFields = readonly (SheetField | null)[];
 
-const SAMPLE_SIZE = 100;
+export const SAMPLE_SIZE = 100;
 /** How many columns are tried, of those whose headings name a field and again of the others. */
 const MOST_GUESSED = 50;
 const PHOTO_FILE = /\.(?:jpe?g|png|webp|hei[cf]|avif|gif)$/i;
 const LETTER_SIZE = /^(?:X{0,3}[SL]|M|[2-5]XL?|one size)$/i;
-const WORDS = /[^\d\s.,/-]{2}/;
+export const WORDS = /[^\d\s.,/-]{2}/;
 
-function share(cells: readonly string[], test: (cell: string) => boolean): number {
+export function share(cells: readonly string[], test: (cell: string) => boolean): number {
   return cells.filter(test).length / Math.max(1, cells.length);
 }
 
@@ -56,11 +56,13 @@ function likeness(
 
 /** The share of a column that must be readable for its heading to be believed. */
 function leastFit(field: SheetField, headingScore: number, hasKinds: boolean): number {
-  if (headingScore < EXACT_HEADING || isRare(field)) return 0.5;
+  if (headingScore < EXACT_HEADING) return 0.5;
+  // The user can explain the words under "Pattern". Those under "Source" are mostly shops.
+  if (isRare(field)) return headingScore === OWN_HEADING && field !== 'source' ? 0 : 0.5;
   // A column of kinds gives the categories too, so another must do better than its heading.
   if (field === 'category') return hasKinds ? 0.5 : 0;
   // Unknown words under "Color" are still colors. Words under "Cost" are no prices.
-  return field === 'color' ? 0 : 0.01;
+  return field === 'color' || field === 'status' ? 0 : 0.01;
 }
 
 /** Guesses each column from its heading and its values. */
@@ -98,8 +100,10 @@ export function guessColumns(table: Table, today: Day): ColumnFields {
     }
   };
 
+  // In most languages the export's word for Kind is one that people also put over categories.
+  const kindHeading = isOwnExport(table.headings) ? EXACT_HEADING : OWN_HEADING;
   assignBest(({ scores, cells }, field) =>
-    Number(field === 'kind' && scores.kind === OWN_HEADING && cells.length > 0),
+    Number(field === 'kind' && (scores.kind ?? 0) >= kindHeading && cells.length > 0),
   );
   const hasKinds = fields.includes('kind');
 
@@ -119,6 +123,15 @@ export function guessColumns(table: Table, today: Day): ColumnFields {
   });
 
   const knowsHeadings = fields.some((field) => field !== null);
+  // "Linen shirt" is a name under any heading, such as the sheet's title.
+  assignBest(({ cells }, field) => {
+    if (field !== 'name') return 0;
+    const isName = (cell: string): boolean =>
+      categoryIn(cell) !== null && categoryNamed(cell) === null && !PHOTO_FILE.test(cell);
+    const names = share([...new Set(cells)], isName) * (new Set(cells).size / cells.length);
+    return names >= 0.5 ? names : 0;
+  });
+
   assignBest(({ heading, cells, scores }, field) => {
     if (cells.length === 0 || Object.keys(scores).length > 0) return 0;
     if (field === 'category' && hasKinds) return 0;

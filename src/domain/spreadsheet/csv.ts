@@ -9,11 +9,24 @@ export const LONGEST_CELL = 4000;
 /** Of a heading, a date, a count, a color and the like. */
 export const LONGEST_VALUE = 200;
 
-const NOTHING = /^(?:[-–—?]*|n\/a|none|null|nan|unknown|#n\/a)$/i;
+const BLANK_SIGN = String.raw`(?:[-–—－?？]+|#?n/a|n\.a\.)`;
+const BLANK = new RegExp(`^${BLANK_SIGN}?$`, 'i');
+const LIKE_BLANK = new RegExp(`^“*${BLANK_SIGN}”*$`, 'i');
 
-/** An empty cell, or one that says it is empty. */
-export function saysNothing(cell: string): boolean {
-  return NOTHING.test(cell);
+/** An empty cell, or a sign for one: `-`, `?`, `n/a`. */
+export function isBlankCell(cell: string): boolean {
+  return BLANK.test(cell);
+}
+
+/** A note that really is `n/a` goes in quotation marks. Those that it has already get one more. */
+export function keptFromBlank(text: string): string {
+  return LIKE_BLANK.test(text) ? `“${text}”` : text;
+}
+
+/** Undoes `keptFromBlank`. */
+export function textOfCell(cell: string): string {
+  const isQuoted = cell.startsWith('“') && cell.endsWith('”');
+  return isQuoted && LIKE_BLANK.test(cell) ? cell.slice(1, -1) : cell;
 }
 
 // Quoted cells stay whole in a program that guesses another separator.
@@ -31,15 +44,18 @@ export function unguarded(cell: string): string {
 
 const LIST_ENTRY = /\s*"((?:[^"]|"")*)"\s*(?=[,;|\n]|$)|[^,;|\n]+/g;
 
-/** Several names in one cell. One that holds a separator is quoted. */
+/** Several names in one cell. One that holds a separator, or looks blank, is quoted. */
 export function joinList(names: readonly string[]): string {
   return names
-    .map((name) => (/[,;|\n"]/.test(name) ? `"${name.replaceAll('"', '""')}"` : name))
+    .map((name) =>
+      /[,;|\n"]/.test(name) || isBlankCell(name) ? `"${name.replaceAll('"', '""')}"` : name,
+    )
     .join(', ');
 }
 
 export function splitList(cell: string): string[] {
   return [...cell.matchAll(LIST_ENTRY)]
+    .filter(([entry]) => !isBlankCell(entry.trim()))
     .map(([entry, quoted]) => (quoted?.replaceAll('""', '"') ?? entry).trim())
     .filter((name) => name !== '');
 }

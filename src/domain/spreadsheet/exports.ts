@@ -1,4 +1,4 @@
-import type { ArchiveReason } from '../item/choices';
+import type { ArchiveReason, Availability } from '../item/choices';
 import { mapFields, type FieldName, type FieldSpec } from '../item/fields';
 import { costPerWear, takenPhotoId, type Item } from '../item/item';
 import { isBuiltInKind } from '../item/kinds';
@@ -6,7 +6,7 @@ import { indexById, itemsWithIds } from '../item/lookup';
 import type { Tag } from '../item/tag';
 import { markOf } from '../money/price';
 import type { Outfit } from '../outfit/outfit';
-import { joinList, writeCsv } from './csv';
+import { joinList, keptFromBlank, writeCsv } from './csv';
 import { SHEET_FIELDS, type SheetField } from './fields';
 import { asTyped, kindOfCell } from './kindCell';
 import { kindIn } from './nouns';
@@ -23,6 +23,7 @@ export interface SheetWords {
   none(field: 'color' | 'kind'): string;
   flag(isSet: boolean): string;
   status(reason: ArchiveReason | null): string;
+  availability(availability: Availability): string;
   itemName(item: Item): string;
 }
 
@@ -56,6 +57,7 @@ function writerByType(spec: FieldSpec, name: FieldName, style: SheetStyle): Cell
   const label = (value: string | null): string => (value === null ? '' : words.value(name, value));
   switch (spec.type) {
     case 'text':
+      return (item) => keptFromBlank(item[name] as string);
     case 'count':
     case 'currency':
     case 'day':
@@ -103,6 +105,11 @@ export function itemsCsv(
     status: (item) => words.status(item.archiveReason),
     removedOn: (item) => item.archivedOn ?? '',
     photo: (item) => `${takenPhotoId(item)}.jpg`,
+    availability: (item) => (item.archiveReason ? '' : words.availability(item.availability)),
+    storedIn: (item) => keptFromBlank(item.storedIn),
+    salePrice: (item) => amount(item.sale?.cents ?? null, style),
+    saleCurrency: (item) => item.sale?.currency ?? '',
+    id: (item) => item.id,
   };
   const columns = ITEM_COLUMNS.filter((one) => one !== 'costPerWear' || style.withCostPerWear);
   const rows = items.map((item) => columns.map((column) => writers[column](item)));

@@ -2,10 +2,23 @@ import { FIELD_NAMES, FIELDS, type FieldName, type FieldSpec } from '../item/fie
 
 /** What a sheet says about a garment besides its fields. */
 const EXTRAS = {
-  tags: { type: 'tags', headings: 'Tags, tag, labels, keywords, etiquettes, etiquetas' },
+  tags: { type: 'tags', headings: 'Tags, tag, labels, keywords' },
   status: { type: 'status', headings: 'Status' },
-  removedOn: { type: 'day', headings: 'Removed on, date removed, archived on' },
-  photo: { type: 'photo', headings: 'Photo, image, picture, pic, img, filename, file, foto, bild' },
+  removedOn: {
+    type: 'day',
+    headings:
+      'Removed on, date removed, archived on, date divested, divested, date sold, sold on, date donated, donated on, retired on, date retired',
+  },
+  photo: { type: 'photo', headings: 'Photo, image, picture, pic, img, filename, file' },
+  availability: { type: 'status', headings: 'Availability', uses: ['more'] },
+  storedIn: { type: 'text', headings: 'Stored in', uses: ['more'] },
+  salePrice: {
+    type: 'price',
+    headings: 'Sale price, sold for, selling price, sold price, price sold',
+    uses: ['more'],
+  },
+  saleCurrency: { type: 'currency', headings: 'Sale currency', uses: ['more'] },
+  id: { type: 'text', headings: 'Id, item id, garment id', uses: ['more'] },
 } as const;
 
 export type ExtraField = keyof typeof EXTRAS;
@@ -30,5 +43,5 @@ export function takesAnyText(field: SheetField): boolean {
 /** Few sheets have such a field, so it takes more to believe that a column holds it. */
 export function isRare(field: SheetField): boolean {
   const spec = SHEET_SPECS[field];
-  return 'uses' in spec && spec.uses.includes('more');
+  return 'uses' in spec && spec.uses.some((use) => use === 'more');
 }

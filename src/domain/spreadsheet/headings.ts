@@ -34,13 +34,12 @@ export type HeadingScores = Partial<Record<SheetField, number>>;
 /** How surely a heading names each field: over 2 for a known heading, under 1 for one within it. */
 export function headingScores(heading: string): HeadingScores {
   const words = ` ${headingWords(heading)} `;
-  const isMisleading = hasTerm('lookalike', words);
   const scores: HeadingScores = {};
   for (const { field, rank, countsWithin, spaced, joined } of PHRASES) {
     const bonus = FIRST_BONUS - rank / 100;
     if (words === spaced || words === joined) {
       scores[field] = Math.max(scores[field] ?? 0, EXACT_HEADING + bonus);
-    } else if (countsWithin && !isMisleading && words.includes(spaced)) {
+    } else if (countsWithin && words.includes(spaced) && !hasTerm('lookalike', words)) {
       // "Item type" and "Brand name" are not names.
       scores[field] ??= (field === 'name' ? 0.2 : 0.6) + bonus;
     }
@@ -53,4 +52,19 @@ export function isLookalike(heading: string): boolean {
   return (
     hasTerm('lookalike', headingWords(heading)) && Object.keys(headingScores(heading)).length === 0
   );
+}
+
+/** No sheet that a person made has all of these. */
+const EXPORT_MARKS: readonly SheetField[] = [
+  'currency',
+  'favorite',
+  'status',
+  'removedOn',
+  'photo',
+];
+
+/** Whether the app wrote these headings, in whichever language. */
+export function isOwnExport(headings: readonly string[]): boolean {
+  const scores = headings.slice(0, 2 * SHEET_FIELDS.length).map(headingScores);
+  return EXPORT_MARKS.every((field) => scores.some((one) => (one[field] ?? 0) >= EXACT_HEADING));
 }

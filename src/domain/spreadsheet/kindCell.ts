@@ -1,9 +1,8 @@
 import type { Category } from '../item/choices';
 import { ownKind, type Kind } from '../item/kinds';
-import { saysNothing } from './csv';
 import { isCategoryName, kindIn } from './nouns';
+import { isTerm, saysNothing } from './terms';
 
-const NO_KIND = /^no kind$/i;
 const QUOTED = /^[“"](\S.*)[”"]$/;
 
 /** Makes a cell the user's own kind, though the app knows its words: “Jumper”. */
@@ -15,7 +14,7 @@ export function asTyped(name: string): string {
 export function kindOfCell(cell: string, category: Category | null): Kind | null | undefined {
   const [, quoted] = QUOTED.exec(cell) ?? [];
   if (quoted !== undefined) return ownKind(quoted);
-  if (NO_KIND.test(cell)) return null;
+  if (isTerm('noKind', cell)) return null;
   if (saysNothing(cell) || isCategoryName(cell)) return undefined;
   return kindIn(cell, category) ?? ownKind(cell.replace(/\s+/g, ' '));
 }

@@ -98,3 +98,29 @@ export function categoryNamed(text: string): Category | null {
 export function isCategoryName(text: string): boolean {
   return nounNamed(text)?.isCategory === true;
 }
+
+export interface Group {
+  category: Category;
+  isCategory: boolean;
+  /** It cannot be one garment, as "Jeans" or "Earrings" can. */
+  isPlural: boolean;
+  /** "Dresses and skirts" holds more than its first category. */
+  isMixed: boolean;
+}
+
+/** What a text of nothing but garments' words names: "Shoes", "Coats & jackets (12)". */
+export function groupNamed(text: string): Group | null {
+  const phrases = entriesIn(text.replace(/\(\d+\)/, '')).map((words) => words.join(' '));
+  const nouns = phrases.map(nounNamed);
+  const [first] = nouns;
+  if (first === undefined || nouns.includes(undefined)) return null;
+  const { category, isCategory, kind } = first;
+  const isWornSingly = category !== 'accessory' && kind !== null && !kind.endsWith('s');
+  const hasEnding = /[^s]s$/.test(phrases[0] ?? '');
+  return {
+    category,
+    isCategory,
+    isPlural: nouns.length > 1 || (hasEnding && (isCategory || isWornSingly)),
+    isMixed: nouns.some((noun) => noun?.category !== category),
+  };
+}

@@ -1,5 +1,6 @@
 import { currencyOfMark } from '../money/currency';
 import { LONGEST_PRICE, parsePrice, plainPrice, type Price } from '../money/price';
+import { isTerm } from './terms';
 
 export type DecimalMark = '.' | ',';
 
@@ -8,7 +9,8 @@ export function parseSheetPrice(
   mark: DecimalMark,
   currencies: readonly string[] = [],
 ): Price | null {
-  return parsePrice(cell, { decimalSeparator: mark, currencies, inSheet: true });
+  const price = parsePrice(cell, { decimalSeparator: mark, currencies, inSheet: true });
+  return price ?? (isTerm('free', cell) ? { cents: 0, currency: null } : null);
 }
 
 /** What a column shows of its decimal mark, and a price such as 1,299 that depends on it. */

@@ -2,9 +2,11 @@ import { UserError } from '../errors';
 import { isRare, type SheetField } from './fields';
 import { EXACT_HEADING, headingScores } from './headings';
 import { SHEET_LIMITS, tooLarge } from './limits';
-import { categoryIn } from './nouns';
+import { categoryIn, groupNamed } from './nouns';
 import { colorsIn } from './optionWords';
 import { splitRows, type TableRow } from './splitRows';
+import { phrasesOf } from './terms';
+import { plainWords } from './words';
 
 /** How far down the headings are looked for. */
 const TOP_ROWS = 30;
@@ -12,7 +14,8 @@ const TOP_ROWS = 30;
 const TOP_LENGTH = 100_000;
 const DELIMITERS = [',', ';', '\t', '|'];
 const RULE = /^[-=_*`~#]*$/;
-const SUMMARY = /^(?:(?:grand |sub)?totals?|sum|average)(?: spent| paid| cost| price| value)?:?$/i;
+const TOTAL = `(?:${[...phrasesOf('total')].join('|')})`;
+const SUMMARY = new RegExp(`^(?:${TOTAL}(?: (.*))?|(.*) ${TOTAL})$`);
 
 export interface Table {
   /** One for each column, empty where it has none. */
@@ -93,6 +96,16 @@ function findStart(rows: readonly TableRow[]): { headings: string[]; start: numb
   return isItem ? { headings: [], start: first } : { headings: cells, start: first + 1 };
 }
 
+/** "Total spent" and "Tops total" are sums. A "Total look dress" is a garment. */
+function isSummary(cells: readonly string[]): boolean {
+  const at = cells.findIndex((cell) => cell !== '');
+  const label = cells[at] ?? '';
+  const found = label.length <= 40 && SUMMARY.exec(plainWords(label));
+  if (!found || cells.slice(at + 1).some(categoryIn)) return false;
+  const subject = found[1] ?? found[2] ?? '';
+  return categoryIn(subject) === null || groupNamed(subject) !== null;
+}
+
 /** Finds the table in a CSV file. Throws a `UserError` that says how to mend the file. */
 export function readTable(fileName: string, bytes: Uint8Array): Table {
   checkSheetSize(fileName, bytes.length);
@@ -115,7 +128,7 @@ export function tableIn(fileName: string, all: readonly TableRow[]): Table {
   const isItem = ({ cells }: TableRow): boolean =>
     !(cells.length === headings.length && cells.every((cell, at) => cell === headings[at])) &&
     !cells.every((cell) => RULE.test(cell)) &&
-    !(SUMMARY.test(cells.find((cell) => cell !== '') ?? '') && !cells.some(categoryIn));
+    !isSummary(cells);
   const rows: TableRow[] = [];
   const skipped = all.slice(0, headings.length > 0 ? start - 1 : start);
   for (const row of all.slice(start)) (isItem(row) ? rows : skipped).push(row);

@@ -1,4 +1,4 @@
-import { LONGEST_VALUE } from './csv';
+import { isBlankCell, LONGEST_VALUE } from './csv';
 import { LANGUAGES } from './languages';
 import type { Term } from './languages/language';
 import { plainWords, wordList, wordsOf } from './words';
@@ -21,6 +21,11 @@ export function isTerm(term: Term, text: string): boolean {
 export function hasTerm(term: Term, text: string): boolean {
   const words = ` ${plainWords(text.slice(0, LONGEST_VALUE))} `;
   return [...phrasesOf(term)].some((phrase) => words.includes(` ${phrase} `));
+}
+
+/** A blank cell, or a word for one such as "unknown". */
+export function saysNothing(cell: string): boolean {
+  return isBlankCell(cell) || isTerm('nothing', cell);
 }
 
 const LETTER = /[^\d\s.-]/;

@@ -1,5 +1,5 @@
 import type { Day } from '../day';
-import type { ArchiveReason, Category, Color } from '../item/choices';
+import type { ArchiveReason, Availability, Category, Color } from '../item/choices';
 import { blankFields, type GarmentFields } from '../item/fields';
 import { kindWithin } from '../item/kinds';
 import { fieldGuesses, type GuessedName } from '../recognition/fieldGuesses';
@@ -17,8 +17,15 @@ export interface Arrival extends WaitingFields {
   fileName: string;
   /** Tells "no color" from a color not given yet. */
   colorChosen: boolean;
+  /** What rests on a spreadsheet's name alone is held against the photo. */
+  categoryFromName: boolean;
+  colorFromName: boolean;
   archiveReason: ArchiveReason | null;
   archivedOn: Day | null;
+  saleCents: number | null;
+  saleCurrency: string | null;
+  availability: Availability;
+  storedIn: string;
 }
 
 /** The fields that a photo can tell hold only what the user said. `standing` fills in the guesses. */
@@ -42,9 +49,15 @@ export function blankArrival(currency: string): Arrival {
     ...blankFields(currency),
     fileName: '',
     colorChosen: false,
+    categoryFromName: false,
+    colorFromName: false,
     tagNames: [],
     archiveReason: null,
     archivedOn: null,
+    saleCents: null,
+    saleCurrency: null,
+    availability: 'at-hand',
+    storedIn: '',
   };
 }
 
@@ -62,11 +75,21 @@ export function standing(item: WaitingItem): Pick<GarmentFields, GuessedName> {
   };
 }
 
-/** The fields that rest on an unsure guess. */
+/** What the photo shows, if not what the name says. A photo that wavers is settled by the name. */
+function objection<T>(ranked: Ranked<T> | undefined, named: T | null): T | undefined {
+  const accepted: (T | null)[] | undefined = ranked?.choices.slice(0, ranked.sure ? 1 : 2);
+  return accepted?.includes(named) ? undefined : ranked?.choices[0];
+}
+
+/** The fields that rest on an unsure guess, or on a name that the photo disputes. */
 export function doubts(item: WaitingItem): { category: boolean; color: boolean } {
   return {
-    category: item.category === null && item.guess?.category.sure === false,
-    color: !item.colorChosen && item.guess?.color.sure === false,
+    category: item.categoryFromName
+      ? objection(item.guess?.category, item.category) !== undefined
+      : item.category === null && item.guess?.category.sure === false,
+    color: item.colorFromName
+      ? objection(item.guess?.color, item.color) !== undefined
+      : !item.colorChosen && item.guess?.color.sure === false,
   };
 }
 
@@ -81,14 +104,21 @@ export function runnersUp(item: WaitingItem): { category?: Category; color?: Col
       : undefined;
   const { category, color } = standing(item);
   return {
-    category: other(item.guess?.category, item.category, category),
-    color: other(item.guess?.color, item.color, color),
+    category: item.categoryFromName
+      ? objection(item.guess?.category, category)
+      : other(item.guess?.category, item.category, category),
+    color: item.colorFromName
+      ? objection(item.guess?.color, color)
+      : other(item.guess?.color, item.color, color),
   };
 }
 
+export function isLeftToPhoto(item: Arrival): boolean {
+  return item.category === null || !item.colorChosen || item.categoryFromName || item.colorFromName;
+}
+
 export function wantsGuess(item: WaitingItem): boolean {
-  const isOpen = item.category === null || !item.colorChosen;
-  return isOpen && item.photoId !== null && item.guess === null;
+  return isLeftToPhoto(item) && item.photoId !== null && item.guess === null;
 }
 
 /** What keeps an entry from being saved. Its date can lie ahead after travel westward. */
@@ -104,9 +134,10 @@ export function isUnsure(item: WaitingItem): boolean {
 
 /** The entries to review. One that has been corrected still counts, so that it keeps its place. */
 export function idsToReview(items: readonly WaitingItem[]): Set<string> {
-  const wasUnsure = ({ guess }: WaitingItem): boolean =>
-    guess !== null && !(guess.category.sure && guess.color.sure);
-  return new Set(items.filter(wasUnsure).map(({ id }) => id));
+  const wasUnsure = ({ guess, categoryFromName, colorFromName }: WaitingItem): boolean =>
+    guess !== null &&
+    !((guess.category.sure || categoryFromName) && (guess.color.sure || colorFromName));
+  return new Set(items.filter((item) => wasUnsure(item) || isUnsure(item)).map(({ id }) => id));
 }
 
 export function inReviewOrder(

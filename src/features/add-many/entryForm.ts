@@ -57,7 +57,10 @@ export function fieldChanges(
   // Having looked at one garment, the user has confirmed its guesses.
   const meant = entries.length === 1 ? withGuesses(after, guesses).values : after;
   const refused = GUESSED_NAMES.filter((name) => name in guesses && after.cleared.includes(name));
+  const only = entries.length === 1 ? entries[0] : undefined;
   return {
+    ...(only?.categoryFromName && { category: only.category }),
+    ...(only?.colorFromName && { color: only.color }),
     ...Object.fromEntries(refused.filter((name) => !after[name]).map((name) => [name, null])),
     ...readChanges(before, meant, context).changes,
   };

@@ -4,7 +4,7 @@ import Tags from 'lucide-react-native/icons/tags';
 import type { ReactElement } from 'react';
 
 import { roomFor } from '@/domain/billing/limits';
-import type { CellProblem, SheetReading } from '@/domain/spreadsheet/reading';
+import type { CellProblem, SheetReading, SheetRow } from '@/domain/spreadsheet/reading';
 import type { Table } from '@/domain/spreadsheet/table';
 import { distinctTags } from '@/domain/waiting/entry';
 import { useIsPremium } from '@/state/entitlement';
@@ -15,7 +15,7 @@ import type { ListRowProps } from '@/ui/Card';
 import { Notice } from '@/ui/Notice';
 
 import { LongList } from './LongList';
-import { arrivalSummary, clipped, columnName } from './previewText';
+import { arrivalSummary, clipped, columnName, rowTitle } from './previewText';
 
 const rowName = (number: number): string => t`Row ${number}`;
 
@@ -28,16 +28,20 @@ function problemRow(table: Table, { row, column, cell, problem }: CellProblem): 
 export function ReadingWarnings({
   table,
   reading,
+  added,
 }: {
   table: Table;
   reading: SheetReading;
+  /** The rows that will wait. */
+  added: readonly SheetRow[];
 }): ReactElement {
   const tags = useTags() ?? [];
   const room = roomFor('tags', tags.length, useIsPremium());
-  const { categoriesFromNames, problems } = reading;
+  const { categoriesFromNames } = reading;
+  const problems = reading.problems.filter(({ wordKey }) => wordKey === undefined);
   const problemCount = problems.length;
   const newTagCount = distinctTags(
-    reading.rows.flatMap((row) => row.item.tagNames),
+    added.flatMap((row) => row.item.tagNames),
     tags.map((tag) => tag.name),
   ).length;
   return (
@@ -55,8 +59,8 @@ export function ReadingWarnings({
         <Notice
           icon={Info}
           message={plural(categoriesFromNames, {
-            one: 'The category of # row was taken from the name.',
-            other: 'The category of # rows was taken from the name.',
+            one: 'The category of # row was taken from its name or section.',
+            other: 'The category of # rows was taken from their name or section.',
           })}
         />
       )}
@@ -83,14 +87,14 @@ export function ReadRows({ reading }: { reading: SheetReading }): ReactElement {
         title={t`Rows`}
         entries={reading.rows}
         shown={10}
-        rowFor={({ number, item }) => ({
-          title: item.name || rowName(number),
-          detail: arrivalSummary(item, format),
+        rowFor={(row) => ({
+          title: rowTitle(row),
+          detail: arrivalSummary(row.item, format),
         })}
       />
       <LongList
         title={t`Rows left out`}
-        footnote={t`Titles, totals, and rows with nothing in the chosen columns.`}
+        footnote={t`Headings, totals, what you do not own yet, and rows with nothing in the chosen columns.`}
         entries={reading.skipped}
         shown={3}
         rowFor={({ number, cells }) => ({

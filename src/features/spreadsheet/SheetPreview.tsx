@@ -2,17 +2,17 @@ import { plural, t } from '@lingui/core/macro';
 import { router } from 'expo-router';
 import { useMemo, useRef, useState, type ReactElement, type ReactNode } from 'react';
 
-import { importRows } from '@/data/spreadsheet/commands';
-import { readKnownGarments } from '@/data/spreadsheet/reads';
+import { importRows, undoImportRows } from '@/data/spreadsheet/commands';
 import { markOf, priceText } from '@/domain/money/price';
 import { guessColumns } from '@/domain/spreadsheet/columns';
 import { parseDay, type DateOrder } from '@/domain/spreadsheet/dates';
 import { parseSheetPrice, type DecimalMark } from '@/domain/spreadsheet/prices';
-import { newRows } from '@/domain/spreadsheet/repeats';
+import type { WordMeanings } from '@/domain/spreadsheet/unknownWords';
+import { rowsToWait, USUAL_ANSWERS } from '@/domain/spreadsheet/updates/plan';
 import { useFormat, useLocale } from '@/state/locale';
 import { useToday } from '@/state/today';
 import { useCommand } from '@/state/useCommand';
-import { useRead } from '@/state/useRead';
+import { useUndo } from '@/state/useUndo';
 import { Button } from '@/ui/Button';
 import { ProgressBar } from '@/ui/ProgressBar';
 import { Screen, type ScrollHandle } from '@/ui/Screen';
@@ -20,9 +20,14 @@ import { toast } from '@/ui/toast';
 
 import type { ChosenSheet } from './chosenSheet';
 import { ColumnList } from './ColumnList';
+import { MatchedRows } from './MatchedRows';
+import { OverlookedColumns } from './OverlookedColumns';
 import { Question } from './Question';
 import { ReadingWarnings, ReadRows } from './ReadingReport';
 import { SheetChoice } from './SheetChoice';
+import { UnknownWords } from './UnknownWords';
+import { importedText } from './updateText';
+import { useImportPlan } from './useImportPlan';
 import { useSheetReading } from './useSheetReading';
 
 function orderLabel(order: DateOrder, day: string | null): string {
@@ -43,22 +48,23 @@ export function SheetPreview({
   const today = useToday().day;
   const format = useFormat();
   const command = useCommand();
+  const offerUndo = useUndo();
   const scroll = useRef<ScrollHandle>(null);
   const localMark = markOf(useLocale().decimalSeparator);
   const [fields, setFields] = useState(() => guessColumns(table, today));
   const [dateOrder, setDateOrder] = useState<DateOrder | null>(null);
   const [decimalMark, setDecimalMark] = useState<DecimalMark>(localMark);
-  const [repeats, setRepeats] = useState<'skip' | 'add'>('skip');
+  const [meanings, setMeanings] = useState<WordMeanings>(new Map());
+  const [answers, setAnswers] = useState(USUAL_ANSWERS);
   const [wasStopped, setStopped] = useState(false);
 
   const choices = useMemo(
-    () => ({ fields, dateOrder, decimalMark, currency, today }),
-    [fields, dateOrder, decimalMark, currency, today],
+    () => ({ fields, dateOrder, decimalMark, currency, today, meanings }),
+    [fields, dateOrder, decimalMark, currency, today, meanings],
   );
   const { reading, progress } = useSheetReading(table, choices);
   const { rows, ambiguousDate, ambiguousPrice } = reading;
-  const known = useRead(['known-garments'], readKnownGarments, { fresh: true, areas: [] });
-  const repeatCount = useMemo(() => rows.length - newRows(rows, known ?? []).length, [rows, known]);
+  const plan = useImportPlan(rows, answers);
   const isUnanswered = ambiguousDate !== null && dateOrder === null;
 
   async function confirm(): Promise<void> {
@@ -66,22 +72,27 @@ export function SheetPreview({
       setStopped(true);
       return scroll.current?.scrollTo({ y: 0 });
     }
-    const added = await command.run((store) => importRows(store, rows, repeats));
-    if (!added.ok) return;
-    if (added.value === 0) toast(t`Nothing new in this file`);
-    router.dismissTo('/add-many');
+    const outcome = await command.run((store) => importRows(store, rows, answers));
+    if (!outcome.ok) return;
+    const { added, updated, before } = outcome.value;
+    if (added + updated === 0) toast(t`Nothing new in this file`);
+    else offerUndo(importedText(outcome.value), (store) => undoImportRows(store, outcome.value));
+    router.dismissTo(added + before.entries.length > 0 ? '/add-many' : '/');
   }
 
   // Not drawn again at each step of a long reading.
   const report = useMemo(
     () => (
       <>
-        <ReadingWarnings table={table} reading={reading} />
+        <OverlookedColumns table={table} fields={fields} onChange={setFields} />
+        {plan && <MatchedRows plan={plan} answers={answers} onChange={setAnswers} />}
+        <UnknownWords words={reading.unknownWords} meanings={meanings} onChange={setMeanings} />
+        <ReadingWarnings table={table} reading={reading} added={plan ? rowsToWait(plan) : []} />
         <ColumnList table={table} fields={fields} onChange={setFields} />
         <ReadRows reading={reading} />
       </>
     ),
-    [table, fields, reading],
+    [table, fields, reading, plan, answers, meanings],
   );
   const dayLabel = (cell: string, order: DateOrder): string => {
     const day = parseDay(cell, order, today);
@@ -98,7 +109,7 @@ export function SheetPreview({
       }
       scrollRef={scroll}
       footer={
-        progress === null ? (
+        progress === null && plan ? (
           <Button
             label={t`Import`}
             disabled={rows.length === 0}
@@ -106,7 +117,7 @@ export function SheetPreview({
             onPress={confirm}
           />
         ) : (
-          <ProgressBar label={t`Reading the spreadsheet`} share={progress} />
+          <ProgressBar label={t`Reading the spreadsheet`} share={progress ?? 1} />
         )
       }
     >
@@ -136,18 +147,6 @@ export function SheetPreview({
           }
           value={decimalMark}
           onChange={setDecimalMark}
-        />
-      )}
-      {repeatCount > 0 && (
-        <Question
-          label={plural(repeatCount, {
-            one: '# row is already in your wardrobe or waiting',
-            other: '# rows are already in your wardrobe or waiting',
-          })}
-          answers={['skip', 'add']}
-          labelFor={(choice) => (choice === 'skip' ? t`Skip them` : t`Add them again`)}
-          value={repeats}
-          onChange={setRepeats}
         />
       )}
       {report}

@@ -5,9 +5,11 @@ import { FIELD_NAMES, FIELDS, type FieldName, type FieldSpec } from '@/domain/it
 import { isGarmentField, type SheetField } from '@/domain/spreadsheet/fields';
 import { categoryIn, kindIn } from '@/domain/spreadsheet/nouns';
 import { optionFinder } from '@/domain/spreadsheet/optionWords';
+import type { SheetRow } from '@/domain/spreadsheet/reading';
 import { columnCells, type Table } from '@/domain/spreadsheet/table';
 import { foldCase } from '@/domain/text';
 import type { Arrival } from '@/domain/waiting/entry';
+import { availabilityLabel } from '@/text/availability';
 import { archiveLabel, fieldLabel, type ChoiceField } from '@/text/fields';
 import { valueLabel } from '@/text/fieldValues';
 import { commaList } from '@/text/lists';
@@ -23,6 +25,10 @@ export function clipped(cell: string): string {
 export function columnName(table: Table, column: number): string {
   const number = column + 1;
   return clipped(table.headings[column] || t`Column ${number}`);
+}
+
+export function rowTitle({ number, item }: SheetRow): string {
+  return item.name || t`Row ${number}`;
 }
 
 /** Finds the app's own values in a cell, for a field that has such. */
@@ -84,10 +90,16 @@ function fieldSummary(item: Arrival, name: FieldName, format: Format): string {
 
 /** Everything that was read from a row but its name. */
 export function arrivalSummary(item: Arrival, format: Format): string {
+  const price =
+    item.saleCents !== null && format.money(item.saleCents, item.saleCurrency ?? item.currency);
+  const day = item.archivedOn && format.day(item.archivedOn);
   return [
     ...FIELD_NAMES.map((name) => fieldSummary(item, name, format)),
     commaList(item.tagNames),
-    item.archiveReason && archiveLabel(item.archiveReason),
+    price ? t`Sold for ${price}` : item.archiveReason && archiveLabel(item.archiveReason),
+    day && t`Removed on ${day}`,
+    item.availability !== 'at-hand' && availabilityLabel(item.availability),
+    item.storedIn,
   ]
     .filter(Boolean)
     .join(' · ');

@@ -18,6 +18,7 @@ const NOTHING_YET: SheetReading = {
   rows: [],
   skipped: [],
   problems: [],
+  unknownWords: [],
   ambiguousDate: null,
   ambiguousPrice: null,
   categoriesFromNames: 0,

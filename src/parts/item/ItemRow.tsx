@@ -10,7 +10,7 @@ import { openItem } from './ItemGrid';
 
 const THUMBNAIL_WIDTH = 44;
 
-export function Thumbnail({ item }: { item: Item }): ReactElement {
+export function Thumbnail({ item }: { item: Pick<Item, 'photoId'> }): ReactElement {
   return <Photo photoId={item.photoId} variant="thumb" fit="cover" style={useStyles().photo} />;
 }
 

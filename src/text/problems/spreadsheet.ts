@@ -81,5 +81,6 @@ export const SPREADSHEET_TEXTS: Texts<SpreadsheetProblem> = {
   'cell-not-a-file-name': () => t`Not a file name.`,
   'cell-not-a-flag': () => t`Not a yes or a no.`,
   'cell-not-a-price': () => t`Not a price.`,
+  'cell-not-sold': () => t`Only a garment with the status Sold keeps a sale price.`,
   'cell-not-a-status': () => t`Not active, donated, sold or discarded.`,
 };

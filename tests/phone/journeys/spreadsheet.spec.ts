@@ -1,3 +1,4 @@
+import { workbook } from '../../support/workbook';
 import { BLUE_PANTS, GALLERY, photo, RED_SHIRT, start, textFile } from '../driver/steps';
 import { button, text, tile, waiting } from '../driver/targets';
 import { expect, test } from '../driver/test';
@@ -7,7 +8,7 @@ const SHEET = textFile(
   'Name,Category,Price,Photo\nCafé tee,Top,12.50,tee.jpg\nJeans,Bottom,,my jeans.jpg\n',
 );
 
-test('a spreadsheet’s rows get the photos that they name, and are exported again', async ({
+test('a spreadsheet’s rows get the photos that they name, are exported, and are updated by a workbook', async ({
   app,
 }) => {
   await start(app);
@@ -29,4 +30,19 @@ test('a spreadsheet’s rows get the photos that they name, and are exported aga
   const { name, buffer } = await app.receive(button('Export spreadsheet'));
   expect(name).toMatch(/\.csv$/);
   expect(buffer.toString()).toMatch(/Café tee,Top,.*12\.50?,USD/);
+
+  const prices = workbook({
+    About: [['My closet'], ['Begun in May']],
+    Prices: [
+      ['Name', 'Price', 'Purchase date'],
+      ['Jeans', { formula: '100*0.8', value: 80 }, new Date('2024-03-04')],
+    ],
+  });
+  await app.choose(button('Import spreadsheet'), { name: 'prices.xlsx', buffer: prices });
+  await app.see(text('1 row in Prices'));
+  await app.see(button(/^Jeans, Price: none → \$80\.00\sPurchase date: none → Mar 4, 2024/));
+  await app.tap(button('Import'));
+  await app.see(text('Updated 1 garment.'));
+  await app.tap(button('Undo'));
+  await app.see(text('Undone'));
 });

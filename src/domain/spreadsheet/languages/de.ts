@@ -27,6 +27,7 @@ export const de: Language = {
     removedOn: 'Entfernt am, aussortiert am',
     photo: 'Foto, Bild, Datei',
     availability: 'Verfügbarkeit',
+    storedIn: 'Eingelagert in',
     salePrice: 'Verkaufspreis, verkauft für',
     saleCurrency: 'Verkaufswährung',
   },

@@ -98,7 +98,8 @@ export const en: Language = {
     outerwear: 'gilet cape poncho',
     shoes: 'mule clog',
     bag: 'pouch luggage',
-    accessory: 'headwear headband tight tights hosiery glasses eyewear wallet umbrella',
+    accessory:
+      'headwear headband tight tights hosiery glasses eyewear wallet umbrella charm bag_strap',
     other: 'loungewear activewear sportswear suit costume bathrobe bath_robe',
   },
   alsoDescribing: `long_sleeve long_sleeved longsleeve button_up button_down turtleneck turtle_neck

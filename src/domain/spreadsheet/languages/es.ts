@@ -27,6 +27,7 @@ export const es: Language = {
     removedOn: 'Retirado el, fecha de baja',
     photo: 'Imagen, archivo',
     availability: 'Disponibilidad',
+    storedIn: 'Almacenado en',
     salePrice: 'Precio de venta',
     saleCurrency: 'Moneda de venta',
   },

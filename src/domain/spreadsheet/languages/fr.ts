@@ -27,6 +27,7 @@ export const fr: Language = {
     removedOn: 'Retiré le',
     photo: 'Fichier',
     availability: 'Disponibilité',
+    storedIn: 'Stocké dans',
     salePrice: 'Prix de vente',
     saleCurrency: 'Devise de vente',
   },

@@ -27,6 +27,7 @@ export const it: Language = {
     removedOn: 'Rimosso il',
     photo: 'Immagine',
     availability: 'Disponibilità',
+    storedIn: 'Conservato in',
     salePrice: 'Prezzo di vendita',
     saleCurrency: 'Valuta di vendita',
   },

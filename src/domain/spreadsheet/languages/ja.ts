@@ -27,6 +27,7 @@ export const ja: Language = {
     removedOn: '手放した日, 処分日',
     photo: '写真, 画像',
     availability: '利用状況',
+    storedIn: 'しまった場所',
     salePrice: '売却価格',
     saleCurrency: '売却通貨',
   },

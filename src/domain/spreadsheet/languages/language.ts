@@ -47,7 +47,7 @@ export interface Language {
   /** Where the noun stands in a name: "robe pull", "sweater dress", "Strickkleid". */
   noun: 'first' | 'last' | 'joined';
   /** Separated by commas, the surest first. The English ones are in the table of fields. */
-  headings: Partial<Record<SheetField | 'availability' | 'salePrice' | 'saleCurrency', string>>;
+  headings: Partial<Record<SheetField, string>>;
   terms: Record<Term, string>;
   /** Twelve lists, separated by commas. */
   months: string;

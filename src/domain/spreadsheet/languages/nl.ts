@@ -27,6 +27,7 @@ export const nl: Language = {
     removedOn: 'Verwijderd op, weggedaan op',
     photo: 'Afbeelding',
     availability: 'Beschikbaarheid',
+    storedIn: 'Opgeborgen in',
     salePrice: 'Verkoopprijs, verkocht voor',
     saleCurrency: 'Verkoopvaluta',
   },

@@ -27,6 +27,7 @@ export const pt: Language = {
     removedOn: 'Removido em',
     photo: 'Imagem, arquivo',
     availability: 'Disponibilidade',
+    storedIn: 'Armazenado em',
     salePrice: 'Preço de venda',
     saleCurrency: 'Moeda da venda',
   },

@@ -27,6 +27,7 @@ export const zh: Language = {
     removedOn: '移除日期, 处理日期',
     photo: '照片, 图片',
     availability: '可用状态',
+    storedIn: '收纳位置',
     salePrice: '售出价格, 卖出价',
     saleCurrency: '售出货币',
   },

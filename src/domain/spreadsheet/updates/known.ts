@@ -1,0 +1,30 @@
+import { FIELD_NAMES } from '../../item/fields';
+import type { Garment } from '../../matching/garment';
+import type { Arrival } from '../../waiting/entry';
+import type { Tally } from '../../wear-log/tally';
+
+/** What a row can change, in the order in which the preview lists it. */
+export const VALUE_NAMES = [
+  ...FIELD_NAMES,
+  ...(['tagNames', 'archiveReason', 'archivedOn', 'saleCents', 'saleCurrency'] as const),
+  ...(['availability', 'storedIn'] as const),
+];
+export type ValueName = (typeof VALUE_NAMES)[number];
+export type Values = Pick<Arrival, ValueName>;
+
+/** A hash of what a sheet last said of each value. */
+export type ImportMarks = Partial<Record<ValueName, string>>;
+
+/** An item or a waiting entry, with all that a row can change. */
+export interface KnownGarment extends Garment, Arrival {
+  /** On a waiting entry, these tell a refused guess from a field not given yet. */
+  kindChosen: boolean;
+  patternChosen: boolean;
+  marks: ImportMarks;
+  tally: Tally;
+}
+
+/** A waiting photo that no row has described yet. A row that names it makes a new garment of it. */
+export function isLonePhoto({ isWaiting, importKey, photoId }: KnownGarment): boolean {
+  return isWaiting && importKey === null && photoId !== null;
+}

@@ -256,6 +256,13 @@ describe('photos, corrections and the sheet', () => {
       await changeWaiting(store, ids, { color: 'brown', brand: 'Harbor' });
     },
     save: saveWaiting,
+    edit: async (store) =>
+      editItems(
+        store,
+        (await itemsOf(store)).map(({ id }) => id),
+        { color: 'brown' },
+      ),
+    colored: (store) => importCsv(store, `${SHEET.replace('\n', ',Color\n')},gray`),
   };
 
   test.each([
@@ -265,7 +272,12 @@ describe('photos, corrections and the sheet', () => {
     ['sheet photo correct save', { color: 'brown', brand: 'Harbor' }],
     ['sheet correct photo save sheet', { color: 'brown', brand: 'Harbor' }],
     ['photo correct sheet save', { color: 'brown', brand: 'Harbor' }],
-    ['photo correct save sheet', { brand: 'Harbor' }],
+    ['photo correct save sheet', { color: 'brown', brand: 'Harbor' }],
+    ['photo save edit sheet', { color: 'brown' }],
+    ['colored photo correct save', { color: 'brown' }],
+    ['photo correct colored save', { color: 'brown' }],
+    ['photo correct save colored', { color: 'brown' }],
+    ['photo save colored', { color: 'gray' }],
   ])('give one garment in the order %s', async (order, expected) => {
     const { store } = await testStore();
     for (const step of order.split(' ')) {

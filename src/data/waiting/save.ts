@@ -1,7 +1,10 @@
+import { GUESSED_NAMES } from '@/domain/recognition/fieldGuesses';
+import { GUESS_MARK } from '@/domain/spreadsheet/updates/known';
 import { foldCase } from '@/domain/text';
 import { lacking, standing } from '@/domain/waiting/entry';
 import { batchToSave, type SaveBatch } from '@/domain/waiting/saveBatch';
 
+import { jsonObject } from '../items/columns';
 import { insertItems } from '../items/commands';
 import { roomLeft } from '../limits';
 import { LIST, list } from '../sql';
@@ -17,6 +20,16 @@ export interface SaveOutcome extends Omit<SaveBatch, 'saved' | 'newTags'> {
   /** Entries still waiting, for whatever reason. */
   left: number;
 }
+
+/** Lets a sheet that comes later tell the model's guesses from the user's corrections. */
+const GUESSES = jsonObject(
+  Object.fromEntries(
+    GUESSED_NAMES.map((name) => [
+      name,
+      `'${GUESS_MARK}' || iif(entry.${name} IS NULL, ifnull(items.${name}, ''), '')`,
+    ]),
+  ),
+);
 
 /** Turns every complete entry that the plan has room for into an item. The rest keep waiting. */
 export function saveWaiting(
@@ -57,7 +70,8 @@ export function saveWaiting(
          photo_id = coalesce(entry.cut_out_id, entry.photo_id), wants_cut_out = entry.wants_cut_out,
          original_photo_id = iif(entry.cut_out_id IS NULL, NULL, entry.photo_id),
          status = iif(entry.archive_reason IS NULL, 'active', 'archived'),
-         archive_reason = entry.archive_reason, import_marks = entry.import_marks,
+         archive_reason = entry.archive_reason,
+         import_marks = iif(entry.import_key IS NULL, ${GUESSES}, entry.import_marks),
          sale_cents = entry.sale_cents, sale_currency = entry.sale_currency,
          availability = entry.availability, stored_in = entry.stored_in,
          away_since = iif(entry.availability = 'at-hand', NULL, ?),

@@ -12,8 +12,12 @@ export const VALUE_NAMES = [
 export type ValueName = (typeof VALUE_NAMES)[number];
 export type Values = Pick<Arrival, ValueName>;
 
-/** A hash of what a sheet last said of each value. */
+/**
+ * A hash of what a sheet last said of each value. Until one has, a saved photo has `GUESS_MARK`,
+ * followed by the value if that was a guess.
+ */
 export type ImportMarks = Partial<Record<ValueName, string>>;
+export const GUESS_MARK = '?';
 
 /** An item or a waiting entry, with all that a row can change. */
 export interface KnownGarment extends Garment, Arrival {

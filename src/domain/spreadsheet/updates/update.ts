@@ -4,7 +4,7 @@ import { kindWithin } from '../../item/kinds';
 import { distinctTags, type Arrival } from '../../waiting/entry';
 import { withTotal } from '../../wear-log/tally';
 import type { SheetRow } from '../reading';
-import { isLonePhoto, VALUE_NAMES, type KnownGarment, type ValueName } from './known';
+import { GUESS_MARK, isLonePhoto, VALUE_NAMES, type KnownGarment, type ValueName } from './known';
 import { givenNames, importKey, markOf } from './marks';
 
 export interface Update {
@@ -35,6 +35,7 @@ function isSame(name: ValueName, first: Arrival, second: Partial<Arrival>): bool
 
 /** Whether the user, or a sheet, has said anything about it. */
 function isSet(garment: KnownGarment, name: ValueName): boolean {
+  if (garment.marks[name] === `${GUESS_MARK}${String(garment[name])}`) return false;
   if (name === 'currency') return garment.priceCents !== null;
   if (name === 'category' && garment.categoryFromName) return false;
   if (name === 'color') return garment.colorChosen && !garment.colorFromName;
@@ -45,11 +46,11 @@ function isSet(garment: KnownGarment, name: ValueName): boolean {
   return !isBlank(value) && value !== false && value !== 'at-hand';
 }
 
-/** What a row only implies never replaces a value, but for the guesses on an undescribed photo. */
-function takesImplied(garment: KnownGarment, row: SheetRow, name: ValueName): boolean {
-  const isUndescribed =
-    !garment.isWaiting && garment.name === '' && garment.importKey === null && row.id === '';
-  return !isSet(garment, name) || (isUndescribed && name !== 'archiveReason');
+/** Whether the user said it of a photo before the photo's row came. */
+function cameFirst(garment: KnownGarment, row: SheetRow, name: ValueName): boolean {
+  if (!isSet(garment, name)) return false;
+  const isItsPhoto = row.item.fileName !== '' && row.id !== garment.id;
+  return isLonePhoto(garment) || (isItsPhoto && garment.marks[name]?.[0] === GUESS_MARK);
 }
 
 /** Keeps the fields that depend on each other in agreement. */
@@ -85,7 +86,8 @@ function isCountAsExported({ id, stated, lastWorn }: SheetRow, garment: KnownGar
 }
 
 /**
- * What a row does to its garment. A blank cell erases nothing. A cell that is as it was at the last
+ * What a row does to its garment. A blank cell erases nothing, and a name only fills gaps.
+ * A cell that is as it was at the last
  * import yields to what the user has done in the app, and so does any cell on a photo they described.
  */
 export function updateOf(row: SheetRow, garment: KnownGarment, context: UpdateContext): Update {
@@ -100,7 +102,6 @@ export function updateOf(row: SheetRow, garment: KnownGarment, context: UpdateCo
   if (stated.tagNames && row.id !== garment.id) {
     given.tagNames = distinctTags([...garment.tagNames, ...stated.tagNames]);
   }
-  const isPhoto = isLonePhoto(garment);
   const next = { ...garment };
   let hasConflict = false;
   const yields = (isConflict: boolean): boolean => {
@@ -110,10 +111,10 @@ export function updateOf(row: SheetRow, garment: KnownGarment, context: UpdateCo
 
   for (const name of givenNames(row)) {
     const isImplied = stated[name] === undefined;
-    if (isImplied && !takesImplied(garment, row, name)) continue;
+    if (isImplied && isSet(garment, name)) continue;
     if (!isSame(name, garment, given)) {
       const isStale = garment.marks[name] === markOf(row, name);
-      const isUsers = isStale || (isPhoto && isSet(garment, name));
+      const isUsers = isStale || cameFirst(garment, row, name);
       const isSilent = isImplied || garment.importKey === importKey(row.cells);
       if (isSilent ? isStale : yields(isUsers)) continue;
       Object.assign(next, { [name]: given[name] });
@@ -129,7 +130,8 @@ export function updateOf(row: SheetRow, garment: KnownGarment, context: UpdateCo
 
   if (stated.earlierWears !== undefined && !isCountAsExported(row, garment)) {
     const tally = withTotal(garment.tally, stated.earlierWears, context.today);
-    const isTyped = isPhoto && garment.earlierWears > 0 && !Object.keys(garment.tally.stated)[0];
+    const isTyped =
+      isLonePhoto(garment) && garment.earlierWears > 0 && !Object.keys(garment.tally.stated)[0];
     if (!yields(isTyped && tally.earlierWears !== garment.earlierWears)) {
       Object.assign(next, { tally, earlierWears: tally.earlierWears });
     }

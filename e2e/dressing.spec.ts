@@ -68,6 +68,7 @@ test('suggestions follow a lock, a tag and "Style this"', async ({ page }) => {
   await checkbox(page, 'Lock Chinos').click();
   await button(page, 'Shuffle').click();
   await expectAllSuggested(page, /Chinos/);
+  await expect(suggestions(page).first()).toBeChecked();
 
   await button(page, 'Unlock Chinos').click();
   await button(page, 'Any tag').click();
@@ -81,6 +82,18 @@ test('suggestions follow a lock, a tag and "Style this"', async ({ page }) => {
   await button(page, 'Style this').click();
   await expectAllSuggested(page, /Tee/);
   await expect(page).toHaveURL(/\/log$/);
+});
+
+test('the weather steers suggestions', async ({ page }) => {
+  await seed(page, async (store) => {
+    await seedItem(store, { name: 'Sundress', category: 'dress', kind: 'sundress' });
+    await seedItem(store, { name: 'Wool dress', category: 'dress', kind: 'knit-dress' });
+  });
+  await page.goto('/log');
+  await expect(radio(page, 'Hot')).toBeChecked();
+  await expect(suggestions(page)).toHaveAccessibleName(/Sundress$/);
+  await radio(page, 'Cold').click();
+  await expect(suggestions(page)).toHaveAccessibleName(/Wool dress$/);
 });
 
 test('the usual partner is offered next, and no tile ever moves', async ({ page }) => {
@@ -139,22 +152,25 @@ test('a packing list grows from a look, a proposal and single items, and keeps i
   await button(page, 'Look or capsule').click();
   await button(page, 'Party, Adds 2 pieces').click();
   await button(page, 'Done').click();
-  await expect(page.getByText('2 pieces make 1 outfit')).toBeVisible();
+  await expect(page.getByText('0 of 2 packed')).toBeVisible();
 
-  await button(page, 'Pack for a number of days').click();
+  await button(page, 'Plan the trip').click();
+  await page.getByLabel('First day').fill(addDays(TODAY, 7));
   await button(page, 'Fewer days').click();
-  await expect(tiles(page)).toHaveText([/Shirt/, /Chinos/]);
-  await button(page, 'Add to the list').click();
-  await expect(page.getByText('4 pieces make 4 outfits')).toBeVisible();
+  await button(page, 'Propose outfits').click();
+  await expect(page.getByTestId('trip-outfit')).toHaveCount(2);
+  await expect(button(page, 'Swap Skirt')).toHaveCount(2);
+  await expect(button(page, 'Put on the calendar')).toBeVisible();
 
+  await radio(page, 'Checklist').click();
   await checkbox(page, 'Shirt').click();
   await button(page, 'Choose items').click();
   await tile(page, 'Tee').click();
-  await button(page, 'Done (5)').click();
-  await expect(page.getByText('5 pieces make 6 outfits')).toBeVisible();
+  await button(page, 'Done (4)').click();
+  await expect(page.getByText('0 of 4 packed')).toBeVisible();
   await page.reload();
   await expect(checkbox(page, 'Shirt')).toBeChecked();
-  await expect(page.getByText('1 of 5 packed')).toBeVisible();
+  await expect(page.getByText('1 of 4 packed')).toBeVisible();
   await expectAccessible(page);
 
   await button(page, 'Rename').click();

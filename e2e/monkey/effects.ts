@@ -11,7 +11,9 @@ const keyOf = (row: Row): string =>
   JSON.stringify(
     row.id ??
       row.key ??
-      Object.entries(row).filter(([column]) => /^(?!photo).*_id$|position|^date$/.test(column)),
+      Object.entries(row).filter(([column]) =>
+        /^(?!photo).*_id$|position|^(date|slot)$/.test(column),
+      ),
   );
 
 /** Each stored change, as `+table` for a new row, `-table` for a removed one, or `table.column`. */
@@ -75,7 +77,8 @@ const REQUESTS: [control: RegExp, ...effects: RegExp[]][] = [
   [/\| (Keep as a look \| Keep|Name this capsule \| Save|New .* \| Create)$/, /^\+collection/],
   [/^\/looks\/.*\| Save$/, /collection|^\+look_tags$/],
   [/^\/collections\/.*\| (Done|Keep|Delete)$/, /look_tags/, NEW_TAG],
-  [/^\/collections\/.*\| (?!Wear today)/, /collection/],
+  [/^\/collections\/.*\| (?!Wear today)/, /collection|trip|plan/],
+  [/\| Undo$/, /collection|trip/],
   [/^\/add-many .*\| Save all$/, /^-waiting_items$|^\+(items|item_tags)$/, NEW_TAG],
   [
     /^\/add-many .*\| (Done|Next|Keep|Remove|That’s right|Choose (from gallery|another)|.*\?)$/,

@@ -90,6 +90,26 @@ export const ROW_PHRASES: Readonly<Record<RowKind, RowPhrases>> = {
     uncounted: () => t`an unknown number of tags on looks`,
     oneOf: () => t`one of its tags on looks`,
   },
+  trips: {
+    counted: (count, number) => plural(count, { one: `${number} trip`, other: `${number} trips` }),
+    uncounted: () => t`an unknown number of trips`,
+    oneOf: () => t`one of its trips`,
+  },
+  trip_items: {
+    counted: (count, number) =>
+      plural(count, {
+        one: `${number} piece in a trip’s outfit`,
+        other: `${number} pieces in trip outfits`,
+      }),
+    uncounted: () => t`an unknown number of pieces in trip outfits`,
+    oneOf: () => t`one of its pieces in trip outfits`,
+  },
+  trip_lines: {
+    counted: (count, number) =>
+      plural(count, { one: `${number} thing to pack`, other: `${number} things to pack` }),
+    uncounted: () => t`an unknown number of things to pack`,
+    oneOf: () => t`one of its things to pack`,
+  },
   kept_items: {
     counted: (count, number) =>
       plural(count, { one: `${number} declutter answer`, other: `${number} declutter answers` }),

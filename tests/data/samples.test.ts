@@ -48,7 +48,7 @@ test('the samples fit the free plan, give every screen something to show and lea
   const outfits = await store.read(readOutfits);
   expect(outfits.length).toBeGreaterThan(330);
   expect(outfits.at(-1)?.date).toBe(YESTERDAY);
-  expect(await store.read(readCollections)).toHaveLength(3);
+  expect(await store.read(readCollections)).toHaveLength(4);
   expect(await store.read(readPlans)).toHaveLength(2);
   expect(outfits.filter(({ changes }) => changes)).toHaveLength(1);
   expect(absencesIn(items)).toEqual(['wash', 'lent', 'stored', 'to-donate', 'to-sell']);

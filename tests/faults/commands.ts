@@ -35,6 +35,8 @@ import type { Store } from '@/data/store';
 import { createTag, deleteTag, findOrCreateTag, renameTag } from '@/data/tags/commands';
 import { applyTidy, discardTidy, startTidy, undoTidy } from '@/data/tidy/commands';
 import { examineNextItem } from '@/data/tidy/examine';
+import { planTrip } from '@/data/trips/calendar';
+import * as trips from '@/data/trips/commands';
 import { addWaitingPhotos } from '@/data/waiting/arrivals';
 import { changeWaiting, removeWaiting, storeGuesses } from '@/data/waiting/commands';
 import { saveWaiting } from '@/data/waiting/save';
@@ -44,7 +46,7 @@ import type { Guess } from '@/domain/recognition/guess';
 
 import { anItem, itemInput } from '../../scripts/harness/items';
 import { restoreBytes } from '../support/backups';
-import { PLANNED_DAY, type FilledIds } from '../support/everyTable';
+import { PLANNED_DAY, TRIP, type FilledIds } from '../support/everyTable';
 import { readCsv } from '../support/sheets';
 import { fakePhoto, TODAY } from '../support/testStore';
 
@@ -173,6 +175,14 @@ export const SWEPT_COMMANDS: Record<string, SweptCommand> = {
   deleteWish: { before: withWish, run: (store) => deleteWish(store, 'boots') },
   'saveItem (a wish is bought)': { before: withWish, run: (store) => items.saveItem(store, 'boots', itemInput(), null) },
   'storeCutOuts (of a wish)': { before: withWish, run: cutOutNewPhotos },
+
+  saveTrip: (store, { trip, jeans }) => trips.saveTrip(store, trip, TRIP, { 2: [jeans] }),
+  swapTripPiece: (store, { trip, shirt, jeans }) => trips.swapTripPiece(store, trip, shirt, jeans),
+  planTrip: { before: (store) => deletePlans(store, [PLANNED_DAY]), run: (store, { trip }) => planTrip(store, trip, 'keep') },
+  addLine: (store, { trip }) => trips.addLine(store, trip, 'Passport'),
+  setLinePacked: (store) => trips.setLinePacked(store, 'line', true),
+  removeLine: (store) => trips.removeLine(store, 'line'),
+  unpackAll: (store, { trip }) => trips.unpackAll(store, trip),
 
   keepItem: (store, { shirt }) => keepItem(store, shirt),
   undoKeep: (store, { jeans }) => undoKeep(store, [jeans]),

@@ -21,9 +21,12 @@ import {
 import { readOutfits } from '@/data/outfits/reads';
 import { deletePlans, savePlans } from '@/data/plans/commands';
 import { readPlanEntry } from '@/data/plans/planEntry';
+import type { Sql } from '@/data/ports/database';
 import { openStore, type Store } from '@/data/store';
 import { createTag, deleteTag } from '@/data/tags/commands';
 import { readTags } from '@/data/tags/reads';
+import { addLine, saveTrip, swapTripPiece } from '@/data/trips/commands';
+import { readTripDetails } from '@/data/trips/reads';
 import { addWish, decideWish, deleteWish } from '@/data/wishes/commands';
 import { readWishes } from '@/data/wishes/reads';
 import { UserError } from '@/domain/errors';
@@ -91,6 +94,22 @@ async function tagIds(store: Store, names: string[]) {
 async function newestLook(store: Store) {
   const look = (await store.read(readCollections)).find(({ kind }) => kind === 'look');
   return look ?? { id: 'gone', itemIds: [], arrangement: {}, tagIds: [] };
+}
+
+async function packingList(db: Sql) {
+  return (await readCollections(db)).find(({ kind }) => kind === 'packing');
+}
+
+async function storedTrip(db: Sql): Promise<naive.NaiveTrip | null> {
+  const list = await packingList(db);
+  if (list === undefined) return null;
+  const { trip, outfits, proposedIds, lines } = await readTripDetails(db, list.id);
+  return {
+    outfits: Array.from({ length: trip!.days }, (_, index) => [...(outfits[index + 1] ?? [])]),
+    listed: list.itemIds,
+    proposed: proposedIds,
+    lines: lines.map(({ text }) => text),
+  };
 }
 
 const COMMANDS = [
@@ -385,6 +404,41 @@ const COMMANDS = [
     },
   ),
   command(
+    'saveTrip',
+    [fc.array(ids, { minLength: 1, maxLength: 3 })],
+    ({ wardrobe }, outfits) => naive.dressTrip(wardrobe, outfits),
+    async ({ store }, outfits) =>
+      saveTrip(
+        store,
+        (await store.read(packingList))?.id ??
+          (await createCollection(store, { kind: 'packing', name: 'Rome', itemIds: [] })),
+        { startsOn: '2026-08-01', days: outfits.length, weather: 'hot', occasions: [] },
+        Object.fromEntries(outfits.map((itemIds, index) => [index + 1, itemIds])),
+      ),
+    4,
+  ),
+  command(
+    'swapTripPiece',
+    [id, fc.option(id)],
+    ({ wardrobe }, from, to) => {
+      naive.refuseIf(wardrobe.trip === null);
+      if (from === to) return;
+      naive.refuseIf(to !== null && naive.itemIn(wardrobe, to).archived);
+      naive.swapOnTrip(wardrobe.trip!, from, to === null ? [] : [to]);
+    },
+    async ({ store }, from, to) =>
+      swapTripPiece(store, (await store.read(packingList))?.id ?? 'gone', from, to),
+  ),
+  command(
+    'addLine',
+    [text],
+    ({ wardrobe: { trip } }, line) => {
+      naive.refuseIf(trip === null || line.trim() === '');
+      trip!.lines.push(line.trim());
+    },
+    async ({ store }, line) => addLine(store, (await store.read(packingList))?.id ?? 'gone', line),
+  ),
+  command(
     'changePlan',
     [fc.boolean()],
     (model, isPremium) => (model.isPremium = isPremium),
@@ -486,6 +540,7 @@ async function summaryOf({ database, photos }: App): Promise<ReturnType<typeof n
       days.flatMap(([date, { photoId }]) => (photoId ? [[date, photoWith(photoId)]] : [])),
     ),
     looks,
+    trip: naive.tripSummary(await storedTrip(database)),
     photoFiles: photos.files.size,
   };
 }

@@ -15,7 +15,16 @@ export interface NaiveItem {
   tags: string[];
 }
 
+export interface NaiveTrip {
+  /** One for each day. */
+  outfits: string[][];
+  listed: string[];
+  proposed: string[];
+  lines: string[];
+}
+
 export interface NaiveWardrobe {
+  trip: NaiveTrip | null;
   wishes: { id: string; name: string; photo: string; answer: string }[];
   items: NaiveItem[];
   tags: string[];
@@ -27,6 +36,7 @@ export interface NaiveWardrobe {
 }
 
 export const emptyWardrobe = (): NaiveWardrobe => ({
+  trip: null,
   items: [],
   wishes: [],
   tags: [],
@@ -49,6 +59,32 @@ export function itemIn(wardrobe: NaiveWardrobe, id: string): NaiveItem {
   return item!;
 }
 
+export function swapOnTrip(trip: NaiveTrip, from: string, to: string[]): void {
+  const swap = (ids: string[]) => [...new Set(ids.flatMap((id) => (id === from ? to : id)))];
+  trip.outfits = trip.outfits.map(swap);
+  trip.listed = swap([...trip.listed, from]);
+  trip.proposed = trip.proposed.filter((id) => id !== from);
+}
+
+export function dressTrip(wardrobe: NaiveWardrobe, wanted: string[][]): void {
+  const { listed = [], proposed = [], lines = [] } = wardrobe.trip ?? {};
+  const mayGo = (id: string) =>
+    listed.includes(id) || wardrobe.items.some((item) => item.id === id && !item.archived);
+  const outfits = wanted.map((ids) => ids.filter(mayGo));
+  const own = listed.filter((id) => !proposed.includes(id));
+  const brought = [...new Set(outfits.flat())].filter((id) => !own.includes(id));
+  wardrobe.trip = { outfits, listed: [...own, ...brought], proposed: brought, lines };
+}
+
+export function tripSummary(trip: NaiveTrip | null) {
+  return (
+    trip && [
+      trip.lines,
+      ...[trip.listed, trip.proposed, ...trip.outfits].map((ids) => [...ids].sort()),
+    ]
+  );
+}
+
 export function dropItem(wardrobe: NaiveWardrobe, id: string): void {
   const without = <T extends { itemIds: string[] }>(sets: T[]) =>
     sets
@@ -61,6 +97,7 @@ export function dropItem(wardrobe: NaiveWardrobe, id: string): void {
       changes: without(changes.map((itemIds) => ({ itemIds }))).map(({ itemIds }) => itemIds),
     }))
     .filter(({ changes }) => changes.length > 0);
+  if (wardrobe.trip) swapOnTrip(wardrobe.trip, id, []);
   wardrobe.plans = without(wardrobe.plans);
   wardrobe.looks = without(wardrobe.looks);
   for (const { turns } of wardrobe.looks) delete turns[id];
@@ -93,7 +130,16 @@ export function putOutfit(
 }
 
 /** In one order, with the figures that the app derives. */
-export function summary({ items, wishes, tags, outfits, plans, dayPhotos, looks }: NaiveWardrobe) {
+export function summary({
+  items,
+  wishes,
+  tags,
+  outfits,
+  plans,
+  dayPhotos,
+  looks,
+  trip,
+}: NaiveWardrobe) {
   const daysOf = (id: string) =>
     outfits.filter(({ changes }) => changes.flat().includes(id)).map(({ date }) => date);
   return {
@@ -109,6 +155,7 @@ export function summary({ items, wishes, tags, outfits, plans, dayPhotos, looks 
       .map(({ date, changes }) => [date, ...changes.map((ids) => [...ids].sort())].join(' '))
       .sort(),
     dayPhotos,
+    trip: tripSummary(trip),
     plans: plans.map(({ date, itemIds }) => [date, ...[...itemIds].sort()].join()).sort(),
     looks: looks.map(({ name, itemIds, tags, turns }) => ({
       name,

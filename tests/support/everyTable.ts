@@ -8,10 +8,13 @@ import { CURRENCY, ONBOARDED, setPreference } from '@/data/preferences';
 import { insertRows } from '@/data/sql';
 import { stagePhotos, type Store } from '@/data/store';
 import { createTag } from '@/data/tags/commands';
+import { saveTrip } from '@/data/trips/commands';
+import type { Trip } from '@/domain/trip/trip';
 
 import { addItem, fakePhoto, TODAY } from './testStore';
 
 export const PLANNED_DAY = '2026-06-18';
+export const TRIP: Trip = { startsOn: PLANNED_DAY, days: 2, weather: 'hot', occasions: ['work'] };
 
 /** A small wardrobe with a row in every table that holds data. */
 export async function fillEveryTable(store: Store, photo = fakePhoto) {
@@ -46,6 +49,7 @@ export async function fillEveryTable(store: Store, photo = fakePhoto) {
     name: 'Lisbon',
     itemIds: [shirt, jeans],
   });
+  await saveTrip(store, trip, TRIP, { 1: [shirt, jeans] });
   await setPreference(store, CURRENCY, 'JPY');
   await setPreference(store, ONBOARDED, true);
 
@@ -75,6 +79,7 @@ export async function fillEveryTable(store: Store, photo = fakePhoto) {
          FROM items WHERE id = ?`,
         [shirt],
       );
+      await tx.run("INSERT INTO trip_lines VALUES ('line', ?, 0, 'Charger', 0)", [trip]);
       await insertRows(tx, 'kept_items', [{ item_id: jeans, kept_on: TODAY }]);
       await tx.run("INSERT INTO photo_descriptors VALUES (?, 'test', x'00')", [cutOut]);
       await insertRows(tx, 'waiting_items', [

@@ -10,6 +10,7 @@ import { COLLECTION_KINDS } from '@/domain/outfit/collection';
 import { collectionNameRule } from '@/domain/outfit/collectionInput';
 import { noteRule } from '@/domain/outfit/input';
 import { WISH_FIELDS } from '@/domain/shop/wish';
+import { lineRule, tripRules } from '@/domain/trip/input';
 import { calendarDay } from '@/domain/validate';
 
 import { AUTOMATIC_CUT_OUTS, CURRENCY } from '../preferences';
@@ -92,6 +93,21 @@ export const BACKUP_TABLES = {
     pose: jsonOf(poseRule).or('null'),
   },
   look_tags: { collection_id: id, tag_id: id },
+  trips: {
+    collection_id: id,
+    starts_on: tripRules.startsOn,
+    days: tripRules.days,
+    weather: tripRules.weather,
+    occasions: jsonOf(tripRules.occasions),
+  },
+  trip_items: { collection_id: id, item_id: id, slot: id, is_proposed: flag },
+  trip_lines: {
+    id,
+    collection_id: id,
+    position: type('number.integer >= 0'),
+    text: lineRule,
+    packed: flag,
+  },
   kept_items: { item_id: id, kept_on: calendarDay },
   waiting_items: {
     id,

@@ -8,6 +8,7 @@ import { selectJson } from '../sql';
 const MEMBERS = 'SELECT json_group_array(item_id) FROM collection_items WHERE collection_id = c.id';
 const POSES = `SELECT json_group_object(item_id, json(pose)) FROM collection_items
   WHERE collection_id = c.id AND pose IS NOT NULL`;
+const LINES = 'SELECT count(*) FROM trip_lines WHERE collection_id = c.id';
 const TAGS = 'SELECT json_group_array(tag_id) FROM look_tags WHERE collection_id = c.id';
 
 /** Newest first. */
@@ -16,6 +17,7 @@ export function readCollections(db: Sql): Promise<Collection[]> {
     db,
     `SELECT json_group_array(json_object('id', id, 'kind', kind, 'name', name,
        'createdAt', created_at, 'itemIds', (${MEMBERS}), 'packedIds', (${MEMBERS} AND packed),
+       'lines', (${LINES}), 'packedLines', (${LINES} AND packed),
        'arrangement', (${POSES}), 'tagIds', (${TAGS})))
      FROM (SELECT * FROM collections ORDER BY created_at DESC, rowid DESC LIMIT -1) AS c`,
   );

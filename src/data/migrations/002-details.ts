@@ -5,6 +5,7 @@ import { kindsFromNames } from './002-kindsFromNames';
 import { LOOKS } from './002-looks';
 import { SHEETS } from './002-sheets';
 import { TIDY_OFFER } from './002-tidyOffer';
+import { TRIPS } from './002-trips';
 import { WISHES } from './002-wishes';
 
 /**
@@ -81,4 +82,5 @@ export const DETAILS = [
   SHEETS,
   WISHES,
   LOOKS,
+  TRIPS,
 ].join('');

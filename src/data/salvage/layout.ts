@@ -25,7 +25,8 @@ export interface TableLayout {
   own: Tree;
   /** Those with an entry for every row. */
   indexes: Tree[];
-  references: { column: string; parent: string; parentColumn: string }[];
+  /** The columns of each key are joined by commas. */
+  references: { columns: string; parent: string; parentColumns: string }[];
 }
 
 async function readTree(db: Sql, name: string, declared: Column[]): Promise<Tree> {
@@ -65,7 +66,8 @@ export async function readLayout(db: Sql, table: string): Promise<TableLayout | 
     indexes.push(await readTree(db, name, columns));
   }
   const references = await db.all<TableLayout['references'][number]>(
-    'SELECT "from" AS column, "table" AS parent, "to" AS parentColumn FROM pragma_foreign_key_list(?)',
+    `SELECT group_concat("from") AS columns, "table" AS parent, group_concat("to") AS parentColumns
+     FROM pragma_foreign_key_list(?) GROUP BY id`,
     [table],
   );
   return { columns, own: await readTree(db, table, columns), indexes, references };

@@ -43,9 +43,10 @@ const RULES = { ...BACKUP_TABLES, ...DEVICE_TABLES };
 /** Keeps the first of each key, and only rows whose parents are there. Gives the table's count. */
 async function addRows(db: Sql, table: string, rows: readonly Row[]): Promise<number> {
   await insertRows(db, table, rows, 'INSERT OR IGNORE');
-  for (const { column, parent, parentColumn } of (await readLayout(db, table))?.references ?? []) {
+  for (const { columns, parent, parentColumns } of (await readLayout(db, table))?.references ??
+    []) {
     await db.run(
-      `DELETE FROM ${table} WHERE ${column} NOT IN (SELECT ${parentColumn} FROM ${parent})`,
+      `DELETE FROM ${table} WHERE (${columns}) NOT IN (SELECT ${parentColumns} FROM ${parent})`,
     );
   }
   return countRows(db, table);

@@ -26,6 +26,7 @@ import { HISTORY_DAYS, SAMPLE_LOOKS, sampleOutfits, samplePlans } from './histor
 import { insertPastOutfits } from './pastOutfits';
 import type { SamplePhoto, SamplePhotoKey } from './photos';
 import { readSampleCounts } from './reads';
+import { insertSampleTrip } from './trip';
 import { SAMPLE_WISH_KEYS, sampleWishColumns, type SampleWishKey } from './wishes';
 
 interface Sample<Key = SampleKey> {
@@ -184,6 +185,7 @@ export async function addSamples(
       await insertGarments(tx, fitting, currency);
       await finishGarments(tx, fitting, currency);
       await insertHistory(tx, fitting);
+      await insertSampleTrip(tx, (keys) => idsFor(fitting, keys));
       await insertWishes(tx, wishes, currency);
     },
     { photos: stagePhotos(photos) },

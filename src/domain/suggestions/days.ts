@@ -7,12 +7,12 @@ import type { Weather } from './climate';
 import { justWorn } from './freshness';
 import type { Habits } from './habits';
 import type { Occasion } from './occasions';
-import { fillRail, isLead } from './rail';
+import { fillRail, isLead, thinned } from './rail';
 import { best, remembered } from './ranking';
 import { createStylist } from './stylist';
 
 /** Of each category. It keeps the cost of a day the same in any wardrobe. */
-const CANDIDATES = 80;
+const CANDIDATES = 50;
 /** In log odds, like every score here. */
 const PENALTY = { justWorn: 25, dayBefore: 5, eachWear: 1 } as const;
 const WHIM = { first: 0.5, shuffled: 4 } as const;
@@ -60,7 +60,8 @@ export function proposeDays(
   const earlier = settled.map((items) => itemsWithIds(habits.itemsById, idsOf(items)));
 
   const railFor = remembered((occasion: Occasion | undefined) => {
-    const rail = fillRail(habits, { weather, occasion });
+    const isWanted = (piece: Item): boolean => lean(piece, earlier) > 0;
+    const rail = thinned(fillRail(habits, { weather, occasion }), habits, random, isWanted);
     const promise = (piece: Item): number =>
       Math.log(habits.chance(piece)) + rail.merit(piece) + lean(piece, earlier) + whim(piece);
     const pieces = { ...rail.pieces };

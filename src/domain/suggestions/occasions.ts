@@ -16,10 +16,10 @@ const isPresentable = ({ sporty, relaxed, indoors }: Traits): boolean =>
 const EVERY_DAY: DressCode = { admits: (is) => !is.evening && !is.indoors, favors: () => 0 };
 
 const DRESS_CODES: Readonly<Record<Occasion, DressCode>> = {
-  work: { admits: (is) => isPresentable(is) && !is.evening, favors: (is) => (is.smart ? 0.15 : 0) },
+  work: { admits: (is) => isPresentable(is) && !is.evening, favors: (is) => (is.smart ? 0.3 : 0) },
   evening: {
     admits: (is) => isPresentable(is) && !is.gown,
-    favors: (is) => (is.evening ? 0.4 : is.smart ? 0.3 : 0),
+    favors: (is) => (is.evening ? 0.45 : is.smart ? 0.4 : 0),
   },
   formal: {
     admits: (is) => isPresentable(is) && !is.rugged && !is.active,

@@ -15,6 +15,7 @@ const EVERYDAY = { wears: 3, withinDays: 45 } as const;
 /** After this many cold days without a coat, it is clear that this user does not log one. */
 const COATLESS_OUTFITS = 14;
 const ENOUGH_SURE = 4;
+const SAMPLE_SIZE = 100;
 
 /** What an outfit is for. */
 export interface Brief {
@@ -96,11 +97,11 @@ export function fillRail(habits: Habits, { weather, occasion, tagId }: Brief): R
     (takesChances(piece.category) ? isMadeFor(piece, weather) : isSure(piece)) ||
     (weather === habits.weather && habits.wearsOf(piece).some(isSameSeason));
   const merit = (piece: Item): number => {
+    const isSecondBest = !isFirstChoice(piece);
+    // No occasion makes a winter coat of a blazer.
+    if (isSecondBest && piece.category === 'outerwear') return MERIT.secondBest;
     let total = MERIT.calledFor * calledFor(piece, occasion);
-    if (!isFirstChoice(piece)) {
-      const isMain = isLead(piece) || piece.category === 'outerwear';
-      total += isMain ? MERIT.secondBest : MERIT.secondBestDetail;
-    }
+    if (isSecondBest) total += isLead(piece) ? MERIT.secondBest : MERIT.secondBestDetail;
     // Until the log says otherwise, neither sweatpants nor heels are what one puts on most days.
     if (piece.wearCount > 0) return total;
     const { sporty, sharp } = traitsOf(piece);
@@ -112,4 +113,22 @@ export function fillRail(habits: Habits, { weather, occasion, tagId }: Brief): R
   );
   const rail = { weather, pieces, extras, isFirstChoice, merit };
   return tagId ? keepToTag(rail, tagId) : rail;
+}
+
+/** Most of a huge category is hardly worn and scores alike, so a sample of that part does as well. */
+export function thinned(
+  rail: Rail,
+  habits: Habits,
+  random: () => number,
+  mustStay?: (piece: Item) => boolean,
+): Rail {
+  const pieces = { ...rail.pieces };
+  for (const category of CATEGORIES) {
+    const share = SAMPLE_SIZE / pieces[category].length;
+    if (share >= 1) continue;
+    pieces[category] = pieces[category].filter(
+      (piece) => habits.wearsOf(piece).length > 1 || random() < share || mustStay?.(piece),
+    );
+  }
+  return { ...rail, pieces };
 }

@@ -7,7 +7,7 @@ import type { Weather } from './climate';
 import { justWorn } from './freshness';
 import type { Habits } from './habits';
 import { neglectedPieces } from './neglect';
-import { fillRail, isClothing, isLead, type Rail } from './rail';
+import { fillRail, isClothing, isLead, thinned, type Rail } from './rail';
 import { remembered } from './ranking';
 import { createStylist, type Attempt } from './stylist';
 import { weatherAround } from './weather';
@@ -54,11 +54,12 @@ export function outfitKey(items: readonly Item[]): string {
 
 function deal(
   habits: Habits,
-  rail: Rail,
+  wholeRail: Rail,
   { locked, round, passedOver }: SuggestionRequest,
   { takesJustWorn, takesFlaws }: (typeof STANDARDS)[number],
 ): Suggestion[] {
   const random = seededRandom(dayNumber(habits.day) * 1000 + round);
+  const rail = thinned(wholeRail, habits, random);
   const isJustWorn = justWorn(habits, rail);
   const seenLeads = new Set(passedOver.flat().filter(isLead));
   const today = remembered(

@@ -11,7 +11,6 @@ import { Button } from '@/ui/Button';
 import { Row } from '@/ui/layout';
 import { Screen } from '@/ui/Screen';
 
-import { AddCollectionButton } from './AddCollectionButton';
 import { ArchivedPieces } from './ArchivedPieces';
 import { ByCategory } from './ByCategory';
 import { ChooseItemsButton } from './ChooseItemsButton';
@@ -19,7 +18,7 @@ import { CollectionActions } from './CollectionActions';
 import { KINDS, summarize } from './kinds';
 import { LookScreen } from './looks/LookScreen';
 import { MissingCollection } from './MissingCollection';
-import { PackingList } from './PackingList';
+import { TripScreen } from './trips/TripScreen';
 import { useOpenCollections } from './useOpenCollections';
 
 export function CollectionScreen({ id }: { id: string }): ReactElement {
@@ -27,6 +26,7 @@ export function CollectionScreen({ id }: { id: string }): ReactElement {
   const collection = found?.[0];
   if (collection === undefined) return <MissingCollection isGone={found !== undefined} />;
   if (collection.kind === 'look') return <LookScreen look={collection} />;
+  if (collection.kind === 'packing') return <TripScreen list={collection} />;
 
   const { kind, name, items } = collection;
   const active = items.filter(isActive);
@@ -38,24 +38,16 @@ export function CollectionScreen({ id }: { id: string }): ReactElement {
       footer={
         <Row wrap>
           <ChooseItemsButton collection={collection} />
-          {kind === 'packing' && <AddCollectionButton list={collection} />}
-          {kind === 'capsule' && (
-            <Button
-              label={t`Show in Wardrobe`}
-              grow
-              onPress={() => router.dismissTo({ pathname: '/', params: { collection: id } })}
-            />
-          )}
+          <Button
+            label={t`Show in Wardrobe`}
+            grow
+            onPress={() => router.dismissTo({ pathname: '/', params: { collection: id } })}
+          />
         </Row>
       }
     >
-      {kind !== 'packing' && active.length > 0 && (
-        <Collage items={active} variant="full" style={styles.collage} />
-      )}
-      {kind === 'capsule' && (
-        <ByCategory items={active}>{(group) => <ItemList items={group} />}</ByCategory>
-      )}
-      {kind === 'packing' && <PackingList list={collection} active={active} />}
+      {active.length > 0 && <Collage items={active} variant="full" style={styles.collage} />}
+      <ByCategory items={active}>{(group) => <ItemList items={group} />}</ByCategory>
       <ArchivedPieces items={items} />
     </Screen>
   );

@@ -6,7 +6,11 @@ import Layers from 'lucide-react-native/icons/layers';
 import Luggage from 'lucide-react-native/icons/luggage';
 
 import { isActive } from '@/domain/item/item';
-import type { CollectionKind, OpenCollection } from '@/domain/outfit/collection';
+import {
+  packingProgress,
+  type CollectionKind,
+  type OpenCollection,
+} from '@/domain/outfit/collection';
 import { outfitCount as countOutfits } from '@/domain/outfit/outfit';
 import { outfitCount, pieceCount } from '@/text/counts';
 
@@ -46,24 +50,22 @@ export const KINDS: Readonly<Record<CollectionKind, KindWords>> = {
     none: msg`No packing lists yet`,
     rename: msg`Rename this packing list`,
     icon: Luggage,
-    purpose: msg`Take the fewest pieces for a trip, and tick them off as they go in the bag.`,
+    purpose: msg`Get an outfit for each day of a trip, and tick things off as they go in the bag.`,
     create: msg`New packing list`,
   },
 };
 
 /** A few words on what a collection holds. Archived items do not count. */
-export function summarize({ kind, items, packedIds }: OpenCollection): string {
-  const active = items.filter(isActive);
-  if (active.length === 0) return items.length === 0 ? t`Empty` : t`All archived`;
+export function summarize(collection: OpenCollection): string {
+  const { kind, items } = collection;
+  const { packed, total } = packingProgress(collection);
+  if (total === 0) return items.length === 0 ? t`Empty` : t`All archived`;
   switch (kind) {
     case 'look':
-      return pieceCount(active.length);
+      return pieceCount(total);
     case 'capsule':
-      return outfitCount(countOutfits(active));
-    case 'packing': {
-      const packed = active.filter(({ id }) => packedIds.includes(id)).length;
-      const total = active.length;
+      return outfitCount(countOutfits(items.filter(isActive)));
+    case 'packing':
       return t`${packed} of ${total} packed`;
-    }
   }
 }

@@ -19,7 +19,13 @@ import type { DateFieldProps } from './dateFieldProps';
 // The picker runs in UTC, so that no time zone can shift the day on its way in or out.
 const noonOf = (day: Day): Date => new Date((dayNumber(day) + 0.5) * MS_PER_DAY);
 
-export function DateField({ value, onChange, latest, ...frame }: DateFieldProps): ReactElement {
+export function DateField({
+  value,
+  onChange,
+  latest,
+  opensOn = latest,
+  ...frame
+}: DateFieldProps): ReactElement {
   const fieldStyles = useFieldStyles();
   const colors = useColors();
   const format = useFormat();
@@ -28,7 +34,7 @@ export function DateField({ value, onChange, latest, ...frame }: DateFieldProps)
   const picker = {
     mode: 'date' as const,
     timeZoneName: 'UTC',
-    value: noonOf(value ?? latest),
+    value: noonOf(value ?? opensOn),
     maximumDate: noonOf(latest),
     onValueChange: (_: unknown, date: Date) => onChange(dayAt(date.getTime(), 'UTC')),
   };
@@ -36,7 +42,7 @@ export function DateField({ value, onChange, latest, ...frame }: DateFieldProps)
     Keyboard.dismiss();
     if (Platform.OS === 'android') return DateTimePickerAndroid.open(picker);
     // iOS shows the day as chosen and reports no tap on it.
-    if (value === null) onChange(latest);
+    if (value === null) onChange(opensOn);
     setOpen(value === null || !isOpen);
   };
   return (

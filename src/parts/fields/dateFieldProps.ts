@@ -9,4 +9,6 @@ export interface DateFieldProps extends Labelled {
   onChange: (day: Day | null) => void;
   /** The last day on offer. Commands still check it. */
   latest: Day;
+  /** Where a phone's picker starts while there is no value. The default is `latest`. */
+  opensOn?: Day;
 }

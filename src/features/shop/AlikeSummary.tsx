@@ -10,7 +10,7 @@ import { Text } from '@/ui/Text';
 import { SeeItems } from './SeeItems';
 
 function wearsText({ items, wears, neverWorn }: Alike): string {
-  if (items.length === 0) return t`None of your clothes is of this kind and color.`;
+  if (items.length === 0) return t`Nothing in your wardrobe is of this kind and color.`;
   if (items.length === 1) {
     return wears === 0
       ? t`You have not worn that one yet.`

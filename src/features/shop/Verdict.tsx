@@ -1,4 +1,4 @@
-import { useMemo, type ReactElement, type ReactNode } from 'react';
+import { useDeferredValue, useMemo, type ReactElement, type ReactNode } from 'react';
 
 import { indexById, itemsWithIds } from '@/domain/item/lookup';
 import type { Descriptor } from '@/domain/recognition/descriptor';
@@ -39,6 +39,8 @@ export function Verdict({ garment, descriptor, log, children }: VerdictProps): R
       forecast: log.forecastFor(looks),
     };
   }, [category, kind, color, pattern, closest, log]);
+  // The figures are drawn before the tiles.
+  const hasTiles = useDeferredValue(true, false);
 
   return (
     <>
@@ -47,8 +49,8 @@ export function Verdict({ garment, descriptor, log, children }: VerdictProps): R
         <LikelyCost garment={garment} forecast={forecast} loggedDays={log.outfits.length} />
       </Card>
       {children}
-      {matches && <Matches items={matches} />}
-      {log.catalog.length > 0 && <Partners items={partners} />}
+      {hasTiles && matches && <Matches items={matches} />}
+      {hasTiles && log.catalog.length > 0 && <Partners items={partners} />}
     </>
   );
 }

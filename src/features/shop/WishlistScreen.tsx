@@ -20,6 +20,7 @@ import { Screen } from '@/ui/Screen';
 import { Text } from '@/ui/Text';
 import { space } from '@/ui/theme';
 
+import { useOwnLog } from './useOwnLog';
 import { totalText } from './wishText';
 
 interface Shelf {
@@ -52,7 +53,7 @@ function ShelfHeading({ shelf }: { shelf: Shelf }): ReactElement {
 }
 
 function waitText(days: number): string {
-  return days > 0 ? plural(days, { one: '# day left', other: '# days left' }) : t`Decide`;
+  return days > 0 ? plural(days, { one: 'Wait # day', other: 'Wait # days' }) : t`Decide`;
 }
 
 function WishTile({ wish }: { wish: Wish }): ReactElement {
@@ -94,6 +95,8 @@ function NotBought({ wishes }: { wishes: readonly Wish[] }): ReactElement | null
 
 export function WishlistScreen(): ReactElement {
   const wishes = useRead(['wishes'], readWishes, { areas: ['wishes'] });
+  // Read ahead, so that a wish opens with its verdict.
+  useOwnLog();
   return (
     <Screen
       title={t`Wishlist`}

@@ -1,5 +1,6 @@
-import { useMemo } from 'react';
+import { useState } from 'react';
 
+import type { Today } from '@/domain/day';
 import type { Item } from '@/domain/item/item';
 import type { Outfit } from '@/domain/outfit/outfit';
 import { learnForecast } from '@/domain/shop/forecast';
@@ -15,12 +16,21 @@ export interface OwnLog {
   forecastFor: ReturnType<typeof learnForecast>;
 }
 
+// One answer for all screens, which goes when its read does.
+const learned = new WeakMap<Outfit[], OwnLog>();
+
+function logFrom(catalog: Item[], outfits: Outfit[], today: Today): OwnLog {
+  const known = learned.get(outfits);
+  if (known?.catalog === catalog) return known;
+  const log = { catalog, outfits, forecastFor: learnForecast(pacesOf(catalog, outfits, today)) };
+  learned.set(outfits, log);
+  return log;
+}
+
 export function useOwnLog(): OwnLog | undefined {
-  const today = useToday();
+  // It stays on the day the screen opened: a new read at midnight would take away what was typed.
+  const [today] = useState(useToday());
   const catalog = useCatalog();
   const outfits = useOutfits(firstDayOfPaces(today.day), today.day);
-  return useMemo(() => {
-    if (!catalog || !outfits) return undefined;
-    return { catalog, outfits, forecastFor: learnForecast(pacesOf(catalog, outfits, today)) };
-  }, [catalog, outfits, today]);
+  return catalog && outfits && logFrom(catalog, outfits, today);
 }

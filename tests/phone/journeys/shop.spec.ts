@@ -66,7 +66,7 @@ test('a find is weighed, wished for, tried and bought, and an old wish is let go
   await app.doubleTap(button('Ask me in 30 days'));
   await app.see({ testId: 'not-bought', text: '€25.00 and $66.00' });
 
-  await app.tap(button(/30 days left$/));
+  await app.tap(button(/Wait 30 days$/));
   await app.tap(button('Try it with your clothes'));
   await app.tap(checkbox(/^Chinos/));
   await app.see(checked(checkbox(/^Chinos/)));

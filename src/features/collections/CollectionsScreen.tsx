@@ -46,6 +46,9 @@ export function CollectionsScreen(): ReactElement {
   return (
     <Screen
       title={t`Collections`}
+      actions={
+        <Button label={t`Wishlist`} variant="quiet" onPress={() => router.push('/wishlist')} />
+      }
       width="wide"
       scroll={false}
       toolbar={

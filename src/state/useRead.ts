@@ -22,9 +22,14 @@ function queryFor<T>(
   store: Store,
   queryKey: readonly unknown[],
   read: (db: Sql) => Promise<T>,
-  areas: readonly Area[] = ['wardrobe'],
+  { areas = ['wardrobe'], keepsUnchanged = false }: ReadOptions = {},
 ) {
-  return { queryKey, queryFn: () => store.read(read), meta: { areas } };
+  return {
+    queryKey,
+    queryFn: () => store.read(read),
+    meta: { areas },
+    structuralSharing: keepsUnchanged,
+  };
 }
 
 /** Answers a `useRead` of the wardrobe before its screen asks. */
@@ -32,8 +37,9 @@ export function readAhead<T>(
   store: Store,
   key: readonly unknown[],
   read: (db: Sql) => Promise<T>,
+  options?: ReadOptions,
 ): Promise<T> {
-  return queryClient.fetchQuery(queryFor(store, key, read));
+  return queryClient.fetchQuery(queryFor(store, key, read, options));
 }
 
 /**
@@ -43,16 +49,15 @@ export function readAhead<T>(
 export function useRead<T>(
   key: readonly unknown[],
   read: (db: Sql) => Promise<T>,
-  { areas, enabled = true, fresh = false, keepsUnchanged = false }: ReadOptions = {},
+  { enabled = true, fresh = false, ...options }: ReadOptions = {},
 ): T | undefined {
   const store = useStore();
   const isFocused = useIsFocused();
   // An answer that is being read again outlives its screen, so a quick return would be given it.
   const visit = useId();
   const query = {
-    ...queryFor(store, fresh ? [...key, visit] : key, read, areas),
+    ...queryFor(store, fresh ? [...key, visit] : key, read, options),
     ...(fresh && { gcTime: 0 }),
-    structuralSharing: keepsUnchanged,
   };
   // A screen behind another follows nothing. This keeps its answer from being evicted meanwhile.
   useQuery({ ...query, enabled: false, throwOnError: false, notifyOnChangeProps: [] });

@@ -1,5 +1,6 @@
 import { removeDayPhoto, setDayPhoto } from '@/data/days/photos';
 import { readDays, readNotes } from '@/data/days/reads';
+import { setAvailability } from '@/data/items/availability';
 import { archiveItems, deleteItems, returnToWardrobe } from '@/data/items/commands';
 import { readDeletionImpact } from '@/data/items/deletionImpact';
 import { readCatalog } from '@/data/items/reads';
@@ -16,6 +17,7 @@ import { readOutfit } from '@/data/outfits/reads';
 import { deletePlans, putPlans, savePlans, undoPlanChanges } from '@/data/plans/commands';
 import { readMissedPlans, recordMissedPlansAsked } from '@/data/plans/missed';
 import { readPlans } from '@/data/plans/reads';
+import { fillWeek } from '@/data/plans/week';
 import { readSampleUse } from '@/data/samples/clear';
 import { addSamples, clearSamples } from '@/data/samples/commands';
 import { LimitError } from '@/domain/billing/limits';
@@ -197,6 +199,35 @@ describe('plans', () => {
     expect(idsOf((await store.read(readSampleUse)).items)).toEqual(itemIds);
     await clearSamples(store, 'keep-used');
     expect(await store.read(readPlans)).toEqual([own]);
+  });
+});
+
+describe('filling a week', () => {
+  test('it leaves taken days alone, repeats no top, and does nothing the second time', async () => {
+    const { store, log, plan, shirt, tee, jeans, boots } = await closet();
+    for (let count = 0; count < 5; count++) await addItem(store);
+    await log(TODAY, [shirt, jeans]);
+    await plan(TOMORROW, [tee], 'Hike');
+    const { changes, unfilled } = await fillWeek(store, TODAY, 'mild');
+    expect([changes.length, unfilled]).toEqual([5, 0]);
+    const plans = await store.read(readPlans);
+    expect(plans[0]).toEqual({ date: TOMORROW, note: 'Hike', itemIds: [tee] });
+    const tops = plans
+      .flatMap(({ itemIds }) => itemIds)
+      .filter((id) => id !== jeans && id !== boots);
+    expect(new Set([shirt, ...tops]).size).toBe(7);
+    expect(await fillWeek(store, TODAY, 'mild')).toEqual({ changes: [], unfilled: 0 });
+    await undoPlanChanges(store, changes);
+    expect(await store.read(readPlans)).toEqual(plans.slice(0, 1));
+  });
+
+  test('it takes only what is at hand, and says how many days that leaves empty', async () => {
+    const { store, shirt, tee } = await closet();
+    await setAvailability(store, [shirt], 'wash');
+    expect(await fillWeek(store, TOMORROW, 'mild')).toMatchObject({
+      changes: [{ date: TOMORROW, after: { itemIds: expect.arrayContaining([tee]) } }],
+      unfilled: 6,
+    });
   });
 });
 

@@ -2,7 +2,7 @@ import type { Day } from '../day';
 import type { Item } from '../item/item';
 import { indexById, itemsWithIds } from '../item/lookup';
 import { changesOf } from './changes';
-import { inDressingOrder } from './collage';
+import { mainPieces } from './collage';
 import type { WornOutfit } from './outfit';
 import type { PlannedOutfit } from './plan';
 
@@ -22,10 +22,8 @@ export function itemsByChange(outfit: WornOutfit): Item[][] {
 
 const TELLING_PIECES = 3;
 
-/** The few pieces that tell a day from others: of its fullest change, one of each category first. */
+/** The few pieces that tell a day from others, from its fullest change of clothes. */
 export function tellingPieces(outfit: WornOutfit): Item[] {
   const [fullest = []] = itemsByChange(outfit).sort((a, b) => b.length - a.length);
-  const ordered = inDressingOrder(fullest);
-  const firsts = ordered.filter((item, index) => item.category !== ordered[index - 1]?.category);
-  return [...new Set([...firsts, ...ordered])].slice(0, TELLING_PIECES);
+  return mainPieces(fullest, TELLING_PIECES);
 }

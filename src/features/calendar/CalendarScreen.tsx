@@ -1,11 +1,12 @@
 import { t } from '@lingui/core/macro';
 import Search from 'lucide-react-native/icons/search';
-import { useCallback, useState, type ReactElement } from 'react';
+import { useCallback, useEffect, useState, type ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { isDay, monthOf, type Day, type Month } from '@/domain/day';
 import { MonthView } from '@/parts/day/MonthView';
 import { useDayPhotos } from '@/parts/day/useDayPhotos';
+import { onReturnToToday } from '@/state/calendar';
 import { useToday } from '@/state/today';
 import { useArrival } from '@/state/useArrival';
 import { Button, IconButton } from '@/ui/Button';
@@ -38,6 +39,7 @@ export function CalendarScreen(): ReactElement {
     [chooseDay],
   );
   useArrival('date', (date) => isDay(date) && show(date));
+  useEffect(() => onReturnToToday(show), [show]);
 
   return (
     <Screen

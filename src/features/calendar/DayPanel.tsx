@@ -9,14 +9,14 @@ import { StyleSheet } from 'react-native';
 
 import { isDayLocked } from '@/domain/billing/limits';
 import { monthOf, type Day } from '@/domain/day';
-import { daysOfMonth } from '@/domain/outfit/monthGrid';
 import { capitalize } from '@/domain/text';
 import { DayPhoto } from '@/parts/day/DayPhoto';
 import { DayPhotoButton } from '@/parts/day/DayPhotoButton';
 import { PlanCard } from '@/parts/day/PlanCard';
+import { PlanWeekButton } from '@/parts/day/PlanWeekButton';
 import type { DayPhotos } from '@/parts/day/useDayPhotos';
 import { UnlockHistoryButton } from '@/parts/outfit/UnlockHistoryButton';
-import { useDays } from '@/state/days';
+import { useMonth } from '@/state/days';
 import { useIsPremium } from '@/state/entitlement';
 import { useFormat } from '@/state/locale';
 import { useOutfitCommands } from '@/state/outfits';
@@ -47,8 +47,7 @@ export function DayPanel({ day, photos, onShowDay }: DayPanelProps): ReactElemen
   const today = useToday().day;
   const isLocked = isDayLocked(day, today, useIsPremium());
   // The month is read already, so a tap on a day needs no read of its own.
-  const { first, last } = daysOfMonth(monthOf(day));
-  const days = useDays(first, last);
+  const days = useMonth(monthOf(day));
   const { outfit, plan, photoId } = days?.[day] ?? {};
   const commands = useOutfitCommands();
 
@@ -107,6 +106,7 @@ export function DayPanel({ day, photos, onShowDay }: DayPanelProps): ReactElemen
         {days && !outfit && !plan && !isLocked && (
           <Button label={invitation(day, today)} icon={Plus} onPress={openLog} />
         )}
+        {days && !outfit && day >= today && <PlanWeekButton from={day} />}
       </Column>
     </Column>
   );

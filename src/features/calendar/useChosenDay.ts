@@ -7,6 +7,9 @@ import { todayNow, useToday } from '@/state/today';
 export function useChosenDay(): [Day, (day: Day) => void] {
   const today = useToday().day;
   const [choice, setChoice] = useState<{ day: Day; madeOn: Day }>();
-  const choose = useCallback((day: Day) => setChoice({ day, madeOn: todayNow().day }), []);
+  const choose = useCallback((day: Day) => {
+    const madeOn = todayNow().day;
+    setChoice(day === madeOn ? undefined : { day, madeOn });
+  }, []);
   return [choice?.madeOn === today ? choice.day : today, choose];
 }

@@ -9,9 +9,11 @@ import { isActive } from '@/domain/item/item';
 import { idsOf } from '@/domain/item/lookup';
 import { outfitCount } from '@/domain/outfit/outfit';
 import { outfitKey } from '@/domain/suggestions/suggest';
+import { PlanWeekButton } from '@/parts/day/PlanWeekButton';
 import { useDayPhotos } from '@/parts/day/useDayPhotos';
 import { ItemGrid } from '@/parts/item/ItemGrid';
 import { useItemFinder } from '@/parts/outfit/useItemFinder';
+import { useShowInCalendar } from '@/state/calendar';
 import { useFormat } from '@/state/locale';
 import { useOpenDay, useOutfitCommands } from '@/state/outfits';
 import { usePlanCommands } from '@/state/plans';
@@ -58,7 +60,8 @@ export function LogScreen(): ReactElement {
   const suggestions = useSuggestions(isSuggesting ? habits : undefined, wearable);
   const outfits = useOutfitCommands(SAVE_BAR_FIELDS);
   const plans = usePlanCommands(SAVE_BAR_FIELDS);
-  const { fields, busy } = isPlan ? plans : outfits;
+  const { fields } = isPlan ? plans : outfits;
+  const showInCalendar = useShowInCalendar();
   const photos = useDayPhotos();
   const selected = suggestions.outfits?.find(
     ({ items }) => outfitKey(items) === outfitKey(draft.items),
@@ -90,7 +93,7 @@ export function LogScreen(): ReactElement {
       ? plans.save({ ...outfit, note: draft.note || (logDay?.plan?.note ?? '') })
       : outfits.log(outfit));
     if (!isSaved) return setLeaving(false);
-    router.navigate({ pathname: '/calendar', params: { date: day } });
+    await showInCalendar(day);
     startTransition(() => {
       logDraft.clear();
       suggestions.reset();
@@ -122,6 +125,7 @@ export function LogScreen(): ReactElement {
     </>
   );
   const hasClothes = wearable.length > 0;
+  const hasRoomForFirstPicks = isOpen && !isPlan && logDay.missed.length === 0;
   const dayName = format.day(day, 'long');
   return (
     <Screen
@@ -140,10 +144,19 @@ export function LogScreen(): ReactElement {
                 <Button label={t`Use today`} variant="quiet" onPress={() => chooseDay(today)} />
               </Notice>
             )}
-            {(isOpen || hasPicks) && (
+            {isPlan && !hasPicks && (
+              <PlanWeekButton from={day} onPlanned={() => showInCalendar(day)} />
+            )}
+            {(hasPicks || hasRoomForFirstPicks) && (
               <Tray draft={draft} habits={habits} isPlan={isPlan} locks={selected && suggestions} />
             )}
-            <SaveBar draft={draft} problems={fields} busy={busy} isPlan={isPlan} onSave={save} />
+            <SaveBar
+              draft={draft}
+              problems={fields}
+              busy={isLeaving}
+              isPlan={isPlan}
+              onSave={save}
+            />
           </>
         )
       }

@@ -73,6 +73,9 @@ export const DayCell = memo(function DayCell({
       style={[styles.cell, low ? styles.low : styles.tall, day <= today && styles.past]}
     >
       {record && <DayPicture record={record} style={[styles.picture, isPlanned && styles.faint]} />}
+      {day > today && !record && !disabled && (
+        <View style={[StyleSheet.absoluteFill, styles.open]} />
+      )}
       {isPlanned && <View style={[StyleSheet.absoluteFill, styles.planned]} />}
       <View style={[styles.number, record && styles.overPhoto, selected && styles.selected]}>
         <Text
@@ -102,6 +105,7 @@ const useStyles = themedStyles((colors) => ({
   tall: { aspectRatio: TILE_ASPECT },
   past: { backgroundColor: colors.tile },
   picture: { position: 'absolute', width: '100%', height: '100%', borderRadius: CELL_RADIUS },
+  open: { borderRadius: CELL_RADIUS, borderWidth: 1, borderColor: colors.hairline },
   faint: { opacity: 0.7 },
   planned: {
     borderRadius: CELL_RADIUS,

@@ -3,8 +3,8 @@ import { StyleSheet, View } from 'react-native';
 
 import { isDayLocked } from '@/domain/billing/limits';
 import type { Day, Month } from '@/domain/day';
-import { daysOfMonth, weeksOf } from '@/domain/outfit/monthGrid';
-import { useDays } from '@/state/days';
+import { weeksOf } from '@/domain/outfit/monthGrid';
+import { useMonth } from '@/state/days';
 import { useIsPremium } from '@/state/entitlement';
 import { useFormat, useLocale } from '@/state/locale';
 import { useOpenDay } from '@/state/outfits';
@@ -35,8 +35,7 @@ export function MonthGrid({
   const { firstWeekday } = useLocale();
   const today = useToday().day;
   const isPremium = useIsPremium();
-  const { first, last } = daysOfMonth(month);
-  const days = useDays(first, last);
+  const days = useMonth(month);
   const openDay = useOpenDay(onSelect);
   // Empty weeks still to come stay low, which leaves room for the chosen day's outfit.
   const isLow = (week: (Day | null)[]): boolean =>

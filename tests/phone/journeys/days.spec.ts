@@ -66,7 +66,9 @@ test('a planned day is logged in one tap, and takes a change of clothes and a ph
   await app.see(checked(checkbox(/^(Shirt|Jeans)/)), 0);
 });
 
-test('tomorrow is planned and changed, and is found again by its note', async ({ app }) => {
+test('tomorrow and its week are planned, and a plan is found again by its note', async ({
+  app,
+}) => {
   await app.tap(tab('Log'));
   await app.tap(button('Next day'));
   await app.see({ testId: 'suggestion' });
@@ -78,6 +80,8 @@ test('tomorrow is planned and changed, and is found again by its note', async ({
   await app.tap(tile('Jeans'));
   await app.tap(button('Save plan'));
   await app.see(day(TOMORROW, /planned, Tee, Jeans/));
+  await app.tap(button('Plan the week'));
+  await app.see(text('Planned 2 days. Any more would repeat a top.'));
 
   await app.tap(button('June 2026'));
   await app.tap(button('Next year'));

@@ -1,6 +1,6 @@
 import { useQuery } from '@tanstack/react-query';
 import { useIsFocused } from 'expo-router';
-import { useId } from 'react';
+import { createContext, use, useId } from 'react';
 
 import type { Sql } from '@/data/ports/database';
 import type { Area, Store } from '@/data/store';
@@ -17,6 +17,9 @@ export interface ReadOptions {
   /** What a new answer leaves unchanged stays the same object. For small answers only. */
   keepsUnchanged?: boolean;
 }
+
+/** True around a screen that is about to be left, whose reads then follow no commit. */
+export const ReadsPaused = createContext(false);
 
 function queryFor<T>(
   store: Store,
@@ -52,7 +55,8 @@ export function useRead<T>(
   { enabled = true, fresh = false, ...options }: ReadOptions = {},
 ): T | undefined {
   const store = useStore();
-  const isFocused = useIsFocused();
+  const isPaused = use(ReadsPaused);
+  const isFollowing = useIsFocused() && !isPaused;
   // An answer that is being read again outlives its screen, so a quick return would be given it.
   const visit = useId();
   const query = {
@@ -61,5 +65,5 @@ export function useRead<T>(
   };
   // A screen behind another follows nothing. This keeps its answer from being evicted meanwhile.
   useQuery({ ...query, enabled: false, throwOnError: false, notifyOnChangeProps: [] });
-  return useQuery({ ...query, enabled, subscribed: fresh || isFocused }).data;
+  return useQuery({ ...query, enabled, subscribed: fresh || isFollowing }).data;
 }

@@ -1,8 +1,8 @@
 import { t } from '@lingui/core/macro';
-import { router, useFocusEffect, useIsFocused } from 'expo-router';
+import { router, useIsFocused } from 'expo-router';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import Shirt from 'lucide-react-native/icons/shirt';
-import { startTransition, useCallback, useMemo, useState, type ReactElement } from 'react';
+import { startTransition, useMemo, useState, type ReactElement } from 'react';
 
 import { isDay, weekdayOf, type Day } from '@/domain/day';
 import { isActive } from '@/domain/item/item';
@@ -20,6 +20,7 @@ import { usePlanCommands } from '@/state/plans';
 import { useToday } from '@/state/today';
 import { useArrival } from '@/state/useArrival';
 import { useHabits } from '@/state/useHabits';
+import { ReadsPaused } from '@/state/useRead';
 import { useCatalog } from '@/state/wardrobe';
 import { Button } from '@/ui/Button';
 import { EmptyState } from '@/ui/EmptyState';
@@ -32,19 +33,21 @@ import { SAVE_BAR_FIELDS, SaveBar } from './SaveBar';
 import { NoSuggestions, SuggestionPanel } from './SuggestionPanel';
 import { Tray } from './Tray';
 import { useDraft } from './useDraft';
-import { useSteadyLogDay } from './useLogDay';
+import { useSteadyLogDay, useTodayAhead } from './useLogDay';
 import { useLogDraft } from './useLogDraft';
 import { useSuggestions } from './useSuggestions';
 
-export function LogScreen(): ReactElement {
+interface LogProps {
+  isLeaving: boolean;
+  setLeaving: (isLeaving: boolean) => void;
+}
+
+function Log({ isLeaving, setLeaving }: LogProps): ReactElement {
   const format = useFormat();
   const today = useToday().day;
   const logDraft = useLogDraft();
   const { day, chooseDay } = logDraft;
-  // A save leaves for the Calendar, whose read should not wait behind a refresh of this screen.
-  const [isLeaving, setLeaving] = useState(false);
-  useFocusEffect(useCallback(() => setLeaving(false), []));
-  const catalog = useCatalog({ enabled: !isLeaving });
+  const catalog = useCatalog();
   const wearable = useMemo(() => catalog?.filter(isActive) ?? [], [catalog]);
   const canSuggest = useMemo(() => outfitCount(wearable) > 0, [wearable]);
   const logDay = useSteadyLogDay(day, useIsFocused() && !isLeaving);
@@ -56,11 +59,12 @@ export function LogScreen(): ReactElement {
   const finder = useItemFinder(wearable);
   const draft = useDraft(wearable, logDraft.fields, logDraft.edit);
   const hasPicks = draft.items.length > 0;
-  const habits = useHabits(isSuggesting || hasPicks ? catalog : undefined, day, !isLeaving);
+  const habits = useHabits(isSuggesting || hasPicks ? catalog : undefined, day);
   const suggestions = useSuggestions(isSuggesting ? habits : undefined, wearable);
   const outfits = useOutfitCommands(SAVE_BAR_FIELDS);
   const plans = usePlanCommands(SAVE_BAR_FIELDS);
   const { fields } = isPlan ? plans : outfits;
+  const readTodayAhead = useTodayAhead();
   const showInCalendar = useShowInCalendar();
   const photos = useDayPhotos();
   const selected = suggestions.outfits?.find(
@@ -94,6 +98,7 @@ export function LogScreen(): ReactElement {
       : outfits.log(outfit));
     if (!isSaved) return setLeaving(false);
     await showInCalendar(day);
+    readTodayAhead();
     startTransition(() => {
       logDraft.clear();
       suggestions.reset();
@@ -180,5 +185,16 @@ export function LogScreen(): ReactElement {
         </EmptyState>
       )}
     </Screen>
+  );
+}
+
+export function LogScreen(): ReactElement {
+  // A save leaves for the Calendar, whose read should not wait behind a refresh of this screen.
+  const [isLeaving, setLeaving] = useState(false);
+  if (!useIsFocused() && isLeaving) setLeaving(false);
+  return (
+    <ReadsPaused value={isLeaving}>
+      <Log isLeaving={isLeaving} setLeaving={setLeaving} />
+    </ReadsPaused>
   );
 }

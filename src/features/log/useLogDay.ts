@@ -2,12 +2,14 @@ import { useState } from 'react';
 
 import { readDays } from '@/data/days/reads';
 import { readMissedPlans } from '@/data/plans/missed';
+import type { Sql } from '@/data/ports/database';
 import type { Day } from '@/domain/day';
 import type { DayRecord } from '@/domain/outfit/dayRecord';
 import type { PlannedOutfit } from '@/domain/outfit/plan';
 import { useFirstOpenDay } from '@/state/days';
 import { useToday } from '@/state/today';
-import { useRead } from '@/state/useRead';
+import { readAhead, useRead } from '@/state/useRead';
+import { useStore } from '@/state/useStore';
 
 /** What the Log shows above the closet. It is one read, so that its arrival moves the tiles once at most. */
 export interface LogDay extends DayRecord {
@@ -16,18 +18,27 @@ export interface LogDay extends DayRecord {
   missed: PlannedOutfit[];
 }
 
-export function useLogDay(day: Day, enabled = true): LogDay | undefined {
+function useLogDayRead(day: Day) {
   const today = useToday().day;
   const from = useFirstOpenDay();
-  return useRead(
-    ['log-day', day, from, today],
-    async (db) => ({
-      day,
-      ...(day >= from && (await readDays(db, day, day))[day]),
-      missed: day === today ? await readMissedPlans(db, from, today) : [],
-    }),
-    { enabled, keepsUnchanged: true },
-  );
+  const read = async (db: Sql): Promise<LogDay> => ({
+    day,
+    ...(day >= from && (await readDays(db, day, day))[day]),
+    missed: day === today ? await readMissedPlans(db, from, today) : [],
+  });
+  return [['log-day', day, from, today], read] as const;
+}
+
+export function useLogDay(day: Day, enabled = true): LogDay | undefined {
+  return useRead(...useLogDayRead(day), { enabled, keepsUnchanged: true });
+}
+
+/** For after a save, so that the next visit does not open on what was true before it. */
+export function useTodayAhead(): () => void {
+  const store = useStore();
+  const read = useLogDayRead(useToday().day);
+  // A read that fails here runs again on that visit, which can show the failure.
+  return () => void readAhead(store, ...read).catch(() => undefined);
 }
 
 /** The last answer stands while the next day is read, and while nobody is looking. */

@@ -1,6 +1,6 @@
 import { t } from '@lingui/core/macro';
 import Sparkles from 'lucide-react-native/icons/sparkles';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import type { PlannedOutfit } from '@/domain/outfit/plan';
@@ -19,19 +19,32 @@ import type { Draft } from './useDraft';
 import type { LogDay } from './useLogDay';
 import { WornCard } from './WornCard';
 
-/** Picks the plan's pieces, so that one of them can be swapped before saving. */
-function PlanPicture({ plan, draft }: { plan: PlannedOutfit; draft: Draft }): ReactElement {
+/** A tap on its picture picks its pieces, so that one of them can be swapped before saving. */
+function PickablePlan(props: {
+  plan: PlannedOutfit;
+  draft: Draft;
+  actions: ReactNode;
+}): ReactElement {
+  const { plan, draft, actions } = props;
   const isPicked = outfitKey(plan.items) === outfitKey(draft.items);
+  const toggle = (): void => draft.change({ itemIds: isPicked ? [] : plan.itemIds });
   return (
-    <Touchable
-      role="checkbox"
-      aria-checked={isPicked}
-      label={t`Start from the plan`}
-      onPress={() => draft.change({ itemIds: isPicked ? [] : plan.itemIds })}
-    >
-      <Collage items={plan.items} />
-      {isPicked && <SelectionMark />}
-    </Touchable>
+    <PlanCard
+      plan={plan}
+      picture={
+        <Touchable
+          role="checkbox"
+          aria-checked={isPicked}
+          label={t`Start from the plan`}
+          onPress={toggle}
+        >
+          <Collage items={plan.items} />
+          {isPicked && <SelectionMark />}
+        </Touchable>
+      }
+      actions={actions}
+      onWorn={isPicked ? toggle : undefined}
+    />
   );
 }
 
@@ -70,13 +83,7 @@ export function DayCards({
   );
   return (
     <Column style={styles.cards}>
-      {plan && (
-        <PlanCard
-          plan={plan}
-          picture={<PlanPicture plan={plan} draft={draft} />}
-          actions={!outfit && suggest}
-        />
-      )}
+      {plan && <PickablePlan plan={plan} draft={draft} actions={!outfit && suggest} />}
       {outfit && <WornCard outfit={outfit} photoId={photoId} photos={photos} actions={suggest} />}
       {missed && <MissedPlan key={day} plan={missed} more={moreMissed.length} />}
     </Column>

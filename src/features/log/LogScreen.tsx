@@ -160,6 +160,7 @@ function Log({ isLeaving, setLeaving }: LogProps): ReactElement {
               problems={fields}
               busy={isLeaving}
               isPlan={isPlan}
+              isMain={hasPicks || isPlan || !logDay?.plan}
               onSave={save}
             />
           </>

@@ -21,10 +21,19 @@ interface SaveBarProps {
   problems: FieldMessages;
   busy: boolean;
   isPlan: boolean;
+  /** False while another button is the screen's main action. */
+  isMain?: boolean;
   onSave: () => Promise<void>;
 }
 
-export function SaveBar({ draft, problems, busy, isPlan, onSave }: SaveBarProps): ReactElement {
+export function SaveBar({
+  draft,
+  problems,
+  busy,
+  isPlan,
+  isMain = true,
+  onSave,
+}: SaveBarProps): ReactElement {
   const fieldStyles = useFieldStyles();
   const colors = useColors();
   const [isKeeping, setKeeping] = useState(false);
@@ -61,6 +70,7 @@ export function SaveBar({ draft, problems, busy, isPlan, onSave }: SaveBarProps)
         />
         <Button
           label={isPlan ? t`Save plan` : t`Save`}
+          variant={isMain ? 'primary' : 'secondary'}
           busy={busy}
           onPress={save}
           style={!isPlan && styles.save}

@@ -26,6 +26,7 @@ interface PlanCardProps {
   picture?: ReactNode;
   /** Further icon buttons. */
   actions?: ReactNode;
+  onWorn?: () => void;
   /** Further buttons. */
   children?: ReactNode;
 }
@@ -36,7 +37,13 @@ function whereItIs(item: Item): string {
   return t`${name}: ${availability}`;
 }
 
-export function PlanCard({ plan, picture, actions, children }: PlanCardProps): ReactElement {
+export function PlanCard({
+  plan,
+  picture,
+  actions,
+  onWorn,
+  children,
+}: PlanCardProps): ReactElement {
   const today = useToday().day;
   const plans = usePlanCommands();
   const outfits = useOutfitCommands();
@@ -79,7 +86,7 @@ export function PlanCard({ plan, picture, actions, children }: PlanCardProps): R
             <Button
               label={t`I wore this`}
               busy={outfits.busy}
-              onPress={() => outfits.wearPlan(plan)}
+              onPress={async () => (await outfits.wearPlan(plan)) && onWorn?.()}
             />
           )}
           {children}

@@ -18,6 +18,7 @@ import {
 import { keepLogDraft, logDraft, planDraft } from '@/data/outfits/draft';
 import { deletePlans, savePlans, undoPlanChanges } from '@/data/plans/commands';
 import { recordMissedPlansAsked } from '@/data/plans/missed';
+import { fillWeek } from '@/data/plans/week';
 import { CURRENCY, setPreference } from '@/data/preferences';
 import {
   restoreOriginalPhoto,
@@ -158,6 +159,7 @@ export const SWEPT_COMMANDS: Record<string, SweptCommand> = {
   'logOutfit (a plan)': { before: planJeans, run: (store, { jeans }) => logOutfit(store, { date: TODAY, note: '', itemIds: [jeans] }, 'join') },
   deletePlans: (store) => deletePlans(store, [PLANNED_DAY]),
   undoPlanChanges: (store, { jeans }) => undoPlanChanges(store, [{ date: TODAY, before: { note: '', itemIds: [jeans], isSample: false }, after: null }]),
+  fillWeek: (store) => fillWeek(store, '2026-07-01', 'mild'),
   recordMissedPlansAsked,
 
   createCollection: (store, { shirt }) => collections.createCollection(store, { kind: 'look', name: 'Friday', itemIds: [shirt] }),

@@ -67,6 +67,10 @@ async function tour(page: Page): Promise<void> {
     heading.scrollIntoView();
   });
   await capture(page, 'charts');
+
+  await button(page, '2026 Year in review').click();
+  await page.getByTestId('year-wears').waitFor();
+  await capture(page, 'year');
 }
 
 async function main(): Promise<void> {

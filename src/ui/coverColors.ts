@@ -4,5 +4,7 @@ export const COVER = {
   niche: '#EFE7DA',
   ink: '#FAF6EE',
   muted: '#BFD4CA',
+  /** Halfway, so that both black and white stitches show on it. */
+  wool: '#575049',
   gold: '#E3BE78',
 };

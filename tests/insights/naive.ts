@@ -59,7 +59,8 @@ type Wardrobe = typeof randomWardrobe extends fc.Arbitrary<infer Value> ? Value 
 async function open({ timeZone, fields, log }: Wardrobe) {
   const { store } = await testStore({ timeZone });
   const dateOf = (instant: number) => new Date(instant).toLocaleDateString('sv', { timeZone });
-  const age = (day: string) => (Date.parse(dateOf(NOW)) - Date.parse(day)) / DAY;
+  const midnight = Date.parse(dateOf(NOW));
+  const age = (day: string) => (midnight - Date.parse(day)) / DAY;
   const items = fields.map((item, index) =>
     anItem({
       ...item,

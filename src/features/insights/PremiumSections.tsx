@@ -49,10 +49,10 @@ export function PremiumSections({ basic }: { basic: BasicInsights }): ReactEleme
               owned={active.length}
             />
           )}
-          {(hasOutfits || insights.idle.length > 0) && <Idle items={insights.idle} />}
           <WearRanking scope={scope} />
           <Charts scope={scope} currency={spending?.currency} />
           {spending && <WardrobeCost spending={spending} />}
+          {(hasOutfits || insights.idle.length > 0) && <Idle items={insights.idle} />}
           <JustAdded items={basic.newItems} />
         </>
       )}

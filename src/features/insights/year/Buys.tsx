@@ -1,32 +1,34 @@
 import { t } from '@lingui/core/macro';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import type { YearReview } from '@/domain/insights/year';
 import type { Item } from '@/domain/item/item';
 import { useFormat } from '@/state/locale';
+import { wearCount } from '@/text/counts';
 import { costPerWearText } from '@/text/figures';
-import { COVER } from '@/ui/coverColors';
 import { Column, Row } from '@/ui/layout';
+import { Stats } from '@/ui/Stats';
 import { Text } from '@/ui/Text';
-import { space } from '@/ui/theme';
 
 import { useCurrencyChoice } from '../CurrencyChoice';
-import { goneNote, perWearNote, wearsNote } from '../notes';
-import { Chapter, PANEL_RADIUS } from './Chapter';
-import { Figures } from './Figures';
+import { goneNote, perWearNote } from '../notes';
+import { Chapter } from './Chapter';
 import { Portrait } from './Portrait';
 import { moneyFigures } from './yearText';
 
-function Buy({ title, item }: { title: string; item: Item }): ReactElement {
+function Buy({ title, item, year }: { title: string; item: Item; year: string }): ReactElement {
   const cost = costPerWearText(item, useFormat()) ?? '';
-  const notes = [wearsNote(item), item.wearCount > 0 ? perWearNote(cost) : cost, goneNote(item)];
+  const notes =
+    item.wearCount > 0
+      ? [perWearNote(cost), wearCount(item.wearCount)]
+      : [cost, t`No wears in ${year}`];
   return (
     <Column role="group" aria-label={title} gap="sm" style={styles.buy}>
       <Text variant="captionStrong" tone="muted" level={3} center>
         {title}
       </Text>
-      <Portrait item={item} notes={notes} width="100%" />
+      <Portrait item={item} notes={[...notes, goneNote(item)]} width="100%" />
     </Column>
   );
 }
@@ -42,24 +44,15 @@ export function Buys({ review }: { review: YearReview }): ReactElement | null {
       {currencyChoice && <Row justify="center">{currencyChoice}</Row>}
       {bestBuy && (
         <Row gap="md" align="flex-start" justify="center">
-          <Buy title={t`Best buy`} item={bestBuy} />
-          {worstBuy && <Buy title={t`Priciest per wear`} item={worstBuy} />}
+          <Buy title={t`Best buy`} item={bestBuy} year={review.year} />
+          {worstBuy && <Buy title={t`Priciest per wear`} item={worstBuy} year={review.year} />}
         </Row>
       )}
-      <View style={styles.backCover}>
-        <Figures figures={moneyFigures(ledger, format)} />
-      </View>
+      <Stats stats={moneyFigures(ledger, format)} />
     </Chapter>
   );
 }
 
 const styles = StyleSheet.create({
   buy: { width: '46%' },
-  backCover: {
-    marginTop: space.sm,
-    paddingVertical: space.xxl,
-    paddingHorizontal: space.lg,
-    borderRadius: PANEL_RADIUS,
-    backgroundColor: COVER.ground,
-  },
 });

@@ -8,6 +8,7 @@ import { useFormat } from '@/state/locale';
 import { shareText } from '@/text/figures';
 import { commaList, sentences } from '@/text/lists';
 import { Ribbon } from '@/ui/charts/Ribbon';
+import { COVER } from '@/ui/coverColors';
 import { Row } from '@/ui/layout';
 import { Text } from '@/ui/Text';
 import { space, themedStyles } from '@/ui/theme';
@@ -80,9 +81,9 @@ const useStyles = themedStyles((colors) => ({
     paddingTop: space.xl,
     paddingBottom: space.md,
     gap: space.md,
-    backgroundColor: colors.backdrop,
+    backgroundColor: COVER.niche,
   },
-  month: { flex: 1 },
+  month: { flex: 1, color: COVER.ground },
   legend: { paddingHorizontal: space.lg },
   dot: { width: 12, height: 12, borderRadius: 6, borderWidth: 1, borderColor: colors.outline },
 }));

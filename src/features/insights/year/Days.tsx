@@ -1,6 +1,6 @@
 import { plural, t } from '@lingui/core/macro';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Svg, { Path, Text as SvgText } from 'react-native-svg';
 
 import type { Day } from '@/domain/day';
@@ -8,7 +8,8 @@ import { swatchOf } from '@/domain/insights/shares';
 import type { YearReview } from '@/domain/insights/year';
 import { bucketsOf } from '@/domain/item/groups';
 import { useFormat } from '@/state/locale';
-import { space, themedStyles, useColors } from '@/ui/theme';
+import { COVER } from '@/ui/coverColors';
+import { space } from '@/ui/theme';
 import { SERIF } from '@/ui/typography';
 
 import { Chapter, PANEL_RADIUS } from './Chapter';
@@ -38,8 +39,6 @@ function fabric(): string {
 
 /** The year as a piece of knitting: a row for each month, and a stitch for each day. */
 export function DayByDay({ review }: { review: YearReview }): ReactElement | null {
-  const styles = useStyles();
-  const colors = useColors();
   const format = useFormat();
   const days = review.days.length;
   if (days === 0) return null;
@@ -56,7 +55,7 @@ export function DayByDay({ review }: { review: YearReview }): ReactElement | nul
       <View style={styles.panel}>
         <View accessible role="img" aria-label={finding} style={{ aspectRatio: WIDTH / HEIGHT }}>
           <Svg width="100%" height="100%" viewBox={`0 0 ${WIDTH} ${HEIGHT}`}>
-            <Path d={fabric()} fill={colors.ink} fillOpacity={0.09} />
+            <Path d={fabric()} fill={COVER.ink} fillOpacity={0.09} />
             {review.months.map(({ month }, row) => (
               <SvgText
                 key={month}
@@ -65,7 +64,7 @@ export function DayByDay({ review }: { review: YearReview }): ReactElement | nul
                 textAnchor="middle"
                 fontFamily={SERIF}
                 fontSize={10}
-                fill={colors.ink}
+                fill={COVER.ink}
               >
                 {format.month(month, 'narrow')}
               </SvgText>
@@ -84,12 +83,12 @@ export function DayByDay({ review }: { review: YearReview }): ReactElement | nul
   );
 }
 
-const useStyles = themedStyles((colors) => ({
+const styles = StyleSheet.create({
   panel: {
     paddingVertical: space.xl,
     paddingLeft: space.md,
     paddingRight: space.lg,
     borderRadius: PANEL_RADIUS,
-    backgroundColor: colors.backdrop,
+    backgroundColor: COVER.wool,
   },
-}));
+});

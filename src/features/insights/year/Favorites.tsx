@@ -6,6 +6,7 @@ import { clearLeader } from '@/domain/insights/findings';
 import type { RepeatedOutfit, YearReview } from '@/domain/insights/year';
 import { Collage, describeItems } from '@/parts/outfit/Collage';
 import { dayCount, wearCount } from '@/text/counts';
+import { COVER } from '@/ui/coverColors';
 import { Column, Row } from '@/ui/layout';
 import { Text } from '@/ui/Text';
 
@@ -85,5 +86,5 @@ export function MostWornOutfits({ review }: { review: YearReview }): ReactElemen
 const styles = StyleSheet.create({
   large: { width: '100%', maxWidth: 420 },
   small: { width: '48%', maxWidth: 204, flexShrink: 1 },
-  collage: { borderRadius: PANEL_RADIUS },
+  collage: { borderRadius: PANEL_RADIUS, backgroundColor: COVER.niche },
 });

@@ -1,16 +1,16 @@
 import { t } from '@lingui/core/macro';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { coverPieces } from '@/domain/insights/cover';
-import { PiecePhoto } from '@/parts/canvas/PiecePhoto';
 import { COVER } from '@/ui/coverColors';
 import { Column } from '@/ui/layout';
 import { Text } from '@/ui/Text';
-import { RADIUS, space, TILE_ASPECT } from '@/ui/theme';
+import { RADIUS, space } from '@/ui/theme';
 import { Touchable } from '@/ui/Touchable';
 
+import { Arch } from './Arch';
 import { useYear } from './useYear';
 
 const PIECES = 3;
@@ -19,9 +19,7 @@ function Glimpse({ year }: { year: string }): ReactElement {
   return (
     <>
       {coverPieces(useYear(year)?.pieces ?? [], PIECES).map((item) => (
-        <View key={item.id} style={styles.niche}>
-          <PiecePhoto item={item} variant="thumb" style={styles.piece} />
-        </View>
+        <Arch key={item.id} item={item} variant="thumb" style={styles.arch} />
       ))}
     </>
   );
@@ -66,15 +64,5 @@ const styles = StyleSheet.create({
   words: { paddingVertical: space.lg },
   year: { color: COVER.ink },
   name: { color: COVER.gold },
-  piece: { aspectRatio: TILE_ASPECT },
-  niche: {
-    width: 56,
-    paddingTop: 10,
-    paddingBottom: space.xs,
-    paddingHorizontal: 3,
-    borderTopLeftRadius: 28,
-    borderTopRightRadius: 28,
-    overflow: 'hidden',
-    backgroundColor: COVER.niche,
-  },
+  arch: { width: 56 },
 });

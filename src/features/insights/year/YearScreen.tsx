@@ -33,10 +33,10 @@ const Chapters = memo(function Chapters({ review }: { review: YearReview }): Rea
       <MostWornPieces review={review} />
       <ColorsByMonth review={review} />
       <MostWornOutfits review={review} />
-      <DayByDay review={review} />
       <CameIn review={review} />
       <WentOut review={review} />
       <Buys review={review} />
+      <DayByDay review={review} />
     </>
   );
 });

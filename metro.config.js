@@ -15,6 +15,11 @@ config.resolver.resolveRequest = (context, name, platform) => {
   if (isFromGestures && /^react-native-(reanimated|worklets)/.test(name)) {
     throw new Error(`${name} is left out of the app.`);
   }
+  // In a browser react-native-svg gives every stroke of an icon a component with touch handling.
+  const isFromIcons = context.originModulePath.includes('lucide-react-native');
+  if (isFromIcons && name === 'react-native-svg' && platform === 'web') {
+    return { type: 'sourceFile', filePath: require.resolve('./src/ui/plainSvg.web.ts') };
+  }
   return context.resolveRequest(context, name, platform);
 };
 

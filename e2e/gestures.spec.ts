@@ -96,7 +96,7 @@ test('the launch does not load the gesture library', async ({ page }) => {
       performance.getEntriesByType('resource').some(({ name }) => name.includes('/gestures-')),
     );
   expect(await loadsGestures()).toBe(false);
-  const launchScript = await page.locator('script[src*="/index-"]').getAttribute('src');
+  const launchScript = await page.locator('link[href*="/entry-"]').getAttribute('href');
   expect(await (await page.request.get(launchScript!)).text()).not.toContain('PanGestureHandler');
   await openViewer(page);
   expect(await loadsGestures()).toBe(true);

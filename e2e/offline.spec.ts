@@ -118,3 +118,12 @@ test('the build is installable, and can reach only its own origin', async ({ pag
   const { installabilityErrors } = await session.send('Page.getInstallabilityErrors');
   expect(installabilityErrors.filter(({ errorId }) => errorId !== 'in-incognito')).toEqual([]);
 });
+
+test('the first script holds no screen, and takes over the one SQLite worker', async ({ page }) => {
+  await page.goto('/');
+  await expect(button(page, 'Start')).toBeVisible();
+  expect(page.workers()).toHaveLength(1);
+  // An import of the router or the validator under src/state/session.ts would double it.
+  const address = await page.locator('script[src*="/index-"]').getAttribute('src');
+  expect(readFileSync(join(DIST, address!)).length).toBeLessThan(900_000);
+});

@@ -1,4 +1,4 @@
 // In this order, the database opens while the router loads.
 import './text/language';
 import './state/launch';
-import 'expo-router/entry';
+import './screens';

@@ -4,6 +4,7 @@ declare const BUILD: { id: string; files: string[] };
 // TypeScript cannot load its worker types beside the page's, so these are the parts in use.
 interface WorkerEvent {
   waitUntil(work: Promise<unknown>): void;
+  addRoutes?(rules: { condition: object; source: { cacheName: string } }[]): Promise<void>;
 }
 declare const self: {
   location: Location;
@@ -27,8 +28,15 @@ const CACHE_PREFIX = 'wardrobe-app-';
 const cacheName = CACHE_PREFIX + BUILD.id;
 const files = new Set(BUILD.files);
 
-// `addAll` fetches in parallel and stores all or nothing, so half a build is never served.
+/** A browser that knows such routes reads these from the cache without starting this worker. */
+const LAUNCH_ROUTES = ['/', '/_expo/*', '/assets/*.wasm'].map((pathname) => ({
+  condition: { urlPattern: { pathname, search: '' } },
+  source: { cacheName },
+}));
+
 self.addEventListener('install', (event) => {
+  event.waitUntil(Promise.allSettled([event.addRoutes?.(LAUNCH_ROUTES)]));
+  // `addAll` fetches in parallel and stores all or nothing, so half a build is never served.
   event.waitUntil(caches.open(cacheName).then((cache) => cache.addAll(BUILD.files)));
 });
 

@@ -13,7 +13,7 @@ const SMALLEST_TILE_WIDTH = 90;
 
 export interface TileGridProps<T> extends Pick<
   VirtualGridProps<T>,
-  'data' | 'isHeading' | 'header' | 'empty' | 'viewKey'
+  'data' | 'isHeading' | 'prepare' | 'header' | 'empty' | 'viewKey'
 > {
   /** Keep it stable with `useCallback`: when it changes, every tile is drawn again. */
   renderTile: (entry: T) => ReactElement;

@@ -7,7 +7,8 @@ import { daysOfMonth } from '@/domain/outfit/monthGrid';
 
 import { useIsPremium } from './entitlement';
 import { useToday } from './today';
-import { readAhead, useRead, type ReadOptions } from './useRead';
+import { readAhead } from './queryClient';
+import { useRead, type ReadOptions } from './useRead';
 import { useStore } from './useStore';
 
 /** The first day that is not locked. For a subscriber it sorts before every day. */

@@ -8,7 +8,7 @@ import type { Item } from '@/domain/item/item';
 import type { Tag } from '@/domain/item/tag';
 
 import { currentFormat } from './locale';
-import { readAhead } from './useRead';
+import { readAhead } from './queryClient';
 
 const FIRST_PAGE_ITEMS = 48;
 const FIRST_PHOTOS = 12;

@@ -6,7 +6,7 @@ import { becomeSoleInstance } from '@/device/database/soleInstance';
 import { readyOffline, sweepLeftovers } from '@/device/launch';
 import { createSignal } from '@/ui/signal';
 
-import { continueWith, findSalvage, openDeviceStore } from './deviceStore';
+import { openDeviceStore } from './deviceStore';
 import { startEntitlement } from './entitlement';
 import { prefetchFirstScreen } from './firstScreen';
 import { followCommits } from './queryClient';
@@ -35,6 +35,7 @@ async function fail(error: unknown): Promise<void> {
 /** Damage that cost nothing needs no decision, so the screens stay as they are. */
 async function repair(): Promise<Database | null> {
   await disconnect();
+  const { continueWith, findSalvage } = await import('./recovery');
   const found = await findSalvage();
   if (found.losses.length > 0) return null;
   await continueWith(found);

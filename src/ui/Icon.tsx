@@ -1,5 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 
 import type { Tone } from './Text';
 import { useColors } from './theme';
@@ -12,7 +12,12 @@ interface IconProps {
 }
 
 /** Decoration only: the control around it carries the name. */
-export function Icon({ icon: Glyph, size = 20, tone = 'ink', filled }: IconProps): ReactElement {
+export const Icon = memo(function Icon({
+  icon: Glyph,
+  size = 20,
+  tone = 'ink',
+  filled,
+}: IconProps): ReactElement {
   const color = useColors()[tone];
   const drawing = {
     size,
@@ -22,4 +27,4 @@ export function Icon({ icon: Glyph, size = 20, tone = 'ink', filled }: IconProps
     style: { flexShrink: 0 },
   };
   return <Glyph aria-hidden {...drawing} />;
-}
+});

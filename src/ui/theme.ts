@@ -1,4 +1,3 @@
-import { useSyncExternalStore } from 'react';
 import {
   Appearance,
   StyleSheet,
@@ -6,6 +5,8 @@ import {
   type TextStyle,
   type ViewStyle,
 } from 'react-native';
+
+import { createSignal, useSignal } from './signal';
 
 const light = {
   background: '#FAF8F5',
@@ -63,16 +64,16 @@ export const TILE_ASPECT = 4 / 5;
 /** How wide content grows on a tablet or desktop: text and forms, and grids. */
 export const MAX_WIDTH = { reading: 680, wide: 1120 } as const;
 
-function followScheme(onChange: () => void): () => void {
-  const subscription = Appearance.addChangeListener(onChange);
-  return () => subscription.remove();
-}
+const readScheme = (): keyof typeof palettes =>
+  Appearance.getColorScheme() === 'dark' ? 'dark' : 'light';
 
-const isDark = (): boolean => Appearance.getColorScheme() === 'dark';
+// One listener for all. `useColorScheme` would add one for every text and icon, and on the web it
+// misses a change made while its screen is hidden.
+const currentScheme = createSignal(readScheme());
+Appearance.addChangeListener(() => currentScheme.set(readScheme()));
 
-/** The web's `useColorScheme` keeps a copy, which misses a change made while it is not listening. */
 export function useScheme(): keyof typeof palettes {
-  return useSyncExternalStore(followScheme, isDark) ? 'dark' : 'light';
+  return useSignal(currentScheme);
 }
 
 export function useColors(): Colors {

@@ -2,7 +2,7 @@ import type { GarmentFields } from '@/domain/item/fields';
 
 import { LIST, list } from '../sql';
 import type { Store } from '../store';
-import { setFields } from './columns';
+import { setFields } from './setFields';
 import { changeItems, linkTags } from './commands';
 
 /** Sets the given fields on each item, and leaves the others as they are. */

@@ -2,7 +2,7 @@ import { checkTagName } from '@/domain/item/tagInput';
 import type { Recognition } from '@/domain/recognition/guess';
 import { distinctTags, type WaitingFields } from '@/domain/waiting/entry';
 
-import { setFields } from '../items/columns';
+import { setFields } from '../items/setFields';
 import { putDescriptors } from '../recognition/describePhotos';
 import { LIST, list, updateRows } from '../sql';
 import type { Store, Transaction } from '../store';

@@ -8,7 +8,8 @@ import type { DayRecord } from '@/domain/outfit/dayRecord';
 import type { PlannedOutfit } from '@/domain/outfit/plan';
 import { useFirstOpenDay } from '@/state/days';
 import { useToday } from '@/state/today';
-import { readAhead, useRead } from '@/state/useRead';
+import { readAhead } from '@/state/queryClient';
+import { useRead } from '@/state/useRead';
 import { useStore } from '@/state/useStore';
 
 /** What the Log shows above the closet. It is one read, so that its arrival moves the tiles once at most. */

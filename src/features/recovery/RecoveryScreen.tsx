@@ -9,7 +9,7 @@ import { isDamage, isOutOfSpace } from '@/data/storageError';
 import { importBackup } from '@/parts/backup/importBackup';
 import { JobStatusView } from '@/parts/backup/JobStatusView';
 import { useJob, type Steps } from '@/parts/backup/useJob';
-import { continueWith, findSalvage, withNewStore } from '@/state/deviceStore';
+import { continueWith, findSalvage, withNewStore } from '@/state/recovery';
 import { useFormat } from '@/state/locale';
 import { describeFailure } from '@/text/failures';
 import { Button } from '@/ui/Button';

@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import { useCallback, useEffect, useMemo, useRef, type ReactElement } from 'react';
 
+import { loadPhotoUri } from '@/device/photo/uri';
 import type { ItemGroup } from '@/domain/item/groups';
 import { newSince, unwornState, type Item } from '@/domain/item/item';
 import { useToday } from '@/state/today';
@@ -21,7 +22,15 @@ export function openItem(item: Pick<Item, 'id'>, among?: readonly Item[]): void 
 type Entry = Item | ItemGroup;
 const isGroup = (entry: Entry): entry is ItemGroup => 'items' in entry;
 
-interface ItemGridProps extends Omit<TileGridProps<Item>, 'data' | 'renderTile' | 'isHeading'> {
+/** A failure shows when the tile asks again. */
+function loadThumbnail(entry: Entry): void {
+  if (!isGroup(entry)) loadPhotoUri(entry.photoId, 'thumb').catch(() => undefined);
+}
+
+interface ItemGridProps extends Omit<
+  TileGridProps<Item>,
+  'data' | 'renderTile' | 'isHeading' | 'prepare'
+> {
   items: readonly Item[];
   /** The same items in the same order, to be shown under headings. */
   groups?: readonly ItemGroup[];
@@ -71,6 +80,12 @@ export function ItemGrid({
     [onPress, open, onLongPress, selectedIds, noteFor, since],
   );
   return (
-    <TileGrid data={entries} renderTile={renderTile} isHeading={groups && isGroup} {...grid} />
+    <TileGrid
+      data={entries}
+      renderTile={renderTile}
+      isHeading={groups && isGroup}
+      prepare={loadThumbnail}
+      {...grid}
+    />
   );
 }

@@ -84,8 +84,7 @@ export const ItemTile = memo(function ItemTile({
       onLongPress={onLongPress && (() => onLongPress(item))}
       style={styles.tile}
     >
-      <TileFrame>
-        <Photo photoId={item.photoId} variant="thumb" fit="cover" style={StyleSheet.absoluteFill} />
+      <Photo photoId={item.photoId} variant="thumb" style={styles.frame}>
         {away && (
           <View style={[styles.mark, styles.away, item.favorite && styles.aboveHeart]}>
             <Icon icon={AVAILABILITY_ICONS[item.availability]} tone="muted" size={14} />
@@ -106,7 +105,7 @@ export const ItemTile = memo(function ItemTile({
           </View>
         )}
         {selected && <SelectionMark />}
-      </TileFrame>
+      </Photo>
       {newMark ? (
         <View style={styles.caption}>
           {caption}

@@ -1,6 +1,6 @@
 import { t } from '@lingui/core/macro';
 import ImageOff from 'lucide-react-native/icons/image-off';
-import { useEffect, useState, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { knownPhotoUri, loadPhotoUri } from '@/device/photo/uri';
@@ -15,7 +15,7 @@ interface Found {
   uri: string | null;
 }
 
-/** A stored photo, or a placeholder if its file is missing. */
+/** A stored photo, or a placeholder if its file is missing. Children are drawn over it. */
 export function Photo({
   photoId,
   variant,
@@ -23,7 +23,8 @@ export function Photo({
   fit = 'cover',
   label,
   onShape,
-}: PhotoProps & { photoId: string }): ReactElement {
+  children,
+}: PhotoProps & { photoId: string; children?: ReactNode }): ReactElement {
   const key = `${photoId}/${variant}`;
   const [found, setFound] = useState<Found>();
   const known = knownPhotoUri(photoId, variant);
@@ -56,6 +57,7 @@ export function Photo({
           />
         )
       )}
+      {children}
     </View>
   );
 }

@@ -1,8 +1,10 @@
 import { measureElement, observeElementRect, useVirtualizer } from '@tanstack/react-virtual';
 import {
   memo,
+  startTransition,
   useCallback,
   useDeferredValue,
+  useEffect,
   useLayoutEffect,
   useMemo,
   useRef,
@@ -20,6 +22,7 @@ import { watchScrolling } from './watchScrolling.web';
 // and screen readers, and it loses its place while another screen hides it.
 
 const SPARE_ROWS = 4;
+const PREPARED_ROWS = 2;
 const FIRST_GUESS_HEIGHTS = { cells: 180, heading: 48 };
 const SCROLLER: CSSProperties = {
   flex: 1,
@@ -39,6 +42,7 @@ export function VirtualGrid<T extends { id: string }>({
   columns,
   renderCell,
   isHeading,
+  prepare,
   header,
   empty,
   viewKey = '',
@@ -63,8 +67,13 @@ export function VirtualGrid<T extends { id: string }>({
     scrollMargin: headerHeight,
     overscan: isSettled ? SPARE_ROWS : 0,
     useFlushSync: false,
-    observeElementOffset: ({ scrollElement }, report) =>
-      scrollElement ? watchScrolling(scrollElement, report) : undefined,
+    observeElementOffset: (instance, report) =>
+      watchScrolling(instance.scrollElement!, (offset, isScrolling) => {
+        const moved = Math.abs(offset - (instance.scrollOffset ?? 0));
+        // New rows are drawn in slices between frames, as long as the spare rows cover the wait.
+        if (moved > (SPARE_ROWS / 2) * heights.current.cells) report(offset, isScrolling);
+        else startTransition(() => report(offset, isScrolling));
+      }),
     // Everything measures zero while the screen is hidden, so the last real size stands.
     observeElementRect: (instance, report) =>
       observeElementRect(instance, (rect) => rect.height > 0 && report(rect)),
@@ -79,14 +88,18 @@ export function VirtualGrid<T extends { id: string }>({
     if (virtualizer.scrollOffset) scroller.current?.scrollTo({ top: 0 });
   }, [virtualizer, viewKey]);
 
-  // While scrolling, new rows are drawn in slices between frames. The spare rows cover the wait.
-  const wanted = virtualizer.getVirtualItems();
-  const lagging = useDeferredValue(wanted);
-  const { startIndex = 0, endIndex = 0 } = virtualizer.range ?? {};
-  const fillsScreen = [startIndex, endIndex].every((row) =>
-    lagging.some(({ index }) => index === row),
-  );
-  const rows = virtualizer.isScrolling && fillsScreen ? lagging : wanted;
+  const rows = virtualizer.getVirtualItems();
+  const nextRow = isSettled ? (rows.at(-1)?.index ?? Infinity) + 1 : Infinity;
+  useEffect(() => {
+    for (
+      let row = nextRow;
+      prepare && row < Math.min(nextRow + PREPARED_ROWS, layout.count);
+      row++
+    ) {
+      layout.entriesAt(row).forEach((entry) => prepare(entry));
+    }
+  }, [prepare, layout, nextRow]);
+
   const rowStyle = { ...ROW, gridTemplateColumns: `repeat(${columns}, minmax(0, 1fr))` };
   const spacer: CSSProperties = {
     boxSizing: 'border-box',

@@ -9,6 +9,8 @@ export interface VirtualGridProps<T> {
   renderCell: (entry: T) => ReactElement;
   /** Such an entry has a row to itself. Keep it stable too. */
   isHeading?: (entry: T) => boolean;
+  /** Loads what a cell needs, shortly before a browser draws it. Keep it stable too. */
+  prepare?: (entry: T) => void;
   /** Scrolls with the cells. */
   header?: ReactElement;
   empty?: ReactElement;

@@ -9,17 +9,19 @@ import { Notice } from '@/ui/Notice';
 import { Screen } from '@/ui/Screen';
 import { useSignal } from '@/ui/signal';
 
-import { chosenSheet, useSheetChooser } from './chosenSheet';
-import { SheetPreview } from './SheetPreview';
+import { chosenSheet } from './chosenSheet';
+import { loadedImporter, useSheetChooser } from './useSheetChooser';
 
 export function ImportScreen(): ReactElement | null {
   const sheet = useSignal(chosenSheet);
+  const importer = useSignal(loadedImporter);
   const currency = useCurrency();
   const { choose, error } = useSheetChooser();
   useEffect(() => () => chosenSheet.set(null), []);
 
   if (currency === undefined) return null;
-  if (sheet) return <SheetPreview key={sheet.name} sheet={sheet} currency={currency} />;
+  if (sheet && importer)
+    return <importer.SheetPreview key={sheet.name} sheet={sheet} currency={currency} />;
   return (
     <Screen title={t`Spreadsheet`}>
       {error !== undefined && <Notice error message={error} />}

@@ -11,6 +11,7 @@ import {
   type ImportPlan,
   type RowAnswer,
 } from '@/domain/spreadsheet/updates/plan';
+import type { Arrival } from '@/domain/waiting/entry';
 import { Tick } from '@/parts/fields/SearchSheet';
 import { Thumbnail } from '@/parts/item/ItemRow';
 import { useFormat } from '@/state/locale';
@@ -69,19 +70,20 @@ function WhichGarment({
   const offered = garment
     ? [garment]
     : rivals.filter(({ id }) => id === answer || !takenIds.has(id));
-  const name = rowTitle(row);
+  const [name, number] = [row.item.name, row.number];
+  // A row counts all wears and a garment only the earlier ones, so the two cannot be compared.
+  const summary = (one: Arrival): string => arrivalSummary({ ...one, earlierWears: 0 }, format);
   return (
-    <Sheet title={t`Which garment is “${name}”?`} onClose={onClose}>
+    <Sheet
+      title={name ? t`Which garment is “${name}”?` : t`Which garment is in row ${number}?`}
+      onClose={onClose}
+    >
       <Text variant="detail" tone="muted">
-        {arrivalSummary(row.item, format)}
+        {summary(row.item)}
       </Text>
       <List>
         {offered.slice(0, MOST_OFFERED).map((one) => (
-          <ListRow
-            key={one.id}
-            {...garmentRow(one, arrivalSummary(one, format))}
-            {...choice(one.id)}
-          />
+          <ListRow key={one.id} {...garmentRow(one, summary(one))} {...choice(one.id)} />
         ))}
         <ListRow title={t`A new garment`} {...choice('new')} />
         <ListRow title={t`Leave this row out`} {...choice(null)} />

@@ -5,7 +5,7 @@ import FileInput from 'lucide-react-native/icons/file-input';
 import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
 import type { ReactElement } from 'react';
 
-import { exportSheet, type SheetName } from '@/data/spreadsheet/exports';
+import type { SheetName } from '@/data/spreadsheet/exports';
 import { useLocale } from '@/state/locale';
 import { sendFile } from '@/state/sendFile';
 import { useCommand } from '@/state/useCommand';
@@ -13,7 +13,7 @@ import { SHEET_WORDS } from '@/text/sheetWords';
 import { List, ListRow, Section } from '@/ui/Card';
 import { Notice } from '@/ui/Notice';
 
-import { useSheetChooser } from './chosenSheet';
+import { useSheetChooser } from './useSheetChooser';
 
 export function SpreadsheetSection(): ReactElement {
   const { decimalSeparator } = useLocale();
@@ -21,6 +21,7 @@ export function SpreadsheetSection(): ReactElement {
   const { choose, error } = useSheetChooser();
   const share = (sheet: SheetName) =>
     command.run(async (store) => {
+      const { exportSheet } = await import('./importer');
       const file = await exportSheet(store, sheet, { words: SHEET_WORDS, decimalSeparator });
       await sendFile(t`Export as CSV`, file);
     });

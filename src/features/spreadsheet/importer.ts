@@ -1,0 +1,5 @@
+// Loaded when it is first needed: the words of nine languages and the workbook reader are large.
+export { exportSheet } from '@/data/spreadsheet/exports';
+export { likeliestSheet, openSheets } from '@/data/spreadsheet/openSheets';
+
+export { SheetPreview } from './SheetPreview';

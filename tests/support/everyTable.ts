@@ -3,7 +3,7 @@ import { createLook } from '@/data/collections/looks';
 import { archiveItems } from '@/data/items/commands';
 import { readItem } from '@/data/items/reads';
 import { logOutfit } from '@/data/outfits/commands';
-import { savePlans } from '@/data/plans/commands';
+import { writePlanEntry } from '@/data/plans/planEntry';
 import { CURRENCY, ONBOARDED, setPreference } from '@/data/preferences';
 import { insertRows } from '@/data/sql';
 import { stagePhotos, type Store } from '@/data/store';
@@ -40,7 +40,9 @@ export async function fillEveryTable(store: Store, photo = fakePhoto) {
   const coat = await addItem(store, { name: 'Coat', category: 'outerwear' }, photo('coat'));
   await logOutfit(store, { date: '2026-06-01', note: '', itemIds: [coat, jeans] }, 'ask');
   await logOutfit(store, { date: TODAY, note: 'Dinner "out"', itemIds: [shirt] }, 'ask');
-  await savePlans(store, [{ date: PLANNED_DAY, note: 'Interview', itemIds: [shirt, jeans] }]);
+  // The command would refuse this day on a later clock.
+  const plan = { note: 'Interview', itemIds: [shirt, jeans], isSample: false };
+  await store.write((tx) => writePlanEntry(tx, PLANNED_DAY, plan));
   await archiveItems(store, [coat], 'sold');
   const arrangement = { [shirt]: { x: 400, y: 300, size: 520, turn: -12, level: 0 } };
   const look = await createLook(store, { itemIds: [shirt, jeans], arrangement }, [work]);

@@ -26,6 +26,7 @@ const HEADINGS: Readonly<Record<Exclude<SheetColumn, FieldName>, MessageDescript
   date: msg`Date`,
   item: msg`Item`,
   note: msg`Note`,
+  change: msg`Change of clothes`,
 };
 
 const WORDS = {

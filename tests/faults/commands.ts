@@ -42,12 +42,15 @@ import { addWaitingPhotos } from '@/data/waiting/arrivals';
 import { changeWaiting, removeWaiting, storeGuesses } from '@/data/waiting/commands';
 import { saveWaiting } from '@/data/waiting/save';
 import { intakeStorage } from '@/data/waiting/unread';
+import { importLog, undoImportLog } from '@/data/wear-log/commands';
 import { addWish, decideWish, deleteWish, editWish } from '@/data/wishes/commands';
 import type { Guess } from '@/domain/recognition/guess';
+import { NO_WEARS } from '@/domain/wear-log/tally';
 
 import { anItem, itemInput } from '../../scripts/harness/items';
 import { restoreBytes } from '../support/backups';
 import { PLANNED_DAY, TRIP, type FilledIds } from '../support/everyTable';
+import { readLogCsv } from '../support/logs';
 import { readCsv } from '../support/sheets';
 import { fakePhoto, TODAY } from '../support/testStore';
 
@@ -136,6 +139,8 @@ export const SWEPT_COMMANDS: Record<string, SweptCommand> = {
   },
   'importRows (updates)': (store, { shirt }) => importRows(store, readCsv(`Id,Name,Price,Tags,Wears\n${shirt},,12,Silk,9\n,Scarf,5,,`).rows),
   undoImportRows: (store, { shirt, waiting, work }) => undoImportRows(store, { added: 1, updated: 1, before: { items: [{ id: shirt, brand: 'Old' }], entries: [], retaggedIds: [shirt], links: [[shirt, work]], madeTagIds: [], addedIds: [waiting], absorbed: [] } }),
+  importLog: (store) => importLog(store, readLogCsv('Item,Price,Wears,2026-06-01,2026-06-02\nJeans,9,5,x,x\nScarf,,,x,\nCap,,,,x')),
+  undoImportLog: (store, { jeans, shirt, waiting }) => undoImportLog(store, { wears: [[shirt, TODAY, 1], [waiting, '2026-01-10', 1]], notes: [{ date: '2026-06-01', before: 'Old', after: '' }], rows: null, talliesBefore: new Map([[shirt, NO_WEARS]]), namesBefore: new Map([[jeans, ['jeans']]]) }),
 
   createTag: (store) => createTag(store, 'Wool'),
   findOrCreateTag: (store) => findOrCreateTag(store, 'Silk'),

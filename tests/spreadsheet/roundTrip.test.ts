@@ -10,75 +10,21 @@ import { readTags } from '@/data/tags/reads';
 import { addWaitingPhotos } from '@/data/waiting/arrivals';
 import { readWaiting } from '@/data/waiting/reads';
 import { saveWaiting } from '@/data/waiting/save';
-import { ARCHIVE_REASONS } from '@/domain/item/choices';
-import { fieldsOf, mapFields, type FieldSpec, type GarmentFields } from '@/domain/item/fields';
-import { checkItem } from '@/domain/item/input';
-import {
-  BUILT_IN_KINDS,
-  categoryOfKind,
-  isBuiltInKind,
-  OWN_KIND_LENGTH,
-  ownKind,
-} from '@/domain/item/kinds';
+import { BUILT_IN_KINDS, categoryOfKind } from '@/domain/item/kinds';
 import { itemsCsv, outfitLogCsv } from '@/domain/spreadsheet/exports';
 import { SHEET_WORDS } from '@/text/sheetWords';
 
 import { anItem, itemInput } from '../../scripts/harness/items';
+import { anyGarment } from '../support/anyGarment';
 import { readCsv } from '../support/sheets';
-import { addItem, fakePhoto, testStore, TODAY } from '../support/testStore';
+import { addItem, fakePhoto, testStore } from '../support/testStore';
 
 const STYLE = { words: SHEET_WORDS, decimalSeparator: '.' };
-const PIECES = [...`=+-@',;|"“”é👕a7² `, 'n/a', 'Total', 'Name', 'jeans', 'Tee', 'Top', 'No kind'];
-const text = (most: number, pieces = PIECES) =>
-  fc
-    .array(fc.constantFrom(...pieces), { maxLength: 6 })
-    .map((chosen) => [...chosen.join('')].slice(0, most).join('').trim());
-
-function anyValue(spec: FieldSpec): fc.Arbitrary<unknown> {
-  switch (spec.type) {
-    case 'text':
-      return text(spec.limit, spec.lines ? [...PIECES, '\n', '\n\n', '\t'] : PIECES);
-    case 'choice':
-      return fc.constantFrom(null, ...spec.options);
-    case 'choices':
-      return fc.shuffledSubarray([...spec.options], { maxLength: spec.most });
-    case 'count':
-      return fc.nat(spec.most);
-    case 'kind':
-      return fc.oneof(
-        fc.constant(null),
-        fc.constantFrom(...BUILT_IN_KINDS),
-        text(OWN_KIND_LENGTH).filter(Boolean).map(ownKind),
-      );
-    case 'price':
-      return fc.option(fc.nat(100_000_000));
-    case 'currency':
-      return fc.constantFrom('USD', 'JPY', 'KES', 'ALL', 'DEM');
-    case 'day':
-      return fc.constantFrom(null, '2020-10-07');
-    case 'flag':
-      return fc.boolean();
-  }
-}
-
-/** Any value in every field of the table, as saving would keep them. */
-const fields = fc.record(mapFields(anyValue)).map((values) => {
-  const given = values as GarmentFields;
-  const { kind } = given;
-  const category = kind && isBuiltInKind(kind) ? categoryOfKind(kind) : (given.category ?? 'top');
-  return { ...fieldsOf(checkItem(itemInput({ ...given, category }), TODAY)), category };
-});
-const extras = fc.record({
-  colorChosen: fc.constant(true),
-  archiveReason: fc.constantFrom(null, ...ARCHIVE_REASONS),
-  tagNames: fc.uniqueArray(text(24).filter(Boolean), { maxLength: 3 }).map((names) => names.sort()),
-});
-const garment = fc.tuple(fields, extras).map(([own, more]) => ({ ...own, ...more }));
 
 test('any export reads back with the same values, and no cell of it is a formula', () => {
   fc.assert(
     fc.property(
-      fc.array(garment, { minLength: 1 }),
+      fc.array(anyGarment, { minLength: 1 }),
       fc.constantFrom('.', ','),
       (garments, mark) => {
         const tags = garments.flatMap((g) =>
@@ -144,9 +90,9 @@ test('the outfit log has a row for each wear, and a note stays text', () => {
   ];
   const outfit = { date: '2026-06-01', note: '=1+1\nrain', itemIds: ['a', 'b'] };
   expect(outfitLogCsv([outfit], items, STYLE)).toBe(
-    '\ufeffDate,Item,Category,Color,Brand,Note,Kind\r\n' +
-      `2026-06-01,Blue shirt,Top,Blue,,"'=1+1\nrain",Shirt\r\n` +
-      `2026-06-01,Écharpe,Top,,,"'=1+1\nrain",\r\n`,
+    '\ufeffDate,Item,Category,Color,Brand,Note,Kind,Change of clothes,Id\r\n' +
+      `2026-06-01,Blue shirt,Top,Blue,,"'=1+1\nrain",Shirt,1,a\r\n` +
+      `2026-06-01,Écharpe,Top,,,"'=1+1\nrain",,1,b\r\n`,
   );
 });
 

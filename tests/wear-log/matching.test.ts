@@ -108,6 +108,42 @@ test('every automatic name matches, as it is now and as it was before kinds', ()
   expect(missed).toEqual([]);
 });
 
+test.each([
+  'Falda amarilla de rayas',
+  'Gelber Rock',
+  'Jupe jaune',
+  'Gonna gialla',
+  'Gele rok',
+  'Saia amarela',
+  '黄色のスカート',
+  'イエローのストライプスカート',
+  '黄色条纹半身裙',
+])('“%s” is an automatic name too', (name) => {
+  const skirt = { category: 'bottom', kind: 'skirt', pattern: 'striped' } as const;
+  expect(
+    matched(
+      [name],
+      [
+        { ...skirt, color: 'red' },
+        { ...skirt, color: 'yellow' },
+      ],
+    ),
+  ).toEqual([1]);
+});
+
+test('the row of an item that was deleted since its export goes to no other', () => {
+  const gone = UUID.replace('0', 'f');
+  const saved = [
+    { id: UUID },
+    'Tee',
+    { category: 'bottom', kind: 'jeans', color: 'blue' } as const,
+  ];
+  expect(matched([{ sheetId: gone, name: 'Blue jeans' }], saved)).toEqual([-1]);
+  expect(matched([{ sheetId: gone, name: 'Tee' }, { sheetId: UUID }], saved)).toEqual([-1, 0]);
+  // The export of another wardrobe still finds a garment by its own name.
+  expect(matched([{ sheetId: gone, name: 'Tee' }], saved)).toEqual([1]);
+});
+
 test('the likely garments have a close name, or no name and such looks', () => {
   const jeans = { category: 'bottom', kind: 'jeans' } as const;
   const likely = likelyFinder(['Linen shirt', 'Denim shirt', 'Rain coat', jeans].map(garment));

@@ -82,6 +82,7 @@ export async function applyRows(
   tx: Transaction,
   rows: readonly SheetRow[],
   answers: Partial<ImportAnswers> = {},
+  pair = pairRows,
 ): Promise<RowsImported> {
   const known = await readKnownGarments(tx);
   const room = {
@@ -89,7 +90,7 @@ export async function applyRows(
     existingTags: (await readTags(tx)).map((tag) => tag.name),
   };
   const said = { ...USUAL_ANSWERS, ...answers };
-  const { added, updates } = planImport(pairRows(rows, known), said, room, tx.today.day);
+  const { added, updates } = planImport(pair(rows, known), said, room, tx.today.day);
 
   const unphotographed = updates.filter(({ garment }) => garment.photoId === null);
   const { claimed, absorbed } = await claimPhotos(

@@ -2,7 +2,8 @@ import type { Garment } from '@/domain/matching/garment';
 
 import { jsonFlag, jsonObject } from '../items/columns';
 import type { Sql } from '../ports/database';
-import { list, selectJson, type Row } from '../sql';
+import { selectJson } from '../sql';
+import { applyPatches, type Patch } from './patches';
 
 const IN_BOTH = {
   id: 'id',
@@ -43,18 +44,8 @@ export async function readGarments(db: Sql): Promise<Garment[]> {
   return [...(await read('items')), ...(await read('waiting_items'))];
 }
 
-/** Sets the first row's columns on each garment. An entry keeps its id when it becomes an item. */
-export async function updateGarments(
-  db: Sql,
-  rows: readonly (Row & { id: string })[],
-): Promise<void> {
-  const columns = Object.keys(rows[0] ?? {}).filter((column) => column !== 'id');
-  if (columns.length === 0) return;
-  const assignments = columns.map((column) => `${column} = value ->> '${column}'`).join(', ');
-  for (const table of Object.keys(EXPRESSIONS)) {
-    await db.run(
-      `UPDATE ${table} SET ${assignments} FROM json_each(?) WHERE ${table}.id = value ->> 'id'`,
-      [list(rows)],
-    );
-  }
+/** For items and waiting entries alike. An entry keeps its id when it becomes an item. */
+export async function updateGarments(db: Sql, patches: readonly Patch[]): Promise<void> {
+  await applyPatches(db, 'items', patches);
+  await applyPatches(db, 'waiting_items', patches);
 }

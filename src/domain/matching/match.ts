@@ -110,6 +110,13 @@ export function matchGarments(
   );
   const trustsNumbers = borneOut.length * 2 >= numbered.length;
 
+  // An unknown Id of ours is a deleted item's, unless the whole sheet comes from another wardrobe.
+  const isFromHere = mentions.some(({ sheetId }) => byId.has(sheetId) && OWN_ID.test(sheetId));
+  const byName = (mention: Mention): NameFit[] => {
+    if (!OWN_ID.test(mention.sheetId)) return named(mention);
+    return isFromHere ? [] : named(mention).filter(({ fit }) => fit === FIT.exact);
+  };
+
   function candidates(mention: Mention): NameFit[] {
     const { sheetId, fileName, key = '' } = mention;
     const as = (fit: number, found: readonly Garment[] = []): NameFit[] | undefined =>
@@ -119,7 +126,7 @@ export function matchGarments(
       as(BY_ID, byId.get(sheetId)?.filter(isMeant)) ??
       as(BY_PHOTO, [...new Set(withPhoto(fileName).map(({ garment }) => garment))]) ??
       as(BY_MEMORY, byKey.get(key)) ??
-      named(mention)
+      byName(mention)
     );
   }
 

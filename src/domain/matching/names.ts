@@ -1,8 +1,11 @@
+import { PATTERNS } from '../item/choices';
 import { isBuiltInKind, ownKindName } from '../item/kinds';
 import { remembered } from '../remembered';
+import { LANGUAGES } from '../spreadsheet/languages';
 import { categoryIn, categoryNamed, isCategoryName, kindIn } from '../spreadsheet/nouns';
 import { colorsIn, colorsInName, optionFinder } from '../spreadsheet/optionWords';
-import { wordsOf } from '../spreadsheet/words';
+import { phrasesOf } from '../spreadsheet/terms';
+import { wordList, wordsOf } from '../spreadsheet/words';
 import { foldName, indexBy, type Garment, type Mention } from './garment';
 
 /** How well a name fits a garment, from the least. */
@@ -26,7 +29,23 @@ const LIST_NUMBER = /^#?\d+/;
 /** Starts what is set apart from a name: "Boots - Black", "Boots (Acme)". */
 const ASIDE = /\s[-–—|]\s|[(,[（]/;
 
-export const nameWords = (name: string): string[] => wordsOf(foldName(name));
+/** Japanese and Chinese come apart into characters. This puts a color or a pattern together again. */
+const UNSPACED = /[\u3041-\u9fff]/;
+const LOOKS = LANGUAGES.flatMap(({ colors, options }) => [
+  ...Object.values(colors),
+  ...PATTERNS.map((pattern) => options[pattern]),
+])
+  .filter((list) => UNSPACED.test(list))
+  .flatMap(wordList)
+  .sort((a, b) => b.length - a.length);
+const LOOK_OR_WORD = new RegExp(`(${LOOKS.join('|')})(?: [色柄の的])*(?= |$)|\\S+`, 'g');
+
+function nameWords(name: string): string[] {
+  const words = wordsOf(foldName(name));
+  if (!UNSPACED.test(name)) return words;
+  return [...words.join(' ').matchAll(LOOK_OR_WORD)].map(([word, look]) => look ?? word);
+}
+
 export const nameKey = (name: string): string => nameWords(name).join(' ') || foldName(name);
 
 export function listNumber(name: string): string | undefined {
@@ -122,7 +141,9 @@ export function nameFinder(
     const { core } = split(name);
     const color = colorsInName(name)[0] ?? null;
     const [pattern] = core.flatMap(patternsIn);
-    const nouns = nounsNamed(core.filter((word) => patternsIn(word).length === 0));
+    const nouns = nounsNamed(
+      core.filter((word) => !patternsIn(word)[0] && !(pattern && phrasesOf('of').has(word))),
+    );
     return [...new Set(nouns.flatMap((noun) => byLooks.get(noun) ?? []))]
       .filter((one) => one.color === color && (pattern === undefined || one.pattern === pattern))
       .map((garment) => ({ garment, fit: FIT.described }));

@@ -14,6 +14,7 @@ type SheetRefusal =
 
 type UnreadCell =
   | { code: 'cell-too-long' }
+  | { code: 'cell-end-lost' }
   | { code: 'cell-past-headings' }
   | { code: 'cell-start-kept'; reason: InputProblem }
   | { code: 'cell-too-many-colors'; most: number }

@@ -5,6 +5,7 @@ import { isBuiltInKind } from '../item/kinds';
 import { indexById, itemsWithIds } from '../item/lookup';
 import type { Tag } from '../item/tag';
 import { markOf } from '../money/price';
+import { changesOf } from '../outfit/changes';
 import type { Outfit } from '../outfit/outfit';
 import { joinList, keptFromBlank, writeCsv } from './csv';
 import { SHEET_FIELDS, type SheetField } from './fields';
@@ -12,7 +13,7 @@ import { asTyped, kindOfCell } from './kindCell';
 import { kindIn } from './nouns';
 
 type ItemColumn = SheetField | 'lastWorn' | 'costPerWear';
-export type SheetColumn = ItemColumn | 'date' | 'item' | 'note';
+export type SheetColumn = ItemColumn | 'date' | 'item' | 'note' | 'change';
 
 /** Every word that an export writes. */
 export interface SheetWords {
@@ -41,6 +42,10 @@ const FIXED_COLUMNS: readonly ItemColumn[] = [
   'favorite', 'earlierWears', 'lastWorn', 'costPerWear', 'status', 'removedOn', 'photo',
 ];
 const ITEM_COLUMNS = [...new Set([...FIXED_COLUMNS, ...SHEET_FIELDS])];
+// prettier-ignore
+const LOG_COLUMNS: readonly SheetColumn[] = [
+  'date', 'item', 'category', 'color', 'brand', 'note', 'kind', 'change', 'id',
+];
 
 /** Where a comma marks decimals, Excel expects semicolons between cells. */
 function csvOf(columns: readonly SheetColumn[], rows: string[][], style: SheetStyle): string {
@@ -122,13 +127,18 @@ export function outfitLogCsv(
   items: readonly Item[],
   style: SheetStyle,
 ): string {
-  const { category, color, brand, kind } = fieldWriters(style);
+  const { words } = style;
+  const { category, color, brand } = fieldWriters(style);
   const itemsById = indexById(items);
-  const rows = outfits.flatMap(({ date, note, itemIds }) =>
-    itemsWithIds(itemsById, itemIds).map((item) => {
-      const name = style.words.itemName(item);
-      return [date, name, category(item), color(item), brand(item), note, kind(item)];
-    }),
+  const rows = outfits.flatMap((outfit) =>
+    itemsWithIds(itemsById, outfit.itemIds).map((item) => [
+      ...[outfit.date, keptFromBlank(words.itemName(item)), category(item), color(item)],
+      ...[brand(item), keptFromBlank(outfit.note), item.kind ? exactKind(item, words) : ''],
+      changesOf(outfit)
+        .flatMap((ids, at) => (ids.includes(item.id) ? at + 1 : []))
+        .join(', '),
+      item.id,
+    ]),
   );
-  return csvOf(['date', 'item', 'category', 'color', 'brand', 'note', 'kind'], rows, style);
+  return csvOf(LOG_COLUMNS, rows, style);
 }

@@ -1,11 +1,12 @@
 import { UserError } from '../errors';
+import { parseDay } from './dates';
 import { isRare, type SheetField } from './fields';
 import { EXACT_HEADING, headingScores } from './headings';
 import { SHEET_LIMITS, tooLarge } from './limits';
 import { categoryIn, groupNamed } from './nouns';
 import { colorsIn } from './optionWords';
 import { splitRows, type TableRow } from './splitRows';
-import { phrasesOf } from './terms';
+import { isTerm, phrasesOf } from './terms';
 import { plainWords } from './words';
 
 /** How far down the headings are looked for. */
@@ -42,6 +43,15 @@ function decode(fileName: string, bytes: Uint8Array): string {
   throw new UserError({ code: 'sheet-not-text', fileName });
 }
 
+/** A log's headings start with "Day" or the like, or are dates beside an empty corner. */
+function headsLog([first = '', ...rest]: readonly string[]): boolean {
+  const namesDay = (cell = ''): boolean => isTerm('date', cell) || isTerm('timestamp', cell);
+  const isDate = (cell: string): boolean =>
+    /\D/.test(cell) && !!parseDay(cell, 'day-first', '2000');
+  if (first !== '') return namesDay(first);
+  return namesDay(rest[0]) || (rest.length > 1 && rest.slice(0, 3).every(isDate));
+}
+
 /** Counts the fields that a row names. A known heading counts for more than one within a phrase. */
 export function headingWeight({ cells }: Pick<TableRow, 'cells'>): number {
   const weights = new Map<string, number>();
@@ -53,6 +63,7 @@ export function headingWeight({ cells }: Pick<TableRow, 'cells'>): number {
     const weight = score >= EXACT_HEADING && !isRare(field) ? EXACT_HEADING : 0.7;
     weights.set(field, Math.max(weights.get(field) ?? 0, weight));
   }
+  if (headsLog(cells)) weights.set('purchaseDate', EXACT_HEADING);
   return [...weights.values()].reduce((sum, weight) => sum + weight, 0);
 }
 

@@ -1,7 +1,7 @@
 import { t } from '@lingui/core/macro';
 import { useState, type ReactElement } from 'react';
 
-import { withField, type ColumnFields } from '@/domain/spreadsheet/columns';
+import { withField } from '@/domain/spreadsheet/columns';
 import { SHEET_FIELDS, type SheetField } from '@/domain/spreadsheet/fields';
 import type { Table } from '@/domain/spreadsheet/table';
 import { columnLabel } from '@/text/sheetWords';
@@ -13,16 +13,45 @@ import { Text } from '@/ui/Text';
 import { LongList } from './LongList';
 import { columnName, columnSample } from './previewText';
 
-const labelOf = (field: SheetField | null): string => (field ? columnLabel(field) : t`Left out`);
+/** What the columns of a closet, or of a log, can be read as. */
+export interface ColumnKind<Field extends string> {
+  options: readonly Field[];
+  labelOf: (field: Field) => string;
+  /** The garment's field that it stands for, if any. */
+  fieldOf: (field: Field) => SheetField | null;
+  assign: (
+    fields: readonly (Field | null)[],
+    column: number,
+    field: Field | null,
+  ) => readonly (Field | null)[];
+}
 
-interface ColumnListProps {
+export const CLOSET_COLUMNS: ColumnKind<SheetField> = {
+  options: SHEET_FIELDS,
+  labelOf: columnLabel,
+  fieldOf: (field) => field,
+  assign: withField,
+};
+
+interface ColumnListProps<Field extends string> {
   table: Table;
-  fields: ColumnFields;
-  onChange: (fields: ColumnFields) => void;
+  kind: ColumnKind<Field>;
+  fields: readonly (Field | null)[];
+  onChange: (fields: readonly (Field | null)[]) => void;
 }
 
 /** What each column is read as, and the sheet that changes it. */
-export function ColumnList({ table, fields, onChange }: ColumnListProps): ReactElement {
+export function ColumnList<Field extends string>({
+  table,
+  kind,
+  fields,
+  onChange,
+}: ColumnListProps<Field>): ReactElement {
+  const labelOf = (field: Field | null): string => (field ? kind.labelOf(field) : t`Left out`);
+  const sampleOf = (column: number, count: number): string[] => {
+    const field = fields[column];
+    return columnSample(table, column, field ? kind.fieldOf(field) : null, count);
+  };
   const [open, setOpen] = useState<number | null>(null);
   return (
     <>
@@ -33,9 +62,7 @@ export function ColumnList({ table, fields, onChange }: ColumnListProps): ReactE
         shown={20}
         rowFor={({ field, column }) => ({
           title: columnName(table, column),
-          detail:
-            columnSample(table, column, field, 2).join(' · ') ||
-            t({ message: 'Empty', context: 'column' }),
+          detail: sampleOf(column, 2).join(' · ') || t({ message: 'Empty', context: 'column' }),
           value: labelOf(field),
           onPress: () => setOpen(column),
         })}
@@ -45,18 +72,18 @@ export function ColumnList({ table, fields, onChange }: ColumnListProps): ReactE
           <FieldFrame label={t`Read this column as`}>
             <RadioGroup
               label={t`Read this column as`}
-              options={[...SHEET_FIELDS, null]}
+              options={[...kind.options, null]}
               labelOf={labelOf}
               value={fields[open]}
               onChange={(field) => {
-                onChange(withField(fields, open, field));
+                onChange(kind.assign(fields, open, field));
                 setOpen(null);
               }}
             />
           </FieldFrame>
           <FieldFrame label={t`It holds`}>
             <Text variant="detail" tone="muted">
-              {columnSample(table, open, fields[open] ?? null, 100).join('\n') || t`Nothing`}
+              {sampleOf(open, 100).join('\n') || t`Nothing`}
             </Text>
           </FieldFrame>
         </Sheet>

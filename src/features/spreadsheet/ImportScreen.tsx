@@ -21,14 +21,14 @@ export function ImportScreen(): ReactElement | null {
 
   if (currency === undefined) return null;
   if (sheet && importer)
-    return <importer.SheetPreview key={sheet.name} sheet={sheet} currency={currency} />;
+    return <importer.Preview key={sheet.name} sheet={sheet} currency={currency} />;
   return (
     <Screen title={t`Spreadsheet`}>
       {error !== undefined && <Notice error message={error} />}
       <EmptyState
         icon={FileSpreadsheet}
         title={t`Bring your own list`}
-        message={t`Save it as CSV, with one garment in each row. You will see how it is read before anything is added.`}
+        message={t`A closet or a wear log, as an Excel or CSV file. You will see how it is read before anything is added.`}
       >
         <Button label={t`Choose a file`} onPress={choose} />
       </EmptyState>

@@ -2,7 +2,8 @@ import { plural, t } from '@lingui/core/macro';
 import Tags from 'lucide-react-native/icons/tags';
 import { useState, type ReactElement } from 'react';
 
-import { isLonePhoto, type KnownGarment } from '@/domain/spreadsheet/updates/known';
+import type { Garment } from '@/domain/matching/garment';
+import { isLonePhoto } from '@/domain/spreadsheet/updates/known';
 import type { Pairing } from '@/domain/spreadsheet/updates/pairing';
 import {
   answerFor,
@@ -28,7 +29,7 @@ import { changeLines, garmentName } from './updateText';
 
 const MOST_OFFERED = 20;
 
-function garmentRow(garment: KnownGarment, detail: string): ListRowProps {
+export function garmentRow(garment: Garment, detail: string): ListRowProps {
   const { photoId } = garment;
   const title = garmentName(garment);
   const leading = photoId !== null && <Thumbnail item={{ photoId }} />;

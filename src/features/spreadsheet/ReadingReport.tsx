@@ -24,6 +24,53 @@ function problemRow(table: Table, { row, column, cell, problem }: CellProblem): 
   return { title: t`“${text}”`, detail: t`Row ${row}, ${heading}. ${why}` };
 }
 
+/** Unknown words are left to their own list. */
+export function UnreadCells({
+  table,
+  problems,
+  footnote,
+}: {
+  table: Table;
+  problems: readonly CellProblem[];
+  footnote: string;
+}): ReactElement {
+  const unread = problems.filter(({ wordKey }) => wordKey === undefined);
+  const problemCount = unread.length;
+  return (
+    <LongList
+      title={plural(problemCount, {
+        one: '# cell could not be read',
+        other: '# cells could not be read',
+      })}
+      footnote={footnote}
+      entries={unread}
+      shown={10}
+      rowFor={(problem) => problemRow(table, problem)}
+    />
+  );
+}
+
+export function SkippedRows({
+  rows,
+  footnote,
+}: {
+  rows: SheetReading['skipped'];
+  footnote: string;
+}): ReactElement {
+  return (
+    <LongList
+      title={t`Rows left out`}
+      footnote={footnote}
+      entries={rows}
+      shown={3}
+      rowFor={({ number, cells }) => ({
+        title: clipped(cells.filter(Boolean).join(', ')),
+        detail: rowName(number),
+      })}
+    />
+  );
+}
+
 /** What the user should know before importing: limits, guesses and unread cells. */
 export function ReadingWarnings({
   table,
@@ -38,8 +85,6 @@ export function ReadingWarnings({
   const tags = useTags() ?? [];
   const room = roomFor('tags', tags.length, useIsPremium());
   const { categoriesFromNames } = reading;
-  const problems = reading.problems.filter(({ wordKey }) => wordKey === undefined);
-  const problemCount = problems.length;
   const newTagCount = distinctTags(
     added.flatMap((row) => row.item.tagNames),
     tags.map((tag) => tag.name),
@@ -64,15 +109,10 @@ export function ReadingWarnings({
           })}
         />
       )}
-      <LongList
-        title={plural(problemCount, {
-          one: '# cell could not be read',
-          other: '# cells could not be read',
-        })}
+      <UnreadCells
+        table={table}
+        problems={reading.problems}
         footnote={t`The rest of each row is kept.`}
-        entries={problems}
-        shown={10}
-        rowFor={(problem) => problemRow(table, problem)}
       />
     </>
   );
@@ -92,15 +132,9 @@ export function ReadRows({ reading }: { reading: SheetReading }): ReactElement {
           detail: arrivalSummary(row.item, format),
         })}
       />
-      <LongList
-        title={t`Rows left out`}
+      <SkippedRows
+        rows={reading.skipped}
         footnote={t`Headings, totals, what you do not own yet, and rows with nothing in the chosen columns.`}
-        entries={reading.skipped}
-        shown={3}
-        rowFor={({ number, cells }) => ({
-          title: clipped(cells.filter(Boolean).join(', ')),
-          detail: rowName(number),
-        })}
       />
     </>
   );

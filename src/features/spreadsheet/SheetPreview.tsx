@@ -3,13 +3,13 @@ import { router } from 'expo-router';
 import { useMemo, useRef, useState, type ReactElement, type ReactNode } from 'react';
 
 import { importRows, undoImportRows } from '@/data/spreadsheet/commands';
-import { markOf, priceText } from '@/domain/money/price';
+import { markOf } from '@/domain/money/price';
 import { guessColumns } from '@/domain/spreadsheet/columns';
-import { parseDay, type DateOrder } from '@/domain/spreadsheet/dates';
-import { parseSheetPrice, type DecimalMark } from '@/domain/spreadsheet/prices';
+import type { DateOrder } from '@/domain/spreadsheet/dates';
+import type { DecimalMark } from '@/domain/spreadsheet/prices';
 import type { WordMeanings } from '@/domain/spreadsheet/unknownWords';
 import { rowsToWait, USUAL_ANSWERS } from '@/domain/spreadsheet/updates/plan';
-import { useFormat, useLocale } from '@/state/locale';
+import { useLocale } from '@/state/locale';
 import { useToday } from '@/state/today';
 import { useCommand } from '@/state/useCommand';
 import { useUndo } from '@/state/useUndo';
@@ -19,21 +19,16 @@ import { Screen, type ScrollHandle } from '@/ui/Screen';
 import { toast } from '@/ui/toast';
 
 import type { ChosenSheet } from './chosenSheet';
-import { ColumnList } from './ColumnList';
+import { CLOSET_COLUMNS, ColumnList } from './ColumnList';
 import { MatchedRows } from './MatchedRows';
+import { DateOrderQuestion, DecimalQuestion } from './OpenQuestions';
 import { OverlookedColumns } from './OverlookedColumns';
-import { Question } from './Question';
 import { ReadingWarnings, ReadRows } from './ReadingReport';
 import { SheetChoice } from './SheetChoice';
 import { UnknownWords } from './UnknownWords';
 import { importedText } from './updateText';
 import { useImportPlan } from './useImportPlan';
 import { useSheetReading } from './useSheetReading';
-
-function orderLabel(order: DateOrder, day: string | null): string {
-  if (day === null) return order === 'day-first' ? t`Day first` : t`Month first`;
-  return order === 'day-first' ? t`Day first: ${day}` : t`Month first: ${day}`;
-}
 
 export function SheetPreview({
   sheet: { name, table },
@@ -46,7 +41,6 @@ export function SheetPreview({
   children?: ReactNode;
 }): ReactElement {
   const today = useToday().day;
-  const format = useFormat();
   const command = useCommand();
   const offerUndo = useUndo();
   const scroll = useRef<ScrollHandle>(null);
@@ -88,16 +82,12 @@ export function SheetPreview({
         {plan && <MatchedRows plan={plan} answers={answers} onChange={setAnswers} />}
         <UnknownWords words={reading.unknownWords} meanings={meanings} onChange={setMeanings} />
         <ReadingWarnings table={table} reading={reading} added={plan ? rowsToWait(plan) : []} />
-        <ColumnList table={table} fields={fields} onChange={setFields} />
+        <ColumnList table={table} kind={CLOSET_COLUMNS} fields={fields} onChange={setFields} />
         <ReadRows reading={reading} />
       </>
     ),
     [table, fields, reading, plan, answers, meanings],
   );
-  const dayLabel = (cell: string, order: DateOrder): string => {
-    const day = parseDay(cell, order, today);
-    return orderLabel(order, day && format.day(day));
-  };
   const rowCount = rows.length;
   return (
     <Screen
@@ -123,32 +113,13 @@ export function SheetPreview({
     >
       <SheetChoice />
       {children}
-      {ambiguousDate !== null && (
-        <Question
-          label={t`Which date is ${ambiguousDate}?`}
-          hint={t`Your answer goes for every date that could be read both ways.`}
-          error={
-            wasStopped && isUnanswered
-              ? t`Choose whether the day or the month comes first.`
-              : undefined
-          }
-          answers={['day-first', 'month-first']}
-          labelFor={(order) => dayLabel(ambiguousDate, order)}
-          value={dateOrder}
-          onChange={setDateOrder}
-        />
-      )}
-      {ambiguousPrice !== null && (
-        <Question
-          label={t`How much is ${ambiguousPrice}?`}
-          answers={['.', ',']}
-          labelFor={(mark) =>
-            priceText(parseSheetPrice(ambiguousPrice, mark)?.cents ?? 0, localMark)
-          }
-          value={decimalMark}
-          onChange={setDecimalMark}
-        />
-      )}
+      <DateOrderQuestion
+        example={ambiguousDate}
+        isPressing={wasStopped}
+        value={dateOrder}
+        onChange={setDateOrder}
+      />
+      <DecimalQuestion example={ambiguousPrice} value={decimalMark} onChange={setDecimalMark} />
       {report}
     </Screen>
   );

@@ -43,7 +43,7 @@ export function SpreadsheetSection(): ReactElement {
         />
         <ListRow
           title={t`Import spreadsheet`}
-          detail={t`Add items from your own list`}
+          detail={t`Your own closet list or wear log`}
           icon={FileInput}
           onPress={async () => (await choose()) && router.push('/import')}
         />

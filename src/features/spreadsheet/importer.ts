@@ -2,4 +2,4 @@
 export { exportSheet } from '@/data/spreadsheet/exports';
 export { likeliestSheet, openSheets } from '@/data/spreadsheet/openSheets';
 
-export { SheetPreview } from './SheetPreview';
+export { Preview } from './Preview';

@@ -2,6 +2,7 @@ import { plural, t } from '@lingui/core/macro';
 
 import type { RowsImported } from '@/data/spreadsheet/commands';
 import type { Format } from '@/domain/format';
+import type { Garment } from '@/domain/matching/garment';
 import type { SheetColumn } from '@/domain/spreadsheet/exports';
 import type { KnownGarment, ValueName } from '@/domain/spreadsheet/updates/known';
 import type { Update } from '@/domain/spreadsheet/updates/update';
@@ -13,7 +14,7 @@ import { columnLabel, SHEET_WORDS } from '@/text/sheetWords';
 
 import { clipped } from './previewText';
 
-export function garmentName(garment: KnownGarment): string {
+export function garmentName(garment: Garment): string {
   return itemName({ ...garment, category: garment.category ?? 'other' });
 }
 

@@ -14,12 +14,13 @@ import { useTags } from '@/state/wardrobe';
 export function useImportPlan(
   rows: readonly SheetRow[],
   answers: ImportAnswers,
+  pair = pairRows,
 ): (ImportPlan & { pairings: Pairing[] }) | null {
   const known = useRead(['known-garments'], readKnownGarments, { fresh: true, areas: [] });
   const tags = useTags();
   const isPremium = useIsPremium();
   const today = useToday().day;
-  const pairings = useMemo(() => known && pairRows(rows, known), [rows, known]);
+  const pairings = useMemo(() => known && pair(rows, known), [rows, known, pair]);
   return useMemo(() => {
     if (pairings === undefined || tags === undefined) return null;
     const room = {

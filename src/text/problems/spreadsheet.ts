@@ -60,6 +60,7 @@ export const SPREADSHEET_TEXTS: Texts<SpreadsheetProblem> = {
     t`Row ${row} of “${fileName}” has a quotation mark (") that is not closed, so the rows after it cannot be told apart. Close or remove it.`,
   'sheet-empty': ({ fileName }) => t`“${fileName}” has no rows of items.`,
   'cell-too-long': () => t`Too long to read.`,
+  'cell-end-lost': () => t`Too long, so its end is left out.`,
   'cell-past-headings': () => t`Past the last heading. Check that this row’s cells line up.`,
   'cell-start-kept': ({ reason }) =>
     sentences(textFrom(INPUT_TEXTS, reason), t`The start is kept.`),

@@ -34,16 +34,12 @@ function habitsFrom(facts: Facts): Habits {
 }
 
 /** Unless known already, they are read after the catalog and learned after the screen is drawn. */
-export function useHabits(
-  catalog: Item[] | undefined,
-  day: Day,
-  enabled = true,
-): Habits | undefined {
+export function useHabits(catalog: Item[] | undefined, day: Day): Habits | undefined {
   const outfits = useRead(
     ['earlier', day],
     (db) => readOutfitsBefore(db, day, REMEMBERED_OUTFITS),
     {
-      enabled: enabled && catalog !== undefined,
+      enabled: catalog !== undefined,
     },
   );
   const { timeZone } = useToday();

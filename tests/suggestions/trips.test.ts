@@ -61,6 +61,11 @@ test('occasions and the user’s own picks bring what habit would not', () => {
   expect(packed({ days: 1 }, ['tank-top'])).toContain('tank-top');
 });
 
+test('an evening gets the good shirt, even if work has it too', () => {
+  const trip: Trip = { ...WEEKEND, days: 1, occasions: ['work', 'evening'] };
+  expect(proposeTrip(habits, trip, AFRESH).evening).toContain('shirt');
+});
+
 test('a longer trip keeps the outfits it had, and other weather does not', () => {
   const details = {
     trip: WEEKEND,

@@ -9,7 +9,7 @@ import { traitsOf } from './traits';
 import { isMadeFor, suitsWeather } from './weather';
 
 /** In log odds, like every score here. Habit alone moves a score by about 5. */
-const MERIT = { calledFor: 50, secondBest: -9, secondBestDetail: -2, untried: -1 } as const;
+const MERIT = { calledFor: 50, secondBest: -9, notQuite: -2, untried: -1 } as const;
 /** A cocktail dress worn this often is everyday wear to its owner. */
 const EVERYDAY = { wears: 3, withinDays: 45 } as const;
 /** After this many cold days without a coat, it is clear that this user does not log one. */
@@ -101,7 +101,8 @@ export function fillRail(habits: Habits, { weather, occasion, tagId }: Brief): R
     // No occasion makes a winter coat of a blazer.
     if (isSecondBest && piece.category === 'outerwear') return MERIT.secondBest;
     let total = MERIT.calledFor * calledFor(piece, occasion);
-    if (isSecondBest) total += isLead(piece) ? MERIT.secondBest : MERIT.secondBestDetail;
+    if (isSecondBest && isLead(piece)) total += MERIT.secondBest;
+    else if (isSecondBest || !isMadeFor(piece, weather)) total += MERIT.notQuite;
     // Until the log says otherwise, neither sweatpants nor heels are what one puts on most days.
     if (piece.wearCount > 0) return total;
     const { sporty, sharp } = traitsOf(piece);

@@ -2,6 +2,7 @@ import type { Category } from '../item/choices';
 import type { Item } from '../item/item';
 import { areAtOdds, clash, takesPlaceOf } from './agreement';
 import type { Habits } from './habits';
+import { isSameSeason, type PastOutfit } from './history';
 import { learnPairing } from './pairing';
 import { isLead, type Rail } from './rail';
 import { best } from './ranking';
@@ -33,6 +34,8 @@ export interface Stylist {
   /** The best outfit around some pieces that `accepts` takes. None is at odds with itself. */
   dress: (start: readonly Item[], accepts: (attempt: Attempt) => boolean) => Item[] | undefined;
 }
+
+const isLayered = ({ items }: PastOutfit): boolean => items.filter(isLead).length > 1;
 
 export function createStylist(habits: Habits, rail: Rail, { allows, lean }: Taste): Stylist {
   const { partnersOf, fitAnyDay } = learnPairing(habits);
@@ -82,9 +85,13 @@ export function createStylist(habits: Habits, rail: Rail, { allows, lean }: Tast
   const needsBase = (top: Item): boolean => {
     if (!traitsOf(top).midLayer) return false;
     const wears = habits.wearsOf(top);
-    const layered = wears.filter(({ items }) => items.filter(isLead).length > 1);
+    const layered = wears.filter(isLayered);
     return wears.length === 0 ? traitsOf(top).open : layered.length * 2 >= wears.length;
   };
+  /** In the cold a T-shirt gets a sweater, unless its owner goes without one in this weather. */
+  const wantsCover = (top: Item): boolean =>
+    traitsOf(top).lightTop &&
+    (habits.weather !== 'cold' || habits.wearsOf(top).filter(isSameSeason).every(isLayered));
   const lacking = (items: readonly Item[]): Category[] =>
     rail.extras.filter((category) => !items.some((item) => item.category === category));
 
@@ -100,7 +107,7 @@ export function createStylist(habits: Habits, rail: Rail, { allows, lean }: Tast
     const [top, second] = items.filter(isLead);
     if (top && !second) {
       if (needsBase(top) && !add('top', true) && items.indexOf(top) >= given) return undefined;
-      if (isCold && traitsOf(top).lightTop && !rail.isFirstChoice(top)) add('top', false);
+      if (isCold && wantsCover(top)) add('top', false);
     }
     let isFlawed = false;
     for (const category of lacking(items)) {

@@ -1,8 +1,10 @@
 import { addDays } from '../day';
+import type { Category } from '../item/choices';
 import type { Item } from '../item/item';
 import { idsOf, itemsWithIds } from '../item/lookup';
 import { proposeDays } from '../suggestions/days';
 import type { Habits } from '../suggestions/habits';
+import type { Occasion } from '../suggestions/occasions';
 import { isLead } from '../suggestions/rail';
 import { best } from '../suggestions/ranking';
 import { slotsOf, type Slot, type Trip, type TripOutfits } from './trip';
@@ -58,27 +60,33 @@ export function proposeTrip(
   );
   const isBare = (slot: Slot): boolean => outfits.get(slot)?.length === 0;
   const options = { weather: trip.weather, round, lean: packingLight(listedIds) };
+  // Someone who logs neither still has to pack shoes, and a coat for the cold.
+  const extras: Category[] = [...habits.extras, 'shoes'];
+  if (trip.weather === 'cold') extras.push('outerwear');
   const dress = (wanted: readonly Slot[], settled: Item[][], heedsOccasion = true): void => {
     const bare = wanted.filter(isBare);
     const toDress = bare.map(({ date, dayNumber, occasion }) => ({
       date: date ?? addDays(habits.day, (dayNumber ?? 1) - 1),
       occasion: heedsOccasion ? occasion : undefined,
     }));
-    const proposed = proposeDays(habits, toDress, { ...options, settled });
+    const proposed = proposeDays({ ...habits, extras }, toDress, { ...options, settled });
     bare.forEach((slot, index) => outfits.set(slot, proposed[index] ?? []));
   };
 
   const days = slots.filter(({ dayNumber }) => dayNumber !== null);
   const firstWeek = days.slice(0, DAYS_BETWEEN_WASHES);
-  const events = slots.filter(
-    ({ dayNumber, occasion }) => dayNumber === null && occasion !== 'swim',
-  );
-  dress(
-    [...firstWeek, ...events],
-    [...outfits.values()].filter((items) => items.length > 0),
-  );
-  // An evening can have a top that a day has too, and a day with nothing for work needs clothes.
-  dress(events, []);
+  const only = (...wanted: Occasion[]): Slot[] =>
+    slots.filter(({ key }) => wanted.some((one) => one === key));
+  const soFar = (): Item[][] => [...outfits.values()].filter((items) => items.length > 0);
+  dress([...firstWeek, ...only('sport')], soFar());
+  // The good shirt does for an evening too, which is better than the T-shirt that is left.
+  for (const slot of only('formal', 'evening', 'sport')) {
+    dress(
+      [slot],
+      soFar().map((items) => items.filter((item) => !isLead(item))),
+    );
+  }
+  // With nothing fit for work, the days still need clothes.
   if (days.every(isBare)) dress(firstWeek, [], false);
 
   const dressed = days.filter((slot) => !isBare(slot));
@@ -92,8 +100,6 @@ export function proposeTrip(
     dressed.push(again);
     outfits.set(slot, outfits.get(again) ?? []);
   }
-  for (const slot of slots.filter(isBare)) {
-    if (slot.occasion === 'swim') outfits.set(slot, forSwimming(habits));
-  }
+  for (const slot of only('swim').filter(isBare)) outfits.set(slot, forSwimming(habits));
   return Object.fromEntries([...outfits].map(([{ key }, items]) => [key, idsOf(items)]));
 }

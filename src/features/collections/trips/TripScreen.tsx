@@ -1,6 +1,6 @@
 import { t } from '@lingui/core/macro';
 import Luggage from 'lucide-react-native/icons/luggage';
-import { useState, type ReactElement } from 'react';
+import { useRef, useState, type ReactElement } from 'react';
 
 import type { OpenCollection } from '@/domain/outfit/collection';
 import type { Trip } from '@/domain/trip/trip';
@@ -12,7 +12,7 @@ import { Button } from '@/ui/Button';
 import { Card, List, ListRow } from '@/ui/Card';
 import { Row } from '@/ui/layout';
 import { RadioGroup } from '@/ui/RadioGroup';
-import { Screen } from '@/ui/Screen';
+import { Screen, type ScrollHandle } from '@/ui/Screen';
 import { Text } from '@/ui/Text';
 
 import { AddCollectionButton } from '../AddCollectionButton';
@@ -68,6 +68,11 @@ export function TripScreen({ list }: { list: OpenCollection }): ReactElement {
   );
   const [isEditing, setEditing] = useState(false);
   const edit = (): void => setEditing(true);
+  const scroller = useRef<ScrollHandle>(null);
+  const show = (next: typeof view): void => {
+    setView(next);
+    scroller.current?.scrollTo({ y: 0, animated: false });
+  };
   const shownTrip = view === 'outfits' && details?.trip;
 
   return (
@@ -75,6 +80,7 @@ export function TripScreen({ list }: { list: OpenCollection }): ReactElement {
       title={list.name}
       subtitle={`${label(KINDS.packing.one)} · ${summarize(list)}`}
       actions={<CollectionActions collection={list} />}
+      scrollRef={scroller}
       toolbar={
         details?.trip && (
           <RadioGroup
@@ -82,7 +88,7 @@ export function TripScreen({ list }: { list: OpenCollection }): ReactElement {
             options={VIEWS}
             labelOf={(one) => (one === 'outfits' ? t`Outfits` : t`Checklist`)}
             value={view}
-            onChange={setView}
+            onChange={show}
           />
         )
       }
@@ -121,7 +127,7 @@ export function TripScreen({ list }: { list: OpenCollection }): ReactElement {
         <TripSheet
           list={list}
           details={details}
-          onSaved={() => setView('outfits')}
+          onSaved={() => show('outfits')}
           onClose={() => setEditing(false)}
         />
       )}

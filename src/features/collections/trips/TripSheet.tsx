@@ -2,6 +2,7 @@ import { t } from '@lingui/core/macro';
 import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
 import { useDeferredValue, useMemo, useState, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { saveTrip } from '@/data/trips/commands';
 import { addDays, isDay } from '@/domain/day';
@@ -88,8 +89,8 @@ export function TripSheet({ list, details, onSaved, onClose }: TripSheetProps): 
       onClose={() => void closeOrKeep(answers !== first, save, onClose)}
       footer={
         <>
-          <Text variant="detail" tone="muted" aria-live="polite">
-            {summary ?? '\u200b'}
+          <Text variant="detail" tone="muted" aria-live="polite" style={styles.summary}>
+            {summary}
           </Text>
           <Button
             label={details.trip ? t`Save` : t`Propose outfits`}
@@ -153,3 +154,6 @@ export function TripSheet({ list, details, onSaved, onClose }: TripSheetProps): 
     </Sheet>
   );
 }
+
+// Room for two lines, so that a longer summary moves no control from under the finger.
+const styles = StyleSheet.create({ summary: { minHeight: 44 } });

@@ -1,3 +1,4 @@
+import { isCutOut } from '../canvas/outline';
 import { addMonths, monthOf, type Day, type Month, type Today } from '../day';
 import { bucketsOf } from '../item/groups';
 import type { Item } from '../item/item';
@@ -56,7 +57,7 @@ export function reviewYear(
   const outfits = outfitsIn(history, range);
   const pieces = items
     .filter((item) => item.loggedWears > 0)
-    .sort((a, b) => b.loggedWears - a.loggedWears);
+    .sort((a, b) => b.loggedWears - a.loggedWears || Number(isCutOut(b)) - Number(isCutOut(a)));
   const itemsById = indexById(pieces);
 
   const months = new Map<Month, MonthColors['wears']>(

@@ -29,6 +29,7 @@ export function Chapter({ title, finding, footnote, children }: ChapterProps): R
           variant={finding ? 'captionStrong' : 'display'}
           tone={finding ? 'accent' : 'ink'}
           level={2}
+          {...BALANCED}
           center
         >
           {title}

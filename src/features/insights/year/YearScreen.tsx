@@ -28,15 +28,22 @@ import { useLoggedYears, useYear } from './useYear';
 import { yearPoster } from './yearPoster';
 
 const Chapters = memo(function Chapters({ review }: { review: YearReview }): ReactElement {
+  // Only the first chapter peeks out under the cover.
+  const showsAll = useDeferredValue(true, false);
   return (
     <>
       <MostWornPieces review={review} />
-      <ColorsByMonth review={review} />
-      <MostWornOutfits review={review} />
-      <CameIn review={review} />
-      <WentOut review={review} />
-      <Buys review={review} />
-      <DayByDay review={review} />
+      {showsAll && (
+        <>
+          {' '}
+          <ColorsByMonth review={review} />
+          <MostWornOutfits review={review} />
+          <CameIn review={review} />
+          <WentOut review={review} />
+          <Buys review={review} />
+          <DayByDay review={review} />
+        </>
+      )}
     </>
   );
 });

@@ -7,7 +7,10 @@ import { capitalize } from '@/domain/text';
 import { useFormat } from '@/state/locale';
 import { Button } from '@/ui/Button';
 import { Row } from '@/ui/layout';
+import { useTextScale } from '@/ui/textScale';
 import { space } from '@/ui/theme';
+
+const LONGEST_NAME_WIDTH = 100;
 
 interface MonthPickerProps {
   /** The month on show, whose year is offered. */
@@ -17,6 +20,7 @@ interface MonthPickerProps {
 
 export function MonthPicker({ month, onChoose }: MonthPickerProps): ReactElement {
   const format = useFormat();
+  const minWidth = LONGEST_NAME_WIDTH * useTextScale();
   const january = `${month.slice(0, 4)}-01`;
   return (
     <Row wrap role="group" aria-label={t`Months`}>
@@ -26,7 +30,7 @@ export function MonthPicker({ month, onChoose }: MonthPickerProps): ReactElement
           label={capitalize(format.month(one, 'name'))}
           variant={one === month ? 'primary' : 'secondary'}
           grow
-          style={styles.month}
+          style={[styles.month, { minWidth }]}
           onPress={() => onChoose(one)}
         />
       ))}
@@ -35,5 +39,5 @@ export function MonthPicker({ month, onChoose }: MonthPickerProps): ReactElement
 }
 
 const styles = StyleSheet.create({
-  month: { minWidth: '30%', flexBasis: '30%', paddingHorizontal: space.xs },
+  month: { flexBasis: '30%', paddingHorizontal: space.xs },
 });

@@ -105,6 +105,6 @@ test('a wear and a replaced day can be undone, and Replace names the note it era
   await button(prompt(page), 'Replace').click();
   await expect(dayCell(page, TODAY)).toHaveAccessibleName(/Jeans/);
   await button(page, 'Undo').click();
-  await expect(page.getByText('Interview')).toBeVisible();
+  await expect(page.getByText('Interview').filter({ visible: true })).toBeVisible();
   await expectWears(page, { [shirt]: 1, [jeans]: 0 });
 });

@@ -5,12 +5,12 @@ import ArrowDown from 'lucide-react-native/icons/arrow-down';
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import ArrowRight from 'lucide-react-native/icons/arrow-right';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
-import BringToFront from 'lucide-react-native/icons/bring-to-front';
+import LayersDown from 'lucide-react-native/icons/layers-arrow-down';
+import LayersUp from 'lucide-react-native/icons/layers-arrow-up';
 import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
-import SendToBack from 'lucide-react-native/icons/send-to-back';
 import type { KeyboardEvent, ReactElement } from 'react';
 import { Platform } from 'react-native';
 
@@ -19,7 +19,7 @@ import { label } from '@/text/label';
 import { IconButton } from '@/ui/Button';
 import { Column, Row } from '@/ui/layout';
 import { Text } from '@/ui/Text';
-import { themedStyles, TOUCH_TARGET } from '@/ui/theme';
+import { space, themedStyles, TOUCH_TARGET } from '@/ui/theme';
 
 type Tool = readonly [step: Step, name: MessageDescriptor, icon: LucideIcon];
 
@@ -41,8 +41,8 @@ const GROUPS: readonly { name?: MessageDescriptor; tools: readonly Tool[] }[] = 
   {
     name: msg({ message: 'Layer', context: 'of a piece in a picture' }),
     tools: [
-      ['backward', msg`Send backward`, SendToBack],
-      ['forward', msg`Bring forward`, BringToFront],
+      ['backward', msg`Send backward`, LayersDown],
+      ['forward', msg`Bring forward`, LayersUp],
     ],
   },
   {
@@ -94,7 +94,7 @@ interface ToolsProps {
 export function Tools({ disabled, onStep }: ToolsProps): ReactElement {
   const styles = useStyles();
   return (
-    <Row wrap justify="center" align="flex-start">
+    <Row wrap justify="center" align="flex-start" style={styles.tools}>
       {GROUPS.map(({ name, tools }, index) => (
         <Column key={index} gap="none" align="center">
           <Row gap="none" style={name && styles.group}>
@@ -122,5 +122,7 @@ export function Tools({ disabled, onStep }: ToolsProps): ReactElement {
 }
 
 const useStyles = themedStyles((colors) => ({
+  // Three groups then fit across the narrowest phone.
+  tools: { marginHorizontal: -space.sm },
   group: { borderRadius: TOUCH_TARGET / 2, backgroundColor: colors.tile },
 }));

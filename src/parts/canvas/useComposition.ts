@@ -39,6 +39,8 @@ export function useComposition({ guest, ...start }: Start = {}): Composition {
   }, [catalog, itemIds, guest]);
   const toggle = useCallback((item: Item) => {
     haptics.select();
+    // A look with nothing to arrange opens on the picker, and stays there after the first tick.
+    setArranging(false);
     setItemIds((ids) => toggled(ids, item.id));
   }, []);
   return {

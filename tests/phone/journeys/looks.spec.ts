@@ -46,12 +46,13 @@ test('a look is picked, arranged, tagged, duplicated and saved as a picture', as
   await app.slide(shirt, [
     [
       { x: 0, y: 0 },
-      { x: 180, y: -60 },
+      { x: 270, y: 0 },
     ],
   ]);
   await app.tap(button('Turn clockwise'));
   await app.tap(button('Send backward'));
-  const arranged = button(/^Shirt, 8\d% across, 1\d% down, 2\d% wide, turned 90°, layer 1$/);
+  // It was 45% wide, and has stopped at the edge.
+  const arranged = button(/^Shirt, 100% across, 34% down, 22% wide, turned 90°, layer 1$/);
   await app.see(arranged);
   await app.tap(button('Lay out for me'));
   await app.see(arranged, 0);
@@ -67,8 +68,8 @@ test('a look is picked, arranged, tagged, duplicated and saved as a picture', as
   expect(name).toMatch(/^look-.*\.jpg$/);
   const { width, height, exif, xmp, iptc } = await sharp(buffer).metadata();
   expect({ width, height, exif, xmp, iptc }).toEqual({ width: 1200, height: 1500 });
-  expect(await colorError(buffer, 84, 15, COLOR_SWATCHES.red)).toBeLessThan(12);
-  expect(await colorError(buffer, 68, 68, COLOR_SWATCHES.blue)).toBeLessThan(12);
+  expect(await colorError(buffer, 95, 33, COLOR_SWATCHES.red)).toBeLessThan(12);
+  expect(await colorError(buffer, 70, 64, COLOR_SWATCHES.blue)).toBeLessThan(12);
   expect(await colorError(buffer, 25, 25, '#F0EDE8')).toBeLessThan(12);
 
   await app.tap(button('Duplicate'));

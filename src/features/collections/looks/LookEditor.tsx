@@ -40,7 +40,7 @@ export function LookEditor<T>({ title, start, save, onSaved }: LookEditorProps<T
   return (
     <Screen
       title={title}
-      subtitle={pieceCount(items.length)}
+      subtitle={items.length === 0 ? t`Nothing picked yet` : pieceCount(items.length)}
       scroll={false}
       footer={
         <>

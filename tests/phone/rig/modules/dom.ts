@@ -5,18 +5,22 @@ import { coreModule } from '../coreModule';
 type Reference = { tag: number } | number;
 type Measured = (...numbers: number[]) => void;
 
+const POSITION = { disconnected: 1, following: 4, contains: 8 | 2, containedBy: 16 | 4 };
+
 const numbersOf = ({ x, y, width, height }: Rect) => [x, y, width, height];
 
 /** How the app's refs reach their views, to measure them above all. */
 export function NativeDOMCxx(app: AppProcess) {
   const { views } = app;
+  const find = (reference: Reference) =>
+    views.find(typeof reference === 'number' ? reference : reference.tag);
   const about =
     <Given extends unknown[]>(
       answer: (view: View, ...given: Given) => unknown,
       otherwise?: unknown,
     ) =>
     (reference: Reference, ...given: Given) => {
-      const view = views.find(typeof reference === 'number' ? reference : reference.tag);
+      const view = find(reference);
       return view ? answer(view, ...given) : otherwise;
     };
   return coreModule(app, 'webapis/dom/nodes/specs/NativeDOM', {
@@ -25,6 +29,14 @@ export function NativeDOMCxx(app: AppProcess) {
       return { tag };
     },
     isConnected: about(() => true, false),
+    // The responders ask only whether one view is within another.
+    compareDocumentPosition: about((view, reference: Reference) => {
+      const other = find(reference);
+      if (!other) return POSITION.disconnected;
+      if (other === view) return 0;
+      if (lineage(other).includes(view)) return POSITION.containedBy;
+      return lineage(view).includes(other) ? POSITION.contains : POSITION.following;
+    }, POSITION.disconnected),
     getParentNode: about((view) => view.parent?.handle),
     getChildNodes: about((view) => view.children.map((child) => child.handle), []),
     getBoundingClientRect: about((view) => numbersOf(rectInWindow(view)), [0, 0, 0, 0]),

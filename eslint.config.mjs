@@ -114,6 +114,11 @@ export default defineConfig(
       'no-restricted-syntax': [
         'error',
         ...SHOWN_WORDS.map((selector) => ({ selector, message: 'Put this text in the catalog.' })),
+        {
+          selector:
+            ':matches(JSXFragment, JSXElement[openingElement.name.name!=/Text$/]) > JSXExpressionContainer > Literal[value=" "]',
+          message: 'A phone cannot draw text outside <Text>, even a space.',
+        },
       ],
       'lingui/no-unlocalized-strings': [
         'error',

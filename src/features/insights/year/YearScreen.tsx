@@ -35,7 +35,6 @@ const Chapters = memo(function Chapters({ review }: { review: YearReview }): Rea
       <MostWornPieces review={review} />
       {showsAll && (
         <>
-          {' '}
           <ColorsByMonth review={review} />
           <MostWornOutfits review={review} />
           <CameIn review={review} />

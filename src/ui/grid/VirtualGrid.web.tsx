@@ -1,4 +1,9 @@
-import { measureElement, observeElementRect, useVirtualizer } from '@tanstack/react-virtual';
+import {
+  measureElement,
+  observeElementRect,
+  useVirtualizer,
+  type Virtualizer,
+} from '@tanstack/react-virtual';
 import {
   memo,
   startTransition,
@@ -37,6 +42,24 @@ const Cell = memo(function Cell<T>(props: { entry: T; render: (entry: T) => Reac
   return props.render(props.entry);
 }) as <T>(props: { entry: T; render: (entry: T) => ReactElement }) => ReactElement;
 
+/** While the grid moves, one update adds a row at one end and drops one at the other. */
+function followRowByRow(
+  grid: Virtualizer<HTMLDivElement, Element>,
+  report: (offset: number, isScrolling: boolean) => void,
+): () => void {
+  // A correction starts from the reported offset, which is exact only at rest.
+  grid.shouldAdjustScrollPositionOnItemSizeChange = ({ start }) =>
+    !grid.isScrolling && start < (grid.scrollOffset ?? 0);
+  return watchScrolling(grid.scrollElement!, (offset, isScrolling) => {
+    const top = grid.getVirtualItemForOffset(offset);
+    if (!top || !isScrolling) return report(offset, isScrolling);
+    const moved = Math.abs(top.index - (grid.range?.startIndex ?? 0));
+    // New rows are drawn in slices between frames, as long as the spare rows cover the wait.
+    if (moved > SPARE_ROWS / 2) report(top.start, true);
+    else if (moved > 0) startTransition(() => report(top.start, true));
+  });
+}
+
 export function VirtualGrid<T extends { id: string }>({
   data,
   columns,
@@ -67,13 +90,7 @@ export function VirtualGrid<T extends { id: string }>({
     scrollMargin: headerHeight,
     overscan: isSettled ? SPARE_ROWS : 0,
     useFlushSync: false,
-    observeElementOffset: (instance, report) =>
-      watchScrolling(instance.scrollElement!, (offset, isScrolling) => {
-        const moved = Math.abs(offset - (instance.scrollOffset ?? 0));
-        // New rows are drawn in slices between frames, as long as the spare rows cover the wait.
-        if (moved > (SPARE_ROWS / 2) * heights.current.cells) report(offset, isScrolling);
-        else startTransition(() => report(offset, isScrolling));
-      }),
+    observeElementOffset: followRowByRow,
     // Everything measures zero while the screen is hidden, so the last real size stands.
     observeElementRect: (instance, report) =>
       observeElementRect(instance, (rect) => rect.height > 0 && report(rect)),

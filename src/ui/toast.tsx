@@ -37,6 +37,13 @@ export function toast(message: string, options: ToastOptions = {}): void {
   timer = setTimeout(dismissToast, options.error ? 15_000 : options.action ? 6000 : 3500);
 }
 
+/** For controls that open where a toast stands: an earlier action's Undo would take their taps. */
+export function useClearOfToast(): void {
+  useEffect(() => {
+    if (!shown.get()?.error) dismissToast();
+  }, []);
+}
+
 export function ToastHost(): ReactElement | null {
   const styles = useStyles();
   const insets = useSafeAreaInsets();

@@ -26,7 +26,7 @@ import { Icon } from '@/ui/Icon';
 import { Column, Row } from '@/ui/layout';
 import { Text, type Tone } from '@/ui/Text';
 import { RADIUS, space, TOUCH_TARGET } from '@/ui/theme';
-import { toast } from '@/ui/toast';
+import { toast, useClearOfToast } from '@/ui/toast';
 import { Touchable, type TouchableProps } from '@/ui/Touchable';
 
 import { EditSheet } from './EditSheet';
@@ -43,6 +43,7 @@ export function BulkActions({ items, onDone }: BulkActionsProps): ReactElement {
   const { archive, bringBack } = useArchiving();
   const deleteItems = useItemDeletion();
   const [sheet, setSheet] = useState<'tags' | 'edit' | 'archive' | null>(null);
+  useClearOfToast();
   const close = (): void => setSheet(null);
   const disabled = items.length === 0;
   const active = items.filter(isActive);

@@ -11,6 +11,7 @@ import { goBack, Screen, type ScrollHandle } from '@/ui/Screen';
 import { Candidate } from './Candidate';
 import { KeptAnswers } from './KeptAnswers';
 import { OutOfSeason } from './OutOfSeason';
+import { Piles } from './Piles';
 import { Summary } from './Summary';
 import { useDeclutterReview } from './useDeclutterReview';
 import { useReviewSession } from './useReviewSession';
@@ -49,6 +50,7 @@ function Review({ review }: { review: DeclutterReview }): ReactElement {
         <>
           <OutOfSeason items={session.outOfSeason} onReview={session.reviewNext} />
           <KeptAnswers session={session} />
+          {item && <Piles catalog={session.catalog} />}
         </>
       )}
     </Screen>

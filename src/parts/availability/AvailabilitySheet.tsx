@@ -13,6 +13,7 @@ import { itemName } from '@/text/itemName';
 import { List, ListRow } from '@/ui/Card';
 import { Chip, ChipGroup } from '@/ui/Chip';
 import { Sheet } from '@/ui/Sheet';
+import { useClearOfToast } from '@/ui/toast';
 
 import { AVAILABILITY_ICONS } from './icons';
 import { StoreAwaySheet } from './StoreAwaySheet';
@@ -35,6 +36,7 @@ export function AvailabilitySheet({
   const move = useAvailability();
   const [tickedIds, setTickedIds] = useState(() => idsOf(items.filter(isLaundered)));
   const [isStoring, setStoring] = useState(false);
+  useClearOfToast();
   const chosen = isOutfit ? items.filter((item) => tickedIds.includes(item.id)) : items;
   // What is stored can still move to another place.
   const wouldChange = (to: Availability): boolean =>

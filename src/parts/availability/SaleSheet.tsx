@@ -10,7 +10,7 @@ import { Button } from '@/ui/Button';
 import { Column, Row } from '@/ui/layout';
 import { Sheet } from '@/ui/Sheet';
 import { Text } from '@/ui/Text';
-import { toast } from '@/ui/toast';
+import { toast, useClearOfToast } from '@/ui/toast';
 
 import { AmountField } from '../fields/AmountField';
 import { closeOrKeep } from '../fields/closeOrKeep';
@@ -47,6 +47,7 @@ export function SaleSheet({ items, confirmLabel, save, onClose }: SaleSheetProps
   const [shownCount, setShownCount] = useState(FIELDS_AT_ONCE);
   const [hasTried, setTried] = useState(false);
   const isOne = items.length === 1;
+  useClearOfToast();
   useLeaveGuard(typed.size > 0);
   const amountOf = (item: Item): TypedAmount => ({
     ...storedAmount(item, context),

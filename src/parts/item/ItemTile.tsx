@@ -148,7 +148,7 @@ const useStyles = themedStyles((colors) => ({
   },
   caption: { flexDirection: 'row', alignItems: 'baseline', gap: space.xs },
   name: { flexShrink: 1 },
-  new: { marginLeft: 'auto', flexShrink: 0, fontSize: 11 },
+  new: { flexShrink: 0, fontSize: 11 },
   badge: { position: 'absolute', left: 6, right: 6, top: 6 },
   heart: { right: 6 },
   away: { left: 6, maxWidth: '90%', flexDirection: 'row', alignItems: 'center', gap: 3 },

@@ -44,6 +44,7 @@ test('clothes go in the wash and into storage, and come back all at once', async
   for (const name of ['Select', 'Select all', 'Lend, repair or store away', 'Store away']) {
     await app.tap(button(name));
   }
+  await app.see(button('Undo'), 0);
   await app.type(field('Storage place'), 'Attic');
   await app.tap(button('Store away', dialog));
   await app.tap(checkbox('Stored away'));

@@ -77,7 +77,7 @@ export const ItemTile = memo(function ItemTile({
       testID={testID}
       role={selected === undefined ? 'button' : 'checkbox'}
       aria-checked={selected}
-      label={[name, note, badge, away, newMark, item.favorite && label(FAVORITE)]
+      label={[name, newMark, note, badge, away, item.favorite && label(FAVORITE)]
         .filter(Boolean)
         .join(', ')}
       onPress={() => onPress(item)}
@@ -85,20 +85,6 @@ export const ItemTile = memo(function ItemTile({
       style={styles.tile}
     >
       <Photo photoId={item.photoId} variant="thumb" style={styles.frame}>
-        {away && (
-          <View style={[styles.mark, styles.away, item.favorite && styles.aboveHeart]}>
-            <Icon icon={AVAILABILITY_ICONS[item.availability]} tone="muted" size={14} />
-            <Text
-              variant="caption"
-              tone="muted"
-              numberOfLines={1}
-              maxFontSizeMultiplier={1.3}
-              style={styles.awayText}
-            >
-              {away}
-            </Text>
-          </View>
-        )}
         {item.favorite && (
           <View style={[styles.mark, styles.heart]}>
             <Icon icon={Heart} tone="accent" size={14} filled />
@@ -131,6 +117,23 @@ export const ItemTile = memo(function ItemTile({
           <Badge text={badge} />
         </View>
       )}
+      {/* Last, since the texts must come in the order of the accessible name. */}
+      {away && (
+        <View style={styles.overPhoto}>
+          <View style={[styles.mark, styles.away, item.favorite && styles.aboveHeart]}>
+            <Icon icon={AVAILABILITY_ICONS[item.availability]} tone="muted" size={14} />
+            <Text
+              variant="caption"
+              tone="muted"
+              numberOfLines={1}
+              maxFontSizeMultiplier={1.3}
+              style={styles.awayText}
+            >
+              {away}
+            </Text>
+          </View>
+        </View>
+      )}
     </Touchable>
   );
 });
@@ -150,6 +153,7 @@ const useStyles = themedStyles((colors) => ({
   name: { flexShrink: 1 },
   new: { flexShrink: 0, fontSize: 11 },
   badge: { position: 'absolute', left: 6, right: 6, top: 6 },
+  overPhoto: { position: 'absolute', top: 0, width: '100%', aspectRatio: TILE_ASPECT },
   heart: { right: 6 },
   away: { left: 6, maxWidth: '90%', flexDirection: 'row', alignItems: 'center', gap: 3 },
   aboveHeart: { bottom: 34 },

@@ -1,7 +1,7 @@
 import { t } from '@lingui/core/macro';
 import { useLocalSearchParams } from 'expo-router';
 import Heart from 'lucide-react-native/icons/heart';
-import { Fragment, useState, type ComponentType, type ReactElement } from 'react';
+import { Fragment, useDeferredValue, useState, type ComponentType, type ReactElement } from 'react';
 
 import { setFavorite } from '@/data/items/commands';
 import type { Item } from '@/domain/item/item';
@@ -41,6 +41,8 @@ export function ItemScreen({ PhotoTools, Sections }: ItemScreenProps): ReactElem
   // The grid's copy stands in while the item is read, so a step never shows an empty screen.
   const item = stored === undefined ? stepping?.listed : stored;
   const [edited, setEdited] = useState<Fact>();
+  // What lies below the first screenful follows a frame later.
+  const isWhole = useDeferredValue(item !== undefined, false);
   const command = useCommand();
   if (item === undefined) return <Screen title="" />;
   if (item === null) return <MissingItem />;
@@ -75,8 +77,8 @@ export function ItemScreen({ PhotoTools, Sections }: ItemScreenProps): ReactElem
         </Column>
       </Swipe>
       <Fragment key={id}>
-        <Sections item={item} />
-        <ItemActions item={item} />
+        {isWhole && <Sections item={item} />}
+        {isWhole && <ItemActions item={item} />}
         {edited && <FactSheet item={item} fact={edited} onClose={() => setEdited(undefined)} />}
       </Fragment>
     </Screen>

@@ -4,7 +4,6 @@ import { SCHEMA_VERSION } from '../migrations';
 import type { BackupTools } from '../ports/backupTools';
 import type { Database } from '../ports/database';
 import type { WriteBytes } from '../ports/files';
-import type { BulkReader } from '../ports/photoStore';
 import type { Store } from '../store';
 import {
   checksumOf,
@@ -59,12 +58,11 @@ export function exportBackup(
     await add(DATABASE_FILE, database);
 
     const missing = new Set<string>();
-    const reader: BulkReader = store.photos.openBulkReader?.() ?? store.photos;
     await pipeline(
       photos,
       job,
       async (file) => {
-        const found = await reader.read(file.photoId, file.variant);
+        const found = await store.photos.read(file.photoId, file.variant);
         // A file that failing storage has emptied or overwritten is as good as missing.
         const bytes = found && tools.isPhoto(found) ? found : null;
         const name = nameInBackup(file, bytes);
@@ -74,9 +72,8 @@ export function exportBackup(
         manifest.files[name] = checksum;
         if (bytes === null) return void missing.add(photoId);
         await add(name, bytes);
-        reader.release?.(bytes);
       },
-    ).finally(() => reader.close?.());
+    );
 
     await add(MANIFEST_FILE, strToU8(JSON.stringify(manifest, null, 1)));
     await zip.finish();

@@ -11,12 +11,4 @@ export interface PhotoStore {
   list(): Promise<string[]>;
   /** Removes both variants of each photo, so that no power cut brings them back. A missing file is no error. */
   remove(ids: readonly string[]): Promise<void>;
-  /** Offered where `read` would let memory pile up over thousands of photos. */
-  openBulkReader?(): BulkReader;
-}
-
-export interface BulkReader extends Pick<PhotoStore, 'read'> {
-  /** Takes back bytes from `read`, which must not be used again. */
-  release?(bytes: Uint8Array): void;
-  close?(): void;
 }

@@ -1,7 +1,6 @@
 import type { PhotoStore } from '@/data/ports/photoStore';
 
 import { blobKey, openBlobs, photoIdOf, readBlob, STRICT, writeBlob } from './blobs.web';
-import { openBulkReader } from './bulkReader.web';
 import { forgetPhotoUri } from './uri.web';
 
 let askedToPersist = false;
@@ -40,7 +39,4 @@ export const photoStore: PhotoStore = {
     );
     await Promise.all([...deletions, tx.done]);
   },
-
-  // Wrapped, so that a launch does not load the reader.
-  openBulkReader: () => openBulkReader(),
 };

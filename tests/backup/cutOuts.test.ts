@@ -60,7 +60,15 @@ test('a cut-out whose item is lost does not wait as another garment', async () =
     store,
     {
       tables: new Map([['items', []]]),
-      contents: { items: 0, outfits: 0, tags: 0, collections: 0, waiting: 0, wishes: 0 },
+      contents: {
+        items: 0,
+        outfits: 0,
+        tags: 0,
+        collections: 0,
+        waiting: 0,
+        wishes: 0,
+        dayPhotos: 0,
+      },
       losses: [{ table: 'items', count: 1, isOnlyDetail: false }],
     },
     'USD',

@@ -6,12 +6,16 @@ import {
   recordExport,
   UNCONFIRMED_EXPORT,
 } from '@/data/backup/reminder';
+import { createLook } from '@/data/collections/looks';
+import { setDayPhoto } from '@/data/days/photos';
 import { setFavorite } from '@/data/items/commands';
 import { logOutfit } from '@/data/outfits/commands';
 import { ONBOARDED, readPreference, setPreference } from '@/data/preferences';
 import { addSamples } from '@/data/samples/commands';
 import type { Store } from '@/data/store';
+import { addWish } from '@/data/wishes/commands';
 
+import { anItem } from '../../scripts/harness/items';
 import { exportBytes, restoreBytes } from '../support/backups';
 import { addItem, fakePhoto, NOW, testStore, TODAY } from '../support/testStore';
 
@@ -25,6 +29,16 @@ test('items and outfits count toward the reminder, and samples do not', async ()
   const itemIds = await addItems(store, CHANGES_BEFORE_REMINDER - 1);
   expect(await store.read(isReminderDue)).toBe(false);
   await logOutfit(store, { date: TODAY, note: '', itemIds }, 'replace');
+  expect(await store.read(isReminderDue)).toBe(true);
+});
+
+test.each<[string, (store: Store, itemIds: string[]) => Promise<unknown>]>([
+  ['a day’s photo', (store) => setDayPhoto(store, TODAY, fakePhoto())],
+  ['a look', (store, itemIds) => createLook(store, { itemIds, arrangement: {} })],
+  ['a wish', (store) => addWish(store, 'wish', anItem(), fakePhoto())],
+])('%s counts too', async (_, add) => {
+  const { store } = await testStore();
+  await add(store, await addItems(store, CHANGES_BEFORE_REMINDER - 1));
   expect(await store.read(isReminderDue)).toBe(true);
 });
 

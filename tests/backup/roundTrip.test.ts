@@ -85,7 +85,15 @@ test('the check says what the file holds', async () => {
   const { store } = await filledStore();
   expect(await checkBackup(nodeBackupTools, fileOf(await exportBytes(store)))).toMatchObject({
     exportedAt: NOW,
-    contents: { items: 3, outfits: 2, tags: 2, collections: 2, waiting: 1, wishes: 1 },
+    contents: {
+      items: 3,
+      outfits: 2,
+      tags: 2,
+      collections: 2,
+      waiting: 1,
+      wishes: 1,
+      dayPhotos: 1,
+    },
     missingPhotos: 0,
   });
 });

@@ -238,6 +238,7 @@ describe('a file of format 1', () => {
       collections: 1,
       waiting: 1,
       wishes: 0,
+      dayPhotos: 0,
     });
     expect(losses).toMatchObject([
       { table: 'tags', count: 2 },

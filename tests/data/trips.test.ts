@@ -1,4 +1,9 @@
-import { createCollection, setCollectionItems, setPacked } from '@/data/collections/commands';
+import {
+  createCollection,
+  renameCollection,
+  setCollectionItems,
+  setPacked,
+} from '@/data/collections/commands';
 import { readCollections } from '@/data/collections/reads';
 import { setAvailability } from '@/data/items/availability';
 import { deleteItems, saveItem } from '@/data/items/commands';
@@ -69,6 +74,23 @@ test('its plans follow a swap and a move, and a cleared day stays clear', async 
   expect(await plans()).toEqual(['20 Lisbon ae', '21 Lisbon ce']);
   await saveTrip(store, id, { ...TRIP, startsOn: '2026-06-25' }, OUTFITS);
   expect(await plans()).toEqual(['25 Lisbon ab', '26 Lisbon bc', '27 Lisbon d']);
+});
+
+test('its plans lose a piece that is taken off the list', async () => {
+  const { store, id, plans } = await lisbon();
+  await planTrip(store, id, 'keep');
+  await setCollectionItems(store, id, ['a', 'c']);
+  expect(await plans()).toEqual(['20 Lisbon a', '21 Lisbon c']);
+});
+
+test('its plans take its new name, and a move loses no note of the user’s', async () => {
+  const { store, id, plans } = await lisbon();
+  await planTrip(store, id, 'keep');
+  await savePlans(store, [{ date: '2026-06-21', note: 'Opera', itemIds: OUTFITS[2] }]);
+  await renameCollection(store, id, 'Porto');
+  expect(await plans()).toEqual(['20 Porto ab', '21 Opera bc', '22 Porto d']);
+  await saveTrip(store, id, { ...TRIP, startsOn: '2026-06-25', days: 1 }, OUTFITS);
+  expect(await plans()).toEqual(['21 Opera bc', '25 Porto ab']);
 });
 
 test('a trip under way plans no past day, and for today only what is at hand', async () => {

@@ -96,7 +96,7 @@ const tidyShirt: Step = (store, { shirt }) => applyTidy(store, [shirt]);
 
 const itemsLost: Salvage = {
   tables: new Map([['items', []]]),
-  contents: { items: 0, outfits: 0, tags: 0, collections: 0, waiting: 0, wishes: 0 },
+  contents: { items: 0, outfits: 0, tags: 0, collections: 0, waiting: 0, wishes: 0, dayPhotos: 0 },
   losses: [{ table: 'items', count: 3, isOnlyDetail: false }],
 };
 

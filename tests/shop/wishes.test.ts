@@ -90,3 +90,12 @@ test('sample wishes leave with the samples, bought or not, and the user’s own 
   expect(await readCatalog(database)).toEqual([]);
   expect(photos.files.size).toBe(4);
 });
+
+test('a sample wish that the user has written on stays', async () => {
+  const { store, database } = await testStore();
+  await addSamples(store, 'EUR', async (key) => fakePhoto(key));
+  const [sample] = await readWishes(database);
+  await editWish(store, sample!.id, { ...sample!, notes: 'Ask for it in green' });
+  await clearSamples(store);
+  expect(await readWishes(database)).toMatchObject([{ notes: 'Ask for it in green' }]);
+});

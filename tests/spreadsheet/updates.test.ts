@@ -1,5 +1,6 @@
 import Papa from 'papaparse';
 
+import { createLook } from '@/data/collections/looks';
 import { setAvailability } from '@/data/items/availability';
 import { editItems } from '@/data/items/bulkCommands';
 import { archiveItems } from '@/data/items/commands';
@@ -93,6 +94,16 @@ test('a correction in the app outlasts the cells that have not changed, unless t
   await undoImportRows(store, imported);
   await importCsv(store, CORRECTED, { winner: 'sheet' });
   expect(await itemOf(store, blouse)).toMatchObject({ color: 'white', wearCount: 9 });
+});
+
+test('Undo leaves a new tag that a look has taken since', async () => {
+  const { store } = await testStore();
+  const itemIds = await importAndSave(store, FIRST);
+  const imported = await importCsv(store, 'Name,Tags\nParka,winter');
+  const [tag] = await store.read(readTags);
+  await createLook(store, { itemIds, arrangement: {} }, [tag!.id]);
+  await undoImportRows(store, imported);
+  expect(await store.read(readTags)).toMatchObject([{ name: 'winter', itemCount: 0 }]);
 });
 
 test('an unchanged row of format 1, which kept no marks, is skipped', async () => {

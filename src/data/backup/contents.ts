@@ -9,6 +9,7 @@ export interface Contents {
   collections: number;
   waiting: number;
   wishes: number;
+  dayPhotos: number;
 }
 
 export function readContents(db: Sql): Promise<Contents> {
@@ -20,6 +21,7 @@ export function readContents(db: Sql): Promise<Contents> {
        'tags', (SELECT count(*) FROM tags),
        'collections', (SELECT count(*) FROM collections),
        'wishes', (SELECT count(*) FROM wishes),
+       'dayPhotos', (SELECT count(*) FROM day_photos),
        'waiting', (SELECT count(*) FROM waiting_items))`,
   );
 }

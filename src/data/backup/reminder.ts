@@ -25,7 +25,7 @@ export const REMIND_SINCE: Preference<number> = {
 
 export const CHANGES_BEFORE_REMINDER = 20;
 
-/** Counts items added or edited and outfits logged, leaving samples out. */
+/** Counts edited items, and new items, outfits, day photos, collections and wishes, but no samples. */
 export async function isReminderDue(db: Sql): Promise<boolean> {
   const since = await readPreference(db, REMIND_SINCE);
   const changes = await scalar<number>(
@@ -36,8 +36,11 @@ export async function isReminderDue(db: Sql): Promise<boolean> {
        SELECT 1 FROM outfits WHERE created_at > ? AND EXISTS (
          SELECT 1 FROM outfit_items JOIN items ON items.id = item_id
          WHERE outfit_id = outfits.id AND NOT is_sample)
+       UNION ALL SELECT 1 FROM day_photos WHERE created_at > ?
+       UNION ALL SELECT 1 FROM collections WHERE created_at > ? AND NOT is_sample
+       UNION ALL SELECT 1 FROM wishes WHERE created_at > ? AND NOT is_sample
        LIMIT ${CHANGES_BEFORE_REMINDER})`,
-    [since, since],
+    [since, since, since, since, since],
   );
   return changes === CHANGES_BEFORE_REMINDER;
 }

@@ -5,14 +5,25 @@ import { checkCollectionName } from '@/domain/outfit/collectionInput';
 import { requirePremium } from '../limits';
 import { insertRows, LIST, list, scalar, updateRows } from '../sql';
 import type { Store, Transaction } from '../store';
+import { renamePlans, withPlansFollowing } from '../trips/calendar';
 
-function writeCollections<T>(store: Store, work: (tx: Transaction) => Promise<T>): Promise<T> {
-  return store.write(work, { touches: ['collections'] });
-}
+export const COLLECTIONS_ONLY = { touches: ['collections'] } as const;
 
-export async function requireCollection(tx: Transaction, id: string): Promise<CollectionKind> {
+async function requireCollection(tx: Transaction, id: string): Promise<CollectionKind> {
   const kind = await scalar<CollectionKind>(tx, 'SELECT kind FROM collections WHERE id = ?', [id]);
   if (kind === undefined) throw new UserError({ code: 'collection-deleted' });
+  return kind;
+}
+
+/** A sample that is changed is the user's own. Gives its kind, which must be `wanted` if that is given. */
+export async function takeOver(
+  tx: Transaction,
+  id: string,
+  wanted?: CollectionKind,
+): Promise<CollectionKind> {
+  const kind = await requireCollection(tx, id);
+  if (wanted && kind !== wanted) throw new UserError({ code: 'collection-deleted' });
+  await updateRows(tx, 'collections', [id], { is_sample: false });
   return kind;
 }
 
@@ -56,17 +67,14 @@ export async function insertCollection(
 
 /** Gives the new collection's id. Only a packing list may start empty. */
 export function createCollection(store: Store, collection: NewCollection): Promise<string> {
-  return writeCollections(store, (tx) => insertCollection(tx, collection));
+  return store.write((tx) => insertCollection(tx, collection), COLLECTIONS_ONLY);
 }
 
-/** A sample look that is renamed or changed is the user's own. */
-export function renameCollection(store: Store, id: string, name: string): Promise<void> {
-  return writeCollections(store, async (tx) => {
-    const kind = await requireCollection(tx, id);
-    await updateRows(tx, 'collections', [id], {
-      name: checkCollectionName(name, kind),
-      is_sample: false,
-    });
+export function renameCollection(store: Store, id: string, typed: string): Promise<void> {
+  return store.write(async (tx) => {
+    const name = checkCollectionName(typed, await takeOver(tx, id));
+    await renamePlans(tx, id, name);
+    await updateRows(tx, 'collections', [id], { name });
   });
 }
 
@@ -75,9 +83,9 @@ export function setCollectionItems(
   id: string,
   itemIds: readonly string[],
 ): Promise<void> {
-  return writeCollections(store, async (tx) => {
-    await putMembers(tx, id, itemIds);
-    await updateRows(tx, 'collections', [id], { is_sample: false });
+  return store.write(async (tx) => {
+    await takeOver(tx, id);
+    await withPlansFollowing(tx, id, () => putMembers(tx, id, itemIds));
   });
 }
 
@@ -87,16 +95,16 @@ export function setPacked(
   itemIds: readonly string[],
   packed: boolean,
 ): Promise<void> {
-  return writeCollections(store, async (tx) => {
+  return store.write(async (tx) => {
     await tx.run(
       `UPDATE collection_items SET packed = ? WHERE collection_id = ? AND item_id IN ${LIST}`,
       [Number(packed), id, list(itemIds)],
     );
-  });
+  }, COLLECTIONS_ONLY);
 }
 
 export function deleteCollection(store: Store, id: string): Promise<void> {
-  return writeCollections(store, async (tx) => {
+  return store.write(async (tx) => {
     await tx.run('DELETE FROM collections WHERE id = ?', [id]);
-  });
+  }, COLLECTIONS_ONLY);
 }

@@ -1,25 +1,14 @@
 import type { Arrangement } from '@/domain/canvas/pose';
 import { checkArrangement } from '@/domain/canvas/poseInput';
-import { UserError } from '@/domain/errors';
 
-import { LIST, list, updateRows } from '../sql';
+import { LIST, list } from '../sql';
 import type { Store, Transaction } from '../store';
-import { insertCollection, putMembers, requireCollection } from './commands';
-
-const COLLECTIONS = { touches: ['collections'] } as const;
+import { COLLECTIONS_ONLY, insertCollection, putMembers, takeOver } from './commands';
 
 export interface LookPieces {
   itemIds: readonly string[];
   /** It may leave pieces out, and name others. */
   arrangement: Arrangement;
-}
-
-/** A sample look that is changed is the user's own. */
-async function takeOver(tx: Transaction, id: string): Promise<void> {
-  if ((await requireCollection(tx, id)) !== 'look') {
-    throw new UserError({ code: 'collection-deleted' });
-  }
-  await updateRows(tx, 'collections', [id], { is_sample: false });
 }
 
 async function putPoses(tx: Transaction, id: string, arrangement: Arrangement): Promise<void> {
@@ -50,20 +39,20 @@ export function createLook(
     await putPoses(tx, id, arrangement);
     await putTags(tx, id, tagIds);
     return id;
-  }, COLLECTIONS);
+  }, COLLECTIONS_ONLY);
 }
 
 export function changeLook(store: Store, id: string, look: LookPieces): Promise<void> {
   return store.write(async (tx) => {
-    await takeOver(tx, id);
+    await takeOver(tx, id, 'look');
     await putMembers(tx, id, look.itemIds);
     await putPoses(tx, id, look.arrangement);
-  }, COLLECTIONS);
+  }, COLLECTIONS_ONLY);
 }
 
 export function tagLook(store: Store, id: string, tagIds: readonly string[]): Promise<void> {
   return store.write(async (tx) => {
-    await takeOver(tx, id);
+    await takeOver(tx, id, 'look');
     await putTags(tx, id, tagIds);
-  }, COLLECTIONS);
+  }, COLLECTIONS_ONLY);
 }

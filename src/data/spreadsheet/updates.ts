@@ -134,7 +134,8 @@ export async function takeBackUpdates(tx: Transaction, before: Updated): Promise
   await applyPatches(tx, 'waiting_items', before.entries);
   await setLinks(tx, before.retaggedIds, before.links);
   await tx.run(
-    `DELETE FROM tags WHERE id IN ${LIST} AND id NOT IN (SELECT tag_id FROM item_tags)`,
+    `DELETE FROM tags WHERE id IN ${LIST}
+     AND id NOT IN (SELECT tag_id FROM item_tags UNION SELECT tag_id FROM look_tags)`,
     [list(before.madeTagIds)],
   );
 }

@@ -10,7 +10,7 @@ import { putPlans } from '../plans/commands';
 import { writePlanEntry, type PlanChange } from '../plans/planEntry';
 import { readPlans } from '../plans/reads';
 import type { Sql } from '../ports/database';
-import { scalar } from '../sql';
+import { list, LIST, scalar } from '../sql';
 import type { Store, Transaction } from '../store';
 import { readTripDetails } from './reads';
 
@@ -22,11 +22,15 @@ export interface TripDay extends Plan {
 const sameIds = (some: readonly string[], others: readonly string[]): boolean =>
   some.length === others.length && some.every((id) => others.includes(id));
 
+async function readName(db: Sql, id: string): Promise<string> {
+  return (await scalar<string>(db, 'SELECT name FROM collections WHERE id = ?', [id])) ?? '';
+}
+
 /** The days of a trip that can still be planned. */
 export async function readTripDays(db: Sql, id: string, today: Day): Promise<TripDay[]> {
   const { trip, outfits } = await readTripDetails(db, id);
   if (!trip?.startsOn) return [];
-  const name = (await scalar<string>(db, 'SELECT name FROM collections WHERE id = ?', [id])) ?? '';
+  const name = await readName(db, id);
   const isTodayOpen = trip.startsOn <= today && (await readOutfit(db, today)) === null;
   const plans = await readPlans(db, trip.startsOn);
   const ahead = slotsOf(trip).flatMap(({ key, date }) =>
@@ -71,8 +75,22 @@ export async function withPlansFollowing(
   const after = await readTripDays(tx, id, tx.today.day);
   const has = (days: readonly TripDay[], date: Day): boolean =>
     days.some((day) => day.date === date);
-  for (const { date } of own) if (!has(after, date)) await writePlanEntry(tx, date, null);
+  const name = await readName(tx, id);
+  // A day that the trip leaves keeps its plan if the user wrote a note on it.
+  for (const { date, note } of own) {
+    if (!has(after, date) && note === name) await writePlanEntry(tx, date, null);
+  }
   const follows = ({ date, calendarHas }: TripDay): boolean =>
     has(own, date) ? calendarHas === 'another' : calendarHas === 'nothing' && !has(before, date);
   await putPlans(tx, after.filter(follows));
+}
+
+/** Call it before the list is renamed. Its plans carry its name as their note. */
+export async function renamePlans(tx: Transaction, id: string, name: string): Promise<void> {
+  const days = await readTripDays(tx, id, tx.today.day);
+  await tx.run(`UPDATE plans SET note = ? WHERE note = ? AND date IN ${LIST}`, [
+    name,
+    await readName(tx, id),
+    list(days.map(({ date }) => date)),
+  ]);
 }

@@ -1,21 +1,12 @@
-import { UserError } from '@/domain/errors';
 import { checkLine, checkTrip } from '@/domain/trip/input';
 import { piecesOf, slotsOf, type Trip, type TripOutfits } from '@/domain/trip/trip';
 
+import { COLLECTIONS_ONLY, takeOver } from '../collections/commands';
 import { requireWearable } from '../outfits/wearable';
 import { LIST, list, updateRows } from '../sql';
 import type { Store, Transaction } from '../store';
 import { withPlansFollowing } from './calendar';
 import { readTripDetails } from './reads';
-
-/** A sample list that is changed is the user's own. */
-async function takeOver(tx: Transaction, id: string): Promise<void> {
-  const found = await tx.run(
-    "UPDATE collections SET is_sample = false WHERE id = ? AND kind = 'packing'",
-    [id],
-  );
-  if (found === 0) throw new UserError({ code: 'collection-deleted' });
-}
 
 async function putOnList(
   tx: Transaction,
@@ -75,7 +66,7 @@ export function saveTrip(
   outfits: TripOutfits,
 ): Promise<void> {
   return store.write(async (tx) => {
-    await takeOver(tx, id);
+    await takeOver(tx, id, 'packing');
     await withPlansFollowing(tx, id, () => putTrip(tx, id, trip, outfits));
   });
 }
@@ -88,7 +79,7 @@ export function swapTripPiece(
   to: string | null,
 ): Promise<void> {
   return store.write(async (tx) => {
-    await takeOver(tx, id);
+    await takeOver(tx, id, 'packing');
     if (from === to) return;
     await withPlansFollowing(tx, id, async () => {
       if (to !== null) {
@@ -108,39 +99,38 @@ export function swapTripPiece(
   });
 }
 
-function writeList(store: Store, work: (tx: Transaction) => Promise<unknown>): Promise<unknown> {
-  return store.write(work, { touches: ['collections'] });
-}
-
 export async function addLine(
   store: Store,
   id: string,
   text: string,
   packed = false,
 ): Promise<void> {
-  await writeList(store, async (tx) => {
-    await takeOver(tx, id);
+  await store.write(async (tx) => {
+    await takeOver(tx, id, 'packing');
     await tx.run(
       `INSERT INTO trip_lines SELECT ?, ?, coalesce(max(position) + 1, 0), ?, ?
        FROM trip_lines WHERE collection_id = ?`,
       [tx.newId(), id, checkLine(text), Number(packed), id],
     );
-  });
+  }, COLLECTIONS_ONLY);
 }
 
 export async function setLinePacked(store: Store, lineId: string, packed: boolean): Promise<void> {
-  await writeList(store, (tx) => updateRows(tx, 'trip_lines', [lineId], { packed }));
+  await store.write((tx) => updateRows(tx, 'trip_lines', [lineId], { packed }), COLLECTIONS_ONLY);
 }
 
 export async function removeLine(store: Store, lineId: string): Promise<void> {
-  await writeList(store, (tx) => tx.run('DELETE FROM trip_lines WHERE id = ?', [lineId]));
+  await store.write(
+    (tx) => tx.run('DELETE FROM trip_lines WHERE id = ?', [lineId]),
+    COLLECTIONS_ONLY,
+  );
 }
 
 /** Unticks a list's items and lines, for the way home or the next trip. */
 export async function unpackAll(store: Store, id: string): Promise<void> {
-  await writeList(store, async (tx) => {
+  await store.write(async (tx) => {
     for (const table of ['collection_items', 'trip_lines']) {
       await tx.run(`UPDATE ${table} SET packed = false WHERE collection_id = ?`, [id]);
     }
-  });
+  }, COLLECTIONS_ONLY);
 }

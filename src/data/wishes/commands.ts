@@ -60,8 +60,12 @@ async function changeWish(tx: Transaction, id: string, columns: Row): Promise<Wi
   return before;
 }
 
+/** A sample that is edited is the user's own, so that clearing the samples takes nothing typed. */
 export async function editWish(store: Store, id: string, fields: WishFields): Promise<void> {
-  await store.write((tx) => changeWish(tx, id, checkedColumns(tx, fields)), ONLY_WISHES);
+  await store.write(
+    (tx) => changeWish(tx, id, { ...checkedColumns(tx, fields), is_sample: false }),
+    ONLY_WISHES,
+  );
 }
 
 /** Gives the decision that stood before. Passing that back undoes the answer. */

@@ -11,7 +11,9 @@ import { Notice } from '@/ui/Notice';
 
 export function BackupReminder(): ReactElement | null {
   const { run } = useCommand();
-  const isDue = useRead(['backup-reminder'], isReminderDue, { areas: ['wardrobe', 'settings'] });
+  const isDue = useRead(['backup-reminder'], isReminderDue, {
+    areas: ['wardrobe', 'collections', 'settings'],
+  });
   if (!isDue) return null;
   return (
     <Notice message={t`Recent changes have no backup.`}>

@@ -9,7 +9,7 @@ import { Notice } from '@/ui/Notice';
 import { toast } from '@/ui/toast';
 
 export function SamplesBanner(): ReactElement | null {
-  const isShown = useRead(['has-samples'], hasSamples);
+  const isShown = useRead(['has-samples'], hasSamples, { areas: ['wardrobe', 'wishes'] });
   const { clearSamples, busy } = useClearSamples();
   if (!isShown) return null;
 

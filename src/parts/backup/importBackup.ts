@@ -22,6 +22,7 @@ const LISTED: readonly (readonly [keyof Contents, RowKind])[] = [
   ['tags', 'tags'],
   ['collections', 'collections'],
   ['wishes', 'wishes'],
+  ['dayPhotos', 'day_photos'],
   ['waiting', 'waiting_items'],
 ];
 

@@ -4,6 +4,7 @@ const esmOnly =
 
 module.exports = {
   testTimeout: 30_000,
+  globalSetup: '<rootDir>/tests/support/propertySeed.ts',
   projects: [
     {
       displayName: 'core',

@@ -1,3 +1,5 @@
 import fc from 'fast-check';
 
-fc.configureGlobal({ seed: 20_270_106 });
+import { PROPERTY_SEED } from './propertySeed';
+
+fc.configureGlobal({ seed: PROPERTY_SEED });

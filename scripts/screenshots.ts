@@ -1,4 +1,4 @@
-// Takes the README's pictures of the sample wardrobe. Run it with `npm run screenshots`.
+// Takes the docs' pictures of the sample wardrobe. Run it with `npm run screenshots`.
 import { mkdir } from 'node:fs/promises';
 import type { AddressInfo } from 'node:net';
 import { join } from 'node:path';
@@ -6,7 +6,8 @@ import { join } from 'node:path';
 import { chromium, type Page } from '@playwright/test';
 import sharp from 'sharp';
 
-import { button, tab, tile } from './harness/app';
+import { photograph } from './art/lookbook';
+import { button, chooseFiles, field, radio, tab, tile } from './harness/app';
 import { findOrInstallBrowser } from './browser';
 import { setPlan } from './harness/plan';
 import { settled, trySamples } from './harness/samples';
@@ -19,6 +20,11 @@ const PHONE = { width: 390, height: 844 };
 const SCALE = 1.5;
 /** Late in a month, so that the calendar is full. */
 const TOUR_TIME = '2026-10-29T08:00:00Z';
+const SHEET = `Item,Colour,Brand,Paid,Times worn
+Linen shirt,ecru,Harbor,45,12
+Rain coat,olive,Northway,120,31
+Cord skirt,rust,,38,7
+`;
 
 const outline = (paint: string): Buffer =>
   Buffer.from(
@@ -71,6 +77,37 @@ async function tour(page: Page): Promise<void> {
   await button(page, '2026 Year in review').click();
   await page.getByTestId('year-wears').waitFor();
   await capture(page, 'year');
+
+  await page.goto('/collections');
+  await button(page, /Monday meeting/).click();
+  await button(page, 'Add tags').waitFor();
+  await capture(page, 'look');
+
+  await page.goto('/collections');
+  await radio(page, 'Packing lists').click();
+  await button(page, /Lisbon/).click();
+  await button(page, 'Put on the calendar').waitFor();
+  await capture(page, 'trip');
+
+  await page.goto('/similar');
+  await chooseFiles(page, 'Choose from gallery', {
+    name: 'sweater.jpg',
+    mimeType: 'image/jpeg',
+    buffer: await photograph('sweater', 800).jpeg().toBuffer(),
+  });
+  await page.getByTestId('verdict').waitFor();
+  await field(page, 'Price').fill('80');
+  await field(page, 'Price').blur();
+  await capture(page, 'verdict');
+
+  await page.goto('/import');
+  await chooseFiles(page, 'Choose a file', {
+    name: 'closet.csv',
+    mimeType: 'text/csv',
+    buffer: Buffer.from(SHEET),
+  });
+  await page.getByText('Linen shirt').first().waitFor();
+  await capture(page, 'import');
 }
 
 async function main(): Promise<void> {

@@ -1,7 +1,7 @@
 import { test as base, expect, type Page } from '@playwright/test';
 import sharp from 'sharp';
 
-import { button, field, radio } from '../../scripts/harness/app';
+import { button, chooseFiles, field, radio, type TestFile } from '../../scripts/harness/app';
 
 export * from '../../scripts/harness/app';
 export { expect };
@@ -32,26 +32,9 @@ export const test = base.extend<{ watchdog: void }>({
   ],
 });
 
-export interface TestFile {
-  name: string;
-  mimeType: string;
-  buffer: Buffer;
-}
-
 export async function photoFile(color = '#3c66a6', name = 'photo.jpg'): Promise<TestFile> {
   const create = { width: 400, height: 500, channels: 3, background: color } as const;
   return { name, mimeType: 'image/jpeg', buffer: await sharp({ create }).jpeg().toBuffer() };
-}
-
-/** Taps a button that opens the file chooser, and answers it. */
-export async function chooseFiles(
-  page: Page,
-  buttonName: string,
-  files: string | string[] | TestFile | TestFile[],
-): Promise<void> {
-  const chooser = page.waitForEvent('filechooser');
-  await button(page, buttonName).click();
-  await (await chooser).setFiles(files);
 }
 
 /** Goes from the Wardrobe through the form, and ends on the new item's detail. */

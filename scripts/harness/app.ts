@@ -20,3 +20,20 @@ export async function start(page: Page): Promise<void> {
   await button(page, 'Start').click();
   await expect(page.getByText('Add your first item')).toBeVisible();
 }
+
+export interface TestFile {
+  name: string;
+  mimeType: string;
+  buffer: Buffer;
+}
+
+/** Taps a button that opens the file chooser, and answers it. */
+export async function chooseFiles(
+  page: Page,
+  buttonName: string,
+  files: string | string[] | TestFile | TestFile[],
+): Promise<void> {
+  const chooser = page.waitForEvent('filechooser');
+  await button(page, buttonName).click();
+  await (await chooser).setFiles(files);
+}

@@ -53,6 +53,11 @@ test('neglected shoes come back with other clothes than the first two outfits ha
   expect(new Set(tops).size).toBe(3);
 });
 
+test('a neglected piece with a long name is called by its kind', () => {
+  const dress = anItem({ name: 'The one from the market', category: 'dress', kind: 'sundress' });
+  expect(suggest(habitsOf([dress], []))[0]?.reason).toBe('Not worn yet: Sundress');
+});
+
 test('each weekday gets its own outfit', () => {
   const byWeekday = [
     ['tee', 'jeans'],

@@ -3,9 +3,11 @@ import { msg, plural, t } from '@lingui/core/macro';
 
 import type { Format } from '@/domain/format';
 import type { Color } from '@/domain/item/choices';
+import type { Item } from '@/domain/item/item';
 import type { Neglect, PlainReason, Reason } from '@/domain/suggestions/reasons';
-import { colorLabel } from '@/text/fields';
+import { categoryLabel, colorLabel } from '@/text/fields';
 import { itemName } from '@/text/itemName';
+import { kindLabel } from '@/text/kinds';
 import { label } from '@/text/label';
 
 const PLAIN: Readonly<Record<PlainReason, MessageDescriptor>> = {
@@ -47,8 +49,18 @@ function accentText(accent: Color): string {
   return t`Neutrals with ${color}`;
 }
 
+const ROOM_FOR_A_NAME = 10;
+
+/** A caption has two short lines, and the kind is enough to point out a piece in the picture. */
+function shortName(item: Item): string {
+  const name = itemName(item);
+  if (name.length <= ROOM_FOR_A_NAME) return name;
+  const kind = item.kind && kindLabel(item.kind);
+  return kind && kind.length <= ROOM_FOR_A_NAME ? kind : categoryLabel(item.category);
+}
+
 function neglectText(reason: Neglect, format: Format): string {
-  const name = itemName(reason.item);
+  const name = shortName(reason.item);
   switch (reason.code) {
     case 'not-worn':
       return t`Not worn yet: ${name}`;

@@ -7,10 +7,7 @@ import { capitalize } from '@/domain/text';
 import { useFormat } from '@/state/locale';
 import { Button } from '@/ui/Button';
 import { Row } from '@/ui/layout';
-import { useTextScale } from '@/ui/textScale';
 import { space } from '@/ui/theme';
-
-const LONGEST_NAME_WIDTH = 100;
 
 interface MonthPickerProps {
   /** The month on show, whose year is offered. */
@@ -20,17 +17,15 @@ interface MonthPickerProps {
 
 export function MonthPicker({ month, onChoose }: MonthPickerProps): ReactElement {
   const format = useFormat();
-  const minWidth = LONGEST_NAME_WIDTH * useTextScale();
   const january = `${month.slice(0, 4)}-01`;
   return (
-    <Row wrap role="group" aria-label={t`Months`}>
+    <Row wrap justify="center" role="group" aria-label={t`Months`}>
       {Array.from({ length: 12 }, (_, index) => addMonths(january, index)).map((one) => (
         <Button
           key={one}
           label={capitalize(format.month(one, 'name'))}
           variant={one === month ? 'primary' : 'secondary'}
-          grow
-          style={[styles.month, { minWidth }]}
+          style={styles.month}
           onPress={() => onChoose(one)}
         />
       ))}
@@ -39,5 +34,6 @@ export function MonthPicker({ month, onChoose }: MonthPickerProps): ReactElement
 }
 
 const styles = StyleSheet.create({
-  month: { flexBasis: '30%', paddingHorizontal: space.xs },
+  // Three across, until a name needs more room.
+  month: { minWidth: '31%', paddingHorizontal: space.xs },
 });

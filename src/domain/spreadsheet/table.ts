@@ -111,7 +111,7 @@ function findStart(rows: readonly TableRow[]): { headings: string[]; start: numb
 function isSummary(cells: readonly string[]): boolean {
   const at = cells.findIndex((cell) => cell !== '');
   const label = cells[at] ?? '';
-  const found = label.length <= 40 && SUMMARY.exec(plainWords(label));
+  const found = label.length <= 40 && /[^\d\s./:-]/.test(label) && SUMMARY.exec(plainWords(label));
   if (!found || cells.slice(at + 1).some(categoryIn)) return false;
   const subject = found[1] ?? found[2] ?? '';
   return categoryIn(subject) === null || groupNamed(subject) !== null;

@@ -56,10 +56,13 @@ export function readLog(table: Table, choices: LogChoices): LogReading {
   const listed = listedGarments(table, columnsWith(roles, 'garments'), choices);
   const rowsAreOutfits = listed.some(({ length }) => length > 1);
 
+  const labelsIn = remembered(
+    (cell: string): string[] =>
+      (/^[\d\s.,;+&]+$/.test(cell) && cell.match(/\d+/g)) || [cell.toLowerCase()],
+  );
   function changesOf(row: TableRow): string[] {
     if (changeColumn < 0) return [rowsAreOutfits ? String(row.number) : ''];
-    const cell = row.cells[changeColumn] ?? '';
-    return (/^[\d\s.,;+&]+$/.test(cell) && cell.match(/\d+/g)) || [cell.toLowerCase()];
+    return labelsIn(row.cells[changeColumn] ?? '');
   }
 
   const garments = new Map<string, LoggedGarment>();

@@ -107,6 +107,15 @@ export function dayReader(table: Table, choices: DateChoices, flag: Flag): DayRe
   let latest: Day | null = null;
 
   function daysOf(row: TableRow): Day[] {
+    // Nearly every row of a long log has one whole date.
+    const [only] = isRunning ? textsIn(row.cells[dateColumns[0] ?? 0] ?? '') : [];
+    const whole = only === undefined ? null : wholeDay(only);
+    if (whole === null || whole > today) return daysOfAny(row);
+    latest = whole;
+    return (above = [whole]);
+  }
+
+  function daysOfAny(row: TableRow): Day[] {
     const kept = (column: number, text: string, day: Day | null): Day[] => {
       if (day !== null && day <= today) return [day];
       if (day !== null) flag(row, column, { code: 'cell-in-future' }, text);

@@ -1,4 +1,4 @@
-import { addDays, addMonths, daysBetween, monthOf, type Day } from '../day';
+import { addDays, addMonths, daysBetween, isDay, monthOf, type Day } from '../day';
 import {
   dateEvidence,
   dateParts,
@@ -66,6 +66,7 @@ export function orderShown(texts: Iterable<string>): ReturnType<typeof dateEvide
 
 /** A date without a year takes that of the one before it, and runs on over New Year. */
 export function dayOf(text: string, before: Day | null, dating: Dating): Day | null {
+  if (ISO.test(text)) return isDay(text) && text >= '1900' ? text : null;
   const { order, today } = dating;
   const whole = parseDay(text, order, today);
   const year = before === null ? dating.year : +before.slice(0, 4);

@@ -64,7 +64,9 @@ test('the declutter summary follows an item that is returned or deleted from it'
   await setPlan(page, 'subscribed');
   await seed(page, async (store, world) => {
     world.now -= 400 * MS_PER_DAY;
-    for (const name of ['Shirt', 'Jeans']) await seedItem(store, { name });
+    await seedItem(store, { name: 'Shirt' });
+    world.now += MS_PER_DAY;
+    await seedItem(store, { name: 'Jeans' });
   });
   await page.goto('/declutter');
   await button(page, 'Donate').click();

@@ -1,5 +1,5 @@
 import { createCollection } from '@/data/collections/commands';
-import { archiveItems } from '@/data/items/commands';
+import { archiveItems } from '@/data/items/standing';
 import { logOutfit } from '@/data/outfits/commands';
 import { createTag } from '@/data/tags/commands';
 import { MS_PER_DAY } from '@/domain/day';

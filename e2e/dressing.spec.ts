@@ -2,7 +2,7 @@ import { AxeBuilder } from '@axe-core/playwright';
 import type { Page } from '@playwright/test';
 
 import { createCollection } from '@/data/collections/commands';
-import { archiveItems } from '@/data/items/commands';
+import { archiveItems } from '@/data/items/standing';
 import { logOutfit } from '@/data/outfits/commands';
 import type { Store } from '@/data/store';
 import { createTag } from '@/data/tags/commands';

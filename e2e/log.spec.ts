@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 
-import { archiveItems } from '@/data/items/commands';
+import { archiveItems } from '@/data/items/standing';
 import { logOutfit } from '@/data/outfits/commands';
 import type { Store } from '@/data/store';
 

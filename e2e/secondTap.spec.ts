@@ -1,4 +1,4 @@
-import { archiveItems } from '@/data/items/commands';
+import { archiveItems } from '@/data/items/standing';
 import { logOutfit } from '@/data/outfits/commands';
 import { MS_PER_DAY } from '@/domain/day';
 

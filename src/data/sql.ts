@@ -22,6 +22,14 @@ export async function selectJson<T>(db: Sql, sql: string, params?: SqlValue[]): 
   return JSON.parse((await scalar<string>(db, sql, params)) ?? 'null') as T;
 }
 
+/** Makes a condition or a flag's column a JSON boolean. */
+export const jsonFlag = (condition: string): string => `json(iif(${condition}, 'true', 'false'))`;
+
+export function jsonObject(expressions: Readonly<Record<string, string>>): string {
+  const pairs = Object.entries(expressions).map(([key, expression]) => `'${key}', ${expression}`);
+  return `json_object(${pairs.join(', ')})`;
+}
+
 export type Row = Readonly<Record<string, string | number | boolean | null>>;
 
 const ROWS_PER_STATEMENT = 2000;

@@ -37,6 +37,15 @@ export function weekdayOf(day: Day): number {
   return (((dayNumber(day) + 4) % 7) + 7) % 7;
 }
 
+export function isWeekend(weekday: number): boolean {
+  return weekday === 0 || weekday === 6;
+}
+
+/** 0 is January. It also takes a day. */
+export function monthOfYear(date: Month): number {
+  return +date.slice(5, 7) - 1;
+}
+
 export function monthOf(day: Day): Month {
   return day.slice(0, 7);
 }

@@ -1,6 +1,6 @@
 import { plural } from '@lingui/core/macro';
 
-import { archiveItems, returnToWardrobe, type Sales } from '@/data/items/commands';
+import { archiveItems, returnToWardrobe, type Sales } from '@/data/items/standing';
 import type { ArchiveReason } from '@/domain/item/choices';
 import type { Item } from '@/domain/item/item';
 import { idsOf } from '@/domain/item/lookup';

@@ -1,4 +1,4 @@
-import { restoreStandings, type Standing } from '@/data/items/commands';
+import { restoreStandings, type Standing } from '@/data/items/standing';
 import type { Store } from '@/data/store';
 
 import { useCommand } from './useCommand';

@@ -1,7 +1,7 @@
-import { FIELDS, type FieldName } from '@/domain/item/fields';
+import { type ChoiceField, type FieldName, FIELDS } from '@/domain/item/fields';
 import type { Kind } from '@/domain/item/kinds';
 
-import { optionLabel, type ChoiceField, type OptionOf } from './fields';
+import { optionLabel, type OptionOf } from './fields';
 import { kindLabel } from './kinds';
 
 /** One of the values that `valuesIn` gives, as the user reads it. */

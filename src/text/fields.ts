@@ -2,7 +2,7 @@ import type { MessageDescriptor } from '@lingui/core';
 import { msg } from '@lingui/core/macro';
 
 import type { ArchiveReason, Category, Color } from '@/domain/item/choices';
-import type { FieldName, FIELDS, FieldsLike } from '@/domain/item/fields';
+import type { ChoiceField, FieldName, FIELDS } from '@/domain/item/fields';
 
 import { label } from './label';
 
@@ -41,7 +41,6 @@ const FIELD_OFFERS: Readonly<Partial<Record<FieldName, MessageDescriptor>>> = {
   notes: msg`Add notes`,
 };
 
-export type ChoiceField = FieldsLike<{ options: unknown }>;
 export type OptionOf<Name extends ChoiceField> = (typeof FIELDS)[Name]['options'][number];
 
 const COLOR_LABELS = {

@@ -16,13 +16,18 @@ export function andList(names: readonly string[]): string {
   return t({ message: `${others} and ${last}`, context: 'list' });
 }
 
+/** A, B, C and 2 more */
+export function listWithOthers(named: readonly string[], more: number): string {
+  const names = commaList(named);
+  if (more === 0) return names;
+  return plural(more, { one: `${names} and # more`, other: `${names} and # more` });
+}
+
 /** “A”, “B”, “C” and 2 more */
 export function quotedNames(all: readonly string[], unnamed = 0): string {
   const quoted = all.slice(0, MOST_NAMED).map((name) => t`“${name}”`);
   const more = all.length + unnamed - quoted.length;
-  if (more === 0) return andList(quoted);
-  const names = commaList(quoted);
-  return plural(more, { one: `${names} and # more`, other: `${names} and # more` });
+  return more === 0 ? andList(quoted) : listWithOthers(quoted, more);
 }
 
 /** Whole sentences in a row, leaving out those that do not apply. Japanese puts no space between. */

@@ -1,15 +1,14 @@
 import fc from 'fast-check';
 
 import { setAvailability } from '@/data/items/availability';
+import { deleteItems, saveItem } from '@/data/items/commands';
+import { readCatalog, readItem } from '@/data/items/reads';
 import {
   archiveItems,
-  deleteItems,
   restoreStandings,
   returnToWardrobe,
-  saveItem,
   setSalePrices,
-} from '@/data/items/commands';
-import { readCatalog, readItem } from '@/data/items/reads';
+} from '@/data/items/standing';
 import { logOutfit } from '@/data/outfits/commands';
 import { MS_PER_DAY } from '@/domain/day';
 import { InvalidInput, UserError } from '@/domain/errors';

@@ -1,7 +1,8 @@
 import { createCollection } from '@/data/collections/commands';
 import { keepItem } from '@/data/declutter/commands';
-import { archiveItems, deleteItems, returnToWardrobe, saveItem } from '@/data/items/commands';
+import { deleteItems, saveItem } from '@/data/items/commands';
 import { readCatalog } from '@/data/items/reads';
+import { archiveItems, returnToWardrobe } from '@/data/items/standing';
 import { deleteOutfit, logOutfit, moveOutfit } from '@/data/outfits/commands';
 import { readOutfits } from '@/data/outfits/reads';
 import type { Store } from '@/data/store';

@@ -6,8 +6,9 @@ import {
   setPacked,
 } from '@/data/collections/commands';
 import { readCollections } from '@/data/collections/reads';
-import { archiveItems, deleteItems } from '@/data/items/commands';
+import { deleteItems } from '@/data/items/commands';
 import { readCatalog } from '@/data/items/reads';
+import { archiveItems } from '@/data/items/standing';
 import { LimitError } from '@/domain/billing/limits';
 import { COLLECTION_KINDS } from '@/domain/outfit/collection';
 

@@ -1,9 +1,10 @@
 import { removeDayPhoto, setDayPhoto } from '@/data/days/photos';
 import { readDays, readNotes } from '@/data/days/reads';
 import { setAvailability } from '@/data/items/availability';
-import { archiveItems, deleteItems, returnToWardrobe } from '@/data/items/commands';
+import { deleteItems } from '@/data/items/commands';
 import { readDeletionImpact } from '@/data/items/deletionImpact';
 import { readCatalog } from '@/data/items/reads';
+import { archiveItems, returnToWardrobe } from '@/data/items/standing';
 import {
   DayTaken,
   deleteOutfit,

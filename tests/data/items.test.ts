@@ -1,5 +1,6 @@
-import { archiveItems, deleteItems, returnToWardrobe, saveItem } from '@/data/items/commands';
+import { deleteItems, saveItem } from '@/data/items/commands';
 import { readCatalog, readItem, readTypedValues } from '@/data/items/reads';
+import { archiveItems, returnToWardrobe } from '@/data/items/standing';
 import { logOutfit } from '@/data/outfits/commands';
 import { readOutfits } from '@/data/outfits/reads';
 import { createTag, deleteTag } from '@/data/tags/commands';

@@ -1,9 +1,10 @@
 import fc from 'fast-check';
 
 import { deleteAllData } from '@/data/deleteAllData';
-import { archiveItems, deleteItems, saveItem, setFavorite } from '@/data/items/commands';
+import { deleteItems, saveItem, setFavorite } from '@/data/items/commands';
 import { readLiveCatalog } from '@/data/items/liveCatalog';
 import { readCatalog } from '@/data/items/reads';
+import { archiveItems } from '@/data/items/standing';
 import { deleteOutfit, logOutfit, moveOutfit } from '@/data/outfits/commands';
 import { createTag, deleteTag } from '@/data/tags/commands';
 import { readTags } from '@/data/tags/reads';

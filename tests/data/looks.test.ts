@@ -1,7 +1,8 @@
 import { createCollection, renameCollection } from '@/data/collections/commands';
 import { changeLook, createLook, tagLook } from '@/data/collections/looks';
 import { readOpenCollections } from '@/data/collections/reads';
-import { archiveItems, deleteItems } from '@/data/items/commands';
+import { deleteItems } from '@/data/items/commands';
+import { archiveItems } from '@/data/items/standing';
 import { clearSamples } from '@/data/samples/commands';
 import { readSampleCounts } from '@/data/samples/reads';
 import { createTag, deleteTag, insertTag } from '@/data/tags/commands';

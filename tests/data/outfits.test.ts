@@ -1,6 +1,7 @@
-import { archiveItems, deleteItems } from '@/data/items/commands';
+import { deleteItems } from '@/data/items/commands';
 import { readLiveCatalog } from '@/data/items/liveCatalog';
 import { readItem } from '@/data/items/reads';
+import { archiveItems } from '@/data/items/standing';
 import {
   DayTaken,
   deleteOutfit,

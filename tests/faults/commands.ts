@@ -9,6 +9,12 @@ import { editItems, retagItems } from '@/data/items/bulkCommands';
 import * as items from '@/data/items/commands';
 import { openDraft } from '@/data/items/draftKeeper';
 import {
+  archiveItems,
+  restoreStandings,
+  returnToWardrobe,
+  setSalePrices,
+} from '@/data/items/standing';
+import {
   deleteOutfit,
   editOutfit,
   logOutfit,
@@ -115,12 +121,12 @@ export const SWEPT_COMMANDS: Record<string, SweptCommand> = {
   'editItems (kind)': (store, { shirt }) => editItems(store, [shirt], { kind: 'skirt', notes: 'Hemmed' }),
   openDraft: async (store) => (await openDraft(store, { editedId: null })).endedByWrite.write((tx) => tx.run('DELETE FROM kept_items')),
   setFavorite: (store, { jeans, coat }) => items.setFavorite(store, [jeans, coat], true),
-  archiveItems: (store, { shirt, jeans }) => items.archiveItems(store, [shirt, jeans], 'donated'),
-  returnToWardrobe: (store, { coat }) => items.returnToWardrobe(store, [coat]),
-  'archiveItems (sold for a price)': (store, { shirt }) => items.archiveItems(store, [shirt], 'sold', new Map([[shirt, { cents: 2000, currency: 'EUR' }]])),
-  setSalePrices: (store, { coat }) => items.setSalePrices(store, new Map([[coat, { cents: 900, currency: 'GBP' }]])),
+  archiveItems: (store, { shirt, jeans }) => archiveItems(store, [shirt, jeans], 'donated'),
+  returnToWardrobe: (store, { coat }) => returnToWardrobe(store, [coat]),
+  'archiveItems (sold for a price)': (store, { shirt }) => archiveItems(store, [shirt], 'sold', new Map([[shirt, { cents: 2000, currency: 'EUR' }]])),
+  setSalePrices: (store, { coat }) => setSalePrices(store, new Map([[coat, { cents: 900, currency: 'GBP' }]])),
   setAvailability: (store, { shirt, jeans }) => setAvailability(store, [shirt, jeans], 'stored', 'Cellar'),
-  restoreStandings: (store, { coat }) => items.restoreStandings(store, [{ id: coat, status: 'active', availability: 'to-sell', stored_in: '' }]),
+  restoreStandings: (store, { coat }) => restoreStandings(store, [{ id: coat, status: 'active', availability: 'to-sell', stored_in: '' }]),
   deleteItems: (store, { shirt, jeans }) => items.deleteItems(store, [shirt, jeans]),
   editItems: (store, { shirt, jeans }) => editItems(store, [shirt, jeans], { category: 'bag' }),
   retagItems: (store, { shirt, jeans, summer, work }) => retagItems(store, [shirt, jeans], { add: [summer], remove: [work] }),

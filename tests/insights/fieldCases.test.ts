@@ -1,5 +1,5 @@
-import { archiveItems } from '@/data/items/commands';
 import { readCatalog } from '@/data/items/reads';
+import { archiveItems } from '@/data/items/standing';
 import { logOutfit } from '@/data/outfits/commands';
 import { readOutfits } from '@/data/outfits/reads';
 import { todayOn } from '@/data/ports/clock';

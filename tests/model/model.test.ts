@@ -11,6 +11,7 @@ import { editItems } from '@/data/items/bulkCommands';
 import * as items from '@/data/items/commands';
 import { readMorePhotoIds } from '@/data/items/photos';
 import { readCatalog, readItem } from '@/data/items/reads';
+import { archiveItems, returnToWardrobe, setSalePrices } from '@/data/items/standing';
 import {
   deleteOutfit,
   logOutfit,
@@ -224,7 +225,7 @@ const COMMANDS = [
     ({ wardrobe }, id, archived) =>
       Object.assign(naive.itemIn(wardrobe, id), { archived, ...AT_HAND }),
     ({ store }, id, archived) =>
-      archived ? items.archiveItems(store, [id], 'sold') : items.returnToWardrobe(store, [id]),
+      archived ? archiveItems(store, [id], 'sold') : returnToWardrobe(store, [id]),
     4,
   ),
   command(
@@ -244,8 +245,7 @@ const COMMANDS = [
       for (const item of wardrobe.items)
         if (item.id === id && item.archived) item.saleCents = cents;
     },
-    ({ store }, id, cents) =>
-      items.setSalePrices(store, new Map([[id, { cents, currency: 'EUR' }]])),
+    ({ store }, id, cents) => setSalePrices(store, new Map([[id, { cents, currency: 'EUR' }]])),
   ),
   command(
     'delete',

@@ -1,5 +1,6 @@
-import { archiveItems, deleteItems } from '@/data/items/commands';
+import { deleteItems } from '@/data/items/commands';
 import { readItem } from '@/data/items/reads';
+import { archiveItems } from '@/data/items/standing';
 import { restoreOriginalPhoto, saveCutOut } from '@/data/recognition/commands';
 import { describeSomePhotos } from '@/data/recognition/describePhotos';
 import { countUndescribedItems, readDescribedItems, readExamples } from '@/data/recognition/reads';

@@ -1,8 +1,9 @@
 import fc from 'fast-check';
 import Papa from 'papaparse';
 
-import { archiveItems, saveItem } from '@/data/items/commands';
+import { saveItem } from '@/data/items/commands';
 import { readCatalog } from '@/data/items/reads';
+import { archiveItems } from '@/data/items/standing';
 import { importRows } from '@/data/spreadsheet/commands';
 import type { Store } from '@/data/store';
 import { createTag } from '@/data/tags/commands';

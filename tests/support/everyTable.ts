@@ -1,7 +1,7 @@
 import { createCollection } from '@/data/collections/commands';
 import { createLook } from '@/data/collections/looks';
-import { archiveItems } from '@/data/items/commands';
 import { readItem } from '@/data/items/reads';
+import { archiveItems } from '@/data/items/standing';
 import { logOutfit } from '@/data/outfits/commands';
 import { writePlanEntry } from '@/data/plans/planEntry';
 import { CURRENCY, ONBOARDED, setPreference } from '@/data/preferences';

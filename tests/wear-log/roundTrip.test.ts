@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 
-import { archiveItems } from '@/data/items/commands';
 import { readCatalog } from '@/data/items/reads';
+import { archiveItems } from '@/data/items/standing';
 import { logOutfit } from '@/data/outfits/commands';
 import { readOutfits } from '@/data/outfits/reads';
 import { importRows } from '@/data/spreadsheet/commands';

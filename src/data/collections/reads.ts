@@ -1,7 +1,6 @@
-import { indexById, itemsWithIds } from '@/domain/item/lookup';
 import type { Collection, OpenCollection } from '@/domain/outfit/collection';
 
-import { readItems } from '../items/reads';
+import { withItems } from '../items/reads';
 import type { Sql } from '../ports/database';
 import { selectJson } from '../sql';
 
@@ -38,6 +37,5 @@ export async function readOpenCollections(
     (one) =>
       (id === undefined || one.id === id) && (itemId === undefined || one.itemIds.includes(itemId)),
   );
-  const items = await readItems(db, [...new Set(collections.flatMap(({ itemIds }) => itemIds))]);
-  return collections.map((one) => ({ ...one, items: itemsWithIds(indexById(items), one.itemIds) }));
+  return withItems(db, collections);
 }

@@ -6,7 +6,7 @@ import type { Snoozes } from '@/domain/storage/season';
 import type { Preference } from '../preferences';
 import { LIST, list } from '../sql';
 import type { Store } from '../store';
-import { readStandings, type Standing } from './commands';
+import { readStandings, type Standing } from './standing';
 
 export const STORAGE_SNOOZES: Preference<Snoozes> = {
   table: 'device_state',

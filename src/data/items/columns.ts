@@ -1,9 +1,6 @@
 import { FIELD_NAMES, FIELDS, mapFields, type GarmentFields } from '@/domain/item/fields';
 
-import type { Row } from '../sql';
-
-/** Makes a condition or a flag's column a JSON boolean. */
-export const jsonFlag = (condition: string): string => `json(iif(${condition}, 'true', 'false'))`;
+import { jsonFlag, type Row } from '../sql';
 
 /** The expression that gives each field as JSON, in `items` and `waiting_items` alike. */
 export const FIELD_EXPRESSIONS = mapFields(({ type, column }) => {
@@ -18,11 +15,6 @@ export const HAS_NO_FIELD = FIELD_NAMES.filter((name) => name !== 'currency')
     return type === 'price' ? `${column} IS NULL` : `ifnull(${column}, '') IN ('', '[]', 0)`;
   })
   .join(' AND ');
-
-export function jsonObject(expressions: Readonly<Record<string, string>>): string {
-  const pairs = Object.entries(expressions).map(([key, expression]) => `'${key}', ${expression}`);
-  return `json_object(${pairs.join(', ')})`;
-}
 
 /** The columns for whichever fields are given. */
 export function fieldColumns(fields: Partial<GarmentFields>): Row {

@@ -1,18 +1,16 @@
 import { InvalidInput, UserError } from '@/domain/errors';
-import type { ArchiveReason } from '@/domain/item/choices';
-import { checkChanges, checkItem, latestPurchaseDay, type ItemInput } from '@/domain/item/input';
-import { takenPhotoId, type Item, type Sale } from '@/domain/item/item';
+import { checkItem, latestPurchaseDay, type ItemInput } from '@/domain/item/input';
+import { takenPhotoId, type Item } from '@/domain/item/item';
 import type { MorePhoto } from '@/domain/item/morePhotos';
 import type { PreparedPhoto } from '@/domain/photo/photo';
 
 import { requireRoom } from '../limits';
 import { DROP_EMPTY_PLANS } from '../plans/planEntry';
-import type { Sql } from '../ports/database';
 import { AUTOMATIC_CUT_OUTS, readPreference } from '../preferences';
-import { insertRows, LIST, list, selectJson, updateRows, type Row } from '../sql';
+import { insertRows, list, LIST, type Row, updateRows } from '../sql';
 import { stagePhotos, type Store, type Transaction } from '../store';
 import { endWish } from '../wishes/commands';
-import { fieldColumns, jsonObject } from './columns';
+import { fieldColumns } from './columns';
 import { readPhotoColumns, setMorePhotos } from './photos';
 import { readItem } from './reads';
 
@@ -22,8 +20,6 @@ export interface NewItem {
   input: ItemInput;
   photoId: string;
   photoFingerprint: string | null;
-  /** Identifies the spreadsheet row it came from. */
-  importKey?: string | null;
   isSample?: boolean;
   createdAt?: number;
 }
@@ -48,7 +44,6 @@ export async function insertItems(tx: Transaction, items: readonly NewItem[]): P
     ...fieldColumns(checkItem(item.input, tx.today.day)),
     photo_id: item.photoId,
     photo_fingerprint: item.photoFingerprint,
-    import_key: item.importKey ?? null,
     is_sample: item.isSample ?? false,
     sample_wears: item.isSample ? item.input.earlierWears : null,
     created_at: item.createdAt ?? tx.now,
@@ -166,95 +161,6 @@ export function setFavorite(
   favorite: boolean,
 ): Promise<void> {
   return store.write((tx) => changeItems(tx, ids, { favorite }));
-}
-
-const STANDING_COLUMNS = [
-  ...['status', 'archive_reason', 'archived_on', 'sale_cents', 'sale_currency'],
-  ...['availability', 'away_since', 'stored_in'],
-];
-
-/** An item's id, with the columns that say where it is or how it left. */
-export type Standing = Row & { id: string };
-
-export function readStandings(db: Sql, ids: readonly string[]): Promise<Standing[]> {
-  const columns = Object.fromEntries(['id', ...STANDING_COLUMNS].map((name) => [name, name]));
-  return selectJson(
-    db,
-    `SELECT json_group_array(${jsonObject(columns)}) FROM items WHERE id IN ${LIST}`,
-    [list(ids)],
-  );
-}
-
-/** By item id. Null takes a sale price away. */
-export type Sales = ReadonlyMap<string, Sale | null>;
-
-/** Skips an item that is not archived as sold. */
-async function putSales(tx: Transaction, sales: Sales): Promise<void> {
-  if (sales.size === 0) return;
-  for (const sale of sales.values()) {
-    if (sale) checkChanges({ priceCents: sale.cents, currency: sale.currency }, tx.today.day);
-  }
-  await tx.run(
-    `UPDATE items SET sale_cents = value ->> 'cents', sale_currency = value ->> 'currency', updated_at = ?
-     FROM json_each(?) WHERE items.id = value ->> 'id' AND archive_reason = 'sold'`,
-    [tx.now, list([...sales].map(([id, sale]) => ({ id, ...sale })))],
-  );
-}
-
-export function setSalePrices(store: Store, sales: Sales): Promise<void> {
-  return store.write((tx) => putSales(tx, sales));
-}
-
-async function setStanding(
-  tx: Transaction,
-  ids: readonly string[],
-  reason: ArchiveReason | null,
-): Promise<Standing[]> {
-  const before = await readStandings(tx, ids);
-  await changeItems(tx, ids, {
-    status: reason === null ? 'active' : 'archived',
-    archive_reason: reason,
-    archived_on: reason && tx.today.day,
-    sale_cents: null,
-    sale_currency: null,
-    availability: 'at-hand',
-    away_since: null,
-  });
-  return before;
-}
-
-// Both give how the items stood before, for `restoreStandings`.
-
-export function archiveItems(
-  store: Store,
-  ids: readonly string[],
-  reason: ArchiveReason,
-  sales: Sales = new Map(),
-): Promise<Standing[]> {
-  return store.write(async (tx) => {
-    const before = await setStanding(tx, ids, reason);
-    await putSales(tx, sales);
-    return before;
-  });
-}
-
-export function returnToWardrobe(store: Store, ids: readonly string[]): Promise<Standing[]> {
-  return store.write((tx) => setStanding(tx, ids, null));
-}
-
-/** An item deleted in the meantime is skipped. */
-export async function restoreStandings(
-  store: Store,
-  standings: readonly Standing[],
-): Promise<void> {
-  const assignments = STANDING_COLUMNS.map((name) => `${name} = value ->> '${name}'`);
-  await store.write((tx) =>
-    tx.run(
-      `UPDATE items SET ${assignments.join(', ')}, updated_at = ?
-       FROM json_each(?) WHERE items.id = value ->> 'id'`,
-      [tx.now, list(standings)],
-    ),
-  );
 }
 
 /** Takes the items out of every outfit and collection. An outfit or look left empty goes too. */

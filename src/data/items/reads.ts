@@ -1,10 +1,11 @@
 import { FIELDS, type FieldsLike } from '@/domain/item/fields';
 import type { Item } from '@/domain/item/item';
+import { indexById, itemsWithIds } from '@/domain/item/lookup';
 
 import type { Sql, SqlValue } from '../ports/database';
-import { LIST, list, selectJson } from '../sql';
+import { jsonFlag, jsonObject, list, LIST, selectJson } from '../sql';
 import { TODAY } from '../wears';
-import { FIELD_EXPRESSIONS, jsonFlag, jsonObject } from './columns';
+import { FIELD_EXPRESSIONS } from './columns';
 
 /** Each field of an `Item` that SQLite gives, with the expression for it. */
 const EXPRESSIONS = {
@@ -57,6 +58,16 @@ export function readItems(db: Sql, ids: readonly string[]): Promise<Item[]> {
 
 export async function readItem(db: Sql, id: string): Promise<Item | null> {
   return (await readItems(db, [id]))[0] ?? null;
+}
+
+/** Gives outfits, plans or collections their items, in one read. */
+export async function withItems<T extends { itemIds: string[] }>(
+  db: Sql,
+  sets: readonly T[],
+): Promise<(T & { items: Item[] })[]> {
+  const items = await readItems(db, [...new Set(sets.flatMap(({ itemIds }) => itemIds))]);
+  const itemsById = indexById(items);
+  return sets.map((set) => ({ ...set, items: itemsWithIds(itemsById, set.itemIds) }));
 }
 
 function readTexts(db: Sql, column: string): Promise<string[]> {

@@ -3,7 +3,7 @@ import { changesIn, masksOf, type ChangeMasks } from '@/domain/outfit/changes';
 
 import type { PlanChange } from '../plans/planEntry';
 import type { Sql } from '../ports/database';
-import { insertRows, LIST, list, scalar, selectJson } from '../sql';
+import { insertRows, jsonFlag, list, LIST, scalar, selectJson } from '../sql';
 import type { Transaction } from '../store';
 
 /** All that is stored about a day's outfit, with what the samples made up marked as theirs. */
@@ -29,7 +29,7 @@ export interface DayChange {
 export async function readDayEntry(db: Sql, date: Day): Promise<DayEntry | null> {
   const stored = await selectJson<(Omit<DayEntry, 'changes'> & { changes: ChangeMasks }) | null>(
     db,
-    `SELECT json_object('note', note, 'isSampleNote', json(iif(is_sample_note, 'true', 'false')),
+    `SELECT json_object('note', note, 'isSampleNote', ${jsonFlag('is_sample_note')},
        'wears', (SELECT json_group_object(item_id, iif(is_sample_wear, 'sample', 'own'))
                  FROM outfit_items WHERE outfit_id = outfits.id),
        'changes', (SELECT json_group_object(item_id, in_changes)

@@ -1,10 +1,8 @@
 import type { Day } from '@/domain/day';
-import type { Item } from '@/domain/item/item';
-import { indexById, itemsWithIds } from '@/domain/item/lookup';
 import { changesIn, fromChanges, type ChangeMasks } from '@/domain/outfit/changes';
 import type { Outfit, WornOutfit } from '@/domain/outfit/outfit';
 
-import { readItems } from '../items/reads';
+import { withItems } from '../items/reads';
 import type { Sql, SqlValue } from '../ports/database';
 import { selectJson } from '../sql';
 
@@ -37,15 +35,6 @@ export function readOutfitsBefore(db: Sql, day: Day, count: number): Promise<Out
 
 export async function readOutfit(db: Sql, day: Day): Promise<Outfit | null> {
   return (await readOutfits(db, day, day))[0] ?? null;
-}
-
-export async function withItems<T extends { itemIds: string[] }>(
-  db: Sql,
-  outfits: readonly T[],
-): Promise<(T & { items: Item[] })[]> {
-  const items = await readItems(db, [...new Set(outfits.flatMap(({ itemIds }) => itemIds))]);
-  const itemsById = indexById(items);
-  return outfits.map((outfit) => ({ ...outfit, items: itemsWithIds(itemsById, outfit.itemIds) }));
 }
 
 /** Like `readOutfits`, with each outfit's items. */

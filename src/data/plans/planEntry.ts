@@ -1,7 +1,7 @@
 import type { Day } from '@/domain/day';
 
 import type { Sql } from '../ports/database';
-import { LIST, list, selectJson } from '../sql';
+import { jsonFlag, list, LIST, selectJson } from '../sql';
 import type { Transaction } from '../store';
 
 /** All that is stored about a day's plan. */
@@ -22,7 +22,7 @@ export const DROP_EMPTY_PLANS = 'DELETE FROM plans WHERE date NOT IN (SELECT dat
 export function readPlanEntry(db: Sql, date: Day): Promise<PlanEntry | null> {
   return selectJson(
     db,
-    `SELECT json_object('note', note, 'isSample', json(iif(is_sample, 'true', 'false')),
+    `SELECT json_object('note', note, 'isSample', ${jsonFlag('is_sample')},
        'itemIds', (SELECT json_group_array(item_id) FROM plan_items WHERE date = plans.date))
      FROM plans WHERE date = ?`,
     [date],

@@ -1,7 +1,7 @@
 import type { Day } from '@/domain/day';
 import type { Plan, PlannedOutfit } from '@/domain/outfit/plan';
 
-import { withItems } from '../outfits/reads';
+import { withItems } from '../items/reads';
 import type { Sql } from '../ports/database';
 import { selectJson } from '../sql';
 import { TODAY } from '../wears';

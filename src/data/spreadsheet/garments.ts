@@ -1,8 +1,7 @@
 import type { Garment } from '@/domain/matching/garment';
 
-import { jsonFlag, jsonObject } from '../items/columns';
 import type { Sql } from '../ports/database';
-import { selectJson } from '../sql';
+import { jsonFlag, jsonObject, selectJson } from '../sql';
 import { applyPatches, type Patch } from './patches';
 
 const IN_BOTH = {

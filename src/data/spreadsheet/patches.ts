@@ -1,6 +1,5 @@
-import { jsonObject } from '../items/columns';
 import type { Sql } from '../ports/database';
-import { LIST, list, selectJson, type Row } from '../sql';
+import { jsonObject, list, LIST, type Row, selectJson } from '../sql';
 
 /** Some columns of one row. Each patch can have others. */
 export type Patch = Row & { id: string };

@@ -1,8 +1,7 @@
 import type { KnownGarment } from '@/domain/spreadsheet/updates/known';
 
-import { jsonFlag, jsonObject } from '../items/columns';
 import type { Sql } from '../ports/database';
-import { selectJson } from '../sql';
+import { jsonFlag, jsonObject, selectJson } from '../sql';
 import { ENTRY_EXPRESSIONS } from '../waiting/reads';
 import { readGarments } from './garments';
 import { readTallies } from './tallies';

@@ -2,6 +2,7 @@ import { zipSync } from 'fflate';
 import readXlsxFile from 'read-excel-file/universal';
 
 import { problemOf, UserError } from '@/domain/errors';
+import { sumOf } from '@/domain/lists';
 import { SHEET_LIMITS, tooLarge } from '@/domain/spreadsheet/limits';
 import { tidied, type TableRow } from '@/domain/spreadsheet/splitRows';
 
@@ -38,7 +39,7 @@ function spanOf(fileName: string, part: Uint8Array): number {
  */
 async function unpacked(fileName: string, file: ReadableFile): Promise<Uint8Array> {
   const entries = (await listZip(file)).filter(({ name }) => XML_PART.test(name));
-  const size = entries.reduce((sum, entry) => sum + Math.max(entry.size, entry.packedSize), 0);
+  const size = sumOf(entries, (entry) => Math.max(entry.size, entry.packedSize));
   if (size > SHEET_LIMITS.unpacked) throw tooLarge(fileName, 'unpacked');
   const parts: Record<string, Uint8Array> = {};
   let spanned = 0;
@@ -80,7 +81,7 @@ export async function readWorkbook(
   try {
     return (await readXlsxFile(await unpacked(fileName, file))).map(({ sheet, data }) => {
       const rows = filledRows(data);
-      const cellCount = rows.reduce((sum, row) => sum + row.cells.length, 0);
+      const cellCount = sumOf(rows, (row) => row.cells.length);
       if (cellCount > SHEET_LIMITS.cells) throw tooLarge(fileName, 'cells');
       return { name: sheet, rows };
     });

@@ -2,10 +2,12 @@ import type { Day } from '@/domain/day';
 import { isAtHand } from '@/domain/item/availability';
 import { isActive } from '@/domain/item/item';
 import { idsOf } from '@/domain/item/lookup';
+import { areSameIds } from '@/domain/lists';
 import type { Plan } from '@/domain/outfit/plan';
 import { slotsOf } from '@/domain/trip/trip';
 
-import { readOutfit, withItems } from '../outfits/reads';
+import { withItems } from '../items/reads';
+import { readOutfit } from '../outfits/reads';
 import { putPlans } from '../plans/commands';
 import { writePlanEntry, type PlanChange } from '../plans/planEntry';
 import { readPlans } from '../plans/reads';
@@ -18,9 +20,6 @@ import { readTripDetails } from './reads';
 export interface TripDay extends Plan {
   calendarHas: 'nothing' | 'this' | 'another';
 }
-
-const sameIds = (some: readonly string[], others: readonly string[]): boolean =>
-  some.length === others.length && some.every((id) => others.includes(id));
 
 async function readName(db: Sql, id: string): Promise<string> {
   return (await scalar<string>(db, 'SELECT name FROM collections WHERE id = ?', [id])) ?? '';
@@ -42,7 +41,7 @@ export async function readTripDays(db: Sql, id: string, today: Day): Promise<Tri
     const itemIds = idsOf(items.filter(date === today ? isAtHand : isActive));
     if (itemIds.length === 0) return [];
     const plan = plans.find((one) => one.date === date);
-    const calendarHas = !plan ? 'nothing' : sameIds(plan.itemIds, itemIds) ? 'this' : 'another';
+    const calendarHas = !plan ? 'nothing' : areSameIds(plan.itemIds, itemIds) ? 'this' : 'another';
     return [{ date, note: plan?.note || name, itemIds, calendarHas }];
   });
 }

@@ -1,7 +1,7 @@
 import type { TripDetails } from '@/domain/trip/trip';
 
 import type { Sql } from '../ports/database';
-import { selectJson } from '../sql';
+import { jsonFlag, selectJson } from '../sql';
 
 export function readTripDetails(db: Sql, id: string): Promise<TripDetails> {
   return selectJson(
@@ -16,7 +16,7 @@ export function readTripDetails(db: Sql, id: string): Promise<TripDetails> {
        'proposedIds', (SELECT json_group_array(DISTINCT item_id) FROM trip_items
                        WHERE collection_id = ? AND is_proposed),
        'lines', (SELECT json_group_array(json_object('id', id, 'text', text,
-                                                     'isPacked', json(iif(packed, 'true', 'false'))))
+                                                     'isPacked', ${jsonFlag('packed')}))
                  FROM (SELECT * FROM trip_lines WHERE collection_id = ? ORDER BY position LIMIT -1)))`,
     [id, id, id, id],
   );

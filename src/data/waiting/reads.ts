@@ -1,8 +1,8 @@
 import type { WaitingItem } from '@/domain/waiting/entry';
 
-import { FIELD_EXPRESSIONS, jsonFlag, jsonObject } from '../items/columns';
+import { FIELD_EXPRESSIONS } from '../items/columns';
 import type { Sql } from '../ports/database';
-import { countRows, selectJson } from '../sql';
+import { countRows, jsonFlag, jsonObject, selectJson } from '../sql';
 
 const IS_AN_ITEM = `photo_fingerprint IN (SELECT photo_fingerprint FROM items)
   AND photo_id NOT IN (SELECT coalesce(original_photo_id, photo_id) FROM items)`;

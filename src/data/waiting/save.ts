@@ -4,10 +4,9 @@ import { foldCase } from '@/domain/text';
 import { lacking, standing } from '@/domain/waiting/entry';
 import { batchToSave, type SaveBatch } from '@/domain/waiting/saveBatch';
 
-import { jsonObject } from '../items/columns';
 import { insertItems } from '../items/commands';
 import { roomLeft } from '../limits';
-import { LIST, list } from '../sql';
+import { jsonObject, list, LIST } from '../sql';
 import type { Store } from '../store';
 import { insertTag } from '../tags/commands';
 import { readTags } from '../tags/reads';

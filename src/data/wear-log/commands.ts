@@ -1,5 +1,5 @@
 import type { Day } from '@/domain/day';
-import { indexBy } from '@/domain/matching/garment';
+import { indexBy } from '@/domain/lists';
 import { additionsOf, type Wear } from '@/domain/wear-log/additions';
 import { NO_ANSWERS, pairGarments, type Answers } from '@/domain/wear-log/pairing';
 import { closetRows, garmentIds, namesToKeep, withTargets } from '@/domain/wear-log/plan';

@@ -1,16 +1,15 @@
 import type { Day } from '@/domain/day';
+import type { Wear } from '@/domain/wear-log/additions';
 import { withNote } from '@/domain/wear-log/merge';
 
 import { insertRows, LIST, list, selectJson } from '../sql';
 import type { Transaction } from '../store';
 
-export type WearRow = readonly [garmentId: string, date: Day, inChanges: number];
-
 /** A note that the samples made up gives way to any other. */
 export const OWN_NOTE = "iif(is_sample_note, '', outfits.note)";
 
 /** Adds wears of items to their days, whatever the plan. A day without an outfit gets one. */
-export async function insertWears(tx: Transaction, wears: readonly WearRow[]): Promise<void> {
+export async function insertWears(tx: Transaction, wears: readonly Wear[]): Promise<void> {
   if (wears.length === 0) return;
   const dates = [...new Set(wears.map(([, date]) => date))];
   const outfits = dates.map((date) => ({ id: tx.newId(), date, note: '', created_at: tx.now }));
@@ -42,7 +41,7 @@ export async function setNotes(tx: Transaction, notes: ReadonlyMap<Day, string>)
 
 /** Logs the wears that waited for these entries, which have just become items. */
 export async function bringWaitingWears(tx: Transaction, ids: readonly string[]): Promise<void> {
-  const waiting = await selectJson<[...WearRow, note: string, present: string | null][]>(
+  const waiting = await selectJson<[...Wear, note: string, present: string | null][]>(
     tx,
     `SELECT json_group_array(json_array(entry_id, date, in_changes, waiting_wears.note, ${OWN_NOTE}))
      FROM waiting_wears LEFT JOIN outfits USING (date) WHERE entry_id IN ${LIST}`,

@@ -1,9 +1,9 @@
 import type { Day } from '@/domain/day';
 import { wishFieldsOf, type Wish } from '@/domain/shop/wish';
 
-import { FIELD_EXPRESSIONS, jsonObject } from '../items/columns';
+import { FIELD_EXPRESSIONS } from '../items/columns';
 import type { Sql, SqlValue } from '../ports/database';
-import { selectJson } from '../sql';
+import { jsonObject, selectJson } from '../sql';
 
 const WISH_JSON = jsonObject({
   id: 'id',

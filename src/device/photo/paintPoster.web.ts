@@ -1,4 +1,3 @@
-import { fitText } from '@/domain/photo/fitText';
 import { withoutMetadata } from '@/domain/photo/jpeg';
 import {
   POSTER_LEADING,
@@ -6,7 +5,6 @@ import {
   type PaintedPoster,
   type Poster,
   type PosterBand,
-  type PosterPath,
   type PosterPhoto,
   type PosterText,
 } from '@/domain/photo/poster';
@@ -35,11 +33,6 @@ function paintBand(context: Context, band: PosterBand): void {
   inBox(context, band, () => context.fill());
 }
 
-function paintPath(context: Context, { d, color }: PosterPath): void {
-  context.fillStyle = color;
-  context.fill(new Path2D(d));
-}
-
 /** False if its file cannot be read. */
 async function paintPhoto(context: Context, photo: PosterPhoto): Promise<boolean> {
   const bytes = await readBlob(blobKey(photo.photoId, 'full'));
@@ -57,22 +50,18 @@ async function paintPhoto(context: Context, photo: PosterPhoto): Promise<boolean
 }
 
 async function paintText(context: Context, layer: PosterText, serif: string): Promise<void> {
-  const { text, x, y, width, size, font = 'plain', align = 'left', lines = 1 } = layer;
+  const { text, x, y, width, size, font = 'plain', align = 'left' } = layer;
   const family = font === 'serif' ? `${serif}, Georgia, serif` : SYSTEM_FONT;
-  const fontAt = (pixels: number) => `${font === 'strong' ? 600 : 400} ${pixels}px ${family}`;
+  const fontAt = (pixels: number) => `${pixels}px ${family}`;
   // A canvas does not wait for a font, as the page does. Without it, the next one serves.
   await document.fonts.load(fontAt(size), text).catch(() => undefined);
   context.font = fontAt(size);
-  const widthOf = (line: string): number => context.measureText(line).width / size;
-  const fitted = fitText(text, { width, size, lines }, widthOf);
-  context.font = fontAt(fitted.size);
+  const fitted = size * Math.min(1, width / context.measureText(text).width);
+  context.font = fontAt(fitted);
   context.fillStyle = layer.color;
   context.textAlign = align;
   context.textBaseline = 'middle';
-  fitted.lines.forEach((line, index) => {
-    const middle = y + (index + 0.5) * fitted.size * POSTER_LEADING;
-    context.fillText(line, x + width * ALONG_LINE[align], middle);
-  });
+  context.fillText(text, x + width * ALONG_LINE[align], y + (fitted * POSTER_LEADING) / 2);
 }
 
 /** `serif` names a font that the page has. */
@@ -85,7 +74,6 @@ export async function paintPoster(poster: Poster, serif: string): Promise<Painte
   let missingPhotos = 0;
   for (const layer of layers) {
     if (layer.type === 'band') paintBand(context, layer);
-    else if (layer.type === 'path') paintPath(context, layer);
     else if (layer.type === 'text') await paintText(context, layer, serif);
     else if (!(await paintPhoto(context, layer))) missingPhotos += 1;
   }

@@ -1,12 +1,13 @@
 // Lays clothes out as a stylist would: true to scale, the top over the waistband, the coat tucked
 // behind its shoulder, and the small things in the gaps. It works at life size, then fits the canvas.
-import type { Item } from '../item/item';
+import { isCutOut, type Item } from '../item/item';
 import { layerOf, LAYERS } from '../item/kinds';
 import { clamp } from '../photo/edit';
+import type { Point } from '../photo/size';
 import { TILE_FILL } from '../recognition/cutOut';
 import { freePlace } from './freePlace';
-import { around, isCutOut, lifeSize, type Outline } from './outline';
-import { CANVAS, TILE_HEIGHT, withinCanvas, type Piece, type Point } from './pose';
+import { around, lifeSize, type Outline } from './outline';
+import { CANVAS, TILE_HEIGHT, withinCanvas, type Piece } from './pose';
 
 interface Laid extends Outline {
   item: Item;

@@ -1,6 +1,5 @@
-import type { Size } from '../photo/size';
+import type { Point, Size } from '../photo/size';
 import { overlap, type Outline } from './outline';
-import type { Point } from './pose';
 
 const STEPS = 8;
 /** Covering a tenth of itself is as bad for a piece as lying a whole frame from where it belongs. */

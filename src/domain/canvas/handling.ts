@@ -1,6 +1,8 @@
 // What fingers, keys and buttons do to the pieces. Points are in the canvas's units.
-import { isCutOut, outlineOf, overlap } from './outline';
-import { TILE_HEIGHT, withinCanvas, type Piece, type Point, type Pose } from './pose';
+import { isCutOut } from '../item/item';
+import type { Point } from '../photo/size';
+import { outlineOf, overlap } from './outline';
+import { TILE_HEIGHT, withinCanvas, type Piece, type Pose } from './pose';
 
 const DEGREES = 180 / Math.PI;
 /** A piece turned by hand to within this many degrees of upright stands upright. */

@@ -1,9 +1,9 @@
 import type { Category } from '../item/choices';
-import type { Item } from '../item/item';
+import { isCutOut, type Item } from '../item/item';
 import type { BuiltInKind } from '../item/kinds';
-import type { Size } from '../photo/size';
+import type { Point, Size } from '../photo/size';
 import { TILE_FILL } from '../recognition/cutOut';
-import { TILE_HEIGHT, type Piece, type Point } from './pose';
+import { TILE_HEIGHT, type Piece } from './pose';
 
 type Measures = readonly [width: number, height: number];
 
@@ -50,8 +50,6 @@ const BY_KIND: Readonly<Partial<Record<BuiltInKind, Measures>>> = {
 
 /** An upright box, by its center. */
 export interface Outline extends Point, Size {}
-
-export const isCutOut = (item: Item): boolean => item.originalPhotoId !== null;
 
 /**
  * The room that a piece takes beside others, and the width of its photo's tile at that scale. It

@@ -1,17 +1,12 @@
 import type { Item } from '../item/item';
 import { clamp } from '../photo/edit';
-import type { Rect, Size } from '../photo/size';
+import type { Point, Rect, Size } from '../photo/size';
 
 /** The canvas in its own units, whatever its size on a screen. */
 export const CANVAS = { width: 1000, height: 1250 } as const;
 export const PIECE_SIZES = { least: 60, most: 1600 } as const;
 /** A photo's tile has the canvas's shape. */
 export const TILE_HEIGHT = CANVAS.height / CANVAS.width;
-
-export interface Point {
-  x: number;
-  y: number;
-}
 
 /** Where the center of a piece lies. */
 export interface Pose extends Point {

@@ -1,4 +1,5 @@
 import { CATEGORIES, type Category } from '../item/choices';
+import { sumOf } from '../lists';
 
 export type PerCategory = Record<Category, number>;
 
@@ -41,7 +42,7 @@ export function countByCategory(pieces: readonly { category: Category }[]): PerC
 }
 
 function sum(counts: PerCategory): number {
-  return CATEGORIES.reduce((total, category) => total + counts[category], 0);
+  return sumOf(CATEGORIES, (category) => counts[category]);
 }
 
 /** Hands out the places left beside the pins in proportion to `weights` (Sainte-Laguë). */

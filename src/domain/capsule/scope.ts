@@ -1,4 +1,4 @@
-import { monthOfYear } from '../declutter/seasons';
+import { monthOfYear } from '../day';
 import { isStaying } from '../item/availability';
 import { isActive, type Item } from '../item/item';
 import type { Outfit } from '../outfit/outfit';

@@ -1,7 +1,7 @@
 import { addDays, monthOf, type Day } from '../day';
-import { bucketsOf } from '../item/groups';
 import type { Item } from '../item/item';
 import { warmthOf } from '../item/kinds';
+import { bucketsOf, sumOf } from '../lists';
 import type { Outfit } from '../outfit/outfit';
 
 export const RECENT_DAYS = 30;
@@ -35,7 +35,7 @@ function stretchOf(outfits: readonly Outfit[], groupsById: ReadonlyMap<string, s
 }
 
 function ratesIn(stretches: readonly Stretch[], group: string): Rates {
-  const days = stretches.reduce((total, stretch) => total + stretch.days, 0);
+  const days = sumOf(stretches, (stretch) => stretch.days);
   const rates: Rates = new Map();
   for (const { wears } of stretches) {
     wears.get(group)?.forEach((count, id) => rates.set(id, (rates.get(id) ?? 0) + count / days));
@@ -43,7 +43,10 @@ function ratesIn(stretches: readonly Stretch[], group: string): Rates {
   return rates;
 }
 
-function sumOf(rates: Rates, part: (rate: number, id: string) => number = (rate) => rate): number {
+function totalRate(
+  rates: Rates,
+  part: (rate: number, id: string) => number = (rate) => rate,
+): number {
   let total = 0;
   rates.forEach((rate, id) => (total += part(rate, id)));
   return total;
@@ -81,15 +84,15 @@ export function hasPeersInUse(
     const worn = months.filter(({ wears }) => wears.get(group)?.has(item.id));
     // Its first and last months may belong in part to other seasons.
     const then = ratesIn(worn.length > 2 ? worn.slice(1, -1) : worn, group);
-    const groupRate = sumOf(then);
+    const groupRate = totalRate(then);
     then.delete(item.id);
     const isDescribed = warmthOf(item) !== null || item.kind !== null;
     return recent.every((stretch) => {
       const now = ratesIn([stretch], group);
-      if (now.size === 0 || sumOf(now) < groupRate * IN_USE_RATE) return false;
+      if (now.size === 0 || totalRate(now) < groupRate * IN_USE_RATE) return false;
       // A category alone cannot tell tees from sweaters, so the very same pieces must be in use.
-      const carriedOn = sumOf(then, (rate, id) => Math.min(rate, now.get(id) ?? 0));
-      return isDescribed || (carriedOn > 0 && carriedOn >= sumOf(then) * IN_USE_RATE);
+      const carriedOn = totalRate(then, (rate, id) => Math.min(rate, now.get(id) ?? 0));
+      return isDescribed || (carriedOn > 0 && carriedOn >= totalRate(then) * IN_USE_RATE);
     });
   };
 }

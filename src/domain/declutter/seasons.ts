@@ -1,4 +1,4 @@
-import { addDays, addMonths, monthOf, type Day, type Month } from '../day';
+import { addDays, addMonths, type Day, type Month, monthOf, monthOfYear } from '../day';
 import type { Item } from '../item/item';
 import { indexById } from '../item/lookup';
 import type { Outfit } from '../outfit/outfit';
@@ -13,11 +13,6 @@ const MONTHS_TO_MISS = 2;
 const MIN_GROUP_WEARS = 10;
 /** A group rests while it is worn at less than this part of its rate over the year. */
 const RESTING_RATE = 1 / 4;
-
-/** 0 is January. It also takes a day. */
-export function monthOfYear(date: Month): number {
-  return +date.slice(5, 7) - 1;
-}
 
 function groupsOf(item: Item): string[] {
   return [item.category, ...item.tagIds];

@@ -1,5 +1,5 @@
-import { bucketsOf } from '../item/groups';
 import type { Item } from '../item/item';
+import { bucketsOf, sumOf } from '../lists';
 import { foldCase } from '../text';
 import { wearsIn, type Scope } from './scope';
 import { jointCostPerWear } from './value';
@@ -34,7 +34,7 @@ export function breakdown(scope: Scope, facet: Facet, currency?: string): Group[
     .map(([key, members]) => ({
       key,
       items: members,
-      wears: members.reduce((sum, item) => sum + wearsOf(item), 0),
+      wears: sumOf(members, wearsOf),
       costPerWear: currency === undefined ? null : jointCostPerWear(members, currency),
     }))
     .sort(

@@ -1,6 +1,5 @@
-import { isCutOut } from '../canvas/outline';
 import type { Category } from '../item/choices';
-import type { Item } from '../item/item';
+import { isCutOut, type Item } from '../item/item';
 
 /** A 4:5 box in percent of a square, turned by degrees. */
 export interface CoverPiece {

@@ -1,7 +1,7 @@
 import type { Month } from '../day';
 import type { Category, Color } from '../item/choices';
-import { bucketsOf } from '../item/groups';
 import type { Item } from '../item/item';
+import { bucketsOf, sumOf } from '../lists';
 import type { Group } from './breakdown';
 import { totalLoggedWears, wearsIn, type Scope } from './scope';
 import type { ColorKey, Share } from './shares';
@@ -26,7 +26,7 @@ export function namedColors(shares: readonly Share<ColorKey>[]): Share<Color>[] 
 
 /** The color worn most beyond its part of the wardrobe: by five points and a quarter, at least. */
 export function findFavoredColor(shares: readonly Share<ColorKey>[]): Share<Color> | null {
-  if (shares.reduce((sum, { wears }) => sum + wears, 0) < ENOUGH_WEARS) return null;
+  if (sumOf(shares, ({ wears }) => wears) < ENOUGH_WEARS) return null;
   const surplus = (share: Share): number => share.wearShare - share.itemShare;
   const favored = namedColors(shares).filter(
     (share) => surplus(share) >= Math.max(0.05, share.itemShare / 4),
@@ -93,7 +93,7 @@ export type MonthsFinding =
   | { code: 'one-month' | 'peak'; wears: number; month: Month };
 
 export function findMonthsPattern(months: readonly MonthWears[]): MonthsFinding {
-  const wears = months.reduce((sum, month) => sum + month.wears, 0);
+  const wears = sumOf(months, (month) => month.wears);
   if (wears === 0) return { code: 'unworn' };
   const most = Math.max(...months.map((month) => month.wears));
   const [peak, runnerUp] = months.filter((month) => month.wears === most);

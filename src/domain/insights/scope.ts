@@ -1,5 +1,6 @@
 import { addDays, startOfDay } from '../day';
 import { isActive, type Item } from '../item/item';
+import { sumOf } from '../lists';
 import type { Outfit } from '../outfit/outfit';
 import { isWithin, type DayRange } from './period';
 import { tallyWears } from './tally';
@@ -57,5 +58,5 @@ export function wearsIn({ range }: Pick<Scope, 'range'>): (item: Item) => number
 }
 
 export function totalLoggedWears(items: readonly Item[]): number {
-  return items.reduce((sum, item) => sum + item.loggedWears, 0);
+  return sumOf(items, (item) => item.loggedWears);
 }

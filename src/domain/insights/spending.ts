@@ -1,5 +1,7 @@
 import type { Today } from '../day';
 import type { Item } from '../item/item';
+import { sumOf } from '../lists';
+import { byCurrency } from '../money/byCurrency';
 import { IDLE_DAYS, unwornFor } from './idle';
 
 export const USES = ['in-use', 'idle', 'unworn'] as const;
@@ -22,21 +24,9 @@ export function classifyUse(today: Today): (item: Item) => Use {
 /** One entry per currency, the one with the most items first. */
 export function spendingByCurrency(items: readonly Item[], today: Today): Spending[] {
   const classify = classifyUse(today);
-  const byCurrency = new Map<string, Spending>();
-  for (const item of items) {
-    if (item.priceCents === null) continue;
-    const spending = byCurrency.get(item.currency) ?? {
-      currency: item.currency,
-      items: 0,
-      total: 0,
-      byUse: { 'in-use': 0, idle: 0, unworn: 0 },
-    };
-    byCurrency.set(item.currency, spending);
-    spending.items += 1;
-    spending.total += item.priceCents;
-    spending.byUse[classify(item)] += item.priceCents;
-  }
-  return [...byCurrency.values()].sort(
-    (a, b) => b.items - a.items || (a.currency < b.currency ? -1 : 1),
-  );
+  return byCurrency(items.filter((item) => item.priceCents !== null)).map(([currency, priced]) => {
+    const byUse = { 'in-use': 0, idle: 0, unworn: 0 };
+    for (const item of priced) byUse[classify(item)] += item.priceCents ?? 0;
+    return { currency, items: priced.length, total: sumOf(USES, (use) => byUse[use]), byUse };
+  });
 }

@@ -1,6 +1,7 @@
 import { addDays, type Day } from '../day';
-import { bucketsOf } from '../item/groups';
 import { costPerWear, NEW_FOR_DAYS, type Item } from '../item/item';
+import { sumOf } from '../lists';
+import { byCurrency } from '../money/byCurrency';
 import { isWithin, type DayRange } from './period';
 import { costRanking } from './rankings';
 
@@ -53,9 +54,7 @@ export function turnoverIn(items: readonly Item[], range: DayRange, today: Day):
   // A gift's price is what it is worth, not what was spent.
   const buys = cameIn.filter((item) => item.priceCents && item.source !== 'gift');
   const sales = wentOut.flatMap(({ sale }) => (sale?.cents ? sale : []));
-  const currencies = [...bucketsOf([...buys, ...sales], ({ currency }) => currency)].sort(
-    ([a, ofA], [b, ofB]) => ofB.length - ofA.length || (a < b ? -1 : 1),
-  );
+  const currencies = byCurrency([...buys, ...sales]);
   return {
     cameIn,
     wentOut,
@@ -67,11 +66,8 @@ export function turnoverIn(items: readonly Item[], range: DayRange, today: Day):
       const ranking = costRanking(buys, currency);
       return {
         currency,
-        spent: ranking.reduce((sum, item) => sum + (item.priceCents ?? 0), 0),
-        recovered: sales.reduce(
-          (sum, sale) => sum + (sale.currency === currency ? sale.cents : 0),
-          0,
-        ),
+        spent: sumOf(ranking, (item) => item.priceCents ?? 0),
+        recovered: sumOf(sales, (sale) => (sale.currency === currency ? sale.cents : 0)),
         ...judge(ranking, today < range.to ? today : range.to),
       };
     }),

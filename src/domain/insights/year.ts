@@ -1,8 +1,7 @@
-import { isCutOut } from '../canvas/outline';
 import { addMonths, monthOf, type Day, type Month, type Today } from '../day';
-import { bucketsOf } from '../item/groups';
-import type { Item } from '../item/item';
+import { isCutOut, type Item } from '../item/item';
 import { indexById, itemsWithIds, type ItemsById } from '../item/lookup';
+import { bucketsOf, keyOfIds } from '../lists';
 import { changesOf } from '../outfit/changes';
 import { inDressingOrder } from '../outfit/collage';
 import type { Outfit } from '../outfit/outfit';
@@ -38,7 +37,7 @@ export interface YearReview extends Turnover {
 function repeatedOutfits(outfits: readonly Outfit[], itemsById: ItemsById): RepeatedOutfit[] {
   const worn = outfits.flatMap((outfit) => {
     const sets = changesOf(outfit).filter((ids) => ids.length > 1);
-    return [...new Set(sets.map((ids) => [...ids].sort().join()))];
+    return [...new Set(sets.map(keyOfIds))];
   });
   return [...bucketsOf(worn, (ids) => ids)]
     .filter(([, days]) => days.length > 1)

@@ -134,6 +134,8 @@ export type FieldsLike<Shape> = {
   [Name in FieldName]: (typeof FIELDS)[Name] extends Shape ? Name : never;
 }[FieldName];
 
+export type ChoiceField = FieldsLike<{ options: unknown }>;
+
 export type FieldsThatAre<Wanted extends Use> = {
   [Name in FieldName]: Wanted extends (typeof FIELDS)[Name]['uses'][number] ? Name : never;
 }[FieldName];

@@ -1,3 +1,4 @@
+import { remembered } from '../remembered';
 import { foldCase } from '../text';
 import { AVAILABILITIES } from './choices';
 import { FIELDS, type FieldsThatAre } from './fields';
@@ -24,13 +25,7 @@ export function isSameFilter(a: Filter, b: Filter): boolean {
 }
 
 /** Thousands of items share a few brands and sizes, so each spelling is folded once. */
-function cachedFold(): (text: string) => string {
-  const folded = new Map<string, string>();
-  return (text) => {
-    if (!folded.has(text)) folded.set(text, foldCase(text));
-    return folded.get(text) ?? text;
-  };
-}
+const cachedFold = (): typeof foldCase => remembered(foldCase);
 
 function testFor(by: Filter['by'], values: string[]): (item: Item) => boolean {
   if (by === 'archived') return (item) => !isActive(item);

@@ -1,3 +1,4 @@
+import { bucketsOf } from '../lists';
 import { CATEGORIES, type Category } from './choices';
 import type { Item } from './item';
 import { isBuiltInKind, kindsOf, ownKindName, type Kind, type OwnKind } from './kinds';
@@ -12,21 +13,6 @@ export interface ItemGroup {
   /** Left out for a whole category. Null for those of its items that have no kind. */
   kind?: Kind | null;
   items: Item[];
-}
-
-/** The items of each key, in the order they came in. */
-export function bucketsOf<Key, T = Item>(
-  items: readonly T[],
-  keyOf: (item: T) => Key,
-): Map<Key, T[]> {
-  const buckets = new Map<Key, T[]>();
-  for (const item of items) {
-    const key = keyOf(item);
-    const bucket = buckets.get(key);
-    if (bucket) bucket.push(item);
-    else buckets.set(key, [item]);
-  }
-  return buckets;
 }
 
 function byKind({ category, items }: ItemGroup, compare: Compare): ItemGroup[] {

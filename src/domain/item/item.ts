@@ -43,6 +43,10 @@ export function takenPhotoId(item: Pick<Item, 'photoId' | 'originalPhotoId'>): s
   return item.originalPhotoId ?? item.photoId;
 }
 
+export function isCutOut(item: Pick<Item, 'originalPhotoId'>): boolean {
+  return item.originalPhotoId !== null;
+}
+
 export function isActive(item: Pick<Item, 'status'>): boolean {
   return item.status === 'active';
 }

@@ -3,7 +3,7 @@ import { costPerWear, type Item } from './item';
 type Sold = Pick<Item, 'priceCents' | 'currency' | 'sale'>;
 
 /** The price less the sale, below zero after a profit. Null unless both are in one currency. */
-export function netCost({ priceCents, currency, sale }: Sold): number | null {
+function netCost({ priceCents, currency, sale }: Sold): number | null {
   return priceCents === null || sale?.currency !== currency ? null : priceCents - sale.cents;
 }
 

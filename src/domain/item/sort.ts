@@ -1,6 +1,6 @@
 import type { Lock } from '../billing/limits';
+import { bucketsOf } from '../lists';
 import { COLORS } from './choices';
-import { bucketsOf } from './groups';
 import { costPerWear, type Item } from './item';
 import { orderNames, type Compare } from './nameOrder';
 

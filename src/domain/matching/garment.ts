@@ -32,17 +32,3 @@ export interface Garment extends Omit<Mention, 'key'>, Pick<GarmentFields, 'patt
 export function foldName(name: string): string {
   return foldForSearch(name).replace(/\s+/g, ' ');
 }
-
-/** Each entry under each of its keys, but for the empty one. */
-export function indexBy<T>(entries: Iterable<T>, keysOf: (entry: T) => string[]): Map<string, T[]> {
-  const index = new Map<string, T[]>();
-  for (const entry of entries) {
-    for (const key of keysOf(entry)) {
-      const listed = index.get(key);
-      if (key === '' || listed?.at(-1) === entry) continue;
-      if (listed) listed.push(entry);
-      else index.set(key, [entry]);
-    }
-  }
-  return index;
-}

@@ -1,6 +1,7 @@
+import { indexBy } from '../lists';
 import { categoryIn, kindIn } from '../spreadsheet/nouns';
 import { colorsInName } from '../spreadsheet/optionWords';
-import { indexBy, type Garment, type Mention } from './garment';
+import type { Garment, Mention } from './garment';
 import { nameSplitter } from './names';
 
 /** "Linen shrit" is this close to "Linen shirt", and "Denim shirt" is not. */

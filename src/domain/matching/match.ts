@@ -1,6 +1,7 @@
+import { indexBy } from '../lists';
 import { photoMatcher } from '../photo/match';
 import { colorsInName } from '../spreadsheet/optionWords';
-import { foldName, indexBy, type Garment, type Mention } from './garment';
+import { foldName, type Garment, type Mention } from './garment';
 import { FIT, listNumber, nameFinder, type NameFit } from './names';
 
 export interface Match {

@@ -1,12 +1,13 @@
 import { PATTERNS } from '../item/choices';
 import { isBuiltInKind, ownKindName } from '../item/kinds';
+import { indexBy } from '../lists';
 import { remembered } from '../remembered';
 import { LANGUAGES } from '../spreadsheet/languages';
 import { categoryIn, categoryNamed, isCategoryName, kindIn } from '../spreadsheet/nouns';
 import { colorsIn, colorsInName, optionFinder } from '../spreadsheet/optionWords';
 import { phrasesOf } from '../spreadsheet/terms';
 import { wordList, wordsOf } from '../spreadsheet/words';
-import { foldName, indexBy, type Garment, type Mention } from './garment';
+import { foldName, type Garment, type Mention } from './garment';
 
 /** How well a name fits a garment, from the least. */
 export const FIT = {

@@ -1,3 +1,4 @@
+import { bucketsOf } from '../lists';
 import { foldCase } from '../text';
 
 interface Named {
@@ -22,11 +23,7 @@ const NAME_FORMS = [
 export function photoMatcher<Row extends Named>(rows: readonly Row[]): (fileName: string) => Row[] {
   const named = rows.filter((row) => row.fileName !== '');
   const indexes = NAME_FORMS.map((form) => {
-    const index = new Map<string, Row[]>();
-    for (const row of named) {
-      const name = form(row.fileName);
-      if (index.get(name)?.push(row) === undefined) index.set(name, [row]);
-    }
+    const index = bucketsOf(named, (row) => form(row.fileName));
     return (fileName: string) => index.get(form(fileName));
   });
   return (fileName) => {

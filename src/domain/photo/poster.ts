@@ -17,26 +17,17 @@ export interface PosterPhoto extends Box {
   fit: 'cover' | 'contain';
 }
 
-/** Its top edge is at `y`. Text that needs more than its lines is set smaller. */
+/** One line, whose top edge is at `y`. Text that is too long is set smaller. */
 export interface PosterText extends Omit<Rect, 'height'> {
   type: 'text';
   text: string;
   size: number;
   color: string;
-  font?: 'plain' | 'strong' | 'serif';
+  font?: 'plain' | 'serif';
   align?: 'left' | 'center' | 'right';
-  /** One by default. */
-  lines?: number;
 }
 
-export interface PosterPath {
-  type: 'path';
-  /** An SVG path, which is filled. */
-  d: string;
-  color: string;
-}
-
-export type PosterLayer = PosterBand | PosterPath | PosterPhoto | PosterText;
+export type PosterLayer = PosterBand | PosterPhoto | PosterText;
 
 /** What "Save as picture" draws, in pixels from its top left corner. */
 export interface Poster extends Size {

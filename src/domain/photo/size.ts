@@ -1,5 +1,10 @@
 import { PHOTO_LONG_EDGE, THUMB_SHORT_EDGE, type PhotoEdit } from './photo';
 
+export interface Point {
+  x: number;
+  y: number;
+}
+
 export interface Size {
   width: number;
   height: number;

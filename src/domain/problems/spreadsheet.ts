@@ -1,4 +1,4 @@
-import type { FieldsLike } from '../item/fields';
+import type { ChoiceField } from '../item/fields';
 import type { InputProblem } from './input';
 
 export type SheetLimit = 'bytes' | 'unpacked' | 'rows' | 'columns' | 'cells' | 'lines' | 'quotes';
@@ -18,7 +18,7 @@ type UnreadCell =
   | { code: 'cell-past-headings' }
   | { code: 'cell-start-kept'; reason: InputProblem }
   | { code: 'cell-too-many-colors'; most: number }
-  | { code: 'cell-not-an-option'; field: FieldsLike<{ options: unknown }> }
+  | { code: 'cell-not-an-option'; field: ChoiceField }
   | { code: 'cell-not-a-category' }
   | { code: 'cell-not-a-count' }
   | { code: 'cell-not-a-day' }

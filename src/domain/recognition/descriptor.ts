@@ -1,4 +1,5 @@
 import type { Category, Color } from '../item/choices';
+import { best } from '../lists';
 import { COLOR_LABELS, LABELLED_CATEGORIES } from './labels';
 import { LOOK_LENGTH, SHAPE_LENGTH, type Odds, type Reading } from './network';
 
@@ -56,14 +57,11 @@ export function closest<Candidate extends { descriptor: Descriptor }>(
   candidates: Iterable<Candidate>,
   count: number,
 ): (Candidate & { similarity: number })[] {
-  const best: (Candidate & { similarity: number })[] = [];
-  for (const candidate of candidates) {
-    const similarity = lookSimilarity(wanted, candidate.descriptor);
-    if (similarity <= (best[count - 1]?.similarity ?? -Infinity)) continue;
-    best.push({ ...candidate, similarity });
-    best.sort((a, b) => b.similarity - a.similarity).splice(count);
-  }
-  return best;
+  const similarityOf = ({ descriptor }: Candidate): number => lookSimilarity(wanted, descriptor);
+  return best(candidates, count, similarityOf).map((one) => ({
+    ...one,
+    similarity: similarityOf(one),
+  }));
 }
 
 function unit(vector: Float32Array): Float32Array {

@@ -1,4 +1,5 @@
 import type { Category, Color } from '../item/choices';
+import { sumOf } from '../lists';
 import { totalOdds, type Analysis } from './analysis';
 import { shapeAffinity, type Descriptor } from './descriptor';
 import {
@@ -75,7 +76,7 @@ function withWardrobe(analysis: Analysis, examples: readonly Example[]): Odds<Ca
     const own = (analysis.categories[category] ?? 0) + LEAST_ODDS;
     return [category, own * Math.exp(WARDROBE_WEIGHT * likeness)] as const;
   });
-  const total = weights.reduce((sum, [, weight]) => sum + weight, 0);
+  const total = sumOf(weights, ([, weight]) => weight);
   return Object.fromEntries(weights.map(([category, weight]) => [category, weight / total]));
 }
 

@@ -1,5 +1,6 @@
 import type { Day } from '../day';
 import { isActive, type Item } from '../item/item';
+import { sumOf } from '../lists';
 import type { Looks } from './wish';
 
 /** From this likeness on, 22 of 23 pairs of real photos showed the same kind in the same color. */
@@ -33,7 +34,7 @@ export function findAlike(
   const days = items.flatMap((item) => item.lastWorn ?? []);
   return {
     items,
-    wears: items.reduce((sum, item) => sum + item.wearCount, 0),
+    wears: sumOf(items, (item) => item.wearCount),
     neverWorn: items.filter((item) => item.wearCount === 0).length,
     lastWorn: days.sort().at(-1) ?? null,
   };

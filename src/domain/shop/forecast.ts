@@ -1,5 +1,5 @@
-import { bucketsOf } from '../item/groups';
 import { costPerWear, isActive } from '../item/item';
+import { bucketsOf, sumOf } from '../lists';
 import type { Pace } from './paces';
 import type { Looks } from './wish';
 
@@ -26,10 +26,6 @@ const TRAITS: readonly Trait[] = [
   { groupOf: ({ kind }) => kind, doubt: 8 },
   { groupOf: ({ color }) => color, doubt: 16 },
 ];
-
-function sumOf<T>(values: readonly T[], amountOf: (value: T) => number): number {
-  return values.reduce((sum, value) => sum + amountOf(value), 0);
-}
 
 /**
  * Learns how often this person wears a new piece: an even share of its category's wears, times how

@@ -1,8 +1,8 @@
 import { isStaying } from '../item/availability';
 import { CATEGORIES } from '../item/choices';
-import { bucketsOf } from '../item/groups';
 import type { Item } from '../item/item';
 import { idsOf } from '../item/lookup';
+import { bucketsOf } from '../lists';
 import { changesOf } from '../outfit/changes';
 import type { Outfit } from '../outfit/outfit';
 import { goesWith } from '../suggestions/agreement';

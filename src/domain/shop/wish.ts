@@ -1,7 +1,8 @@
 import type { Day } from '../day';
 import { blankFields } from '../item/fields';
-import { bucketsOf } from '../item/groups';
 import type { Item, ItemFields } from '../item/item';
+import { sumOf } from '../lists';
+import { byCurrency } from '../money/byCurrency';
 
 /** What there is to say about a garment before it is owned. The item form asks for the rest. */
 // prettier-ignore
@@ -55,10 +56,8 @@ export function asIfOwned(garment: WishFields & Partial<Wish>): Item {
 /** What the priced ones come to in each currency, the one with the most wishes first. */
 export function totalsOf(wishes: readonly WishFields[]): { currency: string; cents: number }[] {
   const priced = wishes.filter((wish) => wish.priceCents !== null);
-  return [...bucketsOf(priced, (wish) => wish.currency)]
-    .sort(([a, ofA], [b, ofB]) => ofB.length - ofA.length || (a < b ? -1 : 1))
-    .map(([currency, group]) => ({
-      currency,
-      cents: group.reduce((sum, wish) => sum + (wish.priceCents ?? 0), 0),
-    }));
+  return byCurrency(priced).map(([currency, group]) => ({
+    currency,
+    cents: sumOf(group, (wish) => wish.priceCents ?? 0),
+  }));
 }

@@ -2,7 +2,13 @@ import type { Type } from 'arktype';
 
 import type { Day } from '../day';
 import { ARCHIVE_REASONS, AVAILABILITIES, type Category } from '../item/choices';
-import { FIELDS, mapFields, type FieldName, type FieldsLike, type FieldSpec } from '../item/fields';
+import {
+  type ChoiceField,
+  type FieldName,
+  FIELDS,
+  type FieldSpec,
+  mapFields,
+} from '../item/fields';
 import { itemRules } from '../item/input';
 import type { Kind } from '../item/kinds';
 import { tagNameRule } from '../item/tagInput';
@@ -45,7 +51,6 @@ export interface CellReading {
 }
 
 type CellReader = (cell: string, context: CellContext) => CellReading;
-type ChoiceField = FieldsLike<{ options: unknown }>;
 
 const TICK = /^[★⭐♥❤✓✔✅○◯〇√]\ufe0f?$/;
 const COUNT =

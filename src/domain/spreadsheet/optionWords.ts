@@ -1,12 +1,10 @@
 import { ARCHIVE_REASONS, AVAILABILITIES, COLORS, type Color } from '../item/choices';
-import { FIELDS, type FieldsLike } from '../item/fields';
+import { type ChoiceField, FIELDS } from '../item/fields';
 import { JOINING, LANGUAGES } from './languages';
 import { LOOSE_COLORS } from './languages/en';
 import type { Standing } from './languages/language';
 import { entriesIn } from './terms';
 import { dictionary, lastPart, lookUp, phrasesIn, plainWords, wordList } from './words';
-
-type ChoiceField = FieldsLike<{ options: unknown }>;
 
 const OPTION_WORDS = LANGUAGES.map(({ options }) => options);
 const SURE_COLORS = dictionary(

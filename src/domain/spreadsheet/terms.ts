@@ -1,16 +1,13 @@
+import { remembered } from '../remembered';
 import { isBlankCell, LONGEST_VALUE } from './csv';
 import { LANGUAGES } from './languages';
 import type { Term } from './languages/language';
 import { plainWords, wordList, wordsOf } from './words';
 
-const PHRASES = new Map<Term, Set<string>>();
-
-export function phrasesOf(term: Term): ReadonlySet<string> {
-  const phrases =
-    PHRASES.get(term) ?? new Set(LANGUAGES.flatMap(({ terms }) => wordList(terms[term])));
-  PHRASES.set(term, phrases);
-  return phrases;
-}
+export const phrasesOf = remembered(
+  (term: Term): ReadonlySet<string> =>
+    new Set(LANGUAGES.flatMap(({ terms }) => wordList(terms[term]))),
+);
 
 /** Whether all of a heading or cell says this, in any of the languages. */
 export function isTerm(term: Term, text: string): boolean {

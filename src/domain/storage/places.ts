@@ -1,7 +1,7 @@
 import { foldCase } from '../text';
 import { itemsThatAre } from '../item/availability';
-import { bucketsOf } from '../item/groups';
 import type { Item } from '../item/item';
+import { bucketsOf } from '../lists';
 
 export interface StoragePlace {
   /** The same however the name was capitalized. */

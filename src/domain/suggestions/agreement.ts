@@ -44,7 +44,7 @@ export function clash(first: Piece, second: Piece): boolean {
 }
 
 /** What is not known about a piece agrees with anything. */
-export function piecesAgree(first: Piece, second: Piece): boolean {
+function piecesAgree(first: Piece, second: Piece): boolean {
   return !areAtOdds(first, second) && !clash(first, second);
 }
 

@@ -1,4 +1,4 @@
-import type { Day } from '../day';
+import { type Day, monthOfYear } from '../day';
 
 export const WEATHERS = ['cold', 'mild', 'hot'] as const;
 export type Weather = (typeof WEATHERS)[number];
@@ -50,6 +50,6 @@ function climateOf(timeZone: string): Climate {
 
 /** What the month is usually like where the time zone is. */
 export function usualWeather(day: Day, timeZone: string): Weather {
-  const initial = YEARS[climateOf(timeZone)].charAt(+day.slice(5, 7) - 1);
+  const initial = YEARS[climateOf(timeZone)].charAt(monthOfYear(day));
   return WEATHERS.find((weather) => weather.startsWith(initial)) ?? 'mild';
 }

@@ -2,13 +2,14 @@ import { dayNumber, daysBetween, weekdayOf, type Day } from '../day';
 import { CATEGORIES } from '../item/choices';
 import type { Item } from '../item/item';
 import { idsOf, itemsWithIds } from '../item/lookup';
+import { best } from '../lists';
+import { remembered } from '../remembered';
 import { seededRandom } from '../seededRandom';
 import type { Weather } from './climate';
 import { justWorn } from './freshness';
 import type { Habits } from './habits';
 import type { Occasion } from './occasions';
 import { fillRail, isLead, thinned } from './rail';
-import { best, remembered } from './ranking';
 import { createStylist } from './stylist';
 
 /** Of each category. It keeps the cost of a day the same in any wardrobe. */

@@ -1,4 +1,4 @@
-import { weekdayOf, type Day } from '../day';
+import { type Day, isWeekend, weekdayOf } from '../day';
 import { isAtHand } from '../item/availability';
 import { CATEGORIES, type Category } from '../item/choices';
 import type { Item } from '../item/item';
@@ -35,10 +35,6 @@ export interface Habits extends History, Rest {
   chanceOn: (weekday: number) => (item: Item) => number;
   /** The same on this weekday, given how long the item has rested. */
   chanceToday: (item: Item) => number;
-}
-
-function isWeekend(weekday: number): boolean {
-  return weekday === 0 || weekday === 6;
 }
 
 function isUsual(category: keyof typeof USUAL_SHARE, outfits: readonly PastOutfit[]): boolean {

@@ -1,8 +1,8 @@
 import { addDays } from '../day';
 import type { Item } from '../item/item';
+import { best } from '../lists';
 import type { Habits } from './habits';
 import type { PastOutfit } from './history';
-import { best } from './ranking';
 
 /** A month unworn is neglect. In a wardrobe that is all in use, a week counts. */
 const NEGLECTED_AFTER_DAYS = [30, 7] as const;

@@ -1,12 +1,12 @@
 import { isAtHand } from '../item/availability';
 import type { Category } from '../item/choices';
 import type { Item } from '../item/item';
+import { best } from '../lists';
 import { areAtOdds, competes } from './agreement';
 import type { Habits } from './habits';
 import { isSameSeason } from './history';
 import { suitsOccasion } from './occasions';
 import { learnPairing } from './pairing';
-import { best } from './ranking';
 import { suitsWeather } from './weather';
 
 export const OFFERED_ITEMS = 5;

@@ -1,10 +1,10 @@
 import { CATEGORIES, type Category } from '../item/choices';
 import type { Item } from '../item/item';
+import { remembered } from '../remembered';
 import type { Weather } from './climate';
 import type { Habits } from './habits';
 import { isSameSeason } from './history';
 import { calledFor, suitsOccasion, type Occasion } from './occasions';
-import { remembered } from './ranking';
 import { traitsOf } from './traits';
 import { isMadeFor, suitsWeather } from './weather';
 

@@ -1,11 +1,11 @@
 import type { Category } from '../item/choices';
 import type { Item } from '../item/item';
+import { best } from '../lists';
 import { areAtOdds, clash, takesPlaceOf } from './agreement';
 import type { Habits } from './habits';
 import { isSameSeason, type PastOutfit } from './history';
 import { learnPairing } from './pairing';
 import { isLead, type Rail } from './rail';
-import { best } from './ranking';
 import { traitsOf } from './traits';
 import { isUnderdressed } from './weather';
 

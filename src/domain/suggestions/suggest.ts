@@ -2,13 +2,14 @@ import { dayNumber } from '../day';
 import type { Category } from '../item/choices';
 import { isActive, type Item } from '../item/item';
 import { idsOf } from '../item/lookup';
+import { keyOfIds } from '../lists';
+import { remembered } from '../remembered';
 import { seededRandom } from '../seededRandom';
 import type { Weather } from './climate';
 import { justWorn } from './freshness';
 import type { Habits } from './habits';
 import { neglectedPieces } from './neglect';
 import { fillRail, isClothing, isLead, thinned, type Rail } from './rail';
-import { remembered } from './ranking';
 import { createStylist, type Attempt } from './stylist';
 import { weatherAround } from './weather';
 
@@ -49,7 +50,7 @@ export interface SuggestionRequest {
 
 /** The same for the same pieces, in any order. */
 export function outfitKey(items: readonly Item[]): string {
-  return idsOf(items).sort().join();
+  return keyOfIds(idsOf(items));
 }
 
 function deal(

@@ -1,6 +1,6 @@
+import { best, sumOf } from '../lists';
 import { WEATHERS, type Weather } from './climate';
 import type { PastOutfit } from './history';
-import { best } from './ranking';
 import { traitsOf, type Piece } from './traits';
 
 const RECENT_DAYS = 14;
@@ -60,7 +60,7 @@ export function guessWeather(outfits: readonly PastOutfit[], usual: Weather): We
   const telling = recent.filter((outfit) => !isWorkout(outfit));
   if (telling.length === 0) return usual;
   const weigh = (some: readonly PastOutfit[]): number =>
-    some.reduce((sum, { daysAgo }) => sum + 0.5 ** (daysAgo / HALF_LIFE_IN_DAYS), 0);
+    sumOf(some, ({ daysAgo }) => 0.5 ** (daysAgo / HALF_LIFE_IN_DAYS));
   return likeliest(
     usual,
     (weather) => weigh(telling.filter(({ items }) => rulesOut(items, weather))) / weigh(telling),

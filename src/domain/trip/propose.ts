@@ -2,11 +2,11 @@ import { addDays } from '../day';
 import type { Category } from '../item/choices';
 import type { Item } from '../item/item';
 import { idsOf, itemsWithIds } from '../item/lookup';
+import { best } from '../lists';
 import { proposeDays } from '../suggestions/days';
 import type { Habits } from '../suggestions/habits';
 import type { Occasion } from '../suggestions/occasions';
 import { isLead } from '../suggestions/rail';
-import { best } from '../suggestions/ranking';
 import { slotsOf, type Slot, type Trip, type TripOutfits } from './trip';
 
 /** A longer trip does laundry, and its outfits come round again. */

@@ -1,10 +1,10 @@
 import type { Item } from '../item/item';
 import { itemsWithIds } from '../item/lookup';
+import { best } from '../lists';
 import { goesWith, takesPlaceOf } from '../suggestions/agreement';
 import type { Habits } from '../suggestions/habits';
 import { learnPairing } from '../suggestions/pairing';
 import { fillRail, type Brief } from '../suggestions/rail';
-import { best } from '../suggestions/ranking';
 
 const RANKED = 30;
 

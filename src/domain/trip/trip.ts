@@ -1,4 +1,4 @@
-import { addDays, weekdayOf, type Day } from '../day';
+import { addDays, type Day, isWeekend, weekdayOf } from '../day';
 import type { Weather } from '../suggestions/climate';
 import { OCCASIONS, type Occasion } from '../suggestions/occasions';
 
@@ -43,9 +43,9 @@ export interface Slot {
 /** Work takes the weekdays, or every day if there are none. Other occasions add an outfit each. */
 export function slotsOf({ startsOn, days, occasions }: Trip): Slot[] {
   const dates = Array.from({ length: days }, (_, index) => startsOn && addDays(startsOn, index));
-  const isWeekend = (date: Day | null): boolean => date !== null && weekdayOf(date) % 6 === 0;
+  const isDayOff = (date: Day | null): boolean => date !== null && isWeekend(weekdayOf(date));
   const isForWork = (date: Day | null): boolean =>
-    occasions.includes('work') && (!isWeekend(date) || dates.every(isWeekend));
+    occasions.includes('work') && (!isDayOff(date) || dates.every(isDayOff));
   return [
     ...dates.map((date, index): Slot => ({
       key: String(index + 1),

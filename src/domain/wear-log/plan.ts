@@ -1,5 +1,6 @@
 import type { Day } from '../day';
-import { indexBy, type Garment } from '../matching/garment';
+import { indexBy } from '../lists';
+import type { Garment } from '../matching/garment';
 import type { SheetRow } from '../spreadsheet/reading';
 import type { pairRows } from '../spreadsheet/updates/pairing';
 import type { LoggedDay } from './diary';

@@ -5,13 +5,13 @@ import { useState, type ReactElement } from 'react';
 import type { IntakeState } from '@/data/waiting/intake';
 import { useStore } from '@/state/useStore';
 import { describeProblem } from '@/text/failures';
+import { listWithOthers } from '@/text/lists';
 import { Button, IconButton } from '@/ui/Button';
 import { Column, Row } from '@/ui/layout';
 import { Notice } from '@/ui/Notice';
 import { ProgressBar } from '@/ui/ProgressBar';
 import { Text } from '@/ui/Text';
 
-import { listWithOthers } from './entryText';
 import { intakeOf } from './photoIntake';
 
 const MOST_NAMED = 3;

@@ -1,4 +1,4 @@
-import { plural, t } from '@lingui/core/macro';
+import { t } from '@lingui/core/macro';
 
 import { baseName } from '@/domain/photo/match';
 import { standing, type WaitingItem } from '@/domain/waiting/entry';
@@ -22,11 +22,4 @@ export function entryLooks(entry: WaitingItem): [what: string, look: string] {
       pattern === 'plain' ? null : pattern && optionLabel('pattern', pattern),
     ),
   ];
-}
-
-/** A, B, C and 2 more */
-export function listWithOthers(named: readonly string[], more: number): string {
-  const names = commaList(named);
-  if (more === 0) return names;
-  return plural(more, { one: `${names} and # more`, other: `${names} and # more` });
 }

@@ -5,12 +5,11 @@ import { saveWaiting, type SaveOutcome } from '@/data/waiting/save';
 import { FREE_LIMITS } from '@/domain/billing/limits';
 import { requestUnlock } from '@/state/unlock';
 import { useCommand } from '@/state/useCommand';
-import { sentences } from '@/text/lists';
+import { listWithOthers, sentences } from '@/text/lists';
 import { ask } from '@/ui/dialog/ask';
 import { haptics } from '@/ui/haptics';
 import { toast } from '@/ui/toast';
 
-import { listWithOthers } from './entryText';
 import { intakeState } from './photoIntake';
 
 const MOST_TAGS_NAMED = 12;

@@ -2,6 +2,7 @@ import { t } from '@lingui/core/macro';
 import { useCallback, useState, type ReactElement, type ReactNode } from 'react';
 
 import type { Item } from '@/domain/item/item';
+import { areSameIds } from '@/domain/lists';
 import { toggled } from '@/domain/toggle';
 import { PiecePicker } from '@/parts/canvas/PiecePicker';
 import { ask } from '@/ui/dialog/ask';
@@ -22,7 +23,7 @@ export function ItemPickerSheet({
   footer,
   onClose,
 }: ItemPickerSheetProps): ReactElement {
-  const [members] = useState(() => new Set(initialIds));
+  const [memberIds] = useState(initialIds);
   const [pickedIds, setPickedIds] = useState(initialIds);
   const toggle = useCallback((item: Item) => {
     haptics.select();
@@ -30,9 +31,8 @@ export function ItemPickerSheet({
   }, []);
 
   const leave = async (): Promise<void> => {
-    const isChanged = pickedIds.length !== members.size || pickedIds.some((id) => !members.has(id));
     const mayLeave =
-      !isChanged ||
+      areSameIds(pickedIds, memberIds) ||
       (await ask({
         title: t`Discard what you picked?`,
         choices: [{ id: 'discard', label: t`Discard`, destructive: true }],

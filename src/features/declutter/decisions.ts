@@ -1,6 +1,6 @@
 import { keepItem, undoKeep } from '@/data/declutter/commands';
 import { setAvailability } from '@/data/items/availability';
-import { archiveItems, restoreStandings, type Standing } from '@/data/items/commands';
+import { archiveItems, restoreStandings, type Standing } from '@/data/items/standing';
 import type { Store } from '@/data/store';
 import { isReviewable } from '@/domain/declutter/candidates';
 import type { Pile } from '@/domain/item/choices';

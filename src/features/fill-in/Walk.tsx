@@ -3,7 +3,7 @@ import { useRef, useState, type ReactElement } from 'react';
 import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
 
 import type { FieldName } from '@/domain/item/fields';
-import type { Item } from '@/domain/item/item';
+import { isCutOut, type Item } from '@/domain/item/item';
 import type { InputHandle } from '@/parts/fields/controlProps';
 import { GarmentField, isTyped } from '@/parts/fields/GarmentField';
 import { LargePhoto } from '@/parts/photo/LargePhoto';
@@ -108,12 +108,7 @@ export function Walk({ items, names }: WalkProps): ReactElement {
         </Row>
       }
     >
-      <View
-        style={[
-          styles.stage,
-          item.originalPhotoId !== null && { backgroundColor: colors.backdrop },
-        ]}
-      >
+      <View style={[styles.stage, isCutOut(item) && { backgroundColor: colors.backdrop }]}>
         <LargePhoto item={item} fit="contain" label={itemName(item)} />
       </View>
       <ScrollView

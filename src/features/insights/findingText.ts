@@ -17,6 +17,7 @@ import type { MonthWears } from '@/domain/insights/wearHistory';
 import type { WeekdayHabit } from '@/domain/insights/weekdays';
 import type { Category } from '@/domain/item/choices';
 import type { Item } from '@/domain/item/item';
+import { sumOf } from '@/domain/lists';
 import { categoryGroupLabel, colorLabel } from '@/text/fields';
 import { costPerWearText, shareText } from '@/text/figures';
 import { itemName } from '@/text/itemName';
@@ -63,7 +64,7 @@ export function categoryCountFinding(
   if (largest === undefined || largest.items === next?.items) return null;
   const category = largest.key;
   const group = categoryGroupLabel(category);
-  const all = shares.reduce((sum, share) => sum + share.items, 0);
+  const all = sumOf(shares, (share) => share.items);
   if (all === largest.items) return t`Everything so far is in ${group}.`;
   const [count, total] = [format.number(largest.items), format.number(all)];
   return select(category, {

@@ -1,7 +1,7 @@
 import { t } from '@lingui/core/macro';
 import { useState, type ReactElement } from 'react';
 
-import { setSalePrices } from '@/data/items/commands';
+import { setSalePrices } from '@/data/items/standing';
 import type { ArchiveReason } from '@/domain/item/choices';
 import type { Item } from '@/domain/item/item';
 import { SaleSheet } from '@/parts/availability/SaleSheet';

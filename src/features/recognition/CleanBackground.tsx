@@ -8,7 +8,7 @@ import { restoreOriginalPhoto, saveCutOut } from '@/data/recognition/commands';
 import { wantsCutOut } from '@/data/recognition/cutOutPhotos';
 import type { Store } from '@/data/store';
 import { UserError } from '@/domain/errors';
-import type { Item } from '@/domain/item/item';
+import { isCutOut, type Item } from '@/domain/item/item';
 import { cutOutPhoto } from '@/state/cutOuts';
 import { analyze } from '@/state/recognition';
 import { useCommand } from '@/state/useCommand';
@@ -31,7 +31,7 @@ async function clean(store: Store, item: Item): Promise<void> {
 export function CleanBackground({ item }: { item: Item }): ReactElement | null {
   const store = useStore();
   const { run, busy } = useCommand();
-  const isCleaned = item.originalPhotoId !== null;
+  const isCleaned = isCutOut(item);
   const isComing = useRead(['wants-cut-out', item.id, item.photoId], (db) =>
     wantsCutOut(db, item.id),
   );

@@ -1,7 +1,13 @@
 import { plural, t } from '@lingui/core/macro';
 
 import type { Format } from '@/domain/format';
-import { FIELD_NAMES, FIELDS, type FieldName, type FieldSpec } from '@/domain/item/fields';
+import {
+  type ChoiceField,
+  FIELD_NAMES,
+  type FieldName,
+  FIELDS,
+  type FieldSpec,
+} from '@/domain/item/fields';
 import { isGarmentField, type SheetField } from '@/domain/spreadsheet/fields';
 import { categoryIn, kindIn } from '@/domain/spreadsheet/nouns';
 import { optionFinder } from '@/domain/spreadsheet/optionWords';
@@ -10,7 +16,7 @@ import { columnCells, type Table } from '@/domain/spreadsheet/table';
 import { foldCase } from '@/domain/text';
 import type { Arrival } from '@/domain/waiting/entry';
 import { availabilityLabel } from '@/text/availability';
-import { archiveLabel, fieldLabel, type ChoiceField } from '@/text/fields';
+import { archiveLabel, fieldLabel } from '@/text/fields';
 import { valueLabel } from '@/text/fieldValues';
 import { commaList } from '@/text/lists';
 

@@ -1,7 +1,7 @@
 import { t } from '@lingui/core/macro';
 import { useState, type ReactElement } from 'react';
 
-import type { Sales } from '@/data/items/commands';
+import type { Sales } from '@/data/items/standing';
 import type { Pile } from '@/domain/item/choices';
 import type { Item } from '@/domain/item/item';
 import { useArchiving } from '@/state/useArchiving';

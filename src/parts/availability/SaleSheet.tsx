@@ -1,7 +1,7 @@
 import { t } from '@lingui/core/macro';
 import { useState, type ReactElement } from 'react';
 
-import type { Sales } from '@/data/items/commands';
+import type { Sales } from '@/data/items/standing';
 import type { Item, Sale } from '@/domain/item/item';
 import { priceText } from '@/domain/money/price';
 import { useLeaveGuard } from '@/state/useLeaveGuard';

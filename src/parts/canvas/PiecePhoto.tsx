@@ -1,8 +1,7 @@
 import { memo, type ReactElement } from 'react';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
 
-import { isCutOut } from '@/domain/canvas/outline';
-import type { Item } from '@/domain/item/item';
+import { isCutOut, type Item } from '@/domain/item/item';
 import type { PhotoVariant } from '@/domain/photo/photo';
 import { themedStyles } from '@/ui/theme';
 

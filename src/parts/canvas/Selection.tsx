@@ -3,8 +3,9 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { cornerOf } from '@/domain/canvas/handling';
-import { CANVAS, type Piece, type Point } from '@/domain/canvas/pose';
+import { CANVAS, type Piece } from '@/domain/canvas/pose';
 import { clamp } from '@/domain/photo/edit';
+import type { Point } from '@/domain/photo/size';
 import { Icon } from '@/ui/Icon';
 import { themedStyles } from '@/ui/theme';
 

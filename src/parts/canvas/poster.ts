@@ -1,7 +1,6 @@
 import { layOut } from '@/domain/canvas/layOut';
-import { isCutOut } from '@/domain/canvas/outline';
 import { tileOf, type Arrangement } from '@/domain/canvas/pose';
-import type { Item } from '@/domain/item/item';
+import { isCutOut, type Item } from '@/domain/item/item';
 import type { Poster, PosterLayer } from '@/domain/photo/poster';
 import { palettes } from '@/ui/theme';
 

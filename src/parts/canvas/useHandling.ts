@@ -2,7 +2,8 @@ import { useRef, useState, type ComponentRef, type RefObject } from 'react';
 import type { GestureResponderEvent, View, ViewProps } from 'react-native';
 
 import { followed, pieceAt } from '@/domain/canvas/handling';
-import type { Piece, Point } from '@/domain/canvas/pose';
+import type { Piece } from '@/domain/canvas/pose';
+import type { Point } from '@/domain/photo/size';
 import { createSignal } from '@/ui/signal';
 import { TOUCH_TARGET } from '@/ui/theme';
 

@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import type { Item } from '@/domain/item/item';
+import { isCutOut, type Item } from '@/domain/item/item';
 
 import { Photo } from './Photo';
 import type { PhotoProps } from './photoProps';
@@ -15,7 +15,7 @@ export function LargePhoto({ item, fit, label, onShape }: LargePhotoProps): Reac
   const { photoId } = item;
   const [loadedId, setLoadedId] = useState<string>();
   // Under a cut-out, the thumbnail's soft edge would show as a halo.
-  const isAlone = loadedId === photoId && item.originalPhotoId !== null;
+  const isAlone = loadedId === photoId && isCutOut(item);
   const picture = { photoId, fit, style: StyleSheet.absoluteFill };
   return (
     <>

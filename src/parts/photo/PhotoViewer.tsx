@@ -4,6 +4,7 @@ import ZoomOut from 'lucide-react-native/icons/zoom-out';
 import { useState, type ReactElement, type WheelEvent } from 'react';
 import { Platform, StyleSheet } from 'react-native';
 
+import type { Point } from '@/domain/photo/size';
 import { useFormat } from '@/state/locale';
 import { IconButton } from '@/ui/Button';
 import { Row } from '@/ui/layout';
@@ -13,7 +14,7 @@ import { arrowKeys } from './arrowKeys';
 import { FullScreen } from './FullScreen';
 import { GestureStage } from './GestureStage';
 import { Photo } from './Photo';
-import { WHOLE_PHOTO, zoomed, type Movement, type Point } from './zoom';
+import { WHOLE_PHOTO, zoomed, type Movement } from './zoom';
 
 const STEP = 1.5;
 const KEY_STEP = 40;

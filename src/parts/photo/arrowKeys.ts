@@ -1,7 +1,7 @@
 import type { KeyboardEvent } from 'react';
 import { Platform } from 'react-native';
 
-import type { Point } from './zoom';
+import type { Point } from '@/domain/photo/size';
 
 const ARROWS: Record<string, Point> = {
   ArrowLeft: { x: -1, y: 0 },

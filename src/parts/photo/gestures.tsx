@@ -11,7 +11,9 @@ import {
   useTapGesture,
 } from 'react-native-gesture-handler';
 
-import type { Movement, Point } from './zoom';
+import type { Point } from '@/domain/photo/size';
+
+import type { Movement } from './zoom';
 
 export { GestureHandlerRootView as Root } from 'react-native-gesture-handler';
 

@@ -1,10 +1,5 @@
 import { clamp } from '@/domain/photo/edit';
-import { fitInside, type Size } from '@/domain/photo/size';
-
-export interface Point {
-  x: number;
-  y: number;
-}
+import { fitInside, type Point, type Size } from '@/domain/photo/size';
 
 export interface Movement extends Point {
   scale: number;

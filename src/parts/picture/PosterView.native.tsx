@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
-import Svg, { Path } from 'react-native-svg';
 
 import type { Poster, PosterLayer, PosterPhoto } from '@/domain/photo/poster';
 import { SERIF } from '@/ui/typography';
@@ -16,20 +15,9 @@ interface PosterViewProps {
 export function PosterView({ poster, width, renderPhoto }: PosterViewProps): ReactElement {
   const scale = width / poster.width;
   const renderLayer = (layer: PosterLayer, index: number): ReactElement => {
-    if (layer.type === 'path') {
-      return (
-        <Svg
-          key={index}
-          viewBox={[0, 0, poster.width, poster.height].join(' ')}
-          style={StyleSheet.absoluteFill}
-        >
-          <Path d={layer.d} fill={layer.color} />
-        </Svg>
-      );
-    }
     const place = { left: layer.x * scale, top: layer.y * scale, width: layer.width * scale };
     if (layer.type === 'text') {
-      const { text, size, color, font = 'plain', align = 'left', lines = 1 } = layer;
+      const { text, size, color, font = 'plain', align = 'left' } = layer;
       // With a line height of its own, text that shrinks to fit would keep the spacing it had.
       const type = { color, fontSize: size * scale, textAlign: align };
       return (
@@ -37,7 +25,7 @@ export function PosterView({ poster, width, renderPhoto }: PosterViewProps): Rea
           key={index}
           allowFontScaling={false}
           adjustsFontSizeToFit
-          numberOfLines={lines}
+          numberOfLines={1}
           style={[styles.text, styles[font], place, type]}
         >
           {text}
@@ -68,6 +56,5 @@ const styles = StyleSheet.create({
   box: { position: 'absolute', overflow: 'hidden' },
   text: { position: 'absolute', includeFontPadding: false },
   plain: {},
-  strong: { fontWeight: '600' },
   serif: { fontFamily: SERIF },
 });

@@ -1,6 +1,6 @@
 import sharp from 'sharp';
 
-import { archiveItems } from '@/data/items/commands';
+import { archiveItems } from '@/data/items/standing';
 import { logOutfit } from '@/data/outfits/commands';
 
 import { seedItem } from '../../../e2e/support/seed';

@@ -1,4 +1,5 @@
-import { foldName, indexBy } from '../../matching/garment';
+import { indexBy } from '../../lists';
+import { foldName } from '../../matching/garment';
 import { matchGarments } from '../../matching/match';
 import { photoMatcher } from '../../photo/match';
 import type { Arrival } from '../../waiting/entry';

@@ -4,6 +4,7 @@ import TagIcon from 'lucide-react-native/icons/tag';
 import { useState, type ReactElement } from 'react';
 
 import { tagLook } from '@/data/collections/looks';
+import { areSameIds } from '@/domain/lists';
 import type { Collection } from '@/domain/outfit/collection';
 import { closeOrKeep } from '@/parts/fields/closeOrKeep';
 import { chosenTagIds, newTagProblem, type TagChoice } from '@/parts/fields/tagChoice';
@@ -18,9 +19,7 @@ function TagSheet({ look, onClose }: { look: Collection; onClose: () => void }):
   const [choice, setChoice] = useState<TagChoice>({ tagIds: look.tagIds, newTag: '' });
   const { run, busy } = useCommand();
   const problem = newTagProblem(choice.newTag);
-  const isChanged =
-    choice.newTag.trim() !== '' ||
-    [...choice.tagIds].sort().join() !== [...look.tagIds].sort().join();
+  const isChanged = choice.newTag.trim() !== '' || !areSameIds(choice.tagIds, look.tagIds);
   const save = async (): Promise<void> => {
     if (problem !== undefined) return;
     const saved =

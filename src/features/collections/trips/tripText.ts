@@ -3,6 +3,7 @@ import { msg, plural, t } from '@lingui/core/macro';
 
 import { addDays } from '@/domain/day';
 import type { Format } from '@/domain/format';
+import { keyOfIds } from '@/domain/lists';
 import type { Occasion } from '@/domain/suggestions/occasions';
 import { piecesOf, slotsOf, type Slot, type Trip, type TripOutfits } from '@/domain/trip/trip';
 import { dayCount } from '@/text/counts';
@@ -43,7 +44,7 @@ export function describeProposal(trip: Trip, outfits: TripOutfits): string {
   if (count === 0) return t`Nothing at hand makes an outfit for this weather.`;
   const slots = slotsOf(trip);
   const days = slots.filter(({ dayNumber }) => dayNumber !== null);
-  const different = new Set(days.map(({ key }) => String([...(outfits[key] ?? [])].sort())));
+  const different = new Set(days.map(({ key }) => keyOfIds(outfits[key] ?? [])));
   return sentences(
     plural(count, { one: 'The outfits take # piece.', other: 'The outfits take # pieces.' }),
     different.size < days.length && t`Some are worn more than once.`,

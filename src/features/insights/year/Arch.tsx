@@ -1,9 +1,8 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
-import { isCutOut } from '@/domain/canvas/outline';
 import { COLOR_SWATCHES, type Color } from '@/domain/item/choices';
-import type { Item } from '@/domain/item/item';
+import { isCutOut, type Item } from '@/domain/item/item';
 import type { PhotoVariant } from '@/domain/photo/photo';
 import { Photo } from '@/parts/photo/Photo';
 import { COVER } from '@/ui/coverColors';

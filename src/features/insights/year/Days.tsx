@@ -6,7 +6,7 @@ import Svg, { Path, Text as SvgText } from 'react-native-svg';
 import type { Day } from '@/domain/day';
 import { swatchOf } from '@/domain/insights/shares';
 import type { YearReview } from '@/domain/insights/year';
-import { bucketsOf } from '@/domain/item/groups';
+import { bucketsOf } from '@/domain/lists';
 import { useFormat } from '@/state/locale';
 import { COVER } from '@/ui/coverColors';
 import { space } from '@/ui/theme';

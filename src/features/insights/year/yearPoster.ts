@@ -3,6 +3,7 @@ import type { Format } from '@/domain/format';
 import { layOutCover } from '@/domain/insights/cover';
 import { swatchOf } from '@/domain/insights/shares';
 import { monthsLogged, type YearReview } from '@/domain/insights/year';
+import { isCutOut } from '@/domain/item/item';
 import type { Poster, PosterBand, PosterPhoto, PosterText } from '@/domain/photo/poster';
 import { COVER } from '@/ui/coverColors';
 
@@ -69,7 +70,7 @@ function flatLay({ pieces }: YearReview): Block {
     width: width * unit,
     height: height * unit,
     turn,
-    ...(item.originalPhotoId === null ? { fit: 'cover', radius: 32 } : { fit: 'contain' }),
+    ...(isCutOut(item) ? { fit: 'contain' } : { fit: 'cover', radius: 32 }),
   }));
   return {
     height: INNER + 50,

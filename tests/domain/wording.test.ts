@@ -31,11 +31,11 @@ test('a file without a name is called by a stand-in', () => {
   expect(shownFileName(UNNAMED_FILE)).toBe('The file');
 });
 
-test('the last two days have names', () => {
+test('the days around today have names', () => {
   const format = withWords(createFormat('en-US'));
   const days = ['2027-01-07', '2027-01-06', '2027-01-05', '2027-01-04'];
   expect(days.map((day) => format.recentDay(day, '2027-01-06'))).toEqual([
-    'Jan 7, 2027',
+    'Tomorrow',
     'Today',
     'Yesterday',
     'Jan 4, 2027',

@@ -11,6 +11,7 @@ import {
   type ConfigPlugin,
 } from 'expo/config-plugins';
 
+import permissionTexts from './assets/permission-texts.json';
 import { version } from './package.json';
 
 const APP_ID = 'app.wardrobeinventory';
@@ -121,19 +122,15 @@ const config: ExpoConfig = {
   userInterfaceStyle: 'automatic',
   backgroundColor: BACKGROUND.light,
   updates: { enabled: false },
+  locales: Object.fromEntries(Object.entries(permissionTexts).map(([tag, ios]) => [tag, { ios }])),
   ios: {
     bundleIdentifier: APP_ID,
     supportsTablet: true,
     config: { usesNonExemptEncryption: false },
     infoPlist: {
       CFBundleDisplayName: 'Wardrobe',
-      NSCameraUsageDescription:
-        'The camera is used to photograph your clothes. The photos stay on this device.',
-      // For "Save Image" in the share sheet, which writes to the library in the app's name.
-      NSPhotoLibraryAddUsageDescription: 'The picture that you save is added to your photos.',
-      // Never shown, since the system's picker needs no permission. App Review asks for it anyway.
-      NSPhotoLibraryUsageDescription:
-        'The photos you choose are copied into your wardrobe. They stay on this device.',
+      // The library's text is never shown: the picker needs no permission. App Review asks for it.
+      ...permissionTexts.en,
     },
     privacyManifests: {
       NSPrivacyTracking: false,
@@ -183,7 +180,7 @@ const config: ExpoConfig = {
     'expo-font',
     'expo-iap',
     'expo-image',
-    'expo-localization',
+    ['expo-localization', { supportedLocales: Object.keys(permissionTexts) }],
     'expo-sharing',
     'expo-sqlite',
     'expo-status-bar',

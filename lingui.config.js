@@ -2,7 +2,7 @@ const { formatter } = require('@lingui/format-po');
 
 module.exports = {
   sourceLocale: 'en',
-  locales: ['en'],
+  locales: ['en', 'de', 'es', 'fr', 'it', 'nl', 'pt-BR', 'ja', 'zh-Hans'],
   catalogs: [
     {
       path: '<rootDir>/src/text/locales/{locale}',

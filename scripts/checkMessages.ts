@@ -1,14 +1,15 @@
-// A text that the catalog lacks would show as its id in a release build.
+// A text that the catalogs lack would show as its id in a release build.
 import assert from 'node:assert/strict';
 import { execFileSync } from 'node:child_process';
-import { readFileSync } from 'node:fs';
-import { join } from 'node:path';
 
+import { LANGUAGES } from '@/domain/language';
+
+import { catalogText } from './catalogs';
 import { ROOT } from './project';
 
-const readCatalog = (): string => readFileSync(join(ROOT, 'src/text/locales/en.po'), 'utf8');
+const allCatalogs = (): string => LANGUAGES.map(catalogText).join();
 
-const before = readCatalog();
+const before = allCatalogs();
 execFileSync('npm', ['run', 'messages'], { cwd: ROOT, shell: process.platform === 'win32' });
-assert(readCatalog() === before, 'The message catalog was out of date. It is updated now.');
-console.log('The message catalog is up to date.');
+assert(allCatalogs() === before, 'The message catalogs were out of date. They are updated now.');
+console.log('The message catalogs are up to date.');

@@ -1,4 +1,3 @@
 // In this order, the database opens while the router loads.
-import './text/language';
 import './state/launch';
 import './screens';

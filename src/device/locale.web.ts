@@ -12,9 +12,15 @@ export function readLocale(): Locale {
   const currencies: Record<string, string> = countryToCurrency;
   return {
     tag,
+    languages: [tag, ...navigator.languages],
     decimalSeparator: (1.5).toLocaleString(tag, { numberingSystem: 'latn' }).charAt(1),
     // Intl counts from Monday as 1 to Sunday as 7.
     firstWeekday: (locale.getWeekInfo?.().firstDay ?? 1) % 7,
     currency: currencies[locale.region ?? ''] ?? 'USD',
   };
+}
+
+/** Screen readers choose their voice by this, and browsers the shapes of Han characters. */
+export function declareLanguage(tag: string): void {
+  document.documentElement.lang = tag;
 }

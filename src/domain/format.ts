@@ -40,27 +40,30 @@ export interface Format {
   compare: (a: string, b: string) => number;
 }
 
-export function createFormat(locale: string): Format {
+/** Numbers follow `locale`, since they are typed its way too. What has words follows `words`. */
+export function createFormat(locale: string, words = locale): Format {
   // Making an Intl formatter costs far more than using one.
   const formatters = new Map<string, Intl.DateTimeFormat | Intl.NumberFormat>();
   const formatWith = <Options>(
     Formatter: new (locale: string, options: Options) => Intl.DateTimeFormat | Intl.NumberFormat,
+    tag: string,
     options: Options,
     value: number,
   ): string => {
     const key = JSON.stringify(options);
-    const formatter = formatters.get(key) ?? new Formatter(locale, options);
+    const formatter = formatters.get(key) ?? new Formatter(tag, options);
     formatters.set(key, formatter);
     return formatter.format(value);
   };
   const date = (days: number, options: Intl.DateTimeFormatOptions): string =>
     formatWith<Intl.DateTimeFormatOptions>(
       Intl.DateTimeFormat,
+      words,
       { ...options, timeZone: 'UTC', calendar: 'gregory' },
       days * MS_PER_DAY,
     );
-  const number = (value: number, options: Intl.NumberFormatOptions): string =>
-    formatWith<Intl.NumberFormatOptions>(Intl.NumberFormat, options, value);
+  const number = (value: number, options: Intl.NumberFormatOptions, tag = locale): string =>
+    formatWith<Intl.NumberFormatOptions>(Intl.NumberFormat, tag, options, value);
 
   let collator: Intl.Collator | undefined;
 
@@ -72,7 +75,7 @@ export function createFormat(locale: string): Format {
     money: (cents, currency) => number(cents / 100, { style: 'currency', currency }),
     // Hermes has no `Intl.DisplayNames`, so this takes the name out of an amount.
     currencyName: (currency) =>
-      number(2, { style: 'currency', currency, currencyDisplay: 'name' })
+      number(2, { style: 'currency', currency, currencyDisplay: 'name' }, words)
         .replace(/2([.,]0+)?/, '')
         .trim(),
     number: (value) => number(value, {}),

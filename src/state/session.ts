@@ -9,6 +9,7 @@ import { createSignal } from '@/ui/signal';
 import { openDeviceStore } from './deviceStore';
 import { startEntitlement } from './entitlement';
 import { prefetchFirstScreen } from './firstScreen';
+import { startLanguage } from './locale';
 import { followCommits } from './queryClient';
 
 export type Session =
@@ -64,7 +65,7 @@ export async function openSession(): Promise<void> {
 export async function startSession(): Promise<void> {
   // An update takes over only while the old build has no request open, so the database waits.
   await Promise.all([
-    readyOffline(),
+    startLanguage().then(readyOffline),
     startEntitlement(),
     becomeSoleInstance(() => session.set({ state: 'open-elsewhere' })),
   ]);

@@ -1,15 +1,21 @@
+import { i18n } from '@lingui/core';
+
 import { fieldsThatAre } from '@/domain/item/fields';
 import type { Item } from '@/domain/item/item';
-import { searchIn } from '@/domain/item/search';
+import { forgetWords, searchIn } from '@/domain/item/search';
 import type { Tag } from '@/domain/item/tag';
 import { valuesIn } from '@/domain/item/values';
 
 import { valueLabel } from './fieldValues';
+import { nameFromLooks } from './itemName';
 
 const SEARCHED = fieldsThatAre('searched');
 
+i18n.on('change', forgetWords);
+
 function wordsOf(item: Item): string {
-  let words = '';
+  // It has the forms that people type: "amarilla" for a skirt whose color is "Amarillo".
+  let words = nameFromLooks(item);
   for (const name of SEARCHED) {
     for (const value of valuesIn(item, name)) words += ` ${valueLabel(name, value)}`;
   }

@@ -14,7 +14,12 @@ function spaced(text: string): string {
   return ` ${foldForSearch(text).replace(/\s/g, ' ').replace(SIGNS, ' $& ').trim()} `;
 }
 
-const searchable = new WeakMap<Item | Tag, string>();
+let searchable = new WeakMap<Item | Tag, string>();
+
+/** For when the same items get other words. */
+export function forgetWords(): void {
+  searchable = new WeakMap();
+}
 
 function textOf<Entry extends Item | Tag>(entry: Entry, wordsOf: (entry: Entry) => string): string {
   let text = searchable.get(entry);

@@ -15,6 +15,7 @@ import { Screen } from '@/ui/Screen';
 import { CurrencySheet } from './CurrencySheet';
 import { CutOutsRow } from './CutOutsRow';
 import { DeleteAllSheet } from './DeleteAllSheet';
+import { LanguageRow } from './LanguageRow';
 
 interface SettingsScreenProps {
   plan: ReactNode;
@@ -39,6 +40,7 @@ export function SettingsScreen({ plan, transfer }: SettingsScreenProps): ReactEl
             icon={Coins}
             onPress={() => setSheet('currency')}
           />
+          <LanguageRow />
           <CutOutsRow />
         </List>
       </Section>

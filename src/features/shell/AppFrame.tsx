@@ -3,10 +3,11 @@ import { QueryClientProvider } from '@tanstack/react-query';
 import { useFonts } from 'expo-font';
 import { DarkTheme, DefaultTheme, SplashScreen, ThemeProvider } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
-import { useEffect, type ReactElement, type ReactNode } from 'react';
+import { Fragment, useEffect, type ReactElement, type ReactNode } from 'react';
 import { Platform } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
+import { useLanguages } from '@/state/locale';
 import { queryClient } from '@/state/queryClient';
 import { followClock } from '@/state/today';
 import { DialogHost } from '@/ui/dialog/ask';
@@ -32,7 +33,9 @@ void SplashScreen.preventAutoHideAsync();
 export function AppFrame({ children }: { children: ReactNode }): ReactElement {
   const [hasFont, fontError] = useFonts({ [SERIF]: Fraunces_600SemiBold });
   // A browser swaps the font in when it arrives; a phone would keep the wrong one.
-  const canDraw = hasFont || fontError !== null || Platform.OS === 'web';
+  const hasType = hasFont || fontError !== null || Platform.OS === 'web';
+  const { language } = useLanguages();
+  const canDraw = hasType && language !== null;
   const isReady = canDraw && children !== null;
   useWarmRules();
   useEffect(() => followClock(), []);
@@ -46,7 +49,8 @@ export function AppFrame({ children }: { children: ReactNode }): ReactElement {
         {/* The router's own provider reports no insets in a browser. */}
         <SafeAreaProvider>
           <TapGuard>
-            {canDraw && children}
+            {/* Texts are looked up as they are drawn, so a new language draws everything anew. */}
+            <Fragment key={language}>{canDraw && children}</Fragment>
             <DialogHost />
             <ToastHost />
             <RouteGuard />

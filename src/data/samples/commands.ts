@@ -26,6 +26,7 @@ import { HISTORY_DAYS, SAMPLE_LOOKS, sampleOutfits, samplePlans } from './histor
 import { insertPastOutfits } from './pastOutfits';
 import type { SamplePhoto, SamplePhotoKey } from './photos';
 import { readSampleCounts } from './reads';
+import type { Translate } from './translate';
 import { insertSampleTrip } from './trip';
 import { SAMPLE_WISH_KEYS, sampleWishColumns, type SampleWishKey } from './wishes';
 
@@ -38,23 +39,29 @@ interface Sample<Key = SampleKey> {
 }
 
 /** Uses the user's tag of the same name, and leaves out those that the plan has no room for. */
-async function provideTags(tx: Transaction): Promise<Map<SampleTag, string>> {
+async function provideTags(tx: Transaction, translate: Translate): Promise<Map<SampleTag, string>> {
   const ids = new Map<SampleTag, string>();
-  for (const name of SAMPLE_TAGS) {
+  for (const tag of SAMPLE_TAGS) {
+    const name = translate(tag);
     const own = await scalar<string>(tx, 'SELECT id FROM tags WHERE folded_name = ?', [
       foldCase(name),
     ]);
-    if (own !== undefined) ids.set(name, own);
-    else if ((await roomLeft(tx, 'tags')) > 0) ids.set(name, await insertTag(tx, name, true));
+    if (own !== undefined) ids.set(tag, own);
+    else if ((await roomLeft(tx, 'tags')) > 0) ids.set(tag, await insertTag(tx, name, true));
   }
   return ids;
 }
 
-async function insertGarments(tx: Transaction, samples: Sample[], currency: string): Promise<void> {
-  const tagIds = await provideTags(tx);
+async function insertGarments(
+  tx: Transaction,
+  samples: Sample[],
+  currency: string,
+  translate: Translate,
+): Promise<void> {
+  const tagIds = await provideTags(tx, translate);
   const items = samples.map(({ key, id, photoId, photo }, index): NewItem => {
     const garment = SAMPLE_GARMENTS[key];
-    const { earlierWears = 0 } = garment;
+    const { earlierWears = 0, place = '', notes = '' } = garment;
     const daysAgo = garment.addedDaysAgo ?? HISTORY_DAYS + index;
     const daysOwnedBefore = garment.addedDaysAgo === undefined ? earlierWears * 9 + index : 0;
     return {
@@ -65,6 +72,9 @@ async function insertGarments(tx: Transaction, samples: Sample[], currency: stri
       createdAt: tx.now - daysAgo * MS_PER_DAY,
       input: {
         ...sampleFields(garment, currency),
+        name: translate(garment.name),
+        place: translate(place),
+        notes: translate(notes),
         purchaseDate: addDays(tx.today.day, -daysAgo - daysOwnedBefore),
         tagIds: garment.tags.flatMap((tag) => tagIds.get(tag) ?? []),
       },
@@ -74,7 +84,12 @@ async function insertGarments(tx: Transaction, samples: Sample[], currency: stri
 }
 
 /** Cuts them out and puts each where it is. None of that may count as the user's own edit. */
-async function finishGarments(tx: Transaction, samples: Sample[], currency: string): Promise<void> {
+async function finishGarments(
+  tx: Transaction,
+  samples: Sample[],
+  currency: string,
+  translate: Translate,
+): Promise<void> {
   const rows = samples.map(({ key, id, photoId, cutOutId, photo }) => {
     const { gone, away } = SAMPLE_GARMENTS[key];
     const sale = gone?.price === undefined ? null : samplePriceCents(gone.price, currency);
@@ -89,7 +104,7 @@ async function finishGarments(tx: Transaction, samples: Sample[], currency: stri
       sale_currency: sale === null ? null : currency,
       availability: away?.availability ?? 'at-hand',
       away_since: away && addDays(tx.today.day, -away.daysAgo),
-      stored_in: away?.storedIn ?? '',
+      stored_in: translate(away?.storedIn ?? ''),
     };
   });
   const [, ...columns] = Object.keys(rows[0] ?? {});
@@ -105,7 +120,11 @@ function idsFor(samples: Sample[], keys: readonly SampleKey[]): string[] {
   return samples.filter(({ key }) => keys.includes(key)).map(({ id }) => id);
 }
 
-async function insertHistory(tx: Transaction, samples: Sample[]): Promise<void> {
+async function insertHistory(
+  tx: Transaction,
+  samples: Sample[],
+  translate: Translate,
+): Promise<void> {
   const withItems = <T extends { keys: readonly SampleKey[] }>(sets: readonly T[]) =>
     sets
       .map((set) => ({ ...set, itemIds: idsFor(samples, set.keys) }))
@@ -118,20 +137,26 @@ async function insertHistory(tx: Transaction, samples: Sample[]): Promise<void> 
   const outfits = withItems(sampleOutfits(today).filter(isFree)).map(
     ({ date, note, itemIds, later = [] }) => ({
       date,
-      note,
+      note: translate(note),
       ...fromChanges([itemIds, idsFor(samples, later)]),
     }),
   );
   await insertPastOutfits(tx, outfits, { isSample: true });
   for (const { date, note, itemIds } of withItems(samplePlans(today).filter(isFree))) {
-    await writePlanEntry(tx, date, { note, itemIds, isSample: true });
+    await writePlanEntry(tx, date, { note: translate(note), itemIds, isSample: true });
   }
 
   const looks = withItems(SAMPLE_LOOKS).map((look) => ({ ...look, id: tx.newId() }));
   await insertRows(
     tx,
     'collections',
-    looks.map(({ id, name }) => ({ id, kind: 'look', name, is_sample: true, created_at: tx.now })),
+    looks.map(({ id, name }) => ({
+      id,
+      kind: 'look',
+      name: translate(name),
+      is_sample: true,
+      created_at: tx.now,
+    })),
   );
   await insertRows(
     tx,
@@ -144,12 +169,13 @@ async function insertWishes(
   tx: Transaction,
   wishes: Sample<SampleWishKey>[],
   currency: string,
+  translate: Translate,
 ): Promise<void> {
   // They are still there if the sample items were deleted one by one.
   await tx.run('DELETE FROM wishes WHERE is_sample');
   const rows = wishes.map(({ key, id, photoId, cutOutId, photo }) => ({
     id,
-    ...sampleWishColumns(tx, key, currency),
+    ...sampleWishColumns(tx, key, currency, translate),
     photo_id: photo.cutOut ? cutOutId : photoId,
     original_photo_id: photo.cutOut ? photoId : null,
     photo_fingerprint: photo.fingerprint,
@@ -162,6 +188,7 @@ export async function addSamples(
   store: Store,
   currency: string,
   loadPhoto: (key: SamplePhotoKey) => Promise<SamplePhoto>,
+  translate: Translate = (text) => text,
 ): Promise<void> {
   const load = async <Key extends SamplePhotoKey>(key: Key): Promise<Sample<Key>> => ({
     key,
@@ -182,11 +209,11 @@ export async function addSamples(
       if ((await readSampleCounts(tx)).items > 0) return;
       const fitting = samples.slice(0, await roomLeft(tx, 'items'));
       if (fitting.length === 0) throw new LimitError('items');
-      await insertGarments(tx, fitting, currency);
-      await finishGarments(tx, fitting, currency);
-      await insertHistory(tx, fitting);
-      await insertSampleTrip(tx, (keys) => idsFor(fitting, keys));
-      await insertWishes(tx, wishes, currency);
+      await insertGarments(tx, fitting, currency, translate);
+      await finishGarments(tx, fitting, currency, translate);
+      await insertHistory(tx, fitting, translate);
+      await insertSampleTrip(tx, (keys) => idsFor(fitting, keys), translate);
+      await insertWishes(tx, wishes, currency, translate);
     },
     { photos: stagePhotos(photos) },
   );

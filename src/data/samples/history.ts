@@ -58,23 +58,23 @@ const FRIDAY_LOOK: Look = ['breton', 'jeans', 'trench', 'sneakers'];
 
 /** By days ago. The oldest are the only wears of some pieces, which leaves those neglected. */
 const OCCASIONS: Readonly<Record<number, Omit<SampleOutfit, 'date'>>> = {
-  2: { note: 'Lunch with Maya', keys: ['cardigan', 'skirt', 'boots', 'crossbody'] },
-  9: { note: 'Presentation day', keys: ['blouse', 'trousers', 'blazer', 'tote'] },
+  2: { note: /* i18n */ 'Lunch with Maya', keys: ['cardigan', 'skirt', 'boots', 'crossbody'] },
+  9: { note: /* i18n */ 'Presentation day', keys: ['blouse', 'trousers', 'blazer', 'tote'] },
   17: {
-    note: 'Gallery opening',
+    note: /* i18n */ 'Gallery opening',
     keys: ['oxford', 'trousers', 'boots', 'tote'],
     later: ['turtleneck', 'skirt', 'boots', 'crossbody'],
   },
-  24: { note: 'Walk along the river', keys: ['sweater', 'jeans', 'scarf', 'sneakers'] },
-  104: { note: 'Anna’s wedding', keys: ['slipDress', 'trench', 'crossbody'] },
-  121: { note: 'At the coast', keys: ['breton', 'shorts', 'sneakers'] },
-  122: { note: 'At the coast', keys: ['tee', 'shorts', 'sneakers'] },
+  24: { note: /* i18n */ 'Walk along the river', keys: ['sweater', 'jeans', 'scarf', 'sneakers'] },
+  104: { note: /* i18n */ 'Anna’s wedding', keys: ['slipDress', 'trench', 'crossbody'] },
+  121: { note: /* i18n */ 'At the coast', keys: ['breton', 'shorts', 'sneakers'] },
+  122: { note: /* i18n */ 'At the coast', keys: ['tee', 'shorts', 'sneakers'] },
 };
 
 export const SAMPLE_LOOKS: readonly { name: string; keys: Look }[] = [
-  { name: 'Monday meeting', keys: ['oxford', 'trousers', 'blazer', 'boots', 'tote'] },
-  { name: 'Dinner out', keys: ['wrapDress', 'denimJacket', 'pumps', 'crossbody'] },
-  { name: 'Saturday market', keys: ['breton', 'jeans', 'trench', 'sneakers'] },
+  { name: /* i18n */ 'Monday meeting', keys: ['oxford', 'trousers', 'blazer', 'boots', 'tote'] },
+  { name: /* i18n */ 'Dinner out', keys: ['wrapDress', 'denimJacket', 'pumps', 'crossbody'] },
+  { name: /* i18n */ 'Saturday market', keys: ['breton', 'jeans', 'trench', 'sneakers'] },
 ];
 
 function wasAtHand(key: SampleKey, daysAgo: number): boolean {
@@ -106,7 +106,11 @@ export function sampleOutfits(today: Day): SampleOutfit[] {
 /** Today and tomorrow are left for the user to try. */
 export function samplePlans(today: Day): SampleOutfit[] {
   return [
-    { date: addDays(today, 2), note: 'Dinner out', keys: ['wrapDress', 'denimJacket', 'pumps'] },
+    {
+      date: addDays(today, 2),
+      note: /* i18n */ 'Dinner out',
+      keys: ['wrapDress', 'denimJacket', 'pumps'],
+    },
     { date: addDays(today, 4), note: '', keys: ['oxford', 'jeans', 'blazer', 'boots'] },
   ];
 }

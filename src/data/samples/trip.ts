@@ -5,8 +5,9 @@ import { insertRows } from '../sql';
 import type { Transaction } from '../store';
 import { putTrip } from '../trips/commands';
 import type { SampleKey } from './garments';
+import type { Translate } from './translate';
 
-const NAME = 'Three days in Lisbon';
+const NAME = /* i18n */ 'Three days in Lisbon';
 const STARTS_IN_DAYS = 9;
 const OUTFITS: Readonly<Record<string, readonly SampleKey[]>> = {
   1: ['breton', 'jeans', 'trench', 'sneakers', 'crossbody'],
@@ -14,17 +15,18 @@ const OUTFITS: Readonly<Record<string, readonly SampleKey[]>> = {
   3: ['oxford', 'jeans', 'trench', 'boots', 'crossbody'],
   evening: ['turtleneck', 'skirt', 'trench', 'boots'],
 };
-const LINES = ['Passport', 'Charger'];
+const LINES = [/* i18n */ 'Passport', /* i18n */ 'Charger'];
 
 /** `idsFor` gives the ids of those garments that there was room for. */
 export async function insertSampleTrip(
   tx: Transaction,
   idsFor: (keys: readonly SampleKey[]) => string[],
+  translate: Translate,
 ): Promise<void> {
   const id = tx.newId();
   // Older than the looks, so that Collections opens on those.
   await insertRows(tx, 'collections', [
-    { id, kind: 'packing', name: NAME, is_sample: true, created_at: tx.now - 1 },
+    { id, kind: 'packing', name: translate(NAME), is_sample: true, created_at: tx.now - 1 },
   ]);
   const trip: Trip = {
     startsOn: addDays(tx.today.day, STARTS_IN_DAYS),
@@ -41,7 +43,7 @@ export async function insertSampleTrip(
       id: tx.newId(),
       collection_id: id,
       position,
-      text,
+      text: translate(text),
       packed: false,
     })),
   );

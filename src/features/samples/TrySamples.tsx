@@ -1,3 +1,4 @@
+import { i18n } from '@lingui/core';
 import { t } from '@lingui/core/macro';
 import type { ReactElement } from 'react';
 
@@ -10,6 +11,8 @@ import { Button } from '@/ui/Button';
 
 import archive from '../../../assets/samples.zip';
 
+const translate = (text: string): string => text && i18n.t(text);
+
 export function TrySamples(): ReactElement | null {
   const currency = useCurrency();
   const { run, busy } = useCommand();
@@ -17,7 +20,7 @@ export function TrySamples(): ReactElement | null {
 
   const add = (): Promise<unknown> =>
     run(async (store) =>
-      addSamples(store, currency, openSamplePhotos(await readBundledFile(archive))),
+      addSamples(store, currency, openSamplePhotos(await readBundledFile(archive)), translate),
     );
   return <Button variant="quiet" label={t`Try a sample wardrobe`} busy={busy} onPress={add} />;
 }

@@ -5,7 +5,17 @@ import { logOutfit } from '@/data/outfits/commands';
 import type { Store } from '@/data/store';
 
 import { setPlan } from '../scripts/harness/plan';
-import { button, checkbox, expect, field, tab, test, tile, tiles } from './support/app';
+import {
+  button,
+  checkbox,
+  chooseEnglish,
+  expect,
+  field,
+  tab,
+  test,
+  tile,
+  tiles,
+} from './support/app';
 import { dayCell, expectWears, prompt, TODAY } from './support/outfits';
 import { seed, seedItem } from './support/seed';
 
@@ -171,19 +181,20 @@ test.describe('in New York', () => {
   });
 });
 
-for (const [locale, sunday, weekStart] of [
-  ['en-US', 'Sun', '2026-06-14'],
-  ['it-IT', 'dom', '2026-06-08'],
+for (const [locale, weekStart] of [
+  ['en-US', '2026-06-14'],
+  ['it-IT', '2026-06-08'],
 ] as const) {
   test.describe(locale, () => {
     test.use({ locale });
+    test.beforeEach(({ page }) => chooseEnglish(page));
 
     test('week start: a Sunday outfit sits under Sunday', async ({ page }) => {
       await seed(page, async (store) => log(store, '2026-06-14', [await seedItem(store)]));
       await page.goto('/calendar');
       await expect(dayCell(page, '2026-06-14').locator('img')).toBeVisible();
       const left = async (day: string) => (await dayCell(page, day).boundingBox())?.x;
-      const heading = await page.getByText(sunday, { exact: true }).boundingBox();
+      const heading = await page.getByText('Sun', { exact: true }).boundingBox();
       expect(await left('2026-06-14')).toBeCloseTo(heading?.x ?? NaN, 0);
       expect(await left(weekStart)).toBeLessThan(30);
     });

@@ -52,3 +52,10 @@ export async function addItemByForm(
   await button(page, 'Save').click();
   await expect(page.getByTestId('wear-count')).toBeVisible();
 }
+
+/** For a device in another language, as if English had been chosen in Settings. */
+export async function chooseEnglish(page: Page): Promise<void> {
+  await page.addInitScript(() => {
+    if (location.protocol.startsWith('http')) localStorage.setItem('language', 'en');
+  });
+}

@@ -1,8 +1,9 @@
 import type { Page } from '@playwright/test';
 
-import { button, chooseFiles, photoFile, radio, tile, tiles } from './app';
+import { button, chooseFiles, photoFile, tiles } from './app';
+import type { Say } from './wording';
 
-type Step = (page: Page) => Promise<unknown>;
+type Step = (page: Page, say: Say) => Promise<unknown>;
 
 /** Steps that lead to a screen. Those that begin with no `visit` go on from the one before. */
 export type Tour = Readonly<Record<string, readonly Step[]>>;
@@ -17,17 +18,30 @@ const visit =
     await page.getByRole('heading').first().waitFor();
   };
 const press =
-  (name: string | RegExp): Step =>
-  (page) =>
-    button(page, name).click();
+  (name: string): Step =>
+  (page, say) =>
+    button(page, say(name)).first().click();
+const choose =
+  (name: string): Step =>
+  (page, say) =>
+    page.getByRole('radio', { name: say(name) }).click();
 const closeSheet: Step = (page) => page.keyboard.press('Escape');
-const pickPhoto: Step = async (page) => chooseFiles(page, 'Choose from gallery', await photoFile());
-const openCoat: Step = (page) => tile(page, 'Trench coat').click();
+const pickPhoto: Step = async (page, say) =>
+  chooseFiles(page, say('Choose from gallery'), await photoFile());
+const coat = (page: Page, say: Say) =>
+  tiles(page).filter({ has: page.getByText(say('Trench coat')) });
+const openCoat: Step = (page, say) => coat(page, say).click();
+const trySamples: Step[] = [
+  visit('/'),
+  press('Start'),
+  press('Try a sample wardrobe'),
+  (page, say) => coat(page, say).waitFor(),
+];
 
 const SHEET =
   'Name,Category,Color,Price\nLinen shirt,top,white,40\nRain coat,outerwear,green,abc\n';
-const pickSheet: Step = (page) =>
-  chooseFiles(page, 'Choose a file', {
+const pickSheet: Step = (page, say) =>
+  chooseFiles(page, say('Choose a file'), {
     name: 'closet.csv',
     mimeType: 'text/csv',
     buffer: Buffer.from(SHEET),
@@ -47,10 +61,10 @@ export const FIRST_LAUNCH: Tour = {
 
 /** With the samples, on the free plan. */
 export const CATALOGING: Tour = {
-  wardrobe: [visit('/')],
+  wardrobe: trySamples,
   'color filter': [press('Color')],
   sort: [closeSheet, press('Sort')],
-  'grouped wardrobe': [(page) => radio(page, 'Kind').click()],
+  'grouped wardrobe': [choose('Kind')],
   'more filters': [press('More filters')],
   selecting: [closeSheet, press('Select'), (page) => tiles(page).first().click()],
   'bulk edit': [press('Select all'), press('Edit')],
@@ -58,7 +72,7 @@ export const CATALOGING: Tour = {
   'fields to fill in': [closeSheet, press('Fill in')],
   'filling in': [press('Begin')],
   'free item': [visit('/'), openCoat],
-  'one fact': [press(/^Price, /)],
+  'one fact': [press('Price, …')],
   availability: [closeSheet, press('Lend, repair or store away')],
   'storing away': [press('Store away')],
   'delete prompt': [closeSheet, press('Delete')],
@@ -82,7 +96,7 @@ export const CATALOGING: Tour = {
 
 /** With the samples, subscribed. */
 export const DRESSING: Tour = {
-  log: [visit('/log')],
+  log: [...trySamples, visit('/log')],
   'log with an outfit': [(page) => page.getByTestId('suggestion').first().click()],
   'planning tomorrow': [press('Next day')],
   'planned day': [
@@ -90,34 +104,38 @@ export const DRESSING: Tour = {
     (page) => page.getByTestId('plan').filter({ visible: true }).waitFor(),
   ],
   'note search': [press('Search notes')],
-  'month picker': [closeSheet, press('October 2026')],
+  'month picker': [closeSheet, press('…2026…')],
   'logged day': [visit('/log?date=2026-10-27'), (page) => page.getByTestId('worn').waitFor()],
   calendar: [visit('/calendar?date=2026-10-27')],
   'edit a day': [press('Edit')],
   collections: [visit('/collections')],
-  look: [press(/Monday meeting/)],
+  look: [press('…Monday meeting…')],
   'tags of a look': [press('Add tags')],
   canvas: [closeSheet, press('Edit')],
   'pieces of a look': [press('Choose items')],
   trip: [
     visit('/collections'),
-    (page) => radio(page, 'Packing lists').click(),
-    press(/Lisbon/),
-    (page) => button(page, 'Put on the calendar').waitFor(),
+    choose('Packing lists'),
+    press('…Three days in Lisbon…'),
+    (page, say) => button(page, say('Put on the calendar')).waitFor(),
   ],
-  'trip details': [press(/Mild, Evening out$/)],
-  'swapping a piece': [closeSheet, press('Swap Breton top')],
-  checklist: [closeSheet, (page) => radio(page, 'Checklist').click()],
-  item: [visit('/'), openCoat],
-  'days worn': [press(/^See all .* days/)],
+  'trip details': [press('…Mild, Evening out')],
+  'swapping a piece': [closeSheet, press('Swap …')],
+  checklist: [closeSheet, choose('Checklist')],
+};
+
+/** With the samples, subscribed. */
+export const LOOKING_BACK: Tour = {
+  item: [...trySamples, openCoat],
+  'days worn': [press('See all … days')],
   insights: [visit('/insights')],
-  period: [(page) => radio(page, '90 days').click()],
-  'dates of a period': [(page) => radio(page, 'Dates').click()],
+  period: [choose('90 days')],
+  'dates of a period': [choose('Dates')],
   year: [visit('/year/2026'), (page) => page.getByTestId('year-wears').waitFor()],
   ranking: [visit('/insights/most-worn')],
   declutter: [visit('/declutter')],
   capsule: [visit('/capsule')],
   wishlist: [visit('/wishlist')],
-  wish: [press(/^Dark jeans/)],
+  wish: [press('Dark jeans…')],
   'trying a wish': [press('Try it with your clothes')],
 };

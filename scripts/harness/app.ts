@@ -30,7 +30,7 @@ export interface TestFile {
 /** Taps a button that opens the file chooser, and answers it. */
 export async function chooseFiles(
   page: Page,
-  buttonName: string,
+  buttonName: string | RegExp,
   files: string | string[] | TestFile | TestFile[],
 ): Promise<void> {
   const chooser = page.waitForEvent('filechooser');

@@ -25,6 +25,7 @@ export class Phone {
   /** How many decoded images the app has not yet disposed of. */
   liveBitmaps = 0;
   camera: 'granted' | 'denied' | 'blocked' | 'unavailable' = 'granted';
+  locale = { languageTag: 'en-US', decimalSeparator: '.', currencyCode: 'USD' };
   appState: 'active' | 'background' = 'active';
   /** The last one is in front. */
   systemScreens: SystemScreen[] = [];

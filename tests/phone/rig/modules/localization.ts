@@ -5,7 +5,7 @@ export const ExpoLocalization = (app: AppProcess) =>
   expoModule(app, {
     folder: 'node_modules/expo-localization',
     members: {
-      getLocales: () => [{ languageTag: 'en-US', decimalSeparator: '.', currencyCode: 'USD' }],
+      getLocales: () => [app.phone.locale],
       getCalendars: () => [{ timeZone: 'UTC', firstWeekday: 1 }],
     },
   });

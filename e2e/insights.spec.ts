@@ -8,6 +8,7 @@ import { setPlan } from '../scripts/harness/plan';
 import {
   addItemByForm,
   button,
+  chooseEnglish,
   expect,
   field,
   radio,
@@ -234,6 +235,7 @@ test.describe('a subscriber', () => {
 
 test.describe('in Italy', () => {
   test.use({ locale: 'it-IT', timezoneId: 'Europe/Rome' });
+  test.beforeEach(({ page }) => chooseEnglish(page));
 
   test('week start: a Sunday outfit is on Sunday in the chart, which ends the week', async ({
     page,
@@ -244,7 +246,7 @@ test.describe('in Italy', () => {
     );
     await page.goto('/insights');
     await expect(group(page, 'Weekdays').getByRole('button').last()).toHaveAccessibleName(
-      /^dom: 1 day/,
+      /^Sun: 1 day/,
     );
   });
 });

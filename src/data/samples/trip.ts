@@ -15,7 +15,7 @@ const OUTFITS: Readonly<Record<string, readonly SampleKey[]>> = {
   3: ['oxford', 'jeans', 'trench', 'boots', 'crossbody'],
   evening: ['turtleneck', 'skirt', 'trench', 'boots'],
 };
-const LINES = [/* i18n */ 'Passport', /* i18n */ 'Charger'];
+const LINES = [/* i18n */ 'Passport', /* i18n */ 'Phone charger'];
 
 /** `idsFor` gives the ids of those garments that there was room for. */
 export async function insertSampleTrip(

@@ -129,7 +129,8 @@ const config: ExpoConfig = {
     config: { usesNonExemptEncryption: false },
     infoPlist: {
       CFBundleDisplayName: 'Wardrobe',
-      // The library's text is never shown: the picker needs no permission. App Review asks for it.
+      // Reading the library needs no permission with the system's picker, but App Review asks for
+      // the text. Adding is for "Save Image" in the share sheet, which writes in the app's name.
       ...permissionTexts.en,
     },
     privacyManifests: {

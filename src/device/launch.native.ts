@@ -7,9 +7,7 @@ import {
 } from './photo/pickerCopies.native';
 
 /** An installed app has all of its files already. */
-export function readyOffline(): Promise<void> {
-  return Promise.resolve();
-}
+export const readyOffline: (loading: Promise<void>) => Promise<void> = () => Promise.resolve();
 
 /** Deletes the temporary files that a crash or a share left behind. */
 export async function sweepLeftovers(): Promise<void> {

@@ -2,6 +2,7 @@ import { sweepExports } from './files/files';
 
 // On a slow connection the app starts anyway, and the copy finishes behind it.
 const PATIENCE_MS = 3000;
+const QUIET_MS = 1500;
 
 function untilSettled(worker: ServiceWorker): Promise<void> {
   return new Promise((resolve) => {
@@ -12,10 +13,22 @@ function untilSettled(worker: ServiceWorker): Promise<void> {
   });
 }
 
+/** The screens, their font, the page's icon and SQLite's worker all load on their own. */
+function untilRequestsEnd(): Promise<void> {
+  return new Promise((resolve) => {
+    let timer = setTimeout(resolve, QUIET_MS);
+    new PerformanceObserver(() => {
+      clearTimeout(timer);
+      timer = setTimeout(resolve, QUIET_MS);
+    }).observe({ type: 'resource' });
+  });
+}
+
 /** The update takes over, or answers that it will not, because another tab is open. */
-async function switchToUpdate(update: ServiceWorker): Promise<void> {
+async function switchToUpdate(update: ServiceWorker, loading: Promise<void>): Promise<void> {
   // A request that the old worker is still answering holds the update back.
-  await document.fonts.ready;
+  await loading;
+  await untilRequestsEnd();
   return new Promise((stay) => {
     navigator.serviceWorker.onmessage = () => stay();
     // Also after the wait is over: the old build's files are gone once the update is in charge.
@@ -25,9 +38,10 @@ async function switchToUpdate(update: ServiceWorker): Promise<void> {
   });
 }
 
-async function keepOfflineCopy(): Promise<void> {
+async function keepOfflineCopy(loading: Promise<void>): Promise<void> {
   const existing = await navigator.serviceWorker.getRegistration();
-  if (existing?.active) return existing.waiting ? switchToUpdate(existing.waiting) : undefined;
+  if (existing?.active)
+    return existing.waiting ? switchToUpdate(existing.waiting, loading) : undefined;
   const { installing } = await navigator.serviceWorker.register('/sw.js');
   if (installing) await untilSettled(installing);
 }
@@ -36,9 +50,9 @@ async function keepOfflineCopy(): Promise<void> {
  * On the first visit, waits until the app is copied for offline use. Later it returns at once,
  * unless an update has been downloaded: the page then reloads into it, before any work is begun.
  */
-export async function readyOffline(): Promise<void> {
+export async function readyOffline(loading: Promise<void>): Promise<void> {
   // A browser that refuses the worker, as some private windows do, still runs the app online.
-  if (!__DEV__) await keepOfflineCopy().catch(() => undefined);
+  if (!__DEV__) await keepOfflineCopy(loading).catch(() => undefined);
 }
 
 /** Deletes the temporary files that a crash or a download left behind. */

@@ -63,9 +63,11 @@ export async function openSession(): Promise<void> {
 }
 
 export async function startSession(): Promise<void> {
+  const language = startLanguage();
   // An update takes over only while the old build has no request open, so the database waits.
   await Promise.all([
-    startLanguage().then(readyOffline),
+    language,
+    readyOffline(language),
     startEntitlement(),
     becomeSoleInstance(() => session.set({ state: 'open-elsewhere' })),
   ]);

@@ -1,7 +1,7 @@
 import { readFileSync } from 'node:fs';
 
 import { readCollections } from '@/data/collections/reads';
-import { saveItem } from '@/data/items/commands';
+import { deleteItems, saveItem } from '@/data/items/commands';
 import { readStoredPhoto } from '@/data/items/photos';
 import { readCatalog } from '@/data/items/reads';
 import { migrate, MIGRATIONS } from '@/data/migrations';
@@ -22,6 +22,7 @@ import { addDays } from '@/domain/day';
 import { absencesIn } from '@/domain/item/availability';
 import { isActive, newSince, unwornState } from '@/domain/item/item';
 
+import { readCatalog as readMessages } from '../../scripts/catalogs';
 import { openNodeDatabase } from '../../scripts/harness/nodeDatabase';
 import { addItem, fakePhoto, testStore, TODAY } from '../support/testStore';
 
@@ -217,4 +218,32 @@ describe('samples stored by format 1', () => {
     await clearSamples(store, 'with-days');
     expect(await store.read(readCatalog)).toMatchObject([{ id: own, wearCount: 0 }]);
   });
+});
+
+test('samples that were deleted one by one come back with one trip', async () => {
+  const { store } = await freeStore();
+  await trySamples(store);
+  await deleteItems(
+    store,
+    (await store.read(readCatalog)).map(({ id }) => id),
+  );
+  await trySamples(store);
+  expect(await store.read(readCollections)).toHaveLength(4);
+});
+
+test('each of their texts is in the message catalog', async () => {
+  const { store } = await freeStore();
+  const german = await readMessages('de');
+  const missing: string[] = [];
+  await addSamples(
+    store,
+    'EUR',
+    async (key) => fakePhoto(key),
+    (text) => {
+      if (text && !german[text]) missing.push(text);
+      return german[text] ?? text;
+    },
+  );
+  expect(missing).toEqual([]);
+  expect((await store.read(readCatalog)).map(({ name }) => name)).toContain('Trenchcoat');
 });

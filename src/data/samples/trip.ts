@@ -23,6 +23,8 @@ export async function insertSampleTrip(
   idsFor: (keys: readonly SampleKey[]) => string[],
   translate: Translate,
 ): Promise<void> {
+  // An empty list is still there if the sample items were deleted one by one.
+  await tx.run("DELETE FROM collections WHERE is_sample AND kind = 'packing'");
   const id = tx.newId();
   // Older than the looks, so that Collections opens on those.
   await insertRows(tx, 'collections', [

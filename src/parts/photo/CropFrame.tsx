@@ -15,7 +15,16 @@ interface CropFrameProps {
   /** The photo's size on screen. */
   size: Size;
   crop: Rect;
-  onChange: (crop: Rect) => void;
+  onChange: (change: (crop: Rect) => Rect) => void;
+}
+
+/** A drag starts from the latest crop, which is not yet drawn if the last drag has just ended. */
+function follower(
+  { size, onChange }: Pick<CropFrameProps, 'size' | 'onChange'>,
+  move: (crop: Rect, dx: number, dy: number) => Rect,
+): (by: { x: number; y: number }) => void {
+  let start: Rect | undefined;
+  return ({ x, y }) => onChange((crop) => move((start ??= crop), x / size.width, y / size.height));
 }
 
 const CORNERS: Corner[] = [
@@ -42,7 +51,8 @@ function CornerHandle({
   onChange,
 }: CropFrameProps & { corner: Corner }): ReactElement {
   const styles = useStyles();
-  const move = (dx: number, dy: number): void => onChange(moveCorner(crop, corner, dx, dy));
+  const move = (dx: number, dy: number): void =>
+    onChange((latest) => moveCorner(latest, corner, dx, dy));
   const inward = { x: corner.side === 'left' ? 1 : -1, y: corner.end === 'top' ? 1 : -1 };
   const x = crop.x + (corner.side === 'left' ? 0 : crop.width);
   const y = crop.y + (corner.end === 'top' ? 0 : crop.height);
@@ -63,7 +73,9 @@ function CornerHandle({
         move(inward.x * step, inward.y * step);
       }}
       style={[styles.handle, { left: x * size.width, top: y * size.height }]}
-      onGrab={() => (by) => move(by.x / size.width, by.y / size.height)}
+      onGrab={() =>
+        follower({ size, onChange }, (from, dx, dy) => moveCorner(from, corner, dx, dy))
+      }
       {...arrowKeys((by) => move(by.x * KEY_STEP, by.y * KEY_STEP))}
     >
       <View style={styles.knob} />
@@ -86,7 +98,7 @@ export function CropFrame(props: CropFrameProps): ReactElement {
       <View style={[styles.shade, size, shade]}>
         <gestures.Draggable
           style={styles.kept}
-          onGrab={() => (by) => onChange(moveCrop(crop, by.x / size.width, by.y / size.height))}
+          onGrab={() => follower({ size, onChange }, moveCrop)}
         />
       </View>
       {CORNERS.map((corner) => (

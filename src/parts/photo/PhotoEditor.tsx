@@ -24,7 +24,7 @@ interface PreviewProps {
   photo: PreparedPhoto;
   edit: PhotoEdit;
   stage: Size;
-  onChange: (edit: PhotoEdit) => void;
+  onChange: (change: (edit: PhotoEdit) => PhotoEdit) => void;
 }
 
 function Preview({ gestures, photo, edit, stage, onChange }: PreviewProps): ReactElement {
@@ -50,7 +50,7 @@ function Preview({ gestures, photo, edit, stage, onChange }: PreviewProps): Reac
         gestures={gestures}
         size={shown}
         crop={edit.crop}
-        onChange={(crop) => onChange({ ...edit, crop })}
+        onChange={(change) => onChange((latest) => ({ ...latest, crop: change(latest.crop) }))}
       />
     </View>
   );

@@ -63,11 +63,9 @@ export async function openSession(): Promise<void> {
 }
 
 export async function startSession(): Promise<void> {
-  const language = startLanguage();
   // An update takes over only while the old build has no request open, so the database waits.
   await Promise.all([
-    language,
-    readyOffline(language),
+    readyOffline(startLanguage()),
     startEntitlement(),
     becomeSoleInstance(() => session.set({ state: 'open-elsewhere' })),
   ]);

@@ -10,6 +10,7 @@ import { describePhotoStore } from './photoStoreSuite';
 
 const persist = jest.fn(async () => true);
 Object.defineProperty(globalThis, 'navigator', { value: { storage: { persist } } });
+Object.defineProperty(globalThis, 'Image', { value: jest.fn() });
 
 describePhotoStore('in memory', memoryPhotos());
 describePhotoStore('in the browser', photoStore);

@@ -11,7 +11,8 @@ type Finger = [x: number, y: number];
 /** Puts fingers down, moves each in a straight line, and lifts them. */
 async function swipe(page: Page, ...fingers: [from: Finger, to: Finger][]): Promise<void> {
   const session = await page.context().newCDPSession(page);
-  for (let step = 0; step <= 20; step += 1) {
+  // A finger trembles before it lifts. The library skips a move that leaves or enters a handle.
+  for (const step of [...Array(21).keys(), 19.95, 20, 19.95, 20]) {
     await session.send('Input.dispatchTouchEvent', {
       type: step === 0 ? 'touchStart' : 'touchMove',
       touchPoints: fingers.map(([from, to], id) => ({

@@ -1,4 +1,4 @@
-"""The pretrained network, which stays frozen."""
+"""The pretrained network."""
 
 import timm
 import torch
@@ -21,9 +21,14 @@ class Backbone(nn.Module):
 
     def forward(self, image: Tensor) -> tuple[Tensor, list[Tensor]]:
         """Takes colors from -1 to 1. Gives the summary, and the tokens after each tapped block."""
-        tokens = self.vit.patch_embed(image)
-        tokens = torch.cat([self.vit.cls_token.expand(len(tokens), -1, -1), tokens], 1)
-        tokens = tokens + self.vit.pos_embed
+        return self.read(self.embed(image))
+
+    def embed(self, image: Tensor) -> Tensor:
+        first = self.vit.cls_token.expand(len(image), -1, -1)
+        tokens: Tensor = torch.cat([first, self.vit.patch_embed(image)], 1) + self.vit.pos_embed
+        return tokens
+
+    def read(self, tokens: Tensor) -> tuple[Tensor, list[Tensor]]:
         taps = []
         for depth, block in enumerate(self.vit.blocks[:-1], 1):
             tokens = block(tokens)

@@ -3,11 +3,8 @@
 import random
 from collections import Counter
 from dataclasses import dataclass
-from functools import cache, partial
-from multiprocessing import get_context
 from pathlib import Path
 
-import cv2
 import numpy as np
 import torch
 from torch import Tensor
@@ -61,15 +58,7 @@ def plan(photos: list[Photo]) -> list[list[Shot]]:
     return [shots[at : at + SHARD] for at in range(0, len(shots), SHARD)]
 
 
-@cache
-def worker_backbone() -> Backbone:
-    torch.set_num_threads(1)
-    cv2.setNumThreads(1)
-    return Backbone()
-
-
-def write_shard(photos: list[Photo], job: tuple[Path, list[Shot]]) -> None:
-    file, shots = job
+def write_shard(backbone: Backbone, photos: list[Photo], file: Path, shots: list[Shot]) -> None:
     chance = random.Random(file.name)
     scenes = [
         bare_floor(photos, chance)
@@ -82,7 +71,8 @@ def write_shard(photos: list[Photo], job: tuple[Path, list[Shot]]) -> None:
         for shot in shots
     ]
     pixels, masks = (torch.from_numpy(np.stack(part)) for part in zip(*scenes, strict=True))
-    outputs = [worker_backbone()(to_image(batch)) for batch in pixels.split(4)]
+    with torch.autocast("cpu", torch.bfloat16):
+        outputs = [backbone(to_image(batch)) for batch in pixels.split(8)]
     summaries = torch.cat([summary for summary, _ in outputs])
     taps = torch.cat([torch.stack(taps, 1) for _, taps in outputs]).half()
     torch.save((pixels, masks, summaries, taps), file.with_suffix(".part"))
@@ -93,10 +83,10 @@ def shards_in(folder: Path, photos: list[Photo]) -> list[tuple[Path, list[Shot]]
     return [(folder / f"views-{at:03}.pt", shots) for at, shots in enumerate(plan(photos))]
 
 
-def write_views(folder: Path, photos: list[Photo], processes: int) -> None:
-    missing = [job for job in shards_in(folder, photos) if not job[0].exists()]
-    with get_context("fork").Pool(processes) as pool:
-        pool.map(partial(write_shard, photos), missing, chunksize=1)
+def write_views(backbone: Backbone, folder: Path, photos: list[Photo]) -> None:
+    for file, shots in shards_in(folder, photos):
+        if not file.exists():
+            write_shard(backbone, photos, file, shots)
 
 
 def read_views(folder: Path, photos: list[Photo]) -> list[View]:

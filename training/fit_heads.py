@@ -10,7 +10,7 @@ from backbone import Backbone
 from features import View
 from heads import ColorHead, Gate, fit_classifier, fit_colors, fit_look, fit_shape
 from masks import Decoder, inputs_of
-from names import COLORS, DATA_SET_KINDS, LEARNED_KINDS, PATTERNS
+from names import COLORS, LEARNED_KINDS, PATTERNS
 from network import LOOK_LENGTH, SHAPE_LENGTH, Garment, Heads, garment_in
 from photos import LABELS, Photo, read_rows
 
@@ -50,14 +50,7 @@ def column(file: str, name: str) -> dict[str, list[str]]:
 
 
 def kind_head(seen: Seen) -> nn.Module:
-    finer = column("finer-kinds.csv", "kind")
-
-    def kinds_of(photo: Photo) -> list[str]:
-        if photo.shoe_type:
-            return [photo.shoe_type]
-        return finer.get(photo.id, DATA_SET_KINDS[photo.kind])
-
-    garments, allowed = seen.labelled(LEARNED_KINDS, kinds_of)
+    garments, allowed = seen.labelled(LEARNED_KINDS, lambda photo: photo.kinds)
     return fit_classifier(garments.for_kind(), allowed, decay=0.005)
 
 

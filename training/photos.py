@@ -10,6 +10,8 @@ import numpy as np
 from numpy.typing import NDArray
 from PIL import Image
 
+from names import DATA_SET_KINDS
+
 Bytes = NDArray[np.uint8]
 LABELS = Path(__file__).with_name("labels")
 
@@ -20,7 +22,8 @@ class Photo:
     id: str
     photographer: str
     kind: str
-    shoe_type: str
+    # The model's labels that it may have.
+    kinds: tuple[str, ...]
     colors: tuple[str, ...]
     split: str
 
@@ -44,10 +47,16 @@ def read_rows(file: Path) -> list[dict[str, str]]:
         return list(csv.DictReader(lines))
 
 
+def kinds_of(row: dict[str, str], finer: str) -> tuple[str, ...]:
+    named = row["shoe_type"] or finer
+    return tuple(named.split("|") if named else DATA_SET_KINDS[row["kind"]])
+
+
 def read_photos(folder: Path) -> list[Photo]:
     """Leaves out the test part, so that nothing here can learn from it."""
     rows = sorted(read_rows(folder / "labels.csv"), key=lambda row: row["id"])
     more_colors = {row["id"]: row["colors"] for row in read_rows(LABELS / "colors.csv")}
+    finer = {row["id"]: row["kind"] for row in read_rows(LABELS / "finer-kinds.csv")}
     counts = Counter(row["photographer"] for row in rows)
     photos = [
         Photo(
@@ -55,7 +64,7 @@ def read_photos(folder: Path) -> list[Photo]:
             row["id"],
             row["photographer"],
             row["kind"],
-            row["shoe_type"],
+            kinds_of(row, finer.get(row["id"], "")),
             tuple(filter(None, (row["colors"] or more_colors.get(row["id"], "")).split("|"))),
             split_of(row["photographer"], counts[row["photographer"]]),
         )

@@ -26,6 +26,23 @@ def as_taken(photo: Photo, chance: random.Random) -> tuple[Bytes, Bytes]:
     return pixels, stretched(photo.mask(), turns)
 
 
+def reframed(photo: Photo, chance: random.Random) -> tuple[Bytes, Bytes]:
+    """The whole scene from another angle and distance, in other light and at times other dyes."""
+    pixels, mask = stretched(photo.pixels()), stretched(photo.mask())
+    center = (SIDE / 2, SIDE / 2)
+    move = cv2.getRotationMatrix2D(center, chance.gauss(0, 7), chance.uniform(0.85, 1.12))
+    move[:, 2] += [chance.uniform(-8, 8) for _ in range(2)]
+    turns = chance.choice([1, 1, 2, 3, 3]) if chance.random() < 0.2 else 0
+    mirror = chance.choice([1, -1])
+    scene, outline = (
+        cv2.warpAffine(one, move, (SIDE, SIDE), borderMode=cv2.BORDER_REPLICATE)[:, ::mirror]
+        for one in (pixels, mask)
+    )
+    dye = chance.sample(range(3), 3) if chance.random() < 0.15 else [0, 1, 2]
+    light = chance.uniform(0.8, 1.25) * uneven_light(SIDE, SIDE, chance)
+    return stretched(scene[..., dye] * light, turns), stretched(outline, turns)
+
+
 def floor(photos: list[Photo], width: int, height: int, chance: random.Random) -> Bytes:
     """A bare strip of some photo's edge, mirrored until it fills the size."""
     while True:

@@ -5,6 +5,7 @@ import torch.nn.functional as F
 from timm.data import ImageNetInfo
 from torch import Tensor, nn
 
+from dyes import dyed
 from names import BORROWED_KINDS, COLORS
 from photos import LABELS, read_rows
 
@@ -121,7 +122,10 @@ def fit_colors(colors: Tensor, masks: Tensor, features: Tensor, wanted: Tensor) 
         light = (0.08 * torch.randn(64, 1, 1) + 0.02 * torch.randn(64, 1, 3)).exp()
         relit = ((colors[batch][:, some] + 1) * light - 1).clamp(max=1)
         logits = head(head.votes(relit, masks[batch][:, some]), features[batch])
-        (set_loss(logits, wanted[batch]) + 0.2 * hint.square().sum()).backward()
+        shares = masks[batch[:16]][:, some]
+        strong, allowed = dyed(relit[:16], shares)
+        dye_loss = set_loss(head(head.votes(strong, shares), features[batch[:16]]), allowed)
+        (set_loss(logits, wanted[batch]) + 0.2 * (dye_loss + hint.square().sum())).backward()
         optimizer.step()
         optimizer.zero_grad()
         schedule.step()

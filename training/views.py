@@ -31,7 +31,7 @@ def reframed(photo: Photo, chance: random.Random) -> tuple[Bytes, Bytes]:
     pixels, mask = stretched(photo.pixels()), stretched(photo.mask())
     center = (SIDE / 2, SIDE / 2)
     move = cv2.getRotationMatrix2D(center, chance.gauss(0, 7), chance.uniform(0.85, 1.12))
-    move[:, 2] += [chance.uniform(-8, 8) for _ in range(2)]
+    move[:, 2] += np.array([chance.uniform(-8, 8) for _ in range(2)])
     turns = chance.choice([1, 1, 2, 3, 3]) if chance.random() < 0.2 else 0
     mirror = chance.choice([1, -1])
     scene, outline = (

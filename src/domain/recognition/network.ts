@@ -17,7 +17,7 @@ export type RunModel = (
 ) => Promise<ArrayBuffer>;
 
 /** The start of garments.tflite's SHA-256. Descriptors made by another model are rebuilt. */
-export const MODEL_ID = 'a1a988b8';
+export const MODEL_ID = '679dab50';
 
 export const VIEW: Size = { width: 208, height: 208 };
 export const MASK_SIDE = 104;

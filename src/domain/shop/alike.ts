@@ -3,7 +3,7 @@ import { isActive, type Item } from '../item/item';
 import { sumOf } from '../lists';
 import type { Looks } from './wish';
 
-/** From this likeness on, 22 of 23 pairs of real photos showed the same kind in the same color. */
+/** From this likeness on, two real photos nearly always show the same kind in the same color. */
 export const TWIN_SIMILARITY = 0.65;
 
 /** The owned pieces that are like a garment, and how they have been worn. */

@@ -63,6 +63,7 @@ async function tour(page: Page): Promise<void> {
   await capture(page, 'log');
   await button(page, 'Save').click();
   await page.getByTestId('day-2026-10-01').waitFor();
+  await button(page, 'Undo').waitFor({ state: 'hidden' });
   await capture(page, 'calendar');
 
   await tab(page, 'Insights').click();
@@ -96,6 +97,8 @@ async function tour(page: Page): Promise<void> {
     buffer: await photograph('sweater', 800).jpeg().toBuffer(),
   });
   await page.getByTestId('verdict').waitFor();
+  await page.getByText('Your closest items').waitFor();
+  await page.getByText('Still looking').waitFor({ state: 'hidden' });
   await field(page, 'Price').fill('80');
   await field(page, 'Price').blur();
   await capture(page, 'verdict');

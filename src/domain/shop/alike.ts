@@ -3,7 +3,7 @@ import { isActive, type Item } from '../item/item';
 import { sumOf } from '../lists';
 import type { Looks } from './wish';
 
-/** From this likeness on, two real photos nearly always show the same kind in the same color. */
+/** Among real photos of different garments, one pair in 200 is this alike. */
 export const TWIN_SIMILARITY = 0.65;
 
 /** The owned pieces that are like a garment, and how they have been worn. */

@@ -12,11 +12,13 @@ const BATCH_SIZE = 6;
 
 async function guessAndStore(store: Store, photoIds: readonly string[]): Promise<void> {
   const recognized = new Map<string, Recognition>();
-  for (const id of photoIds) {
-    const thumb = await store.photos.read(id, 'thumb').catch(() => null);
-    const recognition = thumb && (await recognize(store, thumb));
-    if (recognition) recognized.set(id, recognition);
-  }
+  await Promise.all(
+    photoIds.map(async (id) => {
+      const thumb = await store.photos.read(id, 'thumb').catch(() => null);
+      const recognition = thumb && (await recognize(store, thumb));
+      if (recognition) recognized.set(id, recognition);
+    }),
+  );
   if (recognized.size === 0) return;
   await storeGuesses(store, recognized);
   // Queues behind the list's refresh, so that a tile stays busy until it shows its guess.

@@ -1,8 +1,5 @@
 const { formatter } = require('@lingui/format-po');
 
-// The samples' texts are their own ids, which Lingui leaves in the order that it found their files.
-const sortKey = ({ messageId, entry }) => `${entry.message ?? messageId}\t${messageId}`;
-
 module.exports = {
   sourceLocale: 'en',
   locales: ['en', 'de', 'es', 'fr', 'it', 'nl', 'pt-BR', 'ja', 'zh-Hans'],
@@ -13,7 +10,8 @@ module.exports = {
       exclude: ['**/*.d.ts'],
     },
   ],
-  orderBy: (a, b) => sortKey(a).localeCompare(sortKey(b), 'en'),
+  // The default would leave the samples' texts in whatever order their files were found.
+  orderBy: 'messageId',
   // Without them, moving code leaves the catalog as it is.
   format: formatter({ origins: false }),
 };

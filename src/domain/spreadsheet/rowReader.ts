@@ -14,6 +14,7 @@ import { currencyInHeading } from './prices';
 import type { TableRow } from './splitRows';
 import { columnCells, type Table } from './table';
 import type { UnknownWord } from './unknownWords';
+import { settleStanding } from './standing';
 
 export interface SheetRow extends TableRow {
   /** The whole garment, with what follows from its name. */
@@ -68,10 +69,7 @@ function settleRemoval({ item, stated }: SheetRow): void {
   if (item.archivedOn !== null && stated.archiveReason === undefined) {
     item.archiveReason = item.saleCents === null ? 'discarded' : 'sold';
   }
-  if (item.archiveReason === null) item.archivedOn = null;
-  else item.availability = 'at-hand';
-  if (item.archiveReason !== 'sold') item.saleCents = null;
-  item.saleCurrency = item.saleCents === null ? null : (item.saleCurrency ?? item.currency);
+  settleStanding(item);
 }
 
 /** The export has "Last worn" straight after the count. */

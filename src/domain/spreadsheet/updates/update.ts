@@ -6,6 +6,7 @@ import { withTotal } from '../../wear-log/tally';
 import type { SheetRow } from '../reading';
 import { GUESS_MARK, isLonePhoto, VALUE_NAMES, type KnownGarment, type ValueName } from './known';
 import { givenNames, importKey, markOf } from './marks';
+import { settleStanding } from '../standing';
 
 export interface Update {
   row: SheetRow;
@@ -67,13 +68,8 @@ function settle(next: KnownGarment, garment: KnownGarment, row: SheetRow, today:
   }
   next.moreColors = next.moreColors.filter((color) => color !== next.color);
 
-  if (next.archiveReason === null) next.archivedOn = null;
-  else {
-    next.availability = 'at-hand';
-    if (!next.isWaiting) next.archivedOn ??= today;
-  }
-  if (next.archiveReason !== 'sold') next.saleCents = null;
-  next.saleCurrency = next.saleCents === null ? null : (next.saleCurrency ?? next.currency);
+  settleStanding(next);
+  if (next.archiveReason !== null && !next.isWaiting) next.archivedOn ??= today;
 }
 
 /** An export's count that was not edited says nothing, though more has been worn since. */

@@ -1,9 +1,9 @@
 import { area, curveStepAfter } from 'd3-shape';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
-import Svg, { Path } from 'react-native-svg';
+import { Path } from 'react-native-svg';
 
 import { useColors } from '../theme';
+import { Plot } from './Plot';
 
 const WIDTH = 300;
 const HEIGHT = 110;
@@ -22,23 +22,16 @@ const shape = area<Point>()
 export function Curve({ label, points }: { label: string; points: Point[] }): ReactElement {
   const colors = useColors();
   return (
-    <View accessible role="img" aria-label={label}>
-      <Svg
-        width="100%"
-        height={HEIGHT}
-        viewBox={`0 0 ${WIDTH} ${HEIGHT}`}
-        preserveAspectRatio="none"
-      >
-        <Path d={shape(points) ?? ''} fill={colors.accentWash} />
-        <Path
-          d={shape.lineY1()(points) ?? ''}
-          fill="none"
-          stroke={colors.accent}
-          strokeWidth={2}
-          strokeLinejoin="round"
-          vectorEffect="non-scaling-stroke"
-        />
-      </Svg>
-    </View>
+    <Plot label={label} width={WIDTH} height={HEIGHT}>
+      <Path d={shape(points) ?? ''} fill={colors.accentWash} />
+      <Path
+        d={shape.lineY1()(points) ?? ''}
+        fill="none"
+        stroke={colors.accent}
+        strokeWidth={2}
+        strokeLinejoin="round"
+        vectorEffect="non-scaling-stroke"
+      />
+    </Plot>
   );
 }

@@ -1,7 +1,8 @@
 import { area, curveBumpX, stack, stackOffsetSilhouette } from 'd3-shape';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
-import Svg, { Path } from 'react-native-svg';
+import { Path } from 'react-native-svg';
+
+import { Plot } from './Plot';
 
 export interface Strand {
   fill: string;
@@ -28,17 +29,10 @@ export function Ribbon({ label, strands }: { label: string; strands: Strand[] })
     .y0((point) => y(point[0]))
     .y1((point) => y(point[1]));
   return (
-    <View accessible role="img" aria-label={label}>
-      <Svg
-        width="100%"
-        height={HEIGHT}
-        viewBox={`0 0 ${WIDTH} ${HEIGHT}`}
-        preserveAspectRatio="none"
-      >
-        {layers.map((layer) => (
-          <Path key={layer.key.fill} d={shape(layer) ?? ''} fill={layer.key.fill} />
-        ))}
-      </Svg>
-    </View>
+    <Plot label={label} width={WIDTH} height={HEIGHT}>
+      {layers.map((layer) => (
+        <Path key={layer.key.fill} d={shape(layer) ?? ''} fill={layer.key.fill} />
+      ))}
+    </Plot>
   );
 }

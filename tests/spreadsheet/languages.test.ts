@@ -1,12 +1,10 @@
-import { readdirSync, readFileSync } from 'node:fs';
-
 import { i18n } from '@lingui/core';
-import { formatter } from '@lingui/format-po';
 
 import { ARCHIVE_REASONS, AVAILABILITIES } from '@/domain/item/choices';
 import { FIELD_NAMES, FIELDS, fieldsOf } from '@/domain/item/fields';
 import type { Item } from '@/domain/item/item';
 import { BUILT_IN_KINDS, categoryOfKind } from '@/domain/item/kinds';
+import { LANGUAGES as TRANSLATIONS } from '@/domain/language';
 import { parseDay } from '@/domain/spreadsheet/dates';
 import { itemsCsv, type SheetWords } from '@/domain/spreadsheet/exports';
 import type { SheetField } from '@/domain/spreadsheet/fields';
@@ -15,6 +13,7 @@ import type { Language } from '@/domain/spreadsheet/languages/language';
 import { wordList } from '@/domain/spreadsheet/words';
 import { SHEET_WORDS } from '@/text/sheetWords';
 
+import { readCatalog } from '../../scripts/catalogs';
 import { anItem } from '../../scripts/harness/items';
 import { readCsv } from '../support/sheets';
 import { TODAY } from '../support/testStore';
@@ -122,17 +121,8 @@ test.each(LANGUAGES.slice(1).map((language) => [language.headings.color, languag
   (_, language) => expectToReadBack(firstWordsOf(language)),
 );
 
-const CATALOGS = 'src/text/locales';
-
 // After a new translation this fails until `domain/spreadsheet/languages` has the words it chose.
-test.each(readdirSync(CATALOGS).filter((file) => file.endsWith('.po')))(
-  'an export in the words of %s imports in any language',
-  async (filename) => {
-    const locale = filename.replace('.po', '');
-    const text = readFileSync(`${CATALOGS}/${filename}`, 'utf8');
-    const catalog = await formatter().parse(text, { locale, sourceLocale: 'en', filename });
-    const entries = Object.entries(catalog).map(([id, one]) => [id, one.translation] as const);
-    i18n.loadAndActivate({ locale, messages: Object.fromEntries(entries) });
-    expectToReadBack(SHEET_WORDS);
-  },
-);
+test.each(TRANSLATIONS)('an export in the words of %s imports in any language', async (locale) => {
+  i18n.loadAndActivate({ locale, messages: await readCatalog(locale) });
+  expectToReadBack(SHEET_WORDS);
+});

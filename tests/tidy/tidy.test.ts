@@ -4,16 +4,20 @@ import { deleteItems, saveItem } from '@/data/items/commands';
 import { readItem } from '@/data/items/reads';
 import { setPreference } from '@/data/preferences';
 import { saveCutOut } from '@/data/recognition/commands';
+import { keepSalvage } from '@/data/salvage/keepSalvage';
+import { salvage } from '@/data/salvage/salvage';
 import { openStore, type Store } from '@/data/store';
 import { applyTidy, discardTidy, startTidy, undoTidy } from '@/data/tidy/commands';
 import { examineNextItem, type Examine } from '@/data/tidy/examine';
 import { isTidyOffered, readTidyStatus, TIDY_OFFERED } from '@/data/tidy/reads';
+import { readWaiting } from '@/data/waiting/reads';
 import type { ItemInput } from '@/domain/item/input';
 import { sureDetails } from '@/domain/tidy/proposal';
 
 import { itemInput } from '../../scripts/harness/items';
+import { memoryPhotos } from '../../scripts/harness/memoryPhotos';
 import { openNodeDatabase } from '../../scripts/harness/nodeDatabase';
-import { exportBytes, restoreBytes } from '../support/backups';
+import { exportBytes, nodeBackupTools, restoreBytes } from '../support/backups';
 import { storedState } from '../support/storedState';
 import { addItem, fakePhoto, testStore } from '../support/testStore';
 
@@ -206,4 +210,71 @@ test('samples are neither offered nor tidied, and starting ends the offer', asyn
   expect(await store.read(readTidyStatus)).toEqual({ total: 0, examined: 0 });
   await database.exec('UPDATE items SET is_sample = 0');
   expect(await store.read(isTidyOffered)).toBe(false);
+});
+
+describe('after a recovery that lost the last item', () => {
+  const webp = new TextEncoder().encode('RIFF....WEBP');
+  const seeWebp: Examine = async () => ({
+    cutOut: { full: webp, thumb: webp, fingerprint: '' },
+    details: {},
+  });
+
+  async function recovered({
+    store,
+    database,
+    photos,
+    ids,
+  }: Awaited<ReturnType<typeof olderWardrobe>>) {
+    await database.run('UPDATE items SET category = ? WHERE id = ?', ['garbled', ids.at(-1)!]);
+    const found = await salvage(nodeBackupTools, await database.serialize());
+    const next = await openStore({
+      ...store,
+      database: openNodeDatabase(),
+      photos: memoryPhotos(new Map(photos.files)),
+    });
+    await keepSalvage(next, found, 'USD');
+    return next;
+  }
+
+  test('a proposal still has its cut-out', async () => {
+    const wardrobe = await olderWardrobe({}, {});
+    await startTidy(wardrobe.store);
+    while (await examineNextItem(wardrobe.store, seeWebp));
+    const store = await recovered(wardrobe);
+
+    expect(await applyTidy(store, wardrobe.ids)).toBe(1);
+    const tidied = await store.read((db) => readItem(db, wardrobe.ids[0]!));
+    expect(await store.photos.read(tidied!.photoId, 'full')).toEqual(webp);
+  });
+
+  test('the tidy does not wait for that item', async () => {
+    const wardrobe = await olderWardrobe({}, {});
+    await startTidy(wardrobe.store);
+    const store = await recovered(wardrobe);
+
+    while (await examineNextItem(store, seeWebp));
+    expect(await store.read(readTidyStatus)).toEqual({ total: 1, examined: 1 });
+  });
+
+  test('an opaque cut-out that is kept for Undo does not wait as another garment', async () => {
+    const wardrobe = await olderWardrobe({}, {});
+    const jpeg = Uint8Array.of(0xff, 0xd8, 0xff);
+    for (const index of [0, 1]) {
+      await saveCutOut(wardrobe.store, await wardrobe.item(index), {
+        full: jpeg,
+        thumb: jpeg,
+        fingerprint: '',
+      });
+    }
+    const [first, lost] = [await wardrobe.item(0), await wardrobe.item(1)];
+    await startTidy(wardrobe.store);
+    while (await examineNextItem(wardrobe.store, seeWebp));
+    await applyTidy(wardrobe.store, wardrobe.ids);
+    const store = await recovered(wardrobe);
+
+    expect(await store.read(readWaiting)).toMatchObject([{ photoId: lost.originalPhotoId }]);
+    await undoTidy(store);
+    expect(await store.read((db) => readItem(db, first.id))).toEqual(first);
+    expect(await store.photos.read(first.photoId, 'full')).toEqual(jpeg);
+  });
 });

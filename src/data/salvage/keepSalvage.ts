@@ -12,6 +12,7 @@ import {
 } from '../preferences';
 import { insertRows, list, selectJson, type Row } from '../sql';
 import type { Store, Transaction } from '../store';
+import { DROP_ROWS_OF_LOST_ITEMS, TIDY_CUT_OUTS } from '../tidy/storage';
 import { arrivalRow } from '../waiting/arrivals';
 import type { Salvage } from './salvage';
 
@@ -34,7 +35,8 @@ async function putOnWaitingList(
   const stranded = await selectJson<string[]>(
     tx,
     `SELECT json_group_array(value) FROM json_each(?)
-     WHERE value NOT IN (${PHOTOS_IN_USE}) AND value NOT IN photo_trash`,
+     WHERE value NOT IN (${PHOTOS_IN_USE}) AND value NOT IN (${TIDY_CUT_OUTS})
+       AND value NOT IN photo_trash`,
     [list(await photos.list())],
   );
   const blank = blankArrival((await readPreference(tx, CURRENCY)) ?? deviceCurrency);
@@ -57,6 +59,7 @@ export function keepSalvage(store: Store, found: Salvage, deviceCurrency: string
     for (const table of [...found.tables.keys()].reverse()) await tx.run(`DELETE FROM ${table}`);
     await tx.run('DELETE FROM photo_trash');
     for (const [table, rows] of found.tables) await insertRows(tx, table, rows);
+    await tx.run(DROP_ROWS_OF_LOST_ITEMS);
     if (hasStrandedPhotos(found)) {
       await putOnWaitingList(tx, store.photos, deviceCurrency);
     }

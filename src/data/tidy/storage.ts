@@ -10,6 +10,16 @@ export const IS_WAITING = "value = 'null'";
 /** For Undo, a row with this prefix keeps the opaque cut-out that a tidy took from an item. */
 export const REPLACED_PREFIX = 'tidied/';
 
+const ROWS = `device_state WHERE (${IN_TIDY} OR key GLOB '${REPLACED_PREFIX}*')`;
+
+/** A query for the cut-outs that these rows own. No item shows them. */
+export const TIDY_CUT_OUTS = `SELECT value ->> 'cutOutId' FROM ${ROWS}
+  AND value ->> 'cutOutId' IS NOT NULL`;
+
+/** For items that were lost to damage, which no trigger sees. */
+export const DROP_ROWS_OF_LOST_ITEMS = `DELETE FROM ${ROWS}
+  AND substr(key, instr(key, '/') + 1) NOT IN (SELECT id FROM items)`;
+
 const DROP_ITS_ROWS = `BEGIN DELETE FROM device_state
   WHERE key IN ('${KEY_PREFIX}' || old.id, '${REPLACED_PREFIX}' || old.id); END;`;
 

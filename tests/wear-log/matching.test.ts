@@ -16,7 +16,7 @@ const mention = (given: Given<Mention>): Mention => ({
 });
 const garment = (given: Given<Garment>, index: number): Garment => ({
   ...{ id: `g${index}`, pattern: null, sheetNames: [], importKey: null, photoId: null },
-  ...{ takenPhotoId: null, isWaiting: false, isSample: false, isRemoved: false },
+  ...{ takenPhotoId: null, isWaiting: false, isSample: false },
   ...mention(given),
 });
 

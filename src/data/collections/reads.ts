@@ -15,7 +15,7 @@ export function readCollections(db: Sql): Promise<Collection[]> {
   return selectJson(
     db,
     `SELECT json_group_array(json_object('id', id, 'kind', kind, 'name', name,
-       'createdAt', created_at, 'itemIds', (${MEMBERS}), 'packedIds', (${MEMBERS} AND packed),
+       'itemIds', (${MEMBERS}), 'packedIds', (${MEMBERS} AND packed),
        'lines', (${LINES}), 'packedLines', (${LINES} AND packed),
        'arrangement', (${POSES}), 'tagIds', (${TAGS})))
      FROM (SELECT * FROM collections ORDER BY created_at DESC, rowid DESC LIMIT -1) AS c`,

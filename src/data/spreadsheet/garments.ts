@@ -16,7 +16,6 @@ const IN_BOTH = {
   color: 'color',
   pattern: 'pattern',
   brand: 'brand',
-  isRemoved: jsonFlag('archive_reason IS NOT NULL'),
 };
 
 const EXPRESSIONS = {

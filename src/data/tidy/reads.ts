@@ -1,4 +1,5 @@
 import { FIELDS } from '@/domain/item/fields';
+import type { Item } from '@/domain/item/item';
 import { TIDIED_FIELDS, type Proposal } from '@/domain/tidy/proposal';
 
 import type { Sql } from '../ports/database';
@@ -50,13 +51,9 @@ export function readProposals(db: Sql): Promise<Record<string, Proposal>> {
   );
 }
 
-export interface WaitingItem {
-  id: string;
-  photoId: string;
-  originalPhotoId: string | null;
-}
-
-export function readNextToExamine(db: Sql): Promise<WaitingItem | null> {
+export function readNextToExamine(
+  db: Sql,
+): Promise<Pick<Item, 'id' | 'photoId' | 'originalPhotoId'> | null> {
   return selectJson(
     db,
     `SELECT json_object('id', id, 'photoId', photo_id, 'originalPhotoId', original_photo_id)

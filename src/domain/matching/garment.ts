@@ -25,7 +25,6 @@ export interface Garment extends Omit<Mention, 'key'>, Pick<GarmentFields, 'patt
   takenPhotoId: string | null;
   isWaiting: boolean;
   isSample: boolean;
-  isRemoved: boolean;
 }
 
 /** Without case, accents or extra spaces. */

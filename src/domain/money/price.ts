@@ -16,7 +16,7 @@ export interface PriceContext {
   decimalSeparator: string;
   /** What a shared sign such as `$` may mean, the likeliest first. */
   currencies: readonly string[];
-  /** A spreadsheet may also hold `free`, an exponent, or all the decimals of a formula. */
+  /** A spreadsheet may also hold an exponent, or all the decimals of a formula. */
   inSheet?: boolean;
 }
 
@@ -65,10 +65,7 @@ function parseAmount(amount: string, { decimalSeparator, inSheet }: PriceContext
 export function parsePrice(text: string, context: PriceContext): Price | null {
   const trimmed = text.trim();
   if (trimmed.length > LONGEST_PRICE) return null;
-  const plain = plainPrice(trimmed);
-  if (context.inSheet && /^free$/i.test(plain)) return { cents: 0, currency: null };
-
-  const [, before = '', amount, after = ''] = MARKED_AMOUNT.exec(plain) ?? [];
+  const [, before = '', amount, after = ''] = MARKED_AMOUNT.exec(plainPrice(trimmed)) ?? [];
   const cents = amount === undefined ? null : parseAmount(amount, context);
   if (cents === null) return null;
   const marks = [before, after].map((mark) => mark.replace(/\s/g, '')).filter(Boolean);

@@ -21,7 +21,6 @@ export interface Collection {
   /** Like the tags, only a look has one. */
   arrangement: Arrangement;
   tagIds: string[];
-  createdAt: number;
 }
 
 export interface OpenCollection extends Collection {

@@ -1,6 +1,6 @@
-import type { Size } from '../photo/size';
+import type { Rect, Size } from '../photo/size';
 import type { Outline, RunModel } from './network';
-import { channelPicker, type Area, type Excerpt, type Pixels } from './pixels';
+import { channelPicker, type Excerpt, type Pixels } from './pixels';
 
 /** The cutter's fixed size. */
 export const TILE: Size = { width: 768, height: 960 };
@@ -13,11 +13,11 @@ const TRANSPARENT = [0, 0, 0, 0];
 /** The part of a photo that its tile shows, and where on the tile. */
 export interface Placement extends Excerpt {
   photo: Size;
-  to: Area;
+  to: Rect;
 }
 
 /** Centers the garment's box, which is in fractions of the photo, and scales it to fill the tile. */
-export function place(box: Area, photo: Size): Placement {
+export function place(box: Rect, photo: Size): Placement {
   const scale =
     TILE_FILL *
     Math.min(TILE.width / (box.width * photo.width), TILE.height / (box.height * photo.height));
@@ -59,7 +59,7 @@ export async function cutOut(
   return { ...TILE, data, order: 'RGBA' };
 }
 
-function onTile({ data, width, height, order }: Pixels, { x, y }: Area): Pixels {
+function onTile({ data, width, height, order }: Pixels, { x, y }: Rect): Pixels {
   const tile = new Uint8Array(TILE.width * TILE.height * 4);
   for (let row = 0; row < height; row++) {
     const line = data.subarray(row * width * 4, (row + 1) * width * 4);

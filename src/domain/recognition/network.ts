@@ -1,5 +1,5 @@
 import type { Color } from '../item/choices';
-import type { Size } from '../photo/size';
+import type { Rect, Size } from '../photo/size';
 import {
   COLOR_LABELS,
   KIND_LABELS,
@@ -7,7 +7,7 @@ import {
   type KindLabel,
   type PatternLabel,
 } from './labels';
-import type { Area, Pixels } from './pixels';
+import type { Pixels } from './pixels';
 
 /** The files in assets/model. network.py and cutter.py in training/ define them. */
 export type ModelName = 'garments' | 'cutter';
@@ -42,7 +42,7 @@ export interface Outline {
   /** Log odds that each pixel is garment, in a square stretched over the photo. */
   mask: Float32Array;
   /** In fractions of the photo. */
-  box: Area;
+  box: Rect;
 }
 
 /** What the model makes of a photo. */

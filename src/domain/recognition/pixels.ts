@@ -1,4 +1,4 @@
-import type { Size } from '../photo/size';
+import type { Rect, Size } from '../photo/size';
 
 /** Four bytes for each pixel, row by row. */
 export interface Pixels extends Size {
@@ -7,14 +7,9 @@ export interface Pixels extends Size {
   order: string;
 }
 
-export interface Area extends Size {
-  x: number;
-  y: number;
-}
-
 /** A part of a photo, in whole pixels, and the size to stretch it to. */
 export interface Excerpt {
-  from: Area;
+  from: Rect;
   to: Size;
 }
 

@@ -5,7 +5,7 @@ import type {
   Color,
   Dressiness,
   Pattern,
-  SOURCES,
+  Source,
   Warmth,
 } from '../../item/choices';
 import type { BuiltInKind } from '../../item/kinds';
@@ -13,7 +13,7 @@ import type { SheetField } from '../fields';
 
 /** `incoming` is ordered or wished for, and not owned yet. */
 export type Standing = ArchiveReason | Availability | 'active' | 'incoming';
-export type Option = Pattern | Warmth | Dressiness | (typeof SOURCES)[number] | Standing;
+export type Option = Pattern | Warmth | Dressiness | Source | Standing;
 
 export type Term =
   | 'yes'

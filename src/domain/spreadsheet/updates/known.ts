@@ -10,8 +10,6 @@ export const VALUE_NAMES = [
   ...(['availability', 'storedIn'] as const),
 ];
 export type ValueName = (typeof VALUE_NAMES)[number];
-export type Values = Pick<Arrival, ValueName>;
-
 /**
  * A hash of what a sheet last said of each value. Until one has, a saved photo has `GUESS_MARK`,
  * followed by the value if that was a guess.

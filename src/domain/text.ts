@@ -3,6 +3,11 @@ export function characterCount(text: string): number {
   return [...text.normalize('NFC')].length;
 }
 
+/** The start of a text, within a limit that `characterCount` measures. */
+export function firstCharacters(text: string, limit: number): string {
+  return [...text.normalize('NFC')].slice(0, limit).join('').trim();
+}
+
 /** The round trip through upper case also folds pairs such as ß and ss. */
 export function foldCase(text: string): string {
   return text.trim().normalize('NFKC').toLowerCase().toUpperCase().toLowerCase();
@@ -29,4 +34,9 @@ export function foldForSearch(text: string): string {
 
 export function capitalize(text: string): string {
   return text.charAt(0).toUpperCase() + text.slice(1);
+}
+
+/** For days and codes. Names take the locale's order, from `Format`. */
+export function compareCodes(a: string, b: string): number {
+  return a === b ? 0 : a < b ? -1 : 1;
 }

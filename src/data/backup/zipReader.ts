@@ -1,5 +1,6 @@
 import { Inflate, strFromU8 } from 'fflate';
 
+import { viewOf } from '@/domain/bytes';
 import { UserError } from '@/domain/errors';
 
 import type { ReadableFile } from '../ports/files';
@@ -29,7 +30,7 @@ const INFLATE_STEP = 16 * 1024;
 
 /** Little-endian fields. Reading past the end throws a `RangeError`. */
 function fieldsOf(bytes: Uint8Array): Record<'u16' | 'u32' | 'u64', (at: number) => number> {
-  const view = new DataView(bytes.buffer, bytes.byteOffset, bytes.length);
+  const view = viewOf(bytes);
   return {
     u16: (at) => view.getUint16(at, true),
     u32: (at) => view.getUint32(at, true),

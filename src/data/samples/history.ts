@@ -1,4 +1,4 @@
-import { addDays, weekdayOf, type Day } from '@/domain/day';
+import { addDays, isWeekend, weekdayOf, type Day } from '@/domain/day';
 import { seededRandom } from '@/domain/seededRandom';
 
 import { SAMPLE_GARMENTS, type SampleKey } from './garments';
@@ -87,7 +87,7 @@ function looksFor(date: Day): readonly Look[] {
   const { work, weekend } = ROTATIONS[month >= 5 && month <= 9 ? 'warm' : 'cool'];
   const weekday = weekdayOf(date);
   if (weekday === FRIDAY) return [FRIDAY_LOOK, ...work.slice(-1)];
-  return weekday % 6 === 0 ? weekend : work;
+  return isWeekend(weekday) ? weekend : work;
 }
 
 /** Up to yesterday, with the gaps that a real log has. */

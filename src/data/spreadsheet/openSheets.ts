@@ -1,6 +1,6 @@
 import { problemOf, UserError } from '@/domain/errors';
+import { best } from '@/domain/lists';
 import {
-  bestBy,
   checkSheetSize,
   headingWeight,
   readTable,
@@ -55,5 +55,5 @@ const CONVINCING = 4;
 export function likeliestSheet(sheets: Sheets): NamedTable {
   const weight = ({ table }: NamedTable): number =>
     Math.min(CONVINCING, headingWeight({ cells: table.headings }));
-  return bestBy(sheets, weight) ?? sheets[0];
+  return best(sheets, 1, weight)[0] ?? sheets[0];
 }

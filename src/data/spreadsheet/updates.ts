@@ -1,6 +1,6 @@
 import { FIELD_NAMES } from '@/domain/item/fields';
 import { checkChanges } from '@/domain/item/input';
-import type { ValueName } from '@/domain/spreadsheet/updates/known';
+import { STANDING_NAMES } from '@/domain/spreadsheet/updates/known';
 import { importKey, marksOf } from '@/domain/spreadsheet/updates/marks';
 import type { Update } from '@/domain/spreadsheet/updates/update';
 import { foldCase } from '@/domain/text';
@@ -26,11 +26,6 @@ export interface Updated {
   madeTagIds: string[];
 }
 
-const STANDING: readonly ValueName[] = [
-  ...(['archiveReason', 'archivedOn', 'saleCents', 'saleCurrency'] as const),
-  ...(['availability', 'storedIn'] as const),
-];
-
 function sharedColumns(tx: Transaction, { row, garment, next, changed }: Update): Patch {
   const marks = { ...garment.marks, ...marksOf(row) };
   // Tags that found no room are tried again at the next import.
@@ -42,7 +37,7 @@ function sharedColumns(tx: Transaction, { row, garment, next, changed }: Update)
   return {
     id: garment.id,
     ...(names.length > 0 && fieldColumns(checkChanges(fields, tx.today.day))),
-    ...(STANDING.some((name) => changed.includes(name)) && standingColumns(next)),
+    ...(STANDING_NAMES.some((name) => changed.includes(name)) && standingColumns(next)),
     stated_wears: JSON.stringify(next.tally.stated),
     import_key: importKey(row.cells),
     import_marks: JSON.stringify(marks),

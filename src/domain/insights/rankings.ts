@@ -1,4 +1,5 @@
 import { costPerWear, isActive, type Item } from '../item/item';
+import { compareCodes } from '../text';
 import { wearsIn, type Scope } from './scope';
 import { pricedIn } from './value';
 
@@ -13,7 +14,7 @@ export function wearRanking(scope: Scope): Item[] {
   return scope.items
     .filter((item) => wearsOf(item) > 0)
     .map((item) => ({ item, wears: wearsOf(item), last: item.lastWorn ?? '' }))
-    .sort((a, b) => b.wears - a.wears || (a.last === b.last ? 0 : a.last > b.last ? -1 : 1))
+    .sort((a, b) => b.wears - a.wears || compareCodes(b.last, a.last))
     .map(({ item }) => item);
 }
 

@@ -2,6 +2,7 @@ import { addDays, type Day } from '../day';
 import { costPerWear, NEW_FOR_DAYS, type Item } from '../item/item';
 import { sumOf } from '../lists';
 import { byCurrency } from '../money/byCurrency';
+import { compareCodes } from '../text';
 import { isWithin, type DayRange } from './period';
 import { costRanking } from './rankings';
 
@@ -33,7 +34,7 @@ export function dated(
 ): Item[] {
   return items
     .filter((item) => isWithin(item[by], range))
-    .sort((a, b) => (a[by] === b[by] ? 0 : (a[by] ?? '') < (b[by] ?? '') ? -1 : 1));
+    .sort((a, b) => compareCodes(a[by] ?? '', b[by] ?? ''));
 }
 
 /** Nothing is the best buy for a single wear, or the worst while it is still new. */

@@ -1,5 +1,6 @@
 import type { Lock } from '../billing/limits';
 import { bucketsOf } from '../lists';
+import { compareCodes } from '../text';
 import { COLORS } from './choices';
 import { costPerWear, type Item } from './item';
 import { orderNames, type Compare } from './nameOrder';
@@ -23,10 +24,6 @@ export const SORT_LOCKS: Readonly<Partial<Record<Sort, Lock>>> = {
   'cost-per-wear': 'cost-per-wear',
 };
 
-function descending(a: string, b: string): number {
-  return a === b ? 0 : a < b ? 1 : -1;
-}
-
 /** Highest first. Currencies are never compared: `currency` leads and the others follow in turn. */
 function byAmount(
   items: Item[],
@@ -37,7 +34,7 @@ function byAmount(
   const priced = items
     .filter((item) => item.priceCents !== null)
     .map((item) => ({ item, group: group(item), amount: amountOf(item) ?? 0 }))
-    .sort((a, b) => descending(b.group, a.group) || b.amount - a.amount);
+    .sort((a, b) => compareCodes(a.group, b.group) || b.amount - a.amount);
   return [...priced.map(({ item }) => item), ...items.filter((item) => item.priceCents === null)];
 }
 
@@ -73,7 +70,7 @@ export function sortItems(items: Item[], sort: Sort, context: SortContext): Item
     case 'least-worn':
       return [...items].sort((a, b) => a.wearCount - b.wearCount);
     case 'last-worn':
-      return [...items].sort((a, b) => descending(a.lastWorn ?? '', b.lastWorn ?? ''));
+      return [...items].sort((a, b) => compareCodes(b.lastWorn ?? '', a.lastWorn ?? ''));
     case 'price':
       return byAmount(items, currency, (item) => item.priceCents);
     case 'cost-per-wear':

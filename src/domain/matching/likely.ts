@@ -1,4 +1,5 @@
 import { indexBy } from '../lists';
+import { remembered } from '../remembered';
 import { categoryIn, kindIn } from '../spreadsheet/nouns';
 import { colorsInName } from '../spreadsheet/optionWords';
 import type { Garment, Mention } from './garment';
@@ -34,13 +35,10 @@ function closeness(first: Spelling, second: Spelling): number {
 export function likelyFinder(all: readonly Garment[]): (mention: Mention) => Garment[] {
   const garments = all.filter(({ isSample }) => !isSample);
   const split = nameSplitter(garments.map(({ brand }) => brand));
-  const spellings = new Map<string, Spelling>();
-  const spelled = (name: string): Spelling => {
+  const spelled = remembered((name: string): Spelling => {
     const words = split(name).core;
-    const spelling = spellings.get(name) ?? { words, pairs: letterPairs(words) };
-    spellings.set(name, spelling);
-    return spelling;
-  };
+    return { words, pairs: letterPairs(words) };
+  });
   const byStart = indexBy(garments, ({ name }) => startsOf(split(name).core));
   const nameless = indexBy(garments, ({ name, category }) => (name === '' ? [category ?? ''] : []));
 

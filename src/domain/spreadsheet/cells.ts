@@ -16,6 +16,7 @@ import { currencyOfMark } from '../money/currency';
 import { plainDigits } from '../money/digits';
 import type { InputProblem } from '../problems/input';
 import type { CellFault } from '../problems/spreadsheet';
+import { firstCharacters } from '../text';
 import { problemIn } from '../validate';
 import { FILE_NAME_LENGTH, type Arrival } from '../waiting/entry';
 import { isBlankCell, LONGEST_CELL, LONGEST_VALUE, splitList, textOfCell } from './csv';
@@ -37,6 +38,11 @@ export interface CellContext {
   isGrouping?: boolean;
   dateOrder: DateOrder;
   decimalMark: DecimalMark;
+}
+
+/** For where it matters only whether a cell can be read, or it reads the same anywhere. */
+export function anyContext(today: Day = ''): CellContext {
+  return { today, currencies: [], category: null, dateOrder: 'day-first', decimalMark: '.' };
 }
 
 /** What a cell gives, and what was wrong with it. A cell can do both. */
@@ -76,7 +82,7 @@ function textReader(name: FieldName, spec: Extract<FieldSpec, { type: 'text' }>)
     if (reason === undefined) return { values: { [name]: text } };
     // The start of a name still names the garment. The start of a size is another size.
     if (name === 'size') return { problem: reason };
-    const start = [...text.normalize('NFC')].slice(0, spec.limit).join('').trim();
+    const start = firstCharacters(text, spec.limit);
     return { values: { [name]: start }, problem: { code: 'cell-start-kept', reason } };
   };
 }

@@ -1,8 +1,8 @@
 import type { Day } from '../day';
-import { readCell, type CellContext } from './cells';
+import { anyContext, readCell, type CellContext } from './cells';
 import { isRare, SHEET_FIELDS, takesAnyText, type SheetField } from './fields';
 import { EXACT_HEADING, headingScores, isLookalike, isOwnExport, OWN_HEADING } from './headings';
-import { categoryIn, categoryNamed, kindIn } from './nouns';
+import { isGarmentName, kindIn } from './nouns';
 import { columnCells, type Table } from './table';
 
 /** The field of each column, or null for one that is not imported. */
@@ -15,8 +15,12 @@ const PHOTO_FILE = /\.(?:jpe?g|png|webp|hei[cf]|avif|gif)$/i;
 const LETTER_SIZE = /^(?:X{0,3}[SL]|M|[2-5]XL?|one size)$/i;
 export const WORDS = /[^\d\s.,/-]{2}/;
 
-export function share(cells: readonly string[], test: (cell: string) => boolean): number {
+export function share(cells: readonly string[], test: (cell: string) => unknown): number {
   return cells.filter(test).length / Math.max(1, cells.length);
+}
+
+export function mostly(cells: readonly string[], test: (cell: string) => unknown): boolean {
+  return share(cells, test) >= 0.5;
 }
 
 /** The share of cells that can be read as a field. Null if none says anything. */
@@ -43,7 +47,7 @@ function likeness(
     case 'photo':
       return share(cells, (cell) => PHOTO_FILE.test(cell));
     case 'size':
-      return share(cells, (cell) => LETTER_SIZE.test(cell)) >= 0.5 ? 0.8 : 0;
+      return mostly(cells, (cell) => LETTER_SIZE.test(cell)) ? 0.8 : 0;
     // Any heading can stand over dates or money ("Repaired", "Tailoring"), and is believed.
     case 'purchaseDate':
       return hasMeaning || cells.some((cell) => /^\d+$/.test(cell)) ? 0 : readable();
@@ -67,13 +71,7 @@ function leastFit(field: SheetField, headingScore: number, hasKinds: boolean): n
 
 /** Guesses each column from its heading and its values. */
 export function guessColumns(table: Table, today: Day): ColumnFields {
-  const context: CellContext = {
-    today,
-    currencies: [],
-    category: null,
-    dateOrder: 'day-first',
-    decimalMark: '.',
-  };
+  const context = anyContext(today);
   const all = table.headings.map((heading, index) => ({
     index,
     heading,
@@ -126,8 +124,7 @@ export function guessColumns(table: Table, today: Day): ColumnFields {
   // "Linen shirt" is a name under any heading, such as the sheet's title.
   assignBest(({ cells }, field) => {
     if (field !== 'name') return 0;
-    const isName = (cell: string): boolean =>
-      categoryIn(cell) !== null && categoryNamed(cell) === null && !PHOTO_FILE.test(cell);
+    const isName = (cell: string): boolean => isGarmentName(cell) && !PHOTO_FILE.test(cell);
     const names = share([...new Set(cells)], isName) * (new Set(cells).size / cells.length);
     return names >= 0.5 ? names : 0;
   });
@@ -147,14 +144,23 @@ export function guessColumns(table: Table, today: Day): ColumnFields {
   return fields;
 }
 
-/** Only tags can come from several columns. Any other field leaves the column that had it. */
+/** Gives a column its use. Unless `inSeveral` lists that, it leaves the column that had it. */
+export function reassigned<Use>(
+  uses: readonly (Use | null)[],
+  column: number,
+  use: Use | null,
+  inSeveral: readonly (Use | null)[],
+): (Use | null)[] {
+  return uses.map((present, index) => {
+    if (index === column) return use;
+    return present === use && !inSeveral.includes(use) ? null : present;
+  });
+}
+
 export function withField(
   fields: ColumnFields,
   column: number,
   field: SheetField | null,
 ): ColumnFields {
-  return fields.map((present, index) => {
-    if (index === column) return field;
-    return present === field && field !== 'tags' ? null : present;
-  });
+  return reassigned(fields, column, field, ['tags']);
 }

@@ -44,6 +44,10 @@ export function monthNamed(word: string): number | null {
   return MONTHS.get(plainWords(word)) ?? null;
 }
 
+export function isYearNumber(word: string): boolean {
+  return /^(?:19|20)\d\d$/.test(word);
+}
+
 /** The day, month and year of a cell, in its own order and one space apart. */
 export function dateParts(cell: string): string {
   const bare = foldForSearch(plainDigits(cell))

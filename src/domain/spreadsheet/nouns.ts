@@ -94,6 +94,11 @@ export function categoryNamed(text: string): Category | null {
   return noun && (noun.isCategory || !noun.alsoDescribes) ? noun.category : null;
 }
 
+/** "Linen shirt" names one garment. "Shirt" may as well be its category. */
+export function isGarmentName(text: string): boolean {
+  return categoryIn(text) !== null && categoryNamed(text) === null;
+}
+
 /** "Tops" and "Footwear" say no more than a category. */
 export function isCategoryName(text: string): boolean {
   return nounNamed(text)?.isCategory === true;

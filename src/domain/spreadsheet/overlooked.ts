@@ -1,6 +1,7 @@
-import { SAMPLE_SIZE, share, WORDS, type ColumnFields } from './columns';
+import { mostly, SAMPLE_SIZE, WORDS, type ColumnFields } from './columns';
+import { isYearNumber } from './dates';
 import { headingScores, isLookalike } from './headings';
-import { categoryIn, categoryNamed } from './nouns';
+import { isGarmentName } from './nouns';
 import { parseSheetPrice } from './prices';
 import { columnCells, type Table } from './table';
 import { hasTerm, saysNothing } from './terms';
@@ -14,21 +15,17 @@ export interface OverlookedColumn {
 }
 
 const WHOLE_NUMBER = /^\d{1,4}$/;
-const YEAR = /^(?:19|20)\d\d$/;
 
 function resemblance(heading: string, cells: string[], fields: ColumnFields): KeyField | null {
-  const mostly = (test: (cell: string) => boolean): boolean => share(cells, test) >= 0.5;
   const lacks = (field: KeyField): boolean => !fields.includes(field);
   const scores = headingScores(heading);
 
-  if (!mostly((cell) => parseSheetPrice(cell, '.') !== null)) {
+  if (!mostly(cells, (cell) => parseSheetPrice(cell, '.') !== null)) {
     if (new Set(cells).size < 0.7 * cells.length) return null;
-    const isName = lacks('name')
-      ? (cell: string) => WORDS.test(cell)
-      : (cell: string) => categoryIn(cell) !== null && categoryNamed(cell) === null;
-    return mostly(isName) ? 'name' : null;
+    const isName = lacks('name') ? (cell: string) => WORDS.test(cell) : isGarmentName;
+    return mostly(cells, isName) ? 'name' : null;
   }
-  const isWhole = mostly((cell) => WHOLE_NUMBER.test(cell));
+  const isWhole = mostly(cells, (cell) => WHOLE_NUMBER.test(cell));
   const hasMoney = cells.some((cell) => /\D/.test(cell) && parseSheetPrice(cell, '.') !== null);
   const saysWears = scores.earlierWears !== undefined || hasTerm('wears', heading);
   // "Cost per wear" is worked out from the others, but "Retail value" may be the only price.
@@ -36,7 +33,7 @@ function resemblance(heading: string, cells: string[], fields: ColumnFields): Ke
   if (saysWears) return 'earlierWears';
   if (scores.priceCents !== undefined || hasMoney) return 'priceCents';
   const isNumbering = cells.every((cell, at) => Number(cell) === Number(cells[0]) + at);
-  if (!isWhole || isNumbering || mostly((cell) => YEAR.test(cell))) return null;
+  if (!isWhole || isNumbering || mostly(cells, isYearNumber)) return null;
   return (['earlierWears', 'priceCents'] as const).find(lacks) ?? null;
 }
 

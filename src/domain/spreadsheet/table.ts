@@ -1,4 +1,5 @@
 import { UserError } from '../errors';
+import { best } from '../lists';
 import { parseDay } from './dates';
 import { isRare, type SheetField } from './fields';
 import { EXACT_HEADING, headingScores } from './headings';
@@ -56,23 +57,15 @@ function headsLog([first = '', ...rest]: readonly string[]): boolean {
 export function headingWeight({ cells }: Pick<TableRow, 'cells'>): number {
   const weights = new Map<string, number>();
   for (const cell of cells.slice(0, 100).filter(({ length }) => length <= 40)) {
-    const [best] = Object.entries(headingScores(cell)).sort(([, a], [, b]) => b - a);
-    if (best === undefined) continue;
-    const [field, score] = best as [SheetField, number];
+    const [surest] = best(Object.entries(headingScores(cell)), 1, ([, score]) => score);
+    if (surest === undefined) continue;
+    const [field, score] = surest as [SheetField, number];
     // "Print" or "Storage" may as well be a value.
     const weight = score >= EXACT_HEADING && !isRare(field) ? EXACT_HEADING : 0.7;
     weights.set(field, Math.max(weights.get(field) ?? 0, weight));
   }
   if (headsLog(cells)) weights.set('purchaseDate', EXACT_HEADING);
   return [...weights.values()].reduce((sum, weight) => sum + weight, 0);
-}
-
-export function bestBy<T>(
-  candidates: readonly T[],
-  score: (candidate: T) => number,
-): T | undefined {
-  const scores = candidates.map(score);
-  return candidates[scores.indexOf(Math.max(...scores))];
 }
 
 /** Papa Parse's own guess counts cells in the first lines, which a title misleads. */
@@ -86,7 +79,7 @@ function findDelimiter(text: string): string {
     const cellCount = split.reduce((sum, row) => sum + row.cells.length, 0);
     return Math.max(0, ...split.map(headingWeight)) * 10_000 + split.length * 100 + cellCount / 100;
   };
-  return bestBy(DELIMITERS, score) ?? ',';
+  return best(DELIMITERS, 1, score)[0] ?? ',';
 }
 
 /** Where the items start, and the row of headings above them if there is one. */
@@ -94,7 +87,7 @@ function findStart(rows: readonly TableRow[]): { headings: string[]; start: numb
   const top = rows.slice(0, TOP_ROWS);
   const filled = (row: TableRow): number => row.cells.filter((cell) => cell !== '').length;
   const isTitle = (row: TableRow): boolean => filled(row) === 1 && top.some((r) => filled(r) > 1);
-  const named = bestBy(top, (row) => headingWeight(row) - (isTitle(row) ? 1 : 0));
+  const [named] = best(top, 1, (row) => headingWeight(row) - (isTitle(row) ? 1 : 0));
   if (named && headingWeight(named) >= EXACT_HEADING) {
     return { headings: named.cells, start: top.indexOf(named) + 1 };
   }

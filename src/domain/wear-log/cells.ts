@@ -1,19 +1,13 @@
 import { plainDigits } from '../money/digits';
 import { remembered } from '../remembered';
-import { readCell, type CellContext } from '../spreadsheet/cells';
+import { anyContext, readCell } from '../spreadsheet/cells';
 import { categoryIn } from '../spreadsheet/nouns';
 import { colorsIn } from '../spreadsheet/optionWords';
 import { isTerm, phrasesOf, saysNothing } from '../spreadsheet/terms';
 import { wordsOf } from '../spreadsheet/words';
 
 /** Counts and ticks are read the same anywhere. */
-const ANYWHERE: CellContext = {
-  today: '',
-  currencies: [],
-  category: null,
-  dateOrder: 'day-first',
-  decimalMark: '.',
-};
+const ANYWHERE = anyContext();
 
 export function countIn(cell: string): number | undefined {
   return readCell('earlierWears', cell, ANYWHERE).values?.earlierWears;

@@ -1,6 +1,7 @@
 import type { Day } from '../day';
 import { masksOf, type ChangeMasks } from '../outfit/changes';
 import { NOTE_LENGTH } from '../outfit/outfit';
+import { firstCharacters } from '../text';
 import { withNote } from './merge';
 
 export interface LoggedDay {
@@ -51,11 +52,10 @@ export function openDiary(): Diary {
     note(day, text) {
       const page = pageOf(day);
       if (text === page.note) return true;
-      const whole = text.normalize('NFC');
-      const start = [...whole].slice(0, NOTE_LENGTH).join('').trim();
+      const start = firstCharacters(text, NOTE_LENGTH);
       const both = withNote(page.note, start);
       page.note = both ?? page.note;
-      return both !== null && start === whole;
+      return both !== null && start === text.normalize('NFC');
     },
     days: (repeats) =>
       new Map(

@@ -5,6 +5,7 @@ import { nameKey } from '../matching/names';
 import { colorFromName } from '../spreadsheet/evidence';
 import { categoryIn, kindIn } from '../spreadsheet/nouns';
 import type { SheetRow } from '../spreadsheet/reading';
+import { firstCharacters } from '../text';
 import { blankArrival } from '../waiting/entry';
 import type { Counts } from './tally';
 
@@ -29,10 +30,7 @@ export function logged(row: SheetRow): LoggedGarment {
 
 /** A name in a list or a slot. A cardigan is the same one under "Top 2" and under "Outerwear". */
 export function rowOfName(text: string, slot: string, currency: string): SheetRow {
-  const name = [...text.normalize('NFC').replace(/\s+/g, ' ')]
-    .slice(0, FIELDS.name.limit)
-    .join('')
-    .trim();
+  const name = firstCharacters(text.replace(/\s+/g, ' '), FIELDS.name.limit);
   const named = categoryIn(name);
   const category = named ?? categoryIn(slot);
   const color = colorFromName(name, '');

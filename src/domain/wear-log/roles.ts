@@ -1,5 +1,5 @@
 import type { Day } from '../day';
-import { guessColumns } from '../spreadsheet/columns';
+import { guessColumns, mostly, reassigned } from '../spreadsheet/columns';
 import type { SheetField } from '../spreadsheet/fields';
 import { EXACT_HEADING, headingScores } from '../spreadsheet/headings';
 import { categoryIn } from '../spreadsheet/nouns';
@@ -24,12 +24,8 @@ export function isLogRole(role: Role): role is LogRole {
 
 const IN_SEVERAL: readonly Role[] = ['date', 'garments', 'note', 'ticks', 'period', 'tags'];
 
-/** A role that only one column can have leaves the column that had it. */
 export function withRole(roles: readonly Role[], column: number, role: Role): Role[] {
-  return roles.map((present, index) => {
-    if (index === column) return role;
-    return present === role && !IN_SEVERAL.includes(role) ? null : present;
-  });
+  return reassigned(roles, column, role, IN_SEVERAL);
 }
 
 export interface LogGuess {
@@ -50,10 +46,6 @@ const SAMPLE_SIZE = 50;
 const NAMING: readonly Role[] = ['name', 'id', 'photo'];
 const DESCRIBING: readonly Role[] = ['id', 'photo', 'category', 'kind', 'color', 'brand'];
 const OF_CLOSETS: readonly Role[] = ['priceCents', 'size', 'earlierWears', 'source', 'status'];
-
-function mostly(cells: readonly string[], test: (cell: string) => unknown): boolean {
-  return cells.length > 0 && cells.filter(test).length * 2 >= cells.length;
-}
 
 const names = (heading: string, field: SheetField): boolean =>
   (headingScores(heading)[field] ?? 0) >= EXACT_HEADING;

@@ -1,7 +1,9 @@
-import { addDays, addMonths, daysBetween, isDay, monthOf, type Day } from '../day';
+import { daysBetween, isDay, monthOf, type Day } from '../day';
+import { daysOfMonth } from '../outfit/monthGrid';
 import {
   dateEvidence,
   dateParts,
+  isYearNumber,
   monthNamed,
   parseDay,
   type DateOrder,
@@ -103,16 +105,15 @@ const AROUND_PERIOD = new RegExp(
 /** The month or year that a heading counts wears in: "Wears (3/2025)", "Mar-25", "2024". */
 export function periodNamed(heading: string): Period | null {
   const words = ` ${plainWords(heading)} `.replace(AROUND_PERIOD, '').trim().split(' ');
-  const isYear = (word = ''): boolean => /^(?:19|20)\d\d$/.test(word);
-  const [first = '', second, ...rest] = isYear(words[0]) ? words.reverse() : words;
+  const [first = '', second, ...rest] = isYearNumber(words[0] ?? '') ? words.reverse() : words;
   const named = monthNamed(first);
   if (second === undefined) {
-    if (isYear(first)) return first;
+    if (isYearNumber(first)) return first;
     return named !== null || /^\d\d?月$/.test(heading) ? SOME_MONTH : null;
   }
   const month = named ?? Number(first);
   const year = named !== null && second.length === 2 ? `20${second}` : second;
-  const isMonth = rest.length === 0 && isYear(year) && month >= 1 && month <= 12;
+  const isMonth = rest.length === 0 && isYearNumber(year) && month >= 1 && month <= 12;
   return isMonth ? `${year}-${String(month).padStart(2, '0')}` : null;
 }
 
@@ -124,5 +125,5 @@ export function monthStartedBy(heading: string, today: Day): Period | null {
 }
 
 export function lastDayOf(period: Period): Day {
-  return period.length === 4 ? `${period}-12-31` : addDays(`${addMonths(period, 1)}-01`, -1);
+  return period.length === 4 ? `${period}-12-31` : daysOfMonth(period).last;
 }

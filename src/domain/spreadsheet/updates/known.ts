@@ -3,12 +3,14 @@ import type { Garment } from '../../matching/garment';
 import type { Arrival } from '../../waiting/entry';
 import type { Tally } from '../../wear-log/tally';
 
+/** Where a garment is, or how it left. */
+// prettier-ignore
+export const STANDING_NAMES = [
+  'archiveReason', 'archivedOn', 'saleCents', 'saleCurrency', 'availability', 'storedIn',
+] as const;
+
 /** What a row can change, in the order in which the preview lists it. */
-export const VALUE_NAMES = [
-  ...FIELD_NAMES,
-  ...(['tagNames', 'archiveReason', 'archivedOn', 'saleCents', 'saleCurrency'] as const),
-  ...(['availability', 'storedIn'] as const),
-];
+export const VALUE_NAMES = [...FIELD_NAMES, 'tagNames' as const, ...STANDING_NAMES];
 export type ValueName = (typeof VALUE_NAMES)[number];
 /**
  * A hash of what a sheet last said of each value. Until one has, a saved photo has `GUESS_MARK`,

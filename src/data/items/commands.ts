@@ -37,6 +37,17 @@ export async function linkTags(
   );
 }
 
+/** Like `linkTags`, after these items have lost the tags that they had. */
+export async function relinkTags(
+  tx: Transaction,
+  itemIds: readonly string[],
+  pairs: (readonly [string, string])[],
+): Promise<void> {
+  if (itemIds.length === 0) return;
+  await tx.run(`DELETE FROM item_tags WHERE item_id IN ${LIST}`, [list(itemIds)]);
+  await linkTags(tx, pairs);
+}
+
 /** The one way in for new items: it checks their fields and the plan's limit. */
 export async function insertItems(tx: Transaction, items: readonly NewItem[]): Promise<void> {
   const rows = items.map((item) => ({
@@ -109,9 +120,9 @@ async function putItem(
   }
   const fields = checkItem(input, latestPurchaseDay(before, tx.today.day));
   await changeItems(tx, [id], { ...fieldColumns(fields), ...photoColumns });
-  await tx.run('DELETE FROM item_tags WHERE item_id = ?', [id]);
-  await linkTags(
+  await relinkTags(
     tx,
+    [id],
     fields.tagIds.map((tagId) => [id, tagId] as const),
   );
 }

@@ -4,9 +4,10 @@ import { checkChanges } from '@/domain/item/input';
 import type { Sale } from '@/domain/item/item';
 
 import type { Sql } from '../ports/database';
-import { jsonObject, list, LIST, type Row, selectJson } from '../sql';
+import { list } from '../sql';
 import type { Store, Transaction } from '../store';
 import { changeItems } from './commands';
+import { readPatches, writePatches, type Patch } from './patches';
 
 const STANDING_COLUMNS = [
   ...['status', 'archive_reason', 'archived_on', 'sale_cents', 'sale_currency'],
@@ -14,15 +15,10 @@ const STANDING_COLUMNS = [
 ];
 
 /** An item's id, with the columns that say where it is or how it left. */
-export type Standing = Row & { id: string };
+export type Standing = Patch;
 
 export function readStandings(db: Sql, ids: readonly string[]): Promise<Standing[]> {
-  const columns = Object.fromEntries(['id', ...STANDING_COLUMNS].map((name) => [name, name]));
-  return selectJson(
-    db,
-    `SELECT json_group_array(${jsonObject(columns)}) FROM items WHERE id IN ${LIST}`,
-    [list(ids)],
-  );
+  return readPatches(db, 'items', ids, STANDING_COLUMNS);
 }
 
 /** By item id. Null takes a sale price away. */
@@ -83,16 +79,12 @@ export function returnToWardrobe(store: Store, ids: readonly string[]): Promise<
 }
 
 /** An item deleted in the meantime is skipped. */
-export async function restoreStandings(
-  store: Store,
-  standings: readonly Standing[],
-): Promise<void> {
-  const assignments = STANDING_COLUMNS.map((name) => `${name} = value ->> '${name}'`);
-  await store.write((tx) =>
-    tx.run(
-      `UPDATE items SET ${assignments.join(', ')}, updated_at = ?
-       FROM json_each(?) WHERE items.id = value ->> 'id'`,
-      [tx.now, list(standings)],
+export function restoreStandings(store: Store, standings: readonly Standing[]): Promise<void> {
+  return store.write((tx) =>
+    writePatches(
+      tx,
+      'items',
+      standings.map((one) => ({ ...one, updated_at: tx.now })),
     ),
   );
 }

@@ -5,9 +5,10 @@ import { readItems } from '../items/reads';
 import { LOG_DRAFT } from '../outfits/draft';
 import type { Sql } from '../ports/database';
 import { putPreference, readPreference } from '../preferences';
-import { selectJson } from '../sql';
+import { jsonFlag, selectJson } from '../sql';
 import type { Transaction } from '../store';
 import { removeTags } from '../tags/commands';
+import { IS_UNUSED_TAG } from '../tags/reads';
 
 const SAMPLES = '(SELECT id FROM items WHERE is_sample)';
 const DAYS_WITH_SAMPLES = `(SELECT outfit_id FROM outfit_items WHERE item_id IN ${SAMPLES})`;
@@ -36,8 +37,7 @@ export async function readSampleUse(db: Sql): Promise<SampleUse> {
   const { itemIds, ...use } = await selectJson<Omit<SampleUse, 'items'> & { itemIds: string[] }>(
     db,
     `SELECT json_object(
-       'isUnmarked', json(iif(EXISTS (SELECT 1 FROM items WHERE is_sample AND sample_wears IS NULL),
-                              'true', 'false')),
+       'isUnmarked', ${jsonFlag('EXISTS (SELECT 1 FROM items WHERE is_sample AND sample_wears IS NULL)')},
        'itemIds', (SELECT json_group_array(id) FROM ${USED_SAMPLES}),
        'days', (SELECT count(DISTINCT outfit_id) FROM ${OWN_WEARS}),
        'collections', (SELECT json_group_array(name) FROM collections
@@ -78,8 +78,7 @@ export async function removeSamples(tx: Transaction, clearing: Clearing): Promis
     tx,
     await selectJson<string[]>(tx, `SELECT json_group_array(id) FROM ${SAMPLES}`),
   );
-  const unused = `SELECT json_group_array(id) FROM tags WHERE is_sample
-    AND id NOT IN (SELECT tag_id FROM item_tags UNION SELECT tag_id FROM look_tags)`;
+  const unused = `SELECT json_group_array(id) FROM tags WHERE is_sample AND ${IS_UNUSED_TAG}`;
   await removeTags(tx, await selectJson<string[]>(tx, unused));
   await tx.run('UPDATE tags SET is_sample = false WHERE is_sample');
   await dropDraftOfSamples(tx);

@@ -2,16 +2,17 @@ import { LimitError } from '@/domain/billing/limits';
 import { addDays, MS_PER_DAY, type Day } from '@/domain/day';
 import { fromChanges } from '@/domain/outfit/changes';
 import type { PreparedPhoto } from '@/domain/photo/photo';
-import { foldCase } from '@/domain/text';
 
 import { insertItems, type NewItem } from '../items/commands';
+import { writePatches } from '../items/patches';
 import { roomLeft } from '../limits';
 import { readOutfits } from '../outfits/reads';
 import { writePlanEntry } from '../plans/planEntry';
 import { readPlans } from '../plans/reads';
-import { insertRows, list, scalar } from '../sql';
+import { insertRows } from '../sql';
 import { stagePhotos, type Store, type Transaction } from '../store';
 import { insertTag } from '../tags/commands';
+import { findTagId } from '../tags/reads';
 import { removeSamples, type Clearing } from './clear';
 import {
   SAMPLE_GARMENTS,
@@ -39,13 +40,14 @@ interface Sample<Key = SampleKey> {
 }
 
 /** Uses the user's tag of the same name, and leaves out those that the plan has no room for. */
-async function provideTags(tx: Transaction, translate: Translate): Promise<Map<SampleTag, string>> {
+async function provideSampleTags(
+  tx: Transaction,
+  translate: Translate,
+): Promise<Map<SampleTag, string>> {
   const ids = new Map<SampleTag, string>();
   for (const tag of SAMPLE_TAGS) {
     const name = translate(tag);
-    const own = await scalar<string>(tx, 'SELECT id FROM tags WHERE folded_name = ?', [
-      foldCase(name),
-    ]);
+    const own = await findTagId(tx, name);
     if (own !== undefined) ids.set(tag, own);
     else if ((await roomLeft(tx, 'tags')) > 0) ids.set(tag, await insertTag(tx, name, true));
   }
@@ -58,7 +60,7 @@ async function insertGarments(
   currency: string,
   translate: Translate,
 ): Promise<void> {
-  const tagIds = await provideTags(tx, translate);
+  const tagIds = await provideSampleTags(tx, translate);
   const items = samples.map(({ key, id, photoId, photo }, index): NewItem => {
     const garment = SAMPLE_GARMENTS[key];
     const { earlierWears = 0, place = '', notes = '' } = garment;
@@ -96,23 +98,18 @@ async function finishGarments(
     return {
       id,
       photo_id: photo.cutOut ? cutOutId : photoId,
-      original_photo_id: photo.cutOut && photoId,
+      original_photo_id: photo.cutOut ? photoId : null,
       status: gone ? 'archived' : 'active',
-      archive_reason: gone?.reason,
-      archived_on: gone && addDays(tx.today.day, -gone.daysAgo),
+      archive_reason: gone?.reason ?? null,
+      archived_on: gone ? addDays(tx.today.day, -gone.daysAgo) : null,
       sale_cents: sale,
       sale_currency: sale === null ? null : currency,
       availability: away?.availability ?? 'at-hand',
-      away_since: away && addDays(tx.today.day, -away.daysAgo),
+      away_since: away ? addDays(tx.today.day, -away.daysAgo) : null,
       stored_in: translate(away?.storedIn ?? ''),
     };
   });
-  const [, ...columns] = Object.keys(rows[0] ?? {});
-  await tx.run(
-    `UPDATE items SET ${columns.map((name) => `${name} = value ->> '${name}'`).join(', ')}
-     FROM json_each(?) WHERE items.id = value ->> 'id'`,
-    [list(rows)],
-  );
+  await writePatches(tx, 'items', rows);
 }
 
 /** The ids of those of these garments that there was room for. */

@@ -12,10 +12,9 @@ import {
 import type { Arrival } from '@/domain/waiting/entry';
 
 import { HAS_NO_FIELD } from '../items/columns';
-import { roomLeft } from '../limits';
 import { insertRows, LIST, list, type Row } from '../sql';
 import type { Store, Transaction } from '../store';
-import { readTags } from '../tags/reads';
+import { readTagRoom } from '../tags/commands';
 import { arrivalRow } from '../waiting/arrivals';
 import { dropWaiting } from '../waiting/commands';
 import { readKnownGarments } from './reads';
@@ -85,10 +84,7 @@ export async function applyRows(
   pair = pairRows,
 ): Promise<RowsImported> {
   const known = await readKnownGarments(tx);
-  const room = {
-    tags: await roomLeft(tx, 'tags'),
-    existingTags: (await readTags(tx)).map((tag) => tag.name),
-  };
+  const room = await readTagRoom(tx);
   const said = { ...USUAL_ANSWERS, ...answers };
   const { added, updates } = planImport(pair(rows, known), said, room, tx.today.day);
 

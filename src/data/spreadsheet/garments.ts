@@ -1,8 +1,8 @@
 import type { Garment } from '@/domain/matching/garment';
 
+import { writePatches, type Patch } from '../items/patches';
 import type { Sql } from '../ports/database';
 import { jsonFlag, jsonObject, selectJson } from '../sql';
-import { applyPatches, type Patch } from './patches';
 
 const IN_BOTH = {
   id: 'id',
@@ -44,6 +44,6 @@ export async function readGarments(db: Sql): Promise<Garment[]> {
 
 /** For items and waiting entries alike. An entry keeps its id when it becomes an item. */
 export async function updateGarments(db: Sql, patches: readonly Patch[]): Promise<void> {
-  await applyPatches(db, 'items', patches);
-  await applyPatches(db, 'waiting_items', patches);
+  await writePatches(db, 'items', patches);
+  await writePatches(db, 'waiting_items', patches);
 }

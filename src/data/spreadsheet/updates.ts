@@ -3,17 +3,16 @@ import { checkChanges } from '@/domain/item/input';
 import { STANDING_NAMES } from '@/domain/spreadsheet/updates/known';
 import { importKey, marksOf } from '@/domain/spreadsheet/updates/marks';
 import type { Update } from '@/domain/spreadsheet/updates/update';
-import { foldCase } from '@/domain/text';
 import { distinctTags, isLeftToPhoto } from '@/domain/waiting/entry';
 
 import { fieldColumns } from '../items/columns';
-import { linkTags } from '../items/commands';
+import { relinkTags } from '../items/commands';
+import { applyPatches, writePatches, type Patch } from '../items/patches';
 import { LIST, list, selectJson, type Row } from '../sql';
 import type { Transaction } from '../store';
-import { insertTag } from '../tags/commands';
-import { readTags } from '../tags/reads';
+import { provideTags } from '../tags/commands';
+import { IS_UNUSED_TAG } from '../tags/reads';
 import { originColumns, standingColumns } from '../waiting/arrivals';
-import { applyPatches, type Patch } from './patches';
 
 type Link = readonly [itemId: string, tagId: string];
 
@@ -66,12 +65,6 @@ function entryColumns({ row, next }: Update): Row {
   };
 }
 
-async function setLinks(tx: Transaction, itemIds: string[], links: Link[]): Promise<void> {
-  if (itemIds.length === 0) return;
-  await tx.run(`DELETE FROM item_tags WHERE item_id IN ${LIST}`, [list(itemIds)]);
-  await linkTags(tx, links);
-}
-
 async function retag(
   tx: Transaction,
   updates: readonly Update[],
@@ -86,22 +79,15 @@ async function retag(
     `SELECT json_group_array(json_array(item_id, tag_id)) FROM item_tags WHERE item_id IN ${LIST}`,
     [list(retaggedIds)],
   );
-  const tagIds = new Map((await readTags(tx)).map((tag) => [foldCase(tag.name), tag.id]));
-  const madeTagIds: string[] = [];
-  const newLinks: Link[] = [];
-  for (const { id, tagNames } of items) {
-    for (const name of tagNames) {
-      let tagId = tagIds.get(foldCase(name));
-      if (tagId === undefined) {
-        tagId = await insertTag(tx, name);
-        tagIds.set(foldCase(name), tagId);
-        madeTagIds.push(tagId);
-      }
-      newLinks.push([id, tagId]);
-    }
-  }
-  await setLinks(tx, retaggedIds, newLinks);
-  return { retaggedIds, links, madeTagIds };
+  const tags = await provideTags(
+    tx,
+    items.flatMap(({ tagNames }) => tagNames),
+  );
+  const newLinks = items.flatMap(({ id, tagNames }) =>
+    tags.idsOf(tagNames).map((tagId): Link => [id, tagId]),
+  );
+  await relinkTags(tx, retaggedIds, newLinks);
+  return { retaggedIds, links, madeTagIds: tags.madeIds };
 }
 
 /** `more` gives further columns for a garment. */
@@ -125,12 +111,10 @@ export async function applyUpdates(
 }
 
 export async function takeBackUpdates(tx: Transaction, before: Updated): Promise<void> {
-  await applyPatches(tx, 'items', before.items);
-  await applyPatches(tx, 'waiting_items', before.entries);
-  await setLinks(tx, before.retaggedIds, before.links);
-  await tx.run(
-    `DELETE FROM tags WHERE id IN ${LIST}
-     AND id NOT IN (SELECT tag_id FROM item_tags UNION SELECT tag_id FROM look_tags)`,
-    [list(before.madeTagIds)],
-  );
+  await writePatches(tx, 'items', before.items);
+  await writePatches(tx, 'waiting_items', before.entries);
+  await relinkTags(tx, before.retaggedIds, before.links);
+  await tx.run(`DELETE FROM tags WHERE id IN ${LIST} AND ${IS_UNUSED_TAG}`, [
+    list(before.madeTagIds),
+  ]);
 }

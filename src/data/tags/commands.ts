@@ -1,10 +1,12 @@
 import { InvalidInput } from '@/domain/errors';
 import { checkTagName } from '@/domain/item/tagInput';
 import { foldCase } from '@/domain/text';
+import type { SaveRoom } from '@/domain/waiting/saveBatch';
 
-import { requireRoom } from '../limits';
-import { insertRows, LIST, list, scalar, selectJson, updateRows } from '../sql';
+import { requireRoom, roomLeft } from '../limits';
+import { insertRows, LIST, list, selectJson, updateRows } from '../sql';
 import type { Store, Transaction } from '../store';
+import { findTagId, readTags } from './reads';
 import { replaceWaitingTags } from './waitingTags';
 
 async function nameColumns(
@@ -36,11 +38,28 @@ export function createTag(store: Store, name: string): Promise<string> {
 
 /** Gives the id of the tag with this name, which is made if there is none. */
 export function findOrCreateTag(store: Store, name: string): Promise<string> {
-  return store.write(
-    async (tx) =>
-      (await scalar<string>(tx, 'SELECT id FROM tags WHERE folded_name = ?', [foldCase(name)])) ??
-      insertTag(tx, name),
-  );
+  return store.write(async (tx) => (await findTagId(tx, name)) ?? insertTag(tx, name));
+}
+
+/** Makes the tags that are missing. `idsOf` then gives the ids for any of these names. */
+export async function provideTags(
+  tx: Transaction,
+  names: readonly string[],
+): Promise<{ idsOf: (names: readonly string[]) => string[]; madeIds: string[] }> {
+  const ids = new Map((await readTags(tx)).map((tag) => [foldCase(tag.name), tag.id]));
+  const madeIds: string[] = [];
+  for (const name of new Set(names)) {
+    if (ids.has(foldCase(name))) continue;
+    const id = await insertTag(tx, name);
+    ids.set(foldCase(name), id);
+    madeIds.push(id);
+  }
+  return { idsOf: (some) => some.flatMap((name) => ids.get(foldCase(name)) ?? []), madeIds };
+}
+
+export async function readTagRoom(tx: Transaction): Promise<Omit<SaveRoom, 'items'>> {
+  const existingTags = (await readTags(tx)).map((tag) => tag.name);
+  return { tags: await roomLeft(tx, 'tags'), existingTags };
 }
 
 function readNames(tx: Transaction, ids: readonly string[]): Promise<string[]> {
@@ -56,7 +75,7 @@ export function renameTag(store: Store, id: string, name: string): Promise<void>
   });
 }
 
-/** The one way out for tags: it takes them off items and waiting garments alike. */
+/** Takes the tags off items and waiting garments alike. */
 export async function removeTags(tx: Transaction, ids: readonly string[]): Promise<void> {
   await replaceWaitingTags(tx, await readNames(tx, ids), null);
   await tx.run(`DELETE FROM tags WHERE id IN ${LIST}`, [list(ids)]);

@@ -1,6 +1,5 @@
 import { GUESSED_NAMES } from '@/domain/recognition/fieldGuesses';
 import { GUESS_MARK } from '@/domain/spreadsheet/updates/known';
-import { foldCase } from '@/domain/text';
 import { lacking, standing } from '@/domain/waiting/entry';
 import { batchToSave, type SaveBatch } from '@/domain/waiting/saveBatch';
 
@@ -8,8 +7,7 @@ import { insertItems } from '../items/commands';
 import { roomLeft } from '../limits';
 import { jsonObject, list, LIST } from '../sql';
 import type { Store } from '../store';
-import { insertTag } from '../tags/commands';
-import { readTags } from '../tags/reads';
+import { provideTags, readTagRoom } from '../tags/commands';
 import { bringWaitingWears } from '../wear-log/days';
 import { dropWaiting } from './commands';
 import { readWaiting } from './reads';
@@ -37,17 +35,11 @@ export function saveWaiting(
 ): Promise<SaveOutcome> {
   return store.write(async (tx) => {
     const entries = await readWaiting(tx);
-    const tags = await readTags(tx);
-    const room = {
-      items: await roomLeft(tx, 'items'),
-      tags: await roomLeft(tx, 'tags'),
-      existingTags: tags.map((tag) => tag.name),
-    };
+    const room = { items: await roomLeft(tx, 'items'), ...(await readTagRoom(tx)) };
     const complete = entries.filter((entry) => lacking(entry, tx.today.day) === null);
     const { saved, newTags, ...held } = batchToSave(complete, room, extraTags);
 
-    const tagIds = new Map(tags.map((tag) => [foldCase(tag.name), tag.id]));
-    for (const name of newTags) tagIds.set(foldCase(name), await insertTag(tx, name));
+    const tags = await provideTags(tx, newTags);
     await insertItems(
       tx,
       saved.map((entry) => ({
@@ -57,7 +49,7 @@ export function saveWaiting(
         input: {
           ...entry,
           ...standing(entry),
-          tagIds: entry.tagNames.flatMap((name) => tagIds.get(foldCase(name)) ?? []),
+          tagIds: tags.idsOf(entry.tagNames),
         },
       })),
     );

@@ -69,6 +69,7 @@ ALTER TABLE waiting_items ADD COLUMN kind_chosen INTEGER NOT NULL DEFAULT 0;
 ALTER TABLE waiting_items ADD COLUMN pattern_chosen INTEGER NOT NULL DEFAULT 0;
 `;
 
+/** The whole migration to format 2: this file's parts and those of the other 002 files. */
 export const DETAILS = [
   SAMPLE_MARKS,
   ...GARMENT_FIELDS,

@@ -18,10 +18,7 @@ export interface DescribedItem {
   descriptor: Descriptor;
 }
 
-/**
- * Descriptors are selected as hex. On the web, expo-sqlite gives a BLOB as a view of SQLite's own
- * memory, which the next row overwrites.
- */
+/** Descriptors are selected as hex, for the reason given at `Sql.all`. */
 function fromHex(hex: string): Descriptor {
   const descriptor = new Int8Array(hex.length / 2);
   for (let at = 0; at < descriptor.length; at++) {

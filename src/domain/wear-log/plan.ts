@@ -62,10 +62,10 @@ export function closetRows(pairings: readonly Decided[]): {
     }
   }
   // Of two rows that the user gave one garment, the first has the say.
-  const rows = [...indexBy(targets, ([, id]) => [id ?? '']).values()].flatMap((same) =>
+  const outvoted = [...indexBy(targets, ([, id]) => [id ?? '']).values()].flatMap((same) =>
     same.slice(1),
   );
-  for (const [row] of rows) targets.delete(row);
+  for (const [row] of outvoted) targets.delete(row);
   return {
     rows: [...targets.keys()],
     pair(_, known) {

@@ -82,9 +82,9 @@ function isCountAsExported({ id, stated, lastWorn }: SheetRow, garment: KnownGar
 }
 
 /**
- * What a row does to its garment. A blank cell erases nothing, and a name only fills gaps.
- * A cell that is as it was at the last
- * import yields to what the user has done in the app, and so does any cell on a photo they described.
+ * What a row does to its garment. A blank cell erases nothing, and what follows from a name only
+ * fills gaps. A cell that is as it was at the last import yields to what the user has done in the
+ * app, and so does any cell on a photo that they described.
  */
 export function updateOf(row: SheetRow, garment: KnownGarment, context: UpdateContext): Update {
   // Format 1 kept no marks, so its rows can only be compared whole.

@@ -1,4 +1,4 @@
-/** `pose` is JSON: where the user put a piece of a look. Null leaves that to the app. */
+/** `pose` is JSON: a piece's entry in its look's `Arrangement`. Null leaves its place to the app. */
 export const LOOKS = `
 ALTER TABLE collection_items ADD COLUMN pose TEXT;
 

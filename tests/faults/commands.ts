@@ -1,5 +1,6 @@
 import { dismissReminder, recordExport } from '@/data/backup/reminder';
 import * as collections from '@/data/collections/commands';
+import { endingLookDraft, keepLookDraft } from '@/data/collections/lookDraft';
 import { changeLook, createLook, tagLook } from '@/data/collections/looks';
 import { removeDayPhoto, setDayPhoto } from '@/data/days/photos';
 import { keepItem, undoKeep } from '@/data/declutter/commands';
@@ -180,6 +181,8 @@ export const SWEPT_COMMANDS: Record<string, SweptCommand> = {
   deleteCollection: (store, { trip }) => collections.deleteCollection(store, trip),
   createLook: (store, { jeans, summer }) => createLook(store, lookOf(jeans), [summer]),
   changeLook: (store, { look, jeans }) => changeLook(store, look, lookOf(jeans)),
+  keepLookDraft: (store, { jeans }) => keepLookDraft(store, 'new', lookOf(jeans)),
+  endingLookDraft: (store, { jeans }) => createLook(endingLookDraft(store, 'new'), lookOf(jeans)),
   tagLook: (store, { look, summer }) => tagLook(store, look, [summer]),
 
   addWish: withWish,

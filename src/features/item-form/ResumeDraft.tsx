@@ -7,9 +7,8 @@ import type { Store } from '@/data/store';
 import { browserTab } from '@/device/launch';
 import { abandonPick } from '@/device/photo/picker';
 import { returnInterruptedPhotos } from '@/parts/photo/returnedPhotos';
+import { screensAreUp } from '@/parts/screensAreUp';
 import { useStore } from '@/state/useStore';
-
-import { screensAreUp } from './screensAreUp';
 
 async function resume(store: Store): Promise<void> {
   const draft = await store.read((db) => readPreference(db, DRAFT));

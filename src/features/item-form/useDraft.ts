@@ -4,9 +4,8 @@ import { openDraft, type DraftKeeper } from '@/data/items/draftKeeper';
 import { type FormAddress } from '@/data/items/formDraft';
 import { browserTab } from '@/device/launch';
 import type { FormValues } from '@/parts/fields/formValues';
+import { screensAreUp } from '@/parts/screensAreUp';
 import { useStore } from '@/state/useStore';
-
-import { screensAreUp } from './screensAreUp';
 
 /** This form's draft, which goes when the user leaves the screen. Undefined until it is read. */
 export function useDraft({

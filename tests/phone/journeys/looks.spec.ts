@@ -85,3 +85,40 @@ test('a look is picked, arranged, tagged, duplicated and saved as a picture', as
   await app.tap(button('Edit'));
   await app.see(arranged);
 });
+
+test('an unsaved look outlives a restart, until it is discarded or saved', async ({ app }) => {
+  async function reopenEditor(): Promise<void> {
+    await app.launch();
+    await app.tap(button('Collections'));
+    await app.tap(button('New look'));
+  }
+  await startWith(app, async (store) => {
+    await seedItem(store, { name: 'Shirt' });
+    await seedItem(store, { name: 'Jeans', category: 'bottom' });
+  });
+  await reopenEditor();
+  await app.tap(checkbox('Jeans'));
+  await app.see(button('Preview: Jeans'));
+  await app.tap(button('Back'));
+  await app.tap(button('Discard', dialog));
+  await app.see(heading('No looks yet'));
+
+  await reopenEditor();
+  await app.tap(checkbox('Shirt'));
+  await app.see(button('Preview: Shirt'));
+  await app.tap(button('Arrange'));
+  await app.tap(button('Turn clockwise'));
+  const turned = button(/^Shirt, .* turned 5°/);
+  await app.see(turned);
+
+  await reopenEditor();
+  await app.see(button('Preview: Shirt'));
+  await app.tap(button('Arrange'));
+  await app.see(turned);
+  await app.tap(button('Save'));
+  await app.see(heading('Look'));
+
+  await reopenEditor();
+  await app.tap(checkbox('Jeans'));
+  await app.see(button('Preview: Jeans'));
+});

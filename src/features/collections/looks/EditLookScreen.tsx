@@ -15,6 +15,7 @@ export function EditLookScreen(): ReactElement {
   return (
     <LookEditor
       title={t`Edit look`}
+      draftKey={`edit ${id}`}
       start={{ ...look, isArranging: true }}
       save={(store, pieces) => changeLook(store, id, pieces)}
       onSaved={() => router.dismissTo(`/collections/${id}`)}

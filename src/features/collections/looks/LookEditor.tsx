@@ -1,6 +1,7 @@
 import { t } from '@lingui/core/macro';
 import { useState, type ReactElement } from 'react';
 
+import { endingLookDraft } from '@/data/collections/lookDraft';
 import type { LookPieces } from '@/data/collections/looks';
 import type { Store } from '@/data/store';
 import { Composer, ComposerSwitch } from '@/parts/canvas/Composer';
@@ -14,8 +15,12 @@ import { haptics } from '@/ui/haptics';
 import { Row } from '@/ui/layout';
 import { Screen } from '@/ui/Screen';
 
+import { useLookDraft, useResumedLook } from './useLookDraft';
+
 interface LookEditorProps<T> {
   title: string;
+  /** Tells this editor's draft from another's. */
+  draftKey: string;
   start: LookPieces & { isArranging?: boolean };
   save: (store: Store, look: LookPieces) => Promise<T>;
   onSaved: (result: T) => void;
@@ -24,14 +29,31 @@ interface LookEditorProps<T> {
 const contentOf = ({ itemIds, arrangement }: LookPieces): string =>
   JSON.stringify([...itemIds].sort().map((id) => [id, arrangement[id]]));
 
-export function LookEditor<T>({ title, start, save, onSaved }: LookEditorProps<T>): ReactElement {
-  const composition = useComposition(start);
+export function LookEditor<T>(props: LookEditorProps<T>): ReactElement {
+  const resumed = useResumedLook(props.draftKey);
+  if (resumed === undefined) return <Screen title={props.title} />;
+  return <Editor {...props} resumed={resumed} />;
+}
+
+function Editor<T>({
+  title,
+  draftKey,
+  start,
+  resumed,
+  save,
+  onSaved,
+}: LookEditorProps<T> & { resumed: LookPieces | null }): ReactElement {
+  const composition = useComposition({ ...start, ...resumed });
   const { itemIds, items, arrangement } = composition;
   const [startingContent] = useState(() => contentOf(start));
-  const allowLeaving = useLeaveGuard(contentOf(composition) !== startingContent);
+  const isChanged = contentOf(composition) !== startingContent;
+  const allowLeaving = useLeaveGuard(isChanged);
+  useLookDraft(draftKey, composition, isChanged);
   const { run, busy, fields } = useCommand(['itemIds']);
   const confirm = async (): Promise<void> => {
-    const saved = await run((store) => save(store, { itemIds, arrangement }));
+    const saved = await run((store) =>
+      save(endingLookDraft(store, draftKey), { itemIds, arrangement }),
+    );
     if (!saved.ok) return;
     haptics.success();
     allowLeaving();

@@ -20,6 +20,7 @@ export function NewLookScreen(): ReactElement {
   return (
     <LookEditor
       title={label(KINDS.look.create)}
+      draftKey={from === undefined ? 'new' : `copy ${from}`}
       start={start}
       save={(store, look) => createLook(store, look, start.tagIds)}
       onSaved={(id) => router.replace(`/collections/${id}`)}

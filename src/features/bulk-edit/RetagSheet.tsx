@@ -13,7 +13,7 @@ import { Button } from '@/ui/Button';
 import { FieldFrame } from '@/ui/Field';
 import { Sheet } from '@/ui/Sheet';
 
-export interface TagChanges {
+interface TagChanges {
   add: string[];
   remove: string[];
 }

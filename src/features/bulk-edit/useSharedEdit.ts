@@ -13,7 +13,7 @@ import { readChanges, valuesOf, type FormProblems } from '@/parts/fields/formVal
 import { useFormContext } from '@/parts/fields/useFormContext';
 import { useFormValues } from '@/parts/fields/useFormValues';
 
-export interface SharedEdit {
+interface SharedEdit {
   form: ControlProps;
   /** What the items agree on, with the changes. */
   result: GarmentFields;

@@ -14,7 +14,7 @@ import type { Item } from '@/domain/item/item';
 import { indexById, itemsWithIds } from '@/domain/item/lookup';
 import type { Outfit } from '@/domain/outfit/outfit';
 
-export type CapsuleRequest = CapsuleScope & CapsuleWishes;
+type CapsuleRequest = CapsuleScope & CapsuleWishes;
 
 export interface Capsule {
   request: CapsuleRequest;

@@ -1,11 +1,9 @@
 import { t } from '@lingui/core/macro';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
 
 import type { Descriptor } from '@/domain/recognition/descriptor';
-import { SimilarTile } from '@/parts/item/SimilarTile';
+import { SimilarItems } from '@/parts/item/SimilarItems';
 import { useSimilarItems } from '@/state/useRecognition';
-import { ChipStrip } from '@/ui/Chip';
 import { FieldFrame } from '@/ui/Field';
 
 /** Nobody asked for these, so a closest item that is nothing alike stays out. */
@@ -16,15 +14,7 @@ export function SimilarStrip({ descriptor }: { descriptor: Descriptor }): ReactE
   if (!items?.length) return null;
   return (
     <FieldFrame label={t`Similar in your wardrobe`}>
-      <ChipStrip>
-        {items.map((item) => (
-          <View key={item.id} style={styles.tile}>
-            <SimilarTile item={item} />
-          </View>
-        ))}
-      </ChipStrip>
+      <SimilarItems items={items} />
     </FieldFrame>
   );
 }
-
-const styles = StyleSheet.create({ tile: { width: 88 } });

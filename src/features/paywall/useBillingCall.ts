@@ -12,7 +12,7 @@ export type CallState =
 /** Resolves with a neutral message to show, if there is one. */
 type Call = (service: EntitlementService) => Promise<string | void>;
 
-export interface BillingCall {
+interface BillingCall {
   state: CallState;
   busy: boolean;
   /** Does nothing while another call is awaited. */

@@ -46,7 +46,7 @@ function describeBackup(backup: CheckedBackup, format: Format): string {
   );
 }
 
-export interface RestoreTarget {
+interface RestoreTarget {
   /** A sentence on what becomes of the present data. */
   consequence(): Promise<string>;
   withStore(restore: (store: Store) => Promise<void>): Promise<void>;

@@ -17,7 +17,7 @@ import { MoreColorsControl } from './MoreColorsControl';
 import { PriceField } from './PriceField';
 import { TextControl } from './TextControl';
 
-export interface GarmentFieldProps extends Omit<ControlProps, 'error'> {
+interface GarmentFieldProps extends Omit<ControlProps, 'error'> {
   name: FieldName;
   problems: FormProblems;
   /** Given while a choice or the kind is a guess and not the user's own. */

@@ -7,7 +7,7 @@ import { kindLabel } from '@/text/kinds';
 type Filing = Pick<GarmentFields, 'category' | 'kind'>;
 
 /** The kind that a form has chosen. A name that is typed counts without "Add kind". */
-export interface KindChoice extends Filing {
+interface KindChoice extends Filing {
   newKind: string;
 }
 

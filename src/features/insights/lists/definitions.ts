@@ -25,7 +25,7 @@ import { costPerWearText } from '@/text/figures';
 import { colorGroup, facetGroup, spendingGroup } from '../groupNames';
 import { boughtNote, unwornNote, wearsNote } from '../notes';
 
-export interface ListSource extends Scope {
+interface ListSource extends Scope {
   /** Empty unless the list `needsOutfits`. */
   outfits: readonly Outfit[];
   today: Today;

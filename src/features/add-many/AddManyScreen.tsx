@@ -134,7 +134,13 @@ export function AddManyScreen(): ReactElement {
     actions.open(id);
   }
 
-  const sources = <PhotoSourceButtons many onPicked={(photos) => takeIn(store, photos)} />;
+  const sources = (
+    <PhotoSourceButtons
+      many
+      main={tiles.length === 0 ? 'gallery' : undefined}
+      onPicked={(photos) => takeIn(store, photos)}
+    />
+  );
   const unsureCount = entries.filter((one) => isUnsure(one) && !reviewedIds?.has(one.id)).length;
   const buttons = isSelecting ? (
     <Row>

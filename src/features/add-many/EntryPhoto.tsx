@@ -10,9 +10,9 @@ import { PhotoSourceButtons } from '@/parts/photo/PhotoSourceButtons';
 import { useCommand } from '@/state/useCommand';
 import { useStore } from '@/state/useStore';
 import { Button } from '@/ui/Button';
-import { Column } from '@/ui/layout';
+import { Column, Row } from '@/ui/layout';
 import { useSignal } from '@/ui/signal';
-import { RADIUS, themedStyles } from '@/ui/theme';
+import { RADIUS, themedStyles, TILE_ASPECT } from '@/ui/theme';
 
 import type { EntryEdits } from './entryForm';
 import { IntakeFailures } from './IntakeStatus';
@@ -43,7 +43,7 @@ export function EntryPhoto({
       {photoId === null ? (
         <PhotoSourceButtons {...source} />
       ) : (
-        <>
+        <Row wrap>
           <Photo
             photoId={cutOutId ?? photoId}
             variant="thumb"
@@ -51,20 +51,23 @@ export function EntryPhoto({
             label={t`Photo of the item`}
             style={styles.photo}
           />
-          <PhotoSourceButtons
-            quietLabels={{ camera: t`Retake`, gallery: t`Choose another` }}
-            {...source}
-          />
-          {cutOutId !== null && (
-            <Button
-              label={t`Use original photo`}
-              variant="quiet"
-              icon={Undo2}
-              busy={command.busy}
-              onPress={() => command.run((store) => restoreWaitingPhoto(store, id))}
+          <Column gap="none" align="flex-start" style={styles.tools}>
+            <PhotoSourceButtons
+              isStacked
+              quietLabels={{ camera: t`Retake`, gallery: t`Choose another` }}
+              {...source}
             />
-          )}
-        </>
+            {cutOutId !== null && (
+              <Button
+                label={t`Use original photo`}
+                variant="quiet"
+                icon={Undo2}
+                busy={command.busy}
+                onPress={() => command.run((store) => restoreWaitingPhoto(store, id))}
+              />
+            )}
+          </Column>
+        </Row>
       )}
       <IntakeFailures failures={failures.filter((failure) => !earlier.includes(failure))} />
     </Column>
@@ -72,5 +75,11 @@ export function EntryPhoto({
 }
 
 const useStyles = themedStyles((colors) => ({
-  photo: { height: 168, borderRadius: RADIUS, backgroundColor: colors.backdrop },
+  photo: {
+    height: 168,
+    aspectRatio: TILE_ASPECT,
+    borderRadius: RADIUS,
+    backgroundColor: colors.backdrop,
+  },
+  tools: { flexGrow: 1, flexShrink: 1, flexBasis: 200 },
 }));

@@ -32,7 +32,7 @@ import {
   type EntryEdits,
 } from './entryForm';
 import { EntryPhoto } from './EntryPhoto';
-import { entryName } from './entryText';
+import { entryTitle } from './entryText';
 
 const SHARED = fieldsThatAre('shared');
 
@@ -119,7 +119,7 @@ function EntryForm({
   return (
     <Sheet
       title={
-        only ? entryName(only) : plural(count, { one: 'Edit # garment', other: 'Edit # garments' })
+        only ? entryTitle(only) : plural(count, { one: 'Edit # garment', other: 'Edit # garments' })
       }
       onClose={() => void closeOrKeep(isTyped || dropped.length > 0, done, onClose)}
       footer={

@@ -17,7 +17,7 @@ import { Badge } from '@/ui/Badge';
 import { Chip } from '@/ui/Chip';
 import { Icon } from '@/ui/Icon';
 import { Text } from '@/ui/Text';
-import { palettes, RADIUS, space, TILE_ASPECT, TOUCH_TARGET } from '@/ui/theme';
+import { RADIUS, space, themedStyles, TILE_ASPECT, TOUCH_TARGET } from '@/ui/theme';
 import { Touchable } from '@/ui/Touchable';
 
 import { entryLooks, entryName } from './entryText';
@@ -28,18 +28,16 @@ const asQuestion = (choice: string): string => t`${choice}?`;
 
 const BLANK_LINE = '\u00a0';
 
-/** Always three lines, so that a guess that arrives moves no tile. */
-function Caption({ name, what, look }: Record<'name' | 'what' | 'look', string>): ReactElement {
+/** Always two lines, so that a guess that arrives moves no tile. */
+function Caption({ lines }: { lines: readonly string[] }): ReactElement {
+  const [first = BLANK_LINE, ...rest] = lines.filter(Boolean);
   return (
     <>
-      <Text variant="caption" tone="muted" numberOfLines={1}>
-        {name}
-      </Text>
       <Text variant="captionStrong" numberOfLines={1}>
-        {what || BLANK_LINE}
+        {first}
       </Text>
-      <Text variant="caption" numberOfLines={1}>
-        {look || BLANK_LINE}
+      <Text variant="caption" tone="muted" numberOfLines={1}>
+        {commaList(rest) || BLANK_LINE}
       </Text>
     </>
   );
@@ -71,6 +69,7 @@ export const WaitingTile = memo(function WaitingTile({
   selected,
   actions,
 }: WaitingTileProps): ReactElement {
+  const styles = useStyles();
   const { id } = entry;
   const photoId = entry.cutOutId ?? entry.photoId;
   const name = entryName(entry);
@@ -105,7 +104,8 @@ export const WaitingTile = memo(function WaitingTile({
           )}
           {selected ? <SelectionMark /> : <View style={styles.circle} />}
         </TileFrame>
-        <Caption name={name} what={what} look={look} />
+        {/* A photo says more than its file's name. */}
+        <Caption lines={[photoId === null ? name : entry.name, what, look]} />
         <View style={styles.flags}>
           {flags.map((flag) => (
             <Badge key={flag} text={flag} />
@@ -150,12 +150,12 @@ export const PendingTile = memo(function PendingTile({
         {/* A screenful of spinners would take processor time from the decoders. */}
         <Icon icon={Hourglass} tone="muted" size={24} />
       </TileFrame>
-      <Caption name={fileName} what={t`Reading…`} look="" />
+      <Caption lines={[t`Reading…`]} />
     </View>
   );
 });
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles((colors) => ({
   tile: { borderRadius: RADIUS },
   flags: {
     position: 'absolute',
@@ -170,13 +170,12 @@ const styles = StyleSheet.create({
     position: 'absolute',
     right: 6,
     top: 6,
-    width: 24,
-    height: 24,
-    borderRadius: 12,
-    // It lies on a photo, which is the same in both schemes.
-    borderWidth: 2,
-    borderColor: palettes.light.surface,
-    backgroundColor: palettes.light.scrim,
+    width: 20,
+    height: 20,
+    borderRadius: 10,
+    borderWidth: 1,
+    borderColor: colors.outline,
+    backgroundColor: colors.surface,
   },
   corner: {
     position: 'absolute',
@@ -186,4 +185,4 @@ const styles = StyleSheet.create({
     height: TOUCH_TARGET,
     borderRadius: RADIUS,
   },
-});
+}));

@@ -5,6 +5,7 @@ import ShoppingBag from 'lucide-react-native/icons/shopping-bag';
 import type { ReactElement } from 'react';
 import { ActivityIndicator } from 'react-native';
 
+import type { PickedPhoto } from '@/data/ports/photoPicker';
 import { PhotoSourceButtons } from '@/parts/photo/PhotoSourceButtons';
 import { usePhotoChoice } from '@/parts/photo/usePhotoChoice';
 import { useCurrency } from '@/state/preferences';
@@ -28,18 +29,23 @@ export function SimilarScreen(): ReactElement {
   // Both are read while the user is still taking the photo.
   useDescribedItems();
   const log = useOwnLog();
-  const sources = <PhotoSourceButtons onPicked={([picked]) => picked && pick(picked)} />;
+  const onPicked = ([picked]: PickedPhoto[]): void => picked && pick(picked);
   const problem = error !== undefined && <Notice error message={error} />;
 
   if (photo && !isPreparing && !problem && recognition !== undefined && currency && log) {
     return (
       <Find {...{ photo, recognition, currency, log }}>
-        <Section title={t`Check another`}>{sources}</Section>
+        <Section title={t`Check another`}>
+          <PhotoSourceButtons onPicked={onPicked} />
+        </Section>
       </Find>
     );
   }
   return (
-    <Screen title={t`Do I already own this?`} footer={sources}>
+    <Screen
+      title={t`Do I already own this?`}
+      footer={<PhotoSourceButtons main="camera" onPicked={onPicked} />}
+    >
       {problem}
       {isPreparing || (photo && !problem) ? (
         <Column grow justify="center">

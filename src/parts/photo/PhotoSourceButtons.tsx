@@ -3,12 +3,12 @@ import { usePathname } from 'expo-router';
 import CameraIcon from 'lucide-react-native/icons/camera';
 import Images from 'lucide-react-native/icons/images';
 import { useRef, useState, type ReactElement } from 'react';
-import { Platform } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
 
 import type { Errand, PhotoSource, PickedPhoto } from '@/data/ports/photoPicker';
 import { pickPhotos } from '@/device/photo/picker';
 import { describeFailure } from '@/text/failures';
-import { Button } from '@/ui/Button';
+import { Button, type ButtonProps } from '@/ui/Button';
 import { Column, Row } from '@/ui/layout';
 import { Notice } from '@/ui/Notice';
 import { createSignal, useSignal } from '@/ui/signal';
@@ -32,6 +32,10 @@ interface PhotoSourceButtonsProps {
   many?: boolean;
   /** For a photo that is not the screen's main one. The camera then takes one at a time. */
   quietLabels?: Record<PhotoSource, string>;
+  /** Puts one button under the other. */
+  isStacked?: boolean;
+  /** The filled button, on a screen that has no other. */
+  main?: PhotoSource;
   onPicked: (photos: PickedPhoto[]) => void;
   /** The waiting entry that the photo is for, should these buttons be gone when it comes. */
   entry?: Omit<Errand, 'route'>;
@@ -42,6 +46,8 @@ interface PhotoSourceButtonsProps {
 export function PhotoSourceButtons({
   many = false,
   quietLabels,
+  isStacked,
+  main,
   onPicked,
   entry,
   beforeCamera,
@@ -88,23 +94,29 @@ export function PhotoSourceButtons({
     }
   }
 
-  const look = quietLabels
-    ? ({ variant: 'quiet' } as const)
-    : ({ variant: 'secondary', grow: true } as const);
+  const lookOf = (source: PhotoSource): Pick<ButtonProps, 'variant' | 'grow'> =>
+    quietLabels
+      ? { variant: 'quiet' }
+      : { variant: source === main ? 'primary' : 'secondary', grow: true };
   return (
     <Column gap="sm">
-      <Row wrap gap={quietLabels ? 'none' : 'sm'} justify="center">
+      <Row
+        wrap={!isStacked}
+        gap={quietLabels ? 'none' : 'sm'}
+        justify="center"
+        style={isStacked && styles.stacked}
+      >
         <Button
           label={quietLabels?.camera ?? t`Take photo`}
           icon={CameraIcon}
-          {...look}
+          {...lookOf('camera')}
           disabled={isCopying}
           onPress={takePhoto}
         />
         <Button
           label={quietLabels?.gallery ?? t`Choose from gallery`}
           icon={Images}
-          {...look}
+          {...lookOf('gallery')}
           busy={isCopying}
           onPress={choosePhoto}
         />
@@ -116,3 +128,7 @@ export function PhotoSourceButtons({
     </Column>
   );
 }
+
+const styles = StyleSheet.create({
+  stacked: { flexDirection: 'column', alignItems: 'flex-start' },
+});

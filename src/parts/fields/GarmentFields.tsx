@@ -45,7 +45,9 @@ export function GarmentFields({
   const more = MORE.filter((name) => drawn.includes(name));
   const first = drawn.filter((name) => !more.some((other) => other === name));
 
-  const hasValue = extra?.hasValue || more.some((name) => !isBlank(values[name]) && !guesses[name]);
+  // Nearly every garment has a pattern from its photo, which is no reason to open.
+  const hasValue =
+    extra?.hasValue || more.some((name) => name !== 'pattern' && !isBlank(values[name]));
   const hasProblem = extra?.hasProblem || more.some((name) => name in problems);
   // Unset until it opens or the user shuts it, so that clearing the last value hides nothing.
   const [isOpen, setOpen] = useState<boolean>();

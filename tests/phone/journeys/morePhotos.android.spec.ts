@@ -11,7 +11,7 @@ for (const interruption of ['recreateActivity', 'kill'] as const) {
     await app.tap(tile('Shirt'));
     await app.tap(button('Edit'));
     const before = await app.photoIn(FORM_PHOTO);
-    // The guessed pattern has opened "More details".
+    await app.tap(button('More details'));
     await app.tap(button('Photograph one'));
     const camera = await app.leave('camera');
     app.phone[interruption]();

@@ -40,8 +40,9 @@ export function PremiumSections({ basic }: { basic: BasicInsights }): ReactEleme
       </Column>
       {showsAll && (
         <>
-          {spending && <CostRanking scope={scope} currency={spending.currency} />}
           <NeverWorn items={basic.neverWorn} />
+          <JustAdded items={basic.newItems} />
+          <WearRanking scope={scope} />
           {hasOutfits && (
             <RecentShare
               share={insights.recentShare}
@@ -49,11 +50,10 @@ export function PremiumSections({ basic }: { basic: BasicInsights }): ReactEleme
               owned={active.length}
             />
           )}
-          <WearRanking scope={scope} />
-          <Charts scope={scope} currency={spending?.currency} />
-          {spending && <WardrobeCost spending={spending} />}
           {(hasOutfits || insights.idle.length > 0) && <Idle items={insights.idle} />}
-          <JustAdded items={basic.newItems} />
+          {spending && <CostRanking scope={scope} currency={spending.currency} />}
+          {spending && <WardrobeCost spending={spending} />}
+          <Charts scope={scope} currency={spending?.currency} />
         </>
       )}
     </>

@@ -168,7 +168,7 @@ test('facts are added and changed on Item detail, and typing is never dropped', 
   await button(page, 'Keep').click();
   await button(page, 'Add kind').click();
   await radio(page, 'Jeans').click();
-  await button(page, 'Add something else').click();
+  await button(page, 'Add details').click();
   await button(page, 'Source').click();
   await radio(page, 'Gift').click();
   await button(page, 'Add tags').click();
@@ -184,6 +184,11 @@ test('facts are added and changed on Item detail, and typing is never dropped', 
   ]) {
     await expect(button(page, row)).toBeVisible();
   }
+
+  await button(page, 'Rename').click();
+  await field(page, 'Name').fill('Old blues');
+  await button(page, 'Done').click();
+  await expect(page.getByRole('heading', { level: 1, name: 'Old blues' })).toBeVisible();
 
   await button(page, 'View photo 2').click();
   await expect(page.getByTestId('photo-stage').getByRole('img')).toBeVisible();

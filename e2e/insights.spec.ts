@@ -167,12 +167,23 @@ test.describe('a subscriber', () => {
       .click({ position: { x: 135, y: 55 } });
     await expect(tiles(page)).toHaveText([/Coat/, /Black tee/]);
     await tile(page, 'Black tee').click();
+    await button(page, 'Wear history').click();
     await expect(text(page, 'Worn 12 times in July.')).toBeVisible();
     await expect(text(page, 'Down from $24.00 a wear to $2.00.')).toBeVisible();
     await expect(text(page, 'Paired with Jeans 12 times.')).toBeVisible();
     await expectAccessible(page);
-    await button(page, 'See all 12 days').click();
+    await page.getByRole('heading', { name: 'July 2026', exact: true }).hover();
+    await page.mouse.wheel(0, 2000);
     await expect(button(page, 'Jul 4, 2026, Saturday')).toBeVisible();
+  });
+
+  test('can review what waits for its season after all', async ({ page }) => {
+    await page.goto('/declutter');
+    await button(page, 'Show').click();
+    await button(page, 'Review these anyway').click();
+    await expect(page.getByRole('dialog')).toBeHidden();
+    await expect(text(page, '1 of 3')).toBeVisible();
+    await expect(page.getByRole('heading', { name: 'Coat', exact: true })).toBeVisible();
   });
 
   test('declutters with evidence, undo and a summary, and is not offered a coat in July', async ({
@@ -181,7 +192,7 @@ test.describe('a subscriber', () => {
     await page.goto('/insights');
     await button(page, /^Declutter review/).click();
     await expect(text(page, '1 of 2')).toBeVisible();
-    await expect(text(page, '1 unworn item left out for the time of year.')).toBeVisible();
+    await expect(text(page, '1 item is waiting for its season.')).toBeVisible();
     await button(page, 'Discard').dblclick();
     await expect(text(page, 'Not worn for 6 months.')).toBeVisible();
     await expect(button(page, 'Black tee, 12 wears since')).toBeVisible();

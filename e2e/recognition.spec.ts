@@ -38,6 +38,7 @@ test('an item is added with only a photo and Save, and is cut out by itself', as
   await page.reload();
   await button(page, 'Use original photo').click();
   await expect(photo).toHaveJSProperty('naturalWidth', 500);
+  await expect(photo).toBeInViewport({ ratio: 0.9 });
   await button(page, 'Clean background').click();
   await expect(photo).toHaveJSProperty('naturalWidth', 768);
 });

@@ -127,7 +127,7 @@ export const DRESSING: Tour = {
 /** With the samples, subscribed. */
 export const LOOKING_BACK: Tour = {
   item: [...trySamples, openCoat],
-  'days worn': [press('See all … days')],
+  'wear history': [press('Wear history')],
   insights: [visit('/insights')],
   period: [choose('90 days')],
   'dates of a period': [choose('Dates')],

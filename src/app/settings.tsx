@@ -2,24 +2,17 @@ import type { ReactElement } from 'react';
 
 import { BackupSection } from '@/features/backup/BackupSection';
 import { PlanSection } from '@/features/paywall/PlanSection';
+import { TestStore } from '@/features/paywall/TestStore';
 import { SettingsScreen } from '@/features/settings/SettingsScreen';
 import { SpreadsheetSection } from '@/features/spreadsheet/SpreadsheetSection';
 import { TidyRow } from '@/features/tidy/TidyRow';
-import { List } from '@/ui/Card';
 
 export default function SettingsRoute(): ReactElement {
   return (
-    <SettingsScreen
-      plan={<PlanSection />}
-      transfer={
-        <>
-          <List>
-            <TidyRow />
-          </List>
-          <BackupSection />
-          <SpreadsheetSection />
-        </>
-      }
-    />
+    <SettingsScreen plan={<PlanSection />} tidyRow={<TidyRow />}>
+      <BackupSection />
+      <SpreadsheetSection />
+      <TestStore />
+    </SettingsScreen>
   );
 }

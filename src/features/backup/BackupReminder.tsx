@@ -16,7 +16,7 @@ export function BackupReminder(): ReactElement | null {
   });
   if (!isDue) return null;
   return (
-    <Notice message={t`Recent changes have no backup.`}>
+    <Notice message={t`Time for a backup.`}>
       <Button label={t`Back up`} variant="quiet" onPress={() => router.push('/settings')} />
       <IconButton
         label={t`Hide reminder`}

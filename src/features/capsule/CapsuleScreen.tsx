@@ -6,7 +6,6 @@ import Plus from 'lucide-react-native/icons/plus';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import { useState, type ReactElement } from 'react';
 
-import { reachableSize } from '@/domain/capsule/propose';
 import { isStaying } from '@/domain/item/availability';
 import type { Item } from '@/domain/item/item';
 import type { Tag } from '@/domain/item/tag';
@@ -47,7 +46,6 @@ function Builder({ catalog, outfits, tags }: BuilderProps): ReactElement {
   const occasion = capitalize(
     tagName ?? (request.months ? monthsName(request.months, format) : ''),
   );
-  const size = reachableSize(capsule.material, draft);
   const lostPins = draft.pinnedIds.filter((id) => !pieces.some((item) => item.id === id)).length;
   const isChanged = draft.pinnedIds.length + draft.droppedIds.length > 0;
 
@@ -87,7 +85,7 @@ function Builder({ catalog, outfits, tags }: BuilderProps): ReactElement {
           />
         )}
         {capsule.isEdited ? (
-          <Notice message={t`Find the best ${size} around your changes.`}>
+          <Notice message={t`Keep your changes, and let the app choose the rest.`}>
             <Button label={t`Propose again`} variant="quiet" onPress={() => capsule.propose()} />
           </Notice>
         ) : (

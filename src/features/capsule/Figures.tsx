@@ -54,8 +54,7 @@ export function Figures({
   const notes = sentences(
     combinations,
     tagName && t`Only what you wore from the tag “${tagName}” is counted.`,
-    daysWithArchived > 0 &&
-      t`Items you have let go are left out of ${plural(daysWithArchived, { one: '# day', other: '# days' })}.`,
+    daysWithArchived > 0 && t`Clothes you no longer own are not counted.`,
   );
   return (
     <Card>

@@ -1,4 +1,5 @@
 import { plural, t } from '@lingui/core/macro';
+import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactElement } from 'react';
 
 import { setCollectionItems } from '@/data/collections/commands';
@@ -73,7 +74,13 @@ export function AddCollectionButton({ list }: { list: Collection }): ReactElemen
   const [isOpen, setOpen] = useState(false);
   return (
     <>
-      <Button label={t`Look or capsule`} variant="secondary" grow onPress={() => setOpen(true)} />
+      <Button
+        label={t`Look or capsule`}
+        icon={Plus}
+        variant="secondary"
+        grow
+        onPress={() => setOpen(true)}
+      />
       {isOpen && <AddCollectionSheet list={list} onClose={() => setOpen(false)} />}
     </>
   );

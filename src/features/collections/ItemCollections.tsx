@@ -1,10 +1,8 @@
 import { t } from '@lingui/core/macro';
-import { router } from 'expo-router';
-import Sparkles from 'lucide-react-native/icons/sparkles';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { isActive, type Item } from '@/domain/item/item';
+import type { Item } from '@/domain/item/item';
 import type { OpenCollection } from '@/domain/outfit/collection';
 import { TileGrid } from '@/parts/TileGrid';
 import { label } from '@/text/label';
@@ -23,7 +21,7 @@ const renderTile = (collection: OpenCollection) => (
   <CollectionTile collection={collection} note={label(KINDS[collection.kind].one)} />
 );
 
-/** For Item detail: a way to dress around the item, and the collections that have it. */
+/** For Item detail: the collections that have the item. */
 export function ItemCollections({ item }: { item: Item }): ReactElement {
   const collections = useOpenCollections({ itemId: item.id }) ?? [];
   const [isOpen, setOpen] = useState(false);
@@ -33,14 +31,6 @@ export function ItemCollections({ item }: { item: Item }): ReactElement {
     : t`In your collections`;
   return (
     <>
-      {isActive(item) && (
-        <Button
-          label={t`Style this`}
-          icon={Sparkles}
-          variant="secondary"
-          onPress={() => router.dismissTo({ pathname: '/log', params: { style: item.id } })}
-        />
-      )}
       {count > 0 && (
         <Section
           title={title}

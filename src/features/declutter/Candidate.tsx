@@ -12,6 +12,7 @@ import { useToday } from '@/state/today';
 import { availabilityLabel } from '@/text/availability';
 import { costPerWearText } from '@/text/figures';
 import { itemName } from '@/text/itemName';
+import { sentences } from '@/text/lists';
 import { Badge } from '@/ui/Badge';
 import { Column, Row } from '@/ui/layout';
 import { Stats } from '@/ui/Stats';
@@ -37,7 +38,8 @@ export function Candidate({ item, review }: { item: Item; review: DeclutterRevie
     [item, review, today],
   );
   const cost = costPerWearText(item, format);
-  const neverLogged = item.wearCount === 0 ? t`Never` : t`Not logged`;
+  // Its figures would only repeat that, and its cost per wear is its price.
+  const isNeverWorn = item.wearCount === 0;
   return (
     <Column gap="lg">
       <Row gap="lg" wrap>
@@ -56,21 +58,22 @@ export function Candidate({ item, review }: { item: Item; review: DeclutterRevie
           </Text>
           {item.brand !== '' && <Text variant="label">{item.brand}</Text>}
           <Text variant="detail" tone="muted">
-            {unwornReason(item, today)}
+            {sentences(unwornReason(item, today), isNeverWorn && cost && t`Bought for ${cost}.`)}
           </Text>
         </Column>
       </Row>
-      <Stats
-        stats={[
-          { label: t`Last worn`, value: item.lastWorn ? format.day(item.lastWorn) : neverLogged },
-          { label: t`Wears`, value: format.number(item.wearCount) },
-          {
-            label:
-              cost !== null && item.wearCount === 0 ? t`Price, not worn yet` : t`Cost per wear`,
-            value: cost ?? t`No price`,
-          },
-        ]}
-      />
+      {!isNeverWorn && (
+        <Stats
+          stats={[
+            {
+              label: t`Last worn`,
+              value: item.lastWorn ? format.day(item.lastWorn) : t`Not logged`,
+            },
+            { label: t`Wears`, value: format.number(item.wearCount) },
+            { label: t`Cost per wear`, value: cost ?? t`No price` },
+          ]}
+        />
+      )}
       <Column gap="sm">
         <Text variant="label" level={3}>{t`Worn instead`}</Text>
         {instead.length === 0 ? (

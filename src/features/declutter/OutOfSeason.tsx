@@ -5,7 +5,6 @@ import { useState, type ReactElement } from 'react';
 import type { Item } from '@/domain/item/item';
 import { ItemGrid } from '@/parts/item/ItemGrid';
 import { Button } from '@/ui/Button';
-import { Row } from '@/ui/layout';
 import { Notice } from '@/ui/Notice';
 import { Sheet } from '@/ui/Sheet';
 import { MAX_WIDTH } from '@/ui/theme';
@@ -20,22 +19,30 @@ export function OutOfSeason({ items, onReview }: OutOfSeasonProps): ReactElement
   const [isShown, setShown] = useState(false);
   const count = items.length;
   if (count === 0) return null;
+
+  function review(): void {
+    setShown(false);
+    onReview(items);
+  }
+
   return (
     <>
       <Notice
         icon={SunSnow}
         message={plural(count, {
-          one: '# unworn item left out for the time of year.',
-          other: '# unworn items left out for the time of year.',
+          one: '# item is waiting for its season.',
+          other: '# items are waiting for their season.',
         })}
       >
-        <Row gap="none" wrap style={{ flexShrink: 1 }}>
-          <Button label={t`Show`} variant="quiet" onPress={() => setShown(true)} />
-          <Button label={t`Review these anyway`} variant="quiet" onPress={() => onReview(items)} />
-        </Row>
+        <Button label={t`Show`} variant="quiet" onPress={() => setShown(true)} />
       </Notice>
       {isShown && (
-        <Sheet title={t`Waiting for their season`} scroll={false} onClose={() => setShown(false)}>
+        <Sheet
+          title={t`Waiting for their season`}
+          scroll={false}
+          footer={<Button label={t`Review these anyway`} onPress={review} />}
+          onClose={() => setShown(false)}
+        >
           <ItemGrid items={items} maxWidth={MAX_WIDTH.reading} />
         </Sheet>
       )}

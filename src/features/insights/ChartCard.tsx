@@ -11,24 +11,17 @@ interface ChartCardProps {
   /** What the chart shows, in one sentence. With nothing to say, the title takes its place. */
   finding?: string | null;
   footnote?: string;
-  level?: 2 | 3;
   children?: ReactNode;
 }
 
-export function ChartCard({
-  title,
-  finding,
-  footnote,
-  level = 2,
-  children,
-}: ChartCardProps): ReactElement {
+export function ChartCard({ title, finding, footnote, children }: ChartCardProps): ReactElement {
   return (
     <Card role="group" aria-label={title}>
       <Column gap="xs">
         <Text
           variant={finding ? 'captionStrong' : 'title'}
           tone={finding ? 'accent' : 'ink'}
-          level={level}
+          level={2}
         >
           {title}
         </Text>

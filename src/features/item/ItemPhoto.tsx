@@ -2,7 +2,7 @@ import { t } from '@lingui/core/macro';
 import { useState, type ReactElement } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 
-import { newSince, unwornState, type Item } from '@/domain/item/item';
+import { isCutOut, newSince, unwornState, type Item } from '@/domain/item/item';
 import { LargePhoto } from '@/parts/photo/LargePhoto';
 import { PhotoViewer } from '@/parts/photo/PhotoViewer';
 import { useToday } from '@/state/today';
@@ -20,15 +20,17 @@ export function ItemPhoto({ item }: { item: Item }): ReactElement {
   const [isViewing, setViewing] = useState(false);
   const widest = Math.min(screen.width, MAX_WIDTH.reading) - 2 * space.lg;
   const height = Math.min(Math.max(240, screen.height * 0.46), widest / shape);
+  // A cut-out has no edges of its own, so its backdrop lines up with what is below.
+  const width = isCutOut(item) ? widest : Math.max(120, height * shape);
   return (
     <>
-      <View style={[styles.frame, { height, width: Math.max(120, height * shape) }]}>
+      <View style={[styles.frame, { height, width }]}>
         <Touchable
           label={t`View photo full screen`}
           style={styles.photo}
           onPress={() => setViewing(true)}
         >
-          <LargePhoto item={item} onShape={setShape} />
+          <LargePhoto item={item} fit={isCutOut(item) ? 'contain' : undefined} onShape={setShape} />
         </Touchable>
         {unworn && (
           <View style={styles.badge}>

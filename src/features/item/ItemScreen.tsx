@@ -1,7 +1,14 @@
 import { t } from '@lingui/core/macro';
 import { useLocalSearchParams } from 'expo-router';
 import Heart from 'lucide-react-native/icons/heart';
-import { Fragment, useDeferredValue, useState, type ComponentType, type ReactElement } from 'react';
+import {
+  Fragment,
+  useDeferredValue,
+  useRef,
+  useState,
+  type ComponentType,
+  type ReactElement,
+} from 'react';
 
 import { setFavorite } from '@/data/items/commands';
 import type { Item } from '@/domain/item/item';
@@ -11,27 +18,25 @@ import { useItem } from '@/state/wardrobe';
 import { itemName } from '@/text/itemName';
 import { IconButton } from '@/ui/Button';
 import { Column } from '@/ui/layout';
-import { Screen } from '@/ui/Screen';
+import { Screen, type ScrollHandle } from '@/ui/Screen';
 
 import { FactSheet, type Fact } from './FactSheet';
 import { ItemActions } from './ItemActions';
-import { ItemAvailability } from './ItemAvailability';
 import { ItemFacts } from './ItemFacts';
 import { ItemFooter } from './ItemFooter';
 import { ItemPhoto } from './ItemPhoto';
 import { MorePhotos } from './MorePhotos';
+import { NextSteps } from './NextSteps';
 import { Removal } from './Removal';
 import { Swipe } from './Swipe';
 import { useStepping } from './useStepping';
 import { WearStats } from './WearStats';
 
-type ItemPart = ComponentType<{ item: Item }>;
-
 interface ItemScreenProps {
-  /** Tools under the photo. */
-  PhotoTools: ItemPart;
+  /** Ways to change the cut-out. */
+  PhotoTools: ComponentType<{ item: Item; onChanged: () => void }>;
   /** What other features have to say about the item. */
-  Sections: ItemPart;
+  Sections: ComponentType<{ item: Item }>;
 }
 
 export function ItemScreen({ PhotoTools, Sections }: ItemScreenProps): ReactElement {
@@ -44,7 +49,11 @@ export function ItemScreen({ PhotoTools, Sections }: ItemScreenProps): ReactElem
   // What lies below the first screenful follows a frame later.
   const isWhole = useDeferredValue(item !== undefined, false);
   const command = useCommand();
-  if (item === undefined) return <Screen title="" />;
+  const scroller = useRef<ScrollHandle>(null);
+  // The rows at the end change what is at the top.
+  const showTop = (): void => scroller.current?.scrollTo({ y: 0, animated: false });
+  // In a browser, a scroll view fills only the ref that it was first drawn with.
+  if (item === undefined) return <Screen title="" scrollRef={scroller} />;
   if (item === null) return <MissingItem />;
   const { position = 1, count = 1 } = stepping ?? {};
 
@@ -63,6 +72,7 @@ export function ItemScreen({ PhotoTools, Sections }: ItemScreenProps): ReactElem
           onPress={() => command.run((store) => setFavorite(store, [id], !item.favorite))}
         />
       }
+      scrollRef={scroller}
       footer={<ItemFooter item={item} stepping={stepping} />}
     >
       <Swipe onPrevious={stepping?.onPrevious} onNext={stepping?.onNext}>
@@ -70,15 +80,19 @@ export function ItemScreen({ PhotoTools, Sections }: ItemScreenProps): ReactElem
           <Removal item={item} />
           <ItemPhoto item={item} />
           <MorePhotos item={item} />
-          <PhotoTools item={item} />
-          <ItemAvailability item={item} />
           <WearStats item={item} />
+          <NextSteps item={item} />
           <ItemFacts item={item} onEdit={setEdited} />
         </Column>
       </Swipe>
       <Fragment key={id}>
-        {isWhole && <Sections item={item} />}
-        {isWhole && <ItemActions item={item} />}
+        {isWhole && (
+          <>
+            <Sections item={item} />
+            <PhotoTools item={item} onChanged={showTop} />
+            <ItemActions item={item} onRename={() => setEdited('name')} onArchived={showTop} />
+          </>
+        )}
         {edited && <FactSheet item={item} fact={edited} onClose={() => setEdited(undefined)} />}
       </Fragment>
     </Screen>

@@ -1,7 +1,7 @@
 import { plural, t } from '@lingui/core/macro';
 import LockOpen from 'lucide-react-native/icons/lock-open';
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
 import { costPerWear, type Item } from '@/domain/item/item';
 import { netCostPerWear } from '@/domain/item/sale';
@@ -11,13 +11,13 @@ import { useToday } from '@/state/today';
 import { requestUnlock } from '@/state/unlock';
 import { BlurredValue } from '@/ui/BlurredValue';
 import { Button } from '@/ui/Button';
-import { Card } from '@/ui/Card';
-import { Row } from '@/ui/layout';
+import { Column, Row } from '@/ui/layout';
 import { Text } from '@/ui/Text';
+import { space, themedStyles } from '@/ui/theme';
 
 function Stat({ label, children }: { label: string; children: ReactNode }): ReactElement {
   return (
-    <View style={styles.stat}>
+    <View style={useStyles().stat}>
       <Text variant="caption" tone="muted">
         {label}
       </Text>
@@ -47,13 +47,14 @@ function NetCost({ item }: { item: Item }): ReactElement {
 }
 
 export function WearStats({ item }: { item: Item }): ReactElement {
+  const styles = useStyles();
   const format = useFormat();
   const today = useToday().day;
   const isPremium = useIsPremium();
   const { earlierWears } = item;
   const cost = costPerWear(item);
   return (
-    <Card>
+    <Column gap="xs" style={styles.stats}>
       <Row wrap gap="lg" align="flex-start">
         <Stat label={t`Wears`}>
           <Text variant="title" testID="wear-count">
@@ -95,13 +96,24 @@ export function WearStats({ item }: { item: Item }): ReactElement {
       {cost !== null && !isPremium && (
         <Button
           label={t`Unlock cost per wear`}
-          variant="secondary"
+          variant="quiet"
           icon={LockOpen}
+          style={styles.unlock}
           onPress={() => requestUnlock('cost-per-wear')}
         />
       )}
-    </Card>
+    </Column>
   );
 }
 
-const styles = StyleSheet.create({ stat: { flexGrow: 1, flexShrink: 1 } });
+const useStyles = themedStyles((colors) => ({
+  stats: {
+    paddingTop: space.xs,
+    paddingBottom: space.md,
+    paddingHorizontal: space.md,
+    borderBottomWidth: 1,
+    borderColor: colors.hairline,
+  },
+  stat: { flexGrow: 1, flexShrink: 1 },
+  unlock: { alignSelf: 'flex-end', marginRight: -space.md, marginBottom: -space.sm },
+}));

@@ -23,10 +23,11 @@ const RADII: readonly number[] = [SMALL, 0.05];
 
 interface MendEditorProps {
   mending: Mending;
+  onSaved: () => void;
   onClose: () => void;
 }
 
-export function MendEditor({ mending, onClose }: MendEditorProps): ReactElement {
+export function MendEditor({ mending, onSaved, onClose }: MendEditorProps): ReactElement {
   const { run, busy } = useCommand();
   const [tool, setTool] = useState<Tool>('erase');
   const [radius, setRadius] = useState(SMALL);
@@ -41,6 +42,7 @@ export function MendEditor({ mending, onClose }: MendEditorProps): ReactElement 
       return;
     }
     onClose();
+    onSaved();
   }
 
   async function cancel(): Promise<void> {

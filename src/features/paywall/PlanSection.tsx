@@ -16,7 +16,6 @@ import { List, ListRow, Section } from '@/ui/Card';
 import { CallStatus } from './CallStatus';
 import { describePlan } from './planStatus';
 import { SELLER } from './seller';
-import { TestStore } from './TestStore';
 import { useBillingCall } from './useBillingCall';
 
 export function PlanSection(): ReactElement {
@@ -52,7 +51,6 @@ export function PlanSection(): ReactElement {
         <ListRow title={t`Manage subscription`} icon={CreditCard} onPress={manage} />
       </List>
       <CallStatus state={call.state} onCancel={() => call.cancel()} />
-      <TestStore />
     </Section>
   );
 }

@@ -19,11 +19,12 @@ import { LanguageRow } from './LanguageRow';
 
 interface SettingsScreenProps {
   plan: ReactNode;
-  /** The sections for taking data out and bringing it in. */
-  transfer: ReactNode;
+  tidyRow: ReactNode;
+  /** The sections of other features. */
+  children: ReactNode;
 }
 
-export function SettingsScreen({ plan, transfer }: SettingsScreenProps): ReactElement {
+export function SettingsScreen({ plan, tidyRow, children }: SettingsScreenProps): ReactElement {
   const currency = useCurrency();
   const [sheet, setSheet] = useState<'currency' | 'delete' | null>(null);
   const close = (): void => setSheet(null);
@@ -42,9 +43,10 @@ export function SettingsScreen({ plan, transfer }: SettingsScreenProps): ReactEl
           />
           <LanguageRow />
           <CutOutsRow />
+          {tidyRow}
         </List>
       </Section>
-      {transfer}
+      {children}
       <Section title={t`About`}>
         <List>
           <ListRow title={t`Privacy`} icon={ShieldCheck} onPress={() => router.push('/privacy')} />

@@ -27,26 +27,29 @@ interface Shelf {
   id: string;
   title: string;
   wishes: Wish[];
+  /** The only shelf's total is the one at the top. */
+  hasTotal: boolean;
 }
 
 const isShelf = (entry: Shelf | Wish): entry is Shelf => 'wishes' in entry;
 
 function onShelves(wishes: readonly Wish[]): (Shelf | Wish)[] {
-  const shelves: Shelf[] = [
+  const shelves = [
     { id: 'open', title: t`Still thinking`, wishes: wishes.filter((wish) => !wish.passedOn) },
     { id: 'passed', title: t`Decided against`, wishes: wishes.filter((wish) => wish.passedOn) },
-  ];
-  return shelves.flatMap((shelf) => (shelf.wishes.length > 0 ? [shelf, ...shelf.wishes] : []));
+  ].filter((shelf) => shelf.wishes.length > 0);
+  return shelves.flatMap((shelf) => [{ ...shelf, hasTotal: shelves.length > 1 }, ...shelf.wishes]);
 }
 
 function ShelfHeading({ shelf }: { shelf: Shelf }): ReactElement {
+  const format = useFormat();
   return (
     <Row wrap justify="space-between">
       <Text variant="heading" level={2}>
         {shelf.title}
       </Text>
       <Text variant="detail" tone="muted" style={styles.shrink}>
-        {totalText(shelf.wishes, useFormat())}
+        {shelf.hasTotal && totalText(shelf.wishes, format)}
       </Text>
     </Row>
   );

@@ -71,12 +71,13 @@ export function TagsScreen(): ReactElement {
             <IconButton
               label={renameLabel(tag.name)}
               icon={Pencil}
+              tone="muted"
               onPress={() => setRenamed(tag)}
             />
             <IconButton
               label={deleteLabel(tag.name)}
               icon={Trash}
-              tone="danger"
+              tone="muted"
               onPress={() => confirmDelete(tag)}
             />
           </Row>
@@ -88,9 +89,7 @@ export function TagsScreen(): ReactElement {
   return (
     <Screen
       title={t`Tags`}
-      subtitle={
-        isPremium ? plural(count, { one: '# tag', other: '# tags' }) : t`${count}/${limit} tags`
-      }
+      subtitle={isPremium ? undefined : t`${count}/${limit} tags`}
       scroll={count === 0}
       footer={<NewTag Opener={Button} name={newTag} onChangeName={setNewTag} add={createTag} />}
     >

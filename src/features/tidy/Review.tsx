@@ -86,7 +86,7 @@ export function Review(): ReactElement {
         <EmptyState
           icon={WandSparkles}
           title={t`No changes to suggest`}
-          message={t`The other photos could not be cut out cleanly, or told nothing for sure.`}
+          message={t`The remaining photos are too unclear to cut out or describe.`}
         >
           <Button label={t`Done`} busy={busy} onPress={leave} />
         </EmptyState>

@@ -25,7 +25,7 @@ test('every screen draws on the phone’s own components', async ({ app }) => {
     '/log': /^Log/,
     '/calendar': 'Calendar',
     '/insights': 'Insights',
-    [`/insights/days/${shirt}`]: 'Days worn',
+    [`/insights/days/${shirt}`]: 'Wear history',
     [`/outfit/${yesterday}`]: /^Edit/,
     [`/item/${shirt}`]: 'Shirt',
     [`/item/${shirt}/edit`]: 'Edit item',

@@ -1,1 +1,1 @@
-export { DaysWornScreen as default } from '@/features/insights/history/DaysWorn';
+export { WearHistoryScreen as default } from '@/features/insights/history/WearHistoryScreen';

@@ -2,27 +2,24 @@ import type { ReactElement } from 'react';
 
 import type { Item } from '@/domain/item/item';
 import { ItemCollections } from '@/features/collections/ItemCollections';
-import { WearHistory } from '@/features/insights/WearHistory';
+import { WearHistoryRow } from '@/features/insights/history/WearHistoryRow';
 import { ItemScreen } from '@/features/item/ItemScreen';
-import { MendButton } from '@/features/mend/MendButton';
+import { MendRow } from '@/features/mend/MendRow';
 import { CleanBackground } from '@/features/recognition/CleanBackground';
-import { Row } from '@/ui/layout';
 
-function PhotoTools({ item }: { item: Item }): ReactElement {
-  if (item.originalPhotoId === null) return <CleanBackground item={item} />;
+function PhotoTools({ item, onChanged }: { item: Item; onChanged: () => void }): ReactElement {
   return (
-    <Row wrap gap="none" justify="center">
-      <MendButton key={item.id} item={item} />
-      <CleanBackground item={item} />
-    </Row>
+    <CleanBackground item={item} onChanged={onChanged}>
+      <MendRow item={item} onMended={onChanged} />
+    </CleanBackground>
   );
 }
 
 function Sections({ item }: { item: Item }): ReactElement {
   return (
     <>
+      <WearHistoryRow item={item} />
       <ItemCollections item={item} />
-      <WearHistory item={item} />
     </>
   );
 }

@@ -30,7 +30,7 @@ export function CostOverTime({ item, days }: { item: Item; days: Day[] }): React
   const to = format.money(last.cents, item.currency);
   const [firstDay, lastDay] = [format.day(first.day), format.day(last.day)];
   return (
-    <ChartCard level={3} title={t`Cost over time`} finding={t`Down from ${from} a wear to ${to}.`}>
+    <ChartCard title={t`Cost over time`} finding={t`Down from ${from} a wear to ${to}.`}>
       <Column gap="xs">
         <Curve
           label={t`${from} a wear on ${firstDay}, falling to ${to} on ${lastDay}`}

@@ -28,7 +28,7 @@ export function WearsByMonth({ days }: { days: Day[] }): ReactElement {
   const [from, to] = [format.month(first), format.month(last)];
   const most = Math.max(...months.map(({ wears }) => wears));
   return (
-    <ChartCard level={3} title={t`Wears by month`} finding={monthsFinding(months, format)}>
+    <ChartCard title={t`Wears by month`} finding={monthsFinding(months, format)}>
       <Row
         accessible
         role="img"

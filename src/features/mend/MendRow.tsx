@@ -3,15 +3,20 @@ import Brush from 'lucide-react-native/icons/brush';
 import { useState, type ReactElement } from 'react';
 
 import type { Item } from '@/domain/item/item';
+import { ActionRow } from '@/parts/ActionRow';
 import { useCommand } from '@/state/useCommand';
-import { Button } from '@/ui/Button';
 import { toast } from '@/ui/toast';
 
 import { MendEditor } from './MendEditor';
 import { openMending, type Mending } from './mending';
 
+interface MendRowProps {
+  item: Item;
+  onMended: () => void;
+}
+
 /** For an item that shows a cut-out. */
-export function MendButton({ item }: { item: Item }): ReactElement {
+export function MendRow({ item, onMended }: MendRowProps): ReactElement {
   const { run, busy } = useCommand();
   const [mending, setMending] = useState<Mending | null>(null);
 
@@ -27,8 +32,10 @@ export function MendButton({ item }: { item: Item }): ReactElement {
 
   return (
     <>
-      <Button label={t`Mend edge`} variant="quiet" icon={Brush} busy={busy} onPress={open} />
-      {mending && <MendEditor mending={mending} onClose={() => setMending(null)} />}
+      <ActionRow title={t`Mend edge`} icon={Brush} busy={busy} onPress={open} />
+      {mending && (
+        <MendEditor mending={mending} onSaved={onMended} onClose={() => setMending(null)} />
+      )}
     </>
   );
 }

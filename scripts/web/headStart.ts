@@ -15,9 +15,4 @@ window.Worker = new Proxy(Original, {
   },
 });
 
-// The first use of each loads the browser's locale data.
-new Intl.DateTimeFormat().format();
-new Intl.NumberFormat().format(0);
-new Intl.Collator().compare('', '');
-
 export {};

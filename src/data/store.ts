@@ -72,19 +72,14 @@ export function stagePhotos(photosById: ReadonlyMap<string, PreparedPhoto>): Sta
   };
 }
 
-export async function openStore({
-  database,
-  reserve,
-  repair,
-  ...ports
-}: StorePorts): Promise<Store> {
+/** Gives the store while it is still opening. If that fails, so does every read and write. */
+export function createStore({ database, reserve, repair, ...ports }: StorePorts): Store {
   const damages = createListeners<unknown>();
   const commits = createListeners<readonly Area[] | undefined>();
   const connection = connect(database, ports.clock, repair, {
     onRepair: () => commits.emit(undefined),
     onDamage: damages.emit,
   });
-  await connection.use(() => Promise.resolve());
   const spareRoom = keepSpareRoom(reserve);
 
   async function tidy(): Promise<void> {
@@ -95,12 +90,15 @@ export async function openStore({
     await connection.use((db) => spareRoom.restock(db)).catch(() => undefined);
   }
 
-  let queue: Promise<unknown> = tidy();
+  const opening = connection.use(() => Promise.resolve());
+  let queue: Promise<unknown> = Promise.resolve();
   function enqueue<T>(job: () => Promise<T>): Promise<T> {
-    const result = queue.then(job);
+    const result = queue.then(() => opening).then(job);
     queue = result.catch(() => undefined);
     return result;
   }
+  // The launch's cleanup goes behind the reads that the first screen has asked for by then.
+  opening.then(() => enqueue(tidy)).catch(() => undefined);
 
   const transactionOn = (db: Sql): Transaction => ({
     run: (sql, params) => db.run(sql, params),
@@ -156,4 +154,10 @@ export async function openStore({
     onCommit: commits.add,
     onDamage: damages.add,
   };
+}
+
+export async function openStore(ports: StorePorts): Promise<Store> {
+  const store = createStore(ports);
+  await store.caughtUp();
+  return store;
 }

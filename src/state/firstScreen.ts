@@ -3,12 +3,12 @@ import type { Sql } from '@/data/ports/database';
 import { countRows } from '@/data/sql';
 import type { Store } from '@/data/store';
 import { readTags } from '@/data/tags/reads';
-import { loadPhotoUri } from '@/device/photo/uri';
 import type { Item } from '@/domain/item/item';
 import type { Tag } from '@/domain/item/tag';
 
 import { currentFormat } from './locale';
 import { readAhead } from './queryClient';
+import { loadThumbnails } from './thumbnails';
 
 const FIRST_PAGE_ITEMS = 48;
 const FIRST_PHOTOS = 12;
@@ -31,7 +31,7 @@ export const TAGS = [
 /** Lets the Wardrobe draw once, complete, instead of once for each answer. */
 export async function prefetchFirstScreen(store: Store): Promise<void> {
   const photos = readAhead(store, ...FIRST_PAGE).then((items) =>
-    Promise.all(items.slice(0, FIRST_PHOTOS).map((item) => loadPhotoUri(item.photoId, 'thumb'))),
+    loadThumbnails(items.slice(0, FIRST_PHOTOS)),
   );
   // A read that fails here runs again on the screen, which can show the failure.
   await Promise.allSettled([photos, readAhead(store, ...ITEM_COUNT), readAhead(store, ...TAGS)]);

@@ -5,12 +5,13 @@ import { deleteLastSetAside, readRawDatabase, replaceDatabase } from '@/device/d
 import { backupTools } from '@/device/files/backupTools';
 import { readLocale } from '@/device/locale';
 
-import { openDeviceStore } from './deviceStore';
+import { createDeviceStore } from './deviceStore';
 
 /** Lets `fill` work on a new database, which replaces the failed one only if it succeeds. */
 export function withNewStore(fill: (store: Store) => Promise<void>): Promise<void> {
   return replaceDatabase(async (database) => {
-    const store = await openDeviceStore(database);
+    const store = createDeviceStore(database);
+    await store.caughtUp();
     await fill(store);
     // Waits for the launch cleanup, so that the connection can be closed.
     await store.caughtUp();

@@ -6,7 +6,7 @@ import { becomeSoleInstance } from '@/device/database/soleInstance';
 import { readyOffline, sweepLeftovers } from '@/device/launch';
 import { createSignal } from '@/ui/signal';
 
-import { openDeviceStore } from './deviceStore';
+import { createDeviceStore } from './deviceStore';
 import { startEntitlement } from './entitlement';
 import { prefetchFirstScreen } from './firstScreen';
 import { startLanguage } from './locale';
@@ -47,13 +47,18 @@ async function repair(): Promise<Database | null> {
 export async function openSession(): Promise<void> {
   try {
     connection = await openDatabase();
-    const store = await openDeviceStore(connection, repair);
-    const onboarded = await store.read((db) => readPreference(db, ONBOARDED));
-    store.onDamage((error) => void fail(error));
+    const store = createDeviceStore(connection, repair);
+    let isDamaged = false;
+    store.onDamage((error) => {
+      isDamaged = true;
+      void fail(error);
+    });
     followCommits(store);
-    await prefetchFirstScreen(store);
-    // Throws if those first reads found damage.
-    await store.caughtUp();
+    const [, onboarded] = await Promise.all([
+      prefetchFirstScreen(store),
+      store.read((db) => readPreference(db, ONBOARDED)),
+    ]);
+    if (isDamaged) return;
     session.set({ state: 'ready', store, onboarded });
     // What cannot be swept now goes at the next launch.
     sweepLeftovers().catch(() => undefined);

@@ -1,9 +1,9 @@
 import { router } from 'expo-router';
 import { useCallback, useEffect, useMemo, useRef, type ReactElement } from 'react';
 
-import { loadPhotoUri } from '@/device/photo/uri';
 import type { ItemGroup } from '@/domain/item/groups';
 import { newSince, unwornState, type Item } from '@/domain/item/item';
+import { loadThumbnails } from '@/state/thumbnails';
 import { useToday } from '@/state/today';
 import { archiveLabel } from '@/text/fields';
 
@@ -22,9 +22,8 @@ export function openItem(item: Pick<Item, 'id'>, among?: readonly Item[]): void 
 type Entry = Item | ItemGroup;
 const isGroup = (entry: Entry): entry is ItemGroup => 'items' in entry;
 
-/** A failure shows when the tile asks again. */
 function loadThumbnail(entry: Entry): void {
-  if (!isGroup(entry)) loadPhotoUri(entry.photoId, 'thumb').catch(() => undefined);
+  if (!isGroup(entry)) void loadThumbnails([entry]);
 }
 
 interface ItemGridProps extends Omit<

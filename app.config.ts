@@ -162,7 +162,7 @@ const config: ExpoConfig = {
     ],
   },
   web: { output: 'single' },
-  experiments: { chunking: { mode: 'granular' } },
+  experiments: { chunking: { mode: 'granular' }, reactCompiler: true },
   plugins: [
     // React holds a lazily loaded screen back for 300 ms. Metro's inline requires defer the work.
     ['expo-router', { sitemap: false, asyncRoutes: false }],

@@ -1,3 +1,6 @@
+const { readdirSync } = require('node:fs');
+const { join } = require('node:path');
+
 const { getDefaultConfig } = require('expo/metro-config');
 
 const config = getDefaultConfig(__dirname);
@@ -5,8 +8,13 @@ config.resolver.assetExts.push('wasm', 'tflite', 'txt');
 config.resolver.sourceExts.push('po');
 config.transformer.babelTransformerPath = require.resolve('@lingui/metro-transformer/expo');
 // A module runs when it is first used, so the launch runs only what the first screen needs.
+// That takes a call at each use of an import, which the domain's loops are spared.
+const domain = join(__dirname, 'src/domain');
+const blockList = Object.fromEntries(
+  readdirSync(domain, { recursive: true }).map((file) => [join(domain, file), true]),
+);
 config.transformer.getTransformOptions = async () => ({
-  transform: { experimentalImportSupport: true, inlineRequires: true },
+  transform: { experimentalImportSupport: true, inlineRequires: { blockList } },
 });
 // The gesture library loads Reanimated if it can find it. The router's peers install it, but the
 // app runs no worklet, so it would only delay the first photo that is opened.

@@ -83,10 +83,11 @@ export function ListRow({
   trailing,
   danger,
   onPress,
-  label = value === undefined ? title : `${title}, ${value}`,
+  label: ownLabel,
   ...props
 }: ListRowProps): ReactElement {
   const styles = useStyles();
+  const label = ownLabel ?? (value === undefined ? title : `${title}, ${value}`);
   const detailText = detail !== undefined && (
     <Text variant="caption" tone="muted">
       {detail}

@@ -26,11 +26,12 @@ export function Touchable({
   label,
   role = 'button',
   onPress,
-  repeats = role !== 'button' && role !== 'link',
+  repeats,
   style,
   disabled,
   ...props
 }: TouchableProps): ReactElement {
+  const takesQuickTaps = repeats ?? (role !== 'button' && role !== 'link');
   // react-native-web gives the space bar only to buttons.
   const spaceBar = Platform.OS === 'web' &&
     role !== 'button' && {
@@ -45,7 +46,7 @@ export function Touchable({
       role={role}
       aria-label={label}
       disabled={disabled}
-      onPress={() => void (repeats ? onPress() : actOnce(onPress))}
+      onPress={() => void (takesQuickTaps ? onPress() : actOnce(onPress))}
       style={({ pressed }) => [style, pressed && styles.pressed, disabled && styles.disabled]}
       {...(spaceBar as object)}
       {...props}

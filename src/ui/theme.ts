@@ -55,7 +55,6 @@ export const SERIES = {
 };
 
 export const space = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 } as const;
-export type Space = keyof typeof space;
 
 export const RADIUS = 12;
 export const TOUCH_TARGET = 48;

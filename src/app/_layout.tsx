@@ -12,6 +12,7 @@ import { DescriptorIndexer } from '@/features/recognition/DescriptorIndexer';
 import { RecoveryScreen } from '@/features/recovery/RecoveryScreen';
 import { AppFrame } from '@/features/shell/AppFrame';
 import { OpenElsewhere } from '@/features/shell/OpenElsewhere';
+import { PausedBehind } from '@/features/shell/PausedBehind';
 import { ScreenScope } from '@/features/shell/ScreenScope';
 import { TidyResumer } from '@/features/tidy/TidyResumer';
 import { finishOnboarding, openSession, session, type Session } from '@/state/session';
@@ -35,15 +36,17 @@ function Screens({ store }: { store: Store }): ReactElement {
         <Stack
           screenOptions={{ headerShown: false }}
           screenLayout={({ route, children }) => (
-            <LayerHost>
-              {UNSCOPED.includes(route.name) ? (
-                children
-              ) : (
-                <ScreenScope kind="pushed" title={t`Please wait`}>
-                  {children}
-                </ScreenScope>
-              )}
-            </LayerHost>
+            <PausedBehind>
+              <LayerHost>
+                {UNSCOPED.includes(route.name) ? (
+                  children
+                ) : (
+                  <ScreenScope kind="pushed" title={t`Please wait`}>
+                    {children}
+                  </ScreenScope>
+                )}
+              </LayerHost>
+            </PausedBehind>
           )}
         >
           <Stack.Screen name="(tabs)" />

@@ -1,9 +1,9 @@
 import { useQuery } from '@tanstack/react-query';
-import { useIsFocused } from 'expo-router';
-import { createContext, use, useId } from 'react';
+import { useId } from 'react';
 
 import type { Sql } from '@/data/ports/database';
 
+import { useAreReadsPaused } from './PauseReads';
 import { queryFor, type QueryOptions } from './queryClient';
 import { useStore } from './useStore';
 
@@ -12,9 +12,6 @@ export interface ReadOptions extends QueryOptions {
   /** For a form's starting values: never an answer kept from an earlier visit. */
   fresh?: boolean;
 }
-
-/** True around a screen that is about to be left, whose reads then follow no commit. */
-export const ReadsPaused = createContext(false);
 
 /**
  * A live read: undefined at first, then the latest answer. It runs again after each commit while
@@ -26,8 +23,7 @@ export function useRead<T>(
   { enabled = true, fresh = false, ...options }: ReadOptions = {},
 ): T | undefined {
   const store = useStore();
-  const isPaused = use(ReadsPaused);
-  const isFollowing = useIsFocused() && !isPaused;
+  const isPaused = useAreReadsPaused();
   // An answer that is being read again outlives its screen, so a quick return would be given it.
   const visit = useId();
   const query = {
@@ -36,5 +32,5 @@ export function useRead<T>(
   };
   // A screen behind another follows nothing. This keeps its answer from being evicted meanwhile.
   useQuery({ ...query, enabled: false, throwOnError: false, notifyOnChangeProps: [] });
-  return useQuery({ ...query, enabled, subscribed: fresh || isFollowing }).data;
+  return useQuery({ ...query, enabled, subscribed: fresh || !isPaused }).data;
 }

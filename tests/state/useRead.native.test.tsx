@@ -2,6 +2,7 @@ import { QueryClientProvider } from '@tanstack/react-query';
 import { act, renderHook } from '@testing-library/react-native';
 import type { ReactNode } from 'react';
 
+import { PausedBehind } from '@/features/shell/PausedBehind';
 import { followCommits, queryClient } from '@/state/queryClient';
 import { useRead } from '@/state/useRead';
 import { StoreContext } from '@/state/useStore';
@@ -19,7 +20,9 @@ test('an answer stays while its screen waits behind another, and goes after the 
   jest.useFakeTimers({ doNotFake: ['queueMicrotask', 'nextTick', 'setImmediate'] });
   const wrapper = ({ children }: { children: ReactNode }) => (
     <QueryClientProvider client={queryClient}>
-      <StoreContext value={store}>{children}</StoreContext>
+      <StoreContext value={store}>
+        <PausedBehind>{children}</PausedBehind>
+      </StoreContext>
     </QueryClientProvider>
   );
   let reads = 0;

@@ -5,9 +5,11 @@ import { WaitingBanner } from '@/features/add-many/WaitingBanner';
 import { BackupReminder } from '@/features/backup/BackupReminder';
 import { RestoreButton } from '@/features/backup/RestoreButton';
 import { BulkActions } from '@/features/bulk-edit/BulkActions';
+import { CalendarAhead } from '@/features/calendar/CalendarAhead';
 import { LogAhead } from '@/features/log/LogAhead';
 import { SamplesBanner } from '@/features/samples/SamplesBanner';
 import { TrySamples } from '@/features/samples/TrySamples';
+import { AfterCatalog } from '@/features/shell/AfterCatalog';
 import { TabScope } from '@/features/shell/TabScope';
 import { WishBanner } from '@/features/shop/WishBanner';
 import { TidyBanner } from '@/features/tidy/TidyBanner';
@@ -25,7 +27,10 @@ export default function WardrobeRoute(): ReactElement {
             <WishBanner />
             <TidyBanner />
             <BackupReminder />
-            <LogAhead />
+            <AfterCatalog>
+              <LogAhead />
+              <CalendarAhead />
+            </AfterCatalog>
           </>
         }
         whenEmpty={

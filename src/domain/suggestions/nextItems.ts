@@ -2,6 +2,7 @@ import { isAtHand } from '../item/availability';
 import type { Category } from '../item/choices';
 import type { Item } from '../item/item';
 import { best } from '../lists';
+import { rememberedWhileHeld } from '../remembered';
 import { areAtOdds, competes } from './agreement';
 import type { Habits } from './habits';
 import { isSameSeason } from './history';
@@ -13,7 +14,7 @@ export const OFFERED_ITEMS = 5;
 const LIKELIEST_PER_CATEGORY = 12;
 
 /** Gives a function from the items picked so far to those most likely to be picked next. */
-export function nextItemOffer(habits: Habits): (picked: readonly Item[]) => Item[] {
+export const nextItemOffer = rememberedWhileHeld((habits: Habits) => {
   const pairing = learnPairing(habits);
   const categories: Category[] = ['top', 'bottom', 'dress', ...habits.extras];
   const isLikely = (item: Item): boolean =>
@@ -23,7 +24,7 @@ export function nextItemOffer(habits: Habits): (picked: readonly Item[]) => Item
     best(habits.closet[category].filter(isLikely), LIKELIEST_PER_CATEGORY, habits.chanceToday),
   );
 
-  return (picked) => {
+  return (picked: readonly Item[]): Item[] => {
     // A second top is offered only to someone who has worn it with what they picked.
     const candidates = new Set(
       likeliest.filter(
@@ -41,4 +42,4 @@ export function nextItemOffer(habits: Habits): (picked: readonly Item[]) => Item
     for (const item of picked) candidates.delete(item);
     return best(candidates, OFFERED_ITEMS, (item) => pairing.fit(item, picked));
   };
-}
+});

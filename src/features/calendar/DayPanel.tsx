@@ -21,6 +21,7 @@ import { useIsPremium } from '@/state/entitlement';
 import { useFormat } from '@/state/locale';
 import { useOutfitCommands } from '@/state/outfits';
 import { useToday } from '@/state/today';
+import { useItemCount } from '@/state/wardrobe';
 import { Button, IconButton } from '@/ui/Button';
 import { ask } from '@/ui/dialog/ask';
 import { Column, Row } from '@/ui/layout';
@@ -49,6 +50,7 @@ export function DayPanel({ day, photos, onShowDay }: DayPanelProps): ReactElemen
   // The month is read already, so a tap on a day needs no read of its own.
   const days = useMonth(monthOf(day));
   const { outfit, plan, photoId } = days?.[day] ?? {};
+  const hasClothes = useItemCount() !== 0;
   const commands = useOutfitCommands();
 
   const date = format.day(day, 'long');
@@ -106,7 +108,7 @@ export function DayPanel({ day, photos, onShowDay }: DayPanelProps): ReactElemen
         {days && !outfit && !plan && !isLocked && (
           <Button label={invitation(day, today)} icon={Plus} onPress={openLog} />
         )}
-        {days && !outfit && day >= today && <PlanWeekButton from={day} />}
+        {days && !outfit && day >= today && hasClothes && <PlanWeekButton from={day} />}
       </Column>
     </Column>
   );

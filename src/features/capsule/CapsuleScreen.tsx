@@ -108,7 +108,7 @@ function OpenBuilder(): ReactElement {
   return (
     <Screen title={t`Capsule builder`}>
       <EmptyState icon={Layers} title={t`A capsule starts with your clothes`}>
-        <Button label={t`Go to your clothes`} onPress={() => router.navigate('/')} />
+        <Button label={t`Add item`} onPress={() => router.navigate('/item/new')} />
       </EmptyState>
     </Screen>
   );

@@ -52,7 +52,7 @@ function Overview({ isReady }: { isReady: boolean }): ReactElement | null {
         title={t`Log outfits to see insights.`}
         message={t`Add a few clothes and note what you wear. The patterns show up here.`}
       >
-        <Button label={t`Go to your clothes`} onPress={() => router.navigate('/')} />
+        <Button label={t`Add item`} onPress={() => router.navigate('/item/new')} />
       </EmptyState>
     );
   }

@@ -12,6 +12,7 @@ import { useFormContext } from '@/parts/fields/useFormContext';
 import { useFormValues } from '@/parts/fields/useFormValues';
 import type { Purchase } from '@/parts/item/handedPurchase';
 import { usePhotoChoice } from '@/parts/photo/usePhotoChoice';
+import { PauseReads } from '@/state/PauseReads';
 import { useCommand } from '@/state/useCommand';
 import { useLeaveGuard } from '@/state/useLeaveGuard';
 import { useStore } from '@/state/useStore';
@@ -60,6 +61,8 @@ export function ItemForm({
   // A draft from an earlier version may lack some values.
   const [values, change] = useFormValues({ ...initial, ...draft.resumed, ...bought?.values });
   const [hasTried, setTried] = useState(false);
+  // The item's own screen should not wait behind a refresh of the look-alikes and choices here.
+  const [isLeaving, setLeaving] = useState(false);
   const choice = usePhotoChoice(bought?.photo);
   const more = useMorePhotos(props.morePhotoIds ?? []);
   const guessed = useGuesses(values, edited ? null : choice.photo);
@@ -101,10 +104,11 @@ export function ItemForm({
       }
       const copy = photo ?? (copied ? { itemId: copied.id } : null);
       const tagIds = await chosenTagIds(store, shown);
+      setLeaving(true);
       await saveItem(draft.endedByWrite, id, { ...checked.input, tagIds }, copy, morePhotos);
       return true;
     });
-    if (!saved.ok || !saved.value) return;
+    if (!saved.ok || !saved.value) return setLeaving(false);
     haptics.success();
     allowLeaving();
     props.onSaved(id, then);
@@ -136,20 +140,22 @@ export function ItemForm({
           beforeCamera={() => draft.keep(values)}
         />,
       )}
-      <GarmentFields
-        values={guessed.values}
-        guesses={guessed.guesses}
-        {...{ problems, context, change, anchor }}
-        afterColor={guessed.descriptor && <SimilarStrip descriptor={guessed.descriptor} />}
-        extra={{
-          hasValue: more.photos.length > 0,
-          hasProblem: more.error !== undefined,
-          control: anchor(
-            'morePhotos',
-            <MorePhotosField more={more} beforeCamera={() => draft.keep(values)} />,
-          ),
-        }}
-      />
+      <PauseReads when={isLeaving}>
+        <GarmentFields
+          values={guessed.values}
+          guesses={guessed.guesses}
+          {...{ problems, context, change, anchor }}
+          afterColor={guessed.descriptor && <SimilarStrip descriptor={guessed.descriptor} />}
+          extra={{
+            hasValue: more.photos.length > 0,
+            hasProblem: more.error !== undefined,
+            control: anchor(
+              'morePhotos',
+              <MorePhotosField more={more} beforeCamera={() => draft.keep(values)} />,
+            ),
+          }}
+        />
+      </PauseReads>
     </Screen>
   );
 }

@@ -1,8 +1,8 @@
 import { t } from '@lingui/core/macro';
-import { router, useIsFocused } from 'expo-router';
+import { router, useFocusEffect } from 'expo-router';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import Shirt from 'lucide-react-native/icons/shirt';
-import { startTransition, useMemo, useState, type ReactElement } from 'react';
+import { startTransition, useCallback, useMemo, useState, type ReactElement } from 'react';
 
 import { isDay, weekdayOf, type Day } from '@/domain/day';
 import { isActive } from '@/domain/item/item';
@@ -16,11 +16,11 @@ import { useItemFinder } from '@/parts/outfit/useItemFinder';
 import { useShowInCalendar } from '@/state/calendar';
 import { useFormat } from '@/state/locale';
 import { useOpenDay, useOutfitCommands } from '@/state/outfits';
+import { PauseReads } from '@/state/PauseReads';
 import { usePlanCommands } from '@/state/plans';
 import { useToday } from '@/state/today';
 import { useArrival } from '@/state/useArrival';
 import { useHabits } from '@/state/useHabits';
-import { ReadsPaused } from '@/state/useRead';
 import { useCatalog } from '@/state/wardrobe';
 import { Button } from '@/ui/Button';
 import { EmptyState } from '@/ui/EmptyState';
@@ -50,7 +50,7 @@ function Log({ isLeaving, setLeaving }: LogProps): ReactElement {
   const catalog = useCatalog();
   const wearable = useMemo(() => catalog?.filter(isActive) ?? [], [catalog]);
   const canSuggest = useMemo(() => outfitCount(wearable) > 0, [wearable]);
-  const logDay = useSteadyLogDay(day, useIsFocused() && !isLeaving);
+  const logDay = useSteadyLogDay(day);
   // A day that has an outfit or a plan shows suggestions only when they are asked for.
   const [askedFor, setAskedFor] = useState<Day | null>(null);
   const isOpen = logDay !== undefined && !logDay.outfit && !logDay.plan;
@@ -182,7 +182,7 @@ function Log({ isLeaving, setLeaving }: LogProps): ReactElement {
           title={t`Nothing to wear yet`}
           message={t`Add a few clothes, and logging a day takes two taps.`}
         >
-          <Button label={t`Go to your clothes`} onPress={() => router.navigate('/')} />
+          <Button label={t`Add item`} onPress={() => router.navigate('/item/new')} />
         </EmptyState>
       )}
     </Screen>
@@ -192,10 +192,10 @@ function Log({ isLeaving, setLeaving }: LogProps): ReactElement {
 export function LogScreen(): ReactElement {
   // A save leaves for the Calendar, whose read should not wait behind a refresh of this screen.
   const [isLeaving, setLeaving] = useState(false);
-  if (!useIsFocused() && isLeaving) setLeaving(false);
+  useFocusEffect(useCallback(() => () => startTransition(() => setLeaving(false)), []));
   return (
-    <ReadsPaused value={isLeaving}>
+    <PauseReads when={isLeaving}>
       <Log isLeaving={isLeaving} setLeaving={setLeaving} />
-    </ReadsPaused>
+    </PauseReads>
   );
 }

@@ -41,10 +41,9 @@ export function Tray({ draft, habits, isPlan, locks }: TrayProps): ReactElement 
   const styles = useStyles();
   const [isReviewing, setReviewing] = useState(false);
   const { items } = draft;
-  const offerFor = useMemo(() => habits && nextItemOffer(habits), [habits]);
   const offer = useMemo(
-    () => (habits && offerFor?.(itemsWithIds(habits.itemsById, idsOf(items)))) ?? [],
-    [habits, offerFor, items],
+    () => (habits ? nextItemOffer(habits)(itemsWithIds(habits.itemsById, idsOf(items))) : []),
+    [habits, items],
   );
 
   const count = items.length;

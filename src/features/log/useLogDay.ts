@@ -7,8 +7,9 @@ import type { Day } from '@/domain/day';
 import type { DayRecord } from '@/domain/outfit/dayRecord';
 import type { PlannedOutfit } from '@/domain/outfit/plan';
 import { useFirstOpenDay } from '@/state/days';
-import { useToday } from '@/state/today';
+import { useAreReadsPaused } from '@/state/PauseReads';
 import { readAhead } from '@/state/queryClient';
+import { useToday } from '@/state/today';
 import { useRead } from '@/state/useRead';
 import { useStore } from '@/state/useStore';
 
@@ -30,8 +31,8 @@ function useLogDayRead(day: Day) {
   return [['log-day', day, from, today], read] as const;
 }
 
-export function useLogDay(day: Day, enabled = true): LogDay | undefined {
-  return useRead(...useLogDayRead(day), { enabled, keepsUnchanged: true });
+export function useLogDay(day: Day): LogDay | undefined {
+  return useRead(...useLogDayRead(day), { keepsUnchanged: true });
 }
 
 /** For after a save, so that the next visit does not open on what was true before it. */
@@ -43,7 +44,8 @@ export function useTodayAhead(): () => void {
 }
 
 /** The last answer stands while the next day is read, and while nobody is looking. */
-export function useSteadyLogDay(day: Day, isInView: boolean): LogDay | undefined {
+export function useSteadyLogDay(day: Day): LogDay | undefined {
+  const isInView = !useAreReadsPaused();
   const read = useLogDay(day);
   const [shown, setShown] = useState(read);
   if (isInView && read !== undefined && read !== shown) setShown(read);

@@ -1,10 +1,11 @@
 import { useIsFocused } from 'expo-router';
 import { Tabs } from 'expo-router/js-tabs';
 import type { ReactElement, ReactNode } from 'react';
-import { Platform, useWindowDimensions, View, type ViewStyle } from 'react-native';
+import { Platform, StyleSheet, useWindowDimensions, View, type ViewStyle } from 'react-native';
 
 import { label } from '@/text/label';
 
+import { PausedBehind } from './PausedBehind';
 import { TabBar, TABS } from './TabBar';
 
 const RAIL_FROM_WIDTH = 840;
@@ -13,7 +14,11 @@ const HIDDEN = Platform.OS === 'web' && ({ visibility: 'hidden' } as ViewStyle);
 
 /** A browser only covers the tab that was left. Hiding it this way keeps its layout and place. */
 function Scene({ children }: { children: ReactNode }): ReactElement {
-  return <View style={[{ flex: 1 }, !useIsFocused() && HIDDEN]}>{children}</View>;
+  return (
+    <View style={[styles.scene, !useIsFocused() && HIDDEN]}>
+      <PausedBehind>{children}</PausedBehind>
+    </View>
+  );
 }
 
 export function TabsLayout(): ReactElement {
@@ -30,3 +35,5 @@ export function TabsLayout(): ReactElement {
     </Tabs>
   );
 }
+
+const styles = StyleSheet.create({ scene: { flex: 1 } });

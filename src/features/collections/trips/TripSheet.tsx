@@ -66,17 +66,15 @@ export function TripSheet({ list, details, onSaved, onClose }: TripSheetProps): 
   );
   // A tap is answered first, and the outfits for it are worked out after.
   const described = useDeferredValue(trip, null);
-  const summary = useMemo(
-    () =>
-      habits &&
-      described &&
-      describeProposal(described, outfitsFor(habits, list, details, described)),
+  const proposed = useMemo(
+    () => habits && described && outfitsFor(habits, list, details, described),
     [habits, list, details, described],
   );
+  const summary = described && proposed && describeProposal(described, proposed);
 
   const save = async (): Promise<void> => {
     if (!habits || !trip) return;
-    const outfits = outfitsFor(habits, list, details, trip);
+    const outfits = (described === trip && proposed) || outfitsFor(habits, list, details, trip);
     if (!(await run((store) => saveTrip(store, list.id, { ...trip, startsOn: typed }, outfits))).ok)
       return;
     onClose();

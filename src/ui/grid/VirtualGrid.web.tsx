@@ -26,7 +26,9 @@ import { watchScrolling } from './watchScrolling.web';
 // FlashList is not used here. In a browser its recycled cells are out of order for the keyboard
 // and screen readers, and it loses its place while another screen hides it.
 
-const SPARE_ROWS = 4;
+const SPARE_ROWS = 5;
+/** Much of an update's cost is the same for one new row as for two. */
+const ROWS_PER_STEP = 2;
 const PREPARED_ROWS = 2;
 const FIRST_GUESS_HEIGHTS = { cells: 180, heading: 48 };
 const SCROLLER: CSSProperties = {
@@ -42,8 +44,8 @@ const Cell = memo(function Cell<T>(props: { entry: T; render: (entry: T) => Reac
   return props.render(props.entry);
 }) as <T>(props: { entry: T; render: (entry: T) => ReactElement }) => ReactElement;
 
-/** While the grid moves, one update adds a row at one end and drops one at the other. */
-function followRowByRow(
+/** While the grid moves, one update adds rows at one end and drops as many at the other. */
+function followInSteps(
   grid: Virtualizer<HTMLDivElement, Element>,
   report: (offset: number, isScrolling: boolean) => void,
 ): () => void {
@@ -55,8 +57,8 @@ function followRowByRow(
     if (!top || !isScrolling) return report(offset, isScrolling);
     const moved = Math.abs(top.index - (grid.range?.startIndex ?? 0));
     // New rows are drawn in slices between frames, as long as the spare rows cover the wait.
-    if (moved > SPARE_ROWS / 2) report(top.start, true);
-    else if (moved > 0) startTransition(() => report(top.start, true));
+    if (moved >= SPARE_ROWS - 1) report(top.start, true);
+    else if (moved >= ROWS_PER_STEP) startTransition(() => report(top.start, true));
   });
 }
 
@@ -81,7 +83,7 @@ export function VirtualGrid<T extends { id: string }>({
   // A new view draws what is on screen first, and the rows beyond it afterwards.
   const isSettled = useDeferredValue<string | null>(viewKey, null) === viewKey;
 
-  // eslint-disable-next-line react-hooks/incompatible-library -- the project does not use React Compiler
+  // eslint-disable-next-line react-hooks/incompatible-library -- the compiler must skip this component
   const virtualizer = useVirtualizer({
     count: layout.count,
     getItemKey,
@@ -90,7 +92,7 @@ export function VirtualGrid<T extends { id: string }>({
     scrollMargin: headerHeight,
     overscan: isSettled ? SPARE_ROWS : 0,
     useFlushSync: false,
-    observeElementOffset: followRowByRow,
+    observeElementOffset: followInSteps,
     // Everything measures zero while the screen is hidden, so the last real size stands.
     observeElementRect: (instance, report) =>
       observeElementRect(instance, (rect) => rect.height > 0 && report(rect)),

@@ -19,7 +19,7 @@ interface NoticeProps {
 export function Notice({ message, icon, error, children }: NoticeProps): ReactElement {
   const styles = useStyles();
   return (
-    <View style={[styles.notice, error && styles.error]}>
+    <View style={[styles.notice, error && styles.error, !children && styles.plain]}>
       {icon && <Icon icon={icon} tone={error ? 'danger' : 'accent'} size={18} />}
       <Text
         {...(error && { role: 'alert', 'aria-live': 'assertive' })}
@@ -48,6 +48,7 @@ const useStyles = themedStyles((colors) => ({
     justifyContent: 'flex-end',
     columnGap: space.sm,
   },
+  plain: { paddingRight: space.md },
   error: { backgroundColor: colors.dangerWash },
   message: { flexGrow: 1, flexShrink: 1, flexBasis: '40%', paddingVertical: space.sm },
 }));

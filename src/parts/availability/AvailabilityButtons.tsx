@@ -1,6 +1,7 @@
 import { t } from '@lingui/core/macro';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import { useState, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { isLaundered, itemsThatAre } from '@/domain/item/availability';
 import { isActive, type Item } from '@/domain/item/item';
@@ -19,7 +20,12 @@ interface Subject {
   onMoved?: () => void;
 }
 
-function LikeliestMove({ items, isOutfit, onMoved }: Subject): ReactElement {
+function LikeliestMove({
+  items,
+  isOutfit,
+  isSelection,
+  onMoved,
+}: Subject & { isSelection?: boolean }): ReactElement {
   const move = useAvailability();
   const laundry = itemsThatAre('at-hand', isOutfit ? items.filter(isLaundered) : items);
   const washing = itemsThatAre('wash', items).length;
@@ -33,7 +39,8 @@ function LikeliestMove({ items, isOutfit, onMoved }: Subject): ReactElement {
     <Button
       label={availabilityAction(to)}
       icon={AVAILABILITY_ICONS[to]}
-      variant="secondary"
+      variant={isSelection ? 'secondary' : 'quiet'}
+      style={!isSelection && styles.quiet}
       disabled={moved.length === 0}
       onPress={async () => (await move(moved, to)) && onMoved?.()}
     />
@@ -66,7 +73,7 @@ export function AvailabilityButtons({
   if (isEmpty && !isSelection) return null;
   return (
     <Row gap="xs">
-      <Column grow>{children ?? <LikeliestMove {...subject} />}</Column>
+      <Column grow>{children ?? <LikeliestMove {...subject} isSelection={isSelection} />}</Column>
       <IconButton
         label={t`Lend, repair or store away`}
         icon={Ellipsis}
@@ -77,3 +84,5 @@ export function AvailabilityButtons({
     </Row>
   );
 }
+
+const styles = StyleSheet.create({ quiet: { alignSelf: 'flex-start' } });

@@ -16,7 +16,7 @@ export default defineConfig({
   ],
   fullyParallel: true,
   forbidOnly: true,
-  workers: '75%',
+  workers: '100%',
   timeout: 90_000,
   expect: { timeout: 15_000 },
   reporter: 'list',
@@ -33,6 +33,9 @@ export default defineConfig({
       args: [
         // Chromium would load these pages of its own for every test.
         '--disable-features=WebUIOmniboxPopup,WebUIOmniboxAimPopup,WebUIOmniboxFullPopup',
+        '--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE localhost, EXCLUDE 127.0.0.1',
+        // A test's page is gone before optimizing pays, except for the model's hottest loops.
+        '--js-flags=--max-opt=1 --wasm-tiering-budget=400000000',
         '--use-fake-device-for-media-stream',
       ],
     },

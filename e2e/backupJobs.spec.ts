@@ -3,7 +3,17 @@ import type { Page } from '@playwright/test';
 
 import { exportBytes } from '../tests/support/backups';
 import { testStore } from '../tests/support/testStore';
-import { button, chooseFiles, expect, field, start, tab, test, tile, tiles } from './support/app';
+import {
+  button,
+  chooseFiles,
+  expect,
+  field,
+  openTab,
+  start,
+  test,
+  tile,
+  tiles,
+} from './support/app';
 import { holdExport, holdPhotoWrites } from './support/holds';
 import { chooseBackup, seed, seedItem } from './support/seed';
 import { countPhotoFiles, downloadBackup } from './support/storage';
@@ -93,11 +103,11 @@ test('a restore goes on after Back, can be canceled from anywhere, and says so o
   await expect(field(page, 'Search')).toHaveValue('hat');
 
   release = await restoreAndLeave();
-  await tab(page, 'Calendar').click();
+  await openTab(page, 'Calendar');
   await release();
   await expect(page.getByText('Backup restored')).toHaveCount(1);
   await expect(button(page, 'Next month')).toBeVisible();
-  await tab(page, 'Wardrobe').click();
+  await openTab(page, 'Wardrobe');
   await expect(tiles(page)).toHaveText([/New coat/]);
   expect(await countPhotoFiles(page)).toBe(2);
   await button(page, 'Hide message').click();

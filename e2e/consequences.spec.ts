@@ -6,7 +6,7 @@ import { MS_PER_DAY } from '@/domain/day';
 
 import { setPlan } from '../scripts/harness/plan';
 import { trySamples } from '../scripts/harness/samples';
-import { button, expect, field, tab, test, tile, tiles } from './support/app';
+import { button, expect, field, openTab, tab, test, tile, tiles } from './support/app';
 import { prompt, TODAY } from './support/outfits';
 import { seed, seedItem } from './support/seed';
 
@@ -111,7 +111,7 @@ test('clearing the samples names one that was renamed and worn, and can keep it'
   await button(page, 'Wore it today').click();
   await expect(button(page, 'In today’s outfit')).toBeVisible();
   await button(page, 'Back').click();
-  await tab(page, 'Wardrobe').click();
+  await openTab(page, 'Wardrobe');
   await button(page, 'Clear samples').click();
   await expect(prompt(page)).toContainText(
     '“My coat”. Clearing also removes their wears from 1 day',

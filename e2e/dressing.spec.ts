@@ -8,7 +8,7 @@ import type { Store } from '@/data/store';
 import { createTag } from '@/data/tags/commands';
 import { addDays } from '@/domain/day';
 
-import { button, checkbox, expect, field, radio, tab, test, tile, tiles } from './support/app';
+import { button, checkbox, expect, field, openTab, radio, test, tile, tiles } from './support/app';
 import { dayCell, expectWears, prompt, suggestions, TODAY } from './support/outfits';
 import { seed, seedItem } from './support/seed';
 
@@ -77,7 +77,7 @@ test('suggestions follow a lock, a tag and "Style this"', async ({ page }) => {
   await button(page, 'Tag: party').click();
   await radio(page, 'Anything').click();
 
-  await tab(page, 'Wardrobe').click();
+  await openTab(page, 'Wardrobe');
   await tile(page, 'Tee').click();
   await button(page, 'Style this').click();
   await expectAllSuggested(page, /Tee/);

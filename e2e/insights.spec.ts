@@ -11,9 +11,9 @@ import {
   chooseEnglish,
   expect,
   field,
+  openTab,
   radio,
   start,
-  tab,
   test,
   tile,
   tiles,
@@ -95,16 +95,16 @@ test.describe('installed', () => {
     await page.waitForFunction(() => navigator.serviceWorker.controller?.state === 'activated');
     await context.setOffline(true);
 
-    await tab(page, 'Insights').click();
+    await openTab(page, 'Insights');
     await expect(text(page, 'Log outfits to see insights.')).toBeVisible();
-    await tab(page, 'Wardrobe').click();
+    await openTab(page, 'Wardrobe');
     await addItemByForm(page, { Name: 'Raincoat', category: 'Outerwear' });
     await button(page, 'Back').click();
-    await tab(page, 'Log').click();
+    await openTab(page, 'Log');
     await page.getByRole('checkbox', { name: /^Raincoat/ }).click();
     await button(page, 'Save').click();
     await expect(page.getByTestId(`day-${TODAY}`)).toBeVisible();
-    await tab(page, 'Insights').click();
+    await openTab(page, 'Insights');
     await expect(text(page, 'Day logged')).toBeVisible();
     await expect(button(page, 'Outerwear: 1 item')).toBeVisible();
     await expect(page.getByRole('alert')).toHaveCount(0);

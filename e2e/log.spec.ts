@@ -11,7 +11,7 @@ import {
   chooseEnglish,
   expect,
   field,
-  tab,
+  openTab,
   test,
   tile,
   tiles,
@@ -33,7 +33,7 @@ const log = (store: Store, date: string, itemIds: string[]) =>
   logOutfit(store, { date, note: '', itemIds }, 'ask');
 
 async function pickAndSave(page: Page, ...names: string[]): Promise<void> {
-  await tab(page, 'Log').click();
+  await openTab(page, 'Log');
   for (const name of names) await tile(page, name).click();
   await button(page, 'Save').click();
 }
@@ -172,7 +172,7 @@ test.describe('in New York', () => {
     await expect(dayCell(page, TODAY)).toHaveAccessibleName(/today, Shirt/);
 
     await page.clock.setFixedTime(`${TODAY}T23:59:00-04:00`);
-    await tab(page, 'Log').click();
+    await openTab(page, 'Log');
     await page.clock.setFixedTime('2026-06-16T08:00:00-04:00');
     await tile(page, 'Jeans').click();
     await button(page, 'Save').click();

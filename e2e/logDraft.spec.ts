@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 
-import { button, expect, field, tab, test, tile } from './support/app';
+import { button, expect, field, openTab, test, tile } from './support/app';
 import { dayCell, TODAY } from './support/outfits';
 import { seed, seedItem } from './support/seed';
 import { storedRows } from './support/storedRows';
@@ -52,13 +52,13 @@ test('a day chosen with nothing picked is forgotten, and Style this is for today
 }) => {
   await button(page, 'Previous day').click();
   await expect(shownDay(page)).toHaveText('Yesterday');
-  await tab(page, 'Wardrobe').click();
-  await tab(page, 'Log').click();
+  await openTab(page, 'Wardrobe');
+  await openTab(page, 'Log');
   await expect(shownDay(page)).toHaveText('Today');
 
   await button(page, 'Previous day').click();
   await tile(page, 'Jeans').click();
-  await tab(page, 'Wardrobe').click();
+  await openTab(page, 'Wardrobe');
   await tile(page, 'Shirt').click();
   await button(page, 'Style this').click();
   await expect(shownDay(page)).toHaveText('Today');

@@ -1,4 +1,4 @@
-import { addItemByForm, button, expect, start, tab, test, tile, tiles } from './support/app';
+import { addItemByForm, button, expect, openTab, start, test, tile, tiles } from './support/app';
 
 test.use({ serviceWorkers: 'allow' });
 
@@ -22,7 +22,7 @@ test('the samples load offline, and clearing them keeps the user’s item and ou
 
   await button(page, 'Clear samples').click();
   await expect(tiles(page)).toHaveText([/My shirt/]);
-  await tab(page, 'Calendar').click();
+  await openTab(page, 'Calendar');
   await expect(page.getByTestId('day-2026-06-15').locator('img')).toBeVisible();
   await expect(page.getByTestId('day-2026-06-14').locator('img')).toHaveCount(0);
 });

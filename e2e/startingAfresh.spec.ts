@@ -9,9 +9,9 @@ import {
   chooseFiles,
   expect,
   field,
+  openTab,
   photoFile,
   start,
-  tab,
   test,
   tile,
   tiles,
@@ -47,10 +47,10 @@ test('a restore stays in Settings, and forgets the search, the filter and the Lo
   const backup = await downloadBackup(page);
   await page.goto(`/?collection=${trip}`);
   await field(page, 'Search').fill('hat');
-  await tab(page, 'Log').click();
+  await openTab(page, 'Log');
   await tile(page, 'Coat').click();
   await expect(tile(page, 'Coat')).toBeChecked();
-  await tab(page, 'Wardrobe').click();
+  await openTab(page, 'Wardrobe');
   await expect(button(page, 'Show all')).toBeVisible();
 
   await button(page, 'Settings').click();
@@ -61,7 +61,7 @@ test('a restore stays in Settings, and forgets the search, the filter and the Lo
   await button(page, 'Back').click();
   await expect(field(page, 'Search')).toHaveValue('');
   await expect(tiles(page)).toHaveCount(2);
-  await tab(page, 'Log').click();
+  await openTab(page, 'Log');
   await expect(tile(page, 'Coat')).not.toBeChecked();
 });
 
@@ -154,10 +154,10 @@ test('"Clear samples" forgets the search, and keeps the user’s draft and photo
   await trySamples(page);
   await addItemByForm(page, { Name: 'My shirt' });
   await button(page, 'Back').click();
-  await tab(page, 'Log').click();
+  await openTab(page, 'Log');
   await tile(page, 'My shirt').click();
   await field(page, 'Note').fill('Picnic');
-  await tab(page, 'Wardrobe').click();
+  await openTab(page, 'Wardrobe');
   const release = await holdPhotosAfter(page, 3);
   await addMany(page, 8);
   await button(page, 'Back').click();
@@ -168,7 +168,7 @@ test('"Clear samples" forgets the search, and keeps the user’s draft and photo
   await expect(field(page, 'Search')).toHaveValue('');
   await release();
   await expect(page.getByText('8 garments waiting')).toBeVisible();
-  await tab(page, 'Log').click();
+  await openTab(page, 'Log');
   await expect(field(page, 'Note')).toHaveValue('Picnic');
   await expect(tile(page, 'My shirt')).toBeChecked();
 });

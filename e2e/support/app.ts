@@ -17,9 +17,10 @@ export const test = base.extend<{ watchdog: void }>({
   watchdog: [
     async ({ context }, use) => {
       const faults: string[] = [];
-      await context.route(leavesLoopback, (route) => {
-        faults.push(`A request left loopback: ${route.request().url()}`);
-        return route.abort();
+      // The browser's flags stop such a request. A route would too, but turns its cache off.
+      context.on('request', (request) => {
+        const url = request.url();
+        if (leavesLoopback(new URL(url))) faults.push(`A request left loopback: ${url}`);
       });
       context.on('console', (message) => {
         if (message.text().includes('Content Security Policy')) faults.push(message.text());

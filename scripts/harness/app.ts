@@ -14,6 +14,12 @@ export const tab = (page: Page, name: string) => page.getByRole('tab', { name, e
 export const tiles = (page: Page) => page.getByTestId('item-tile').filter({ visible: true });
 export const tile = (page: Page, name: string) => tiles(page).filter({ hasText: name });
 
+/** The tab before it can show for a moment longer, with tiles and buttons of the same names. */
+export async function openTab(page: Page, name: string): Promise<void> {
+  await tab(page, name).click();
+  await expect(page.locator('[role="tab"][aria-selected="true"]')).toHaveText(name);
+}
+
 /** Opens a fresh install and finishes onboarding. */
 export async function start(page: Page): Promise<void> {
   await page.goto('/');

@@ -2,8 +2,11 @@ import { readFile } from 'node:fs/promises';
 
 import { expect, type Locator, type Page } from '@playwright/test';
 
+import { openTab } from '../../../scripts/harness/app';
 import type { App, Stroke, UserFile } from './app';
 import type { Target } from './targets';
+
+const DATABASE_QUIET_MS = 500;
 
 export class WebApp implements App {
   readonly platform = 'web';
@@ -11,11 +14,24 @@ export class WebApp implements App {
   constructor(private readonly page: Page) {}
 
   async launch(): Promise<void> {
+    // As on the phones' clock, the last tap's work ends first. No screen shows a draft being stored.
+    await this.page.workers()[0]?.evaluate((quietMs) => {
+      return new Promise((resolve) => {
+        let timer = setTimeout(resolve, quietMs);
+        addEventListener('message', () => {
+          clearTimeout(timer);
+          timer = setTimeout(resolve, quietMs);
+        });
+      });
+    }, DATABASE_QUIET_MS);
     await this.page.goto('/');
   }
 
   tap(target: Target): Promise<void> {
-    return this.find(target).click();
+    const { role, name } = target;
+    return role === 'tab' && typeof name === 'string'
+      ? openTab(this.page, name)
+      : this.find(target).click();
   }
 
   doubleTap(target: Target): Promise<void> {

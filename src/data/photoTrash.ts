@@ -1,6 +1,6 @@
 import type { Sql } from './ports/database';
 import type { PhotoStore } from './ports/photoStore';
-import { inTransaction, list } from './sql';
+import { inTransaction, LIST, list } from './sql';
 
 /** Every column that holds a photo's id. Rows may share a photo, since photos never change. */
 export const PHOTO_COLUMNS = [
@@ -54,10 +54,7 @@ export async function emptyTrash(db: Sql, photos: PhotoStore): Promise<void> {
   // BEGIN fails if a write could not roll back, whose uncommitted rows must not decide what goes.
   await inTransaction(db, async () => {
     if (unused.length > 0) await photos.remove(unused);
-    await db.run(
-      'DELETE FROM photo_descriptors WHERE photo_id IN (SELECT value FROM json_each(?))',
-      [list(unused)],
-    );
+    await db.run(`DELETE FROM photo_descriptors WHERE photo_id IN ${LIST}`, [list(unused)]);
     await db.run('DELETE FROM photo_trash');
   });
 }

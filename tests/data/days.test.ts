@@ -15,8 +15,9 @@ import {
   type WhenTaken,
 } from '@/data/outfits/commands';
 import { readOutfit } from '@/data/outfits/reads';
-import { deletePlans, putPlans, savePlans, undoPlanChanges } from '@/data/plans/commands';
+import { deletePlans, savePlans, undoPlanChanges } from '@/data/plans/commands';
 import { readMissedPlans, recordMissedPlansAsked } from '@/data/plans/missed';
+import { writePlanEntry } from '@/data/plans/planEntry';
 import { readPlans } from '@/data/plans/reads';
 import { fillWeek } from '@/data/plans/week';
 import { readSampleUse } from '@/data/samples/clear';
@@ -196,7 +197,7 @@ describe('plans', () => {
     const itemIds = idsOf(await store.read(readCatalog)).slice(0, 1);
     const own = { date: '2026-12-24', note: '', itemIds };
     await savePlans(store, [own]);
-    await store.write((tx) => putPlans(tx, [{ ...own, date: TOMORROW }], { isSample: true }));
+    await store.write((tx) => writePlanEntry(tx, TOMORROW, { note: '', itemIds, isSample: true }));
     expect(idsOf((await store.read(readSampleUse)).items)).toEqual(itemIds);
     await clearSamples(store, 'keep-used');
     expect(await store.read(readPlans)).toEqual([own]);

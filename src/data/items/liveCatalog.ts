@@ -26,14 +26,14 @@ const CHANGE_LOG = `CREATE TEMP TABLE IF NOT EXISTS changed_items (id TEXT);${CH
   END;`;
 
 /** Past this many, reading everything again is as quick. */
-const MOST_CHANGES = 500;
+const MOST_PATCHED = 500;
 
 const lastRead = new WeakMap<Sql, Item[]>();
 
 /** The catalog with these items read again, or null if their place in its order is not plain. */
 async function patched(db: Sql, before: Item[], changedIds: string[]): Promise<Item[] | null> {
   if (changedIds.length === 0) return before;
-  if (changedIds.length > MOST_CHANGES) return null;
+  if (changedIds.length > MOST_PATCHED) return null;
   const changed = new Set(changedIds);
   const fresh = new Map((await readItems(db, changedIds)).map((item) => [item.id, item]));
   const kept: Item[] = [];
@@ -59,7 +59,7 @@ export async function readLiveCatalog(db: Sql): Promise<Item[]> {
   const changedIds = await selectJson<string[]>(
     db,
     `SELECT json_group_array(id) FROM (SELECT DISTINCT id FROM changed_items LIMIT ?)`,
-    [MOST_CHANGES + 1],
+    [MOST_PATCHED + 1],
   );
   const catalog = (before && (await patched(db, before, changedIds))) ?? (await readCatalog(db));
   if (changedIds.length > 0) await db.exec('DELETE FROM changed_items');

@@ -8,11 +8,7 @@ import type { Store, Transaction } from '../store';
 import { readPlanEntry, writePlanEntry, type PlanChange, type PlanEntry } from './planEntry';
 
 /** Each plan takes the place of the one that its day had. */
-export async function putPlans(
-  tx: Transaction,
-  plans: readonly Plan[],
-  { isSample = false } = {},
-): Promise<PlanChange[]> {
+export async function putPlans(tx: Transaction, plans: readonly Plan[]): Promise<PlanChange[]> {
   const checked = plans.map(checkOutfit);
   if (checked.some(({ date }) => date < tx.today.day)) {
     throw new InvalidInput({ date: { code: 'plan-in-past' } });
@@ -20,7 +16,7 @@ export async function putPlans(
   await requireWearable(tx, [...new Set(checked.flatMap(({ itemIds }) => itemIds))]);
   const changes: PlanChange[] = [];
   for (const { date, note, itemIds } of checked) {
-    changes.push(await writePlanEntry(tx, date, { note, itemIds, isSample }));
+    changes.push(await writePlanEntry(tx, date, { note, itemIds, isSample: false }));
   }
   return changes;
 }

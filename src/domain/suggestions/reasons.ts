@@ -10,7 +10,7 @@ import { suitsWeather } from './weather';
 
 const OFTEN = 3;
 const WEEKDAY_SHARE = 0.4;
-const SAME_SEASON_DAYS = 30;
+const THIS_TIME_OF_YEAR_DAYS = 30;
 /** Past this, the name of a month alone could mean either of two years. */
 const MONTH_NAME_DAYS = 300;
 
@@ -78,7 +78,7 @@ function trueReasons(habits: Habits, { items, weather }: Suggestion): Reason[] {
   const onWeekday = together.filter(({ weekday }) => weekday === habits.weekday).length;
   const inPastYears = together.filter(
     ({ daysAgo, daysFromSeason }) =>
-      daysAgo > MONTH_NAME_DAYS && daysFromSeason <= SAME_SEASON_DAYS,
+      daysAgo > MONTH_NAME_DAYS && daysFromSeason <= THIS_TIME_OF_YEAR_DAYS,
   );
   const isUsual = together.length >= OFTEN;
 

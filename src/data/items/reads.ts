@@ -52,8 +52,8 @@ export function readNewestItems(db: Sql, count: number): Promise<Item[]> {
   return selectItems(db, "status = 'active'", [], count);
 }
 
-export function readItems(db: Sql, ids: readonly string[]): Promise<Item[]> {
-  return selectItems(db, `id IN ${LIST}`, [list(ids)]);
+export async function readItems(db: Sql, ids: readonly string[]): Promise<Item[]> {
+  return ids.length === 0 ? [] : selectItems(db, `id IN ${LIST}`, [list(ids)]);
 }
 
 export async function readItem(db: Sql, id: string): Promise<Item | null> {

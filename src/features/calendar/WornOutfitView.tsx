@@ -1,7 +1,7 @@
 import { t } from '@lingui/core/macro';
 import CalendarSync from 'lucide-react-native/icons/calendar-sync';
 import X from 'lucide-react-native/icons/x';
-import { useState, type ReactElement } from 'react';
+import { useDeferredValue, useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import type { Day } from '@/domain/day';
@@ -28,6 +28,8 @@ interface WornOutfitViewProps {
 export function WornOutfitView({ outfit, onShowDay }: WornOutfitViewProps): ReactElement {
   const commands = useOutfitCommands();
   const [isMoving, setMoving] = useState(false);
+  // The list of pieces lies below the first screenful, and follows a frame later.
+  const isWhole = useDeferredValue(true, false);
   const { date, note } = outfit;
   const changes = itemsByChange(outfit);
   const hasSeveral = changes.length > 1;
@@ -76,7 +78,7 @@ export function WornOutfitView({ outfit, onShowDay }: WornOutfitViewProps): Reac
         </ChangeView>
       ))}
       <AvailabilityButtons items={outfit.items} />
-      <ItemList items={inDressingOrder(outfit.items)} />
+      {isWhole && <ItemList items={inDressingOrder(outfit.items)} />}
       {hasSeveral && moveButton}
       {isMoving && (
         <DaySheet

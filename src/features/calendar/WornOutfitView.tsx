@@ -28,7 +28,7 @@ interface WornOutfitViewProps {
 export function WornOutfitView({ outfit, onShowDay }: WornOutfitViewProps): ReactElement {
   const commands = useOutfitCommands();
   const [isMoving, setMoving] = useState(false);
-  // The list of pieces lies below the first screenful, and follows a frame later.
+  // The list of pieces lies mostly below the first screenful, and follows a frame later.
   const isWhole = useDeferredValue(true, false);
   const { date, note } = outfit;
   const changes = itemsByChange(outfit);

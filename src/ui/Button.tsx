@@ -1,5 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
-import type { ReactElement } from 'react';
+import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { ActivityIndicator } from 'react-native';
 
 import { Icon } from './Icon';
@@ -17,10 +17,23 @@ const TONES = {
 export interface ButtonProps extends Omit<TouchableProps, 'children'> {
   variant?: keyof typeof TONES;
   icon?: LucideIcon;
-  /** Shows a spinner and ignores taps. */
+  /** Ignores taps, and shows a spinner if it lasts. */
   busy?: boolean;
   /** Shares a row with its neighbors. */
   grow?: boolean;
+}
+
+const SPINNER_AFTER_MS = 200;
+
+/** Most commands end sooner, and a spinner would only make the label jump. */
+function LateSpinner({ tone, children }: { tone: Tone; children: ReactNode }): ReactNode {
+  const color = useColors()[tone];
+  const [isDue, setDue] = useState(false);
+  useEffect(() => {
+    const timer = setTimeout(() => setDue(true), SPINNER_AFTER_MS);
+    return () => clearTimeout(timer);
+  }, []);
+  return isDue ? <ActivityIndicator aria-hidden color={color} /> : children;
 }
 
 export function Button({
@@ -33,8 +46,8 @@ export function Button({
   ...props
 }: ButtonProps): ReactElement {
   const styles = useStyles();
-  const colors = useColors();
   const tone = TONES[variant];
+  const glyph = icon && <Icon icon={icon} tone={tone} size={18} />;
   return (
     <Touchable
       aria-busy={busy}
@@ -42,11 +55,7 @@ export function Button({
       style={[styles.button, styles[variant], grow && styles.grow, style]}
       {...props}
     >
-      {busy ? (
-        <ActivityIndicator aria-hidden color={colors[tone]} />
-      ) : (
-        icon && <Icon icon={icon} tone={tone} size={18} />
-      )}
+      {busy ? <LateSpinner tone={tone}>{glyph}</LateSpinner> : glyph}
       <Text variant="label" tone={tone} center style={styles.label}>
         {props.label}
       </Text>

@@ -2,7 +2,7 @@ import { i18n } from '@lingui/core';
 
 import { fieldsThatAre } from '@/domain/item/fields';
 import type { Item } from '@/domain/item/item';
-import { forgetWords, searchIn } from '@/domain/item/search';
+import { forgetWords, gatherWords, searchIn } from '@/domain/item/search';
 import type { Tag } from '@/domain/item/tag';
 import { valuesIn } from '@/domain/item/values';
 
@@ -25,4 +25,9 @@ function wordsOf(item: Item): string {
 /** Searches all of each item's text and choices, as the user reads them. */
 export function searchItems(items: Item[], tags: readonly Tag[], query: string): Item[] {
   return searchIn(items, tags, query, wordsOf);
+}
+
+/** Makes the first search of these items as quick as later ones. */
+export function prepareSearch(items: readonly Item[]): void {
+  gatherWords(items, wordsOf);
 }

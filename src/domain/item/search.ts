@@ -29,6 +29,10 @@ function textOf<Entry extends Item | Tag>(entry: Entry, wordsOf: (entry: Entry) 
 
 type WordsOf = (item: Item) => string;
 
+export function gatherWords(items: readonly Item[], wordsOf: WordsOf): void {
+  for (const item of items) textOf(item, wordsOf);
+}
+
 function matcher(needle: string, tags: readonly Tag[], wordsOf: WordsOf): (item: Item) => boolean {
   const matching = tags.filter((tag) => textOf(tag, ({ name }) => name).includes(needle));
   const tagIds = new Set(matching.map((tag) => tag.id));

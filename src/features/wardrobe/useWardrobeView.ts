@@ -17,6 +17,8 @@ import { useCatalog, useTags } from '@/state/wardrobe';
 import { itemName } from '@/text/itemName';
 import { searchItems } from '@/text/search';
 
+import { useSearchAhead } from './useSearchAhead';
+
 /** Lets the first photos appear before the whole catalog is read. */
 const CATALOG_DELAY_MS = 150;
 const NO_TAGS: Tag[] = [];
@@ -62,6 +64,7 @@ function useCatalogSoon(): { catalog?: Item[]; firstPage?: Item[] } {
 /** The grid's search, filters, sort and groups, within what the plan allows. */
 export function useWardrobeView(collection: Collection | undefined): WardrobeView {
   const { catalog, firstPage } = useCatalogSoon();
+  useSearchAhead(catalog);
   const tags = useTags() ?? NO_TAGS;
   const currency = useCurrency() ?? '';
   const isPremium = useIsPremium();

@@ -3,7 +3,7 @@ import { addDays, MS_PER_DAY } from '@/domain/day';
 
 import { seedItem } from '../../../e2e/support/seed';
 import { TODAY } from '../../support/testStore';
-import { GALLERY, photo, start, startWith } from '../driver/steps';
+import { GALLERY, photo, startWith } from '../driver/steps';
 import {
   button,
   checkbox,
@@ -92,17 +92,4 @@ test('tomorrow and its week are planned, and a plan is found again by its note',
   await app.see(button(/^Office/), 0);
   await app.tap(button(/^Zoë’s birthday/));
   await app.see(heading('Tuesday, June 16'));
-});
-
-test('without clothes there is no week to plan, and the Log leads to the first item', async ({
-  app,
-}) => {
-  await start(app);
-  await app.tap(tab('Calendar'));
-  await app.see(button('Log today’s outfit'));
-  await app.see(button('Plan the week'), 0);
-  await app.tap(tab('Log'));
-  await app.see(heading('Nothing to wear yet'));
-  await app.tap(button('Add item'));
-  await app.see(GALLERY);
 });

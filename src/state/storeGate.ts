@@ -2,17 +2,14 @@ import { useSyncExternalStore } from 'react';
 
 import type { Store } from '@/data/store';
 import { createStoreGate, type StoreGate } from '@/data/storeGate';
+import { rememberedWhileHeld } from '@/domain/remembered';
 
 import { onReset, resetMemory } from './reset';
 import { session } from './session';
 
-const gates = new WeakMap<Store, StoreGate>();
-
-function gateOf(store: Store): StoreGate {
-  const gate = gates.get(store) ?? createStoreGate(store, () => resetMemory('wardrobe'));
-  gates.set(store, gate);
-  return gate;
-}
+const gateOf = rememberedWhileHeld((store: Store) =>
+  createStoreGate(store, () => resetMemory('wardrobe')),
+);
 
 /** For the jobs that hold the whole wardrobe: an export, a restore and "Delete all data". */
 export function storeGate(): StoreGate {
